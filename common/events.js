@@ -1,0 +1,29 @@
+export const SENT_EVENTS = {
+    sendMessage: 'message.send',
+    votePoll: 'poll.vote',
+    deleteMessage: 'message.delete',
+    saveMessage: 'message.save',
+    reactToMessage: 'message.react',
+};
+
+export const RECEIVED_EVENTS = {
+    messageCreated: 'message.created',
+    messageDeleted: 'message.deleted',
+    messageUpdated: 'message.updated',
+    pollUpdated: 'poll.updated',
+    personUpdated: 'person.updated',
+    newsChanged: 'news.changed',
+    gatheringChanged: 'gathering.changed',
+    gatheringCancelled: 'gathering.cancelled',
+    forumChanged: 'forum.changed',
+
+    // Only the devices of the member concerned hear these.
+    accountChanged: 'account.changed',
+    savedChanged: 'saved.changed',
+    readChanged: 'read.changed',
+    blocksChanged: 'blocks.changed',
+    remindersChanged: 'reminders.changed',
+
+    // Only editors hear this.
+    reportsChanged: 'reports.changed',
+};

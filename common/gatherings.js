@@ -1,0 +1,14 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+/** Time alone turns a cached "upcoming" into "past". */
+export const getGatheringStatus = ({ status, endsAt }, now = Date.now()) => {
+    if (status === 'cancelled') return status;
+    return now < Date.parse(endsAt) ? 'upcoming' : 'past';
+};
+
+/** Problems by field, in the form that `checkFields` gives, or null. */
+export const findScheduleProblems = ({ startsAt, endsAt }) =>
+    new Date(endsAt) > new Date(startsAt) ? null : { endsAt: { code: 'ends_before_start' } };
+
+export const getLeadTime = (startsAt, leadMinutes) =>
+    subMinutes(new Date(startsAt), leadMinutes).toISOString();

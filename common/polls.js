@@ -1,0 +1,6 @@
+/** An option's share of the voters, as a whole percentage rounded half up. */
+export const getVotePercentage = (votes, voterCount) =>
+    voterCount === 0 ? 0 : Math.floor((200 * votes + voterCount) / (2 * voterCount));
+
+export const isPollClosed = ({ closesAt }, now = Date.now()) =>
+    closesAt !== null && Date.parse(closesAt) <= now;

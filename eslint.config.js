@@ -1,0 +1,85 @@
+import js from '@eslint/js';
+import importPlugin from 'eslint-plugin-import';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import reactNative from 'eslint-plugin-react-native';
+import globals from 'globals';
+
+const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'services', 'utils'];
+const SERVER_LAYERS = ['routes', 'controllers', 'services', 'models', 'config'];
+
+// A layer may import only the layers after it.
+const oneWay = (root, layers) =>
+    layers.slice(1).map((layer, index) => ({
+        target: `${root}/${layer}`,
+        from: layers.slice(0, index + 1).map((above) => `${root}/${above}`),
+    }));
+
+const zones = [
+    ...oneWay('frontend/src', APP_LAYERS),
+    ...oneWay('backend', SERVER_LAYERS),
+    { target: ['backend/services', 'backend/models', 'backend/config'], from: 'backend/socket' },
+    { target: 'common', from: ['backend', 'frontend'] },
+    { target: 'backend', from: 'frontend' },
+    { target: 'frontend/src', from: 'backend' },
+];
+
+export default [
+    { ignores: ['frontend/dist', 'frontend/.expo', 'data', 'test-results'] },
+    js.configs.recommended,
+    {
+        plugins: { import: importPlugin },
+        settings: { 'import/ignore': ['node_modules'] },
+        rules: {
+            eqeqeq: ['error', 'always', { null: 'ignore' }],
+            'no-console': 'error',
+            'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+            'no-var': 'error',
+            'prefer-const': 'error',
+            'import/named': 'error',
+            'import/no-cycle': ['error', { ignoreExternal: true }],
+            'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+            'import/order': [
+                'error',
+                {
+                    groups: ['builtin', 'external', 'parent', 'sibling', 'index'],
+                    'newlines-between': 'always',
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
+        },
+    },
+    {
+        ignores: ['frontend/src/**', 'common/**'],
+        languageOptions: { globals: globals.node },
+    },
+    {
+        files: ['scripts/**', 'bench/**', 'backend/cli.js', 'backend/commands/**'],
+        rules: { 'no-console': 'off' },
+    },
+    {
+        files: ['frontend/**'],
+        plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
+        languageOptions: {
+            parserOptions: { ecmaFeatures: { jsx: true } },
+            globals: reactNative.environments['react-native'].globals,
+        },
+        settings: { react: { version: 'detect' } },
+        rules: {
+            ...react.configs.recommended.rules,
+            ...react.configs['jsx-runtime'].rules,
+            ...reactHooks.configs.recommended.rules,
+            'react/prop-types': 'off',
+            'react-native/no-color-literals': 'error',
+            'react-native/no-inline-styles': 'error',
+        },
+    },
+    {
+        files: ['frontend/src/**'],
+        ignores: ['**/*.web.js'],
+        languageOptions: { globals: { AbortController: 'readonly' } },
+        rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator'] },
+    },
+    { files: ['**/*.web.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+    { files: ['**/tests/**'], languageOptions: { globals: globals.jest } },
+];

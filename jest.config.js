@@ -1,0 +1,5 @@
+export default {
+    roots: ['<rootDir>/backend', '<rootDir>/common'],
+    testMatch: ['**/tests/**/*.test.js'],
+    transform: {},
+};
