@@ -20,6 +20,7 @@ export const RECEIVED_EVENTS = {
     // Only the devices of the member concerned hear these.
     accountChanged: 'account.changed',
     savedChanged: 'saved.changed',
+    choiceChanged: 'choice.changed',
     readChanged: 'read.changed',
     blocksChanged: 'blocks.changed',
     remindersChanged: 'reminders.changed',
