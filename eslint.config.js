@@ -25,7 +25,7 @@ const zones = [
 ];
 
 export default [
-    { ignores: ['frontend/dist', 'frontend/.expo', 'data', 'test-results'] },
+    { ignores: ['frontend/dist', 'frontend/.expo', 'frontend/generated', 'data', 'test-results'] },
     js.configs.recommended,
     {
         plugins: { import: importPlugin },

@@ -1,5 +1,6 @@
 export const ROLES = ['member', 'editor'];
 export const LANGUAGES = ['system', 'ar', 'en'];
+export const LANGUAGE_DIRECTIONS = { ar: 'rtl', en: 'ltr' };
 export const MESSAGE_TYPES = ['text', 'image', 'video', 'voice', 'file', 'poll'];
 export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '🙏'];
 export const REPORT_REASONS = ['harassment', 'inappropriate', 'spam', 'personal_data', 'other'];

@@ -1,0 +1,78 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const arabic = require('./assets/system-texts/ar.json');
+const english = require('./assets/system-texts/en.json');
+const { version } = require('./package.json');
+
+const NAVY = '#1E3A8A';
+const {
+    APP_ID = 'org.example.youthforum',
+    GOOGLE_MAPS_ANDROID_KEY,
+    GOOGLE_MAPS_IOS_KEY,
+    GOOGLE_SERVICES_DIR = __dirname,
+} = process.env;
+
+const findFirebaseFile = (name) => {
+    const file = path.join(GOOGLE_SERVICES_DIR, name);
+    return fs.existsSync(file) ? file : undefined;
+};
+const androidFirebaseFile = findFirebaseFile('google-services.json');
+const iosFirebaseFile = findFirebaseFile('GoogleService-Info.plist');
+
+// Firebase's plugins fail without both of its files.
+const hasCrashReports = Boolean(androidFirebaseFile && iosFirebaseFile);
+const FIREBASE_PLUGINS = [
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+    '@react-native-firebase/crashlytics',
+    [
+        'expo-build-properties',
+        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+    ],
+];
+
+module.exports = {
+    name: english.ios.CFBundleDisplayName,
+    slug: 'youth-forum',
+    scheme: 'youthforum',
+    version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: './assets/icon.png',
+    locales: { en: './assets/system-texts/en.json', ar: './assets/system-texts/ar.json' },
+    ios: {
+        bundleIdentifier: APP_ID,
+        googleServicesFile: iosFirebaseFile,
+        config: { googleMapsApiKey: GOOGLE_MAPS_IOS_KEY, usesNonExemptEncryption: false },
+        infoPlist: { ...english.ios, CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+        package: APP_ID,
+        googleServicesFile: androidFirebaseFile,
+        config: { googleMaps: { apiKey: GOOGLE_MAPS_ANDROID_KEY } },
+        adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
+        permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+        // A cloud backup would carry the chat's cache and contact data off the phone.
+        allowBackup: false,
+    },
+    web: { bundler: 'metro', output: 'single' },
+    plugins: [
+        [
+            'expo-splash-screen',
+            { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY },
+        ],
+        ['expo-notifications', { icon: './assets/mark.png', color: NAVY }],
+        ['expo-secure-store', { faceIDPermission: false }],
+        'expo-av',
+        'expo-image-picker',
+        'expo-video',
+        ...(hasCrashReports ? FIREBASE_PLUGINS : []),
+    ],
+    extra: {
+        hasCrashReports,
+        hasMapsKey: {
+            android: Boolean(GOOGLE_MAPS_ANDROID_KEY),
+            ios: Boolean(GOOGLE_MAPS_IOS_KEY),
+        },
+    },
+};

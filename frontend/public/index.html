@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
+        <meta name="theme-color" content="#1E3A8A" />
+        <title>%WEB_TITLE%</title>
+        <link rel="manifest" href="/manifest.json" />
+        <link rel="icon" href="/icon-192.png" />
+        <link rel="apple-touch-icon" href="/icon-192.png" />
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                margin: 0;
+                overflow: hidden;
+                overscroll-behavior: none;
+            }
+            #root {
+                display: flex;
+            }
+            #root:empty {
+                background: #1e3a8a url('/icon-192.png') center / 96px no-repeat;
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>This app needs JavaScript. يحتاج هذا التطبيق إلى JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>

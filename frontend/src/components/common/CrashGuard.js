@@ -1,0 +1,28 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { reportCrash } from '../../services/device/crashReports';
+import { restartApp } from '../../services/device/restart';
+import PillButton from '../ui/PillButton';
+
+import BlankSlate from './BlankSlate';
+
+const CrashGuard = ({ children }) => {
+    const { t } = useTranslation();
+    const apology = (
+        <BlankSlate
+            icon="emoticon-sad-outline"
+            title={t('common.crashed')}
+            help={t('common.crashedHelp')}
+        >
+            <PillButton label={t('common.restart')} onPress={restartApp} />
+        </BlankSlate>
+    );
+    return (
+        <ErrorBoundary fallback={apology} onError={reportCrash}>
+            {children}
+        </ErrorBoundary>
+    );
+};
+
+export default CrashGuard;

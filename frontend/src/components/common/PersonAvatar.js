@@ -1,0 +1,3 @@
+const PersonAvatar = () => null;
+
+export default PersonAvatar;

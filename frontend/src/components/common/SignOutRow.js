@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { signOut } from '../../store/accountLifecycle';
+import { selectUnsentReminderCount } from '../../store/reminders/remindersSlice';
+import { selectUnsentCount } from '../../store/room/roomSelectors';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import MenuRow from '../ui/MenuRow';
+
+/** Signs out, after a warning if that would delete unsent work. */
+const SignOutRow = () => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const messageCount = useSelector(selectUnsentCount);
+    const reminderCount = useSelector(selectUnsentReminderCount);
+    const [isWarning, setWarning] = useState(false);
+    const leave = () => dispatch(signOut());
+
+    return (
+        <>
+            <MenuRow
+                icon="logout"
+                label={t('more.signOut')}
+                isDestructive
+                onPress={messageCount + reminderCount > 0 ? () => setWarning(true) : leave}
+            />
+            {isWarning && (
+                <ConfirmDialog
+                    title={t('more.signOutQuestion')}
+                    text={
+                        messageCount
+                            ? t('more.unsentMessages', { count: messageCount })
+                            : t('more.unsentReminders')
+                    }
+                    confirmLabel={t('more.signOutAnyway')}
+                    isDestructive
+                    onConfirm={leave}
+                    onClose={() => setWarning(false)}
+                />
+            )}
+        </>
+    );
+};
+
+export default SignOutRow;

@@ -1,0 +1,44 @@
+export const TABS = {
+    news: 'NewsTab',
+    gathering: 'GatheringTab',
+    chat: 'ChatTab',
+    reminders: 'RemindersTab',
+    more: 'MoreTab',
+};
+
+export const SCREENS = {
+    visitor: 'Visitor',
+    homeTabs: 'HomeTabs',
+    signIn: 'SignIn',
+    createAccount: 'CreateAccount',
+    forgotPassword: 'ForgotPassword',
+    newPassword: 'NewPassword',
+    confirmEmail: 'ConfirmEmail',
+    communityRules: 'CommunityRules',
+
+    newsList: 'NewsList',
+    newsItem: 'NewsItem',
+    newsEditor: 'NewsEditor',
+
+    gatherings: 'Gatherings',
+    coverage: 'Coverage',
+    gatheringEditor: 'GatheringEditor',
+
+    generalRoom: 'GeneralRoom',
+    pollComposer: 'PollComposer',
+
+    reminderList: 'ReminderList',
+    reminderForm: 'ReminderForm',
+
+    moreMenu: 'MoreMenu',
+    myProfile: 'MyProfile',
+    changeEmail: 'ChangeEmail',
+    deleteAccount: 'DeleteAccount',
+    savedMessages: 'SavedMessages',
+    settings: 'Settings',
+    blockedMembers: 'BlockedMembers',
+    claimEditor: 'ClaimEditor',
+    memberList: 'MemberList',
+    openReports: 'OpenReports',
+    forumSettings: 'ForumSettings',
+};

@@ -1,0 +1,63 @@
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDispatch, useStore } from 'react-redux';
+
+import { checkFields } from '../../../common/rules';
+import { draftChanged, draftDiscarded, selectDraft } from '../store/draftsSlice';
+
+const toErrors = (problems) =>
+    Object.fromEntries(
+        Object.entries(problems).map(([name, problem]) => [name, { type: problem.code, problem }])
+    );
+
+/**
+ * A react-hook-form form that is checked by the shared `fields`, then by `findProblems(values)`.
+ * `onSubmit` gets the cleaned values; what it throws shows beside its field, or as `failure`.
+ * With a `draftName`, what is typed outlives the screen and a restart until it is submitted.
+ */
+export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName, onSubmit }) => {
+    const store = useStore();
+    const dispatch = useDispatch();
+    const [failure, setFailure] = useState(null);
+    const [isDone, setDone] = useState(false);
+    const isBusy = useRef(false);
+
+    const form = useForm({
+        defaultValues: { ...defaultValues, ...selectDraft(store.getState(), draftName) },
+        resolver: (input) => {
+            const { values, problems = findProblems?.(values) } = checkFields(fields, input);
+            return problems ? { values: {}, errors: toErrors(problems) } : { values, errors: {} };
+        },
+    });
+
+    useEffect(() => {
+        if (!draftName) return;
+        // A copy, since the store freezes what it holds.
+        const keep = (values) =>
+            dispatch(draftChanged({ name: draftName, value: JSON.parse(JSON.stringify(values)) }));
+        return form.watch(keep).unsubscribe;
+    }, [dispatch, draftName, form]);
+
+    const send = async (values) => {
+        try {
+            await onSubmit(values);
+            if (draftName) dispatch(draftDiscarded(draftName));
+            setDone(true);
+        } catch (error) {
+            const errors = Object.entries(toErrors(error.fields ?? {}));
+            const shown = errors.filter(([name]) => name in defaultValues);
+            shown.forEach(([name, fieldError]) => form.setError(name, fieldError));
+            if (shown.length === 0) setFailure(error);
+        }
+    };
+
+    const submit = async () => {
+        if (isBusy.current) return;
+        isBusy.current = true;
+        setFailure(null);
+        await form.handleSubmit(send)();
+        isBusy.current = false;
+    };
+
+    return { ...form, submit, failure, isDone, isSubmitting: form.formState.isSubmitting };
+};

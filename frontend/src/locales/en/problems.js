@@ -1,0 +1,18 @@
+export default {
+    required: 'Fill this in',
+    malformed: 'This isn’t valid',
+    email: 'Enter an address like name@example.org',
+    email_taken: 'This email already has an account',
+    phone: 'Enter a number of 6 to 15 digits',
+    wrong_password: 'That isn’t your password',
+    too_few_characters_one: 'At least {{count}} character',
+    too_few_characters_other: 'At least {{count}} characters',
+    too_many_characters_one: 'At most {{count}} character',
+    too_many_characters_other: 'At most {{count}} characters',
+    too_few_items: 'Add at least {{count}}',
+    too_many_items: 'Add at most {{count}}',
+    repeated: 'This is already in the list',
+    out_of_range: 'Enter a number from {{min}} to {{max}}',
+    past_time: 'Choose a later time',
+    ends_before_start: 'The end must come after the start',
+};

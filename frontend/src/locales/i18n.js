@@ -1,0 +1,19 @@
+// Hermes has no Intl.PluralRules, and Arabic has six plural forms.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import ar from './ar';
+import en from './en';
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+    resources: { ar: { translation: ar }, en: { translation: en } },
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    interpolation: { escapeValue: false },
+});
+
+export default i18n;

@@ -1,0 +1,28 @@
+import { lazy } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SCREENS } from '../constants/screens';
+
+import { Stack, STACK_PROPS } from './featureStack';
+
+const GeneralRoomScreen = lazy(() => import('../screens/chat/GeneralRoomScreen'));
+
+export const CHAT_LINKS = {
+    initialRouteName: SCREENS.generalRoom,
+    screens: { [SCREENS.generalRoom]: 'chat' },
+};
+
+const ChatNavigator = () => {
+    const { t } = useTranslation();
+    return (
+        <Stack.Navigator {...STACK_PROPS}>
+            <Stack.Screen
+                name={SCREENS.generalRoom}
+                component={GeneralRoomScreen}
+                options={{ title: t('common.tabs.chat'), headerShown: false }}
+            />
+        </Stack.Navigator>
+    );
+};
+
+export default ChatNavigator;

@@ -1,0 +1,101 @@
+import {
+    DefaultTheme,
+    NavigationContainer,
+    useNavigationContainerRef,
+} from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { lazy } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { SCREENS } from '../constants/screens';
+import { colors } from '../constants/theme';
+import { useDirection } from '../hooks/useDirection';
+import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
+import { selectAccountId } from '../store/accountSlice';
+
+import { Stack, STACK_PROPS } from './featureStack';
+import HomeTabsNavigator, { HOME_LINKS } from './HomeTabsNavigator';
+import VisitorNavigator, { VISITOR_LINKS } from './VisitorNavigator';
+
+const NewPasswordScreen = lazy(() => import('../screens/auth/NewPasswordScreen'));
+const ConfirmEmailScreen = lazy(() => import('../screens/auth/ConfirmEmailScreen'));
+
+const THEME = {
+    ...DefaultTheme,
+    colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.border,
+        notification: colors.error,
+    },
+};
+
+const LINKING = {
+    prefixes: ['youthforum://'],
+    config: {
+        path: 'app',
+        screens: {
+            [SCREENS.visitor]: VISITOR_LINKS,
+            [SCREENS.homeTabs]: HOME_LINKS,
+            [SCREENS.newPassword]: 'reset-password',
+            [SCREENS.confirmEmail]: 'confirm-email',
+        },
+    },
+};
+
+const HEADLESS = { headerShown: false };
+
+const ForumNavigation = ({ initialState }) => {
+    const { t } = useTranslation();
+    const accountId = useSelector(selectAccountId);
+    const navigationRef = useNavigationContainerRef();
+    useInterfaceLanguage(navigationRef);
+
+    const formatTitle = (options) =>
+        [options?.title, t('common.appName')].filter(Boolean).join(' · ');
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={THEME}
+            direction={useDirection()}
+            linking={LINKING}
+            initialState={initialState}
+            documentTitle={{ formatter: formatTitle }}
+        >
+            <StatusBar style="dark" />
+            {/* A link that needs a sign-in opens once the member has signed in. */}
+            <Stack.Navigator {...STACK_PROPS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+                {accountId ? (
+                    <Stack.Screen
+                        name={SCREENS.homeTabs}
+                        navigationKey={accountId}
+                        component={HomeTabsNavigator}
+                        options={HEADLESS}
+                    />
+                ) : (
+                    <Stack.Screen
+                        name={SCREENS.visitor}
+                        component={VisitorNavigator}
+                        options={HEADLESS}
+                    />
+                )}
+                <Stack.Screen
+                    name={SCREENS.newPassword}
+                    component={NewPasswordScreen}
+                    options={{ title: t('auth.newPasswordTitle') }}
+                />
+                <Stack.Screen
+                    name={SCREENS.confirmEmail}
+                    component={ConfirmEmailScreen}
+                    options={{ title: t('auth.confirmEmailTitle') }}
+                />
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+};
+
+export default ForumNavigation;

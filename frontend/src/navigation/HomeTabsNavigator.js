@@ -1,0 +1,99 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import Glyph from '../components/ui/Glyph';
+import { TABS } from '../constants/screens';
+import { colors } from '../constants/theme';
+import { selectUnreadCount } from '../store/room/roomSelectors';
+import { selectOpenReportCount } from '../store/safety/safetySlice';
+import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
+
+import ChatNavigator, { CHAT_LINKS } from './ChatNavigator';
+import GatheringNavigator, { GATHERING_LINKS } from './GatheringNavigator';
+import MoreNavigator, { MORE_LINKS } from './MoreNavigator';
+import NewsNavigator, { NEWS_LINKS } from './NewsNavigator';
+import RemindersNavigator, { REMINDER_LINKS } from './RemindersNavigator';
+
+const Tab = createBottomTabNavigator();
+
+const LARGEST_BADGE = 99;
+
+const HOME_TABS = [
+    {
+        id: 'news',
+        stack: NewsNavigator,
+        links: NEWS_LINKS,
+        icons: ['newspaper-variant', 'newspaper-variant-outline'],
+    },
+    {
+        id: 'gathering',
+        stack: GatheringNavigator,
+        links: GATHERING_LINKS,
+        icons: ['account-group', 'account-group-outline'],
+    },
+    { id: 'chat', stack: ChatNavigator, links: CHAT_LINKS, icons: ['chat', 'chat-outline'] },
+    {
+        id: 'reminders',
+        stack: RemindersNavigator,
+        links: REMINDER_LINKS,
+        icons: ['bell', 'bell-outline'],
+    },
+    {
+        id: 'more',
+        stack: MoreNavigator,
+        links: MORE_LINKS,
+        icons: ['dots-horizontal-circle', 'dots-horizontal-circle-outline'],
+    },
+];
+
+export const HOME_LINKS = {
+    screens: Object.fromEntries(HOME_TABS.map(({ id, links }) => [TABS[id], links])),
+};
+
+const HomeTabsNavigator = () => {
+    const { t } = useTranslation();
+    const { bottom } = useSafeAreaInsets();
+    const counts = {
+        chat: useSelector(selectUnreadCount),
+        more: useSelector(selectOpenReportCount),
+    };
+
+    const getOptions = ({ id, icons: [filled, outline] }) => {
+        const title = t(`common.tabs.${id}`);
+        const count = counts[id];
+        return {
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarBadge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count || undefined,
+            tabBarIcon: ({ focused, color }) => (
+                <Glyph name={focused ? filled : outline} color={color} />
+            ),
+        };
+    };
+
+    return (
+        <Tab.Navigator
+            screenOptions={{
+                headerShown: false,
+                tabBarInactiveTintColor: colors.textMuted,
+                tabBarLabelPosition: 'below-icon',
+                tabBarAllowFontScaling: false,
+                tabBarLabelStyle: styles.label,
+                tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+            }}
+        >
+            {HOME_TABS.map((tab) => (
+                <Tab.Screen
+                    key={tab.id}
+                    name={TABS[tab.id]}
+                    component={tab.stack}
+                    options={getOptions(tab)}
+                />
+            ))}
+        </Tab.Navigator>
+    );
+};
+
+export default HomeTabsNavigator;

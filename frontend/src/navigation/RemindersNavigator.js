@@ -1,0 +1,28 @@
+import { lazy } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SCREENS } from '../constants/screens';
+
+import { Stack, STACK_PROPS } from './featureStack';
+
+const ReminderListScreen = lazy(() => import('../screens/reminders/ReminderListScreen'));
+
+export const REMINDER_LINKS = {
+    initialRouteName: SCREENS.reminderList,
+    screens: { [SCREENS.reminderList]: 'reminders' },
+};
+
+const RemindersNavigator = () => {
+    const { t } = useTranslation();
+    return (
+        <Stack.Navigator {...STACK_PROPS}>
+            <Stack.Screen
+                name={SCREENS.reminderList}
+                component={ReminderListScreen}
+                options={{ title: t('common.tabs.reminders'), headerShown: false }}
+            />
+        </Stack.Navigator>
+    );
+};
+
+export default RemindersNavigator;

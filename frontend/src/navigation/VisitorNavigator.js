@@ -1,0 +1,59 @@
+import { lazy, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { SCREENS } from '../constants/screens';
+import SignInScreen from '../screens/auth/SignInScreen';
+import { loadForum } from '../store/forumSlice';
+
+import { Stack, STACK_PROPS } from './featureStack';
+
+const CreateAccountScreen = lazy(() => import('../screens/auth/CreateAccountScreen'));
+const ForgotPasswordScreen = lazy(() => import('../screens/auth/ForgotPasswordScreen'));
+const CommunityRulesScreen = lazy(() => import('../screens/more/CommunityRulesScreen'));
+
+export const VISITOR_LINKS = {
+    initialRouteName: SCREENS.signIn,
+    screens: {
+        [SCREENS.signIn]: 'sign-in',
+        [SCREENS.createAccount]: 'register',
+        [SCREENS.forgotPassword]: 'forgot-password',
+        [SCREENS.communityRules]: 'register/rules',
+    },
+};
+
+const VisitorNavigator = () => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+
+    useEffect(() => {
+        dispatch(loadForum());
+    }, [dispatch]);
+
+    return (
+        <Stack.Navigator {...STACK_PROPS}>
+            <Stack.Screen
+                name={SCREENS.signIn}
+                component={SignInScreen}
+                options={{ title: t('auth.signIn'), headerShown: false }}
+            />
+            <Stack.Screen
+                name={SCREENS.createAccount}
+                component={CreateAccountScreen}
+                options={{ title: t('auth.register') }}
+            />
+            <Stack.Screen
+                name={SCREENS.forgotPassword}
+                component={ForgotPasswordScreen}
+                options={{ title: t('auth.forgot') }}
+            />
+            <Stack.Screen
+                name={SCREENS.communityRules}
+                component={CommunityRulesScreen}
+                options={{ title: t('more.communityRules') }}
+            />
+        </Stack.Navigator>
+    );
+};
+
+export default VisitorNavigator;

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { REGISTRATION_FIELDS } from '../../../../common/fields';
+import { TEXT_LIMITS } from '../../../../common/limits';
+import FormField from '../../components/common/FormField';
+import ScrollPage from '../../components/common/ScrollPage';
+import SubmitButton from '../../components/common/SubmitButton';
+import AppText from '../../components/ui/AppText';
+import Callout from '../../components/ui/Callout';
+import Panel from '../../components/ui/Panel';
+import PillButton from '../../components/ui/PillButton';
+import { SCREENS } from '../../constants/screens';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { createAccount } from '../../store/accountLifecycle';
+import { selectForum } from '../../store/forumSlice';
+
+const CreateAccountScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const { registrationOpen } = useSelector(selectForum);
+    const form = useCheckedForm({
+        fields: REGISTRATION_FIELDS,
+        defaultValues: { displayName: '', email: '', phone: '', password: '' },
+        onSubmit: (details) => dispatch(createAccount(details)),
+    });
+    const leadsTo = (name) => ({
+        enterKeyHint: 'next',
+        onSubmitEditing: () => form.setFocus(name),
+    });
+
+    return (
+        <ScrollPage>
+            {!registrationOpen && !form.failure && (
+                <Callout look="warning" text={t('failures.registration_closed')} />
+            )}
+            <Panel isPadded>
+                <FormField
+                    form={form}
+                    name="displayName"
+                    autoComplete="name"
+                    label={t('auth.displayName')}
+                    hint={t('auth.displayNameHint')}
+                    {...leadsTo('email')}
+                />
+                <FormField
+                    form={form}
+                    name="email"
+                    kind="email"
+                    label={t('auth.email')}
+                    {...leadsTo('phone')}
+                />
+                <FormField
+                    form={form}
+                    name="phone"
+                    kind="phone"
+                    label={t('auth.phone')}
+                    hint={t('auth.contactPrivacy')}
+                    {...leadsTo('password')}
+                />
+                <FormField
+                    form={form}
+                    name="password"
+                    kind="newPassword"
+                    label={t('auth.password')}
+                    hint={t('problems.too_few_characters', { count: TEXT_LIMITS.password.min })}
+                    submitsForm
+                />
+                <SubmitButton form={form} label={t('auth.createAccount')} />
+            </Panel>
+            <AppText variant="small" tone="muted" isCentred>
+                {t('auth.acceptsRules')}
+            </AppText>
+            <PillButton
+                look="plain"
+                icon="shield-check-outline"
+                label={t('more.communityRules')}
+                onPress={() => navigation.navigate(SCREENS.communityRules)}
+            />
+        </ScrollPage>
+    );
+};
+
+export default CreateAccountScreen;

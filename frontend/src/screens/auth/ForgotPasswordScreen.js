@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { RESET_REQUEST_FIELDS } from '../../../../common/fields';
+import FormField from '../../components/common/FormField';
+import MailedLinkForm from '../../components/common/MailedLinkForm';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { requestResetLink } from '../../services/api/accountService';
+
+const ForgotPasswordScreen = () => {
+    const { t } = useTranslation();
+    const form = useCheckedForm({
+        fields: RESET_REQUEST_FIELDS,
+        defaultValues: { email: '' },
+        onSubmit: requestResetLink,
+    });
+    return (
+        <MailedLinkForm form={form} texts="auth.reset">
+            <FormField form={form} name="email" kind="email" label={t('auth.email')} submitsForm />
+        </MailedLinkForm>
+    );
+};
+
+export default ForgotPasswordScreen;

@@ -1,0 +1,94 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { CREDENTIAL_FIELDS } from '../../../../common/fields';
+import mark from '../../../assets/welcome-mark.png';
+import FormField from '../../components/common/FormField';
+import LanguageSwitch from '../../components/common/LanguageSwitch';
+import LightStatusBar from '../../components/common/LightStatusBar';
+import ScrollPage from '../../components/common/ScrollPage';
+import SubmitButton from '../../components/common/SubmitButton';
+import AppText from '../../components/ui/AppText';
+import Callout from '../../components/ui/Callout';
+import Panel from '../../components/ui/Panel';
+import PillButton from '../../components/ui/PillButton';
+import { SCREENS } from '../../constants/screens';
+import { colors } from '../../constants/theme';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { signIn } from '../../store/accountLifecycle';
+import { selectClosedBecause } from '../../store/accountSlice';
+import { styles } from '../../styles/screens/auth/SignInScreenStyles';
+
+const SignInScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const { top, bottom } = useSafeAreaInsets();
+    const closedBecause = useSelector(selectClosedBecause);
+    const form = useCheckedForm({
+        fields: CREDENTIAL_FIELDS,
+        defaultValues: { email: '', password: '' },
+        onSubmit: (credentials) => dispatch(signIn(credentials)),
+    });
+
+    return (
+        <LinearGradient
+            colors={[colors.primary, colors.secondary]}
+            style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}
+        >
+            <LightStatusBar />
+            <ScrollPage>
+                <LanguageSwitch />
+                <View style={styles.body}>
+                    <View style={styles.welcome}>
+                        <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />
+                        <AppText role="heading" variant="display" tone="inverse" isCentred>
+                            {t('common.appName')}
+                        </AppText>
+                        <AppText tone="inverse" isCentred>
+                            {t('auth.tagline')}
+                        </AppText>
+                    </View>
+                    <Panel isPadded style={styles.card}>
+                        {closedBecause && !form.failure && (
+                            <Callout look="warning" text={t(`failures.${closedBecause}`)} />
+                        )}
+                        <FormField
+                            form={form}
+                            name="email"
+                            kind="email"
+                            autoComplete="username"
+                            label={t('auth.email')}
+                            enterKeyHint="next"
+                            onSubmitEditing={() => form.setFocus('password')}
+                        />
+                        <FormField
+                            form={form}
+                            name="password"
+                            kind="password"
+                            label={t('auth.password')}
+                            enterKeyHint="go"
+                            submitsForm
+                        />
+                        <SubmitButton form={form} label={t('auth.signIn')} />
+                        <PillButton
+                            look="outlined"
+                            label={t('auth.register')}
+                            onPress={() => navigation.navigate(SCREENS.createAccount)}
+                        />
+                        <PillButton
+                            look="plain"
+                            label={t('auth.forgot')}
+                            style={styles.forgot}
+                            onPress={() => navigation.navigate(SCREENS.forgotPassword)}
+                        />
+                    </Panel>
+                </View>
+            </ScrollPage>
+        </LinearGradient>
+    );
+};
+
+export default SignInScreen;

@@ -1,0 +1,3 @@
+const GeneralRoomScreen = () => null;
+
+export default GeneralRoomScreen;

@@ -1,0 +1,3 @@
+const SavedMessagesScreen = () => null;
+
+export default SavedMessagesScreen;

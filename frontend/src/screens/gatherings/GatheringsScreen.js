@@ -1,0 +1,3 @@
+const GatheringsScreen = () => null;
+
+export default GatheringsScreen;

@@ -1,0 +1,3 @@
+const BlockedMembersScreen = () => null;
+
+export default BlockedMembersScreen;

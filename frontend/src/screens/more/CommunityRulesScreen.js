@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import ForumContact from '../../components/common/ForumContact';
+import ScrollPage from '../../components/common/ScrollPage';
+import Panel from '../../components/ui/Panel';
+import WrittenText from '../../components/ui/WrittenText';
+import { selectForum } from '../../store/forumSlice';
+
+const CommunityRulesScreen = () => {
+    const { t } = useTranslation();
+    const { rules } = useSelector(selectForum);
+    // Paragraph by paragraph, since editors may write the rules in both languages.
+    const paragraphs = (rules ?? t('more.builtInRules')).split(/\n{2,}/);
+    return (
+        <ScrollPage>
+            <Panel isPadded>
+                {paragraphs.map((paragraph, index) => (
+                    <WrittenText key={index} selectable text={paragraph} />
+                ))}
+                <ForumContact />
+            </Panel>
+        </ScrollPage>
+    );
+};
+
+export default CommunityRulesScreen;

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { FORUM_FIELDS } from '../../../../common/fields';
+import { TEXT_LIMITS } from '../../../../common/limits';
+import FormField from '../../components/common/FormField';
+import ScrollPage from '../../components/common/ScrollPage';
+import SubmitButton from '../../components/common/SubmitButton';
+import Panel from '../../components/ui/Panel';
+import SwitchRow from '../../components/ui/SwitchRow';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useNotices } from '../../hooks/useNotices';
+import { saveForum, selectForum } from '../../store/forumSlice';
+import { styles } from '../../styles/screens/more/ForumSettingsScreenStyles';
+
+const ForumSettingsScreen = () => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const { notify, notifyFailure } = useNotices();
+    const { rules, contact, registrationOpen } = useSelector(selectForum);
+    const form = useCheckedForm({
+        fields: { rules: FORUM_FIELDS.rules, contact: FORUM_FIELDS.contact },
+        defaultValues: { rules, contact },
+        draftName: 'forum',
+        onSubmit: async (changes) => {
+            await dispatch(saveForum(changes));
+            notify(t('common.saved'));
+        },
+    });
+
+    return (
+        <ScrollPage>
+            <Panel>
+                <SwitchRow
+                    icon="account-plus-outline"
+                    label={t('more.registrationOpen')}
+                    hint={t('more.registrationOpenHint')}
+                    isOn={registrationOpen}
+                    onChange={(isOn) =>
+                        dispatch(saveForum({ registrationOpen: isOn })).catch(notifyFailure)
+                    }
+                />
+            </Panel>
+            <Panel isPadded>
+                <FormField
+                    form={form}
+                    name="contact"
+                    autoCapitalize="none"
+                    label={t('more.contact')}
+                    hint={t('more.contactHint')}
+                />
+                <FormField
+                    form={form}
+                    name="rules"
+                    label={t('more.communityRules')}
+                    hint={t('more.rulesHint')}
+                    max={TEXT_LIMITS.communityRules.max}
+                    multiline
+                    style={styles.rules}
+                />
+                <SubmitButton form={form} label={t('common.save')} />
+            </Panel>
+        </ScrollPage>
+    );
+};
+
+export default ForumSettingsScreen;

@@ -1,0 +1,59 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { TEXT_LIMITS } from '../../../../common/limits';
+import ListStandIn from '../../components/common/ListStandIn';
+import MemberCard from '../../components/common/MemberCard';
+import OutlinedInput from '../../components/ui/OutlinedInput';
+import { useNotices } from '../../hooks/useNotices';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useSettledValue } from '../../hooks/useSettledValue';
+import { fetchMembers, patchMember } from '../../services/api/organiserService';
+import { styles } from '../../styles/screens/more/MemberListScreenStyles';
+
+const MemberListScreen = () => {
+    const { t } = useTranslation();
+    const { notifyFailure } = useNotices();
+    const [search, setSearch] = useState('');
+    const q = useSettledValue(search.trim()) || undefined;
+    const members = usePagedList(useCallback((cursor) => fetchMembers({ q, cursor }), [q]));
+
+    const change = (id, changes) =>
+        patchMember(id, changes).then(members.replaceItem, notifyFailure);
+
+    return (
+        <>
+            <View style={styles.search}>
+                <OutlinedInput
+                    label={t('more.searchMembers')}
+                    placeholder={t('more.searchMembers')}
+                    inputMode="search"
+                    autoCapitalize="none"
+                    maxLength={TEXT_LIMITS.search.max}
+                    value={search}
+                    onChangeText={setSearch}
+                />
+            </View>
+            <FlatList
+                data={members.failure ? [] : members.items}
+                renderItem={({ item }) => <MemberCard member={item} onChange={change} />}
+                contentContainerStyle={styles.list}
+                keyboardShouldPersistTaps="handled"
+                onEndReached={members.loadMore}
+                ListEmptyComponent={
+                    <ListStandIn
+                        isLoading={members.isLoading}
+                        failure={members.failure}
+                        onRetry={members.reload}
+                        icon="account-search-outline"
+                        title={t('more.noMembers')}
+                        help={t('more.noMembersHelp')}
+                    />
+                }
+            />
+        </>
+    );
+};
+
+export default MemberListScreen;

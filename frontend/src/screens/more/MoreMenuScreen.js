@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import AccountCard from '../../components/common/AccountCard';
+import ScrollPage from '../../components/common/ScrollPage';
+import SignOutRow from '../../components/common/SignOutRow';
+import TabHeading from '../../components/common/TabHeading';
+import AppText from '../../components/ui/AppText';
+import Glyph from '../../components/ui/Glyph';
+import MenuRow from '../../components/ui/MenuRow';
+import Panel from '../../components/ui/Panel';
+import { SCREENS } from '../../constants/screens';
+import { selectIsEditor } from '../../store/accountSlice';
+import { selectForum } from '../../store/forumSlice';
+import { selectOpenReportCount } from '../../store/safety/safetySlice';
+import { styles } from '../../styles/screens/more/MoreMenuScreenStyles';
+
+const MoreMenuScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const isEditor = useSelector(selectIsEditor);
+    const { needsEditor } = useSelector(selectForum);
+    const openReportCount = useSelector(selectOpenReportCount);
+
+    const link = (id, icon, count) => (
+        <MenuRow
+            icon={icon}
+            label={t(`more.${id}`)}
+            onPress={() => navigation.navigate(SCREENS[id])}
+        >
+            {count > 0 && <Badge style={styles.badge}>{count}</Badge>}
+            <Glyph name="chevron-right" />
+        </MenuRow>
+    );
+
+    return (
+        <>
+            <TabHeading title={t('common.tabs.more')} />
+            <ScrollPage>
+                <AccountCard />
+                {needsEditor && <Panel>{link('claimEditor', 'key-outline')}</Panel>}
+                <Panel>
+                    {link('myProfile', 'account-outline')}
+                    {link('savedMessages', 'bookmark-outline')}
+                    {link('settings', 'cog-outline')}
+                    {link('communityRules', 'shield-check-outline')}
+                </Panel>
+                {isEditor && (
+                    <>
+                        <AppText role="heading" variant="label" tone="muted">
+                            {t('more.forEditors')}
+                        </AppText>
+                        <Panel>
+                            {link('openReports', 'flag-outline', openReportCount)}
+                            {link('memberList', 'account-multiple-outline')}
+                            {link('forumSettings', 'tune-variant')}
+                        </Panel>
+                    </>
+                )}
+                <Panel>
+                    <SignOutRow />
+                </Panel>
+            </ScrollPage>
+        </>
+    );
+};
+
+export default MoreMenuScreen;

@@ -1,0 +1,3 @@
+const OpenReportsScreen = () => null;
+
+export default OpenReportsScreen;

@@ -1,0 +1,3 @@
+const NewsListScreen = () => null;
+
+export default NewsListScreen;

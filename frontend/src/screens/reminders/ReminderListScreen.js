@@ -1,0 +1,3 @@
+const ReminderListScreen = () => null;
+
+export default ReminderListScreen;

@@ -1,0 +1,2 @@
+// Phones get new versions from their app store.
+export const watchForNewVersion = () => {};

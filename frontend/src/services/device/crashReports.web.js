@@ -1,0 +1,2 @@
+// Crashlytics has no web client; React logs the error to the console.
+export const reportCrash = async () => {};

@@ -1,0 +1,16 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'refreshToken';
+
+// The outbox may still be sending when the phone locks.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const TOKEN_DELIVERY = {};
+
+export const getRefreshProof = async () => ({
+    refreshToken: await SecureStore.getItemAsync(KEY, OPTIONS),
+});
+
+export const keepRefreshToken = (token) => SecureStore.setItemAsync(KEY, token, OPTIONS);
+
+export const forgetRefreshToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);

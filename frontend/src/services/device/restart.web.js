@@ -1,0 +1,1 @@
+export const restartApp = () => window.location.reload();

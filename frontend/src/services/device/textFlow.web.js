@@ -1,0 +1,3 @@
+export const getTextFlow = (direction) => ({ dir: direction, style: { textAlign: 'start' } });
+
+export const getInputFlow = getTextFlow;

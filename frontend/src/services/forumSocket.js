@@ -1,0 +1,76 @@
+import { io } from 'socket.io-client';
+
+import { Failure } from '../utils/failures';
+
+import { getAccessToken } from './api/signInKeeper';
+import { SERVER_URL } from './device/serverAddress';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+const REFUSAL_PAUSE_MS = 2000;
+const BACK_OFF = { reconnectionDelay: 500, reconnectionDelayMax: 10_000 };
+
+let refusedToken = null;
+let presentedToken = null;
+let restart = null;
+
+// Closing the engine makes Socket.IO try again by itself, with its back-off.
+const presentToken = (present) => {
+    const { engine } = socket.io;
+    getAccessToken(refusedToken).then(
+        (token) => {
+            presentedToken = token;
+            if (engine === socket.io.engine) present({ token });
+        },
+        () => engine.close()
+    );
+};
+
+const socket = io(SERVER_URL, {
+    transports: ['websocket'],
+    autoConnect: false,
+    auth: presentToken,
+    ...BACK_OFF,
+});
+
+export const disconnectSocket = () => {
+    clearTimeout(restart);
+    socket.disconnect();
+};
+
+/** Connects now, without waiting out the back-off. */
+export const connectSocket = () => {
+    if (socket.connected) return;
+    disconnectSocket();
+    socket.connect();
+};
+
+/** Gives a function that stops listening. */
+export const onServerEvent = (event, listener) => {
+    socket.on(event, listener);
+    return () => socket.off(event, listener);
+};
+
+/** Gives the acknowledgement, or throws a Failure. Nothing is buffered: that is the outbox's job. */
+export const sendToServer = async (event, payload) => {
+    const answer =
+        socket.connected &&
+        (await socket
+            .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+            .emitWithAck(event, payload)
+            .catch(() => {
+                // A silent link is a dead one, and waiting for the heartbeat to say so is slow.
+                if (socket.connected) socket.io.engine.close();
+            }));
+    if (!answer?.ok) throw new Failure(answer?.error ?? { code: 'unreachable' });
+    return answer;
+};
+
+// Socket.IO gives up when the server refuses or ends a connection. A new token either lets the
+// socket in again or shows that the sign-in has ended.
+const startOver = (delay) => {
+    refusedToken = presentedToken;
+    restart = setTimeout(connectSocket, delay);
+};
+
+socket.on('disconnect', (reason) => reason === 'io server disconnect' && startOver(0));
+socket.on('connect_error', () => socket.active || startOver(REFUSAL_PAUSE_MS));

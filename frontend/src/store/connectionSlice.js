@@ -1,0 +1,28 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { accountClosed } from './accountActions';
+
+export const connectionSlice = createSlice({
+    name: 'connection',
+    initialState: { hasNetwork: true, socket: 'connecting' },
+    reducers: {
+        networkChanged: (state, { payload: hasNetwork }) => {
+            if (hasNetwork !== state.hasNetwork) return { hasNetwork, socket: 'connecting' };
+        },
+        socketChanged: (state, { payload }) => {
+            state.socket = payload;
+        },
+    },
+    extraReducers: (builder) =>
+        builder.addCase(accountClosed, (state) => {
+            state.socket = 'connecting';
+        }),
+    selectors: {
+        selectHasNetwork: (state) => state.hasNetwork,
+        /** 'offline', 'connecting', 'unreachable' or 'connected'. */
+        selectConnectionStatus: (state) => (state.hasNetwork ? state.socket : 'offline'),
+    },
+});
+
+export const { networkChanged, socketChanged } = connectionSlice.actions;
+export const { selectHasNetwork, selectConnectionStatus } = connectionSlice.selectors;

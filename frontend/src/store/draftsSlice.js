@@ -1,0 +1,22 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { accountOpened } from './accountActions';
+
+export const draftsSlice = createSlice({
+    name: 'drafts',
+    initialState: {},
+    reducers: {
+        draftChanged: (state, { payload: { name, value } }) => {
+            state[name] = value;
+        },
+        draftDiscarded: (state, { payload: name }) => {
+            delete state[name];
+        },
+    },
+    extraReducers: (builder) =>
+        builder.addCase(accountOpened, (state, { payload }) => payload.stored.drafts ?? state),
+    selectors: { selectDraft: (state, name) => state[name] },
+});
+
+export const { draftChanged, draftDiscarded } = draftsSlice.actions;
+export const { selectDraft } = draftsSlice.selectors;

@@ -1,0 +1,30 @@
+// A feature is all that the store holds and does for one part of a member's app:
+//   slices   reset when the account closes
+//   stored   `{ name, select, trim?, isCache? }`: kept on the device, given back by `accountOpened`
+//   tasks    `(store) => stop`: run while the account is open
+//   erase    `({ accountId, keepsUnsent }) => promise`: removes what it keeps elsewhere on the device
+import { keepAccountFresh } from './accountThunks';
+import { keepConnected } from './connectionTask';
+import { draftsSlice } from './draftsSlice';
+import { gatheringsFeature } from './gatherings/gatheringsFeature';
+import { newsFeature } from './news/newsFeature';
+import { remindersFeature } from './reminders/remindersFeature';
+import { roomFeature } from './room/roomFeature';
+import { safetyFeature } from './safety/safetyFeature';
+
+const baseFeature = {
+    slices: [draftsSlice],
+    stored: [{ name: 'drafts', select: draftsSlice.selectSlice }],
+    tasks: [keepConnected, keepAccountFresh],
+};
+
+const FEATURES = [
+    baseFeature,
+    newsFeature,
+    roomFeature,
+    safetyFeature,
+    gatheringsFeature,
+    remindersFeature,
+];
+
+export const collectFromFeatures = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);

@@ -1,0 +1,31 @@
+import { watchForeground } from '../services/device/foreground';
+import { writeValue } from '../services/device/keyValueStore';
+
+import { stopAll, watchState } from './watching';
+
+const WRITE_DELAY_MS = 400;
+
+const unwritten = new Map();
+let timer = null;
+
+/** Writes now all that is waiting. What cannot be written stays in memory for the next change. */
+export const flushStoredState = () => {
+    clearTimeout(timer);
+    timer = null;
+    const writes = [...unwritten].map(([key, getValue]) => writeValue(key, getValue()));
+    unwritten.clear();
+    return Promise.allSettled(writes);
+};
+
+/** Keeps what `select` gives under `key`, cut down by `trim`, until it is stopped. */
+export const keepStored = (store, key, { select, trim = (value) => value }) =>
+    stopAll([
+        watchState(store, select, (value) => {
+            unwritten.set(key, () => trim(value));
+            timer ??= setTimeout(flushStoredState, WRITE_DELAY_MS);
+        }),
+        () => unwritten.delete(key),
+    ]);
+
+export const flushWhenLeaving = () =>
+    watchForeground((isInFront) => isInFront || flushStoredState());

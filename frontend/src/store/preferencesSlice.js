@@ -1,0 +1,35 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+
+import { accountOpened, accountUpdated } from './accountActions';
+
+export const preferencesSlice = createSlice({
+    name: 'preferences',
+    initialState: { language: 'system', isLanguageUnsent: false, notificationsEnabled: true },
+    reducers: {
+        preferencesRestored: (state, { payload }) => ({ ...state, ...payload }),
+        languageChosen: (state, { payload }) => {
+            state.language = payload;
+            state.isLanguageUnsent = true;
+        },
+        notificationsToggled: (state, { payload }) => {
+            state.notificationsEnabled = payload;
+        },
+    },
+    extraReducers: (builder) =>
+        builder.addMatcher(isAnyOf(accountOpened, accountUpdated), (state, { payload }) => {
+            // The account's language wins, unless a newer choice here has yet to reach it.
+            const { language } = payload.account ?? payload;
+            if (language === state.language) state.isLanguageUnsent = false;
+            else if (!state.isLanguageUnsent) state.language = language;
+        }),
+    selectors: {
+        selectLanguageChoice: (state) => state.language,
+        selectUnsentLanguage: (state) => (state.isLanguageUnsent ? state.language : null),
+        selectNotificationsEnabled: (state) => state.notificationsEnabled,
+    },
+});
+
+export const { preferencesRestored, languageChosen, notificationsToggled } =
+    preferencesSlice.actions;
+export const { selectLanguageChoice, selectUnsentLanguage, selectNotificationsEnabled } =
+    preferencesSlice.selectors;

@@ -1,0 +1,2 @@
+export const selectUnreadCount = () => 0;
+export const selectUnsentCount = () => 0;

@@ -1,0 +1,30 @@
+import { sendUnsentSignOut } from '../services/api/signInKeeper';
+import { deviceKey, readValue } from '../services/device/keyValueStore';
+import { watchNetwork } from '../services/device/networkStatus';
+
+import { followSignInOfOtherTabs, resumeAccount } from './accountLifecycle';
+import { networkChanged } from './connectionSlice';
+import { forumLoaded, forumSlice } from './forumSlice';
+import { flushWhenLeaving, keepStored } from './persistence';
+import { preferencesRestored, preferencesSlice } from './preferencesSlice';
+
+const DEVICE_SLICES = [
+    [preferencesSlice, preferencesRestored],
+    [forumSlice, forumLoaded],
+];
+
+/** Brings a new store to life from what the device kept. It never waits for the network. */
+export const startStore = async (store) => {
+    for (const [slice, restored] of DEVICE_SLICES) {
+        const key = deviceKey(slice.name);
+        store.dispatch(restored(await readValue(key)));
+        keepStored(store, key, { select: slice.selectSlice });
+    }
+    flushWhenLeaving();
+    watchNetwork((hasNetwork) => {
+        store.dispatch(networkChanged(hasNetwork));
+        if (hasNetwork) sendUnsentSignOut();
+    });
+    followSignInOfOtherTabs(store);
+    await store.dispatch(resumeAccount());
+};

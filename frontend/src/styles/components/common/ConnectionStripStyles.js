@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, fontSizes, spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    strip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.xs,
+        backgroundColor: colors.warning,
+    },
+    text: { flexShrink: 1, fontSize: fontSizes.xs },
+});

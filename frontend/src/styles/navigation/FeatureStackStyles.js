@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+    // Without flex the web lets the page scroll instead of the screen.
+    card: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { fontSizes } from '../../constants/theme';
+
+export const TAB_BAR_HEIGHT = 60;
+
+export const styles = StyleSheet.create({
+    label: { fontSize: fontSizes.xs, lineHeight: 18, marginHorizontal: -5, maxWidth: '125%' },
+});

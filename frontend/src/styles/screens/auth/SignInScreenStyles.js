@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    body: {
+        flexGrow: 1,
+        width: '100%',
+        maxWidth: 420,
+        alignSelf: 'center',
+        justifyContent: 'center',
+        gap: spacing.xl,
+        paddingBottom: spacing.lg,
+    },
+    welcome: { alignItems: 'center', gap: spacing.xs },
+    mark: { width: 76, height: 76 },
+    card: { padding: spacing.lg, borderRadius: radii.xl },
+    forgot: { marginVertical: -spacing.sm },
+});

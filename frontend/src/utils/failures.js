@@ -1,0 +1,29 @@
+/** A call that did not succeed: the server's refusal, `unreachable`, or a problem on the device. */
+export class Failure extends Error {
+    constructor({ code, message = code, ...details }) {
+        super(message);
+        Object.assign(this, details, { code });
+    }
+}
+
+const TRANSIENT_CODES = ['unreachable', 'unavailable', 'internal', 'rate_limited'];
+
+/** Whether the same call may succeed later. */
+export const isTransient = (failure) => TRANSIENT_CODES.includes(failure.code);
+
+export const describeProblem = (t, { code, ...values }) =>
+    t([`problems.${code}`, 'problems.malformed'], values);
+
+export const describeFailure = (t, { code, reason, kind, maxMb, maxSeconds }) =>
+    t([`failures.${reason}`, `failures.${code}`, 'failures.internal'], {
+        context: kind,
+        maxMb,
+        maxSeconds,
+        maxMinutes: maxSeconds / 60,
+    });
+
+/** Where a form asks only for the password, a refusal of the credentials belongs beside it. */
+export const blamePassword = (failure) => {
+    if (failure.code !== 'bad_credentials') throw failure;
+    throw new Failure({ code: 'invalid', fields: { password: { code: 'wrong_password' } } });
+};

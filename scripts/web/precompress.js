@@ -1,0 +1,24 @@
+import fs from 'node:fs/promises';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+import { listFiles } from '../freshness.js';
+
+const ENCODERS = {
+    br: (bytes) =>
+        promisify(zlib.brotliCompress)(bytes, {
+            params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 4 },
+        }),
+    gz: promisify(zlib.gzip),
+};
+
+export const precompress = (folder) =>
+    Promise.all(
+        listFiles(folder)
+            .filter((file) => /\.(js|css|html|json|ttf)$/.test(file))
+            .flatMap((file) =>
+                Object.entries(ENCODERS).map(async ([extension, encode]) =>
+                    fs.writeFile(`${file}.${extension}`, await encode(await fs.readFile(file)))
+                )
+            )
+    );

@@ -1,0 +1,31 @@
+import path from 'node:path';
+
+import { generateSW } from 'workbox-build';
+
+export const writeServiceWorker = (folder) =>
+    generateSW({
+        globDirectory: folder,
+        globPatterns: ['**/*.{html,js,css,ttf,png}', 'manifest.json'],
+        globIgnores: [],
+        dontCacheBustURLsMatching: /^(_expo|assets)\//,
+        maximumFileSizeToCacheInBytes: 10_000_000,
+        swDest: path.join(folder, 'sw.js'),
+        inlineWorkboxRuntime: true,
+        sourcemap: false,
+        clientsClaim: true,
+        cleanupOutdatedCaches: true,
+        navigateFallback: '/index.html',
+        navigateFallbackAllowlist: [/^\/(app(\/|$)|$|\?)/],
+        runtimeCaching: [
+            {
+                urlPattern: ({ url, request }) =>
+                    request.destination === 'image' && url.pathname.startsWith('/media/'),
+                handler: 'CacheFirst',
+                options: {
+                    cacheName: 'pictures',
+                    matchOptions: { ignoreSearch: true, ignoreVary: true },
+                    expiration: { maxEntries: 600, purgeOnQuotaError: true },
+                },
+            },
+        ],
+    });
