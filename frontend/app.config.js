@@ -1,7 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const arabic = require('./assets/system-texts/ar.json');
 const english = require('./assets/system-texts/en.json');
 const { version } = require('./package.json');
 
