@@ -1,0 +1,35 @@
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import express from 'express';
+
+import { allowDevelopmentOrigin, setSecurityHeaders } from './middleware/browserPolicy.js';
+import { refuseUnknownPath, sendRefusal } from './middleware/refusals.js';
+import { logRequests } from './middleware/requestLog.js';
+import apiRoutes from './routes/index.js';
+import { createWebAppRoutes } from './routes/webAppRoutes.js';
+
+// Media is served in ranges, which count the bytes as they are stored.
+const isWorthCompressing = (req, res) =>
+    !req.originalUrl.startsWith('/media/') && compression.filter(req, res);
+
+// Members' data must not outlive a sign-out in a shared browser. Files set their own rule.
+const forbidCaching = (_req, res, next) => {
+    res.set('Cache-Control', 'no-store');
+    next();
+};
+
+export const createApp = (settings) =>
+    express()
+        .set('trust proxy', settings.trustProxy)
+        .set('etag', false)
+        .use(logRequests)
+        .use(setSecurityHeaders(settings))
+        .use(allowDevelopmentOrigin)
+        .use(compression({ filter: isWorthCompressing }))
+        .use(forbidCaching)
+        .use(cookieParser())
+        .use(express.json({ limit: '256kb' }))
+        .use(apiRoutes)
+        .use(createWebAppRoutes(settings.webDir))
+        .use(refuseUnknownPath)
+        .use(sendRefusal);

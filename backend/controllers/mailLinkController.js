@@ -1,0 +1,70 @@
+import { RECEIVED_EVENTS } from '../../common/events.js';
+import { asServer, getDatabase } from '../config/database.js';
+import { settings } from '../config/settings.js';
+import { findCredentials, updateMember } from '../models/members.js';
+import { deleteSignInsOf } from '../models/signIns.js';
+import { announceToMember, disconnectMember } from '../services/announcer.js';
+import { explainTakenEmail, refuseTakenEmail } from '../services/emailOwnership.js';
+import { deliverMail } from '../services/mailer.js';
+import {
+    CONFIRM_EMAIL,
+    createMailLink,
+    redeemMailLink,
+    RESET_PASSWORD,
+} from '../services/mailLinks.js';
+import { composeLinkMail } from '../services/mailTexts.js';
+import { checkPassword, hashPassword } from '../services/passwords.js';
+import Refusal from '../utils/Refusal.js';
+
+// POST /auth/password-reset
+// Anyone; the answer does not say whether the address has an account
+export const requestPasswordReset = async (req, res) => {
+    const member = await findCredentials(getDatabase(), { email: req.input.email });
+    if (member) {
+        const link = await createMailLink(RESET_PASSWORD, member.id);
+        const mail = composeLinkMail(RESET_PASSWORD, member.language, link);
+        const delivery = deliverMail(member.email, mail);
+        // Waiting for a mail server would show, by the delay, that there is an account.
+        if (!settings.smtpUrl) await delivery;
+    }
+    res.status(202).json({});
+};
+
+// POST /auth/password-reset/confirm
+// Whoever holds the link
+export const confirmPasswordReset = async (req, res) => {
+    const passwordHash = await hashPassword(req.input.password);
+    const memberId = await asServer(async (db) => {
+        const link = await redeemMailLink(db, RESET_PASSWORD, req.input.token);
+        await updateMember(db, link.memberId, { passwordHash });
+        await deleteSignInsOf(db, link.memberId);
+        return link.memberId;
+    });
+    disconnectMember(memberId);
+    res.status(204).end();
+};
+
+// POST /auth/email-change
+// Member, with their password
+export const requestEmailChange = async (req, res) => {
+    const { email, password } = req.input;
+    const member = await findCredentials(getDatabase(), { id: req.member.id });
+    await checkPassword(member, password);
+    if (await findCredentials(getDatabase(), { email })) throw refuseTakenEmail();
+
+    const link = await createMailLink(CONFIRM_EMAIL, member.id, email);
+    const isSent = await deliverMail(email, composeLinkMail(CONFIRM_EMAIL, member.language, link));
+    if (!isSent) throw new Refusal('unavailable', 'The mail could not be sent. Try again later.');
+    res.status(202).json({});
+};
+
+// POST /auth/email-change/confirm
+// Whoever holds the link
+export const confirmEmailChange = async (req, res) => {
+    const user = await asServer(async (db) => {
+        const { memberId, newEmail } = await redeemMailLink(db, CONFIRM_EMAIL, req.input.token);
+        return updateMember(db, memberId, { email: newEmail }).catch(explainTakenEmail);
+    });
+    announceToMember(user.id, RECEIVED_EVENTS.accountChanged, {});
+    res.status(204).end();
+};

@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+
+const needsEditor = sql`NOT EXISTS (SELECT FROM members WHERE role = 'editor' AND NOT suspended)`;
+
+/** Only the server may read it. */
+export const findForum = (db) =>
+    db
+        .selectFrom('forum')
+        .select([
+            'rules',
+            'contact',
+            'registrationOpen',
+            'setupCode',
+            needsEditor.as('needsEditor'),
+        ])
+        .executeTakeFirstOrThrow();
+
+/** Like `findForum`, and holds off any other change to who is an editor until the commit. */
+export const lockForum = async (db) => {
+    await db.selectFrom('forum').select('onlyRow').forUpdate().execute();
+    return findForum(db);
+};
+
+export const updateForum = (db, changes) => db.updateTable('forum').set(changes).execute();

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+
+import { foldText } from '../../common/folding.js';
+import { toWesternDigits } from '../../common/text.js';
+
+const USER_COLUMNS = [
+    'id',
+    'email',
+    'phone',
+    'displayName',
+    'avatarUrl',
+    'bio',
+    'role',
+    'language',
+    'suspended',
+    'createdAt',
+];
+
+const withFoldedName = (values) =>
+    values.displayName ? { ...values, foldedName: foldText(values.displayName) } : values;
+
+const selectUsers = (db) => db.selectFrom('members').select(USER_COLUMNS);
+
+export const findUser = (db, id) => selectUsers(db).where('id', '=', id).executeTakeFirst();
+
+/** A user with their `passwordHash`, by `{ id }` or `{ email }`. Only the server may read it. */
+export const findCredentials = (db, match) =>
+    selectUsers(db)
+        .select('passwordHash')
+        .where((where) => where.and(match))
+        .executeTakeFirst();
+
+export const insertMember = (db, values) =>
+    db
+        .insertInto('members')
+        .values(withFoldedName(values))
+        .returning(USER_COLUMNS)
+        .executeTakeFirstOrThrow();
+
+export const updateMember = (db, id, changes) =>
+    db
+        .updateTable('members')
+        .set(withFoldedName(changes))
+        .where('id', '=', id)
+        .returning(USER_COLUMNS)
+        .executeTakeFirst();
+
+export const deleteMember = (db, id) => db.deleteFrom('members').where('id', '=', id).execute();
+
+export const changeMembership = (db, id, { role = null, suspended = null }) =>
+    sql`SELECT change_membership(${id}, ${role}, ${suspended})`.execute(db);
+
+const matches = (q) => {
+    const folded = foldText(q).trim();
+    const digits = toWesternDigits(q).replace(/[\s\p{Cf}\p{Pd}()./]/gu, '') || null;
+    return sql`(
+        strpos(folded_name, ${folded}) > 0 OR strpos(email, ${folded}) > 0
+        OR strpos(phone, ${digits}) > 0
+    )`;
+};
+
+/** Newest first, with one row more than `limit` if more follow. */
+export const listUsers = (db, { q, cursor, limit }) =>
+    selectUsers(db)
+        .$if(q !== null, (query) => query.where(matches(q)))
+        .$if(cursor !== null, (query) => query.where(sql`(created_at, id) < (${sql.join(cursor)})`))
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(limit + 1)
+        .execute();

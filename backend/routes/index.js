@@ -1,0 +1,35 @@
+import { Router } from 'express';
+
+import accountRoutes from './accountRoutes.js';
+import blockRoutes from './blockRoutes.js';
+import deviceTokenRoutes from './deviceTokenRoutes.js';
+import forumDetailsRoutes from './forumDetailsRoutes.js';
+import gatheringRoutes from './gatheringRoutes.js';
+import mediaRoutes from './mediaRoutes.js';
+import memberRoutes from './memberRoutes.js';
+import newsRoutes from './newsRoutes.js';
+import reminderRoutes from './reminderRoutes.js';
+import reportRoutes from './reportRoutes.js';
+import roomRoutes from './roomRoutes.js';
+import savedMessageRoutes from './savedMessageRoutes.js';
+import signInRoutes from './signInRoutes.js';
+
+const router = Router();
+
+router.use(forumDetailsRoutes);
+router.use('/auth', signInRoutes);
+router.use('/account', accountRoutes);
+router.use('/members', memberRoutes);
+router.use('/device-token', deviceTokenRoutes);
+
+router.use('/media', mediaRoutes);
+router.use('/news', newsRoutes);
+router.use('/gatherings', gatheringRoutes);
+router.use('/reminders', reminderRoutes);
+
+router.use('/messages', roomRoutes);
+router.use('/saved-messages', savedMessageRoutes);
+router.use('/blocks', blockRoutes);
+router.use('/reports', reportRoutes);
+
+export default router;

@@ -1,0 +1,28 @@
+import { Router } from 'express';
+
+import { MEMBERSHIP_FIELDS } from '../../common/fields.js';
+import { PAGE_SIZES, TEXT_LIMITS } from '../../common/limits.js';
+import { instant, line, optional, uuid } from '../../common/rules.js';
+import { editMembership, listMembers } from '../controllers/memberController.js';
+import { requireEditor } from '../middleware/access.js';
+import { validateBody, validateIds, validateQuery } from '../middleware/inputs.js';
+import { pageFields } from '../utils/paging.js';
+
+const LIST_FIELDS = {
+    ...pageFields(PAGE_SIZES.standard, [instant, uuid]),
+    q: optional(line(TEXT_LIMITS.search)),
+};
+
+const router = Router();
+
+router.use(requireEditor);
+
+router.get('/', validateQuery(LIST_FIELDS), listMembers);
+router.patch(
+    '/:id',
+    validateIds('id'),
+    validateBody(MEMBERSHIP_FIELDS, { partial: true }),
+    editMembership
+);
+
+export default router;

@@ -1,0 +1,66 @@
+import { Router } from 'express';
+
+import {
+    CREDENTIAL_FIELDS,
+    NEW_PASSWORD_FIELDS,
+    REGISTRATION_FIELDS,
+    RESET_REQUEST_FIELDS,
+} from '../../common/fields.js';
+import { opaque, optional } from '../../common/rules.js';
+import {
+    confirmEmailChange,
+    confirmPasswordReset,
+    requestEmailChange,
+    requestPasswordReset,
+} from '../controllers/mailLinkController.js';
+import { createAccount, renewTokens, signIn, signOut } from '../controllers/signInController.js';
+import { requireMember } from '../middleware/access.js';
+import { validateBody } from '../middleware/inputs.js';
+import {
+    limitEmailChanges,
+    limitLinkRequests,
+    limitPasswordGuesses,
+    limitRegistrations,
+    limitResetMails,
+    limitSignInGuesses,
+} from '../middleware/rateLimits.js';
+
+const router = Router();
+const credentials = validateBody(CREDENTIAL_FIELDS);
+const refreshToken = validateBody({ refreshToken: optional(opaque) });
+
+router.post('/register', validateBody(REGISTRATION_FIELDS), limitRegistrations, createAccount);
+router.post('/login', credentials, limitSignInGuesses, signIn);
+router.post('/refresh', refreshToken, renewTokens);
+router.post('/logout', refreshToken, signOut);
+
+router.post(
+    '/password-reset',
+    validateBody(RESET_REQUEST_FIELDS),
+    limitLinkRequests,
+    limitResetMails,
+    requestPasswordReset
+);
+router.post(
+    '/password-reset/confirm',
+    validateBody(NEW_PASSWORD_FIELDS),
+    limitLinkRequests,
+    confirmPasswordReset
+);
+
+router.post(
+    '/email-change',
+    requireMember,
+    credentials,
+    limitPasswordGuesses,
+    limitEmailChanges,
+    requestEmailChange
+);
+router.post(
+    '/email-change/confirm',
+    validateBody({ token: opaque }),
+    limitLinkRequests,
+    confirmEmailChange
+);
+
+export default router;

@@ -1,0 +1,21 @@
+import { log } from './config/log.js';
+import { loadSettings } from './config/settings.js';
+import { startForum } from './forum.js';
+import { exitWithError } from './utils/exitWithError.js';
+
+const stopRequested = new Promise((resolve) => {
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
+});
+
+// One stray failure must not take the room away from everyone else.
+process.on('unhandledRejection', (error) => log.error(error?.stack ?? error));
+
+try {
+    const forum = await startForum(loadSettings());
+    await stopRequested;
+    await forum.stop();
+    log.info('Stopped.');
+    process.exit(0);
+} catch (error) {
+    exitWithError(error);
+}

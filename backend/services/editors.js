@@ -1,0 +1,70 @@
+import { createHash, randomInt, timingSafeEqual } from 'node:crypto';
+
+import { RECEIVED_EVENTS } from '../../common/events.js';
+import { foldText } from '../../common/folding.js';
+import { asServer } from '../config/database.js';
+import { log } from '../config/log.js';
+import { settings } from '../config/settings.js';
+import { lockForum, updateForum } from '../models/forum.js';
+import { updateMember } from '../models/members.js';
+import Refusal from '../utils/Refusal.js';
+
+import { announceRoleChange, announceToAll, announceToMember } from './announcer.js';
+
+// No 0, O, 1, I or L: the code is read off a screen and typed on a phone.
+const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+const createSetupCode = () => {
+    const letter = () => CODE_LETTERS[randomInt(CODE_LETTERS.length)];
+    const group = () => Array.from({ length: 4 }, letter).join('');
+    return [group(), group(), group()].join('-');
+};
+
+const fingerprint = (code) =>
+    createHash('sha256')
+        .update(foldText(code).replace(/[\s\p{Pd}]/gu, ''))
+        .digest();
+
+/** Prints the set-up code if the forum has no editor, and says whether it did. */
+export const offerSetupCode = async () => {
+    const code = await asServer(async (db) => {
+        const { needsEditor, setupCode } = await lockForum(db);
+        if (!needsEditor) return null;
+        const kept = setupCode ?? createSetupCode();
+        await updateForum(db, { setupCode: kept });
+        return settings.editorSetupCode ?? kept;
+    });
+    if (code) {
+        log.info('This forum has no editor. Register, open More, and enter the code below.');
+        log.info(`Editor set-up code: ${code}`);
+    }
+    return code !== null;
+};
+
+export const announceMembership = ({ id, role }) => {
+    announceRoleChange(id, role);
+    announceToMember(id, RECEIVED_EVENTS.accountChanged, {});
+};
+
+const appoint = async (memberId, checkForum) => {
+    const user = await asServer(async (db) => {
+        checkForum(await lockForum(db));
+        await updateForum(db, { setupCode: null });
+        return updateMember(db, memberId, { role: 'editor', suspended: false });
+    });
+    announceMembership(user);
+    announceToAll(RECEIVED_EVENTS.forumChanged, {});
+    return user;
+};
+
+/** For whoever runs the host, who needs no code. Also lifts a suspension. */
+export const appointEditor = (memberId) => appoint(memberId, () => {});
+
+export const redeemSetupCode = (memberId, code) =>
+    appoint(memberId, ({ needsEditor, setupCode }) => {
+        const expected = needsEditor && (settings.editorSetupCode ?? setupCode);
+        if (expected && timingSafeEqual(fingerprint(code), fingerprint(expected))) return;
+        throw new Refusal('forbidden', 'That set-up code is wrong or has been used.', {
+            reason: 'wrong_setup_code',
+        });
+    });

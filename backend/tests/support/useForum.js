@@ -1,0 +1,40 @@
+import { readSettings } from '../../config/settings.js';
+import { startForum } from '../../forum.js';
+import { appointEditor } from '../../services/editors.js';
+
+import { createClient, registerMember, TEST_ENV } from './clients.js';
+import { createStorage } from './storage.js';
+
+/**
+ * Gives the test file a new forum, served from the test's own process, so that `asMember` and
+ * `asServer` reach its database. `env` holds settings, or is a function that gives them.
+ */
+export const useForum = (env = {}) => {
+    let storage;
+    let running;
+
+    const forum = {
+        addMember: (details) => registerMember(forum.url, details),
+        addEditor: async (details) => {
+            const member = await forum.addMember({ displayName: 'Example editor', ...details });
+            return { ...member, user: await appointEditor(member.id) };
+        },
+    };
+
+    beforeAll(async () => {
+        storage = await createStorage();
+        const chosen = typeof env === 'function' ? await env() : env;
+        forum.env = { ...TEST_ENV, LOG_LEVEL: 'error', ...storage.env, ...chosen };
+        running = await startForum(readSettings(forum.env));
+        forum.url = running.url;
+        forum.dataDir = forum.env.DATA_DIR;
+        forum.visitor = createClient(running.url);
+    }, 180_000);
+
+    afterAll(async () => {
+        await running?.stop();
+        await storage?.dispose();
+    });
+
+    return forum;
+};
