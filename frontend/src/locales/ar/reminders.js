@@ -1,1 +1,1 @@
-export default {};
+export default { chooseTime: 'اختر التاريخ والوقت', clearTime: 'مسح التاريخ والوقت' };

@@ -1,0 +1,45 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { styles } from '../../styles/components/common/DateTimeFieldStyles';
+import { describeProblem } from '../../utils/failures';
+import DateTimeInput from '../ui/DateTimeInput';
+import GlyphButton from '../ui/GlyphButton';
+import LabelledField from '../ui/LabelledField';
+
+/** A field of a `useCheckedForm` form that holds an ISO time, or null. */
+const DateTimeField = ({ form, name, label, hint, isOptional, onChange }) => {
+    const { t } = useTranslation();
+    const { field, fieldState } = useController({ control: form.control, name });
+    const problem = fieldState.error?.problem;
+
+    const change = (value) => {
+        field.onChange(value);
+        onChange?.(value, field.value);
+    };
+
+    return (
+        <LabelledField label={label} hint={hint} error={problem && describeProblem(t, problem)}>
+            <View style={styles.row}>
+                <View style={styles.input}>
+                    <DateTimeInput
+                        label={label}
+                        value={field.value}
+                        isInvalid={Boolean(problem)}
+                        onChange={change}
+                    />
+                </View>
+                {isOptional && field.value ? (
+                    <GlyphButton
+                        icon="close"
+                        label={t('reminders.clearTime')}
+                        onPress={() => change(null)}
+                    />
+                ) : null}
+            </View>
+        </LabelledField>
+    );
+};
+
+export default DateTimeField;
