@@ -1,1 +1,56 @@
-export const startMediaUpkeep = async () => async () => {};
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { getDatabase } from '../config/database.js';
+import { log } from '../config/log.js';
+import { condemnExpiredMedia, deleteMedia } from '../models/media.js';
+
+import { startConverters } from './media/converters.js';
+import { prepareIncomingFolder } from './media/incomingFolder.js';
+import { createMediaFolder, removeFile } from './media/mediaFolder.js';
+
+// Triggers let go of media, on any server and unseen by this code, so it looks often.
+const SWEEP_EVERY_MS = 1000;
+const SWEEP_BATCH = 200;
+
+// The row goes last, so that a sweep that was cut short is finished by the next one.
+const sweep = async () => {
+    const expired = await condemnExpiredMedia(getDatabase(), SWEEP_BATCH);
+    if (expired.length === 0) return;
+
+    for (const { url, previewUrl } of expired) {
+        await removeFile(url);
+        if (previewUrl) await removeFile(previewUrl);
+    }
+    await deleteMedia(
+        getDatabase(),
+        expired.map(({ url }) => url)
+    );
+};
+
+const keepSweeping = async (signal) => {
+    let isFailing = false;
+    while (!signal.aborted) {
+        try {
+            await sweep();
+            isFailing = false;
+        } catch (error) {
+            if (!isFailing) log.warn(`Cannot remove unused media for now: ${error.message}`);
+            isFailing = true;
+        }
+        await sleep(SWEEP_EVERY_MS, null, { signal }).catch(() => {});
+    }
+};
+
+/** Readies the folders and workers, and removes files that nothing holds. Gives a stop function. */
+export const startMediaUpkeep = async () => {
+    await createMediaFolder();
+    await prepareIncomingFolder();
+    const stopConverters = startConverters();
+    const stopping = new AbortController();
+    const sweeping = keepSweeping(stopping.signal);
+
+    return async () => {
+        stopping.abort();
+        await Promise.all([sweeping, stopConverters()]);
+    };
+};

@@ -1,0 +1,102 @@
+import multer from 'multer';
+
+import { MB, MEDIA_LIMITS, WAVEFORM } from '../../common/limits.js';
+import {
+    accept,
+    chain,
+    checkFields,
+    integerWithin,
+    line,
+    opaque,
+    optional,
+    refuse,
+} from '../../common/rules.js';
+import { checkAllowance } from '../services/media/allowance.js';
+import { refuseMedia, refuseOversize } from '../services/media/mediaRefusals.js';
+import Refusal from '../utils/Refusal.js';
+
+const FILE_PARTS = [
+    { name: 'file', maxCount: 1 },
+    { name: 'poster', maxCount: 1 },
+];
+const PART_LIMITS = { parts: 10, fieldSize: 4096, fieldNestingDepth: 0 };
+const ENVELOPE_BYTES = MB / 16;
+
+const bar = integerWithin(0, WAVEFORM.peak);
+
+const waveform = chain(opaque, (text) => {
+    try {
+        const bars = JSON.parse(text);
+        const isValid = bars.length === WAVEFORM.bars && bars.every((one) => !bar(one).problem);
+        return isValid ? accept(bars) : refuse('malformed');
+    } catch {
+        return refuse('malformed');
+    }
+});
+
+// React Native percent-encodes the name of a file part, so the app sends the real one beside it.
+const TEXT_PARTS = { waveform: optional(waveform), fileName: optional(line({ max: 1000 })) };
+
+/**
+ * Closing a connection that is still being written to resets it, and the refusal is lost. Kept
+ * open, it carries the answer at once while Node discards the rest of the upload.
+ */
+export const keepConnectionOpen = (_req, res, next) => {
+    res.set('Connection', 'keep-alive');
+    next();
+};
+
+/** Refuses what the headers already show to be too much. */
+export const checkDeclaredSize = async (req, _res, next) => {
+    const { kind } = req.input;
+    const declared = Number(req.get('Content-Length') ?? 0);
+    const posterBytes = kind === 'video' ? MEDIA_LIMITS.image.bytes : 0;
+    if (declared > MEDIA_LIMITS[kind].bytes + posterBytes + ENVELOPE_BYTES) {
+        throw refuseOversize(kind);
+    }
+    await checkAllowance(req.member.id, declared);
+    next();
+};
+
+const explainFailure = (error) =>
+    error.syscall ? error : new Refusal('invalid', `The upload is malformed: ${error.message}.`);
+
+const streamToFolder = (req, res, kind, folder) =>
+    new Promise((resolve, reject) => {
+        const parse = multer({
+            storage: multer.diskStorage({ destination: (_req, _file, done) => done(null, folder) }),
+            limits: { ...PART_LIMITS, fileSize: MEDIA_LIMITS[kind].bytes },
+            defParamCharset: 'utf8',
+            // multer reports an oversized part only once the whole body has arrived.
+            streamHandler: (body, parser) => {
+                parser.on('file', (_name, part) =>
+                    part.on('limit', () => reject(refuseOversize(kind)))
+                );
+                body.pipe(parser);
+            },
+        }).fields(FILE_PARTS);
+        parse(req, res, (error) => (error ? reject(explainFailure(error)) : resolve()));
+    });
+
+/** Writes the request's files into `folder`. Gives `{ file, poster, waveform, fileName }`. */
+export const receiveParts = async (req, res, kind, folder) => {
+    // A request that ended while it waited for its sign-in check would never be heard from again.
+    if (req.destroyed && req.is('multipart')) throw explainFailure(new Error('Request closed'));
+    await streamToFolder(req, res, kind, folder);
+
+    const [file] = req.files?.file ?? [];
+    const [poster] = req.files?.poster ?? [];
+    if (!file) throw Refusal.invalid({ file: { code: 'required' } });
+    if (file.size === 0) {
+        throw refuseMedia({
+            code: 'unsupported',
+            reason: 'empty_file',
+            message: 'The file is empty.',
+        });
+    }
+    if (poster?.size > MEDIA_LIMITS.image.bytes) throw refuseOversize('image');
+
+    const { values, problems } = checkFields(TEXT_PARTS, req.body);
+    if (problems) throw Refusal.invalid(problems);
+    return { ...values, file, poster };
+};
