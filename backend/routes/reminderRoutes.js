@@ -1,5 +1,19 @@
 import { Router } from 'express';
 
+import { REMINDER_FIELDS } from '../../common/fields.js';
+import { PAGE_SIZES } from '../../common/limits.js';
+import { instant, uuid } from '../../common/rules.js';
+import { removeReminder, saveReminder, showReminders } from '../controllers/reminderController.js';
+import { requireMember } from '../middleware/access.js';
+import { validateBody, validateIds, validateQuery } from '../middleware/inputs.js';
+import { pageFields } from '../utils/paging.js';
+
 const router = Router();
+
+router.use(requireMember);
+
+router.get('/', validateQuery(pageFields(PAGE_SIZES.standard, [instant, uuid])), showReminders);
+router.put('/:id', validateIds('id'), validateBody(REMINDER_FIELDS), saveReminder);
+router.delete('/:id', validateIds('id'), removeReminder);
 
 export default router;

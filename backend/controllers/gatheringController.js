@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import { RECEIVED_EVENTS } from '../../common/events.js';
+import { findScheduleProblems } from '../../common/gatherings.js';
+import { asMember } from '../config/database.js';
+import {
+    findGathering,
+    findNextGathering,
+    insertGathering,
+    listGatherings,
+    lockGathering,
+    updateGathering,
+} from '../models/gatherings.js';
+import { announceToAll } from '../services/announcer.js';
+import { toPage } from '../utils/paging.js';
+import Refusal from '../utils/Refusal.js';
+
+const checkSchedule = (times) => {
+    const problems = findScheduleProblems(times);
+    if (problems) throw Refusal.invalid(problems);
+};
+
+// GET /gatherings
+// Member
+export const showGatherings = async (req, res) => {
+    const gatherings = await asMember(req.member.id, (db) => listGatherings(db, req.input));
+    res.json(toPage(gatherings, req.input.limit, ({ startsAt, id }) => [startsAt, id]));
+};
+
+// GET /gatherings/next
+// Member
+export const showNextGathering = async (req, res) => {
+    res.json({ gathering: (await asMember(req.member.id, findNextGathering)) ?? null });
+};
+
+// GET /gatherings/:id
+// Member
+export const showGathering = async (req, res) => {
+    const gathering = await asMember(req.member.id, (db) => findGathering(db, req.params.id));
+    if (!gathering) throw Refusal.notFound();
+    res.json(gathering);
+};
+
+// POST /gatherings
+// Editor
+export const createGathering = async (req, res) => {
+    checkSchedule(req.input);
+    const id = req.input.id ?? randomUUID();
+    const { isNew, gathering } = await asMember(req.member.id, async (db) => ({
+        isNew: await insertGathering(db, { ...req.input, id }),
+        gathering: await findGathering(db, id),
+    }));
+    if (isNew) announceToAll(RECEIVED_EVENTS.gatheringChanged, { id });
+    res.status(isNew ? 201 : 200).json(gathering);
+};
+
+// PATCH /gatherings/:id
+// Editor
+export const editGathering = async (req, res) => {
+    const { id } = req.params;
+    const { status, ...changes } = req.input;
+    const { gathering, isNewlyCancelled } = await asMember(req.member.id, async (db) => {
+        const before = await lockGathering(db, id);
+        if (!before) throw Refusal.notFound();
+        checkSchedule({ ...before, ...changes });
+
+        const cancelled = before.cancelled || status === 'cancelled';
+        await updateGathering(db, id, { ...changes, cancelled });
+        return {
+            gathering: await findGathering(db, id),
+            isNewlyCancelled: cancelled !== before.cancelled,
+        };
+    });
+
+    if (isNewlyCancelled) announceToAll(RECEIVED_EVENTS.gatheringCancelled, gathering);
+    announceToAll(RECEIVED_EVENTS.gatheringChanged, { id });
+    res.json(gathering);
+};

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import { RECEIVED_EVENTS } from '../../common/events.js';
+import { asMember } from '../config/database.js';
+import {
+    deleteNewsItem,
+    findNewsItem,
+    insertNewsItem,
+    listNewsItems,
+    updateNewsItem,
+} from '../models/news.js';
+import { announceToAll } from '../services/announcer.js';
+import { toPage } from '../utils/paging.js';
+import Refusal from '../utils/Refusal.js';
+
+const announceChange = (id) => announceToAll(RECEIVED_EVENTS.newsChanged, { id });
+
+// GET /news
+// Member
+export const listNews = async (req, res) => {
+    const items = await asMember(req.member.id, (db) => listNewsItems(db, req.input));
+    res.json(toPage(items, req.input.limit, ({ publishedAt, id }) => [publishedAt, id]));
+};
+
+// GET /news/:id
+// Member
+export const showNewsItem = async (req, res) => {
+    const item = await asMember(req.member.id, (db) => findNewsItem(db, req.params.id));
+    if (!item) throw Refusal.notFound();
+    res.json(item);
+};
+
+// POST /news
+// Editor
+export const publishNewsItem = async (req, res) => {
+    const id = req.input.id ?? randomUUID();
+    const { isNew, item } = await asMember(req.member.id, async (db) => ({
+        isNew: await insertNewsItem(db, { ...req.input, id }),
+        item: await findNewsItem(db, id),
+    }));
+    if (isNew) announceChange(id);
+    res.status(isNew ? 201 : 200).json(item);
+};
+
+// PATCH /news/:id
+// Editor
+export const editNewsItem = async (req, res) => {
+    const { id } = req.params;
+    const item = await asMember(req.member.id, async (db) => {
+        await updateNewsItem(db, id, req.input);
+        return findNewsItem(db, id);
+    });
+    if (!item) throw Refusal.notFound();
+    announceChange(id);
+    res.json(item);
+};
+
+// DELETE /news/:id
+// Editor
+export const removeNewsItem = async (req, res) => {
+    const { id } = req.params;
+    if (!(await asMember(req.member.id, (db) => deleteNewsItem(db, id)))) throw Refusal.notFound();
+    announceChange(id);
+    res.status(204).end();
+};

@@ -1,0 +1,48 @@
+import { RECEIVED_EVENTS } from '../../common/events.js';
+import { asMember } from '../config/database.js';
+import { findGathering } from '../models/gatherings.js';
+import { buryReminder, findReminder, listReminders, putReminder } from '../models/reminders.js';
+import { announceToMember } from '../services/announcer.js';
+import { toPage } from '../utils/paging.js';
+import Refusal from '../utils/Refusal.js';
+
+const announceChange = (member) =>
+    announceToMember(member.id, RECEIVED_EVENTS.remindersChanged, {});
+
+const checkGathering = async (db, { gatheringId, leadMinutes }) => {
+    if (gatheringId === null && leadMinutes !== null) {
+        throw Refusal.invalid({ gatheringId: { code: 'required' } });
+    }
+    if (gatheringId !== null && !(await findGathering(db, gatheringId))) {
+        throw Refusal.invalid({ gatheringId: { code: 'malformed' } });
+    }
+};
+
+// GET /reminders
+// Member, for their own
+export const showReminders = async (req, res) => {
+    const reminders = await asMember(req.member.id, (db) => listReminders(db, req.input));
+    res.json(toPage(reminders, req.input.limit, ({ createdAt, id }) => [createdAt, id]));
+};
+
+// PUT /reminders/:id
+// Member, for their own
+export const saveReminder = async (req, res) => {
+    const { id } = req.params;
+    const reminder = await asMember(req.member.id, async (db) => {
+        await checkGathering(db, req.input);
+        await putReminder(db, id, req.input);
+        return findReminder(db, id);
+    });
+    if (!reminder) throw new Refusal('conflict', 'That reminder was deleted.');
+    announceChange(req.member);
+    res.json(reminder);
+};
+
+// DELETE /reminders/:id
+// Member, for their own
+export const removeReminder = async (req, res) => {
+    await asMember(req.member.id, (db) => buryReminder(db, req.params.id));
+    announceChange(req.member);
+    res.status(204).end();
+};

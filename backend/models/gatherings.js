@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+
+import { fetchNewestFirst } from './newestFirst.js';
+
+const HAS_STATUS = {
+    cancelled: sql`cancelled`,
+    upcoming: sql`NOT cancelled AND ends_at > now()`,
+    past: sql`NOT cancelled AND ends_at <= now()`,
+};
+
+const STATUS = sql`CASE
+    WHEN ${HAS_STATUS.cancelled} THEN 'cancelled'
+    WHEN ${HAS_STATUS.upcoming} THEN 'upcoming'
+    ELSE 'past'
+END`;
+
+// The first photo that was added.
+const COVER = sql`describe_media((
+    SELECT media_url FROM coverage_photos WHERE gathering_id = gatherings.id
+    ORDER BY uploaded_at, id LIMIT 1
+))`;
+
+const PHOTO_COUNT = sql`(SELECT count(*) FROM coverage_photos WHERE gathering_id = gatherings.id)`;
+
+const selectGatherings = (db) =>
+    db
+        .selectFrom('gatherings')
+        .select(['id', 'title', 'topic', 'startsAt', 'endsAt', 'placeName', 'lat', 'lng'])
+        .select([STATUS.as('status'), COVER.as('cover'), PHOTO_COUNT.as('photoCount')]);
+
+const toGathering = (row) => row && { ...row, coverUrl: row.cover?.url ?? null };
+
+export const listGatherings = async (db, { status, ...page }) => {
+    const query = selectGatherings(db).$if(status !== null, (all) => all.where(HAS_STATUS[status]));
+    return (await fetchNewestFirst(query, ['startsAt', 'id'], page)).map(toGathering);
+};
+
+export const findGathering = async (db, id) =>
+    toGathering(await selectGatherings(db).where('id', '=', id).executeTakeFirst());
+
+export const findNextGathering = async (db) =>
+    toGathering(
+        await selectGatherings(db)
+            .where(HAS_STATUS.upcoming)
+            .orderBy('startsAt')
+            .orderBy('id')
+            .limit(1)
+            .executeTakeFirst()
+    );
+
+/** The stored row, which no other editor can change until the transaction ends. */
+export const lockGathering = (db, id) =>
+    db
+        .selectFrom('gatherings')
+        .select(['startsAt', 'endsAt', 'cancelled'])
+        .where('id', '=', id)
+        .forNoKeyUpdate()
+        .executeTakeFirst();
+
+/** Says whether it was new: an id that is already there changes nothing. */
+export const insertGathering = async (db, values) => {
+    const { numInsertedOrUpdatedRows } = await db
+        .insertInto('gatherings')
+        .values(values)
+        .onConflict((conflict) => conflict.column('id').doNothing())
+        .executeTakeFirst();
+    return numInsertedOrUpdatedRows > 0;
+};
+
+export const updateGathering = (db, id, changes) =>
+    db.updateTable('gatherings').set(changes).where('id', '=', id).execute();
