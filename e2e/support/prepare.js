@@ -1,0 +1,6 @@
+import { getSnapshot } from '../../backend/tests/support/storage.js';
+
+// Once, before the workers race to make it.
+export default async () => {
+    await getSnapshot();
+};

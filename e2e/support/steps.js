@@ -1,0 +1,36 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** Text on the screen in front: the stack keeps the ones behind it in the page. */
+export const text = (page, content) =>
+    page.getByText(content, { exact: true }).filter({ visible: true });
+
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+/** Works in either language. */
+export const signInAs = async (page, { email, password }) => {
+    await page.locator('input[autocomplete=username]').fill(email);
+    await page.locator('input[type=password]:visible').fill(password);
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('tablist')).toBeVisible();
+};
+
+/** For a page opened with `serviceWorkers: 'allow'`. */
+export const waitUntilKeptOffline = (page) =>
+    page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+export const expectAccessible = async (page) => {
+    // A dialog that is still fading in has too little contrast.
+    await page.waitForFunction(() =>
+        [...document.querySelectorAll('[data-testid^=modal-surface]')].every(
+            (surface) => getComputedStyle(surface).opacity === '1'
+        )
+    );
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+    const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+    expect(serious.map(({ id, nodes }) => ({ id, at: nodes.map(({ html }) => html) }))).toEqual([]);
+};

@@ -1,0 +1,54 @@
+const path = require('node:path');
+
+const ROOT = path.resolve(__dirname, '..');
+
+// These publish only ES modules or untranspiled source.
+const UNBUILT = [
+    '@?react-native',
+    '@?expo',
+    '@react-navigation',
+    '@shopify/flash-list',
+    '@reduxjs',
+    'standard-navigation',
+    'immer',
+    'react-redux',
+    'react-error-boundary',
+    'uuid',
+];
+
+const babelFor = (platform) => ({
+    '\\.[cm]?[jt]sx?$': [
+        'babel-jest',
+        {
+            configFile: path.join(__dirname, 'babel.config.js'),
+            caller: { name: 'metro', bundler: 'metro', platform },
+        },
+    ],
+});
+
+const phoneProject = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/tests/**/*.test.js'],
+    testPathIgnorePatterns: ['/tests/live/'],
+    transform: babelFor(platform),
+    transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`, '/react-native-reanimated/plugin/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneMocks.js'],
+});
+
+// The app's store and services in plain Node, against the real server.
+const liveProject = {
+    displayName: 'live',
+    rootDir: ROOT,
+    roots: ['<rootDir>/frontend/tests/live'],
+    testMatch: ['**/*.test.js'],
+    transform: babelFor('ios'),
+    transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+};
+
+module.exports = {
+    projects: [phoneProject('ios'), phoneProject('android'), liveProject],
+    testTimeout: 120_000,
+};

@@ -1,0 +1,97 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import ConfirmEmailScreen from '../src/screens/auth/ConfirmEmailScreen';
+import CreateAccountScreen from '../src/screens/auth/CreateAccountScreen';
+import ForgotPasswordScreen from '../src/screens/auth/ForgotPasswordScreen';
+import NewPasswordScreen from '../src/screens/auth/NewPasswordScreen';
+import SignInScreen from '../src/screens/auth/SignInScreen';
+import ChangeEmailScreen from '../src/screens/more/ChangeEmailScreen';
+import ClaimEditorScreen from '../src/screens/more/ClaimEditorScreen';
+import CommunityRulesScreen from '../src/screens/more/CommunityRulesScreen';
+import DeleteAccountScreen from '../src/screens/more/DeleteAccountScreen';
+import ForumSettingsScreen from '../src/screens/more/ForumSettingsScreen';
+import MemberListScreen from '../src/screens/more/MemberListScreen';
+import MoreMenuScreen from '../src/screens/more/MoreMenuScreen';
+import MyProfileScreen from '../src/screens/more/MyProfileScreen';
+import SettingsScreen from '../src/screens/more/SettingsScreen';
+import { patchAccount, postCredentials, postRegistration } from '../src/services/api/accountService';
+import { fetchMembers, patchMember } from '../src/services/api/organiserService';
+import { selectAccount } from '../src/store/accountSlice';
+import { Failure } from '../src/utils/failures';
+
+import { EDITOR, MEMBER, renderScreen } from './support/renderScreen';
+
+jest.mock('../src/services/api/accountService');
+jest.mock('../src/services/api/organiserService');
+
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test.each([
+    ['تسجيل الدخول', SignInScreen],
+    ['إنشاء الحساب', CreateAccountScreen],
+    ['إرسال الرابط', ForgotPasswordScreen],
+    ['كلمة المرور الجديدة', NewPasswordScreen],
+    ['هل تريد اعتماد هذا البريد؟', ConfirmEmailScreen],
+    ['البريد الإلكتروني الجديد', ChangeEmailScreen],
+    ['رمز الإعداد', ClaimEditorScreen],
+    [/كن لطيفًا/, CommunityRulesScreen],
+    ['احذف حسابي', DeleteAccountScreen],
+    ['استقبال أعضاء جدد', ForumSettingsScreen],
+    ['للمحرّرين', MoreMenuScreen],
+    ['نبذة', MyProfileScreen],
+    ['لغة النظام', SettingsScreen],
+])('the screen with %s renders in Arabic', async (text, Screen) => {
+    renderScreen(Screen, { account: EDITOR, language: 'ar', params: { token: 'example' } });
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('wrong credentials show inline', async () => {
+    postCredentials.mockRejectedValue(new Failure({ code: 'bad_credentials' }));
+    renderScreen(SignInScreen, { account: null });
+    type('Email', ' Member@Example.org ');
+    type('Password', 'not the password');
+    await press('Sign in');
+
+    expect(await screen.findByText('Wrong email or password.')).toBeOnTheScreen();
+    expect(postCredentials).toHaveBeenCalledWith({ email: 'member@example.org', password: 'not the password' });
+});
+
+test('a name of invisible marks is refused before the server is asked', async () => {
+    renderScreen(CreateAccountScreen, { account: null });
+    type('Display name', '\u200b\u200f ');
+    type('Email', MEMBER.email);
+    type('Password', 'a long password');
+    await press('Create account');
+
+    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+    expect(postRegistration).not.toHaveBeenCalled();
+});
+
+test('the profile saves a phone number typed in Arabic digits', async () => {
+    patchAccount.mockImplementation(async (changes) => ({ ...MEMBER, ...changes }));
+    const store = renderScreen(MyProfileScreen);
+    type('Phone (optional)', '٠٥٠ ١٢٣-٤٥٦٧');
+    await press('Save');
+
+    await waitFor(() => expect(selectAccount(store.getState()).phone).toBe('0501234567'));
+});
+
+test('only editors see the editors’ menu', async () => {
+    renderScreen(MoreMenuScreen);
+    expect(await screen.findByText('Settings')).toBeOnTheScreen();
+    expect(screen.queryByText('Members')).toBeNull();
+});
+
+test('an editor suspends a member after confirming', async () => {
+    fetchMembers.mockResolvedValue({ items: [MEMBER], nextCursor: null });
+    patchMember.mockResolvedValue({ ...MEMBER, suspended: true });
+    renderScreen(MemberListScreen, { account: EDITOR });
+    await press('Manage Example member');
+    await press('Suspend');
+    await screen.findByText(/signed out at once/);
+    await press('Suspend');
+
+    expect(await screen.findByText('Suspended')).toBeOnTheScreen();
+    expect(patchMember).toHaveBeenCalledWith(MEMBER.id, { suspended: true });
+});
