@@ -33,7 +33,10 @@ const phoneProject = (platform) => ({
     testMatch: ['<rootDir>/tests/**/*.test.js'],
     testPathIgnorePatterns: ['/tests/live/'],
     transform: babelFor(platform),
-    transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`, '/react-native-reanimated/plugin/'],
+    transformIgnorePatterns: [
+        `/node_modules/(?!${UNBUILT.join('|')})`,
+        '/react-native-reanimated/plugin/',
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/phoneMocks.js'],
 });
@@ -42,8 +45,8 @@ const phoneProject = (platform) => ({
 const liveProject = {
     displayName: 'live',
     rootDir: ROOT,
-    roots: ['<rootDir>/frontend/tests/live'],
-    testMatch: ['**/*.test.js'],
+    roots: ['<rootDir>/frontend/tests'],
+    testMatch: ['**/live/*.test.js'],
     transform: babelFor('ios'),
     transformIgnorePatterns: ['/node_modules/(?!expo/)'],
 };

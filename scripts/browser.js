@@ -15,5 +15,9 @@ export const findBrowser = () =>
 
 export const BROWSER_OPTIONS = {
     executablePath: findBrowser(),
-    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', '--disable-quic'],
+    args: [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--disable-quic',
+    ],
 };

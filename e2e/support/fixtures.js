@@ -5,7 +5,8 @@ import { spawnForum } from '../../backend/tests/support/spawnForum.js';
 import { signInAs } from './steps.js';
 
 // The browser's own notes on refusals and lost connections, which the app handles.
-const NETWORK_NOTE = /^(Failed to load resource|WebSocket connection to|Failed to update a ServiceWorker)/;
+const NETWORK_NOTE =
+    /^(Failed to load resource|WebSocket connection to|Failed to update a ServiceWorker)/;
 
 const watchForFaults = (context, forum, faults) => {
     context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
@@ -15,12 +16,16 @@ const watchForFaults = (context, forum, faults) => {
         }
     });
     context.on('response', (response) => {
-        const isMissingFile = response.status() === 404 && /^\/(_expo|assets)\//.test(new URL(response.url()).pathname);
-        if (isMissingFile || response.status() === 500) faults.push(`${response.status()}: ${response.url()}`);
+        const isMissingFile =
+            response.status() === 404 &&
+            /^\/(_expo|assets)\//.test(new URL(response.url()).pathname);
+        if (isMissingFile || response.status() === 500)
+            faults.push(`${response.status()}: ${response.url()}`);
     });
     context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol.startsWith('http') && origin !== forum.url) faults.push(`Another host: ${request.url()}`);
+        if (protocol.startsWith('http') && origin !== forum.url)
+            faults.push(`Another host: ${request.url()}`);
     });
 };
 
@@ -43,10 +48,10 @@ export const test = base.extend({
         const faults = [];
         const contexts = [];
         await use(async ({ as: member, path = '/', prepare, ...options } = {}) => {
-            // Most tests do without the service worker, which would fetch every screen.
             const context = await browser.newContext({ baseURL: forum.url, ...options });
             contexts.push(context);
             watchForFaults(context, forum, faults);
+            // Most tests do without the service worker, which would fetch every screen.
             if (options.serviceWorkers !== 'allow') {
                 await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
             }

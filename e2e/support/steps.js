@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const field = (page, label) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true });
 
 /** Text on the screen in front: the stack keeps the ones behind it in the page. */
 export const text = (page, content) =>
@@ -30,7 +31,10 @@ export const expectAccessible = async (page) => {
             (surface) => getComputedStyle(surface).opacity === '1'
         )
     );
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
     const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
     expect(serious.map(({ id, nodes }) => ({ id, at: nodes.map(({ html }) => html) }))).toEqual([]);
 };

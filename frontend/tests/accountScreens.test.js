@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ConfirmEmailScreen from '../src/screens/auth/ConfirmEmailScreen';
 import CreateAccountScreen from '../src/screens/auth/CreateAccountScreen';
@@ -14,7 +14,11 @@ import MemberListScreen from '../src/screens/more/MemberListScreen';
 import MoreMenuScreen from '../src/screens/more/MoreMenuScreen';
 import MyProfileScreen from '../src/screens/more/MyProfileScreen';
 import SettingsScreen from '../src/screens/more/SettingsScreen';
-import { patchAccount, postCredentials, postRegistration } from '../src/services/api/accountService';
+import {
+    patchAccount,
+    postCredentials,
+    postRegistration,
+} from '../src/services/api/accountService';
 import { fetchMembers, patchMember } from '../src/services/api/organiserService';
 import { selectAccount } from '../src/store/accountSlice';
 import { Failure } from '../src/utils/failures';
@@ -25,7 +29,10 @@ jest.mock('../src/services/api/accountService');
 jest.mock('../src/services/api/organiserService');
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => fireEvent.press(button));
+};
 
 test.each([
     ['تسجيل الدخول', SignInScreen],
@@ -54,7 +61,10 @@ test('wrong credentials show inline', async () => {
     await press('Sign in');
 
     expect(await screen.findByText('Wrong email or password.')).toBeOnTheScreen();
-    expect(postCredentials).toHaveBeenCalledWith({ email: 'member@example.org', password: 'not the password' });
+    expect(postCredentials).toHaveBeenCalledWith({
+        email: 'member@example.org',
+        password: 'not the password',
+    });
 });
 
 test('a name of invisible marks is refused before the server is asked', async () => {

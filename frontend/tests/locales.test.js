@@ -27,7 +27,9 @@ const KEYS = { ar: describeKeys(ar), en: describeKeys(en) };
 
 test('both languages have the same keys, with the same values in them', () => {
     const valuesByKey = (keys) =>
-        Object.fromEntries(Object.entries(keys).map(([key, { values }]) => [key, [...values].sort()]));
+        Object.fromEntries(
+            Object.entries(keys).map(([key, { values }]) => [key, [...values].sort()])
+        );
     expect(valuesByKey(KEYS.ar)).toEqual(valuesByKey(KEYS.en));
 });
 
@@ -41,7 +43,8 @@ test.each(['ar', 'en'])('every counted text has all the plural forms of %s', (la
 
 test('no Arabic text was left in English', () => {
     const untranslated = flatten(ar).filter(
-        ([, text]) => /[a-z]{4}/i.test(text.replace(/{{.*?}}/g, '')) && !/[\u0600-\u06ff]/.test(text)
+        ([, text]) =>
+            /[a-z]{4}/i.test(text.replace(/{{.*?}}/g, '')) && !/[\u0600-\u06ff]/.test(text)
     );
     expect(untranslated).toEqual([['more.languages.en', 'English']]);
 });
@@ -50,7 +53,9 @@ test('every key that the source asks for by name exists', () => {
     const asked = fs
         .readdirSync(SOURCE, { recursive: true })
         .filter((file) => file.endsWith('.js'))
-        .flatMap((file) => [...fs.readFileSync(path.join(SOURCE, file), 'utf8').matchAll(/\bt\('([\w.]+)'/g)])
+        .flatMap((file) => [
+            ...fs.readFileSync(path.join(SOURCE, file), 'utf8').matchAll(/\bt\('([\w.]+)'/g),
+        ])
         .map(([, key]) => key);
     expect(asked.length).toBeGreaterThan(0);
     expect(asked.filter((key) => !KEYS.en[key])).toEqual([]);

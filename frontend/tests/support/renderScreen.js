@@ -41,7 +41,11 @@ export const renderScreen = (Screen, { params, language = 'en', store, ...openin
                 <PaperProvider theme={paperTheme}>
                     <NavigationContainer>
                         <Stack.Navigator {...STACK_PROPS}>
-                            <Stack.Screen name="UnderTest" component={Screen} initialParams={params} />
+                            <Stack.Screen
+                                name="UnderTest"
+                                component={Screen}
+                                initialParams={params}
+                            />
                         </Stack.Navigator>
                     </NavigationContainer>
                 </PaperProvider>
