@@ -23,6 +23,17 @@ export const findSignedInMember = (db, signInId) =>
         .where('lastUsedAt', '>', lapsedBefore)
         .executeTakeFirst();
 
+/** Those of these sign-ins that still let their member in, each with the member's role. */
+export const findStandingSignIns = (db, signInIds) =>
+    db
+        .selectFrom('signIns')
+        .innerJoin('members', 'members.id', 'signIns.memberId')
+        .select(['signIns.id', 'role'])
+        .where('signIns.id', '=', sql`ANY (${signInIds})`)
+        .where('lastUsedAt', '>', lapsedBefore)
+        .where('suspended', '=', false)
+        .execute();
+
 /**
  * Spends refresh token number `generation`. The one before the newest still counts, and leads to
  * the same successor, because the answer that carried the newest may have been lost.

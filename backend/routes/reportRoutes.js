@@ -1,5 +1,26 @@
 import { Router } from 'express';
 
+import { REPORT_FIELDS } from '../../common/fields.js';
+import { PAGE_SIZES } from '../../common/limits.js';
+import { instant, oneOf, uuid } from '../../common/rules.js';
+import { fileReport, resolveReport, showOpenReports } from '../controllers/reportController.js';
+import { requireEditor, requireMember } from '../middleware/access.js';
+import { validateBody, validateIds, validateQuery } from '../middleware/inputs.js';
+import { pageFields } from '../utils/paging.js';
+
+const REPORTS_QUERY = pageFields(PAGE_SIZES.standard, [instant, uuid]);
+const RESOLUTION_FIELDS = { action: oneOf(['remove', 'dismiss']) };
+
 const router = Router();
+
+router.post('/', requireMember, validateBody(REPORT_FIELDS), fileReport);
+router.get('/', requireEditor, validateQuery(REPORTS_QUERY), showOpenReports);
+router.post(
+    '/:id/resolution',
+    requireEditor,
+    validateIds('id'),
+    validateBody(RESOLUTION_FIELDS),
+    resolveReport
+);
 
 export default router;

@@ -13,7 +13,8 @@ import { issueTokens, readToken } from './tokens.js';
 
 export const refuseVisitor = () => new Refusal('unauthenticated', 'Sign in to continue.');
 
-const refuseSuspended = () => new Refusal('suspended', 'An editor has suspended this account.');
+export const refuseSuspended = () =>
+    new Refusal('suspended', 'An editor has suspended this account.');
 
 // Asked of the database each time, so that a change made on any server holds at once.
 const identify = async (claims) => {

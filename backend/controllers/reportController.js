@@ -1,0 +1,52 @@
+import { RECEIVED_EVENTS } from '../../common/events.js';
+import { asMember } from '../config/database.js';
+import { removeMessage } from '../models/messages.js';
+import {
+    countOpenReports,
+    deleteReports,
+    findReportedMessageId,
+    insertReport,
+    listOpenReports,
+} from '../models/reports.js';
+import { announceRoomChanges, announceToEditors } from '../services/announcer.js';
+import { explainRoomError } from '../services/room/refusals.js';
+import { toPage } from '../utils/paging.js';
+import Refusal from '../utils/Refusal.js';
+
+// POST /reports
+// Member
+export const fileReport = async (req, res) => {
+    const isNew = await asMember(req.member.id, (db) =>
+        insertReport(db, req.input).catch(explainRoomError)
+    );
+    if (isNew) announceToEditors(RECEIVED_EVENTS.reportsChanged, {});
+    res.status(isNew ? 201 : 200).json({});
+};
+
+// GET /reports
+// Editor
+export const showOpenReports = async (req, res) => {
+    const { reports, openCount } = await asMember(req.member.id, async (db) => ({
+        reports: await listOpenReports(db, req.input),
+        openCount: await countOpenReports(db),
+    }));
+    const page = toPage(reports, req.input.limit, ({ createdAt, id }) => [createdAt, id]);
+    res.json({ ...page, openCount });
+};
+
+// POST /reports/:id/resolution
+// Editor. Removing the message settles every report about it.
+export const resolveReport = async (req, res) => {
+    const { id } = req.params;
+    const removing = req.input.action === 'remove';
+    await asMember(req.member.id, async (db) => {
+        const messageId = await findReportedMessageId(db, id);
+        if (!messageId) throw Refusal.notFound();
+        if (removing) await removeMessage(db, messageId).catch(explainRoomError);
+        await deleteReports(db, removing ? { messageId } : { id });
+    });
+
+    if (removing) await announceRoomChanges();
+    announceToEditors(RECEIVED_EVENTS.reportsChanged, {});
+    res.status(204).end();
+};

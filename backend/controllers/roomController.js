@@ -1,0 +1,60 @@
+import { RECEIVED_EVENTS } from '../../common/events.js';
+import { foldText } from '../../common/folding.js';
+import { asMember } from '../config/database.js';
+import { advanceReadMark, listMessages } from '../models/messages.js';
+import { listChanges } from '../models/roomLog.js';
+import { listSavedMessages } from '../models/savedMessages.js';
+import { announceToMember } from '../services/announcer.js';
+import { toPage } from '../utils/paging.js';
+
+const readFilter = ({ input, member }) => ({
+    type: input.type,
+    senderId: input.mine === 'true' ? member.id : null,
+});
+
+// A cursor is a bound of one kind or the other, so paging goes on in the direction that it began.
+const readRange = ({ cursor, ...input }) => {
+    const { after, before } = { ...input, ...(cursor && Object.fromEntries([cursor])) };
+    const side = cursor?.[0] ?? (after === null ? 'before' : 'after');
+    return { side, after: after ?? 0, before: before ?? Number.MAX_SAFE_INTEGER };
+};
+
+// GET /messages
+// Member
+export const showHistory = async (req, res) => {
+    const { q, limit } = req.input;
+    const { side, ...range } = readRange(req.input);
+    const oldestFirst = side === 'after';
+    const folded = q === null ? null : foldText(q).trim();
+    const { messages, ...room } = await asMember(req.member.id, (db) =>
+        listMessages(db, { ...readFilter(req), ...range, oldestFirst, folded, limit: limit + 1 })
+    );
+
+    const { items, nextCursor } = toPage(messages, limit, ({ seq }) => [side, seq]);
+    res.json({ items: oldestFirst ? items.reverse() : items, nextCursor, ...room });
+};
+
+// GET /messages/changes
+// Member
+export const showChanges = async (req, res) => {
+    res.json(await asMember(req.member.id, (db) => listChanges(db, req.input)));
+};
+
+// PUT /messages/read
+// Member
+export const markAsRead = async (req, res) => {
+    const mark = await asMember(req.member.id, (db) => advanceReadMark(db, req.input.seq));
+    if (mark) announceToMember(req.member.id, RECEIVED_EVENTS.readChanged, mark);
+    res.status(204).end();
+};
+
+// GET /saved-messages
+// Member, their own
+export const showSaved = async (req, res) => {
+    const { cursor, limit } = req.input;
+    const saves = await asMember(req.member.id, (db) =>
+        listSavedMessages(db, { ...readFilter(req), cursor, limit })
+    );
+    const { items, nextCursor } = toPage(saves, limit, ({ key }) => key);
+    res.json({ items: items.map(({ message }) => message), nextCursor });
+};

@@ -1,0 +1,31 @@
+// Turns what the `people` and `message_details` views give into the API's shapes.
+import { quoteMessage } from '../../common/messages.js';
+
+const toInstant = (time) => (time ? new Date(time).toISOString() : null);
+
+export const toPerson = (row) =>
+    row ? { id: row.id, displayName: row.display_name, avatarUrl: row.avatar_url } : null;
+
+/** A message as the whole room gets it. */
+export const toMessage = ({ original, sender, media, createdAt, deletedAt, ...rest }) => ({
+    ...rest,
+    senderId: sender?.id ?? null,
+    sender: toPerson(sender),
+    media,
+    mediaUrl: media?.url ?? null,
+    mediaDurationSec: media?.durationSec ?? null,
+    fileName: media?.fileName ?? null,
+    fileSize: media?.fileSize ?? null,
+    replyToId: original?.id ?? null,
+    replyTo: original ? quoteMessage(toMessage(original)) : null,
+    createdAt: toInstant(createdAt),
+    deletedAt: toInstant(deletedAt),
+});
+
+/** A message as one member gets it, with their own save, reaction and vote. */
+export const toOwnMessage = ({ body, own = {} }) => ({
+    ...toMessage(body),
+    poll: body.poll && { ...body.poll, myOptionIds: own.optionIds ?? [] },
+    saved: own.saved ?? false,
+    myReaction: own.emoji ?? null,
+});

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+
+import { toOwnMessage } from './messageShapes.js';
+
+// Counting stops here, so that it costs the same however long a member was away.
+const UNREAD_WINDOW = 1000;
+
+// With `=` the planner may walk the whole log in order and filter. `= ANY` keeps the column in the
+// sort order, which only that filter's own index provides.
+const selectFilteredSeqs = ({ type, senderId, after, before, oldestFirst, limit }) => {
+    const filters = Object.entries({ sender_id: senderId, type }).filter(([, value]) => value);
+    const [leading, ...others] = filters;
+    const direction = sql.raw(oldestFirst ? 'ASC' : 'DESC');
+    const conditions = [
+        sql`seq > ${after} AND seq < ${before}`,
+        leading && sql`${sql.ref(leading[0])} = ANY (${[leading[1]]})`,
+        ...others.map(([column, value]) => sql`${sql.ref(column)} = ${value}`),
+        type && sql`deleted_at IS NULL`,
+    ];
+    const order = [...filters.map(([column]) => column), 'seq'];
+    return sql`ARRAY(
+        SELECT seq FROM messages WHERE ${sql.join(conditions.filter(Boolean), sql` AND `)}
+        ORDER BY ${sql.join(order.map((column) => sql`${sql.ref(column)} ${direction}`))}
+        LIMIT ${limit}
+    )`;
+};
+
+const selectMatchingSeqs = ({ folded, type, senderId, after, before, oldestFirst, limit }) =>
+    sql`find_matching_seqs(
+        ${folded}, ${type}, ${senderId}, ${after}, ${before}, ${oldestFirst}, ${limit}
+    )`;
+
+/**
+ * Up to `limit` messages with a seq between `after` and `before`, from the newest or the oldest
+ * end. One statement, so that they and the room's `rev` come from one snapshot.
+ */
+export const listMessages = async (db, query) => {
+    const seqs = query.folded === null ? selectFilteredSeqs(query) : selectMatchingSeqs(query);
+    const { rows } = await sql`
+        SELECT room.rev, room.epoch, room.last_read_seq,
+            (
+                SELECT count(*) FROM (
+                    SELECT sender_id, deleted_at FROM messages WHERE seq > room.last_read_seq
+                    ORDER BY seq DESC LIMIT ${UNREAD_WINDOW}
+                ) AS unread
+                WHERE deleted_at IS NULL AND (
+                    sender_id <> current_member_id()
+                    AND sender_id NOT IN (SELECT blocked_id FROM blocks)
+                ) IS NOT FALSE
+            ) AS unread_count,
+            (
+                SELECT coalesce(json_agg((
+                    SELECT json_build_object('body', body, 'own', own) FROM message_details
+                    WHERE seq = page.seq
+                ) ORDER BY place), '[]')
+                FROM unnest(${seqs}) WITH ORDINALITY AS page (seq, place)
+            ) AS messages
+        FROM (
+            SELECT rev, epoch, coalesce((SELECT seq FROM read_marks), seq) AS last_read_seq
+            FROM room_state LIMIT 1
+        ) AS room
+    `.execute(db);
+    const [{ messages, ...room }] = rows;
+    return { ...room, messages: messages.map(toOwnMessage) };
+};
+
+/** The member's new mark, or undefined if it was already that far. */
+export const advanceReadMark = (db, seq) => {
+    const reachable = sql`least(${seq}::bigint, (SELECT seq FROM room_state))`;
+    return db
+        .updateTable('readMarks')
+        .set({ seq: reachable })
+        .where('seq', '<', reachable)
+        .returning('seq')
+        .executeTakeFirst();
+};
+
+/** The database erases the content; removing it again changes nothing. */
+export const removeMessage = (db, id) => sql`SELECT apply_removal(${id})`.execute(db);
+
+/** The names of these uploads, by URL. */
+export const findFileNames = async (db, urls) => {
+    const rows = await db
+        .selectFrom('media')
+        .select(['url', 'fileName'])
+        .where('url', 'in', urls)
+        .execute();
+    return new Map(rows.map(({ url, fileName }) => [url, fileName]));
+};

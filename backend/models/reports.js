@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+
+import { toMessage, toPerson } from './messageShapes.js';
+import { fetchNewestFirst } from './newestFirst.js';
+
+/** False if the member has already reported this message. */
+export const insertReport = async (db, values) => {
+    const { numInsertedOrUpdatedRows } = await db
+        .insertInto('reports')
+        .values(values)
+        .executeTakeFirst();
+    return numInsertedOrUpdatedRows > 0;
+};
+
+// The copy reads as the message did when it was reported, under its sender's present name.
+const toReport = ({ body, content, reporter, ...report }) => ({
+    ...report,
+    reporter: toPerson(reporter),
+    message: toMessage({ ...body, ...content, deletedAt: null }),
+    messageRemoved: body.deletedAt !== null,
+});
+
+export const listOpenReports = async (db, page) => {
+    const reports = db
+        .selectFrom('openReports')
+        .select(['id', 'reason', 'note', 'createdAt', 'reporter', 'content'])
+        .select(sql`(SELECT body FROM message_details WHERE id = message_id)`.as('body'));
+    return (await fetchNewestFirst(reports, ['createdAt', 'id'], page)).map(toReport);
+};
+
+export const countOpenReports = async (db) => {
+    const { rows } = await sql`SELECT count(id) FROM reports`.execute(db);
+    return rows[0].count;
+};
+
+export const findReportedMessageId = async (db, id) => {
+    const report = await db
+        .selectFrom('reports')
+        .select('messageId')
+        .where('id', '=', id)
+        .executeTakeFirst();
+    return report?.messageId;
+};
+
+/** Deletes the reports that match `{ id }` or `{ messageId }`, and with them their copies. */
+export const deleteReports = (db, match) =>
+    db
+        .deleteFrom('reports')
+        .where((where) => where.and(match))
+        .execute();

@@ -1,0 +1,38 @@
+import { PAGE_SIZES, TEXT_LIMITS } from '../../common/limits.js';
+import { accept, integerWithin, line, oneOf, optional, uuid } from '../../common/rules.js';
+import { MESSAGE_TYPES } from '../../common/vocabulary.js';
+import { pageFields, queryInteger } from '../utils/paging.js';
+
+const position = integerWithin(0, Number.MAX_SAFE_INTEGER);
+const positionInQuery = queryInteger(0, Number.MAX_SAFE_INTEGER);
+
+// A lone diacritic is somebody halfway through typing: it finds nothing, and is no mistake.
+const searchText = (input) => {
+    const checked = line(TEXT_LIMITS.search)(input);
+    return checked.problem?.code === 'required' ? accept('') : checked;
+};
+
+const FILTER_FIELDS = {
+    type: optional(oneOf(MESSAGE_TYPES)),
+    mine: optional(oneOf(['true', 'false'])),
+};
+
+export const HISTORY_QUERY = {
+    ...FILTER_FIELDS,
+    ...pageFields(PAGE_SIZES.messages, [oneOf(['before', 'after']), position]),
+    q: optional(searchText),
+    before: optional(positionInQuery),
+    after: optional(positionInQuery),
+};
+
+export const CHANGES_QUERY = {
+    since: positionInQuery,
+    limit: pageFields(PAGE_SIZES.max, []).limit,
+};
+
+export const SAVED_QUERY = {
+    ...FILTER_FIELDS,
+    ...pageFields(PAGE_SIZES.messages, [position, uuid]),
+};
+
+export const READ_MARK_FIELDS = { seq: position };

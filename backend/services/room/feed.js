@@ -1,0 +1,62 @@
+import { RECEIVED_EVENTS } from '../../../common/events.js';
+import { getDatabase } from '../../config/database.js';
+import { log } from '../../config/log.js';
+import { toMessage, toPerson } from '../../models/messageShapes.js';
+import { findRoomState, readRoomLog } from '../../models/roomLog.js';
+
+import { createBatchQueue } from './batchQueue.js';
+
+const ENTRIES_PER_READ = 100;
+
+// The subject is as it stands now, so a vote or reaction may already have lost its message.
+const toEvent = ({ rev, event, id, subject }) => {
+    if (event === RECEIVED_EVENTS.personUpdated) {
+        return [event, { id, person: toPerson(subject), rev }];
+    }
+    const message = toMessage(subject);
+    const { deletedAt, poll, reactions } = message;
+    if (event === RECEIVED_EVENTS.messageCreated) return [event, { ...message, rev }];
+    if (deletedAt) return [RECEIVED_EVENTS.messageDeleted, { id, deletedAt, rev }];
+    if (event === RECEIVED_EVENTS.pollUpdated) return [event, { messageId: id, poll, rev }];
+    return [event, { id, reactions, rev }];
+};
+
+/**
+ * Calls `emit(event, payload)` exactly once for each rev, in order, whichever server or
+ * transaction spent it. What it is not handed, it reads from the log.
+ */
+export const openFeed = async (emit) => {
+    let { rev } = await findRoomState(getDatabase());
+
+    const emitInOrder = (entries) => {
+        for (const entry of entries) {
+            if (entry.rev !== rev + 1) continue;
+            rev = entry.rev;
+            emit(...toEvent(entry));
+        }
+    };
+
+    const readToEnd = async () => {
+        const entries = await readRoomLog(getDatabase(), rev, ENTRIES_PER_READ);
+        emitInOrder(entries);
+        if (entries.length === ENTRIES_PER_READ) await readToEnd();
+    };
+
+    // Any number of requests that wait together share one read.
+    const reads = createBatchQueue(async (requests) => {
+        await readToEnd().catch((error) => log.debug(`Cannot read the room: ${error.message}`));
+        for (const resolve of requests) resolve();
+    }, Infinity);
+
+    /** Never fails: after an outage, the next call takes up where this one left off. */
+    const catchUp = () => new Promise(reads.add);
+
+    return {
+        catchUp,
+        whenIdle: reads.whenIdle,
+        deliver(entries) {
+            emitInOrder(entries);
+            if (entries.at(-1).rev > rev) catchUp();
+        },
+    };
+};

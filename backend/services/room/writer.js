@@ -1,0 +1,59 @@
+import { getSearchableText } from '../../../common/messages.js';
+import { getDatabase } from '../../config/database.js';
+import { findFileNames } from '../../models/messages.js';
+import { applyRoomChanges } from '../../models/roomLog.js';
+import Refusal from '../../utils/Refusal.js';
+import { toRefusal } from '../../utils/toRefusal.js';
+import { announceLogEntries } from '../announcer.js';
+
+import { createBatchQueue } from './batchQueue.js';
+import { getRoomRefusal } from './refusals.js';
+
+// Each change is a subtransaction, and PostgreSQL tracks 64 of those cheaply.
+const MAX_BATCH_SIZE = 64;
+const MAX_WAITING_CHANGES = 10_000;
+
+// Done for the batch and not on arrival, where waiting for a file's name would reorder messages.
+const addSearchTexts = async (changes) => {
+    const urls = changes.map(({ mediaUrl }) => mediaUrl).filter(Boolean);
+    const fileNames = urls.length > 0 ? await findFileNames(getDatabase(), urls) : new Map();
+    return changes.map((change) => {
+        const fileName = fileNames.get(change.mediaUrl);
+        return { ...change, searchText: getSearchableText({ ...change, fileName }) || null };
+    });
+};
+
+const commit = async (batch) => {
+    const changes = await addSearchTexts(batch.map(({ change }) => change));
+    const { results, log } = await applyRoomChanges(getDatabase(), changes);
+    const subjects = new Map(log.map(({ id, subject }) => [id, subject]));
+
+    batch.forEach(({ resolve, reject }, index) => {
+        const { refusal, error, createdId, ...result } = results[index];
+        if (refusal) reject(getRoomRefusal(refusal));
+        else if (error) reject(toRefusal(Object.assign(new Error(error.message), error)));
+        else resolve(createdId ? { body: subjects.get(createdId) } : result);
+    });
+    // By then the acknowledgements are on their way.
+    if (log.length > 0) setImmediate(announceLogEntries, log);
+};
+
+const queue = createBatchQueue(
+    (batch) =>
+        commit(batch).catch((error) => {
+            const refusal = toRefusal(error);
+            for (const { reject } of batch) reject(refusal);
+        }),
+    MAX_BATCH_SIZE
+);
+
+/** Gives the change's result once it is committed, along with whatever else had queued. */
+export const writeToRoom = ({ signInId }, action, input) =>
+    new Promise((resolve, reject) => {
+        if (queue.getLength() >= MAX_WAITING_CHANGES) {
+            throw new Refusal('unavailable', 'The server is busy. Try again shortly.');
+        }
+        queue.add({ change: { ...input, action, signInId }, resolve, reject });
+    });
+
+export const finishWrites = queue.whenIdle;

@@ -1,0 +1,49 @@
+import { SENT_EVENTS } from '../../common/events.js';
+import {
+    getMessageFields,
+    REACTION_FIELDS,
+    REMOVAL_FIELDS,
+    SAVE_FIELDS,
+    VOTE_FIELDS,
+} from '../../common/fields.js';
+import { checkFields } from '../../common/rules.js';
+import {
+    castVote,
+    postMessage,
+    setReaction,
+    setSaved,
+    withdrawMessage,
+} from '../controllers/roomEventController.js';
+import Refusal from '../utils/Refusal.js';
+import { toRefusal } from '../utils/toRefusal.js';
+
+const HANDLERS = new Map([
+    [SENT_EVENTS.sendMessage, [(payload) => getMessageFields(payload?.type), postMessage]],
+    [SENT_EVENTS.votePoll, [() => VOTE_FIELDS, castVote]],
+    [SENT_EVENTS.deleteMessage, [() => REMOVAL_FIELDS, withdrawMessage]],
+    [SENT_EVENTS.saveMessage, [() => SAVE_FIELDS, setSaved]],
+    [SENT_EVENTS.reactToMessage, [() => REACTION_FIELDS, setReaction]],
+]);
+
+const handle = (member, event, payload) => {
+    if (!HANDLERS.has(event)) throw new Refusal('not_found', 'There is no such event.');
+    const [getFields, controller] = HANDLERS.get(event);
+    const { values, problems } = checkFields(getFields(payload), payload);
+    if (problems) throw Refusal.invalid(problems);
+    return controller(member, values);
+};
+
+/** Answers every event, known or not. One that asks for no acknowledgement still takes effect. */
+export const answerEvents = (socket, pace) =>
+    socket.onAny(async (event, ...args) => {
+        const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+        const { member } = socket.data;
+        try {
+            await pace(member.id);
+            const added = await handle(member, event, args[0]);
+            acknowledge?.({ ok: true, ...added });
+        } catch (error) {
+            const refusal = toRefusal(error);
+            acknowledge?.({ ok: false, error: refusal.toJSON() });
+        }
+    });

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import { sql } from 'kysely';
+
+import { foldText } from '../../../common/folding.js';
+import { getDatabase } from '../../config/database.js';
+import { draftPoll, joinRoom, readHistory, uploadFile } from '../support/devices.js';
+import { useForum } from '../support/useForum.js';
+
+const forum = useForum();
+let sender;
+let reader;
+
+const TEXTS = [
+    'آسفي',
+    'مَرَّاكُش',
+    'Hall',
+    'جمـــيل',
+    '100% sure',
+    'a_b',
+    "it's C:\\x",
+    '<b>hi</b>',
+    '👍',
+];
+
+beforeAll(async () => {
+    sender = await joinRoom(forum);
+    reader = await joinRoom(forum);
+    for (const text of TEXTS) await sender.send(text);
+});
+
+const search = async (q, filters) => (await readHistory(reader, { q, ...filters })).items;
+
+test.each([
+    ['اسفي', 'آسفي'],
+    ['مراكش', 'مَرَّاكُش'],
+    ['راك', 'مَرَّاكُش'],
+    ['HALL', 'Hall'],
+    [' ll ', 'Hall'],
+    ['ش', 'مَرَّاكُش'],
+    ['جميل', 'جمـــيل'],
+    ['١٠٠', '100% sure'],
+    ['%', '100% sure'],
+    ['_', 'a_b'],
+    ["'s c:\\", "it's C:\\x"],
+    ['<b>', '<b>hi</b>'],
+    ['👍', '👍'],
+])('%s finds %s and nothing else', async (q, text) => {
+    expect(await search(q)).toMatchObject([{ text }]);
+});
+
+test.each(['h%l', 'h_ll', 'zq', 'hall sure', '\u064e', 'a & b', '!a:*'])(
+    '%s finds nothing',
+    async (q) => expect(await search(q)).toEqual([])
+);
+
+test('looks in captions, file names and questions, with the filters, and not in what was removed', async () => {
+    const attach = async (fileName, text) =>
+        sender.send({ type: 'file', mediaUrl: (await uploadFile(sender, fileName)).url, text });
+    const named = await attach('Picnic.pdf');
+    const captioned = await attach('list.txt', 'For the picnic');
+    const poll = await reader.send(draftPoll({ question: 'A picnic?' }));
+    const findIds = async (filters) => (await search('picnic', filters)).map(({ id }) => id);
+
+    expect(await findIds()).toEqual([poll.id, captioned.id, named.id]);
+    expect(await findIds({ type: 'file' })).toEqual([captioned.id, named.id]);
+    expect(await findIds({ mine: true })).toEqual([poll.id]);
+    expect(await findIds({ mine: true, type: 'file' })).toEqual([]);
+
+    await sender.act('message.delete', { messageId: captioned.id });
+    expect(await findIds()).toEqual([poll.id, named.id]);
+});
+
+test('pages through exactly what a plain comparison finds, across blocks of the index', async () => {
+    const letters = fc.constantFrom(..."abأاَ '\\:#@%_😀");
+    const texts = (maxLength) => fc.string({ unit: letters, minLength: 1, maxLength, size: 'max' });
+    const { items: sent } = await readHistory(reader);
+    const known = sent.map(({ seq }) => seq);
+    const messages = [];
+    for (const text of fc.sample(texts(30), { seed: 7, numRuns: 40 })) {
+        // A jump in the counter stands in for the thousands of messages that fill a block.
+        await sql`UPDATE room_state SET seq = seq + 511`.execute(getDatabase());
+        messages.push(await sender.send(`x${text}x`));
+    }
+
+    const isFound = async (q, direction) => {
+        const wanted = foldText(q).trim();
+        fc.pre(wanted !== '');
+        const seqs = [];
+        let page = { nextCursor: undefined };
+        do {
+            page = await readHistory(reader, {
+                q,
+                limit: 9,
+                ...direction,
+                cursor: page.nextCursor,
+            });
+            seqs.push(...page.items.map(({ seq }) => seq).filter((seq) => !known.includes(seq)));
+        } while (page.nextCursor);
+        const expected = messages.filter(({ text }) => foldText(text).includes(wanted));
+        expect(seqs.toSorted((a, b) => a - b)).toEqual(expected.map(({ seq }) => seq));
+    };
+    const slices = fc
+        .tuple(fc.constantFrom(...messages), fc.nat(3), fc.nat(25))
+        .map(([{ text }, start, length]) => [...text].slice(start, start + length + 1).join(''));
+    await fc.assert(
+        fc.asyncProperty(fc.oneof(texts(3), slices), fc.constantFrom({}, { after: 0 }), isFound),
+        { seed: 7, numRuns: 60 }
+    );
+});
