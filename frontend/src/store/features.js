@@ -7,6 +7,7 @@ import { keepAccountFresh } from './accountThunks';
 import { keepConnected } from './connectionTask';
 import { draftsSlice } from './draftsSlice';
 import { gatheringsFeature } from './gatherings/gatheringsFeature';
+import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
 import { remindersFeature } from './reminders/remindersFeature';
 import { roomFeature } from './room/roomFeature';
@@ -20,6 +21,7 @@ const baseFeature = {
 
 const FEATURES = [
     baseFeature,
+    mediaFeature,
     newsFeature,
     roomFeature,
     safetyFeature,

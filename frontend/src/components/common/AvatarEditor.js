@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { colors } from '../../constants/theme';
+import { useNotices } from '../../hooks/useNotices';
+import { uploadAttachment } from '../../services/api/mediaService';
+import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { selectAccount } from '../../store/accountSlice';
+import { saveProfile } from '../../store/accountThunks';
+import { AVATAR_SIZE, styles } from '../../styles/components/common/AvatarEditorStyles';
+import AppText from '../ui/AppText';
+import Glyph from '../ui/Glyph';
+import Spinner from '../ui/Spinner';
+import Tappable from '../ui/Tappable';
+
+import PersonAvatar from './PersonAvatar';
+import PhotoSourceSheet from './PhotoSourceSheet';
+
+const AvatarEditor = () => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const { notify, notifyFailure } = useNotices();
+    const account = useSelector(selectAccount);
+    const [isChoosing, setChoosing] = useState(false);
+    const [isSaving, setSaving] = useState(false);
+    const oldUrl = account?.avatarUrl;
+
+    const replaceWith = async (attachment) => {
+        setSaving(true);
+        try {
+            const avatarUrl = attachment && (await uploadAttachment(attachment)).url;
+            await dispatch(saveProfile({ avatarUrl }));
+            if (oldUrl) forgetCachedMedia([oldUrl]);
+            notify(t('common.saved'));
+        } catch (failure) {
+            notifyFailure(failure);
+        }
+        setSaving(false);
+    };
+
+    const removal = oldUrl && {
+        icon: 'trash-can-outline',
+        label: t('more.removePhoto'),
+        isDestructive: true,
+        onPress: () => replaceWith(null),
+    };
+
+    return (
+        <>
+            <Tappable
+                aria-label={t('more.changePhoto')}
+                aria-busy={isSaving}
+                onPress={() => setChoosing(!isSaving)}
+                style={styles.editor}
+            >
+                <View>
+                    <PersonAvatar person={account} size={AVATAR_SIZE} />
+                    <View style={styles.badge}>
+                        {isSaving ? (
+                            <Spinner color={colors.onPrimary} />
+                        ) : (
+                            <Glyph name="camera" size={16} color={colors.onPrimary} />
+                        )}
+                    </View>
+                </View>
+                <AppText variant="label" tone="primary">
+                    {t('more.changePhoto')}
+                </AppText>
+            </Tappable>
+            {isChoosing && (
+                <PhotoSourceSheet
+                    title={t('more.changePhoto')}
+                    otherActions={[removal]}
+                    onPicked={([attachment]) => replaceWith(attachment)}
+                    onClose={() => setChoosing(false)}
+                />
+            )}
+        </>
+    );
+};
+
+export default AvatarEditor;

@@ -1,0 +1,48 @@
+import { Fragment, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+
+import { useNotices } from '../../hooks/useNotices';
+import { getLinkProps } from '../../services/device/outsideLinks';
+import { styles } from '../../styles/components/common/LinkedTextStyles';
+import { splitIntoParts } from '../../utils/textParts';
+import WrittenText from '../ui/WrittenText';
+
+const markMatches = (pieces) =>
+    pieces.map(({ text, isMatch }, index) =>
+        isMatch ? (
+            <Text key={index} testID="match" style={styles.match}>
+                {text}
+            </Text>
+        ) : (
+            text
+        )
+    );
+
+/** WrittenText with tappable links, and the matches of a `highlight` query marked. */
+const LinkedText = ({ text, highlight, onLinkLongPress, ...rest }) => {
+    const { t } = useTranslation();
+    const { notify } = useNotices();
+    const parts = useMemo(() => splitIntoParts(text, highlight), [text, highlight]);
+    const handlers = {
+        onFailure: () => notify(t('pictures.linkFailed')),
+        onLongPress: onLinkLongPress,
+    };
+    const linkStyle = [styles.link, rest.tone === 'inverse' && styles.linkOnNavy];
+
+    return (
+        <WrittenText text={text} {...rest}>
+            {parts.map(({ href, pieces }, index) =>
+                href ? (
+                    <Text key={index} {...getLinkProps(href, handlers)} style={linkStyle}>
+                        {markMatches(pieces)}
+                    </Text>
+                ) : (
+                    <Fragment key={index}>{markMatches(pieces)}</Fragment>
+                )
+            )}
+        </WrittenText>
+    );
+};
+
+export default LinkedText;

@@ -1,0 +1,69 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { useMediaSource } from '../../hooks/useMediaSource';
+import { rememberSeenPicture } from '../../services/device/mediaCache';
+import { styles } from '../../styles/components/common/PictureStyles';
+import { isOnServer } from '../../utils/mediaUrls';
+import Glyph from '../ui/Glyph';
+
+const FADE_MS = 150;
+
+const Layer = ({ url, thumbhash, fit, isLastResort, onShown }) => {
+    const { source, attempt, hasFailed, onError, onLoad } = useMediaSource(url);
+    const handleLoad = () => {
+        onLoad();
+        onShown?.();
+        if (isOnServer(url)) rememberSeenPicture(url);
+    };
+    return (
+        <>
+            <Image
+                key={attempt}
+                alt=""
+                source={hasFailed ? null : source}
+                recyclingKey={url}
+                placeholder={thumbhash ? { thumbhash } : null}
+                contentFit={fit}
+                placeholderContentFit={fit}
+                cachePolicy="memory-disk"
+                transition={FADE_MS}
+                onLoad={handleLoad}
+                onError={onError}
+                style={StyleSheet.absoluteFill}
+            />
+            {hasFailed && isLastResort && (
+                <View style={styles.missing}>
+                    <Glyph name="image-off-outline" size={20} color={colors.onPrimary} />
+                </View>
+            )}
+        </>
+    );
+};
+
+/**
+ * Fills the box that `style` gives it, so nothing shifts as it loads. `media` is a Media, or
+ * `{ url }` with a local file's `uri`. It shows the placeholder, then the preview, and with
+ * `isFull` then the whole picture. Without a `label` it is decoration.
+ */
+const Picture = ({ media, isFull, fit = 'cover', label, style }) => {
+    const { url, previewUrl, placeholder } = media;
+    const [shownUrl, setShownUrl] = useState(null);
+    const addsFull = isFull && previewUrl && previewUrl !== url;
+    const access = label ? { role: 'img', 'aria-label': label, accessible: true } : {};
+    return (
+        <View {...access} style={[styles.frame, style]}>
+            <Layer
+                url={previewUrl ?? url}
+                thumbhash={placeholder}
+                fit={fit}
+                isLastResort={shownUrl !== url}
+            />
+            {addsFull && <Layer url={url} fit={fit} onShown={() => setShownUrl(url)} />}
+        </View>
+    );
+};
+
+export default Picture;

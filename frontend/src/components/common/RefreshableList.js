@@ -1,0 +1,26 @@
+import { FlatList } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { useRefresh } from '../../hooks/useRefresh';
+
+import PullToRefresh from './PullToRefresh';
+
+/** A FlatList that is pulled down to run `onRefresh`, which gives a promise. */
+const RefreshableList = ({ onRefresh, ...list }) => {
+    const { isRefreshing, refresh } = useRefresh(onRefresh);
+    return (
+        <FlatList
+            {...list}
+            refreshControl={
+                <PullToRefresh
+                    refreshing={isRefreshing}
+                    onRefresh={refresh}
+                    tintColor={colors.primary}
+                    colors={[colors.primary]}
+                />
+            }
+        />
+    );
+};
+
+export default RefreshableList;

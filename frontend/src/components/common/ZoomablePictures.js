@@ -1,0 +1,78 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery } from 'react-native-zoom-toolkit';
+
+import { spacing } from '../../constants/theme';
+import { useDirection } from '../../hooks/useDirection';
+import { styles } from '../../styles/components/common/PictureViewerStyles';
+import { fitInside } from '../../utils/pictureSizes';
+
+import Picture from './Picture';
+
+const MAX_ZOOM = 4;
+const CLOSING_PULL = 110;
+const CLOSING_SPEED = 900;
+
+// The gallery keeps the first callbacks that it is given.
+const useLatest = (callback) => {
+    const latest = useRef(callback);
+    latest.current = callback;
+    return useCallback((...args) => latest.current(...args), []);
+};
+
+const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onTap, onPulledAway }) => {
+    const { t } = useTranslation();
+    const isRightToLeft = useDirection() === 'rtl';
+    const [stage, setStage] = useState(null);
+    const tap = useLatest(onTap);
+    const pullAway = useLatest(onPulledAway);
+
+    const followPull = useCallback(
+        ({ translateY, velocityY, released }) => {
+            'worklet';
+            const isFarOrFast = translateY > CLOSING_PULL || velocityY > CLOSING_SPEED;
+            if (released && isFarOrFast) scheduleOnRN(pullAway);
+        },
+        [pullAway]
+    );
+
+    const renderPicture = (picture, at) => (
+        <View aria-hidden={at !== index}>
+            <Picture
+                media={picture}
+                isFull
+                fit="contain"
+                label={t('pictures.position', { number: at + 1, total: pictures.length })}
+                style={picture.width ? fitInside(picture, stage, Infinity) : stage}
+            />
+        </View>
+    );
+
+    const measure = ({ nativeEvent: { layout } }) =>
+        setStage({ width: layout.width, height: layout.height });
+
+    return (
+        <View testID="viewer-stage" onLayout={measure} style={styles.stage}>
+            {stage && (
+                <Gallery
+                    ref={ref}
+                    data={pictures}
+                    renderItem={renderPicture}
+                    initialIndex={index}
+                    rtl={isRightToLeft}
+                    gap={spacing.md}
+                    windowSize={3}
+                    maxScale={MAX_ZOOM}
+                    tapOnEdgeToItem={false}
+                    onIndexChange={onIndexChange}
+                    onTap={tap}
+                    onVerticalPull={followPull}
+                />
+            )}
+        </View>
+    );
+};
+
+export default ZoomablePictures;

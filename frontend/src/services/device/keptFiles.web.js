@@ -1,0 +1,46 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import { Failure } from '../../utils/failures';
+
+import { createRandomId } from './randomId';
+
+const copies = createStore('kept-files', 'copies');
+
+// One blob: URL for each opened copy, so that it can be revoked.
+const openUrls = new Map();
+
+const getKey = (accountId, id = '') => `${accountId}:${id}`;
+
+const remove = (key) => {
+    URL.revokeObjectURL(openUrls.get(key));
+    openUrls.delete(key);
+    return del(key, copies);
+};
+
+export const keepFile = async (accountId, { uri, blob, ...details }) => {
+    const id = createRandomId();
+    // Bytes, since a stored File only points at the disk, and Safari's private windows refuse blobs.
+    const bytes = await blob.arrayBuffer().catch(() => {
+        throw new Failure({ code: 'media_gone' });
+    });
+    await set(getKey(accountId, id), bytes, copies).catch(() => {
+        throw new Failure({ code: 'device_full' });
+    });
+    return { ...details, id };
+};
+
+export const openKeptFile = async (accountId, { id, ...details }) => {
+    const key = getKey(accountId, id);
+    const bytes = await get(key, copies);
+    if (!bytes) throw new Failure({ code: 'media_gone' });
+    const blob = new Blob([bytes], { type: details.mimeType });
+    if (!openUrls.has(key)) openUrls.set(key, URL.createObjectURL(blob));
+    return { ...details, blob, uri: openUrls.get(key) };
+};
+
+export const discardKeptFile = (accountId, { id }) => remove(getKey(accountId, id));
+
+export const eraseKeptFiles = async (accountId) => {
+    const owned = (await keys(copies)).filter((key) => key.startsWith(getKey(accountId)));
+    await Promise.all(owned.map(remove));
+};

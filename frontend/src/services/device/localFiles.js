@@ -1,0 +1,15 @@
+// A local file is `{ uri, name, mimeType, size }` and, when known, `width`, `height`, `durationSec`.
+import { File } from 'expo-file-system';
+
+export const readFirstBytes = async ({ uri }, count) => {
+    const handle = new File(uri).open();
+    try {
+        return handle.readBytes(Math.min(count, handle.size));
+    } finally {
+        handle.close();
+    }
+};
+
+// Android refuses a part with no type.
+export const appendFile = (form, field, { uri, name, mimeType }) =>
+    form.append(field, { uri, name, type: mimeType || 'application/octet-stream' });

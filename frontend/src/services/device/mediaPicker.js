@@ -1,0 +1,67 @@
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+
+import { MEDIA_LIMITS } from '../../../../common/limits';
+import { Failure } from '../../utils/failures';
+
+const MEDIA_TYPES = { image: 'images', video: 'videos' };
+
+const SOURCES = {
+    library: {
+        check: () => ImagePicker.getMediaLibraryPermissionsAsync(),
+        ask: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+        open: (options, limit) =>
+            ImagePicker.launchImageLibraryAsync({
+                ...options,
+                allowsMultipleSelection: limit > 1,
+                selectionLimit: limit,
+                orderedSelection: true,
+            }),
+    },
+    camera: {
+        check: () => ImagePicker.getCameraPermissionsAsync(),
+        ask: () => ImagePicker.requestCameraPermissionsAsync(),
+        open: (options) =>
+            ImagePicker.launchCameraAsync({
+                ...options,
+                videoMaxDuration: MEDIA_LIMITS.video.seconds,
+            }),
+    },
+};
+
+export const PICKER_SOURCES = Object.keys(SOURCES);
+
+/** The sources that only the system's settings can allow again. */
+export const findBlockedSources = async () => {
+    const answers = await Promise.all(PICKER_SOURCES.map((source) => SOURCES[source].check()));
+    return PICKER_SOURCES.filter((_, at) => !answers[at].granted && !answers[at].canAskAgain);
+};
+
+const toPicked = ({ type, uri, fileName, mimeType, width, height, duration }) => {
+    const copy = new File(uri);
+    return {
+        kind: type === 'video' ? 'video' : 'image',
+        file: {
+            uri,
+            name: fileName ?? copy.name,
+            mimeType: mimeType ?? copy.type,
+            size: copy.size,
+            ...(width > 0 && { width, height }),
+            ...(duration > 0 && { durationSec: duration / 1000 }),
+        },
+    };
+};
+
+/** Gives `[{ kind, file }]` as picked: none if cancelled, and at times more than `limit`. */
+export const pickMedia = async ({ source, kinds, limit }) => {
+    const { ask, open } = SOURCES[source];
+    if (!(await ask()).granted) throw new Failure({ code: `${source}_denied` });
+    try {
+        // At full quality the picker copies the original, so a GIF keeps its frames.
+        const options = { mediaTypes: kinds.map((kind) => MEDIA_TYPES[kind]), quality: 1 };
+        const { assets } = await open(options, limit);
+        return (assets ?? []).map(toPicked);
+    } catch {
+        throw new Failure({ code: `${source}_failed` });
+    }
+};

@@ -1,0 +1,48 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { isOnServer, toStatusFailure } from '../../utils/mediaUrls';
+import { withAccessToken } from '../api/signInKeeper';
+
+import { findCachedPicture, getDownloadFolder } from './mediaCache';
+import { toMediaSource } from './mediaSources';
+
+export const SAVING = { icon: 'share-variant-outline', labelKey: 'pictures.saveOrShare' };
+
+const LONGEST_NAME = 60;
+
+// File systems count bytes, and a name's end holds its extension.
+const toSafeName = (name) =>
+    [...name.replace(/[/\\:*?<>|%#\p{Cc}]|^\.+$/gu, '_')].slice(-LONGEST_NAME).join('');
+
+const download = (url, target) =>
+    withAccessToken((token) => {
+        const { uri, headers } = toMediaSource(url, { token });
+        return File.downloadFileAsync(uri, target, { headers, idempotent: true }).catch((error) => {
+            // Both platforms tell the status only in the message.
+            throw toStatusFailure(/status:? (\d{3})/.exec(error.message)?.[1]);
+        });
+    });
+
+/** A copy of a Media URL or local `uri` under its own name, as an expo-file-system File. */
+export const fetchNamedCopy = async ({ url, fileName }) => {
+    const folder = getDownloadFolder(isOnServer(url) ? url : url.split('/').pop());
+    const named = new File(folder, toSafeName(fileName));
+    if (named.exists) return named;
+
+    // It takes its name only once it is whole.
+    const part = new File(folder, '.part');
+    folder.create({ intermediates: true, idempotent: true });
+    if (part.exists) part.delete();
+    const atHand = isOnServer(url) ? await findCachedPicture(url) : new File(url);
+    if (atHand) atHand.copy(part);
+    else await download(url, part);
+    part.move(named);
+    return named;
+};
+
+/** Opens the share sheet, which also saves to the photo library or to files. */
+export const saveMedia = async (media) => {
+    const { uri } = await fetchNamedCopy(media);
+    await shareAsync(uri);
+};

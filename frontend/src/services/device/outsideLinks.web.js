@@ -1,0 +1,6 @@
+// A real anchor, so the browser's own menu and keyboard handling apply.
+export const getLinkProps = (href) => ({
+    href,
+    hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' },
+    dir: 'ltr',
+});

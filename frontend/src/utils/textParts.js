@@ -1,0 +1,35 @@
+import { find } from 'linkifyjs';
+
+import { findMatches } from '../../../common/folding';
+
+const OPENABLE = /^(https?:\/\/|mailto:)/i;
+
+// Linkify takes Arabic punctuation after an address to be part of it.
+const ARABIC_PUNCTUATION = /[،؛؟«»]/g;
+
+const findLinks = (text) =>
+    find(text.replace(ARABIC_PUNCTUATION, ' '), { defaultProtocol: 'https' }).filter(({ href }) =>
+        OPENABLE.test(href)
+    );
+
+// The stretches from `from` to `to`, each with the range that covers it, if any.
+const cutAt = (ranges, from, to) => {
+    const edges = ranges.flatMap(({ start, end }) => [start, end]);
+    const cuts = [...new Set([from, ...edges.filter((at) => at > from && at < to), to])];
+    return cuts.slice(1).map((end, index) => {
+        const start = cuts[index];
+        return { start, end, range: ranges.find((each) => each.start <= start && end <= each.end) };
+    });
+};
+
+/** Cuts a text into `{ href?, pieces }` at its links, and those into `{ text, isMatch }`. */
+export const splitIntoParts = (text, query) => {
+    const matches = query ? findMatches(text, query) : [];
+    return cutAt(findLinks(text), 0, text.length).map((part) => ({
+        href: part.range?.href,
+        pieces: cutAt(matches, part.start, part.end).map(({ start, end, range }) => ({
+            text: text.slice(start, end),
+            isMatch: Boolean(range),
+        })),
+    }));
+};
