@@ -6,10 +6,11 @@ import { SCREENS } from '../constants/screens';
 import { Stack, STACK_PROPS } from './featureStack';
 
 const ReminderListScreen = lazy(() => import('../screens/reminders/ReminderListScreen'));
+const ReminderFormScreen = lazy(() => import('../screens/reminders/ReminderFormScreen'));
 
 export const REMINDER_LINKS = {
     initialRouteName: SCREENS.reminderList,
-    screens: { [SCREENS.reminderList]: 'reminders' },
+    screens: { [SCREENS.reminderList]: 'reminders', [SCREENS.reminderForm]: 'reminders/new' },
 };
 
 const RemindersNavigator = () => {
@@ -20,6 +21,11 @@ const RemindersNavigator = () => {
                 name={SCREENS.reminderList}
                 component={ReminderListScreen}
                 options={{ title: t('common.tabs.reminders'), headerShown: false }}
+            />
+            <Stack.Screen
+                name={SCREENS.reminderForm}
+                component={ReminderFormScreen}
+                options={{ title: t('reminders.newTitle') }}
             />
         </Stack.Navigator>
     );

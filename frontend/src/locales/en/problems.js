@@ -14,5 +14,7 @@ export default {
     repeated: 'This is already in the list',
     out_of_range: 'Enter a number from {{min}} to {{max}}',
     past_time: 'Choose a later time',
+    coordinates: 'Enter latitude and longitude, like 30.0444, 31.2357',
+    after_start: 'Choose a time before the session starts',
     ends_before_start: 'The end must come after the start',
 };

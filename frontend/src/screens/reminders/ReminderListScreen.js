@@ -1,3 +1,65 @@
-const ReminderListScreen = () => null;
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import ConnectionStrip from '../../components/common/ConnectionStrip';
+import ListStandIn from '../../components/common/ListStandIn';
+import TabHeading from '../../components/common/TabHeading';
+import SectionTitle from '../../components/gatherings/SectionTitle';
+import NotificationAdvice from '../../components/reminders/NotificationAdvice';
+import ReminderCard from '../../components/reminders/ReminderCard';
+import AddButton from '../../components/ui/AddButton';
+import { SCREENS } from '../../constants/screens';
+import { useDates } from '../../hooks/useDates';
+import { useNow } from '../../hooks/useNow';
+import {
+    selectReminderFailure,
+    selectReminderRecords,
+    selectReminders,
+} from '../../store/reminders/remindersSlice';
+import { styles } from '../../styles/screens/reminders/ReminderListScreenStyles';
+import { groupReminders } from '../../utils/reminderSections';
+
+const ReminderListScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const now = useNow();
+    const reminders = useSelector(selectReminders);
+    const hasSynced = Boolean(useSelector(selectReminderRecords)?.synced);
+    const failure = useSelector(selectReminderFailure);
+    const sections = useMemo(() => groupReminders(reminders, now), [reminders, now]);
+
+    return (
+        <>
+            <TabHeading title={t('common.tabs.reminders')} />
+            <ConnectionStrip note={t('reminders.syncsLater')} />
+            <SectionList
+                sections={sections}
+                keyExtractor={({ reminder }) => reminder.id}
+                renderItem={({ item, section }) => <ReminderCard {...item} isPast={!section.day} />}
+                renderSectionHeader={({ section: { day } }) => (
+                    <SectionTitle text={day ? dates.day(day) : t('reminders.past')} />
+                )}
+                stickySectionHeadersEnabled={false}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={sections[0]?.day ? <NotificationAdvice /> : null}
+                ListEmptyComponent={
+                    <ListStandIn
+                        isLoading={!hasSynced && !failure}
+                        failure={hasSynced ? null : failure}
+                        icon="bell-outline"
+                        title={t('reminders.none')}
+                        help={t('reminders.noneHelp')}
+                    />
+                }
+            />
+            <AddButton
+                label={t('reminders.add')}
+                onPress={() => navigation.navigate(SCREENS.reminderForm)}
+            />
+        </>
+    );
+};
 
 export default ReminderListScreen;

@@ -1,0 +1,47 @@
+import { GATHERING_FIELDS } from './fields.js';
+import { accept, chain, checkFields, line, refuse } from './rules.js';
+import { toWesternDigits } from './text.js';
+
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+// 30.0444, -30.0444, 30.0444° N or 30°02'39.8"N
+const ANGLE = String.raw`([+-]?)(${NUMBER})(?: ?°(?: ?(${NUMBER})'(?: ?(${NUMBER})")?)?)?(?: ?([NSEW]))?`;
+const PAIR = new RegExp(`^${ANGLE}(?: ?[,;] ?| )${ANGLE}$`);
+const DECIMAL_COMMA = /(\d),(\d)/g;
+
+const toPlainSigns = (text) =>
+    toWesternDigits(text)
+        .toUpperCase()
+        .replace(/[\p{Cf}()[\]]/gu, '')
+        .replace(/[\p{Pd}−]/gu, '-')
+        .replace(/٫/g, '.')
+        .replace(/،/g, ',')
+        .replace(/؛/g, ';')
+        .replace(/[′’]/g, "'")
+        .replace(/[″”]/g, '"')
+        .replace(/\s+/g, ' ')
+        .trim();
+
+// Six decimals are about ten centimetres.
+const round = (degrees) => Number(degrees.toFixed(6));
+
+const readAngle = ([sign, degrees, minutes = 0, seconds = 0, side], [positive, negative]) => {
+    const hasFittingSide = !side || (!sign && [positive, negative].includes(side));
+    if (!hasFittingSide || minutes >= 60 || seconds >= 60) return NaN;
+    const size = Number(degrees) + minutes / 60 + seconds / 3600;
+    return round(sign === '-' || side === negative ? -size : size);
+};
+
+/** The rule for "latitude, longitude" as it is typed or copied from a map. Gives `{ lat, lng }`. */
+export const coordinates = chain(line({ max: 100 }), (typed) => {
+    const text = toPlainSigns(typed);
+    const parts = PAIR.exec(text) ?? PAIR.exec(text.replace(DECIMAL_COMMA, '$1.$2'));
+    const { lat, lng } = GATHERING_FIELDS;
+    const { values } = checkFields(
+        { lat, lng },
+        parts && { lat: readAngle(parts.slice(1, 6), 'NS'), lng: readAngle(parts.slice(6), 'EW') }
+    );
+    return values ? accept(values) : refuse('coordinates');
+});
+
+export const formatCoordinates = ({ lat, lng }, separator = ', ') =>
+    [lat, lng].map(round).join(separator);

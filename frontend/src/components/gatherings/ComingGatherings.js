@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectIsEditor } from '../../store/accountSlice';
+import { styles } from '../../styles/components/gatherings/ComingGatheringsStyles';
+import BlankSlate from '../common/BlankSlate';
+import Panel from '../ui/Panel';
+
+import EditGatheringButton from './EditGatheringButton';
+import GatheringHeading from './GatheringHeading';
+import NextGatheringCard from './NextGatheringCard';
+import SectionTitle from './SectionTitle';
+
+/** The next session, those that were called off and, for editors to change, the later ones. */
+const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
+    const { t } = useTranslation();
+    const isEditor = useSelector(selectIsEditor);
+
+    return (
+        <View style={styles.sections}>
+            <SectionTitle text={t('gatherings.next')} />
+            {next ? (
+                <NextGatheringCard key={next.id} gathering={next} onReminderSet={onReminderSet} />
+            ) : (
+                <BlankSlate
+                    icon="calendar-blank-outline"
+                    title={t('gatherings.noneUpcoming')}
+                    help={t('gatherings.noneUpcomingHelp')}
+                />
+            )}
+            {cancelled.map((gathering) => (
+                <Panel key={gathering.id} isPadded>
+                    <GatheringHeading gathering={gathering} />
+                </Panel>
+            ))}
+            {isEditor && later.length > 0 && <SectionTitle text={t('gatherings.later')} />}
+            {isEditor &&
+                later.map((gathering) => (
+                    <Panel key={gathering.id} isPadded>
+                        <GatheringHeading gathering={gathering}>
+                            <EditGatheringButton gathering={gathering} />
+                        </GatheringHeading>
+                    </Panel>
+                ))}
+        </View>
+    );
+};
+
+export default ComingGatherings;

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { coordinates, formatCoordinates } from '../../../../common/coordinates';
+import { GATHERING_FIELDS } from '../../../../common/fields';
+import { findScheduleProblems } from '../../../../common/gatherings';
+import { TEXT_LIMITS } from '../../../../common/limits';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { createRandomId } from '../../services/device/randomId';
+import { draftDiscarded, selectDraft } from '../../store/draftsSlice';
+import { announceGathering, changeGathering } from '../../store/gatherings/gatheringThunks';
+import DateTimeField from '../common/DateTimeField';
+import FormField from '../common/FormField';
+import SubmitButton from '../common/SubmitButton';
+import Callout from '../ui/Callout';
+import Panel from '../ui/Panel';
+import PillButton from '../ui/PillButton';
+
+import LocationField from './LocationField';
+
+const USUAL_LENGTH_MS = 2 * 3_600_000;
+
+const { lat, lng, ...TYPED_FIELDS } = GATHERING_FIELDS;
+const FIELDS = { ...TYPED_FIELDS, location: coordinates };
+const BLANK = { title: '', topic: '', startsAt: null, endsAt: null, placeName: '', location: '' };
+
+const toFormValues = ({ title, topic, startsAt, endsAt, placeName, ...place }) => ({
+    title,
+    topic,
+    startsAt,
+    endsAt,
+    placeName,
+    location: formatCoordinates(place),
+});
+
+/** Changes `gathering`, or announces a new one without it. */
+const GatheringForm = ({ gathering, onSaved }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const [newId] = useState(createRandomId);
+    const draftName = `gathering:${gathering?.id ?? 'new'}`;
+    const [isResumed, setResumed] = useState(
+        Boolean(useSelector((state) => selectDraft(state, draftName)))
+    );
+    const defaultValues = gathering ? toFormValues(gathering) : BLANK;
+
+    const form = useCheckedForm({
+        fields: FIELDS,
+        findProblems: findScheduleProblems,
+        defaultValues,
+        draftName,
+        onSubmit: async ({ location, ...typed }) => {
+            const values = { ...typed, ...location };
+            await dispatch(
+                gathering ? changeGathering(gathering.id, values) : announceGathering(newId, values)
+            );
+            onSaved();
+        },
+    });
+
+    // As in a calendar, moving the start keeps the length.
+    const moveEnd = (startsAt, previous) => {
+        const start = Date.parse(startsAt);
+        if (Number.isNaN(start)) return;
+        const length = Date.parse(form.getValues('endsAt')) - Date.parse(previous);
+        const end = new Date(start + (length > 0 ? length : USUAL_LENGTH_MS));
+        form.setValue('endsAt', end.toISOString(), { shouldValidate: form.formState.isSubmitted });
+    };
+
+    const discardDraft = () => {
+        form.reset(defaultValues);
+        dispatch(draftDiscarded(draftName));
+        setResumed(false);
+    };
+
+    return (
+        <Panel isPadded>
+            {isResumed && (
+                <Callout text={t('gatherings.draftResumed')}>
+                    <PillButton
+                        look="outlined"
+                        label={t('common.discard')}
+                        onPress={discardDraft}
+                    />
+                </Callout>
+            )}
+            <FormField
+                form={form}
+                name="title"
+                label={t('gatherings.title')}
+                max={TEXT_LIMITS.gatheringTitle.max}
+            />
+            <FormField
+                form={form}
+                name="topic"
+                label={t('gatherings.topic')}
+                max={TEXT_LIMITS.gatheringTopic.max}
+                multiline
+            />
+            <DateTimeField
+                form={form}
+                name="startsAt"
+                label={t('gatherings.start')}
+                onChange={moveEnd}
+            />
+            <DateTimeField form={form} name="endsAt" label={t('gatherings.end')} />
+            <FormField form={form} name="placeName" label={t('gatherings.placeName')} />
+            <LocationField form={form} />
+            <SubmitButton
+                form={form}
+                label={t(gathering ? 'common.save' : 'gatherings.announce')}
+                disabled={form.isDone}
+            />
+        </Panel>
+    );
+};
+
+export default GatheringForm;

@@ -1,0 +1,50 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDates } from '../../hooks/useDates';
+import { styles } from '../../styles/components/gatherings/GatheringHeadingStyles';
+import AppText from '../ui/AppText';
+import WrittenText from '../ui/WrittenText';
+
+import CancelledTag from './CancelledTag';
+import FactLine from './FactLine';
+
+/** The date badge, title, time and place. `children` sit at the end. */
+const GatheringHeading = ({ gathering, children }) => {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const { title, startsAt, endsAt, placeName, status } = gathering;
+    const isCancelled = status === 'cancelled';
+    const span = t('gatherings.span', {
+        start: dates.dayAndTime(startsAt),
+        end: isSameDay(startsAt, endsAt) ? dates.time(endsAt) : dates.dayAndTime(endsAt),
+    });
+
+    return (
+        <View style={styles.heading}>
+            <View aria-hidden style={[styles.badge, isCancelled && styles.cancelledBadge]}>
+                <AppText variant="title" tone="inverse" allowFontScaling={false}>
+                    {dates.pattern(startsAt, 'd')}
+                </AppText>
+                <AppText
+                    variant="caption"
+                    tone="inverse"
+                    allowFontScaling={false}
+                    style={styles.month}
+                >
+                    {dates.pattern(startsAt, t('gatherings.badgeMonthPattern'))}
+                </AppText>
+            </View>
+            <View style={styles.facts}>
+                {isCancelled && <CancelledTag />}
+                <WrittenText role="heading" variant="subtitle" text={title} />
+                <FactLine icon="clock-outline" text={span} />
+                <FactLine icon="map-marker-outline" text={placeName} />
+            </View>
+            {children}
+        </View>
+    );
+};
+
+export default GatheringHeading;

@@ -1,0 +1,40 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { coordinates, formatCoordinates } from '../../../../common/coordinates';
+import { useSettledValue } from '../../hooks/useSettledValue';
+import { selectListing } from '../../store/gatherings/gatheringsSlice';
+import FormField from '../common/FormField';
+
+import PinMap from './PinMap';
+
+/** The form's `location`: a text of coordinates, which placing the pin fills in. */
+const LocationField = ({ form }) => {
+    const { t } = useTranslation();
+    const typed = useSettledValue(useWatch({ control: form.control, name: 'location' }));
+    const pin = coordinates(typed).value;
+    const knownPlace = useSelector(selectListing)?.items[0];
+
+    return (
+        <>
+            <FormField
+                form={form}
+                name="location"
+                kind="code"
+                label={t('gatherings.location')}
+                hint={t('gatherings.locationHint')}
+            />
+            <PinMap
+                pin={pin}
+                around={pin ?? knownPlace}
+                label={t('gatherings.placePin')}
+                onPlace={(place) =>
+                    form.setValue('location', formatCoordinates(place), { shouldValidate: true })
+                }
+            />
+        </>
+    );
+};
+
+export default LocationField;

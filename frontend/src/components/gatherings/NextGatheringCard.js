@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNotices } from '../../hooks/useNotices';
+import { openInMaps } from '../../services/device/mapsApp';
+import { styles } from '../../styles/components/gatherings/NextGatheringCardStyles';
+import RemindMeSheet from '../reminders/RemindMeSheet';
+import Panel from '../ui/Panel';
+import PillButton from '../ui/PillButton';
+import WrittenText from '../ui/WrittenText';
+
+import EditGatheringButton from './EditGatheringButton';
+import GatheringHeading from './GatheringHeading';
+import PinMap from './PinMap';
+import PlaceMarker from './PlaceMarker';
+
+const NextGatheringCard = ({ gathering, onReminderSet }) => {
+    const { t } = useTranslation();
+    const { notify } = useNotices();
+    const [isChoosingLead, setChoosingLead] = useState(false);
+
+    return (
+        <Panel isPadded>
+            <GatheringHeading gathering={gathering}>
+                <EditGatheringButton gathering={gathering} />
+            </GatheringHeading>
+            <WrittenText text={gathering.topic} />
+            <PinMap
+                pin={gathering}
+                label={t('gatherings.map')}
+                fallback={<PlaceMarker place={gathering} />}
+            />
+            <View style={styles.buttons}>
+                <PillButton
+                    look="outlined"
+                    icon="map-outline"
+                    label={t('gatherings.openInMaps')}
+                    onPress={() =>
+                        openInMaps(gathering).catch(() => notify(t('gatherings.noMapsApp')))
+                    }
+                    style={styles.button}
+                />
+                <PillButton
+                    icon="bell-outline"
+                    label={t('gatherings.remindMe')}
+                    onPress={() => setChoosingLead(true)}
+                    style={styles.button}
+                />
+            </View>
+            {isChoosingLead && (
+                <RemindMeSheet
+                    gathering={gathering}
+                    onSet={onReminderSet}
+                    onClose={() => setChoosingLead(false)}
+                />
+            )}
+        </Panel>
+    );
+};
+
+export default NextGatheringCard;

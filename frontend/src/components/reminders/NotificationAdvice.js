@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useNotices } from '../../hooks/useNotices';
+import { NOTIFIES_WHILE_CLOSED } from '../../services/device/notifications';
+import {
+    openAlarmSettings,
+    openNotificationSettings,
+} from '../../services/device/notificationSettings';
+import { notificationsToggled, selectNotificationsEnabled } from '../../store/preferencesSlice';
+import { askForNotifications, dismissAlarmTip } from '../../store/reminders/notificationThunks';
+import {
+    selectIsAlarmTipDue,
+    selectNotificationPermission,
+} from '../../store/reminders/remindersSlice';
+import { styles } from '../../styles/components/reminders/NotificationAdviceStyles';
+import AppText from '../ui/AppText';
+import Callout from '../ui/Callout';
+import PillButton from '../ui/PillButton';
+
+const Action = (props) => <PillButton look="outlined" style={styles.action} {...props} />;
+
+/** What stands between the member and their notifications, and how to clear it. */
+const NotificationAdvice = () => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const { notifyFailure } = useNotices();
+    const isEnabled = useSelector(selectNotificationsEnabled);
+    const permission = useSelector(selectNotificationPermission);
+    const isAlarmTipDue = useSelector(selectIsAlarmTipDue);
+
+    const turnOn = () => {
+        dispatch(notificationsToggled(true));
+        dispatch(askForNotifications());
+    };
+    const closeTip = () => dispatch(dismissAlarmTip()).catch(notifyFailure);
+
+    if (!permission) return null;
+    if (!isEnabled || permission !== 'granted') {
+        const isBlocked = permission === 'denied';
+        const canTurnOn = !isBlocked && permission !== 'unsupported';
+        const reason = isBlocked && !openNotificationSettings ? 'blockedInBrowser' : permission;
+        return (
+            <Callout look="warning" icon="bell-off-outline" text={t('reminders.notificationsOff')}>
+                <AppText variant="small">
+                    {t([`reminders.offBecause.${reason}`, 'reminders.offBecause.switchedOff'])}
+                </AppText>
+                {canTurnOn && <Action label={t('reminders.turnOn')} onPress={turnOn} />}
+                {isBlocked && openNotificationSettings && (
+                    <Action
+                        label={t('common.openSettings')}
+                        onPress={() => openNotificationSettings().catch(notifyFailure)}
+                    />
+                )}
+            </Callout>
+        );
+    }
+    if (isAlarmTipDue) {
+        return (
+            <Callout icon="alarm" text={t('reminders.alarmTip')}>
+                <View style={styles.actions}>
+                    <Action
+                        label={t('reminders.alarmSettings')}
+                        onPress={() => openAlarmSettings().then(closeTip, notifyFailure)}
+                    />
+                    <Action look="plain" label={t('common.close')} onPress={closeTip} />
+                </View>
+            </Callout>
+        );
+    }
+    return NOTIFIES_WHILE_CLOSED ? null : <Callout text={t('reminders.onlyWhileOpen')} />;
+};
+
+export default NotificationAdvice;

@@ -1,0 +1,104 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { REMINDER_FIELDS } from '../../../../common/fields';
+import { getLeadTime } from '../../../../common/gatherings';
+import { TEXT_LIMITS } from '../../../../common/limits';
+import { chain, instant, laterThanNow } from '../../../../common/rules';
+import { clipText } from '../../../../common/text';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useDates } from '../../hooks/useDates';
+import { addGatheringReminder } from '../../store/reminders/reminderThunks';
+import { styles } from '../../styles/components/reminders/RemindMeSheetStyles';
+import { describeFailure, describeProblem } from '../../utils/failures';
+import DateTimeField from '../common/DateTimeField';
+import SubmitButton from '../common/SubmitButton';
+import BottomSheet from '../ui/BottomSheet';
+import Callout from '../ui/Callout';
+import MenuRow from '../ui/MenuRow';
+
+const LEAD_MINUTES = { quarterHour: 15, hour: 60, day: 24 * 60 };
+const FIELDS = { fireAt: chain(instant, laterThanNow) };
+
+const toReminder = ({ id, title, startsAt }, fireAt) => ({
+    title: clipText(title, TEXT_LIMITS.reminderTitle.max),
+    fireAt,
+    gatheringId: id,
+    // With a lead time it moves with the gathering. Over a year ahead, it keeps its own time.
+    leadMinutes: REMINDER_FIELDS.leadMinutes(differenceInMinutes(startsAt, fireAt)).value ?? null,
+});
+
+const RemindMeSheet = ({ gathering, onSet, onClose }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const dates = useDates();
+    const [isCustom, setCustom] = useState(false);
+    const form = useCheckedForm({
+        fields: FIELDS,
+        findProblems: ({ fireAt }) =>
+            Date.parse(fireAt) > Date.parse(gathering.startsAt)
+                ? { fireAt: { code: 'after_start' } }
+                : null,
+        defaultValues: { fireAt: null },
+        onSubmit: async ({ fireAt }) => {
+            await dispatch(addGatheringReminder(toReminder(gathering, fireAt)));
+            onClose();
+            onSet();
+        },
+    });
+    const problem = form.formState.errors.fireAt?.problem;
+    const refusal = problem
+        ? describeProblem(t, problem)
+        : form.failure && describeFailure(t, form.failure);
+
+    const renderLead = ([name, minutes]) => {
+        const fireAt = getLeadTime(gathering.startsAt, minutes);
+        const choose = () => {
+            setCustom(false);
+            form.setValue('fireAt', fireAt);
+            form.submit();
+        };
+        const label = t(`reminders.leads.${name}`);
+        return (
+            <MenuRow
+                key={name}
+                icon="bell-outline"
+                label={label}
+                aria-label={label}
+                hint={dates.dayAndTime(fireAt)}
+                onPress={choose}
+            />
+        );
+    };
+
+    const customise = () => {
+        form.reset();
+        setCustom(true);
+    };
+
+    return (
+        <BottomSheet title={t('reminders.howLongBefore')} onClose={onClose}>
+            {!isCustom && refusal ? (
+                <Callout look="error" text={refusal} style={styles.refusal} />
+            ) : null}
+            {Object.entries(LEAD_MINUTES).map(renderLead)}
+            {isCustom ? (
+                <View style={styles.custom}>
+                    <DateTimeField form={form} name="fireAt" label={t('reminders.leads.custom')} />
+                    <SubmitButton form={form} label={t('reminders.set')} />
+                </View>
+            ) : (
+                <MenuRow
+                    icon="calendar-clock-outline"
+                    label={t('reminders.leads.custom')}
+                    onPress={customise}
+                />
+            )}
+        </BottomSheet>
+    );
+};
+
+export default RemindMeSheet;

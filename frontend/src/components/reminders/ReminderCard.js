@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { useDates } from '../../hooks/useDates';
+import { useNotices } from '../../hooks/useNotices';
+import { deleteReminder } from '../../store/reminders/reminderThunks';
+import { styles } from '../../styles/components/reminders/ReminderCardStyles';
+import { isolate } from '../../utils/bidi';
+import { describeStart, getGatheringStart } from '../../utils/gatheringTexts';
+import SwipeToRemove from '../common/SwipeToRemove';
+import CancelledTag from '../gatherings/CancelledTag';
+import FactLine from '../gatherings/FactLine';
+import AppText from '../ui/AppText';
+import WrittenText from '../ui/WrittenText';
+
+const ReminderCard = ({ reminder, time, isPast }) => {
+    const { t, i18n } = useTranslation();
+    const dispatch = useDispatch();
+    const dates = useDates();
+    const { notifyFailure } = useNotices();
+    const { id, title, note, repeat, gatheringCancelled } = reminder;
+    const startsAt = getGatheringStart(reminder);
+
+    return (
+        <SwipeToRemove
+            label={t('reminders.delete', { title: isolate(title) })}
+            onRemove={() => dispatch(deleteReminder(id)).catch(notifyFailure)}
+        >
+            <View style={styles.card}>
+                <AppText variant="strong" tone={isPast ? 'muted' : 'primary'} style={styles.time}>
+                    {dates.time(time)}
+                </AppText>
+                <View style={styles.details}>
+                    <WrittenText variant="strong" tone={isPast ? 'muted' : 'normal'} text={title} />
+                    {note ? <WrittenText variant="small" tone="muted" text={note} /> : null}
+                    {isPast && <FactLine icon="calendar-outline" text={dates.day(time)} />}
+                    {repeat === 'weekly' && (
+                        <FactLine icon="repeat" text={t('reminders.repeats.weekly')} />
+                    )}
+                    {gatheringCancelled ? (
+                        <CancelledTag />
+                    ) : (
+                        startsAt && (
+                            <FactLine
+                                icon="account-group-outline"
+                                text={describeStart(i18n, startsAt)}
+                            />
+                        )
+                    )}
+                </View>
+            </View>
+        </SwipeToRemove>
+    );
+};
+
+export default ReminderCard;

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import ConnectionStrip from '../../components/common/ConnectionStrip';
+import ListStandIn from '../../components/common/ListStandIn';
+import Picture from '../../components/common/Picture';
+import CoverageUploader from '../../components/gatherings/CoverageUploader';
+import CoverageViewer from '../../components/gatherings/CoverageViewer';
+import EditGatheringButton from '../../components/gatherings/EditGatheringButton';
+import GatheringHeading from '../../components/gatherings/GatheringHeading';
+import Panel from '../../components/ui/Panel';
+import Tappable from '../../components/ui/Tappable';
+import WrittenText from '../../components/ui/WrittenText';
+import { useCoverage } from '../../hooks/useCoverage';
+import { selectIsEditor } from '../../store/accountSlice';
+import { selectGathering } from '../../store/gatherings/gatheringsSlice';
+import { COLUMN_COUNT, styles } from '../../styles/screens/gatherings/CoverageScreenStyles';
+
+const CoverageScreen = ({ route }) => {
+    const { id } = route.params;
+    const { t } = useTranslation();
+    const isEditor = useSelector(selectIsEditor);
+    const gathering = useSelector((state) => selectGathering(state, id));
+    const { coverage, failure, reload } = useCoverage(id);
+    const [openIndex, setOpenIndex] = useState(null);
+    const photos = coverage?.photos ?? [];
+
+    const renderPhoto = ({ item, index }) => (
+        <Tappable
+            aria-label={t('gatherings.photo', { number: index + 1, total: photos.length })}
+            onPress={() => setOpenIndex(index)}
+            style={styles.cell}
+        >
+            <Picture media={item} style={styles.photo} />
+        </Tappable>
+    );
+
+    return (
+        <>
+            <ConnectionStrip updatedAt={coverage?.updatedAt} />
+            <FlatList
+                data={photos}
+                numColumns={COLUMN_COUNT}
+                renderItem={renderPhoto}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={
+                    gathering && (
+                        <Panel isPadded style={styles.summary}>
+                            <GatheringHeading gathering={gathering}>
+                                <EditGatheringButton gathering={gathering} />
+                            </GatheringHeading>
+                            <WrittenText text={gathering.topic} />
+                            {isEditor && <CoverageUploader gatheringId={id} onAdded={reload} />}
+                        </Panel>
+                    )
+                }
+                ListEmptyComponent={
+                    <ListStandIn
+                        isLoading={!coverage && !failure}
+                        failure={coverage ? null : failure}
+                        onRetry={reload}
+                        icon="image-multiple-outline"
+                        title={t('gatherings.noCoverage')}
+                        help={t('gatherings.noPhotosHelp')}
+                    />
+                }
+            />
+            {openIndex !== null && (
+                <CoverageViewer
+                    photos={photos}
+                    startIndex={openIndex}
+                    onClose={() => setOpenIndex(null)}
+                />
+            )}
+        </>
+    );
+};
+
+export default CoverageScreen;

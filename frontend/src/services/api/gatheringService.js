@@ -1,0 +1,22 @@
+import { PAGE_SIZES } from '../../../../common/limits';
+
+import { api } from './memberCalls';
+import { fetchPages } from './pages';
+
+export const fetchGatherings = (params, count) => fetchPages('/gatherings', params, count);
+export const fetchGathering = (id) => api.get(`/gatherings/${id}`);
+export const postGathering = (gathering) => api.post('/gatherings', gathering);
+export const patchGathering = (id, changes) => api.patch(`/gatherings/${id}`, changes);
+
+/** In the order that they were added. */
+export const fetchCoveragePhotos = async (id) =>
+    (await fetchPages(`/gatherings/${id}/photos`)).items.reverse();
+export const postCoveragePhoto = (id, url) => api.post(`/gatherings/${id}/photos`, { url });
+export const destroyCoveragePhoto = ({ gatheringId, id }) =>
+    api.delete(`/gatherings/${gatheringId}/photos/${id}`);
+
+/** The cancellations that still matter: those of gatherings that would not have ended yet. */
+export const fetchCancellations = async () =>
+    (await fetchGatherings({ status: 'cancelled' }, PAGE_SIZES.max)).items.filter(
+        ({ endsAt }) => Date.parse(endsAt) > Date.now()
+    );

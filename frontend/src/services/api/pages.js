@@ -1,0 +1,16 @@
+import { PAGE_SIZES } from '../../../../common/limits';
+
+import { api } from './memberCalls';
+
+/** Reads a list, from `params.cursor` on, until it has `count` items or ends. */
+export const fetchPages = async (url, params, count = Infinity) => {
+    const items = [];
+    let cursor = params?.cursor;
+    do {
+        const limit = Math.min(count - items.length, PAGE_SIZES.max);
+        const page = await api.get(url, { ...params, cursor, limit });
+        items.push(...page.items);
+        cursor = page.nextCursor;
+    } while (cursor && items.length < count);
+    return { items, nextCursor: cursor };
+};

@@ -1,0 +1,84 @@
+import {
+    destroyCoveragePhoto,
+    fetchCancellations,
+    fetchCoveragePhotos,
+    fetchGathering,
+    fetchGatherings,
+    patchGathering,
+    postGathering,
+} from '../../services/api/gatheringService';
+import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { getMediaUrls } from '../../utils/mediaUrls';
+
+import {
+    coverageLoaded,
+    gatheringSaved,
+    isPast,
+    listingFailed,
+    listingLoaded,
+    selectCoverage,
+    selectListing,
+} from './gatheringsSlice';
+
+const PAST_PAGE_SIZE = 20;
+
+let latestLoad = 0;
+
+/** Reads again all that is shown, and `extraCount` older gatherings. */
+export const loadGatherings =
+    (extraCount = 0) =>
+    async (dispatch, getState) => {
+        const load = ++latestLoad;
+        const shownCount = selectListing(getState())?.items.filter(isPast).length ?? 0;
+        try {
+            const [upcoming, past, cancelled] = await Promise.all([
+                fetchGatherings({ status: 'upcoming' }),
+                fetchGatherings(
+                    { status: 'past' },
+                    Math.max(PAST_PAGE_SIZE, shownCount + extraCount)
+                ),
+                fetchCancellations(),
+            ]);
+            if (load !== latestLoad) return;
+            // One that ended or was cancelled between the answers is in two of them.
+            const all = [...upcoming.items, ...past.items, ...cancelled];
+            const items = [...new Map(all.map((item) => [item.id, item])).values()];
+            dispatch(
+                listingLoaded({ items, hasOlder: past.nextCursor !== null, updatedAt: Date.now() })
+            );
+        } catch (failure) {
+            if (load === latestLoad && failure.code !== 'cancelled')
+                dispatch(listingFailed(failure));
+            throw failure;
+        }
+    };
+
+/** For a load that nobody waits for: a failure shows where the list would be. */
+export const refreshGatherings = () => (dispatch) => dispatch(loadGatherings()).catch(() => {});
+
+export const loadOlderGatherings = () => loadGatherings(PAST_PAGE_SIZE);
+
+export const changeGathering = (id, changes) => async (dispatch) => {
+    dispatch(gatheringSaved(await patchGathering(id, changes)));
+};
+
+/** The device makes the id, so that trying again after a lost answer announces nothing twice. */
+export const announceGathering = (id, values) => async (dispatch) => {
+    const saved = await postGathering({ id, ...values });
+    const isFromEarlierTry = Object.keys(values).some((name) => saved[name] !== values[name]);
+    await dispatch(isFromEarlierTry ? changeGathering(id, values) : gatheringSaved(saved));
+};
+
+export const loadCoverage = (id) => async (dispatch, getState) => {
+    const [gathering, photos] = await Promise.all([fetchGathering(id), fetchCoveragePhotos(id)]);
+    const isGone = ({ url }) => !photos.some((photo) => photo.url === url);
+    forgetCachedMedia(
+        selectCoverage(getState(), id)?.photos.filter(isGone).flatMap(getMediaUrls) ?? []
+    );
+    dispatch(coverageLoaded({ id, gathering, photos, updatedAt: Date.now() }));
+};
+
+export const removeCoveragePhoto = (photo) => async (dispatch) => {
+    await destroyCoveragePhoto(photo);
+    await dispatch(loadCoverage(photo.gatheringId));
+};

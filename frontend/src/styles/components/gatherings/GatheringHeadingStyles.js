@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+    badge: {
+        width: 60,
+        height: 60,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.md,
+        backgroundColor: colors.primary,
+    },
+    cancelledBadge: { backgroundColor: colors.textMuted },
+    month: { marginTop: -spacing.xs, textTransform: 'uppercase' },
+    facts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});
