@@ -25,7 +25,17 @@ const zones = [
 ];
 
 export default [
-    { ignores: ['frontend/dist', 'frontend/.expo', 'frontend/generated', 'data', 'test-results'] },
+    {
+        ignores: [
+            'frontend/dist',
+            'frontend/.expo',
+            'frontend/generated',
+            'data',
+            'data-dev',
+            'e2e/scratch',
+            'test-results',
+        ],
+    },
     js.configs.recommended,
     {
         plugins: { import: importPlugin },

@@ -51,6 +51,7 @@ module.exports = {
         config: { googleMaps: { apiKey: GOOGLE_MAPS_ANDROID_KEY } },
         adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
         permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+        blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
         // A cloud backup would carry the chat's cache and contact data off the phone.
         allowBackup: false,
     },

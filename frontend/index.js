@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import App from './src/App';
+import { startCrashReports } from './src/services/device/crashReports';
 
+startCrashReports();
 registerRootComponent(App);

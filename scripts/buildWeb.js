@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { whenStale } from './freshness.js';
 import { FRONTEND } from './paths.js';
-import { EXPO_CLI, EXPO_ENV, runNode } from './run.js';
+import { EXPO_CLI, EXPO_ENV, runNode, TO_STANDARD_ERROR } from './run.js';
 
 const DIST = path.join(FRONTEND, 'dist');
 const ICON_SUBSET_DIR = path.join(FRONTEND, 'generated');
@@ -33,8 +33,7 @@ await whenStale({ sources: SOURCES, stamp: path.join(DIST, '.built') }, async ()
     runNode([EXPO_CLI, 'export', '--platform', 'web', '--output-dir', DIST], {
         cwd: FRONTEND,
         env: { ...EXPO_ENV, ICON_SUBSET_DIR, NODE_ENV: 'production' },
-        // Standard output is left to `npm pack`, which prints its file's name there.
-        stdio: ['ignore', process.stderr, process.stderr],
+        stdio: TO_STANDARD_ERROR,
     });
     await writeServiceWorker(DIST);
     await precompress(DIST);

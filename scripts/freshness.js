@@ -1,4 +1,3 @@
-// Only Node's own modules are used here: this runs before anything is installed.
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';

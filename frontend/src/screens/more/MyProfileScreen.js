@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { PROFILE_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
+import AvatarEditor from '../../components/common/AvatarEditor';
 import FormField from '../../components/common/FormField';
 import ScrollPage from '../../components/common/ScrollPage';
 import SignOutRow from '../../components/common/SignOutRow';
@@ -40,6 +41,7 @@ const MyProfileScreen = ({ navigation }) => {
     return (
         <ScrollPage>
             <Panel isPadded>
+                <AvatarEditor />
                 <FormField
                     form={form}
                     name="displayName"

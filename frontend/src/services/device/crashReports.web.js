@@ -1,2 +1,4 @@
-// Crashlytics has no web client; React logs the error to the console.
+// Crashlytics has no web client; the browser logs errors to its console.
+export const startCrashReports = async () => {};
+
 export const reportCrash = async () => {};

@@ -1,0 +1,53 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+import { createTempDir, removeDir } from '../backend/tests/support/storage.js';
+import { FRONTEND } from '../scripts/paths.js';
+import { writeServiceWorker } from '../scripts/web/serviceWorker.js';
+
+import { test as base, expect } from './support/fixtures.js';
+import { button, openTab, text, waitUntilKeptOffline } from './support/steps.js';
+
+// A copy of the web build that the test may change.
+const test = base.extend({
+    settings: async ({ browserName: _browserName }, use) => {
+        const folder = await createTempDir();
+        const filter = (file) => !/\.(br|gz)$|sw\.js$/.test(file);
+        await fs.cp(path.join(FRONTEND, 'dist'), folder, { recursive: true, filter });
+        await writeServiceWorker(folder);
+        await use({ WEB_DIR: folder });
+        await removeDir(folder);
+    },
+});
+
+test('the web app opens with no network, can go on a home screen, and takes a new version', async ({
+    forum,
+    openApp,
+}) => {
+    const page = await openApp({ as: await forum.addMember(), serviceWorkers: 'allow' });
+    await waitUntilKeptOffline(page);
+    const tools = await page.context().newCDPSession(page);
+    const { errors, data } = await tools.send('Page.getAppManifest');
+    expect(errors).toEqual([]);
+    expect(JSON.parse(data)).toMatchObject({ short_name: 'Youth Forum', display: 'standalone' });
+
+    await forum.stop();
+    await page.context().setOffline(true);
+    await page.goto('/app/settings');
+    await expect(page.getByRole('radio', { name: 'English' })).toBeVisible();
+    await openTab(page, 'Chat');
+    await expect(page.getByText('You’re offline').first()).toBeVisible();
+
+    const index = path.join(forum.env.WEB_DIR, 'index.html');
+    const html = await fs.readFile(index, 'utf8');
+    await fs.writeFile(index, html.replace('<body>', '<body id="second-version">'));
+    await fs.rm(path.join(forum.env.WEB_DIR, 'sw.js'));
+    await writeServiceWorker(forum.env.WEB_DIR);
+    await forum.restart();
+    await page.context().setOffline(false);
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+    await expect(text(page, 'A new version is ready.')).toBeVisible();
+    await button(page, 'Update').click();
+    await expect(page.locator('#second-version').getByRole('tablist')).toBeVisible();
+});

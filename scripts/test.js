@@ -1,0 +1,35 @@
+// `npm test` runs every stage; `npm test -- server app` runs only those.
+import os from 'node:os';
+import path from 'node:path';
+
+import { FRONTEND, MODULES } from './paths.js';
+import { runNode } from './run.js';
+
+const WORKERS = Math.min(os.availableParallelism(), 4);
+const tool = (file) => path.join(MODULES, file);
+const JEST = [tool('jest/bin/jest.js'), `--maxWorkers=${WORKERS}`];
+
+const STAGES = {
+    lint: () => {
+        runNode([tool('eslint/bin/eslint.js'), '--max-warnings', '0', '.']);
+        runNode([tool('prettier/bin/prettier.cjs'), '--check', '.']);
+    },
+    server: () =>
+        runNode(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', ...JEST]),
+    app: () => runNode(JEST, { cwd: FRONTEND }),
+    browser: () => {
+        runNode(['scripts/installBrowser.js']);
+        runNode(['scripts/buildWeb.js']);
+        runNode([tool('@playwright/test/cli.js'), 'test', `--workers=${Math.min(WORKERS, 3)}`]);
+    },
+};
+
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);
+if (!chosen.every((name) => Object.hasOwn(STAGES, name))) {
+    console.error(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
+    process.exit(2);
+}
+for (const name of chosen) {
+    console.log(`\n── ${name} ──`);
+    STAGES[name]();
+}
