@@ -64,7 +64,13 @@ export default [
         languageOptions: { globals: globals.node },
     },
     {
-        files: ['scripts/**', 'bench/**', 'backend/cli.js', 'backend/commands/**'],
+        files: [
+            'scripts/**',
+            'bench/**',
+            'frontend/tests/support/**',
+            'backend/cli.js',
+            'backend/commands/**',
+        ],
         rules: { 'no-console': 'off' },
     },
     {
@@ -72,7 +78,10 @@ export default [
         plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
         languageOptions: {
             parserOptions: { ecmaFeatures: { jsx: true } },
-            globals: reactNative.environments['react-native'].globals,
+            globals: {
+                ...reactNative.environments['react-native'].globals,
+                ErrorUtils: 'readonly',
+            },
         },
         settings: { react: { version: 'detect' } },
         rules: {

@@ -34,3 +34,10 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// The stack's and Paper's entrance animations run on timers of their own, which no test awaits.
+const logError = console.error;
+console.error = (...parts) => {
+    const isAnimationFrame = /not wrapped in act/.test(parts[0]) && /^Animated\(/.test(parts[1]);
+    if (!isAnimationFrame) logError(...parts);
+};

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+
+import { addDays, addHours, set } from 'date-fns';
+
+import { connectDevice, draftPoll } from '../../backend/tests/support/devices.js';
+import { sendUpload, upload } from '../../backend/tests/support/uploads.js';
+import { SENT_EVENTS } from '../../common/events.js';
+import { getLeadTime } from '../../common/gatherings.js';
+
+import { GATHERINGS, MINUTES, NEWS } from './exampleContent.js';
+import { drawScene } from './scenes.js';
+import { playTune } from './tune.js';
+
+export const PASSWORD = 'example-password';
+
+// A slow zoom into the 'beach sunset' scene, as H.264.
+const VIDEO = new URL('example.mp4', import.meta.url);
+
+let sceneCount = 0;
+const uploadScene = async (member, scene) =>
+    (await upload(member, await drawScene(scene, ++sceneCount))).url;
+
+const publishNews = async (editor) => {
+    for (const { scenes, ...item } of NEWS) {
+        const imageUrls = await Promise.all(scenes.map((scene) => uploadScene(editor, scene)));
+        await editor
+            .post('/news')
+            .send({ ...item, imageUrls })
+            .expect(201);
+    }
+};
+
+const announceGathering = async (editor, { inDays, scenes, ...details }) => {
+    const startsAt = set(addDays(new Date(), inDays), {
+        hours: 18,
+        minutes: 0,
+        seconds: 0,
+        milliseconds: 0,
+    });
+    const { body: gathering } = await editor
+        .post('/gatherings')
+        .send({ ...details, startsAt, endsAt: addHours(startsAt, 2), lat: 32.2994, lng: -9.2372 })
+        .expect(201);
+    for (const scene of scenes) {
+        const url = await uploadScene(editor, scene);
+        await editor.post(`/gatherings/${gathering.id}/photos`).send({ url }).expect(201);
+    }
+    return gathering;
+};
+
+const remindOf = (member, { id, title, startsAt }) =>
+    member
+        .put(`/reminders/${randomUUID()}`)
+        .send({
+            title,
+            gatheringId: id,
+            leadMinutes: 60,
+            fireAt: getLeadTime(startsAt, 60),
+            repeat: 'none',
+            timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+        })
+        .expect(200);
+
+const shareAttachments = async ({ editor, member, friend }) => {
+    const photo = await friend.send({
+        type: 'image',
+        mediaUrl: await uploadScene(friend, 'park noon'),
+        text: 'صورة من نزهة الأسبوع الماضي (مثال)',
+    });
+    await member.act(SENT_EVENTS.reactToMessage, { messageId: photo.id, emoji: '❤️' });
+    await editor.act(SENT_EVENTS.reactToMessage, { messageId: photo.id, emoji: '❤️' });
+
+    const { body: video } = await sendUpload(member, await fs.readFile(VIDEO), { kind: 'video' })
+        .attach('poster', await drawScene('beach sunset', 1), 'poster.jpg')
+        .expect(201);
+    await member.send({
+        type: 'video',
+        mediaUrl: video.url,
+        text: 'An example video from the beach',
+    });
+
+    const minutes = await upload(editor, Buffer.from(MINUTES), {
+        kind: 'file',
+        name: 'محضر الاجتماع (مثال).txt',
+    });
+    const file = await editor.send({ type: 'file', mediaUrl: minutes.url });
+    await member.act(SENT_EVENTS.saveMessage, { messageId: file.id });
+    await member.act(SENT_EVENTS.saveMessage, { messageId: photo.id });
+
+    const { bytes, waveform } = await playTune();
+    const { body: voice } = await sendUpload(friend, bytes, { kind: 'voice' })
+        .field('waveform', JSON.stringify(waveform))
+        .expect(201);
+    await friend.send({ type: 'voice', mediaUrl: voice.url });
+};
+
+const converse = async (people) => {
+    const { editor, member, friend } = people;
+    await editor.send('Welcome! Everything in this forum is an example.');
+    await editor.send('أهلًا بكم! كل ما في هذا المنتدى أمثلة للتجربة.');
+    const advert = await friend.send('An example of an advert, which somebody has reported.');
+    await member.post('/reports').send({ messageId: advert.id, reason: 'spam' }).expect(201);
+    const slip = await member.send('An example of a message that its sender removed.');
+    await member.act(SENT_EVENTS.deleteMessage, { messageId: slip.id });
+
+    await shareAttachments(people);
+
+    const { id: messageId, poll } = await editor.send(
+        draftPoll({
+            question: 'Example: where shall we hold the fair?',
+            options: ['The park', 'The square', 'الشاطئ'],
+        })
+    );
+    for (const [voter, choice] of [
+        [editor, 0],
+        [friend, 2],
+        [member, 0],
+    ]) {
+        await voter.act(SENT_EVENTS.votePoll, { messageId, optionIds: [poll.options[choice].id] });
+    }
+    const question = await friend.send('هل نلتقي في Hall B كالعادة؟');
+    const answer = await member.send({
+        text: 'Yes, at six. See you there!',
+        replyToId: question.id,
+    });
+    await friend.act(SENT_EVENTS.reactToMessage, { messageId: answer.id, emoji: '👍' });
+};
+
+/** Fills a new forum through its own API, and gives the accounts that it made. */
+export const fillForum = async (forum) => {
+    const join = async (add, displayName, email) => {
+        const account = await add({ displayName, email, password: PASSWORD });
+        return { ...account, ...(await connectDevice(forum.url, account)) };
+    };
+    const people = {
+        editor: await join(forum.addEditor, 'Example editor', 'editor@example.org'),
+        member: await join(forum.addMember, 'Example member', 'member@example.org'),
+        friend: await join(forum.addMember, 'عضو تجريبي', 'friend@example.org'),
+    };
+    const { editor, member } = people;
+
+    await editor.patch('/forum').send({ contact: 'organisers@example.org' }).expect(200);
+    await publishNews(editor);
+    const gatherings = await Promise.all(GATHERINGS.map((each) => announceGathering(editor, each)));
+    await remindOf(member, gatherings.at(-1));
+    await converse(people);
+
+    Object.values(people).forEach(({ socket }) => socket.close());
+    return people;
+};
