@@ -24,6 +24,15 @@ export default {
     library_failed: 'Couldn’t open that from your library. Try again.',
     camera_failed: 'Couldn’t use the camera. Try again.',
     device_full: 'This device has no room left. Free some space and try again.',
+    microphone_denied: 'Access to the microphone is off. Allow it in the device’s settings.',
+    microphone_blocked:
+        'The microphone is blocked. Allow it in the browser’s settings for this site.',
+    microphone_insecure:
+        'Browsers allow the microphone only on HTTPS, and this forum is on plain HTTP.',
+    microphone_missing: 'No microphone was found on this device.',
+    microphone_busy: 'Couldn’t use the microphone. Another app may be using it.',
+    recording_failed: 'The recording couldn’t be saved. Try again.',
+    playback_failed: 'Couldn’t play this. Check your connection and try again.',
     disk_full: 'The server has no room left. Tell the forum’s organisers.',
     upload_allowance: 'You have used today’s upload allowance. Try again tomorrow.',
     media_gone: 'The attachment is no longer there. Add it again.',

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { findTextDirection } from '../../../../common/text';
+import { colors } from '../../constants/theme';
+import { useDirection } from '../../hooks/useDirection';
+import { getInputFlow } from '../../services/device/textFlow';
+import { styles } from '../../styles/components/chat/CaptionBarStyles';
+import AppText from '../ui/AppText';
+import Glyph from '../ui/Glyph';
+import Tappable from '../ui/Tappable';
+
+/** The shown draft's caption, and the button that sends all `count` of them. */
+const CaptionBar = ({ caption, count, onChange, onSend }) => {
+    const { t } = useTranslation();
+    const layoutDirection = useDirection();
+    const flow = getInputFlow(findTextDirection(caption) ?? layoutDirection);
+    return (
+        <View style={styles.bar}>
+            <TextInput
+                {...flow}
+                multiline
+                aria-label={t('attachments.preview.caption')}
+                placeholder={t('attachments.preview.addCaption')}
+                placeholderTextColor={colors.textMuted}
+                value={caption}
+                onChangeText={onChange}
+                style={[styles.input, flow.style]}
+            />
+            <Tappable
+                aria-label={t('attachments.preview.send')}
+                disabled={count === 0}
+                onPress={onSend}
+                style={styles.send}
+            >
+                <Glyph name="send" size={22} color={colors.onPrimary} />
+                {count > 1 && (
+                    <AppText variant="caption" tone="primary" isCentred style={styles.count}>
+                        {count}
+                    </AppText>
+                )}
+            </Tappable>
+        </View>
+    );
+};
+
+export default CaptionBar;

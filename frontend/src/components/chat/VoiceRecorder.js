@@ -1,0 +1,93 @@
+import { useEffect, useId, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHoldGesture } from '../../hooks/useHoldGesture';
+import { useVoiceRecording } from '../../hooks/useVoiceRecording';
+import { watchMicrophoneBlock } from '../../services/device/voiceAudio';
+
+import RecordButton from './RecordButton';
+import RecorderTooltip from './RecorderTooltip';
+import RecordingBar from './RecordingBar';
+
+const TOOLTIP_MS = 6000;
+const REFUSALS = ['microphone_denied', 'microphone_blocked'];
+
+/** The last child of the composer's row. While it is active, it covers the rest of that row. */
+const VoiceRecorder = ({ onSend, onActiveChange }) => {
+    const { t } = useTranslation();
+    const tooltipId = useId();
+    const [block, setBlock] = useState(null);
+    const [hint, setHint] = useState(null);
+    const [isPointedAt, setPointedAt] = useState(false);
+
+    const onProblem = (problem) => {
+        if (REFUSALS.includes(problem)) setBlock(problem);
+        setHint({ problem });
+    };
+    const recording = useVoiceRecording({ onSend, onProblem });
+    const { phase } = recording;
+    const isActive = phase !== 'idle';
+    const isBlocked = Boolean(block) && !isActive;
+
+    const begin = (how) => {
+        setHint(null);
+        how();
+    };
+    const activate = () => {
+        if (isBlocked) setHint({ problem: block });
+        else if (isActive) recording.send();
+        else begin(recording.beginHandsFree);
+    };
+    const { handlers, slide } = useHoldGesture({
+        onPress: () => {
+            if (isActive || isBlocked) return false;
+            begin(recording.hold);
+            return true;
+        },
+        onTap: activate,
+        onRelease: recording.release,
+        onCancel: recording.slideAway,
+        onLock: recording.lock,
+        onTaken: recording.keep,
+    });
+
+    useEffect(() => watchMicrophoneBlock(setBlock), []);
+    useEffect(() => void onActiveChange(isActive), [isActive, onActiveChange]);
+    useEffect(() => {
+        if (!hint) return;
+        const timer = setTimeout(() => setHint(null), TOOLTIP_MS);
+        return () => clearTimeout(timer);
+    }, [hint]);
+
+    const problem = !isActive && (hint || (isBlocked && isPointedAt)) && (block ?? hint.problem);
+    const point = () => setPointedAt(true);
+    const unpoint = () => setPointedAt(false);
+    return (
+        <>
+            {isActive && <RecordingBar recording={recording} slide={slide} />}
+            <RecordButton
+                {...handlers}
+                phase={phase}
+                isBlocked={isBlocked}
+                amplitude={recording.amplitudes.at(-1)}
+                slide={slide}
+                accessibilityHint={isBlocked ? t(`failures.${block}`) : undefined}
+                aria-describedby={problem ? tooltipId : undefined}
+                onActivate={activate}
+                onPointerEnter={point}
+                onPointerLeave={unpoint}
+                onFocus={point}
+                onBlur={unpoint}
+            />
+            {problem && (
+                <RecorderTooltip
+                    id={tooltipId}
+                    problem={problem}
+                    onHandsFree={() => begin(recording.beginHandsFree)}
+                />
+            )}
+        </>
+    );
+};
+
+export default VoiceRecorder;

@@ -1,0 +1,27 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useDirection } from '../../hooks/useDirection';
+import { BAR, styles } from '../../styles/components/chat/WaveformBarsStyles';
+
+export const countBars = (width) => Math.max(Math.floor(width / (BAR.width + BAR.gap)), 1);
+
+/** `heights` run from 0 to 1. Like every timeline, it runs left to right in both languages. */
+const WaveformBars = ({ heights, playedCount = heights.length, color, restColor }) => (
+    <View style={[styles.bars, useDirection() === 'rtl' && styles.unmirrored]}>
+        {heights.map((height, index) => (
+            <View
+                key={index}
+                style={[
+                    styles.bar,
+                    {
+                        height: Math.max(BAR.width, height * BAR.tallest),
+                        backgroundColor: index < playedCount ? color : restColor,
+                    },
+                ]}
+            />
+        ))}
+    </View>
+);
+
+export default memo(WaveformBars);

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MEDIA_LIMITS } from '../../../common/limits';
+import { askBeforeClosing } from '../services/device/closingGuard';
+import { dropScratchFile } from '../services/device/scratchFiles';
+import { silenceSound } from '../services/soundTurns';
+import { beginVoiceTake } from '../services/voiceTake';
+
+import { useNotices } from './useNotices';
+
+const IDLE = { phase: 'idle' };
+const NOTHING_HEARD = { seconds: 0, amplitudes: [] };
+
+const dropTake = (take) =>
+    Promise.resolve(take).then(
+        (attachment) => attachment && dropScratchFile(attachment.file),
+        () => {}
+    );
+
+/**
+ * `phase` is idle, held (a finger is down), locked (hands-free), or kept (stopped, with its
+ * `attachment` waiting to be sent). `onProblem` gets 'too_short' or a failure's code.
+ */
+export const useVoiceRecording = ({ onSend, onProblem }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { notify, notifyFailure } = useNotices();
+    const [state, setState] = useState(IDLE);
+    const [progress, setProgress] = useState(NOTHING_HEARD);
+    const take = useRef(null);
+    const latestKeep = useRef(null);
+
+    const endTake = () => {
+        const ending = take.current?.end();
+        take.current = null;
+        return ending;
+    };
+
+    const discard = () => {
+        dropTake(endTake() ?? state.attachment);
+        silenceSound();
+        setState(IDLE);
+    };
+
+    const finishTake = async (onAttachment) => {
+        if (!take.current) return;
+        // With nothing heard yet, the microphone may be waiting on a prompt for any length of time.
+        if (progress.seconds === 0) setState(IDLE);
+        const attachment = await endTake().catch(notifyFailure);
+        if (attachment) return onAttachment(attachment);
+        if (take.current) return;
+        setState(IDLE);
+        if (attachment === null) onProblem('too_short');
+    };
+
+    const keepAttachment = (attachment) => setState({ phase: 'kept', attachment });
+    const keep = () => finishTake(keepAttachment);
+
+    const sendAttachment = async (attachment) => {
+        if (state.attachment) silenceSound();
+        setState(IDLE);
+        try {
+            await onSend({ attachment, caption: null });
+            dropTake(attachment);
+        } catch (failure) {
+            notifyFailure(failure);
+            keepAttachment(attachment);
+        }
+    };
+
+    const begin = (phase) => {
+        if (state.phase !== 'idle' || take.current) return;
+        setState({ phase });
+        setProgress(NOTHING_HEARD);
+        const thisTake = beginVoiceTake({
+            onProgress: setProgress,
+            onMustEnd: (why) => {
+                const minutes = MEDIA_LIMITS.voice.seconds / 60;
+                if (why === 'limit') notify(t('attachments.voice.limitReached', { minutes }));
+                latestKeep.current();
+            },
+            onFailure: ({ code }) => {
+                if (take.current === thisTake) discard();
+                onProblem(code);
+            },
+        });
+        take.current = thisTake;
+    };
+
+    useEffect(() => {
+        latestKeep.current = keep;
+    });
+    useEffect(() => navigation.addListener('blur', () => latestKeep.current()), [navigation]);
+    useEffect(() => () => void dropTake(take.current?.end()), []);
+    useEffect(() => (state === IDLE ? undefined : askBeforeClosing()), [state]);
+
+    return {
+        ...state,
+        ...progress,
+        hold: () => begin('held'),
+        beginHandsFree: () => begin('locked'),
+        // The finger may still be down after the take has stopped by itself.
+        release: () => finishTake(sendAttachment),
+        slideAway: () => take.current && discard(),
+        lock: () => take.current && setState({ phase: 'locked' }),
+        send: () =>
+            state.attachment ? sendAttachment(state.attachment) : finishTake(sendAttachment),
+        keep,
+        discard,
+    };
+};

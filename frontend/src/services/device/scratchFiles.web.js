@@ -1,0 +1,1 @@
+export const dropScratchFile = ({ uri }) => URL.revokeObjectURL(uri);

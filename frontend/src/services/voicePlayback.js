@@ -1,0 +1,98 @@
+// The one voice player. It lives outside the rows, so a note plays on when its row scrolls away.
+// A note is `{ key, url, durationSec }`, where `url` is a Media URL or a local file's `uri`.
+import { Failure } from '../utils/failures';
+import { isOnServer } from '../utils/mediaUrls';
+
+import { getAccessToken, peekAccessToken } from './api/signInKeeper';
+import { toMediaSource } from './device/mediaSources';
+import { openSound } from './device/voiceAudio';
+import { takeSoundTurn } from './soundTurns';
+
+const RATES = [1, 1.5, 2];
+const SILENCE = { note: null, isPlaying: false, isWaiting: false };
+
+const listeners = new Set();
+let playback = { ...SILENCE, rate: RATES[0], positions: {} };
+let sound = null;
+
+const update = (changes) => {
+    playback = { ...playback, ...changes };
+    listeners.forEach((listener) => listener());
+};
+
+const withPosition = ({ key }, seconds) => ({
+    positions: { ...playback.positions, [key]: seconds },
+});
+
+const isLoaded = ({ key }) => playback.note?.key === key;
+
+export const getPlayback = () => playback;
+
+export const watchPlayback = (listener) => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+};
+
+/** Frees the player. The note's position is remembered. */
+export const stopVoice = () => {
+    sound?.close();
+    sound = null;
+    update(SILENCE);
+};
+
+export const pauseVoice = () => {
+    sound?.pause();
+    update({ isPlaying: false, isWaiting: false });
+};
+
+// A first failure may be a stale token, so it is tried again from where it stopped.
+const load = (note, onFailure, attempt = 0) => {
+    const token = peekAccessToken();
+    const { url, key } = note;
+    const fail = () => {
+        stopVoice();
+        onFailure(new Failure({ code: 'playback_failed' }));
+    };
+    const whileCurrent = (handle) => (value) => sound === opened && handle(value);
+
+    sound?.close();
+    const source = isOnServer(url) ? toMediaSource(url, { token, attempt }) : { uri: url };
+    const opened = openSound(source, {
+        positionSec: playback.positions[key] ?? 0,
+        rate: playback.rate,
+        onStatus: whileCurrent(({ positionSec, hasEnded, ...status }) => {
+            update({ ...status, ...withPosition(note, hasEnded ? 0 : positionSec) });
+            if (hasEnded) stopVoice();
+        }),
+        onError: whileCurrent(() => {
+            if (attempt > 0 || !isOnServer(url)) return fail();
+            getAccessToken(token).then(
+                whileCurrent(() =>
+                    playback.isPlaying ? load(note, onFailure, attempt + 1) : stopVoice()
+                ),
+                whileCurrent(fail)
+            );
+        }),
+    });
+    sound = opened;
+    update({ note, isPlaying: true, isWaiting: true });
+};
+
+export const playVoice = (note, onFailure) => {
+    takeSoundTurn(stopVoice);
+    if (!isLoaded(note)) return load(note, onFailure);
+    sound.play();
+    update({ isPlaying: true });
+};
+
+export const seekVoice = (note, seconds) => {
+    if (isLoaded(note)) sound.seek(seconds);
+    update(withPosition(note, seconds));
+};
+
+/** The speed carries over from one note to the next. */
+export const cycleVoiceRate = () => {
+    const rate = RATES[(RATES.indexOf(playback.rate) + 1) % RATES.length];
+    sound?.setRate(rate);
+    update({ rate });
+};

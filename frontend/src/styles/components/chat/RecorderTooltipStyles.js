@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
+
+const ARROW = 10;
+
+export const styles = StyleSheet.create({
+    tooltip: {
+        position: 'absolute',
+        bottom: '100%',
+        end: spacing.sm,
+        maxWidth: 280,
+        marginBottom: spacing.xs,
+        padding: 12,
+        borderRadius: radii.md,
+        backgroundColor: colors.text,
+    },
+    action: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginBottom: -spacing.sm },
+    arrow: {
+        position: 'absolute',
+        bottom: -ARROW / 2,
+        end: (TOUCH_TARGET - ARROW) / 2,
+        width: ARROW,
+        height: ARROW,
+        backgroundColor: colors.text,
+        transform: [{ rotate: '45deg' }],
+    },
+});
