@@ -50,6 +50,20 @@ export const onServerEvent = (event, listener) => {
     return () => socket.off(event, listener);
 };
 
+/** Tries to connect now, and tells whether the server answered in time. */
+export const reachServer = () =>
+    new Promise((resolve) => {
+        const finish = () => {
+            [start, limit].forEach(clearTimeout);
+            socket.off('connect', finish).off('connect_error', finish);
+            resolve(socket.connected);
+        };
+        // Not at once: Socket.IO may be in the middle of closing the last connection.
+        const start = setTimeout(() => (socket.connected ? finish() : connectSocket()));
+        const limit = setTimeout(finish, ACKNOWLEDGEMENT_TIMEOUT_MS);
+        socket.on('connect', finish).on('connect_error', finish);
+    });
+
 /** Gives the acknowledgement, or throws a Failure. Nothing is buffered: that is the outbox's job. */
 export const sendToServer = async (event, payload) => {
     const answer =

@@ -19,10 +19,12 @@ export const connectionSlice = createSlice({
         }),
     selectors: {
         selectHasNetwork: (state) => state.hasNetwork,
+        selectIsConnected: (state) => state.hasNetwork && state.socket === 'connected',
         /** 'offline', 'connecting', 'unreachable' or 'connected'. */
         selectConnectionStatus: (state) => (state.hasNetwork ? state.socket : 'offline'),
     },
 });
 
 export const { networkChanged, socketChanged } = connectionSlice.actions;
-export const { selectHasNetwork, selectConnectionStatus } = connectionSlice.selectors;
+export const { selectHasNetwork, selectIsConnected, selectConnectionStatus } =
+    connectionSlice.selectors;

@@ -1,3 +1,58 @@
-const BlockedMembersScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import ListStandIn from '../../components/common/ListStandIn';
+import PersonAvatar from '../../components/common/PersonAvatar';
+import AppText from '../../components/ui/AppText';
+import Panel from '../../components/ui/Panel';
+import PillButton from '../../components/ui/PillButton';
+import { useBlocking } from '../../hooks/useBlocking';
+import { selectRoomFailure } from '../../store/room/roomSelectors';
+import { selectBlocked } from '../../store/safety/safetySlice';
+import { retryNow } from '../../store/serverJob';
+import { styles } from '../../styles/screens/more/BlockedMembersScreenStyles';
+import { isolate } from '../../utils/bidi';
+
+const BlockedMembersScreen = () => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const { unblock } = useBlocking();
+    const blocked = useSelector(selectBlocked);
+    const failure = useSelector((state) => (blocked ? null : selectRoomFailure(state)));
+
+    const renderPerson = ({ item: person }) => (
+        <Panel style={styles.person}>
+            <PersonAvatar person={person} size={44} />
+            <AppText variant="strong" style={styles.name}>
+                {isolate(person.displayName)}
+            </AppText>
+            <PillButton
+                look="plain"
+                label={t('safety.unblock')}
+                aria-label={t('safety.unblockMember', { name: person.displayName })}
+                onPress={() => unblock(person.id)}
+            />
+        </Panel>
+    );
+
+    return (
+        <FlatList
+            data={blocked}
+            renderItem={renderPerson}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={
+                <ListStandIn
+                    isLoading={!blocked && !failure}
+                    failure={failure}
+                    onRetry={() => dispatch(retryNow())}
+                    icon="account-check-outline"
+                    title={t('safety.noBlocks')}
+                    help={t('safety.noBlocksHelp')}
+                />
+            }
+        />
+    );
+};
 
 export default BlockedMembersScreen;

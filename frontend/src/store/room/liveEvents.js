@@ -1,0 +1,49 @@
+import { RECEIVED_EVENTS } from '../../../../common/events';
+import { onServerEvent } from '../../services/forumSocket';
+import { stopAll } from '../watching';
+
+import { applyUpdates, asNews } from './roomFeed';
+
+const BURST_MS = 30;
+
+export const toSavedUpdate = ({ messageId, saved }) => ({
+    kind: 'saved',
+    id: messageId,
+    savedAt: saved ? new Date().toISOString() : null,
+});
+
+export const toPartsUpdate = (id, source) => ({ kind: 'parts', id, rev: source.rev, source });
+
+const logged = (toUpdate) => (event) => [toUpdate(event), { kind: 'heard', rev: event.rev }];
+
+const TO_UPDATES = {
+    [RECEIVED_EVENTS.messageCreated]: logged((message) => ({ kind: 'message', message })),
+    [RECEIVED_EVENTS.messageDeleted]: logged((event) => ({ ...event, kind: 'removal' })),
+    [RECEIVED_EVENTS.messageUpdated]: logged((event) => toPartsUpdate(event.id, event)),
+    [RECEIVED_EVENTS.pollUpdated]: logged((event) => toPartsUpdate(event.messageId, event)),
+    [RECEIVED_EVENTS.personUpdated]: logged((event) => ({ ...event, kind: 'person' })),
+    [RECEIVED_EVENTS.choiceChanged]: (event) => [toPartsUpdate(event.messageId, event)],
+    [RECEIVED_EVENTS.savedChanged]: (event) => [toSavedUpdate(event)],
+    [RECEIVED_EVENTS.readChanged]: ({ seq }) => [{ kind: 'read', seq, isShared: true }],
+};
+
+/** A lone event is applied at once. Those that follow close behind it are applied together. */
+export const followLiveEvents = (store) => {
+    const waiting = [];
+    let timer = null;
+
+    const flush = () => {
+        timer = waiting.length > 0 ? setTimeout(flush, BURST_MS) : null;
+        if (timer !== null) applyUpdates(store, asNews(waiting.splice(0)));
+    };
+
+    return stopAll([
+        ...Object.entries(TO_UPDATES).map(([name, toUpdates]) =>
+            onServerEvent(name, (event) => {
+                waiting.push(...toUpdates(event));
+                if (timer === null) flush();
+            })
+        ),
+        () => clearTimeout(timer),
+    ]);
+};

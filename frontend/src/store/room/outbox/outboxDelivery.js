@@ -1,0 +1,88 @@
+import { SENT_EVENTS } from '../../../../../common/events';
+import { uploadAttachment } from '../../../services/api/mediaService';
+import { withTabLock } from '../../../services/device/otherTabs';
+import { sendToServer } from '../../../services/forumSocket';
+import { Failure } from '../../../utils/failures';
+import { watchState } from '../../watching';
+import { toPartsUpdate, toSavedUpdate } from '../liveEvents';
+import { askAndApply } from '../roomFeed';
+
+import { getLane } from './outboxItems';
+import { selectUploadProgress, uploadProgressed } from './outboxSlice';
+
+const PROGRESS_STEPS = 50;
+
+const toChoiceUpdate = (answer, { messageId }) => toPartsUpdate(messageId, answer);
+
+const TO_UPDATE = {
+    [SENT_EVENTS.sendMessage]: ({ message }) => ({ kind: 'message', message }),
+    [SENT_EVENTS.votePoll]: toChoiceUpdate,
+    [SENT_EVENTS.reactToMessage]: (answer, payload) =>
+        toChoiceUpdate({ ...answer, myReaction: payload.emoji }, payload),
+    [SENT_EVENTS.saveMessage]: (_, payload) => toSavedUpdate(payload),
+    [SENT_EVENTS.deleteMessage]: (_, { messageId }) => ({
+        kind: 'removal',
+        id: messageId,
+        deletedAt: new Date().toISOString(),
+    }),
+};
+
+const emit = (store, { event, payload }) =>
+    askAndApply(
+        store,
+        () => sendToServer(event, payload),
+        (answer) => [TO_UPDATE[event](answer, payload)]
+    );
+
+const upload = async (store, queue, { id, attachment }) => {
+    const report = (progress) => {
+        if (progress !== selectUploadProgress(store.getState(), id)) {
+            store.dispatch(uploadProgressed({ id, progress }));
+        }
+    };
+    const cancellation = new AbortController();
+    const isWanted = () => Boolean(queue.find(id));
+    const stopWatching = watchState(store, isWanted, () => cancellation.abort());
+    try {
+        report(0);
+        const { url } = await uploadAttachment(await queue.shelf.openFiles(attachment), {
+            signal: cancellation.signal,
+            onProgress: (share) => report(Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS),
+        });
+        return url;
+    } finally {
+        stopWatching();
+        report(null);
+    }
+};
+
+const uploadAndEmit = async (store, queue, item) => {
+    const payload = { ...item.payload, mediaUrl: await upload(store, queue, item) };
+    await queue.amend(item.id, { payload });
+    if (!queue.find(item.id)) return;
+    await emit(store, { ...item, payload }).catch((failure) => {
+        // Gone so soon means that the server is in trouble. The next try uploads again.
+        throw failure.reason === 'media_gone' ? new Failure({ code: 'unavailable' }) : failure;
+    });
+};
+
+const send = async (store, queue, item) => {
+    if (item.attachment && !item.payload.mediaUrl) return uploadAndEmit(store, queue, item);
+    return emit(store, item).catch((failure) => {
+        if (failure.reason !== 'media_gone') throw failure;
+        return uploadAndEmit(store, queue, item);
+    });
+};
+
+/** One try at getting an item to the server and out of the queue. Throws a Failure. */
+export const deliver = (store, queue, item) =>
+    withTabLock(`outbox:${getLane(item)}`, async () => {
+        // Another tab may have dealt with it while this one waited for the lock.
+        const stored = await queue.shelf.read(item.id);
+        if (!queue.find(item.id)) return;
+        if (stored && (stored.failure || stored.order !== item.order)) {
+            return queue.amend(item.id, stored);
+        }
+        if (stored) await send(store, queue, queue.find(item.id));
+        await queue.remove(item.id);
+    });

@@ -1,0 +1,29 @@
+// An item is one event that the server has yet to acknowledge. It is stored as it is:
+//   id          for a message, its clientId
+//   event       one of SENT_EVENTS, with its `payload`
+//   queuedAt    by the device's clock
+//   order       its place in the queue
+//   attachment  null, or `{ kind, file, poster, waveform }` with kept files
+//   failure     null, or why it waits for the member to retry or discard it
+import { SENT_EVENTS } from '../../../../../common/events';
+
+export const isMessageItem = ({ event }) => event === SENT_EVENTS.sendMessage;
+
+/** Each lane sends one item at a time, in order. */
+export const getLane = (item) => {
+    if (!isMessageItem(item)) return 'changes';
+    return item.attachment ? 'attachments' : 'words';
+};
+
+export const byOrder = (one, other) => one.order - other.order || one.id.localeCompare(other.id);
+
+/** The first of each lane. An attachment also lets the words that were written before it go first. */
+export const listNextItems = (items) => {
+    const next = new Map();
+    for (const item of items) {
+        const lane = getLane(item);
+        const mustWait = next.has(lane) || (lane === 'attachments' && next.has('words'));
+        if (!item.failure && !mustWait) next.set(lane, item);
+    }
+    return [...next.values()];
+};

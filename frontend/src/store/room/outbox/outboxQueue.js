@@ -1,0 +1,135 @@
+import { Failure } from '../../../utils/failures';
+import { selectAccountId } from '../../accountSlice';
+import { stopAll, watchState } from '../../watching';
+import { selectRoom } from '../roomSlice';
+import { listMessages } from '../roomTables';
+
+import { getLane, isMessageItem } from './outboxItems';
+import { openShelf } from './outboxShelf';
+import { itemDropped, itemsStored, selectItem, selectItems } from './outboxSlice';
+
+/** Keeps the store's items and the device's in step. The device always has an item first. */
+export const openQueue = (store) => {
+    const accountId = selectAccountId(store.getState());
+    const shelf = openShelf(accountId);
+    const lastAdditions = new Map();
+    let lastOrder = 0;
+    let isOpen = true;
+
+    const find = (id) => (isOpen ? selectItem(store.getState(), id) : undefined);
+    const drop = (id) => isOpen && store.dispatch(itemDropped(id));
+    const show = (items, attachments) =>
+        isOpen && store.dispatch(itemsStored({ items, attachments }));
+
+    const forget = (item) =>
+        Promise.allSettled([shelf.remove(item.id), shelf.discardFiles(item.attachment)]);
+
+    // By the clock, so that tabs agree, but never backwards.
+    const takeOrder = () => {
+        const lastQueued = selectItems(store.getState()).at(-1)?.order ?? 0;
+        lastOrder = Math.max(Date.now(), lastOrder + 1, lastQueued + 1);
+        return lastOrder;
+    };
+
+    // A file that is lost shows no preview. Sending it is what says so.
+    const openAttachments = async (items) => {
+        const attachments = {};
+        for (const { id, attachment } of items.filter((item) => item.attachment)) {
+            const opened = await shelf.openFiles(attachment).catch(() => attachment);
+            const { file, poster } = opened;
+            const withoutBytes = ({ blob: _, ...details }) => details;
+            attachments[id] = {
+                ...opened,
+                file: withoutBytes(file),
+                poster: poster && withoutBytes(poster),
+            };
+        }
+        return attachments;
+    };
+
+    /** Takes up items from before a restart, or from another tab. Some may have arrived already. */
+    const adopt = async (items) => {
+        const attachments = await openAttachments(items.filter(({ id }) => !find(id)));
+        const own = listMessages(selectRoom(store.getState()), 1).filter(
+            ({ senderId }) => senderId === accountId
+        );
+        const arrived = new Set(own.map(({ clientId }) => clientId));
+        const hasArrived = (item) => isMessageItem(item) && arrived.has(item.id);
+        show(
+            items.filter((item) => !hasArrived(item)),
+            attachments
+        );
+        await Promise.all(items.filter(hasArrived).map(forget));
+    };
+
+    let adopted = shelf.readAll().then(adopt);
+
+    const putAway = async (draft) => {
+        const item = {
+            ...draft,
+            attachment: draft.attachment ? await shelf.keepFiles(draft.attachment) : null,
+        };
+        try {
+            const attachments = await openAttachments([item]);
+            if (!isOpen) throw new Failure({ code: 'cancelled' });
+            await shelf.write(item);
+            show([item], attachments);
+        } catch (failure) {
+            await shelf.discardFiles(item.attachment);
+            throw failure;
+        }
+    };
+
+    /** Resolves once the item is safe on the device. Copying a file holds up only its own lane. */
+    const add = async (draft) => {
+        await adopted;
+        const item = {
+            ...draft,
+            queuedAt: new Date().toISOString(),
+            order: takeOrder(),
+            failure: null,
+        };
+        const lane = getLane(item);
+        const added = Promise.allSettled([lastAdditions.get(lane)]).then(() => putAway(item));
+        lastAdditions.set(lane, added);
+        return added;
+    };
+
+    /** The change holds for this run of the app even if the device has no room to record it. */
+    const amend = async (id, changes) => {
+        if (!find(id)) return;
+        const item = { ...find(id), ...changes };
+        await shelf.write(item).catch(() => {});
+        if (find(id)) show([item]);
+    };
+
+    const retry = async (id) => {
+        if (!find(id)?.failure) return;
+        const item = {
+            ...find(id),
+            failure: null,
+            order: takeOrder(),
+            queuedAt: new Date().toISOString(),
+        };
+        await shelf.write(item);
+        if (find(id)) show([item]);
+    };
+
+    const remove = async (id) => {
+        await shelf.remove(id);
+        drop(id);
+    };
+
+    const close = stopAll([
+        watchState(store, selectItems, (items, before) => {
+            const ids = new Set(items.map(({ id }) => id));
+            before.filter(({ id }) => !ids.has(id)).forEach(forget);
+        }),
+        shelf.watchOtherTabs((id, item) => {
+            adopted = adopted.then(() => (item ? adopt([item]) : drop(id)));
+        }),
+        () => (isOpen = false),
+    ]);
+
+    return { shelf, find, add, amend, retry, remove, close };
+};

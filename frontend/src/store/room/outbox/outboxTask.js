@@ -1,0 +1,59 @@
+import { SENT_EVENTS } from '../../../../../common/events';
+import { getMessageFields } from '../../../../../common/fields';
+import { checkFields } from '../../../../../common/rules';
+import { createRandomId } from '../../../services/device/randomId';
+import { Failure } from '../../../utils/failures';
+import { stopAll } from '../../watching';
+
+import { openQueue } from './outboxQueue';
+import { startSender } from './outboxSender';
+
+// Thunks find the open account's queue by their store's `getState`.
+const queues = new WeakMap();
+
+export const runOutbox = (store) => {
+    const queue = openQueue(store);
+    queues.set(store.getState, queue);
+    return stopAll([startSender(store, queue), queue.close, () => queues.delete(store.getState)]);
+};
+
+const withQueue = (work) => async (_, getState) => {
+    const queue = queues.get(getState);
+    if (!queue) throw new Failure({ code: 'cancelled' });
+    await work(queue);
+};
+
+const queueMessage = (input, attachment = null) =>
+    withQueue((queue) => {
+        // The URL comes later, from the upload.
+        const { mediaUrl: _, ...fields } = getMessageFields(input.type);
+        const { values, problems } = checkFields(fields, { ...input, clientId: createRandomId() });
+        if (problems) throw new Failure({ code: 'invalid', fields: problems });
+        const event = SENT_EVENTS.sendMessage;
+        return queue.add({ id: values.clientId, event, payload: values, attachment });
+    });
+
+const queueChange = (event, payload) =>
+    withQueue((queue) => queue.add({ id: createRandomId(), event, payload, attachment: null }));
+
+export const queueText = ({ text, replyToId }) => queueMessage({ type: 'text', text, replyToId });
+
+export const queuePoll = ({ poll, replyToId }) => queueMessage({ type: 'poll', poll, replyToId });
+
+export const queueAttachment = ({ attachment, caption, replyToId }) =>
+    queueMessage({ type: attachment.kind, text: caption, replyToId }, attachment);
+
+export const queueVote = (messageId, optionIds) =>
+    queueChange(SENT_EVENTS.votePoll, { messageId, optionIds });
+
+export const queueReaction = (messageId, emoji) =>
+    queueChange(SENT_EVENTS.reactToMessage, { messageId, emoji });
+
+export const queueSaving = (messageId, saved) =>
+    queueChange(SENT_EVENTS.saveMessage, { messageId, saved });
+
+export const queueRemoval = (messageId) => queueChange(SENT_EVENTS.deleteMessage, { messageId });
+
+export const retryMessage = (clientId) => withQueue((queue) => queue.retry(clientId));
+
+export const discardMessage = (clientId) => withQueue((queue) => queue.remove(clientId));

@@ -1,0 +1,50 @@
+// How a vote, reaction, save or removal looks before the server has it. Each is worked out against
+// the member's choice as the server knows it, so it stops counting the moment that it arrives.
+import { SENT_EVENTS } from '../../../../common/events';
+
+import { eraseMessage } from './heldMessages';
+
+const withVote = (message, { optionIds }) => {
+    const { poll, myOptionIds } = message;
+    if (!poll) return message;
+    const shift = (isIn) => Number(isIn(optionIds)) - Number(isIn(myOptionIds));
+    const options = poll.options.map((option) => ({
+        ...option,
+        votes: option.votes + shift((ids) => ids.includes(option.id)),
+    }));
+    const voterCount = poll.voterCount + shift((ids) => ids.length > 0);
+    return { ...message, myOptionIds: optionIds, poll: { ...poll, options, voterCount } };
+};
+
+const withReaction = (message, { emoji: chosen }) => {
+    const { reactions, myReaction, deletedAt } = message;
+    if (deletedAt) return message;
+    const isListed = !chosen || reactions.some(({ emoji }) => emoji === chosen);
+    const counted = [...reactions, ...(isListed ? [] : [{ emoji: chosen, count: 0 }])].map(
+        ({ emoji, count }) => ({
+            emoji,
+            count: count + Number(emoji === chosen) - Number(emoji === myReaction),
+        })
+    );
+    return { ...message, myReaction: chosen, reactions: counted.filter(({ count }) => count > 0) };
+};
+
+const PREVIEWS = {
+    [SENT_EVENTS.votePoll]: withVote,
+    [SENT_EVENTS.reactToMessage]: withReaction,
+    [SENT_EVENTS.saveMessage]: (message, { saved }, queuedAt) => ({
+        ...message,
+        savedAt: saved ? (message.savedAt ?? queuedAt) : null,
+    }),
+    [SENT_EVENTS.deleteMessage]: (message, _, queuedAt) =>
+        eraseMessage(message, message.deletedAt ?? queuedAt),
+};
+
+export const withPendingChanges = (message, items) =>
+    items.reduce(
+        (changed, { event, payload, queuedAt }) => PREVIEWS[event](changed, payload, queuedAt),
+        message
+    );
+
+export const findPendingRemoval = (items) =>
+    items.find(({ event }) => event === SENT_EVENTS.deleteMessage);

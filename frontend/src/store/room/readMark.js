@@ -1,0 +1,49 @@
+import { putReadMark } from '../../services/api/roomService';
+import { startServerJob } from '../serverJob';
+import { stopAll, watchState } from '../watching';
+
+import { applyUpdates } from './roomFeed';
+import { selectIsCaughtUp, selectRoom } from './roomSlice';
+import { listMessages } from './roomTables';
+
+const SHARING_PAUSE_MS = 1000;
+
+export const isUnreadBeyondTail = ({ lastReadSeq, tailStart }) => lastReadSeq + 1 < tailStart;
+
+export const countUnread = (room, accountId, blocked) => {
+    if (room.lastReadSeq === null) return 0;
+    const { count, upToSeq } = isUnreadBeyondTail(room)
+        ? room.unread
+        : { count: 0, upToSeq: room.lastReadSeq };
+    const isUnread = ({ senderId, deletedAt }) =>
+        !deletedAt && senderId !== accountId && !blocked[senderId];
+    return count + listMessages(room, upToSeq + 1).filter(isUnread).length;
+};
+
+export const markRead = (seq) => (dispatch, getState) => {
+    if (seq > selectRoom(getState()).lastReadSeq) {
+        applyUpdates({ dispatch, getState }, [{ kind: 'read', seq }]);
+    }
+};
+
+// Until it has caught up, the device may hold a mark from before the room was restored.
+const selectUnsharedMark = (state) => {
+    const { lastReadSeq, sharedReadSeq } = selectRoom(state);
+    return selectIsCaughtUp(state) && lastReadSeq > sharedReadSeq ? lastReadSeq : null;
+};
+
+export const shareReadMark = (store) => {
+    let pause = null;
+    const job = startServerJob(store, async () => {
+        const seq = selectUnsharedMark(store.getState());
+        if (seq === null) return;
+        await putReadMark(seq);
+        applyUpdates(store, [{ kind: 'read', seq, isShared: true }]);
+        await new Promise((resolve) => (pause = setTimeout(resolve, SHARING_PAUSE_MS)));
+    });
+    return stopAll([
+        job.stop,
+        watchState(store, selectUnsharedMark, job.request),
+        () => clearTimeout(pause),
+    ]);
+};

@@ -1,0 +1,55 @@
+import { findById, findQuote, listMessages, putMessage, putQuote } from './roomTables';
+
+const MAX_MESSAGES = 200;
+
+// In characters of JSON, for the tail and again for the saved messages. Even in Arabic the stored
+// value then stays near 1 MB, half of what Android can read back.
+const MAX_LENGTH = 250_000;
+
+const takeWhatFits = (messages) => {
+    let length = 0;
+    return messages.slice(0, MAX_MESSAGES).filter((message) => {
+        length += JSON.stringify(message).length;
+        return length <= MAX_LENGTH;
+    });
+};
+
+const pick = (source, keys) =>
+    Object.fromEntries(keys.filter((key) => source[key]).map((key) => [key, source[key]]));
+
+const listSaved = (room) =>
+    Object.keys(room.savedAt)
+        .sort((one, other) => Date.parse(room.savedAt[other]) - Date.parse(room.savedAt[one]))
+        .flatMap((id) => findById(room, id) ?? []);
+
+/** The latest messages and the latest saved ones, with just the quotes and people that they need. */
+export const trimRoom = ({ room, unreadCount }) => {
+    if (room.rev === null) return null;
+    const { epoch, rev, lastReadSeq, hasSavedList } = room;
+    const wholeTail = listMessages(room, room.tailStart).reverse();
+    const tail = takeWhatFits(wholeTail);
+    const messages = [...new Set([...tail, ...takeWhatFits(listSaved(room))])];
+    const quotes = messages.flatMap(
+        ({ replyToId }) => (replyToId && findQuote(room, replyToId)) ?? []
+    );
+    const senderIds = [...messages, ...quotes].map(({ senderId }) => senderId);
+    const ids = messages.map(({ id }) => id);
+    return {
+        epoch,
+        rev,
+        tailStart: tail.length < wholeTail.length ? tail.at(-1).seq : room.tailStart,
+        messages,
+        quotes: [...new Set(quotes)],
+        people: pick(room.people, senderIds),
+        savedAt: pick(room.savedAt, ids),
+        hasSavedList,
+        lastReadSeq,
+        unread: { count: unreadCount, upToSeq: room.lastSeq },
+    };
+};
+
+export const restoreRoom = (room, { messages, quotes, ...rest }) => {
+    Object.assign(room, rest);
+    for (const message of messages) putMessage(room, message);
+    for (const quote of quotes) putQuote(room, quote);
+};

@@ -1,0 +1,53 @@
+// The one way by which updates reach the store.
+import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { getMediaUrls } from '../../utils/mediaUrls';
+import { selectAccountId } from '../accountSlice';
+
+import { roomUpdated, selectRoom } from './roomSlice';
+import { findById } from './roomTables';
+import { listBroughtMessages } from './roomUpdates';
+
+// What has changed since each unanswered request was made.
+const journals = new Set();
+
+const listErasedUrls = (room, removals) =>
+    removals
+        .flatMap(({ id, deletedAt }) => (deletedAt && findById(room, id)?.media) || [])
+        .flatMap(getMediaUrls);
+
+export const applyUpdates = ({ dispatch, getState }, updates) => {
+    const state = getState();
+    const brought = listBroughtMessages(updates);
+    const erasedUrls = listErasedUrls(selectRoom(state), [...updates, ...brought]);
+    const deliveredIds = brought
+        .filter(({ senderId }) => senderId === selectAccountId(state))
+        .map(({ clientId }) => clientId);
+
+    dispatch(roomUpdated({ updates, deliveredIds }));
+    if (erasedUrls.length > 0) forgetCachedMedia(erasedUrls);
+};
+
+/** Marks updates as news: what has happened in the room, as opposed to how a part of it stood. */
+export const asNews = (updates) => {
+    for (const journal of journals) journal.push(...updates);
+    return updates;
+};
+
+/** Answers that are on their way describe a room that the device no longer holds. */
+export const ignoreAwaitedAnswers = () => journals.clear();
+
+/**
+ * Makes a request and applies `toUpdates(answer)`. An answer can be older than news that overtook
+ * it, which found nothing to change at the time, so that news is applied again on top.
+ */
+export const askAndApply = async (store, ask, toUpdates) => {
+    const journal = [];
+    journals.add(journal);
+    try {
+        const answer = await ask();
+        if (journals.delete(journal)) applyUpdates(store, [...toUpdates(answer), ...journal]);
+        return answer;
+    } finally {
+        journals.delete(journal);
+    }
+};

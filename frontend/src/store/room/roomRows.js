@@ -1,0 +1,118 @@
+// A row is a message as screens show it: with its sender, its quote and the member's pending
+// changes. It is built again only when one of those changes, so lists can skip the others.
+import { quoteMessage } from '../../../../common/messages';
+
+import { eraseQuote, toHeldMessage } from './heldMessages';
+import { findPendingRemoval, withPendingChanges } from './pendingChanges';
+import { findById, findQuote } from './roomTables';
+
+const NONE = [];
+
+const isSameList = (one, other) =>
+    one.length === other.length && one.every((part, index) => part === other[index]);
+
+const createMemory = () => {
+    const built = new WeakMap();
+    return (source, parts, build) => {
+        const last = built.get(source);
+        if (last && isSameList(last.parts, parts)) return last.value;
+        const value = build();
+        built.set(source, { parts, value });
+        return value;
+    };
+};
+
+const reuseRow = createMemory();
+const reuseQuote = createMemory();
+
+const findSender = ({ room, account }, id) => {
+    const known = room.people[id];
+    return known ? known.person : id === account?.id ? account : null;
+};
+
+const describeSender = (context, id) => {
+    const sender = findSender(context, id);
+    return {
+        sender: sender && { id, displayName: sender.displayName, avatarUrl: sender.avatarUrl },
+        senderId: sender && id,
+        isBlocked: Boolean(sender && context.blocked[id]),
+    };
+};
+
+const listSenderParts = (context, id) => [findSender(context, id), Boolean(context.blocked[id])];
+
+const toQuote = (context, id) => {
+    const source = id && (findQuote(context.room, id) ?? findById(context.room, id));
+    if (!source) return null;
+    const removal = findPendingRemoval(context.changes[id] ?? NONE);
+    const build = () => {
+        const quote = { ...quoteMessage(source), ...describeSender(context, source.senderId) };
+        return removal ? eraseQuote(quote, removal.queuedAt) : quote;
+    };
+    return reuseQuote(source, [removal, ...listSenderParts(context, source.senderId)], build);
+};
+
+const assemble = (context, { revs: _, myOptionIds, ...message }, replyTo) => {
+    const isOwn = message.senderId === context.account?.id;
+    return {
+        ...message,
+        ...describeSender(context, message.senderId),
+        key: isOwn ? message.clientId : message.id,
+        isOwn,
+        poll: message.poll && { ...message.poll, myOptionIds },
+        replyTo: message.replyToId && replyTo,
+        saved: Boolean(message.savedAt),
+    };
+};
+
+/** `context` is `{ room, account, blocked, changes }`, the last two by id. */
+export const toRow = (context, message) => {
+    const savedAt = context.room.savedAt[message.id] ?? null;
+    const changes = context.changes[message.id] ?? NONE;
+    const replyTo = toQuote(context, message.replyToId);
+    const senderParts = listSenderParts(context, message.senderId);
+    return reuseRow(message, [savedAt, replyTo, ...senderParts, ...changes], () => ({
+        ...assemble(context, withPendingChanges({ ...message, savedAt }, changes), replyTo),
+        localStatus: 'sent',
+        failure: null,
+        attachment: null,
+    }));
+};
+
+const draftPoll = ({ options, ...poll }) => ({
+    ...poll,
+    voterCount: 0,
+    options: options.map((label, index) => ({ id: String(index), label, votes: 0 })),
+});
+
+const draftMessage = ({ payload, queuedAt, attachment }, senderId) =>
+    toHeldMessage({
+        ...payload,
+        id: null,
+        seq: null,
+        senderId,
+        text: payload.text ?? null,
+        poll: payload.poll && draftPoll(payload.poll),
+        media: null,
+        mediaUrl: null,
+        mediaDurationSec: attachment?.file.durationSec
+            ? Math.round(attachment.file.durationSec)
+            : null,
+        fileName: attachment?.kind === 'file' ? attachment.file.name : null,
+        fileSize: attachment?.file.size ?? null,
+        reactions: [],
+        createdAt: queuedAt,
+        deletedAt: null,
+        savedAt: null,
+    });
+
+export const toUnsentRow = (context, item, attachment = null) => {
+    const senderId = context.account?.id;
+    const replyTo = toQuote(context, item.payload.replyToId);
+    return reuseRow(item, [attachment, replyTo, findSender(context, senderId)], () => ({
+        ...assemble(context, draftMessage(item, senderId), replyTo),
+        localStatus: item.failure ? 'failed' : 'pending',
+        failure: item.failure,
+        attachment,
+    }));
+};

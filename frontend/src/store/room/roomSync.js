@@ -1,0 +1,96 @@
+import { RECEIVED_EVENTS } from '../../../../common/events';
+import { fetchAllSavedMessages, fetchChanges, fetchMessages } from '../../services/api/roomService';
+import { watchForeground } from '../../services/device/foreground';
+import { onServerEvent } from '../../services/forumSocket';
+import { selectIsConnected } from '../connectionSlice';
+import { startServerJob } from '../serverJob';
+import { stopAll, watchState } from '../watching';
+
+import { followLiveEvents } from './liveEvents';
+import { isUnreadBeyondTail } from './readMark';
+import { applyUpdates, askAndApply, asNews, ignoreAwaitedAnswers } from './roomFeed';
+import { caughtUp, fellBehind, selectRoom, syncFailed } from './roomSlice';
+import { findById } from './roomTables';
+
+// Further behind than this, the latest page is quicker to fetch than the changes.
+const LONGEST_CATCH_UP = 2000;
+
+const toUnreadUpdate = ({ items, lastReadSeq, unreadCount }) => ({
+    kind: 'unread',
+    lastReadSeq,
+    count: unreadCount,
+    upToSeq: items[0]?.seq ?? 0,
+});
+
+const startAfresh = (store) =>
+    askAndApply(store, fetchMessages, (page) => {
+        ignoreAwaitedAnswers();
+        return [{ ...page, kind: 'freshStart' }, toUnreadUpdate(page)];
+    });
+
+const applyChanges = async (store, { epoch, rev }) => {
+    const changes = await askAndApply(
+        store,
+        () => fetchChanges(rev),
+        (answer) => (answer.epoch === epoch ? asNews([{ ...answer, kind: 'changes' }]) : [])
+    );
+    if (changes.epoch !== epoch) return false;
+    return !changes.more || applyChanges(store, changes);
+};
+
+/** Gives false where what the device holds cannot be brought up to date. */
+const catchUp = async (store) => {
+    const getRoom = () => selectRoom(store.getState());
+    if (getRoom().rev === null) return false;
+
+    const latest = await fetchMessages({ limit: 1 });
+    const behind = latest.rev - getRoom().rev;
+    if (latest.epoch !== getRoom().epoch || behind > LONGEST_CATCH_UP) return false;
+    if (behind > 0 && !(await applyChanges(store, getRoom()))) return false;
+    applyUpdates(store, [toUnreadUpdate(latest)]);
+    return true;
+};
+
+// Saves are private and so not in the room's log: only the whole list says what changed elsewhere.
+const refreshSaved = async (store) => {
+    if (selectRoom(store.getState()).rev === null) return;
+    await askAndApply(store, fetchAllSavedMessages, (items) => [{ kind: 'savedList', items }]);
+};
+
+const selectRevPastGap = (state) => {
+    const { rev, heardRev } = selectRoom(state);
+    return rev !== null && heardRev > rev ? heardRev : null;
+};
+
+export const keepRoomInStep = (store) => {
+    const getRoom = () => selectRoom(store.getState());
+    const saved = startServerJob(store, () => refreshSaved(store));
+    const sync = startServerJob(store, async () => {
+        try {
+            if (!(await catchUp(store))) {
+                await startAfresh(store);
+                saved.request();
+            }
+            if (selectIsConnected(store.getState())) store.dispatch(caughtUp());
+        } catch (failure) {
+            if (failure.code !== 'cancelled') store.dispatch(syncFailed({ code: failure.code }));
+            throw failure;
+        }
+    });
+    const recountUnread = () => isUnreadBeyondTail(getRoom()) && sync.request();
+
+    return stopAll([
+        sync.stop,
+        saved.stop,
+        followLiveEvents(store),
+        watchState(store, selectRevPastGap, (rev) => rev !== null && sync.request()),
+        watchForeground((isInFront) => isInFront && sync.request()),
+        onServerEvent('disconnect', () => store.dispatch(fellBehind())),
+        onServerEvent(RECEIVED_EVENTS.readChanged, recountUnread),
+        onServerEvent(RECEIVED_EVENTS.blocksChanged, recountUnread),
+        onServerEvent(RECEIVED_EVENTS.savedChanged, (change) => {
+            if (change.saved && !findById(getRoom(), change.messageId)) saved.request();
+        }),
+        ignoreAwaitedAnswers,
+    ]);
+};

@@ -1,0 +1,47 @@
+// Messages and quotes are kept in small buckets, so that a change copies one bucket and not the
+// whole history.
+const SEQS_PER_BUCKET = 64;
+
+const bucketOfSeq = (seq) => Math.floor(seq / SEQS_PER_BUCKET);
+const bucketOfId = (id) => id.slice(0, 2);
+
+const put = (table, bucket, key, value) => {
+    table[bucket] ??= {};
+    table[bucket][key] = value;
+};
+
+export const findBySeq = ({ messages }, seq) => messages[bucketOfSeq(seq)]?.[seq];
+
+export const findById = (room, id) => {
+    const message = findBySeq(room, room.seqs[bucketOfId(id)]?.[id]);
+    return message?.id === id ? message : undefined;
+};
+
+export const putMessage = (room, message) => {
+    put(room.messages, bucketOfSeq(message.seq), message.seq, message);
+    put(room.seqs, bucketOfId(message.id), message.id, message.seq);
+    room.lastSeq = Math.max(room.lastSeq, message.seq);
+};
+
+export const findQuote = ({ quotes }, id) => quotes[bucketOfId(id)]?.[id];
+
+export const putQuote = (room, quote) => put(room.quotes, bucketOfId(quote.id), quote.id, quote);
+
+/** The messages held from one seq to another, oldest first: whole-number keys come in order. */
+export const listMessages = ({ messages }, from, to = Infinity) => {
+    const listed = [];
+    for (const [bucket, bySeq] of Object.entries(messages)) {
+        if (bucket < bucketOfSeq(from) || bucket > bucketOfSeq(to)) continue;
+        for (const message of Object.values(bySeq)) {
+            if (message.seq >= from && message.seq <= to) listed.push(message);
+        }
+    }
+    return listed;
+};
+
+/** How far the messages held reach from `seq` with no hole, going back (-1) or forward (1). */
+export const findEndOfRun = (room, seq, step) => {
+    let end = seq;
+    while (findBySeq(room, end + step)) end += step;
+    return end;
+};

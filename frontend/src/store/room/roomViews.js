@@ -1,0 +1,53 @@
+// A view is `{ narrowing, aroundSeq }`: the live tail, its matches, or a window on the past.
+// All three are ranges of the one table of messages, so they have no state of their own.
+import { PAGE_SIZES } from '../../../../common/limits';
+import { fetchMessages } from '../../services/api/roomService';
+import { Failure } from '../../utils/failures';
+
+import { askAndApply } from './roomFeed';
+import { selectRoom } from './roomSlice';
+import { findBySeq, findEndOfRun } from './roomTables';
+
+// A window opens once this many messages are held on each side of its own.
+const WINDOW_MARGIN = 10;
+
+const findWindow = (room, seq) => {
+    if (!findBySeq(room, seq)) return null;
+    const from = findEndOfRun(room, seq, -1);
+    const to = findEndOfRun(room, seq, 1);
+    const isWide = from <= Math.max(1, seq - WINDOW_MARGIN) && to >= seq + WINDOW_MARGIN;
+    return isWide ? { from, to } : null;
+};
+
+/** The seqs `{ from, to }` between which a view lacks nothing, or null until it is loaded. */
+export const findRange = (room, { narrowing, aroundSeq }) => {
+    const { tailStart, floors } = room;
+    if (tailStart === null) return null;
+    if (narrowing) return { from: Math.min(tailStart, floors[narrowing.key] ?? tailStart) };
+    return aroundSeq === null || aroundSeq >= tailStart
+        ? { from: tailStart }
+        : findWindow(room, aroundSeq);
+};
+
+const findBound = (room, view, side) => {
+    const range = findRange(room, view);
+    if (!range) return room.rev !== null && { before: view.aroundSeq + PAGE_SIZES.messages / 2 };
+    if (side === 'newer') return range.to !== undefined && { after: range.to };
+    return range.from > 1 && { before: range.from };
+};
+
+/** Loads a view's next page on the 'older' or 'newer' side, or opens its window. */
+export const loadPage = (view, side) => async (dispatch, getState) => {
+    const room = selectRoom(getState());
+    const bound = findBound(room, view, side);
+    if (!bound) return;
+    await askAndApply(
+        { dispatch, getState },
+        () => fetchMessages({ ...view.narrowing?.params, ...bound }),
+        (page) => {
+            // The catch-up that follows a restore starts the room afresh.
+            if (page.epoch !== room.epoch) throw new Failure({ code: 'unavailable' });
+            return [{ ...page, kind: 'page', floorKey: view.narrowing?.key }];
+        }
+    );
+};

@@ -1,0 +1,57 @@
+import { connectSocket, onServerEvent } from '../services/forumSocket';
+
+import { selectHasNetwork, selectIsConnected } from './connectionSlice';
+import { stopAll } from './watching';
+
+const RETRY_DELAYS_MS = [1000, 3000, 10_000];
+
+const jobs = new Set();
+
+/**
+ * Runs `work` on each connection, on each of `events` and on `request()`, one run at a time:
+ * requests made during a run share one more. While connected, a failed run is made again.
+ */
+export const startServerJob = (store, work, events = []) => {
+    let isRunning = false;
+    let isWanted = false;
+    let isStopped = false;
+    let failures = 0;
+    let timer = null;
+
+    const request = async () => {
+        isWanted = true;
+        if (isRunning) return;
+        isRunning = true;
+        while (isWanted && !isStopped) {
+            isWanted = false;
+            clearTimeout(timer);
+            try {
+                await work();
+                failures = 0;
+            } catch {
+                const delay = RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1);
+                if (!isStopped) timer = setTimeout(requestIfConnected, delay);
+            }
+        }
+        isRunning = false;
+    };
+
+    const requestIfConnected = () => selectIsConnected(store.getState()) && request();
+
+    jobs.add(request);
+    const stop = stopAll([
+        ...['connect', ...events].map((event) => onServerEvent(event, request)),
+        () => {
+            isStopped = true;
+            jobs.delete(request);
+            clearTimeout(timer);
+        },
+    ]);
+    return { request: requestIfConnected, stop };
+};
+
+/** For a "Try again" button: does now what the back-offs would do later. */
+export const retryNow = () => (_, getState) => {
+    if (selectIsConnected(getState())) jobs.forEach((request) => request());
+    else if (selectHasNetwork(getState())) connectSocket();
+};
