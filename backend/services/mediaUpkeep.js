@@ -5,12 +5,13 @@ import { log } from '../config/log.js';
 import { condemnExpiredMedia, deleteMedia } from '../models/media.js';
 
 import { startConverters } from './media/converters.js';
-import { prepareIncomingFolder } from './media/incomingFolder.js';
+import { prepareIncomingFolder, removeStaleWork } from './media/incomingFolder.js';
 import { createMediaFolder, removeFile } from './media/mediaFolder.js';
 
 // Triggers let go of media, on any server and unseen by this code, so it looks often.
 const SWEEP_EVERY_MS = 1000;
 const SWEEP_BATCH = 200;
+const TIDY_EVERY_MS = 10 * 60_000;
 
 // The row goes last, so that a sweep that was cut short is finished by the next one.
 const sweep = async () => {
@@ -27,17 +28,17 @@ const sweep = async () => {
     );
 };
 
-const keepSweeping = async (signal) => {
+const repeat = async (chore, everyMs, signal) => {
     let isFailing = false;
     while (!signal.aborted) {
         try {
-            await sweep();
+            await chore();
             isFailing = false;
         } catch (error) {
             if (!isFailing) log.warn(`Cannot remove unused media for now: ${error.message}`);
             isFailing = true;
         }
-        await sleep(SWEEP_EVERY_MS, null, { signal }).catch(() => {});
+        await sleep(everyMs, null, { signal }).catch(() => {});
     }
 };
 
@@ -47,10 +48,13 @@ export const startMediaUpkeep = async () => {
     await prepareIncomingFolder();
     const stopConverters = startConverters();
     const stopping = new AbortController();
-    const sweeping = keepSweeping(stopping.signal);
+    const chores = [
+        repeat(sweep, SWEEP_EVERY_MS, stopping.signal),
+        repeat(removeStaleWork, TIDY_EVERY_MS, stopping.signal),
+    ];
 
     return async () => {
         stopping.abort();
-        await Promise.all([sweeping, stopConverters()]);
+        await Promise.all([...chores, stopConverters()]);
     };
 };

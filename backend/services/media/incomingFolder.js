@@ -5,7 +5,8 @@ import { join } from 'node:path';
 
 import { settings } from '../../config/settings.js';
 
-const ABANDONED_AFTER_MS = 6 * 60 * 60 * 1000;
+// Longer than the server lets any request last.
+const STALE_AFTER_MS = 2 * 60 * 60 * 1000;
 
 const getIncomingFolder = () => join(settings.dataDir, 'incoming');
 
@@ -23,20 +24,24 @@ export const removeWorkFolder = (folder) =>
 export const createWorkFolder = () =>
     mkdtemp(join(getIncomingFolder(), `${process.pid}@${hostname()}@`));
 
-const isAbandoned = async (incoming, name) => {
-    const [pid, host] = name.split('@');
-    // In a container, the server before this one had the same process id.
-    if (host === hostname() && (Number(pid) === process.pid || !isRunning(Number(pid))))
-        return true;
-    const folder = await stat(join(incoming, name)).catch(() => null);
-    return Date.now() - folder?.mtimeMs > ABANDONED_AFTER_MS;
+const removeWhere = async (isAbandoned) => {
+    for (const name of await readdir(getIncomingFolder())) {
+        const folder = join(getIncomingFolder(), name);
+        if (await isAbandoned(folder, ...name.split('@'))) await removeWorkFolder(folder);
+    }
 };
 
 /** For start-up: removes what a killed server left, but not what another server is receiving. */
 export const prepareIncomingFolder = async () => {
-    const incoming = getIncomingFolder();
-    await mkdir(incoming, { recursive: true });
-    for (const name of await readdir(incoming)) {
-        if (await isAbandoned(incoming, name)) await removeWorkFolder(join(incoming, name));
-    }
+    await mkdir(getIncomingFolder(), { recursive: true });
+    // In a container, the server before this one had the same process id.
+    const isGone = (pid) => pid === process.pid || !isRunning(pid);
+    await removeWhere((_folder, pid, host) => host === hostname() && isGone(Number(pid)));
 };
+
+/** Only its age tells that a server on another host has left a folder behind. */
+export const removeStaleWork = () =>
+    removeWhere(async (folder) => {
+        const stats = await stat(folder).catch(() => null);
+        return Date.now() - stats?.mtimeMs > STALE_AFTER_MS;
+    });

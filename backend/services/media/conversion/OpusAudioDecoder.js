@@ -13,8 +13,10 @@ export default class OpusAudioDecoder extends CustomAudioDecoder {
     }
 
     decode(packet) {
-        const { channelData, samplesDecoded, sampleRate } = this.decoder.decodeFrame(packet.data);
-        if (samplesDecoded === 0) return;
+        const { channelData, samplesDecoded, sampleRate, errors } = this.decoder.decodeFrame(
+            packet.data
+        );
+        if (errors.length) throw new Error(errors[0].message);
 
         const data = new Float32Array(samplesDecoded * channelData.length);
         channelData.forEach((channel, index) => data.set(channel, index * samplesDecoded));
