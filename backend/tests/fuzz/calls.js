@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+
+import { describeGathering, inHours } from '../content/helpers.js';
+
+const PAGE = { cursor: '', limit: '5' };
+const PASSWORD = 'not the password';
+const CREDENTIALS = { email: 'nobody@example.org', password: PASSWORD };
+const TOKEN = { refreshToken: 'a.b.c', cookie: false };
+
+export const NEWS = { title: 'Title', body: 'Body' };
+
+/**
+ * A well-formed call of every route, which the fuzzer then spoils. `known` holds what the forum
+ * really has, so that a call gets past the look-ups.
+ */
+export const CALLS = {
+    'GET /health': () => ({}),
+    'GET /forum': () => ({}),
+    'PATCH /forum': () => ({ body: { rules: 'Be kind', contact: 'Desk', registrationOpen: true } }),
+
+    'POST /auth/register': () => ({
+        body: {
+            displayName: 'Example member',
+            email: `${randomUUID()}@example.org`,
+            phone: '0501234567',
+            password: PASSWORD,
+            cookie: false,
+        },
+    }),
+    'POST /auth/login': () => ({ body: { ...CREDENTIALS, cookie: false } }),
+    'POST /auth/refresh': () => ({ body: TOKEN }),
+    'POST /auth/logout': () => ({ body: TOKEN }),
+    'POST /auth/password-reset': () => ({ body: { email: CREDENTIALS.email } }),
+    'POST /auth/password-reset/confirm': () => ({ body: { token: 'a', password: PASSWORD } }),
+    'POST /auth/email-change': () => ({ body: CREDENTIALS }),
+    'POST /auth/email-change/confirm': () => ({ body: { token: 'a' } }),
+
+    'GET /account': () => ({}),
+    'PATCH /account': ({ url }) => ({
+        body: {
+            displayName: 'Example editor',
+            phone: null,
+            bio: 'Bio',
+            avatarUrl: url,
+            language: 'ar',
+        },
+    }),
+    'DELETE /account': () => ({ body: { password: PASSWORD } }),
+    'POST /account/claim-editor': () => ({ body: { code: 'a' } }),
+    'PUT /device-token': () => ({ body: { token: 'a', platform: 'ios' } }),
+    'GET /members': () => ({ query: { ...PAGE, q: 'a' } }),
+    'PATCH /members/:id': ({ memberId }) => ({
+        params: { id: memberId },
+        body: { role: 'member', suspended: false },
+    }),
+
+    'POST /media': () => ({ query: { kind: 'file' }, body: { file: 'a' } }),
+    'GET /media/:name': ({ url }) => ({ params: { name: url.split('/').pop() } }),
+
+    'GET /news': () => ({ query: PAGE }),
+    'GET /news/:id': ({ newsId }) => ({ params: { id: newsId } }),
+    'POST /news': ({ url }) => ({ body: { id: randomUUID(), ...NEWS, imageUrls: [url] } }),
+    'PATCH /news/:id': ({ newsId, url }) => ({
+        params: { id: newsId },
+        body: { ...NEWS, imageUrls: [url] },
+    }),
+    'DELETE /news/:id': () => ({ params: { id: randomUUID() } }),
+
+    'GET /gatherings': () => ({ query: { ...PAGE, status: 'past' } }),
+    'GET /gatherings/next': () => ({}),
+    'GET /gatherings/:id': ({ gatheringId }) => ({ params: { id: gatheringId } }),
+    'POST /gatherings': () => ({ body: { id: randomUUID(), ...describeGathering() } }),
+    'PATCH /gatherings/:id': ({ gatheringId }) => ({
+        params: { id: gatheringId },
+        body: { ...describeGathering(), status: 'cancelled' },
+    }),
+    'GET /gatherings/:id/photos': ({ gatheringId }) => ({
+        params: { id: gatheringId },
+        query: PAGE,
+    }),
+    'POST /gatherings/:id/photos': ({ gatheringId, url }) => ({
+        params: { id: gatheringId },
+        body: { url },
+    }),
+    'DELETE /gatherings/:id/photos/:photoId': ({ gatheringId }) => ({
+        params: { id: gatheringId, photoId: randomUUID() },
+    }),
+
+    'GET /reminders': () => ({ query: PAGE }),
+    'PUT /reminders/:id': ({ gatheringId }) => ({
+        params: { id: randomUUID() },
+        body: {
+            title: 'Title',
+            note: 'Note',
+            fireAt: inHours(1),
+            repeat: 'none',
+            timeZone: 'UTC',
+            gatheringId,
+            leadMinutes: 15,
+        },
+    }),
+    'DELETE /reminders/:id': () => ({ params: { id: randomUUID() } }),
+
+    'GET /messages': () => ({
+        query: { ...PAGE, type: 'text', mine: 'true', q: 'a', before: '', after: '' },
+    }),
+    'GET /messages/changes': () => ({ query: { since: '0', limit: '5' } }),
+    'PUT /messages/read': () => ({ body: { seq: 1 } }),
+    'GET /saved-messages': () => ({ query: { ...PAGE, type: 'text', mine: 'true', q: 'a' } }),
+    'GET /blocks': () => ({ query: PAGE }),
+    'PUT /blocks/:memberId': ({ memberId }) => ({ params: { memberId } }),
+    'DELETE /blocks/:memberId': ({ memberId }) => ({ params: { memberId } }),
+    'POST /reports': ({ messageId }) => ({ body: { messageId, reason: 'spam', note: 'Note' } }),
+    'GET /reports': () => ({ query: PAGE }),
+    'POST /reports/:id/resolution': () => ({
+        params: { id: randomUUID() },
+        body: { action: 'dismiss' },
+    }),
+};
