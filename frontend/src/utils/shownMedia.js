@@ -1,6 +1,6 @@
 /** A local attachment in the shape of a Media, so that both are shown the same way. */
 export const toShownMedia = ({ file, poster, waveform }) => ({
-    url: file.uri,
+    url: file.uri ?? '',
     previewUrl: poster?.uri,
     width: file.width,
     height: file.height,
@@ -10,4 +10,9 @@ export const toShownMedia = ({ file, poster, waveform }) => ({
     fileSize: file.size,
 });
 
-export const getShownMedia = (row) => row.media ?? toShownMedia(row.attachment);
+/** An unsent row's own copy may not be open yet, or may be lost; then its `url` is empty. */
+export const getShownMedia = ({ media, attachment, fileName, fileSize, mediaDurationSec }) =>
+    media ??
+    toShownMedia(
+        attachment ?? { file: { name: fileName, size: fileSize, durationSec: mediaDurationSec } }
+    );

@@ -8,9 +8,9 @@ export const styles = StyleSheet.create({
     tooltip: {
         position: 'absolute',
         bottom: '100%',
-        end: spacing.sm,
+        end: 0,
         maxWidth: 280,
-        marginBottom: spacing.xs,
+        marginBottom: 12,
         padding: 12,
         borderRadius: radii.md,
         backgroundColor: colors.text,
