@@ -23,7 +23,9 @@ export const writeServiceWorker = (folder) =>
                 handler: 'CacheFirst',
                 options: {
                     cacheName: 'pictures',
-                    matchOptions: { ignoreSearch: true, ignoreVary: true },
+                    matchOptions: { ignoreVary: true },
+                    // The app can erase this cache, but not the browser's own.
+                    fetchOptions: { cache: 'no-store' },
                     expiration: { maxEntries: 600, purgeOnQuotaError: true },
                 },
             },

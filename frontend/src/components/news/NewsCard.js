@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { clipText } from '../../../../common/text';
+import { useDates } from '../../hooks/useDates';
+import { styles } from '../../styles/components/news/NewsCardStyles';
+import Picture from '../common/Picture';
+import Panel from '../ui/Panel';
+import Tappable from '../ui/Tappable';
+import WrittenText from '../ui/WrittenText';
+
+import NewsDate from './NewsDate';
+import PictureTag from './PictureTag';
+
+// More than two lines hold at any width.
+const EXCERPT_LENGTH = 260;
+
+const NewsCard = ({ item, onOpen }) => {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const count = item.images.length;
+    const excerpt = clipText(item.body.replace(/\s+/g, ' '), EXCERPT_LENGTH);
+    const label = t('news.card', {
+        title: item.title,
+        when: dates.dayAndTime(item.publishedAt),
+        pictures: t('news.pictureCount', { count }),
+    });
+
+    return (
+        <Tappable
+            role="link"
+            aria-label={label}
+            onPress={() => onOpen(item.id)}
+            style={styles.card}
+        >
+            <Panel>
+                <View>
+                    <Picture media={item.images[0]} style={styles.cover} />
+                    {count > 1 && <PictureTag icon="image-multiple" text={count} />}
+                </View>
+                <View style={styles.texts}>
+                    <WrittenText text={item.title} variant="subtitle" numberOfLines={3} />
+                    <WrittenText text={excerpt} tone="muted" numberOfLines={2} />
+                    <NewsDate item={item} variant="caption" style={styles.date} />
+                </View>
+            </Panel>
+        </Tappable>
+    );
+};
+
+export default memo(NewsCard);

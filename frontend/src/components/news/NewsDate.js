@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { findTextDirection } from '../../../../common/text';
+import { useDates } from '../../hooks/useDates';
+import { isolate } from '../../utils/bidi';
+import AppText from '../ui/AppText';
+
+/** When an item was published, on the same side as its title. */
+const NewsDate = ({ item, showsEdit, ...text }) => {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const isEdited = showsEdit && item.updatedAt > item.publishedAt;
+    const when = dates.dayAndTime(item.publishedAt);
+    return (
+        <AppText variant="small" tone="muted" direction={findTextDirection(item.title)} {...text}>
+            {isolate(isEdited ? t('news.edited', { when }) : when)}
+        </AppText>
+    );
+};
+
+export default NewsDate;

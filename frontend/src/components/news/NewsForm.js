@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { NEWS_FIELDS } from '../../../../common/fields';
+import { TEXT_LIMITS } from '../../../../common/limits';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useDraftPictures } from '../../hooks/useDraftPictures';
+import { useNotices } from '../../hooks/useNotices';
+import { getDraftName } from '../../store/news/newsDraftsSlice';
+import { publishNewsDraft } from '../../store/news/publishing';
+import { styles } from '../../styles/components/news/NewsFormStyles';
+import FormField from '../common/FormField';
+import ScrollPage from '../common/ScrollPage';
+import SubmitButton from '../common/SubmitButton';
+import Panel from '../ui/Panel';
+import PillButton from '../ui/PillButton';
+
+import NewsDeletionDialog from './NewsDeletionDialog';
+import NewsDraftNote from './NewsDraftNote';
+import PicturesField from './PicturesField';
+
+/** Writes a new item, or changes `original`. All of it is a draft on the device until it is sent. */
+const NewsForm = ({ original, onDiscard }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const { notify } = useNotices();
+    const draft = useDraftPictures(original);
+    const [isDeleting, setDeleting] = useState(false);
+
+    // Their URLs are not known until they are uploaded, but their number is.
+    const checkPictures = () => NEWS_FIELDS.imageUrls(draft.pictures.map(({ key }) => key));
+    const form = useCheckedForm({
+        fields: { ...NEWS_FIELDS, imageUrls: checkPictures },
+        defaultValues: { title: original?.title ?? '', body: original?.body ?? '' },
+        draftName: getDraftName(original?.id),
+        onSubmit: async ({ title, body }) => {
+            await dispatch(publishNewsDraft({ title, body }, original));
+            notify(t(original ? 'common.saved' : 'news.published'));
+        },
+    });
+    const { isDone, isSubmitting: isBusy } = form;
+
+    const lacksPictures = form.formState.isSubmitted && !isBusy && checkPictures().problem;
+
+    useEffect(() => {
+        if (isDone) navigation.goBack();
+    }, [isDone, navigation]);
+
+    if (isDone) return null;
+    return (
+        <ScrollPage>
+            <NewsDraftNote original={original} isBusy={isBusy} onDiscard={onDiscard} />
+            <Panel isPadded>
+                <FormField
+                    form={form}
+                    name="title"
+                    label={t('news.title')}
+                    max={TEXT_LIMITS.newsTitle.max}
+                    readOnly={isBusy}
+                    enterKeyHint="next"
+                    submitBehavior="submit"
+                    onSubmitEditing={() => form.setFocus('body')}
+                />
+                <FormField
+                    form={form}
+                    name="body"
+                    label={t('news.body')}
+                    max={TEXT_LIMITS.newsBody.max}
+                    readOnly={isBusy}
+                    multiline
+                    style={styles.body}
+                />
+                <PicturesField
+                    draft={draft}
+                    error={lacksPictures && t('news.needsPicture')}
+                    isLocked={isBusy}
+                />
+            </Panel>
+            <SubmitButton form={form} label={t(original ? 'news.saveChanges' : 'news.publish')} />
+            {original && (
+                <PillButton
+                    look="plainDanger"
+                    label={t('news.delete')}
+                    disabled={isBusy}
+                    onPress={() => setDeleting(true)}
+                />
+            )}
+            {isDeleting && (
+                <NewsDeletionDialog id={original.id} onClose={() => setDeleting(false)} />
+            )}
+        </ScrollPage>
+    );
+};
+
+export default NewsForm;

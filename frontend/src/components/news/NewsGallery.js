@@ -1,0 +1,93 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { COLUMN_WIDTH } from '../../constants/theme';
+import { useDirection } from '../../hooks/useDirection';
+import { convertScrollOffset } from '../../services/device/sideScrolling';
+import { styles } from '../../styles/components/news/NewsGalleryStyles';
+import PictureStepButtons from '../common/PictureStepButtons';
+import PictureViewer from '../common/PictureViewer';
+import Tappable from '../ui/Tappable';
+
+import FramedPicture from './FramedPicture';
+import GalleryThumbnails from './GalleryThumbnails';
+import PictureTag from './PictureTag';
+
+const SHAPES = { tallest: 1, widest: 16 / 9 };
+const LARGEST_SHARE_OF_WINDOW = 0.6;
+
+// The cover's own shape, as far as that leaves room for the text.
+const getHeight = (width, cover, windowHeight) => {
+    const shape = Math.min(SHAPES.widest, Math.max(SHAPES.tallest, cover.width / cover.height));
+    return Math.round(Math.min(width / shape, windowHeight * LARGEST_SHARE_OF_WINDOW));
+};
+
+/** An item's pictures, swiped in the direction of reading. A tap opens one full screen. */
+const NewsGallery = ({ pictures }) => {
+    const { t } = useTranslation();
+    const direction = useDirection();
+    const screen = useWindowDimensions();
+    const scroller = useRef(null);
+    const [width, setWidth] = useState(Math.min(screen.width, COLUMN_WIDTH));
+    const [scrolledIndex, setScrolledIndex] = useState(0);
+    const [openedIndex, setOpenedIndex] = useState(null);
+
+    const total = pictures.length;
+    const index = Math.max(0, Math.min(scrolledIndex, total - 1));
+    const size = { width, height: getHeight(width, pictures[0], screen.height) };
+    const convert = (offset) =>
+        convertScrollOffset(offset, { range: (total - 1) * width, direction });
+
+    const show = (at, animated = true) =>
+        scroller.current.scrollTo({ x: convert(at * width), animated });
+    const followScroll = ({ nativeEvent }) =>
+        setScrolledIndex(Math.round(convert(nativeEvent.contentOffset.x) / width));
+    // A screen that another covers measures 0 on the web.
+    const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
+    const closeViewer = (lastIndex) => {
+        setOpenedIndex(null);
+        show(lastIndex, false);
+    };
+
+    return (
+        <View onLayout={measure}>
+            <View>
+                <ScrollView
+                    ref={scroller}
+                    testID="news-gallery"
+                    horizontal
+                    pagingEnabled
+                    showsHorizontalScrollIndicator={false}
+                    scrollEventThrottle={32}
+                    onScroll={followScroll}
+                    style={styles.slides}
+                >
+                    {pictures.map((media, at) => (
+                        <Tappable
+                            key={media.url}
+                            aria-label={t('news.openPicture', { number: at + 1, total })}
+                            onPress={() => setOpenedIndex(at)}
+                        >
+                            <FramedPicture media={media} isFull={at === index} style={size} />
+                        </Tappable>
+                    ))}
+                </ScrollView>
+                {screen.width >= COLUMN_WIDTH && (
+                    <PictureStepButtons
+                        index={index}
+                        total={total}
+                        onStep={(by) => show(index + by)}
+                    />
+                )}
+                {total > 1 && <PictureTag text={`${index + 1} / ${total}`} direction={direction} />}
+            </View>
+            {total > 1 && <GalleryThumbnails pictures={pictures} index={index} onChoose={show} />}
+            {openedIndex !== null && (
+                <PictureViewer pictures={pictures} startIndex={openedIndex} onClose={closeViewer} />
+            )}
+        </View>
+    );
+};
+
+export default NewsGallery;

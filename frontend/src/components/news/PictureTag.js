@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { styles } from '../../styles/components/news/PictureTagStyles';
+import AppText from '../ui/AppText';
+import Glyph from '../ui/Glyph';
+
+/** A few words in the corner of a picture, which its control's name also says. */
+const PictureTag = ({ icon, text, direction }) => (
+    <View aria-hidden style={styles.tag}>
+        {icon && <Glyph name={icon} size={14} color={colors.onPrimary} />}
+        <AppText variant="caption" tone="inverse" direction={direction} style={styles.text}>
+            {text}
+        </AppText>
+    </View>
+);
+
+export default PictureTag;

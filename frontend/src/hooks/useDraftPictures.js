@@ -1,0 +1,47 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { addPictures, removePicture, uploadPicture } from '../store/news/draftPictures';
+import {
+    getDraftName,
+    pictureMoved,
+    selectNewsDraft,
+    selectPictureUploads,
+    toDraftPictures,
+} from '../store/news/newsDraftsSlice';
+import { startNewsDraft } from '../store/news/publishing';
+
+const getStatus = ({ kept, media }, upload) => {
+    if (media) return 'ready';
+    if (!kept) return 'compressing';
+    if (!upload) return 'waiting';
+    return upload.failure ? 'failed' : 'uploading';
+};
+
+/**
+ * The pictures of a new item, or of the `original` being edited, and what can be done to them.
+ * Each has a `status`, and its upload's `progress` or `failure`.
+ */
+export const useDraftPictures = (original) => {
+    const dispatch = useDispatch();
+    const name = getDraftName(original?.id);
+    const draft = useSelector((state) => selectNewsDraft(state, name));
+    const uploads = useSelector(selectPictureUploads);
+
+    // Opening an item is no draft yet: its first change is.
+    const change = (action) => {
+        dispatch(startNewsDraft(original));
+        return dispatch(action);
+    };
+
+    return {
+        pictures: (draft?.pictures ?? toDraftPictures(original)).map((picture) => ({
+            ...picture,
+            ...uploads[picture.key],
+            status: getStatus(picture, uploads[picture.key]),
+        })),
+        add: (files) => change(addPictures(name, files)),
+        move: (from, to) => change(pictureMoved({ name, from, to })),
+        remove: (key) => change(removePicture(key)),
+        retry: (key) => dispatch(uploadPicture(key)),
+    };
+};

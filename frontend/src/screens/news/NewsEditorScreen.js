@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import ConnectionStrip from '../../components/common/ConnectionStrip';
+import NewsForm from '../../components/news/NewsForm';
+import NewsItemStandIn from '../../components/news/NewsItemStandIn';
+import { useNewsItem } from '../../hooks/useNewsItem';
+import { getDraftName } from '../../store/news/newsDraftsSlice';
+import { discardNewsDraft } from '../../store/news/publishing';
+
+const NewsEditorScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const id = route.params?.id;
+    const { item, ...loading } = useNewsItem(id);
+    const [discardCount, setDiscardCount] = useState(0);
+
+    // The item as it was opened: another editor's change must not wipe what is being typed.
+    const [original, setOriginal] = useState(item);
+    if (item && !original) setOriginal(item);
+
+    const startOver = () => {
+        dispatch(discardNewsDraft(getDraftName(id)));
+        setOriginal(item);
+        setDiscardCount(discardCount + 1);
+    };
+
+    if (id && !original) return <NewsItemStandIn {...loading} />;
+    return (
+        <>
+            <ConnectionStrip note={t('news.draftIsKept')} />
+            <NewsForm key={discardCount} original={original} onDiscard={startOver} />
+        </>
+    );
+};
+
+export default NewsEditorScreen;

@@ -1,0 +1,3 @@
+// A mirrored scroller starts at 0 and counts down.
+export const convertScrollOffset = (offset, { direction }) =>
+    direction === 'rtl' ? -offset : offset;

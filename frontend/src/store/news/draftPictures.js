@@ -1,0 +1,94 @@
+import { uploadAttachment } from '../../services/api/mediaService';
+import { discardKeptFile, keepFile, openKeptFile } from '../../services/device/keptFiles';
+import { createRandomId } from '../../services/device/randomId';
+import { compressPicture } from '../../services/pictureCompression';
+import { createTurns } from '../../utils/turns';
+import { selectAccountId } from '../accountSlice';
+import { selectHasNetwork } from '../connectionSlice';
+import { flushStoredState } from '../persistence';
+
+import {
+    pictureChanged,
+    pictureRemoved,
+    picturesAdded,
+    pictureUploadChanged,
+    selectDraftPicture,
+    selectNewsDrafts,
+} from './newsDraftsSlice';
+
+// One of each at a time: compressing takes much memory, and uploads would only share the line.
+const compressInTurn = createTurns();
+const uploadInTurn = createTurns();
+
+// By picture: `{ done, request }` while it waits or uploads.
+const uploads = new Map();
+
+/** Ends once the pictures added so far are compressed. */
+export const finishCompressing = () => compressInTurn(() => {});
+
+const send = async (key, signal, dispatch, getState) => {
+    const picture = selectDraftPicture(getState(), key);
+    if (!picture) return;
+    try {
+        const file = await openKeptFile(selectAccountId(getState()), picture.kept);
+        const onProgress = (progress) => dispatch(pictureUploadChanged({ key, progress }));
+        const media = await uploadAttachment({ kind: 'image', file }, { onProgress, signal });
+        dispatch(pictureChanged({ key, media }));
+    } catch ({ code, reason, kind, maxMb }) {
+        if (code === 'cancelled') return;
+        dispatch(pictureUploadChanged({ key, failure: { code, reason, kind, maxMb } }));
+    }
+};
+
+/** Uploads a picture that needs it. It never throws: a failure shows on the picture. */
+export const uploadPicture = (key) => async (dispatch, getState) => {
+    const picture = selectDraftPicture(getState(), key);
+    if (!picture?.kept || picture.media || !selectHasNetwork(getState())) return;
+    if (!uploads.has(key)) {
+        const request = new AbortController();
+        dispatch(pictureUploadChanged({ key, progress: 0 }));
+        const done = uploadInTurn(() => send(key, request.signal, dispatch, getState));
+        uploads.set(key, { request, done: done.finally(() => uploads.delete(key)) });
+    }
+    await uploads.get(key).done;
+};
+
+export const resumeUploads = () => (dispatch, getState) =>
+    Object.values(selectNewsDrafts(getState()))
+        .flatMap(({ pictures }) => pictures)
+        .forEach(({ key }) => dispatch(uploadPicture(key)));
+
+export const cancelUploads = () => uploads.forEach(({ request }) => request.abort());
+
+const prepare = async (key, original, dispatch, getState) => {
+    const accountId = selectAccountId(getState());
+    const isWanted = () => selectDraftPicture(getState(), key);
+    if (!isWanted()) return;
+    try {
+        const kept = await keepFile(accountId, (await compressPicture(original)).file);
+        if (!isWanted()) return await discardKeptFile(accountId, kept);
+        dispatch(pictureChanged({ key, kept }));
+        flushStoredState();
+        dispatch(uploadPicture(key));
+    } catch (failure) {
+        dispatch(pictureRemoved(key));
+        throw failure;
+    }
+};
+
+/** The pictures show at once. One that is refused goes again, and its Failure is thrown. */
+export const addPictures = (name, files) => (dispatch, getState) => {
+    const keys = files.map(() => createRandomId());
+    dispatch(picturesAdded({ name, keys }));
+    return Promise.all(
+        keys.map((key, at) => compressInTurn(() => prepare(key, files[at], dispatch, getState)))
+    );
+};
+
+export const removePicture = (key) => (dispatch, getState) => {
+    const kept = selectDraftPicture(getState(), key)?.kept;
+    uploads.get(key)?.request.abort();
+    dispatch(pictureRemoved(key));
+    // A copy that stays behind goes with the rest at sign-out.
+    if (kept) discardKeptFile(selectAccountId(getState()), kept).catch(() => {});
+};

@@ -1,0 +1,84 @@
+// The pictures of the news items being written, by draft name; their text is in the drafts slice.
+// A draft is `{ id, pictures }`, where `id` is the item's from before its first publishing.
+// A picture is `{ key, kept?, media? }`: the copy on this device, and the upload once it is made.
+import { createSlice } from '@reduxjs/toolkit';
+
+import { accountOpened } from '../accountActions';
+
+/** `id` is that of the item being edited; a new one has none. */
+export const getDraftName = (id) => `news:${id ?? 'new'}`;
+
+const findPicture = (state, key) =>
+    Object.values(state.drafts)
+        .flatMap(({ pictures }) => pictures)
+        .find((picture) => picture.key === key);
+
+export const newsDraftsSlice = createSlice({
+    name: 'newsDrafts',
+    // `uploads` holds `{ progress }` or `{ failure }` by picture, and is not stored.
+    initialState: { drafts: {}, uploads: {} },
+    reducers: {
+        newsDraftStarted: (state, { payload: { name, id, pictures } }) => {
+            state.drafts[name] ??= { id, pictures };
+        },
+        newsDraftDropped: (state, { payload: name }) => {
+            delete state.drafts[name];
+        },
+        picturesAdded: (state, { payload: { name, keys } }) => {
+            state.drafts[name].pictures.push(...keys.map((key) => ({ key })));
+        },
+        pictureChanged: (state, { payload: { key, ...change } }) => {
+            const picture = findPicture(state, key);
+            if (picture) Object.assign(picture, change);
+            delete state.uploads[key];
+        },
+        pictureMoved: (state, { payload: { name, from, to } }) => {
+            const { pictures } = state.drafts[name];
+            pictures.splice(to, 0, ...pictures.splice(from, 1));
+        },
+        pictureRemoved: (state, { payload: key }) => {
+            for (const draft of Object.values(state.drafts)) {
+                draft.pictures = draft.pictures.filter((picture) => picture.key !== key);
+            }
+            delete state.uploads[key];
+        },
+        pictureUploadChanged: (state, { payload: { key, ...upload } }) => {
+            state.uploads[key] = upload;
+        },
+    },
+    extraReducers: (builder) =>
+        builder.addCase(accountOpened, (state, { payload }) => {
+            state.drafts = payload.stored.newsDrafts ?? {};
+        }),
+    selectors: {
+        selectNewsDrafts: (state) => state.drafts,
+        selectNewsDraft: (state, name) => state.drafts[name],
+        selectDraftPicture: findPicture,
+        selectPictureUploads: (state) => state.uploads,
+    },
+});
+
+/** A picture that is still being compressed has nothing yet that could outlive a restart. */
+export const toStoredDrafts = (drafts) =>
+    Object.fromEntries(
+        Object.entries(drafts).map(([name, { id, pictures }]) => [
+            name,
+            { id, pictures: pictures.filter(({ kept, media }) => kept || media) },
+        ])
+    );
+
+export const toDraftPictures = (item) =>
+    item?.images.map((media) => ({ key: media.url, media })) ?? [];
+
+export const {
+    newsDraftStarted,
+    newsDraftDropped,
+    picturesAdded,
+    pictureChanged,
+    pictureMoved,
+    pictureRemoved,
+    pictureUploadChanged,
+} = newsDraftsSlice.actions;
+
+export const { selectNewsDrafts, selectNewsDraft, selectDraftPicture, selectPictureUploads } =
+    newsDraftsSlice.selectors;

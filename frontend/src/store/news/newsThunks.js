@@ -1,0 +1,84 @@
+import { PAGE_SIZES } from '../../../../common/limits';
+import { destroyNewsItem, fetchNewsItem, fetchNewsPage } from '../../services/api/newsService';
+import { Failure } from '../../utils/failures';
+import { createTurns } from '../../utils/turns';
+
+import {
+    getRank,
+    getReach,
+    newsItemLoaded,
+    newsItemsRemoved,
+    newsRefreshed,
+    newsRefreshFailed,
+    newsRefreshStarted,
+    olderNewsLoaded,
+    selectHasOlderNews,
+    selectKnownNews,
+    selectListedNews,
+    selectNewsCursor,
+} from './newsSlice';
+
+// One read at a time, so that a slow answer never undoes a newer one.
+const inTurn = createTurns();
+
+// The newest pages, as far down as the member has read, unless very much was published meanwhile.
+const fetchDownTo = async (listed) => {
+    const wantedReach = listed.length > 0 ? getRank(listed.at(-1)) : null;
+    const items = [];
+    let page = null;
+    do {
+        const limit = Math.min(
+            PAGE_SIZES.max,
+            Math.max(PAGE_SIZES.news, listed.length - items.length)
+        );
+        page = await fetchNewsPage({ limit, cursor: page?.nextCursor });
+        items.push(...page.items);
+    } while (wantedReach && getReach(page) > wantedReach && items.length <= listed.length);
+    return { items, nextCursor: page.nextCursor };
+};
+
+/** Catches up on every item that was published, edited or deleted. */
+export const refreshNews = () => (dispatch, getState) =>
+    inTurn(async () => {
+        const known = selectKnownNews(getState());
+        dispatch(newsRefreshStarted());
+        const page = await fetchDownTo(selectListedNews(getState())).catch((failure) => {
+            if (failure.code !== 'cancelled') dispatch(newsRefreshFailed({ code: failure.code }));
+            throw failure;
+        });
+        const present = new Set(page.items.map(({ id }) => id));
+        const gone = known.filter(
+            (item) => getRank(item) >= getReach(page) && !present.has(item.id)
+        );
+        dispatch(newsItemsRemoved(gone.map(({ id }) => id)));
+        dispatch(newsRefreshed({ page, at: new Date().toISOString() }));
+    });
+
+export const loadOlderNews = () => async (dispatch, getState) => {
+    // A list from the cache has no cursor yet.
+    if (!selectNewsCursor(getState()) && selectHasOlderNews(getState())) {
+        await dispatch(refreshNews());
+    }
+    await inTurn(async () => {
+        const cursor = selectNewsCursor(getState());
+        if (cursor) dispatch(olderNewsLoaded(await fetchNewsPage({ cursor })));
+    });
+};
+
+/** Throws `not_found`, and drops the item, if the server has no such one. */
+export const loadNewsItem = (id) => (dispatch) =>
+    inTurn(async () => {
+        const item = await fetchNewsItem(id).catch((failure) => {
+            if (!['not_found', 'invalid'].includes(failure.code)) throw failure;
+            dispatch(newsItemsRemoved([id]));
+            throw new Failure({ code: 'not_found' });
+        });
+        dispatch(newsItemLoaded(item));
+    });
+
+export const deleteNewsItem = (id) => async (dispatch) => {
+    await destroyNewsItem(id).catch((failure) => {
+        if (failure.code !== 'not_found') throw failure;
+    });
+    dispatch(newsItemsRemoved([id]));
+};

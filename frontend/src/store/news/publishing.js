@@ -1,0 +1,98 @@
+import { patchNewsItem, postNewsItem } from '../../services/api/newsService';
+import { createRandomId } from '../../services/device/randomId';
+import { Failure } from '../../utils/failures';
+import { draftDiscarded } from '../draftsSlice';
+import { flushStoredState } from '../persistence';
+
+import { finishCompressing, removePicture, uploadPicture } from './draftPictures';
+import {
+    getDraftName,
+    newsDraftDropped,
+    newsDraftStarted,
+    pictureChanged,
+    selectNewsDraft,
+    selectPictureUploads,
+    toDraftPictures,
+} from './newsDraftsSlice';
+import { newsItemLoaded, selectNewsItem } from './newsSlice';
+
+/** Does nothing if the draft of this item, or of a new one, is there already. */
+export const startNewsDraft = (item) =>
+    newsDraftStarted({
+        name: getDraftName(item?.id),
+        id: item?.id ?? createRandomId(),
+        pictures: toDraftPictures(item),
+    });
+
+export const discardNewsDraft = (name) => (dispatch, getState) => {
+    const pictures = selectNewsDraft(getState(), name)?.pictures ?? [];
+    pictures.forEach(({ key }) => dispatch(removePicture(key)));
+    dispatch(newsDraftDropped(name));
+    dispatch(draftDiscarded(name));
+    flushStoredState();
+};
+
+const findChanges = (content, item) =>
+    Object.fromEntries(
+        Object.entries(content).filter(
+            ([field, value]) => JSON.stringify(value) !== JSON.stringify(item[field])
+        )
+    );
+
+// Only what this editor changed is sent, so another's changes to the other fields stand.
+const patchChanges = (item, content, original) => {
+    const changes = findChanges(content, original);
+    return Object.keys(changes).length > 0 ? patchNewsItem(item.id, changes) : item;
+};
+
+const uploadAll = async (name, dispatch, getState) => {
+    const getPictures = () => selectNewsDraft(getState(), name)?.pictures;
+    await finishCompressing();
+    await Promise.all((getPictures() ?? []).map(({ key }) => dispatch(uploadPicture(key))));
+
+    const pictures = getPictures();
+    if (!pictures) throw new Failure({ code: 'cancelled' });
+    const missing = pictures.find(({ media }) => !media);
+    if (!missing) return pictures.map(({ media }) => media.url);
+    const { failure } = selectPictureUploads(getState())[missing.key] ?? {};
+    throw new Failure(failure ?? { code: 'unreachable' });
+};
+
+const send = async ({ name, text, original }, dispatch, getState) => {
+    const content = { ...text, imageUrls: await uploadAll(name, dispatch, getState) };
+    const { id } = selectNewsDraft(getState(), name);
+    const published = selectNewsItem(getState(), id);
+    if (original && published) return patchChanges(published, content, original);
+
+    // The id is on disk first. If an answer was lost, the server gives that try's item again.
+    await flushStoredState();
+    const item = await postNewsItem({ id, ...content });
+    return patchChanges(item, content, item);
+};
+
+// The server drops an upload that nothing holds after a while, and a picture that was edited out.
+const forgetLostUploads = (name, dispatch, getState) => {
+    const { id, pictures } = selectNewsDraft(getState(), name);
+    const heldUrls = selectNewsItem(getState(), id)?.imageUrls ?? [];
+    const doubtful = pictures.filter(({ media }) => !heldUrls.includes(media?.url));
+    doubtful.forEach(({ key, kept }) =>
+        dispatch(kept ? pictureChanged({ key, media: null }) : removePicture(key))
+    );
+    return doubtful.every(({ kept }) => kept);
+};
+
+/** Publishes a new item, or saves the changes to `original`, the item as the editor opened it. */
+export const publishNewsDraft = (text, original) => async (dispatch, getState) => {
+    const name = getDraftName(original?.id);
+    const attempt = () => send({ name, text, original }, dispatch, getState);
+    dispatch(startNewsDraft(original));
+
+    const item = await attempt().catch((failure) => {
+        const canSendAgain =
+            failure.reason === 'media_gone' && forgetLostUploads(name, dispatch, getState);
+        if (!canSendAgain) throw failure;
+        return attempt();
+    });
+    dispatch(newsItemLoaded(item));
+    dispatch(discardNewsDraft(name));
+};

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    veil: {
+        ...StyleSheet.absoluteFillObject,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors.scrim,
+    },
+    track: {
+        width: '64%',
+        height: 4,
+        overflow: 'hidden',
+        borderRadius: radii.xs,
+        backgroundColor: colors.outline,
+    },
+    fill: { height: '100%', backgroundColor: colors.onPrimary },
+});

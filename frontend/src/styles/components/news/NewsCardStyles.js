@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '../../../constants/theme';
+
+export const COVER_SHAPE = 16 / 9;
+
+export const styles = StyleSheet.create({
+    card: { marginBottom: spacing.md, borderRadius: radii.md },
+    cover: { aspectRatio: COVER_SHAPE, backgroundColor: colors.border },
+    texts: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 12 },
+    date: { marginTop: spacing.xs, fontWeight: '600' },
+});

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { TOUCH_TARGET } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    body: { minHeight: 200, lineHeight: 24 },
+    discard: { alignSelf: 'flex-start', minHeight: TOUCH_TARGET, paddingHorizontal: 0 },
+});

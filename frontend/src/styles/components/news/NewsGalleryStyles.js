@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../../constants/theme';
+
+export const THUMBNAIL_SIZE = 60;
+export const STRIP_PADDING = 12;
+
+export const styles = StyleSheet.create({
+    slides: { backgroundColor: colors.border },
+    backdrop: { opacity: 0.55, pointerEvents: 'none' },
+    strip: { flexGrow: 1, paddingHorizontal: STRIP_PADDING, paddingTop: spacing.sm },
+    thumbnail: { width: THUMBNAIL_SIZE },
+});

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { ADD_BUTTON_CLEARANCE, SOFT_SHADOW, spacing, TOUCH_TARGET } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+    clearOfButton: { paddingBottom: ADD_BUTTON_CLEARANCE - spacing.md },
+    foot: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
+    latest: {
+        position: 'absolute',
+        top: 12,
+        alignSelf: 'center',
+        minHeight: TOUCH_TARGET,
+        boxShadow: SOFT_SHADOW,
+    },
+});
