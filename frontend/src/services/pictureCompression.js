@@ -15,6 +15,7 @@ const SIGNATURES = {
     jpeg: /^ÿØ/,
     png: /^.PNG/s,
     heic: /^.{4}ftyp(hei|hev|mif1)/s,
+    tiffOrAvif: /^(II\*|MM.\*|.{4}ftypavi)/s,
     moving: /^(GIF8|RIFF)/,
 };
 
@@ -41,7 +42,8 @@ const shrink = async (file) => {
     const redrawn = await redrawPicture(file, { box: BOX, format, quality: QUALITY }).catch(
         () => null
     );
-    // The server reads formats that this device cannot, and refuses what is no picture.
+    if (!redrawn && !type) throw new Failure({ code: 'unsupported' });
+    // The server reads formats that this device cannot.
     if (!redrawn) return file;
 
     if (type === 'moving' || (type === format && file.size <= redrawn.size)) {

@@ -23,9 +23,9 @@ const cutAt = (ranges, from, to) => {
 };
 
 /** Cuts a text into `{ href?, pieces }` at its links, and those into `{ text, isMatch }`. */
-export const splitIntoParts = (text, query) => {
+export const splitIntoParts = (text, { query, hasLinks }) => {
     const matches = query ? findMatches(text, query) : [];
-    return cutAt(findLinks(text), 0, text.length).map((part) => ({
+    return cutAt(hasLinks ? findLinks(text) : [], 0, text.length).map((part) => ({
         href: part.range?.href,
         pieces: cutAt(matches, part.start, part.end).map(({ start, end, range }) => ({
             text: text.slice(start, end),

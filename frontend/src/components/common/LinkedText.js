@@ -20,10 +20,13 @@ const markMatches = (pieces) =>
     );
 
 /** WrittenText with tappable links, and the matches of a `highlight` query marked. */
-const LinkedText = ({ text, highlight, onLinkLongPress, ...rest }) => {
+const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, ...rest }) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
-    const parts = useMemo(() => splitIntoParts(text, highlight), [text, highlight]);
+    const parts = useMemo(
+        () => splitIntoParts(text, { query: highlight, hasLinks }),
+        [text, highlight, hasLinks]
+    );
     const handlers = {
         onFailure: () => notify(t('pictures.linkFailed')),
         onLongPress: onLinkLongPress,

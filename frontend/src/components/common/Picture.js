@@ -22,7 +22,7 @@ const Layer = ({ url, thumbhash, fit, isLastResort, onShown }) => {
         <>
             <Image
                 key={attempt}
-                alt=""
+                accessibilityLabel=""
                 source={hasFailed ? null : source}
                 recyclingKey={url}
                 placeholder={thumbhash ? { thumbhash } : null}

@@ -8,7 +8,7 @@ import Picture from '../common/Picture';
 const FramedPicture = ({ media, isFull, style }) => (
     <View style={style}>
         <Image
-            alt=""
+            accessibilityLabel=""
             placeholder={media.placeholder ? { thumbhash: media.placeholder } : null}
             placeholderContentFit="cover"
             style={[StyleSheet.absoluteFill, styles.backdrop]}
