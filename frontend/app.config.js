@@ -12,6 +12,9 @@ const {
     GOOGLE_SERVICES_DIR = __dirname,
 } = process.env;
 
+// The stores want a whole number that grows with each upload: 1.2.3 gives 1002003.
+const buildNumber = version.split('.').reduce((number, part) => number * 1000 + Number(part), 0);
+
 const findFirebaseFile = (name) => {
     const file = path.join(GOOGLE_SERVICES_DIR, name);
     return fs.existsSync(file) ? file : undefined;
@@ -41,12 +44,14 @@ module.exports = {
     locales: { en: './assets/system-texts/en.json', ar: './assets/system-texts/ar.json' },
     ios: {
         bundleIdentifier: APP_ID,
+        buildNumber: String(buildNumber),
         googleServicesFile: iosFirebaseFile,
         config: { googleMapsApiKey: GOOGLE_MAPS_IOS_KEY, usesNonExemptEncryption: false },
         infoPlist: { ...english.ios, CFBundleAllowMixedLocalizations: true },
     },
     android: {
         package: APP_ID,
+        versionCode: buildNumber,
         googleServicesFile: androidFirebaseFile,
         config: { googleMaps: { apiKey: GOOGLE_MAPS_ANDROID_KEY } },
         adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
