@@ -1,4 +1,5 @@
 import { connectSocket, onServerEvent } from '../services/forumSocket';
+import { coalesce } from '../utils/coalesce';
 
 import { selectHasNetwork, selectIsConnected } from './connectionSlice';
 import { stopAll } from './watching';
@@ -12,29 +13,21 @@ const jobs = new Set();
  * requests made during a run share one more. While connected, a failed run is made again.
  */
 export const startServerJob = (store, work, events = []) => {
-    let isRunning = false;
-    let isWanted = false;
     let isStopped = false;
     let failures = 0;
     let timer = null;
 
-    const request = async () => {
-        isWanted = true;
-        if (isRunning) return;
-        isRunning = true;
-        while (isWanted && !isStopped) {
-            isWanted = false;
-            clearTimeout(timer);
-            try {
-                await work();
-                failures = 0;
-            } catch {
-                const delay = RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1);
-                if (!isStopped) timer = setTimeout(requestIfConnected, delay);
-            }
+    const request = coalesce(async () => {
+        clearTimeout(timer);
+        if (isStopped) return;
+        try {
+            await work();
+            failures = 0;
+        } catch {
+            const delay = RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1);
+            if (!isStopped) timer = setTimeout(requestIfConnected, delay);
         }
-        isRunning = false;
-    };
+    });
 
     const requestIfConnected = () => selectIsConnected(store.getState()) && request();
 

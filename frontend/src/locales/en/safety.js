@@ -26,10 +26,14 @@ export default {
     reportedBy: 'Reported by {{name}} · {{when}}',
     reportedAt: 'Reported: {{when}}',
     alreadyRemoved: 'Already removed from the chat. Only editors see this copy.',
-    removeMessage: 'Remove message',
-    removeQuestion: 'Remove this message?',
-    removeEffect: 'It is erased for everyone, and all reports about it are closed.',
-    dismiss: 'Dismiss',
-    dismissQuestion: 'Dismiss this report?',
-    dismissEffect: 'The report and its copy of the message are deleted. The chat stays as it is.',
+    remove: {
+        label: 'Remove message',
+        question: 'Remove this message?',
+        effect: 'It is erased for everyone, and all reports about it are closed.',
+    },
+    dismiss: {
+        label: 'Dismiss',
+        question: 'Dismiss this report?',
+        effect: 'The report and its copy of the message are deleted. The chat stays as it is.',
+    },
 };

@@ -1,3 +1,35 @@
-const OpenReportsScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import MessageMediaHost from '../../components/chat/MessageMediaHost';
+import ReportCard from '../../components/chat/ReportCard';
+import ListStandIn from '../../components/common/ListStandIn';
+import { useOpenReports } from '../../hooks/useOpenReports';
+import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
+
+const OpenReportsScreen = () => {
+    const { t } = useTranslation();
+    const { reports, isLoading, failure, reload, loadMore, resolve } = useOpenReports();
+    return (
+        <MessageMediaHost rows={reports.map(({ message }) => message)}>
+            <FlatList
+                data={reports}
+                renderItem={({ item }) => <ReportCard report={item} onResolve={resolve} />}
+                contentContainerStyle={styles.list}
+                onEndReached={loadMore}
+                ListEmptyComponent={
+                    <ListStandIn
+                        isLoading={isLoading}
+                        failure={failure}
+                        onRetry={reload}
+                        icon="shield-check-outline"
+                        title={t('safety.noReports')}
+                        help={t('safety.noReportsHelp')}
+                    />
+                }
+            />
+        </MessageMediaHost>
+    );
+};
 
 export default OpenReportsScreen;

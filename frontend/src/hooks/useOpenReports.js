@@ -1,0 +1,41 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useSelector } from 'react-redux';
+
+import { fetchOpenReports, postResolution } from '../services/api/safetyService';
+import { forgetCachedMedia } from '../services/device/mediaCache';
+import { selectReportsVersion } from '../store/safety/safetySlice';
+import { getMediaUrls } from '../utils/mediaUrls';
+
+import { useNotices } from './useNotices';
+import { usePagedList } from './usePagedList';
+
+const fetchPage = (cursor) => fetchOpenReports({ cursor });
+
+// Two reports may be about one message, and players tell copies apart by their key.
+const withKey = (report) => ({ ...report, message: { ...report.message, key: report.id } });
+
+/** The open reports, live. They hold what members reported, so they are never stored. */
+export const useOpenReports = () => {
+    const { notifyFailure } = useNotices();
+    const { items, reload, ...list } = usePagedList(fetchPage);
+    const version = useSelector(selectReportsVersion);
+    const loadedVersion = useRef(version);
+
+    useEffect(() => {
+        if (version !== loadedVersion.current) reload();
+        loadedVersion.current = version;
+    }, [reload, version]);
+
+    const resolve = async ({ id, message: { media } }, action) => {
+        try {
+            await postResolution(id, action);
+        } catch (failure) {
+            // Another editor got there first.
+            if (failure.code !== 'not_found') return notifyFailure(failure);
+        }
+        if (media) forgetCachedMedia(getMediaUrls(media));
+        await reload();
+    };
+
+    return { ...list, reports: useMemo(() => items.map(withKey), [items]), reload, resolve };
+};

@@ -1,0 +1,205 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import fc from 'fast-check';
+
+import { draftPoll, joinRoom } from '../../../backend/tests/support/devices';
+import { spawnForum } from '../../../backend/tests/support/spawnForum';
+import { REACTIONS } from '../../../common/vocabulary';
+
+import {
+    eventually,
+    fileAttachment,
+    readWholeRoom,
+    sendMany,
+    startPhone,
+    switchOffPhones,
+} from './support/phones';
+
+// SEEDS=1,2,3 tries other stories.
+const SEEDS = (process.env.SEEDS ?? '2027,106').split(',').map(Number);
+const STEPS = 220;
+
+let forum;
+
+beforeAll(async () => {
+    forum = await spawnForum();
+    const founder = await joinRoom(forum);
+    for (let round = 0; round < 6; round++) {
+        await founder.send(draftPoll({ multiple: round % 2 === 0 }));
+        await sendMany(founder, 20);
+    }
+    founder.socket.close();
+});
+afterEach(switchOffPhones);
+afterAll(() => forum.dispose());
+
+const pickRow = (phone, pick, isFit = () => true) => {
+    const rows = phone.getRows().filter((row) => row.id && !row.deletedAt && isFit(row));
+    // Mostly the latest few, so that the phones contend for them.
+    return rows.at(-1 - (pick % Math.min(rows.length, pick % 3 ? 5 : Infinity)));
+};
+
+const onRow = (act, isFit) => (phone, pick, story) => {
+    const row = pickRow(phone, pick, isFit);
+    return row && act(phone, row, pick, story);
+};
+
+const choose = (story, phone, row, choice) => {
+    const key = `${phone.member.id} ${row.id}`;
+    story.choices.set(key, { ...story.choices.get(key), ...choice });
+};
+
+const write = (lane, queue) => async (phone, pick, story) => {
+    const words = `${story.seed} ${lane} ${story.written.length}`;
+    await queue(phone, words, pick % 4 === 0 ? pickRow(phone, pick)?.id : null);
+    story.written.push({ phone, lane, words });
+};
+
+// Each is [weight, step].
+const MOVES = {
+    text: [
+        10,
+        write('words', (phone, text, replyToId) => phone.act('queueText', { text, replyToId })),
+    ],
+    poll: [1, write('words', (phone, question) => phone.act('queuePoll', draftPoll({ question })))],
+    file: [
+        3,
+        write('attachments', (phone, name) =>
+            phone.act('queueAttachment', { attachment: fileAttachment(name) })
+        ),
+    ],
+    vote: [
+        4,
+        onRow(
+            (phone, row, pick, story) => {
+                const ids = row.poll.options.slice(pick % 4, (pick % 4) + 1).map(({ id }) => id);
+                choose(story, phone, row, { poll: expect.objectContaining({ myOptionIds: ids }) });
+                return phone.act('queueVote', row.id, ids);
+            },
+            (row) => row.poll
+        ),
+    ],
+    react: [
+        4,
+        onRow((phone, row, pick, story) => {
+            const myReaction = REACTIONS[pick % 7] ?? null;
+            choose(story, phone, row, { myReaction });
+            return phone.act('queueReaction', row.id, myReaction);
+        }),
+    ],
+    save: [
+        3,
+        onRow((phone, row, _, story) => {
+            choose(story, phone, row, { saved: !row.saved });
+            return phone.act('queueSaving', row.id, !row.saved);
+        }),
+    ],
+    remove: [
+        2,
+        onRow(
+            (phone, row, _, story) => {
+                story.removed.add(describeWords(row));
+                return phone.act('queueRemoval', row.id);
+            },
+            (row) => row.isOwn
+        ),
+    ],
+    read: [1, onRow((phone, row) => phone.act('markRead', row.seq))],
+    rename: [
+        1,
+        ({ member }, pick) => member.patch('/account').send({ displayName: `Name ${pick}` }),
+    ],
+    scroll: [2, (phone) => void phone.loadOlder().catch(() => {})],
+    filter: [1, (phone) => void phone.loadOlder(phone.getView({ filter: 'poll' })).catch(() => {})],
+    loseAnswers: [2, (phone) => phone.loseAnswers()],
+    cut: [3, (phone) => phone.cut()],
+    goOffline: [1, (phone) => phone.setNetwork(false)],
+    goOnline: [4, (phone) => phone.setNetwork(true)],
+    closeApp: [1, (phone) => phone.flushCache().then(phone.restart)],
+    killApp: [1, (phone) => phone.restart()],
+};
+
+const step = fc.record({
+    move: fc.oneof(
+        ...Object.entries(MOVES).map(([name, [weight]]) => ({
+            weight,
+            arbitrary: fc.constant(name),
+        }))
+    ),
+    who: fc.nat(2),
+    pick: fc.nat(9999),
+    // Not a wait for anything: it varies how far the exchanges get before the next step.
+    gapMs: fc.constantFrom(0, 0, 5, 40),
+});
+
+const describeWords = ({ text, fileName, poll }) => text ?? fileName ?? poll?.question;
+
+const summarise = (message) => ({
+    id: message.id,
+    seq: message.seq,
+    words: describeWords(message),
+    sender: message.sender,
+    isRemoved: message.deletedAt !== null,
+    poll: message.poll,
+    reactions: message.reactions,
+    myReaction: message.myReaction,
+    saved: message.saved,
+    quote: message.replyTo && [message.replyTo.text, message.replyTo.sender],
+});
+
+test.each(SEEDS)(
+    'through lost answers, cuts and restarts, all arrives once, in order, everywhere (seed %i)',
+    async (seed) => {
+        const [first, second] = [await forum.addMember(), await forum.addMember()];
+        const phones = [];
+        for (const member of [first, first, second]) phones.push(await startPhone(forum, member));
+        const story = { seed, written: [], removed: new Set(), choices: new Map() };
+
+        const steps = fc.sample(fc.noBias(step), { seed, numRuns: STEPS });
+        for (const [index, { move, who, pick, gapMs }] of steps.entries()) {
+            await MOVES[move][1](phones[who], pick, story);
+            if (index === STEPS / 2) await forum.kill().then(forum.restart);
+            await pause(gapMs);
+        }
+
+        for (const phone of phones) {
+            phone.setNetwork(false);
+            phone.setNetwork(true);
+        }
+        for (const phone of phones) await phone.settle();
+
+        const arrived = (await readWholeRoom(first)).filter(({ senderId }) =>
+            [first.id, second.id].includes(senderId)
+        );
+        expect(arrived).toHaveLength(story.written.length);
+        expect(arrived.filter(({ deletedAt }) => deletedAt)).toHaveLength(story.removed.size);
+        for (const phone of phones) {
+            for (const lane of ['words', 'attachments']) {
+                const written = story.written
+                    .filter((each) => each.phone === phone && each.lane === lane)
+                    .map(({ words }) => words)
+                    .filter((words) => !story.removed.has(words));
+                const inRoom = arrived
+                    .map(describeWords)
+                    .filter((words) => written.includes(words));
+                expect(inRoom).toEqual(written);
+            }
+        }
+
+        // The member with one phone: nothing else can have overruled their last choices.
+        for (const message of await readWholeRoom(second)) {
+            const choice = story.choices.get(`${second.id} ${message.id}`);
+            if (choice && !message.deletedAt) expect(message).toMatchObject(choice);
+        }
+
+        for (const phone of phones) {
+            const room = (await readWholeRoom(phone.member)).map(summarise);
+            await eventually(async () => {
+                await phone.loadOlder();
+                expect(phone.getRows().map(summarise)).toEqual(room);
+                const { body } = await phone.member.get('/messages').query({ limit: 1 });
+                expect(phone.read('selectUnreadCount')).toBe(body.unreadCount);
+            });
+        }
+    }
+);

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+const NEVER = new Promise(() => {});
+
+/** What outlives a run of the app. */
+export const createHardware = () => ({
+    values: new Map(),
+    secrets: new Map(),
+    files: new Map(),
+    forgottenUrls: [],
+    hasNetwork: true,
+});
+
+/** Stands in for each device module during one `run` of the app. A killed run's calls never end. */
+export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, run) => {
+    const whileAlive = (calls) =>
+        Object.fromEntries(
+            Object.entries(calls).map(([name, call]) => [
+                name,
+                async (...args) => (run.isKilled ? NEVER : call(...args)),
+            ])
+        );
+    const replace = (name, module) => jest.doMock(`../../../src/${name}`, () => module);
+
+    jest.doMock('@react-native-async-storage/async-storage', () =>
+        whileAlive({
+            getItem: (key) => values.get(key) ?? null,
+            setItem: (key, value) => values.set(key, value),
+            removeItem: (key) => values.delete(key),
+            getAllKeys: () => [...values.keys()],
+            multiGet: (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+            multiRemove: (keys) => keys.forEach((key) => values.delete(key)),
+        })
+    );
+    jest.doMock('expo-secure-store', () =>
+        whileAlive({
+            getItemAsync: (key) => secrets.get(key) ?? null,
+            setItemAsync: (key, value) => secrets.set(key, value),
+            deleteItemAsync: (key) => secrets.delete(key),
+        })
+    );
+    replace(
+        'services/device/keptFiles',
+        whileAlive({
+            keepFile: (_, { blob, ...details }) => {
+                const id = randomUUID();
+                files.set(id, blob);
+                return { ...details, id };
+            },
+            openKeptFile: (_, kept) => ({ ...kept, uri: kept.id, blob: files.get(kept.id) }),
+            discardKeptFile: (_, { id }) => files.delete(id),
+            eraseKeptFiles: () => files.clear(),
+        })
+    );
+    replace('services/device/localFiles', {
+        appendFile: (form, field, { blob, name }) => form.append(field, blob, name),
+    });
+    replace('services/device/mediaCache', {
+        forgetCachedMedia: (urls) => forgottenUrls.push(...urls),
+        eraseCachedMedia: () => {},
+    });
+    replace('services/device/networkStatus', { watchNetwork: run.watchNetwork });
+    replace('services/device/foreground', { watchForeground: () => () => {} });
+    replace('services/device/randomId', { createRandomId: randomUUID });
+    replace('services/device/serverAddress', { SERVER_URL: run.cable.url });
+
+    // These are built on the phone's notifications, and have no part in the chat.
+    replace('store/gatherings/gatheringsFeature', { gatheringsFeature: {} });
+    replace('store/reminders/remindersFeature', { remindersFeature: {} });
+};
