@@ -6,10 +6,11 @@ import { SCREENS } from '../constants/screens';
 import { Stack, STACK_PROPS } from './featureStack';
 
 const GeneralRoomScreen = lazy(() => import('../screens/chat/GeneralRoomScreen'));
+const PollComposerScreen = lazy(() => import('../screens/chat/PollComposerScreen'));
 
 export const CHAT_LINKS = {
     initialRouteName: SCREENS.generalRoom,
-    screens: { [SCREENS.generalRoom]: 'chat' },
+    screens: { [SCREENS.generalRoom]: 'chat', [SCREENS.pollComposer]: 'chat/poll' },
 };
 
 const ChatNavigator = () => {
@@ -20,6 +21,11 @@ const ChatNavigator = () => {
                 name={SCREENS.generalRoom}
                 component={GeneralRoomScreen}
                 options={{ title: t('common.tabs.chat'), headerShown: false }}
+            />
+            <Stack.Screen
+                name={SCREENS.pollComposer}
+                component={PollComposerScreen}
+                options={{ title: t('chat.poll.create') }}
             />
         </Stack.Navigator>
     );

@@ -1,3 +1,72 @@
-const SavedMessagesScreen = () => null;
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+
+import FilterChips from '../../components/chat/FilterChips';
+import MessageSheets from '../../components/chat/MessageSheets';
+import PageProgress from '../../components/chat/PageProgress';
+import SavedCard from '../../components/chat/SavedCard';
+import ConnectionStrip from '../../components/common/ConnectionStrip';
+import ListStandIn from '../../components/common/ListStandIn';
+import { KIND_ICONS } from '../../constants/messageKinds';
+import { SCREENS, TABS } from '../../constants/screens';
+import { useSavedRows } from '../../hooks/useSavedRows';
+import { getContentWidth } from '../../styles/components/chat/SavedCardStyles';
+import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
+
+const SavedMessagesScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const [filter, setFilter] = useState('all');
+    const { rows, isLoading, failure, hasMore, loadMore, reload } = useSavedRows(filter);
+    const contentWidth = getContentWidth(useWindowDimensions().width);
+    const sheets = useRef(null);
+
+    const handlers = useMemo(
+        () => ({
+            openActions: (row) => sheets.current.open(row),
+            jumpTo: (seq) =>
+                navigation.navigate(TABS.chat, {
+                    screen: SCREENS.generalRoom,
+                    params: { seq },
+                    pop: true,
+                }),
+        }),
+        [navigation]
+    );
+
+    return (
+        <>
+            <View style={styles.filters}>
+                <FilterChips filter={filter} onChange={setFilter} />
+            </View>
+            <ConnectionStrip />
+            <FlatList
+                key={filter}
+                data={rows}
+                renderItem={({ item }) => (
+                    <SavedCard row={item} contentWidth={contentWidth} handlers={handlers} />
+                )}
+                contentContainerStyle={styles.list}
+                onEndReached={() => loadMore()}
+                ListFooterComponent={
+                    hasMore && rows.length > 0 ? (
+                        <PageProgress hasFailed={Boolean(failure)} onRetry={loadMore} />
+                    ) : null
+                }
+                ListEmptyComponent={
+                    <ListStandIn
+                        isLoading={isLoading}
+                        failure={failure}
+                        onRetry={reload}
+                        icon={filter === 'all' ? 'bookmark-outline' : KIND_ICONS[filter]}
+                        title={t(`chat.noneSaved.${filter}`)}
+                        help={t('chat.noneSavedHelp')}
+                    />
+                }
+            />
+            <MessageSheets ref={sheets} />
+        </>
+    );
+};
 
 export default SavedMessagesScreen;

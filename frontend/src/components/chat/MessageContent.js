@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { styles } from '../../styles/components/chat/MessageBubbleStyles';
+import LinkedText from '../common/LinkedText';
+import AppText from '../ui/AppText';
+import Glyph from '../ui/Glyph';
+import Tappable from '../ui/Tappable';
+
+import MessageMedia from './MessageMedia';
+import MessageQuote from './MessageQuote';
+import PollBallot from './PollBallot';
+
+/** What a message says or holds, at most `width` wide: in a bubble, or on a saved message's card. */
+const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }) => {
+    const { t } = useTranslation();
+    const { type, text, replyTo } = row;
+    const openActions = () => handlers.openActions(row);
+
+    if (row.deletedAt) {
+        return (
+            <View style={styles.removedLine}>
+                <Glyph name="cancel" size={16} />
+                <AppText variant="small" tone="muted" style={styles.removedText}>
+                    {t('chat.removed')}
+                </AppText>
+            </View>
+        );
+    }
+    return (
+        <>
+            {replyTo && (
+                <Tappable onPress={() => handlers.jumpTo(replyTo.seq)} onLongPress={openActions}>
+                    <MessageQuote quote={replyTo} isOnNavy={isOnNavy} />
+                </Tappable>
+            )}
+            {type === 'poll' && (
+                <PollBallot
+                    row={row}
+                    isOnNavy={isOnNavy}
+                    highlight={highlight}
+                    width={width}
+                    onLongPress={openActions}
+                />
+            )}
+            {type !== 'poll' && type !== 'text' && (
+                <MessageMedia
+                    message={row}
+                    isOwn={isOnNavy}
+                    highlight={highlight}
+                    maxWidth={width}
+                    onLongPress={openActions}
+                />
+            )}
+            {text ? (
+                <LinkedText
+                    text={text}
+                    highlight={highlight}
+                    tone={isOnNavy ? 'inverse' : 'normal'}
+                    style={textStyle}
+                />
+            ) : null}
+        </>
+    );
+};
+
+export default MessageContent;

@@ -1,0 +1,11 @@
+import { Pressable } from 'react-native';
+
+/** Catches a long press. `children(isActive)`: a phone has no pointer to make a message active. */
+const MessagePress = ({ onLongPress, children }) => (
+    // Not one accessible element, or the links and buttons inside could not be reached.
+    <Pressable accessible={false} delayLongPress={350} onLongPress={onLongPress}>
+        {children(false)}
+    </Pressable>
+);
+
+export default MessagePress;

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { isTouchFirst } from '../../services/device/pointer';
+import { browserStyles, styles } from '../../styles/components/chat/MessagePressStyles';
+
+// A mouse drag selects text instead of swiping the row.
+const keepMouseDrag = (event) => event.pointerType === 'mouse' && event.stopPropagation();
+
+/** Catches a long press and a right click. Active while the mouse or the focus is on it. */
+const MessagePress = ({ onLongPress, children }) => {
+    const [isHovered, setHovered] = useState(false);
+    const [hasFocus, setFocus] = useState(false);
+
+    const openMenu = (event) => {
+        const { target, currentTarget } = event;
+        const keepsBrowserMenu =
+            !currentTarget.contains(target) ||
+            target.closest('a') ||
+            !window.getSelection().isCollapsed;
+        if (keepsBrowserMenu) return;
+        event.preventDefault();
+        onLongPress();
+    };
+
+    return (
+        <div
+            onContextMenuCapture={openMenu}
+            onPointerDown={keepMouseDrag}
+            onPointerEnter={({ pointerType }) => setHovered(pointerType === 'mouse')}
+            onPointerLeave={() => setHovered(false)}
+            onFocus={({ target }) => setFocus(target.matches(':focus-visible'))}
+            onBlur={() => setFocus(false)}
+            style={isTouchFirst() ? browserStyles.touched : browserStyles.selectable}
+        >
+            <Pressable tabIndex={-1} onLongPress={onLongPress} style={styles.pressable}>
+                {children(isHovered || hasFocus)}
+            </Pressable>
+        </div>
+    );
+};
+
+export default MessagePress;

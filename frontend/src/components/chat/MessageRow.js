@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { AVATAR_SIZE, styles } from '../../styles/components/chat/MessageRowStyles';
+import PersonAvatar from '../common/PersonAvatar';
+import Glyph from '../ui/Glyph';
+import GlyphButton from '../ui/GlyphButton';
+import SwipeTrack from '../ui/SwipeTrack';
+
+import JumpGlow from './JumpGlow';
+import MessageBubble from './MessageBubble';
+import MessagePress from './MessagePress';
+import ReactionTally from './ReactionTally';
+import { BlockedFold, DayPill, UnreadDivider } from './RoomMarkers';
+import SendFailure from './SendFailure';
+
+const REPLY_BACKDROP = (
+    <View style={styles.replyBackdrop}>
+        <Glyph name="reply" color={colors.primary} />
+    </View>
+);
+
+/** One message in the room, with the markers above it. A result of a filter stands by itself. */
+const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubble }) => {
+    const { t } = useTranslation();
+    const { isOwn } = row;
+    const { opensRun, isResult } = bubble;
+    const openActions = () => handlers.openActions(row);
+
+    const renderLine = (isActive) => (
+        <View style={[styles.line, isOwn && styles.ownLine]}>
+            {!isOwn && (
+                <View style={styles.avatar}>
+                    {opensRun && <PersonAvatar person={row.sender} size={AVATAR_SIZE} />}
+                </View>
+            )}
+            <MessageBubble row={row} handlers={handlers} {...bubble} />
+            <View style={[styles.beside, isOwn && styles.ownLine]}>
+                {isResult && row.seq ? (
+                    <GlyphButton
+                        icon="message-arrow-right-outline"
+                        size={22}
+                        color={colors.primary}
+                        label={t('chat.showInChat')}
+                        onPress={() => handlers.jumpTo(row.seq)}
+                    />
+                ) : null}
+                {/* Always there for keyboards and screen readers, and drawn when pointed at. */}
+                <GlyphButton
+                    icon="dots-horizontal"
+                    color={isActive ? colors.textMuted : colors.transparent}
+                    label={t('chat.actions')}
+                    onPress={openActions}
+                />
+            </View>
+        </View>
+    );
+
+    return (
+        <View>
+            {hasDayPill && <DayPill when={row.createdAt} />}
+            {hasUnreadDivider && <UnreadDivider />}
+            {row.isBlocked ? (
+                <BlockedFold />
+            ) : (
+                <SwipeTrack backdrop={REPLY_BACKDROP} onSwiped={() => handlers.reply(row)}>
+                    <View style={[styles.row, opensRun && styles.runOpener]}>
+                        {jump && <JumpGlow jump={jump} />}
+                        <MessagePress onLongPress={openActions}>{renderLine}</MessagePress>
+                        {row.reactions.length > 0 && (
+                            <ReactionTally
+                                row={row}
+                                style={isOwn ? styles.ownReactions : styles.reactions}
+                            />
+                        )}
+                        {row.localStatus === 'failed' && <SendFailure row={row} />}
+                    </View>
+                </SwipeTrack>
+            )}
+        </View>
+    );
+};
+
+export default memo(MessageRow);

@@ -1,0 +1,76 @@
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+
+import { spacing } from '../../constants/theme';
+import { browserStyles } from '../../styles/components/chat/MessageScrollerStyles';
+
+const END_SLACK = 48;
+const TYPICAL_HEIGHTS = { text: 84, voice: 110, file: 110, image: 280, video: 280, poll: 300 };
+
+// FlashList shifts when a browser prepends a page, and an inverted list reverses the keys, text
+// selection and a screen reader's order. This one keeps the rows in the page in reading order.
+const MessageScroller = ({
+    label,
+    rows,
+    renderRow,
+    target,
+    targetIndex,
+    follows,
+    onViewChange,
+}) => {
+    const scroller = useRef(null);
+    const reached = useRef(null);
+
+    // eslint-disable-next-line react-hooks/incompatible-library -- nothing here is memoised
+    const list = useVirtualizer({
+        count: rows.length,
+        getScrollElement: () => scroller.current,
+        getItemKey: useCallback((index) => rows[index].key, [rows]),
+        estimateSize: (index) => TYPICAL_HEIGHTS[rows[index].type],
+        anchorTo: 'end',
+        followOnAppend: follows,
+        scrollEndThreshold: END_SLACK,
+        overscan: 6,
+        paddingEnd: spacing.sm,
+    });
+
+    useLayoutEffect(() => {
+        if (reached.current === target) return;
+        reached.current = target;
+        if (targetIndex < 0) list.scrollToEnd();
+        else list.scrollToIndex(targetIndex, { align: target.isJump ? 'center' : 'start' });
+    }, [list, target, targetIndex]);
+
+    const items = list.getVirtualItems();
+    const { startIndex: first, endIndex: last } = list.range ?? {};
+    const isAtEnd = list.getTotalSize() - list.scrollOffset - list.scrollRect?.height < END_SLACK;
+    useEffect(() => {
+        if (last !== undefined) onViewChange({ first, last, isAtEnd });
+    }, [first, isAtEnd, last, onViewChange]);
+
+    return (
+        <div
+            ref={scroller}
+            role="region"
+            aria-label={label}
+            tabIndex={0}
+            style={browserStyles.scroller}
+        >
+            <div role="list" style={{ ...browserStyles.content, height: list.getTotalSize() }}>
+                {items.map(({ key, index, start }) => (
+                    <div
+                        key={key}
+                        ref={list.measureElement}
+                        role="listitem"
+                        data-index={index}
+                        style={{ ...browserStyles.row, top: start }}
+                    >
+                        {renderRow({ item: rows[index], index })}
+                    </div>
+                ))}
+            </div>
+        </div>
+    );
+};
+
+export default MessageScroller;

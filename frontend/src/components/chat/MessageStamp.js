@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { useDates } from '../../hooks/useDates';
+import { styles } from '../../styles/components/chat/MessageBubbleStyles';
+import AppText from '../ui/AppText';
+import Glyph from '../ui/Glyph';
+
+const STATUS_ICONS = { pending: 'clock-outline', sent: 'check', failed: 'alert-circle' };
+
+const Mark = ({ icon, label, color }) => (
+    <View accessible role="img" aria-label={label}>
+        <Glyph name={icon} size={15} color={color} />
+    </View>
+);
+
+/** A bubble's last line: whether it is saved, its time and, on one's own, its status. */
+const MessageStamp = ({ row, isOnNavy, hasDay, style }) => {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const color = isOnNavy ? colors.onPrimaryMuted : colors.textMuted;
+    const status = row.localStatus;
+
+    return (
+        <View style={[styles.stamp, style]}>
+            {row.saved && <Mark icon="bookmark" label={t('chat.savedMark')} color={color} />}
+            <AppText
+                variant="caption"
+                tone={isOnNavy ? 'inverseMuted' : 'muted'}
+                style={styles.time}
+            >
+                {hasDay ? dates.dayAndTime(row.createdAt) : dates.time(row.createdAt)}
+            </AppText>
+            {isOnNavy && (
+                <Mark
+                    icon={STATUS_ICONS[status]}
+                    label={t(`chat.status.${status}`)}
+                    color={color}
+                />
+            )}
+        </View>
+    );
+};
+
+export default MessageStamp;

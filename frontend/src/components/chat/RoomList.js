@@ -1,0 +1,96 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getBubbleWidth } from '../../styles/components/chat/MessageRowStyles';
+import { styles } from '../../styles/components/chat/RoomListStyles';
+import { findRowIndex, findSeqAt, foldBlocked, opensDay, opensRun } from '../../utils/roomLayout';
+
+import LatestButton from './LatestButton';
+import MessageRow from './MessageRow';
+import MessageScroller from './MessageScroller';
+import PageProgress from './PageProgress';
+
+const LOAD_WITHIN_ROWS = 20;
+
+/** `room` is from useRoomRows and has rows, `view` from useRoomView, `readMark` from useReadMark. */
+const RoomList = ({ room, view, readMark, handlers }) => {
+    const { t } = useTranslation();
+    const bubbleWidth = getBubbleWidth(useWindowDimensions().width);
+    const [isAtTop, setAtTop] = useState(false);
+    const [isAtBottom, setAtBottom] = useState(true);
+    const { hasOlder, hasNewer, loadOlder, loadNewer } = room;
+    const { target, query, isNarrowed } = view;
+    const { unreadSeq, onSeen } = readMark;
+
+    // A row's day pill and name depend on the row before it. The oldest one loaded is held back,
+    // so that no row on the screen changes its height when an older page arrives.
+    const [oldest, second] = room.rows;
+    const heldBack = hasOlder && !isNarrowed && second && oldest.seq !== target.seq ? oldest : null;
+    const rows = useMemo(
+        () => foldBlocked(heldBack ? room.rows.slice(1) : room.rows),
+        [heldBack, room.rows]
+    );
+    const targetIndex = target.seq ? findRowIndex(rows, target.seq) : -1;
+
+    const renderRow = useCallback(
+        ({ item: row, index }) => {
+            const previous = rows[index - 1] ?? heldBack;
+            const isFirstUnread =
+                row.seq >= unreadSeq && (previous?.seq ?? row.seq - 1) < unreadSeq;
+            const hasDayPill = !isNarrowed && opensDay(row, previous);
+            return (
+                <MessageRow
+                    row={row}
+                    hasDayPill={hasDayPill}
+                    hasUnreadDivider={!isNarrowed && isFirstUnread}
+                    opensRun={isNarrowed || hasDayPill || isFirstUnread || opensRun(row, previous)}
+                    isResult={isNarrowed}
+                    jump={target.isJump && index === targetIndex ? target : null}
+                    highlight={query}
+                    bubbleWidth={bubbleWidth}
+                    handlers={handlers}
+                />
+            );
+        },
+        [bubbleWidth, handlers, heldBack, isNarrowed, query, rows, target, targetIndex, unreadSeq]
+    );
+
+    const follow = useCallback(
+        ({ first, last, isAtEnd }) => {
+            setAtTop(first === 0);
+            setAtBottom(isAtEnd && last >= rows.length - 2);
+            onSeen(isNarrowed ? 0 : findSeqAt(rows, last));
+            if (hasOlder && first < LOAD_WITHIN_ROWS) loadOlder();
+            if (hasNewer && rows.length - last < LOAD_WITHIN_ROWS) loadNewer();
+        },
+        [hasNewer, hasOlder, isNarrowed, loadNewer, loadOlder, onSeen, rows]
+    );
+
+    const wantsOlder = hasOlder && isAtTop;
+    return (
+        <View style={styles.list}>
+            <MessageScroller
+                label={t('chat.conversation')}
+                rows={rows}
+                renderRow={renderRow}
+                target={target}
+                targetIndex={targetIndex}
+                follows={readMark.isLooking && !hasNewer}
+                onViewChange={follow}
+            />
+            {(wantsOlder || (hasNewer && isAtBottom)) && (
+                <PageProgress
+                    hasFailed={Boolean(room.failure)}
+                    onRetry={wantsOlder ? loadOlder : loadNewer}
+                    style={wantsOlder ? styles.above : styles.below}
+                />
+            )}
+            {(hasNewer || !isAtBottom) && (
+                <LatestButton countsUnread={!isNarrowed} onPress={view.moves.showLatest} />
+            )}
+        </View>
+    );
+};
+
+export default RoomList;

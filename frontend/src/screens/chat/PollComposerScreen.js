@@ -1,0 +1,70 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { POLL_FIELDS } from '../../../../common/fields';
+import { TEXT_LIMITS } from '../../../../common/limits';
+import { chain, instant, laterThanNow, optional } from '../../../../common/rules';
+import PollOptionFields from '../../components/chat/PollOptionFields';
+import DateTimeField from '../../components/common/DateTimeField';
+import FormField from '../../components/common/FormField';
+import ScrollPage from '../../components/common/ScrollPage';
+import SubmitButton from '../../components/common/SubmitButton';
+import Panel from '../../components/ui/Panel';
+import SwitchRow from '../../components/ui/SwitchRow';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useRoomDraft } from '../../hooks/useRoomDraft';
+
+const FIELDS = {
+    ...POLL_FIELDS,
+    options: (labels) => POLL_FIELDS.options(labels.filter((label) => label.trim())),
+    closesAt: optional(chain(instant, laterThanNow)),
+};
+
+const PollComposerScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const { sendPoll } = useRoomDraft();
+    const form = useCheckedForm({
+        fields: FIELDS,
+        defaultValues: { question: '', options: ['', ''], multiple: false, closesAt: null },
+        draftName: 'poll',
+        onSubmit: async (poll) => {
+            await sendPoll({ poll });
+            navigation.goBack();
+        },
+    });
+    const { field: multiple } = useController({ control: form.control, name: 'multiple' });
+
+    return (
+        <ScrollPage>
+            <Panel isPadded>
+                <FormField
+                    form={form}
+                    name="question"
+                    label={t('chat.poll.question')}
+                    max={TEXT_LIMITS.pollQuestion.max}
+                />
+                <PollOptionFields form={form} />
+            </Panel>
+            <Panel>
+                <SwitchRow
+                    label={t('chat.poll.multiple')}
+                    hint={t('chat.poll.multipleHint')}
+                    isOn={multiple.value}
+                    onChange={multiple.onChange}
+                />
+            </Panel>
+            <Panel isPadded>
+                <DateTimeField
+                    form={form}
+                    name="closesAt"
+                    label={t('chat.poll.closesAt')}
+                    hint={t('chat.poll.closesAtHint')}
+                    isOptional
+                />
+            </Panel>
+            <SubmitButton form={form} label={t('chat.poll.submit')} />
+        </ScrollPage>
+    );
+};
+
+export default PollComposerScreen;

@@ -1,0 +1,26 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+const RUN_GAP_MS = 5 * 60_000;
+
+export const opensDay = (row, previous) =>
+    !previous || !isSameDay(row.createdAt, previous.createdAt);
+
+/** A run is what one member sends with no long pause. Former members are not told apart. */
+export const opensRun = (row, previous) =>
+    !previous ||
+    !row.senderId ||
+    row.senderId !== previous.senderId ||
+    Date.parse(row.createdAt) - Date.parse(previous.createdAt) > RUN_GAP_MS;
+
+/** Blocked members' messages in a row fold into one: the last, so that all of them get read. */
+export const foldBlocked = (rows) =>
+    rows.filter((row, index) => !(row.isBlocked && rows[index + 1]?.isBlocked));
+
+/** The row that holds `seq`, or stands for it once folded. -1 if it has not been loaded. */
+export const findRowIndex = (rows, seq) => rows.findIndex((row) => row.seq >= seq);
+
+/** The newest sent message at or before `index`: unsent ones have no `seq`. */
+export const findSeqAt = (rows, index) =>
+    rows.findLast((row, at) => at <= index && row.seq)?.seq ?? 0;
+
+export const getSenderName = (t, { sender }) => sender?.displayName ?? t('common.formerMember');
