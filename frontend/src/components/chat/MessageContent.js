@@ -57,6 +57,7 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }
                     text={text}
                     highlight={highlight}
                     tone={isOnNavy ? 'inverse' : 'normal'}
+                    onLinkLongPress={openActions}
                     style={textStyle}
                 />
             ) : null}

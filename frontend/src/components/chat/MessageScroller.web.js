@@ -21,7 +21,6 @@ const MessageScroller = ({
     const scroller = useRef(null);
     const reached = useRef(null);
 
-    // eslint-disable-next-line react-hooks/incompatible-library -- nothing here is memoised
     const list = useVirtualizer({
         count: rows.length,
         getScrollElement: () => scroller.current,

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { getBubbleWidth } from '../../styles/components/chat/MessageRowStyles';
 import { styles } from '../../styles/components/chat/RoomListStyles';
@@ -37,7 +37,9 @@ const RoomList = ({ room, view, readMark, handlers }) => {
         ({ item: row, index }) => {
             const previous = rows[index - 1] ?? heldBack;
             const isFirstUnread =
-                row.seq >= unreadSeq && (previous?.seq ?? row.seq - 1) < unreadSeq;
+                unreadSeq !== null &&
+                row.seq >= unreadSeq &&
+                (previous?.seq ?? row.seq - 1) < unreadSeq;
             const hasDayPill = !isNarrowed && opensDay(row, previous);
             return (
                 <MessageRow
@@ -69,7 +71,7 @@ const RoomList = ({ room, view, readMark, handlers }) => {
 
     const wantsOlder = hasOlder && isAtTop;
     return (
-        <View style={styles.list}>
+        <>
             <MessageScroller
                 label={t('chat.conversation')}
                 rows={rows}
@@ -89,7 +91,7 @@ const RoomList = ({ room, view, readMark, handlers }) => {
             {(hasNewer || !isAtBottom) && (
                 <LatestButton countsUnread={!isNarrowed} onPress={view.moves.showLatest} />
             )}
-        </View>
+        </>
     );
 };
 

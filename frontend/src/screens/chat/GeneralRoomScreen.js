@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 
 import AttachmentTray from '../../components/chat/AttachmentTray';
 import KeyboardLift from '../../components/chat/KeyboardLift';
+import MessageMediaHost from '../../components/chat/MessageMediaHost';
 import MessageSheets from '../../components/chat/MessageSheets';
 import RoomComposer from '../../components/chat/RoomComposer';
 import RoomHeading from '../../components/chat/RoomHeading';
@@ -111,17 +112,19 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     onOpenSaved={commands.openSaved}
                 />
                 <ConnectionStrip note={t('chat.queueNote')} />
-                {room.rows.length > 0 ? (
-                    <RoomList
-                        key={`${filter} ${aroundSeq} ${query}`}
-                        room={room}
-                        view={view}
-                        readMark={readMark}
-                        handlers={handlers}
-                    />
-                ) : (
-                    <EmptyRoom room={room} view={view} />
-                )}
+                <MessageMediaHost rows={room.rows}>
+                    {room.rows.length > 0 ? (
+                        <RoomList
+                            key={`${filter} ${aroundSeq} ${query}`}
+                            room={room}
+                            view={view}
+                            readMark={readMark}
+                            handlers={handlers}
+                        />
+                    ) : (
+                        <EmptyRoom room={room} view={view} />
+                    )}
+                </MessageMediaHost>
 
                 <RoomComposer
                     draft={draft}

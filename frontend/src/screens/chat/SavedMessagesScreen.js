@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import FilterChips from '../../components/chat/FilterChips';
+import MessageMediaHost from '../../components/chat/MessageMediaHost';
 import MessageSheets from '../../components/chat/MessageSheets';
 import PageProgress from '../../components/chat/PageProgress';
 import SavedCard from '../../components/chat/SavedCard';
@@ -40,30 +41,32 @@ const SavedMessagesScreen = ({ navigation }) => {
                 <FilterChips filter={filter} onChange={setFilter} />
             </View>
             <ConnectionStrip />
-            <FlatList
-                key={filter}
-                data={rows}
-                renderItem={({ item }) => (
-                    <SavedCard row={item} contentWidth={contentWidth} handlers={handlers} />
-                )}
-                contentContainerStyle={styles.list}
-                onEndReached={() => loadMore()}
-                ListFooterComponent={
-                    hasMore && rows.length > 0 ? (
-                        <PageProgress hasFailed={Boolean(failure)} onRetry={loadMore} />
-                    ) : null
-                }
-                ListEmptyComponent={
-                    <ListStandIn
-                        isLoading={isLoading}
-                        failure={failure}
-                        onRetry={reload}
-                        icon={filter === 'all' ? 'bookmark-outline' : KIND_ICONS[filter]}
-                        title={t(`chat.noneSaved.${filter}`)}
-                        help={t('chat.noneSavedHelp')}
-                    />
-                }
-            />
+            <MessageMediaHost rows={rows}>
+                <FlatList
+                    key={filter}
+                    data={rows}
+                    renderItem={({ item }) => (
+                        <SavedCard row={item} contentWidth={contentWidth} handlers={handlers} />
+                    )}
+                    contentContainerStyle={styles.list}
+                    onEndReached={() => loadMore()}
+                    ListFooterComponent={
+                        hasMore && rows.length > 0 ? (
+                            <PageProgress hasFailed={Boolean(failure)} onRetry={loadMore} />
+                        ) : null
+                    }
+                    ListEmptyComponent={
+                        <ListStandIn
+                            isLoading={isLoading}
+                            failure={failure}
+                            onRetry={reload}
+                            icon={filter === 'all' ? 'bookmark-outline' : KIND_ICONS[filter]}
+                            title={t(`chat.noneSaved.${filter}`)}
+                            help={t('chat.noneSavedHelp')}
+                        />
+                    }
+                />
+            </MessageMediaHost>
             <MessageSheets ref={sheets} />
         </>
     );

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, SOFT_SHADOW, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    list: { flex: 1 },
     progress: { alignSelf: 'center' },
     above: { position: 'absolute', top: spacing.sm },
     below: { position: 'absolute', bottom: 64 },

@@ -1,0 +1,220 @@
+import { draftPoll, joinRoom } from '../backend/tests/support/devices.js';
+
+import { chooseAction, chooseFilter, row, rows, write } from './support/conversation.js';
+import { expect, test } from './support/fixtures.js';
+import { button, expectAccessible, field, openTab, text } from './support/steps.js';
+
+const path = '/app/chat';
+const status = (target, name) => target.getByRole('img', { name, exact: true });
+
+test('a text reaches a second member as it was written, under the sender’s current name', async ({
+    forum,
+    openApp,
+}) => {
+    const writer = await openApp({
+        as: await forum.addMember({ displayName: 'Example writer' }),
+        path,
+        permissions: ['clipboard-read', 'clipboard-write'],
+    });
+    const reader = await openApp({ as: await forum.addMember(), path, locale: 'ar' });
+    const message = field(writer, 'Message');
+    await expect(text(writer, 'No messages yet')).toBeVisible();
+
+    await test.step('Enter sends, but not with Shift or during composition', async () => {
+        await message.fill('Hello');
+        await message.dispatchEvent('keydown', { key: 'Enter', isComposing: true });
+        await message.press('Shift+Enter');
+        await message.pressSequentially('forum');
+        await message.press('Enter');
+        await message.press('Enter');
+        await expect(message).toHaveValue('');
+        await expect(status(writer, 'Sent')).toHaveCount(1);
+        await expect(rows(reader)).toHaveText([/Example writer.*Hello\nforum/s]);
+    });
+
+    await test.step('markup stays text, and each text takes its own direction', async () => {
+        const markup = '<b>hi</b> {{name}} $t(chat.send) 100% a_b';
+        const directions = {
+            [markup]: 'ltr',
+            'نلتقي غدا في Hall B': 'rtl',
+            'See you in القاعة': 'ltr',
+        };
+        for (const [words, direction] of Object.entries(directions)) {
+            await write(writer, words);
+            await expect(text(row(writer, words), words)).toHaveCSS('direction', direction);
+            await expect(text(reader, words)).toHaveCSS('direction', direction);
+        }
+        await write(writer, 'Read https://example.org/a?b=1.');
+        await expect(rows(reader).getByRole('link')).toHaveAttribute(
+            'href',
+            'https://example.org/a?b=1'
+        );
+        await expect(reader.getByText('Example writer')).toHaveCount(1);
+        await expectAccessible(reader);
+    });
+
+    await test.step('a text that is too long is kept, also over a restart', async () => {
+        const essay = `${'a'.repeat(4000)}😀`;
+        await message.fill(essay);
+        await message.press('Enter');
+        await expect(writer.getByRole('alert')).toHaveText('At most 4000 characters');
+        await writer.reload();
+        await expect(message).toHaveValue(essay);
+        await write(writer, essay.slice(1));
+        await expect(text(reader, essay.slice(1))).toBeVisible();
+    });
+
+    await test.step('a new name shows on new messages', async () => {
+        await openTab(writer, 'More');
+        await writer.getByRole('button', { name: /Profile/ }).click();
+        await field(writer, 'Display name').fill('{{name}} <b>x</b>');
+        await button(writer, 'Save').click();
+        await expect(text(writer, 'Changes saved')).toBeVisible();
+        await openTab(writer, 'Chat');
+        await chooseAction(writer, 'a'.repeat(3999) + '😀', 'Delete');
+        await button(
+            writer.getByRole('dialog', { name: 'Delete this message?' }),
+            'Delete'
+        ).click();
+        await expect(text(reader, 'حُذفت الرسالة')).toBeVisible();
+        await write(writer, 'Renamed');
+        await expect(text(reader, 'Renamed')).toBeInViewport();
+        await expect(reader.getByText('{{name}} <b>x</b>')).toBeVisible();
+    });
+
+    await test.step('a right click offers to copy', async () => {
+        await text(writer, 'Renamed').click({ button: 'right' });
+        await expectAccessible(writer);
+        await button(writer, 'Copy text').click();
+        await expect(text(writer, 'Text copied')).toBeVisible();
+        expect(await writer.evaluate(() => navigator.clipboard.readText())).toBe('Renamed');
+    });
+});
+
+test('two members vote in a poll, change their minds, and see it close', async ({
+    forum,
+    openApp,
+}) => {
+    const author = await joinRoom(forum);
+    const first = await openApp({ as: author, path });
+    const second = await openApp({
+        as: await forum.addMember(),
+        path,
+        prepare: (page) => page.clock.install(),
+    });
+    const option = (page, label) => rows(page).getByRole('radio').filter({ hasText: label });
+
+    await button(first, 'New poll').click();
+    await field(first, 'Question').fill('Where shall we meet?');
+    await field(first, 'Option 1').fill('Hall');
+    await button(first, 'Send poll').click();
+    await expect(first.getByRole('alert')).toHaveText('Fill this in');
+    await field(first, 'Option 2').fill('Park');
+    for (const [number, label] of [
+        [3, ''],
+        [4, 'Hall'],
+    ]) {
+        await button(first, 'Add an option').click();
+        await field(first, `Option ${number}`).fill(label);
+    }
+    await field(first, 'Closing time (optional)').fill('2020-01-01T10:00');
+    await button(first, 'Send poll').click();
+    await expect(first.getByRole('alert')).toHaveText([
+        'This is already in the list',
+        'Choose a later time',
+    ]);
+    await expect(field(first, 'Option 4')).toHaveAttribute('aria-invalid', 'true');
+    await expectAccessible(first);
+    await field(first, 'Option 4').fill(`${'x'.repeat(79)}😀`);
+    await field(first, 'Closing time (optional)').fill('2090-01-01T10:00');
+    await button(first, 'Send poll').click();
+
+    await expect(rows(second).getByRole('radio')).toHaveCount(3);
+    await option(first, 'Hall').click();
+    await option(second, 'Hall').click();
+    await expect(option(first, 'Hall')).toContainText('2 votes (100%)');
+    await expect(option(second, 'Hall')).toContainText('2 votes (100%)');
+    await expectAccessible(first);
+
+    await option(second, 'Park').click();
+    await expect(option(first, 'Hall')).toContainText('1 vote (50%)');
+    await expect(option(first, 'Park')).not.toBeChecked();
+    await chooseAction(first, 'Where shall we meet?', 'Take back my vote');
+    await expect(option(second, 'Park')).toContainText('1 vote (100%)');
+
+    const closesAt = new Date(Date.now() + 3_600_000).toISOString();
+    await author.send(
+        draftPoll({ question: 'Which days?', options: ['A', 'B'], multiple: true, closesAt })
+    );
+    const boxes = (page) => row(page, 'Which days?').getByRole('checkbox');
+    await boxes(first).nth(0).click();
+    await boxes(first).nth(1).click();
+    await boxes(second).nth(0).click();
+    await expect(boxes(second)).toHaveText([/2 votes \(100%\)/, /1 vote \(50%\)/]);
+    await second.clock.fastForward('01:01:00');
+    await expect(text(second, 'Poll closed')).toBeVisible();
+    await expect(boxes(second).nth(1)).toBeDisabled();
+});
+
+test('filters narrow the chat and the saved messages, and lead back to the room', async ({
+    forum,
+    openApp,
+}) => {
+    const other = await joinRoom(forum);
+    const page = await openApp({ as: await forum.addMember(), path });
+    await other.send('A plain text');
+    await expect(text(page, 'A plain text')).toBeVisible();
+
+    const emptyStates = {
+        Voice: 'No voice messages yet',
+        Video: 'No videos yet',
+        Images: 'No images yet',
+        Files: 'No files yet',
+        Polls: 'No polls yet',
+        Mine: 'You haven’t sent anything yet',
+    };
+    for (const [filter, title] of Object.entries(emptyStates)) {
+        await chooseFilter(page, filter);
+        await expect(text(page, title)).toBeVisible();
+    }
+    await write(page, 'My own text');
+    await expect(page.getByRole('radio', { name: 'All' })).toBeChecked();
+    await other.send({ type: 'video', text: 'A clip', mediaUrl: (await uploadVideo(other)).url });
+    await other.send(draftPoll());
+
+    const matches = {
+        Text: [/A plain text/, /My own text/],
+        Video: [/A clip/],
+        Polls: [/Where shall/],
+        Mine: [/My own text/],
+    };
+    for (const [filter, expected] of Object.entries(matches)) {
+        await chooseFilter(page, filter);
+        await expect(rows(page)).toHaveText(expected);
+    }
+    await chooseFilter(page, 'All');
+
+    await button(page, 'Saved messages').click();
+    await expect(text(page, 'Nothing saved')).toBeVisible();
+    await openTab(page, 'Chat');
+    await chooseAction(page, 'A clip', 'Save');
+    await chooseAction(page, 'A plain text', 'Save');
+    await button(page, 'Saved messages').click();
+    await expect(button(page, 'Unsave')).toHaveCount(2);
+    await expectAccessible(page);
+    await chooseFilter(page, 'Video');
+    await expect(button(page, 'Unsave')).toHaveCount(1);
+    await expect(text(page, 'A clip')).toBeVisible();
+
+    await button(page, 'Show in chat').click();
+    await expect(row(page, 'A clip')).toBeInViewport();
+    await expect(page).toHaveURL(/\/app\/chat$/);
+
+    await button(page, 'Saved messages').click();
+    const card = await button(page, 'Show in chat').boundingBox();
+    await page.mouse.move(320, card.y + 10);
+    await page.mouse.down();
+    await page.mouse.move(120, card.y + 10, { steps: 5 });
+    await page.mouse.up();
+    await expect(text(page, 'No saved videos')).toBeVisible();
+});

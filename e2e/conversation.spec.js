@@ -1,0 +1,179 @@
+import { joinRoom, readHistory, uploadFile } from '../backend/tests/support/devices.js';
+
+import {
+    chooseAction,
+    chooseFilter,
+    conversation,
+    row,
+    rows,
+    sendNotes,
+    touch,
+    write,
+} from './support/conversation.js';
+import { expect, test } from './support/fixtures.js';
+import { button, expectAccessible, field, openTab, text } from './support/steps.js';
+
+const path = '/app/chat';
+const getTop = async (target) => Math.round((await target.boundingBox()).y);
+const scrollBy = (page, top) =>
+    conversation(page).evaluate((list, top) => list.scrollBy({ top }), top);
+
+test('the list holds its place as messages arrive and older pages load', async ({
+    forum,
+    openApp,
+}) => {
+    const other = await joinRoom(forum);
+    await sendNotes(other, 1, 200);
+    let releaseOlderPages;
+    const olderPages = new Promise((resolve) => (releaseOlderPages = resolve));
+    const page = await openApp({
+        as: await forum.addMember(),
+        path,
+        prepare: (page) =>
+            page.route(/\/messages\?.*(before|cursor)=/, async (route) => {
+                await olderPages;
+                await route.continue();
+            }),
+    });
+    await expect(text(page, 'Note 200')).toBeInViewport();
+    await sendNotes(other, 201, 203);
+    await expect(text(page, 'Note 203')).toBeInViewport();
+    await field(page, 'Message').fill('one\ntwo\nthree\nfour\nfive');
+    await expect(text(page, 'Note 203')).toBeInViewport();
+
+    await conversation(page).press('Home');
+    await expect(conversation(page)).toHaveJSProperty('scrollTop', 0);
+    const watched = text(page, 'Note 155');
+    const top = await getTop(watched);
+    await sendNotes(other, 204, 205);
+    await expect(page.getByRole('button', { name: /^\d new messages$/ })).toBeVisible();
+    expect(await getTop(watched)).toBe(top);
+
+    releaseOlderPages();
+    await expect(text(page, 'Note 150')).toBeAttached();
+    expect(await getTop(watched)).toBe(top);
+
+    await expect(async () => {
+        await scrollBy(page, -2000);
+        await expect(text(page, 'Note 1')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+    const numbers = (await rows(page).allInnerTexts()).map((words) =>
+        Number(/Note (\d+)/.exec(words)[1])
+    );
+    expect(numbers).toEqual(numbers.map((_, index) => index + 1));
+    expect(numbers.length).toBeLessThan(30);
+
+    await page.getByRole('button', { name: /new messages/ }).click();
+    await expect(text(page, 'Note 205')).toBeInViewport();
+});
+
+test('the divider marks where a member left off, and only what was seen is read', async ({
+    forum,
+    openApp,
+}) => {
+    const other = await joinRoom(forum);
+    await sendNotes(other, 1, 20);
+    const member = await forum.addMember();
+    await sendNotes(other, 21, 100);
+    const getReadSeq = async () => (await readHistory(member)).lastReadSeq;
+
+    const page = await openApp({ as: member, path: '/app/news' });
+    const tab = page.getByRole('tab', { name: 'Chat' });
+    await expect(tab).toContainText('80');
+    await tab.click();
+    await expect(row(page, 'Note 21').getByText('Unread messages')).toBeInViewport();
+    await expect.poll(getReadSeq).toBeGreaterThan(21);
+    await expect(text(page, `Note ${(await getReadSeq()) - 1}`)).toBeInViewport();
+
+    await page.getByRole('button', { name: /new messages/ }).click();
+    await expect(text(page, 'Note 100')).toBeInViewport();
+    await expect.poll(getReadSeq).toBe(100);
+
+    await openTab(page, 'News');
+    await sendNotes(other, 101, 130);
+    await expect(tab).toContainText('30');
+    await tab.click();
+    await expect(row(page, 'Note 101').getByText('Unread messages')).toBeInViewport();
+    await page.getByRole('button', { name: /new messages/ }).click();
+    await expect.poll(getReadSeq).toBe(130);
+
+    await page.goto('about:blank');
+    await sendNotes(other, 131, 160);
+    await page.goto(path);
+    await expect(row(page, 'Note 131').getByText('Unread messages')).toBeInViewport();
+    await expect(text(page, 'Note 160')).not.toBeInViewport();
+});
+
+test('members search, reply and react, and a quote leads to its original however old', async ({
+    forum,
+    openApp,
+}) => {
+    const author = await joinRoom(forum, { displayName: 'Example author' });
+    const original = await author.send('نلتقي في مَرَّاكُش');
+    await author.send('The Town Hall in آسفي');
+    await author.send({ type: 'file', mediaUrl: (await uploadFile(author, 'hall plan.txt')).url });
+    await sendNotes(author, 1, 150);
+    const desk = await openApp({ as: await forum.addMember(), path });
+    const phone = await openApp({
+        as: await forum.addMember(),
+        path,
+        hasTouch: true,
+        isMobile: true,
+    });
+
+    await test.step('search folds letters, combines with a filter and jumps', async () => {
+        await button(desk, 'Search').click();
+        const marks = desk.getByTestId('match');
+        const found = { '%': [], اسفي: ['آسفي'], HALL: ['Hall', 'hall'] };
+        for (const [query, marked] of Object.entries(found)) {
+            await field(desk, 'Search').fill(query);
+            await expect(marks).toHaveText(marked);
+        }
+        await expectAccessible(desk);
+        await chooseFilter(desk, 'Files');
+        await expect(marks).toHaveText(['hall']);
+        await field(desk, 'Search').fill('مراكش');
+        await expect(text(desk, 'Nothing found')).toBeVisible();
+        await chooseFilter(desk, 'All');
+        await expect(marks).toHaveText(['مَرَّاكُش']);
+        await button(desk, 'Show in chat').click();
+        await expect(text(desk, 'Note 1')).toBeInViewport();
+    });
+
+    await test.step('a reply quotes, and the quote jumps', async () => {
+        await chooseAction(desk, original.text, 'Reply');
+        await expect(field(desk, 'Message')).toBeFocused();
+        await write(desk, 'I will be there');
+        await expect(row(desk, 'I will be there')).toBeInViewport();
+        await row(phone, 'I will be there').getByText(original.text).tap();
+        await expect(text(phone, 'The Town Hall in آسفي')).toBeInViewport();
+        await author.act('message.delete', { messageId: original.id });
+        await expect(row(desk, 'I will be there')).toContainText('Message removed');
+        await button(phone, 'Go to the latest').tap();
+    });
+
+    await test.step('a swipe replies, and a phone’s Enter starts a new line', async () => {
+        await expect(text(phone, 'I will be there')).toBeInViewport();
+        await touch(phone, row(phone, 'Note 150'), (moveBy) => moveBy(-150, 0));
+        await expect(phone.getByText(/Replying to .Example author/)).toBeVisible();
+        await phone.keyboard.type('Me\ntoo');
+        await button(phone, 'Send').tap();
+        await expect(rows(desk).last()).toContainText(/Note 150.*Me\ntoo/s);
+    });
+
+    await test.step('each member has one reaction, counted live', async () => {
+        const tally = (page) => row(page, 'Note 149').getByRole('checkbox');
+        const react = (page, emoji) => page.getByRole('checkbox', { name: `React with ${emoji}` });
+        await touch(phone, text(phone, 'Note 149'), () => expect(react(phone, '👍')).toBeVisible());
+        await expect(button(phone, 'Delete')).toBeHidden();
+        await react(phone, '👍').tap();
+        await tally(desk).click();
+        await expect(tally(phone)).toHaveText(['👍2']);
+        await text(desk, 'Note 149').click({ button: 'right' });
+        await react(desk, '🙏').click();
+        await expect(tally(phone)).toHaveText(['👍1', '🙏1']);
+        await tally(phone).first().tap();
+        await expect(tally(desk)).toHaveText(['🙏1']);
+        await expectAccessible(phone);
+    });
+});
