@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
 import { watchForeground } from '../services/device/foreground';
@@ -20,8 +20,9 @@ const selectIsSettled = (state) =>
     selectIsCaughtUp(state) || ['offline', 'unreachable'].includes(selectConnectionStatus(state));
 
 /**
- * Moves the read mark to what `onSeen(seq)` reports, while the member is looking. Each time that
- * they start to look with messages unread, it gives `unreadSeq` and calls `onUnread` with it.
+ * Moves the read mark to the `seq` that `onSeen` reports, while the member is looking. When they
+ * come back to unread messages, `unreadSeq` is the first; `onUnread` gets it too, unless they had
+ * left the list scrolled back.
  */
 export const useReadMark = (onUnread) => {
     const store = useStore();
@@ -31,7 +32,7 @@ export const useReadMark = (onUnread) => {
     const isCaughtUp = useSelector(selectIsCaughtUp);
     const isReading = useSelector(selectIsSettled) && isLooking;
     const [unreadSeq, setUnreadSeq] = useState(null);
-    const seen = useRef({ seq: 0, timer: null, isReading: false });
+    const [reading] = useState({ seq: 0, timer: null, isActive: false, isAtLatest: true });
 
     useEffect(() => watchForeground(setInFront), []);
 
@@ -39,32 +40,37 @@ export const useReadMark = (onUnread) => {
         const state = store.getState();
         if (!isLooking || selectUnreadCount(state) === 0) return;
         const seq = selectLastReadSeq(state) + 1;
+        if (!reading.isAtLatest) return setUnreadSeq((old) => old ?? seq);
         setUnreadSeq(seq);
         onUnread(seq);
-    }, [isCaughtUp, isLooking, onUnread, store]);
+    }, [isCaughtUp, isLooking, onUnread, reading, store]);
+
+    const markSoon = useCallback(() => {
+        reading.timer ??= setTimeout(() => {
+            reading.timer = null;
+            markRead(reading.seq);
+        }, GLANCE_MS);
+    }, [markRead, reading]);
+
+    useLayoutEffect(() => {
+        if (!isReading) return;
+        reading.isActive = true;
+        markSoon();
+        return () => {
+            clearTimeout(reading.timer);
+            Object.assign(reading, { isActive: false, timer: null });
+        };
+    }, [isReading, markSoon, reading]);
 
     const onSeen = useCallback(
-        (seq) => {
-            const current = seen.current;
-            current.seq = seq;
-            if (!current.isReading) return;
-            current.timer ??= setTimeout(() => {
-                current.timer = null;
-                if (current.seq) markRead(current.seq);
-            }, GLANCE_MS);
+        ({ seq, isAtLatest }) => {
+            reading.seq = seq;
+            if (!reading.isActive) return;
+            reading.isAtLatest = isAtLatest;
+            markSoon();
         },
-        [markRead]
+        [markSoon, reading]
     );
-
-    useEffect(() => {
-        const current = seen.current;
-        current.isReading = isReading;
-        onSeen(current.seq);
-        return () => {
-            clearTimeout(current.timer);
-            current.timer = null;
-        };
-    }, [isReading, onSeen]);
 
     const clearDivider = useCallback(() => setUnreadSeq(null), []);
     return { isLooking, unreadSeq, onSeen, clearDivider };

@@ -18,8 +18,7 @@ export const useRoomView = () => {
             openSearch: () => change({ search: '' }),
             showLatest: () => narrow({}),
             showWholeRoom: () => narrow(WHOLE_ROOM),
-            showInRoom: (target, { isLoaded } = {}) =>
-                change({ ...WHOLE_ROOM, target, ...(!isLoaded && { aroundSeq: target.seq }) }),
+            showInRoom: (target, aroundSeq) => change({ ...WHOLE_ROOM, target, aroundSeq }),
         };
     }, []);
 

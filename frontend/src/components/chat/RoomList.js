@@ -61,8 +61,11 @@ const RoomList = ({ room, view, readMark, handlers }) => {
     const follow = useCallback(
         ({ first, last, isAtEnd }) => {
             setAtTop(first === 0);
-            setAtBottom(isAtEnd && last >= rows.length - 2);
-            onSeen(isNarrowed ? 0 : findSeqAt(rows, last));
+            setAtBottom(isAtEnd);
+            onSeen({
+                seq: isNarrowed ? 0 : findSeqAt(rows, last),
+                isAtLatest: isAtEnd && !hasNewer,
+            });
             if (hasOlder && first < LOAD_WITHIN_ROWS) loadOlder();
             if (hasNewer && rows.length - last < LOAD_WITHIN_ROWS) loadNewer();
         },

@@ -49,15 +49,16 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     useLayoutEffect(() => {
         shown.current = {
             rows: isNarrowed ? [] : room.rows,
+            aroundSeq,
             isSearching: isNarrowed || search !== null,
         };
     });
 
     const goTo = useCallback(
-        (target) =>
-            moves.showInRoom(target, {
-                isLoaded: shown.current.rows.some(({ seq }) => seq === target.seq),
-            }),
+        (target) => {
+            const isLoaded = shown.current.rows.some(({ seq }) => seq === target.seq);
+            moves.showInRoom(target, isLoaded ? shown.current.aroundSeq : target.seq);
+        },
         [moves]
     );
     const readMark = useReadMark(

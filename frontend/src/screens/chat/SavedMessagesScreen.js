@@ -5,7 +5,6 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import FilterChips from '../../components/chat/FilterChips';
 import MessageMediaHost from '../../components/chat/MessageMediaHost';
 import MessageSheets from '../../components/chat/MessageSheets';
-import PageProgress from '../../components/chat/PageProgress';
 import SavedCard from '../../components/chat/SavedCard';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListStandIn from '../../components/common/ListStandIn';
@@ -18,7 +17,7 @@ import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
 const SavedMessagesScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const [filter, setFilter] = useState('all');
-    const { rows, isLoading, failure, hasMore, loadMore, reload } = useSavedRows(filter);
+    const { rows, isLoading, failure, reload } = useSavedRows(filter);
     const contentWidth = getContentWidth(useWindowDimensions().width);
     const sheets = useRef(null);
 
@@ -49,12 +48,6 @@ const SavedMessagesScreen = ({ navigation }) => {
                         <SavedCard row={item} contentWidth={contentWidth} handlers={handlers} />
                     )}
                     contentContainerStyle={styles.list}
-                    onEndReached={() => loadMore()}
-                    ListFooterComponent={
-                        hasMore && rows.length > 0 ? (
-                            <PageProgress hasFailed={Boolean(failure)} onRetry={loadMore} />
-                        ) : null
-                    }
                     ListEmptyComponent={
                         <ListStandIn
                             isLoading={isLoading}
