@@ -1,10 +1,14 @@
+import fs from 'node:fs/promises';
+
 import { draftPoll, joinRoom } from '../backend/tests/support/devices.js';
+import { upload } from '../backend/tests/support/uploads.js';
 
 import { chooseAction, chooseFilter, row, rows, write } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, openTab, text } from './support/steps.js';
 
 const path = '/app/chat';
+const VIDEO = new URL('../scripts/demo/example.mp4', import.meta.url);
 const status = (target, name) => target.getByRole('img', { name, exact: true });
 
 test('a text reaches a second member as it was written, under the sender’s current name', async ({
@@ -179,7 +183,8 @@ test('filters narrow the chat and the saved messages, and lead back to the room'
     }
     await write(page, 'My own text');
     await expect(page.getByRole('radio', { name: 'All' })).toBeChecked();
-    await other.send({ type: 'video', text: 'A clip', mediaUrl: (await uploadVideo(other)).url });
+    const video = await upload(other, await fs.readFile(VIDEO), { kind: 'video' });
+    await other.send({ type: 'video', text: 'A clip', mediaUrl: video.url });
     await other.send(draftPoll());
 
     const matches = {
