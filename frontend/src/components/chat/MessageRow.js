@@ -22,6 +22,16 @@ const REPLY_BACKDROP = (
     </View>
 );
 
+// On a voice note a sideways drag seeks.
+const SwipeToReply = ({ row, onReply, children }) =>
+    row.type === 'voice' ? (
+        children
+    ) : (
+        <SwipeTrack backdrop={REPLY_BACKDROP} onSwiped={() => onReply(row)}>
+            {children}
+        </SwipeTrack>
+    );
+
 /** One message in the room, with the markers above it. A result of a filter stands by itself. */
 const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubble }) => {
     const { t } = useTranslation();
@@ -65,7 +75,7 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
             {row.isBlocked ? (
                 <BlockedFold />
             ) : (
-                <SwipeTrack backdrop={REPLY_BACKDROP} onSwiped={() => handlers.reply(row)}>
+                <SwipeToReply row={row} onReply={handlers.reply}>
                     <View style={[styles.row, opensRun && styles.runOpener]}>
                         {jump && <JumpGlow jump={jump} />}
                         <MessagePress onLongPress={openActions}>{renderLine}</MessagePress>
@@ -77,7 +87,7 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                         )}
                         {row.localStatus === 'failed' && <SendFailure row={row} />}
                     </View>
-                </SwipeTrack>
+                </SwipeToReply>
             )}
         </View>
     );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import AttachmentTray from '../../components/chat/AttachmentTray';
-import KeyboardLift from '../../components/chat/KeyboardLift';
 import MessageMediaHost from '../../components/chat/MessageMediaHost';
 import MessageSheets from '../../components/chat/MessageSheets';
 import RoomComposer from '../../components/chat/RoomComposer';
@@ -11,6 +10,7 @@ import RoomHeading from '../../components/chat/RoomHeading';
 import RoomList from '../../components/chat/RoomList';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListStandIn from '../../components/common/ListStandIn';
+import AboveKeyboard from '../../components/ui/AboveKeyboard';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS, TABS } from '../../constants/screens';
 import { useReadMark } from '../../hooks/useReadMark';
@@ -103,8 +103,9 @@ const GeneralRoomScreen = ({ navigation, route }) => {
         };
     }, [clearDivider, draft, moves, navigation]);
 
+    // The heading is inside: AboveKeyboard measures itself from the top of the screen.
     return (
-        <KeyboardLift style={styles.screen}>
+        <AboveKeyboard style={styles.screen}>
             <AttachmentTray onSend={commands.sendAttachment}>
                 <RoomHeading
                     filter={filter}
@@ -135,7 +136,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                 />
             </AttachmentTray>
             <MessageSheets ref={sheets} onReply={handlers.reply} />
-        </KeyboardLift>
+        </AboveKeyboard>
     );
 };
 
