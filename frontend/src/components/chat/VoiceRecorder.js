@@ -51,7 +51,14 @@ const VoiceRecorder = ({ onSend, onActiveChange }) => {
         onTaken: recording.keep,
     });
 
-    useEffect(() => watchMicrophoneBlock(setBlock), []);
+    useEffect(
+        () =>
+            watchMicrophoneBlock((newBlock) => {
+                setBlock(newBlock);
+                if (!newBlock) setHint((old) => (REFUSALS.includes(old?.problem) ? null : old));
+            }),
+        []
+    );
     useEffect(() => void onActiveChange(isActive), [isActive, onActiveChange]);
     useEffect(() => {
         if (!hint) return;

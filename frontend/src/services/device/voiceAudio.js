@@ -21,11 +21,12 @@ const setAudioMode = ({ isRecording }) =>
         interruptionModeAndroid: InterruptionModeAndroid.DoNotMix,
     });
 
-/** Tells why the microphone can't be used (a failure's code), or null. It never prompts. */
+/** Tells why the microphone can't be used (a failure's code), or null once it can. No prompt. */
 export const watchMicrophoneBlock = (onChange) => {
     const check = async () => {
         const { granted, canAskAgain } = await Audio.getPermissionsAsync();
-        onChange(granted || canAskAgain ? null : 'microphone_denied');
+        if (granted) onChange(null);
+        else if (!canAskAgain) onChange('microphone_denied');
     };
     check();
     return watchForeground((isInFront) => isInFront && check());

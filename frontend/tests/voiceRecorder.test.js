@@ -1,0 +1,242 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Linking, Platform } from 'react-native';
+
+import { WAVEFORM } from '../../common/limits';
+import VoiceRecorder from '../src/components/chat/VoiceRecorder';
+import { dropScratchFile } from '../src/services/device/scratchFiles';
+import { selectNotice } from '../src/store/noticeSlice';
+import { Failure } from '../src/utils/failures';
+
+import { Audio, GRANTED, opened, resetAudio } from './support/fakeAudio';
+import { renderScreen } from './support/renderScreen';
+
+jest.mock('expo-av', () => require('./support/fakeAudio'));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 80_000 })) }));
+jest.mock('../src/services/device/scratchFiles');
+
+const UNDECIDED = { granted: false, canAskAgain: true };
+const DENIED = { granted: false, canAskAgain: false };
+const START = { pageX: 200, pageY: 700 };
+const WHY_DENIED = /Access to the microphone is off/;
+
+const appListeners = new Set();
+const onSend = jest.fn();
+let navigation;
+
+const Composer = (props) => {
+    navigation = props.navigation;
+    return <VoiceRecorder onSend={onSend} onActiveChange={() => {}} />;
+};
+
+const settle = (action) => act(async () => void action?.());
+const show = async (options) => {
+    const store = renderScreen(Composer, options);
+    await settle();
+    return store;
+};
+
+const control = (name) => screen.getByRole('button', { name });
+const microphone = () => control(/^(Record voice|Send recording|تسجيل صوتي)$/);
+const touch = (handler, { x = 0, y = 0 } = {}) => {
+    const nativeEvent = { pageX: START.pageX + x, pageY: START.pageY + y };
+    return settle(() => microphone().props[`onResponder${handler}`]({ nativeEvent }));
+};
+const hear = (seconds, metering = -20) =>
+    settle(() =>
+        opened.recordings
+            .at(-1)
+            .report({ isRecording: true, durationMillis: seconds * 1000, metering })
+    );
+const holdFor = async (seconds) => {
+    await touch('Grant');
+    await hear(seconds);
+};
+const moveApp = (state) =>
+    settle(() => {
+        AppState.currentState = state;
+        [...appListeners].forEach((listener) => listener(state));
+    });
+const leaveAndReturn = async () => {
+    const own = navigation;
+    await settle(() => own.push('UnderTest'));
+    await settle(() => own.popToTop());
+};
+const getSentDurations = () => onSend.mock.calls.map(([sent]) => sent.attachment.file.durationSec);
+const expectMicrophoneFree = () => {
+    expect(opened.recordings.filter(({ isOpen }) => isOpen)).toEqual([]);
+    expect(Audio.setAudioModeAsync.mock.lastCall[0].allowsRecordingIOS).toBe(false);
+};
+
+beforeEach(() => {
+    resetAudio();
+    onSend.mockReset();
+    dropScratchFile.mockClear();
+    AppState.currentState = 'active';
+    AppState.addEventListener = (_, listener) => {
+        appListeners.add(listener);
+        return { remove: () => appListeners.delete(listener) };
+    };
+});
+
+test('a hold records AAC, and letting go sends it with its duration and waveform', async () => {
+    await show();
+    await touch('Grant');
+    await hear(5, 0);
+    // A quarter of full scale, as each platform's meter states it.
+    await hear(9.949, 20 * (Platform.OS === 'android' ? Math.log : Math.log10)(0.25));
+    expect(screen.getByText('0:09')).toBeOnTheScreen();
+    await touch('Release');
+
+    const { attachment } = onSend.mock.lastCall[0];
+    expect(attachment.file).toMatchObject({ mimeType: 'audio/mp4', size: 80_000, durationSec: 10 });
+    const half = WAVEFORM.bars / 2;
+    expect(attachment.waveform).toEqual([...Array(half).fill(100), ...Array(half).fill(50)]);
+    expect(opened.recordings[0].options[Platform.OS].extension).toBe('.m4a');
+    expectMicrophoneFree();
+});
+
+test.each([
+    ['en', -1],
+    ['ar', 1],
+])('in %s, only a slide towards the start of the line cancels', async (language, start) => {
+    await show({ language });
+    await holdFor(2);
+    await touch('Move', { x: -150 * start });
+    await touch('Release');
+    await holdFor(3);
+    await touch('Move', { x: 150 * start });
+    await touch('Release');
+
+    expect(getSentDurations()).toEqual([2]);
+    expect(dropScratchFile.mock.lastCall[0].uri).toBe(opened.recordings[1].getURI());
+    expectMicrophoneFree();
+});
+
+test('a slide up locks, and the take can be heard before it is sent', async () => {
+    await show();
+    await holdFor(1);
+    await touch('Move', { y: -90 });
+    await touch('Release');
+    await hear(4);
+    await settle(() => fireEvent.press(control('Stop and listen')));
+    await settle(() => fireEvent.press(control('Play')));
+    expect(opened.sounds[0].source).toEqual({ uri: opened.recordings[0].getURI() });
+    expect(onSend).not.toHaveBeenCalled();
+
+    await touch('Grant');
+    await touch('Release');
+    expect(getSentDurations()).toEqual([4]);
+    expect(opened.sounds[0].unloadAsync).toHaveBeenCalled();
+});
+
+test('a screen reader starts and sends with no holding', async () => {
+    const activate = () =>
+        settle(() => fireEvent(microphone(), Platform.OS === 'ios' ? 'accessibilityTap' : 'click'));
+    await show();
+    await activate();
+    await hear(7);
+    await activate();
+    expect(getSentDurations()).toEqual([7]);
+});
+
+test('a 50 ms tap sends nothing, and the next recording works', async () => {
+    await show();
+    await holdFor(0.05);
+    opened.recordings[0].stopError = new Error('no valid audio data has been received');
+    await touch('Release');
+    expect(screen.getByText('Hold to record, release to send.')).toBeOnTheScreen();
+
+    await holdFor(2);
+    await touch('Release');
+    expect(getSentDurations()).toEqual([2]);
+});
+
+test('a release during the permission prompt sends nothing, and the next recording works', async () => {
+    let answer;
+    Audio.getPermissionsAsync.mockResolvedValue(UNDECIDED);
+    Audio.requestPermissionsAsync.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    await show();
+    await touch('Grant');
+    await moveApp('inactive');
+    await touch('Release');
+    expect(control('Record voice')).toBeEnabled();
+
+    Audio.getPermissionsAsync.mockResolvedValue(GRANTED);
+    await settle(() => answer(GRANTED));
+    expect(opened.recordings).toEqual([]);
+    await moveApp('active');
+    expectMicrophoneFree();
+
+    await holdFor(3);
+    await touch('Release');
+    expect(getSentDurations()).toEqual([3]);
+});
+
+test.each([
+    ['it reaches 5 minutes', () => hear(299.7), 300],
+    ['the app goes to the background', () => moveApp('background'), 20],
+    ['a call takes the microphone', () => settle(() => opened.recordings[0].report({})), 20],
+    ['the system takes the touch', () => touch('Terminate'), 20],
+    ['the screen is left', leaveAndReturn, 20],
+])('the take stops and is kept when %s', async (_, interrupt, seconds) => {
+    await show();
+    await holdFor(20);
+    await interrupt();
+    await touch('Release');
+    expectMicrophoneFree();
+    expect(onSend).not.toHaveBeenCalled();
+
+    await settle(() => fireEvent(control('Send recording'), 'click'));
+    expect(getSentDurations()).toEqual([seconds]);
+});
+
+test('a take that cannot be queued is kept, with the reason', async () => {
+    onSend.mockRejectedValueOnce(new Failure({ code: 'device_full' }));
+    const store = await show();
+    await holdFor(6);
+    await touch('Release');
+    expect(selectNotice(store.getState())).toMatch(/no room left/);
+    expect(screen.getByText('0:06')).toBeOnTheScreen();
+    expect(dropScratchFile).not.toHaveBeenCalled();
+});
+
+test('a denial disables the microphone and says why, until the settings allow it', async () => {
+    Audio.getPermissionsAsync.mockResolvedValue(UNDECIDED);
+    Audio.requestPermissionsAsync.mockResolvedValue(DENIED);
+    await show();
+    await touch('Grant');
+    await touch('Release');
+    expect(control('Record voice')).toBeDisabled();
+    expect(screen.getByText(WHY_DENIED)).toBeOnTheScreen();
+
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    fireEvent.press(control('Open settings'));
+    expect(openSettings).toHaveBeenCalled();
+    Audio.getPermissionsAsync.mockResolvedValue(GRANTED);
+    await moveApp('active');
+    expect(control('Record voice')).toBeEnabled();
+    expect(screen.queryByText(WHY_DENIED)).toBeNull();
+});
+
+test('an earlier denial disables it from the start, and a touch asks nothing', async () => {
+    Audio.getPermissionsAsync.mockResolvedValue(DENIED);
+    await show();
+    expect(control('Record voice')).toBeDisabled();
+    await touch('Grant');
+    await touch('Release');
+    expect(screen.getByText(WHY_DENIED)).toBeOnTheScreen();
+    expect(Audio.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a microphone that fails to open says so and can be tried again', async () => {
+    Audio.Recording.createAsync.mockRejectedValueOnce(new Error('Session activation failed'));
+    await show();
+    await touch('Grant');
+    await touch('Release');
+    expect(screen.getByText(/Another app may be using it/)).toBeOnTheScreen();
+    expectMicrophoneFree();
+
+    await holdFor(2);
+    await touch('Release');
+    expect(getSentDurations()).toEqual([2]);
+});
