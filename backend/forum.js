@@ -1,76 +1,47 @@
-// Puts a forum together. A process opens one forum at a time.
-import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import pLimit from 'p-limit';
 
-import { createApp } from './app.js';
-import { openDatabase } from './config/database.js';
 import { log } from './config/log.js';
-import { loadSecret } from './config/secret.js';
-import { settings } from './config/settings.js';
-import { offerSetupCode } from './services/editors.js';
-import { finishDeliveries } from './services/mailer.js';
-import { startMediaUpkeep } from './services/mediaUpkeep.js';
-import { startSockets } from './socket/index.js';
-import { formatUrl, listen } from './utils/listen.js';
-import OperatorError from './utils/OperatorError.js';
+import { startControl } from './control/listener.js';
+import { prepareDataDir } from './openForum.js';
+import { serveForum } from './serveForum.js';
+import { HOST_OPERATIONS } from './services/hostOperations.js';
+import { exitWithError } from './utils/exitWithError.js';
 
-const GRACE_MS = 3000;
-// Longer than a reverse proxy keeps an idle connection, so that it never reuses a closed one.
-const KEEP_ALIVE_MS = 125_000;
-// A 50 MB video on a slow phone line.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+/**
+ * Runs a forum with the settings that `readSettings` gave, and lets the CLI reach it.
+ * Gives `{ url, stop }`.
+ */
+export const startForum = async (settings) => {
+    // Starting, each of the CLI's operations and stopping never overlap.
+    const inTurn = pLimit(1);
+    let serving;
 
-/** Opens a forum's data without serving it. Gives `{ isNew, close }`. */
-export const openForum = async (chosen) => {
-    Object.assign(settings, chosen, { publicUrl: chosen.publicUrl ?? formatUrl(chosen) });
-    log.level = settings.logLevel;
-    try {
-        await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-        await loadSecret(settings.dataDir);
-    } catch (error) {
-        throw new OperatorError(`Cannot use DATA_DIR ${settings.dataDir}: ${error.message}`);
-    }
-    return openDatabase(settings);
-};
-
-// Requests that are under way get a moment to finish.
-const closeServer = async (server, stopSockets) => {
-    const closed = once(server.close(), 'close');
-    const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
-    const graceTimer = setTimeout(() => server.closeAllConnections(), GRACE_MS);
-    await stopSockets();
-    await closed;
-    clearInterval(idleTimer);
-    clearTimeout(graceTimer);
-};
-
-/** Serves a forum with the settings that `readSettings` gave. Gives `{ url, stop }`. */
-export const startForum = async (chosen) => {
-    const undoSteps = [];
-    const stop = async () => {
-        while (undoSteps.length) await undoSteps.pop()();
+    // Starting afresh leaves nothing in memory from before the restore.
+    const pause = async ({ report, left }) => {
+        log.info('Paused for a restore.');
+        await serving.stop();
+        report('paused');
+        await left;
+        serving = await serveForum({ ...settings, port: serving.port }).catch(exitWithError);
     };
 
+    await prepareDataDir(settings);
+    const stopControl = await startControl(settings.dataDir, (name, input, caller) =>
+        inTurn(() =>
+            name === 'pause' ? pause(caller) : HOST_OPERATIONS[name](input, caller.report)
+        )
+    );
+    const stop = () =>
+        inTurn(async () => {
+            await stopControl();
+            await serving?.stop();
+        });
+
     try {
-        const { isNew, close } = await openForum(chosen);
-        undoSteps.push(close, finishDeliveries, await startMediaUpkeep());
-
-        const server = createServer(
-            { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
-            createApp(settings)
-        );
-        const stopSockets = await startSockets(server);
-        undoSteps.push(() => closeServer(server, stopSockets));
-
-        log.info(`${isNew ? 'Created a new forum in' : 'Using the forum in'} ${settings.dataDir}`);
-        await offerSetupCode();
-        const url = await listen(server, settings);
-        settings.publicUrl = chosen.publicUrl ?? url;
-        log.info(`Youth Forum is running at ${url}`);
-        return { url, stop };
+        await inTurn(async () => (serving = await serveForum(settings)));
     } catch (error) {
         await stop();
         throw error;
     }
+    return { url: serving.url, stop };
 };

@@ -30,10 +30,15 @@ const connect = () =>
     });
 
 /** Connects and migrates. Gives `{ isNew, close }`. */
-export const openDatabase = async ({ databaseUrl, dataDir }) => {
+export const openDatabase = async ({ databaseUrl, dataDir }, migrations) => {
     const embedded = databaseUrl ? null : await claimEmbeddedDatabase(dataDir);
     pool = createPool(
-        embedded?.poolOptions ?? { connectionString: databaseUrl, connectionTimeoutMillis: 10_000 }
+        embedded?.poolOptions ?? {
+            connectionString: databaseUrl,
+            application_name: 'youth-forum',
+            keepAlive: true,
+            connectionTimeoutMillis: 10_000,
+        }
     );
     database = new Kysely({
         dialect: new PostgresDialect({ pool: { connect } }),
@@ -47,7 +52,7 @@ export const openDatabase = async ({ databaseUrl, dataDir }) => {
         await embedded?.release();
     };
     try {
-        return { ...(await migrate(database)), close };
+        return { ...(await migrate(database, migrations)), close };
     } catch (error) {
         await close();
         const name = embedded ? 'the embedded database' : 'the database at DATABASE_URL';

@@ -4,21 +4,35 @@ import { Migrator, sql } from 'kysely';
 
 const FOLDER = new URL('../migrations/', import.meta.url);
 
-const getMigrations = async () => {
-    const files = (await readdir(FOLDER)).filter((file) => file.endsWith('.sql'));
-    const run = (file) => async (db) =>
-        sql.raw(await readFile(new URL(file, FOLDER), 'utf8')).execute(db);
-    return Object.fromEntries(files.map((file) => [file.slice(0, -4), { up: run(file) }]));
-};
+export const listMigrations = async () =>
+    (await readdir(FOLDER))
+        .filter((file) => file.endsWith('.sql'))
+        .map((file) => file.slice(0, -4));
 
-/** Applies what is missing, in one transaction and under a lock. Says whether the forum is new. */
-export const migrate = async (db) => {
+const toMigration = (name) => ({
+    up: async (db) => sql.raw(await readFile(new URL(`${name}.sql`, FOLDER), 'utf8')).execute(db),
+});
+
+/**
+ * Applies the missing migrations, all of them or only those named, in one transaction and under a
+ * lock. Says whether the forum is new.
+ */
+export const migrate = async (db, only) => {
+    const names = only ?? (await listMigrations());
+    const migrations = Object.fromEntries(names.map((name) => [name, toMigration(name)]));
     const migrator = new Migrator({
         db,
-        provider: { getMigrations },
+        provider: { getMigrations: async () => migrations },
         allowUnorderedMigrations: true,
     });
     const { error, results } = await migrator.migrateToLatest();
+    if (error?.message.startsWith('corrupted migrations')) {
+        throw new Error(
+            only
+                ? 'it is newer than the backup. Restore into a new DATA_DIR or an empty database.'
+                : 'a newer release has used it. Update Youth Forum.'
+        );
+    }
     if (error) {
         const failed = results?.find(({ status }) => status === 'Error');
         if (failed) error.message = `${failed.migrationName}: ${error.message}`;

@@ -68,3 +68,6 @@ export const listUsers = (db, { q, cursor, limit }) =>
         .orderBy('id', 'desc')
         .limit(limit + 1)
         .execute();
+
+export const hasMembers = async (db) =>
+    Boolean(await db.selectFrom('members').select('id').limit(1).executeTakeFirst());

@@ -1,12 +1,11 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { open, readFile, rename, rm } from 'node:fs/promises';
+import { readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-import locks from 'fs-native-extensions';
-
+import { lockFile } from '../../utils/lockFile.js';
 import OperatorError from '../../utils/OperatorError.js';
 import { syncPath, syncTree } from '../../utils/syncTree.js';
 import { log } from '../log.js';
@@ -15,14 +14,6 @@ import EngineSocket from './EngineSocket.js';
 
 const POSTGRES_MAJOR = '19';
 const CREATE_CLUSTER = fileURLToPath(new URL('./createCluster.js', import.meta.url));
-
-// The kernel holds this lock, so it ends with the process, however that ends, and never before.
-const lockDataDir = async (dataDir) => {
-    const lock = await open(path.join(dataDir, 'database.lock'), 'a');
-    if (locks.tryLock(lock.fd)) return lock;
-    await lock.close();
-    throw new OperatorError(`Another server is already using ${dataDir}.`);
-};
 
 // Built aside and then renamed, so that an interrupted first start leaves no half-made database.
 const createCluster = async (folder) => {
@@ -47,7 +38,8 @@ const checkVersion = async (folder) => {
 /** Takes the embedded database for this process. Gives `pg`'s pool options, and how to let go. */
 export const claimEmbeddedDatabase = async (dataDir) => {
     const folder = path.join(dataDir, 'database');
-    const lock = await lockDataDir(dataDir);
+    const lock = await lockFile(`${folder}.lock`);
+    if (!lock) throw new OperatorError(`Another server is already using ${dataDir}.`);
     try {
         if (!existsSync(folder)) await createCluster(folder);
         await checkVersion(folder);

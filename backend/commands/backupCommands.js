@@ -1,0 +1,88 @@
+import { constants, existsSync, statSync } from 'node:fs';
+import { access, mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { listMigrations } from '../config/migrate.js';
+import { pauseServer } from '../control/caller.js';
+import { findRunningServers } from '../control/registry.js';
+import { openForum, prepareDataDir } from '../openForum.js';
+import { packFolder, unpackFile } from '../services/backup/archive.js';
+import { importForum, refuseToReplace } from '../services/backup/importForum.js';
+import { getWorkFolder } from '../services/backup/layout.js';
+import { lockFile } from '../utils/lockFile.js';
+import OperatorError from '../utils/OperatorError.js';
+
+import { printProgress } from './progress.js';
+import { checkForum, checkUser, runOperation } from './reachForum.js';
+
+const summarise = ({ tables, mediaFiles }) =>
+    `members: ${tables.members}, messages: ${tables.messages}, media files: ${mediaFiles}`;
+
+const inWorkFolder = async ({ dataDir }, work) => {
+    const lock = await lockFile(path.join(dataDir, 'backup.lock'));
+    if (!lock) throw new OperatorError('Another backup or restore is under way.');
+    const folder = getWorkFolder(dataDir);
+    const clear = () => rm(folder, { recursive: true, force: true, maxRetries: 3 });
+    try {
+        await clear();
+        await mkdir(folder, { mode: 0o700 });
+        return await work(folder);
+    } finally {
+        await clear();
+        await lock.close();
+    }
+};
+
+export const backUp = async (settings, file, { replace }) => {
+    checkForum(settings);
+    if (existsSync(file) && !replace) {
+        throw new OperatorError(`${file} already exists. Add --replace to write over it.`);
+    }
+    const destination = path.dirname(path.resolve(file));
+    await access(destination, constants.W_OK).catch(() => {
+        throw new OperatorError(`Cannot write in ${destination}.`);
+    });
+
+    await inWorkFolder(settings, async (folder) => {
+        const manifest = await runOperation(settings, 'exportForum', {}, printProgress);
+        await packFolder(folder, file, manifest, printProgress);
+        console.log(`Wrote ${path.resolve(file)} (${summarise(manifest)}).`);
+    });
+};
+
+const whilePaused = async (servers, work) => {
+    const resumes = [];
+    try {
+        for (const server of servers) resumes.push(await pauseServer(server));
+        await work();
+    } finally {
+        resumes.forEach((resume) => resume());
+    }
+};
+
+export const restore = async (settings, file, { replace }) => {
+    if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
+        throw new OperatorError(`There is no file ${file}.`);
+    }
+    // Asked again when the tables are written. Asking now spares a running forum a pause.
+    const servers = await findRunningServers(settings.dataDir);
+    if (!replace && servers.length && (await runOperation(settings, 'hasMembers', {}))) {
+        throw refuseToReplace();
+    }
+    await prepareDataDir(settings);
+    checkUser(settings);
+
+    await inWorkFolder(settings, async (folder) => {
+        const manifest = await unpackFile(file, folder, printProgress);
+        const known = await listMigrations();
+        if (!manifest.migrations.every((name) => known.includes(name))) {
+            throw new OperatorError(`${file} is from a newer release. Update Youth Forum first.`);
+        }
+        await whilePaused(servers, async () => {
+            // The tables take the backup's shape. The next start brings them up to date.
+            const { close } = await openForum(settings, manifest.migrations);
+            await importForum(folder, manifest, { replace, report: printProgress }).finally(close);
+        });
+        console.log(`Restored the forum of ${manifest.createdAt} (${summarise(manifest)}).`);
+    });
+};

@@ -1,0 +1,35 @@
+import { existsSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { SECRET_FILE } from '../config/secret.js';
+import { callServer } from '../control/caller.js';
+import { findRunningServers } from '../control/registry.js';
+import { openForum } from '../openForum.js';
+import { HOST_OPERATIONS } from '../services/hostOperations.js';
+import OperatorError from '../utils/OperatorError.js';
+
+/** Files that root made would keep the server's own user from starting the forum again. */
+export const checkUser = ({ dataDir }) => {
+    const owner = statSync(dataDir).uid;
+    if (process.getuid?.() === 0 && owner !== 0) {
+        throw new OperatorError(`Run this as the user who owns ${dataDir}, and not as root.`);
+    }
+};
+
+/** A mistyped DATA_DIR must not quietly become a new, empty forum. */
+export const checkForum = (settings) => {
+    if (!existsSync(path.join(settings.dataDir, SECRET_FILE))) {
+        throw new OperatorError(`There is no forum in ${settings.dataDir}. Check DATA_DIR.`);
+    }
+    checkUser(settings);
+};
+
+/** Runs one of the host's operations: in a running server if there is one, or else here. */
+export const runOperation = async (settings, name, input, report) => {
+    checkForum(settings);
+    const [server] = await findRunningServers(settings.dataDir);
+    if (server) return callServer(server, name, input, report);
+
+    const { close } = await openForum(settings);
+    return HOST_OPERATIONS[name](input, report).finally(close);
+};

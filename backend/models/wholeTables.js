@@ -1,0 +1,103 @@
+// Reads and writes every table by way of the catalogue, so that a new table needs nothing here.
+import { sql } from 'kysely';
+
+const ROWS_PER_FETCH = 2000;
+
+const select = async (db, query) => (await query.execute(db)).rows;
+
+export const listTables = async (db) => {
+    const rows = await select(
+        db,
+        sql`SELECT tablename AS name FROM pg_tables
+            WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%' ORDER BY tablename`
+    );
+    return rows.map(({ name }) => name);
+};
+
+export const listAppliedMigrations = async (db) =>
+    (await select(db, sql`SELECT name FROM kysely_migration ORDER BY name`)).map(
+        ({ name }) => name
+    );
+
+export const listSequences = (db) =>
+    select(
+        db,
+        sql`SELECT sequencename AS name, last_value AS value FROM pg_sequences
+            WHERE schemaname = 'public' AND last_value IS NOT NULL`
+    );
+
+/** Yields a table's rows in batches, each row as a line of JSON. */
+export async function* readRows(db, table) {
+    await sql`
+        DECLARE whole_table NO SCROLL CURSOR FOR
+        SELECT to_jsonb(source.*)::text AS line FROM ${sql.id(table)} AS source
+    `.execute(db);
+    for (;;) {
+        const rows = await select(db, sql`FETCH ${sql.lit(ROWS_PER_FETCH)} FROM whole_table`);
+        if (!rows.length) break;
+        yield rows.map(({ line }) => line);
+    }
+    await sql`CLOSE whole_table`.execute(db);
+}
+
+/** Gives the function that inserts a batch of `readRows`' lines into the table. */
+export const prepareInsert = async (db, table) => {
+    const stored = await select(
+        db,
+        sql`SELECT attname AS name FROM pg_attribute
+            WHERE attrelid = quote_ident(${table})::regclass
+                AND attnum > 0 AND NOT attisdropped AND attgenerated = ''`
+    );
+    const columns = sql.join(stored.map(({ name }) => sql.id(name)));
+    return (lines) =>
+        sql`
+            INSERT INTO ${sql.id(table)} (${columns}) OVERRIDING SYSTEM VALUE
+            SELECT ${columns}
+            FROM jsonb_populate_recordset(NULL::${sql.id(table)}, ${`[${lines.join()}]`}::jsonb)
+        `.execute(db);
+};
+
+/**
+ * Empties every table and has `fill()` write them, in any order and with no trigger firing.
+ * Foreign keys are checked at the end. Needs only the tables' owner, and no superuser.
+ */
+export const refillTables = async (db, fill) => {
+    const tables = await listTables(db);
+    const keys = await select(
+        db,
+        sql`SELECT relname AS "table", conname AS name, pg_get_constraintdef(key.oid) AS definition
+            FROM pg_constraint AS key JOIN pg_class ON pg_class.oid = conrelid
+            WHERE contype = 'f' AND connamespace = 'public'::regnamespace`
+    );
+    const alter = (table, change) => sql`ALTER TABLE ${sql.id(table)} ${change}`.execute(db);
+
+    for (const { table, name } of keys) await alter(table, sql`DROP CONSTRAINT ${sql.id(name)}`);
+    for (const table of tables) await alter(table, sql`DISABLE TRIGGER USER`);
+    await sql`TRUNCATE ${sql.join(tables.map((table) => sql.id(table)))}`.execute(db);
+
+    await fill();
+
+    for (const table of tables) await sql`ANALYZE ${sql.id(table)}`.execute(db);
+    for (const table of tables) await alter(table, sql`ENABLE TRIGGER USER`);
+    for (const { table, name, definition } of keys) {
+        await alter(table, sql`ADD CONSTRAINT ${sql.id(name)} ${sql.raw(definition)}`);
+    }
+};
+
+export const setSequence = (db, { name, value }) =>
+    sql`SELECT setval(quote_ident(${name}), ${value})`.execute(db);
+
+/** Tells devices that what they have cached of the room is no longer its history. */
+export const renewRoomEpoch = (db) =>
+    sql`UPDATE room_state SET epoch = gen_random_uuid()`.execute(db);
+
+/** Whether another process is connected under the same application name as this one. */
+export const hasOtherServers = async (db) => {
+    const rows = await select(
+        db,
+        sql`SELECT FROM pg_stat_activity
+            WHERE datname = current_database() AND pid <> pg_backend_pid()
+                AND application_name = current_setting('application_name')`
+    );
+    return rows.length > 0;
+};

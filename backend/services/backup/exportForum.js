@@ -1,0 +1,89 @@
+import { createWriteStream } from 'node:fs';
+import { copyFile, link, mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+
+import { getDatabase } from '../../config/database.js';
+import { SECRET_FILE } from '../../config/secret.js';
+import { settings } from '../../config/settings.js';
+import {
+    listAppliedMigrations,
+    listSequences,
+    listTables,
+    readRows,
+} from '../../models/wholeTables.js';
+
+import {
+    FORMAT,
+    getTableFile,
+    getWorkFolder,
+    listMedia,
+    MANIFEST,
+    MEDIA,
+    TABLES,
+} from './layout.js';
+
+// A hard link copies nothing, and keeps a file that a member deletes while the backup runs.
+const linkMedia = async (folder) => {
+    const linked = new Set(await listMedia(folder));
+    for (const name of await listMedia(settings.dataDir)) {
+        if (linked.has(name)) continue;
+        await link(path.join(settings.dataDir, MEDIA, name), path.join(folder, MEDIA, name)).catch(
+            (error) => {
+                if (error.code !== 'ENOENT') throw error;
+            }
+        );
+    }
+};
+
+const exportTable = async (db, table, folder, report) => {
+    let count = 0;
+    async function* readText() {
+        for await (const lines of readRows(db, table)) {
+            count += lines.length;
+            report({ step: `Exporting ${table}`, done: count, unit: 'rows' });
+            yield `${lines.join('\n')}\n`;
+        }
+    }
+    await pipeline(
+        readText,
+        createGzip({ level: 3 }),
+        createWriteStream(getTableFile(folder, table))
+    );
+    return count;
+};
+
+const exportTables = async (db, folder, report) => {
+    const migrations = await listAppliedMigrations(db);
+    const tables = {};
+    for (const table of await listTables(db)) {
+        tables[table] = await exportTable(db, table, folder, report);
+    }
+    return { migrations, tables, sequences: await listSequences(db) };
+};
+
+/** Fills the work folder with the forum as it stands at one instant. Gives the manifest. */
+export const exportForum = async (report) => {
+    const folder = getWorkFolder(settings.dataDir);
+    await mkdir(path.join(folder, TABLES), { recursive: true });
+    await mkdir(path.join(folder, MEDIA));
+
+    // Before and after: the snapshot may name files that arrive just ahead of it.
+    await linkMedia(folder);
+    const contents = await getDatabase()
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((db) => exportTables(db, folder, report));
+    await linkMedia(folder);
+
+    const manifest = {
+        format: FORMAT,
+        createdAt: new Date().toISOString(),
+        ...contents,
+        mediaFiles: (await listMedia(folder)).length,
+    };
+    await copyFile(path.join(settings.dataDir, SECRET_FILE), path.join(folder, SECRET_FILE));
+    await writeFile(path.join(folder, MANIFEST), JSON.stringify(manifest, null, 2));
+    return manifest;
+};

@@ -1,0 +1,90 @@
+import { createReadStream } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { createGunzip } from 'node:zlib';
+
+import { asServer } from '../../config/database.js';
+import { SECRET_FILE } from '../../config/secret.js';
+import { settings } from '../../config/settings.js';
+import { hasMembers } from '../../models/members.js';
+import {
+    hasOtherServers,
+    prepareInsert,
+    refillTables,
+    renewRoomEpoch,
+    setSequence,
+} from '../../models/wholeTables.js';
+import OperatorError from '../../utils/OperatorError.js';
+import { syncPath, syncTree } from '../../utils/syncTree.js';
+
+import { getTableFile, listMedia, MEDIA } from './layout.js';
+
+const BATCH_CHARACTERS = 1_000_000;
+
+export const refuseToReplace = () =>
+    new OperatorError('There is already a forum here. Add --replace to erase it and restore.');
+
+async function* readBatches(file) {
+    let batch = [];
+    let size = 0;
+    const input = createReadStream(file).compose(createGunzip());
+    for await (const line of createInterface({ input })) {
+        batch.push(line);
+        size += line.length;
+        if (size < BATCH_CHARACTERS) continue;
+        yield batch;
+        batch = [];
+        size = 0;
+    }
+    if (batch.length) yield batch;
+}
+
+const importTable = async (db, folder, [table, total], report) => {
+    const insert = await prepareInsert(db, table);
+    let done = 0;
+    for await (const lines of readBatches(getTableFile(folder, table))) {
+        await insert(lines);
+        done += lines.length;
+        report({ step: `Restoring ${table}`, done, total, unit: 'rows' });
+    }
+    if (done !== total) throw new OperatorError(`The backup lacks rows of ${table}.`);
+};
+
+const moveMediaIn = async (folder, names) => {
+    const media = path.join(settings.dataDir, MEDIA);
+    await mkdir(media, { recursive: true });
+    for (const name of names) await rename(path.join(folder, MEDIA, name), path.join(media, name));
+    await syncPath(media);
+};
+
+/**
+ * Makes the open forum the one in an unpacked backup. The tables change in one transaction, and
+ * nothing is deleted before it commits, so a failure leaves the forum as it was.
+ */
+export const importForum = async (folder, manifest, { replace, report }) => {
+    await syncTree(folder);
+    const incoming = new Set(await listMedia(folder));
+    const outgoing = (await listMedia(settings.dataDir)).filter((name) => !incoming.has(name));
+
+    await asServer(async (db) => {
+        if (!replace && (outgoing.length || (await hasMembers(db)))) throw refuseToReplace();
+        if (await hasOtherServers(db)) {
+            throw new OperatorError(
+                'A server on another host is using the database. Stop it first.'
+            );
+        }
+        await refillTables(db, async () => {
+            for (const entry of Object.entries(manifest.tables)) {
+                await importTable(db, folder, entry, report);
+            }
+        });
+        for (const sequence of manifest.sequences) await setSequence(db, sequence);
+        await renewRoomEpoch(db);
+        await moveMediaIn(folder, incoming);
+    });
+
+    await rename(path.join(folder, SECRET_FILE), path.join(settings.dataDir, SECRET_FILE));
+    for (const name of outgoing) await rm(path.join(settings.dataDir, MEDIA, name));
+    await syncPath(settings.dataDir);
+};
