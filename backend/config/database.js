@@ -37,6 +37,7 @@ export const openDatabase = async ({ databaseUrl, dataDir }, migrations) => {
             connectionString: databaseUrl,
             application_name: 'youth-forum',
             keepAlive: true,
+            keepAliveInitialDelayMillis: 10_000,
             connectionTimeoutMillis: 10_000,
         }
     );

@@ -1,3 +1,11 @@
+-- In any other encoding, Arabic would be refused or its length counted in bytes.
+DO $$
+BEGIN
+    IF getdatabaseencoding() <> 'UTF8' THEN
+        RAISE 'the database''s encoding is %, and must be UTF8', getdatabaseencoding();
+    END IF;
+END $$;
+
 -- Every member's request runs under this role, with `forum.member_id` saying whose it is.
 -- Roles belong to the whole cluster, so another forum may have made it, or be making it now.
 DO $$

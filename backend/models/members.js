@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { foldText } from '../../common/folding.js';
 import { toWesternDigits } from '../../common/text.js';
 
+import { fetchNewestFirst } from './newestFirst.js';
+
 const USER_COLUMNS = [
     'id',
     'email',
@@ -59,15 +61,12 @@ const matches = (q) => {
     )`;
 };
 
-/** Newest first, with one row more than `limit` if more follow. */
-export const listUsers = (db, { q, cursor, limit }) =>
-    selectUsers(db)
-        .$if(q !== null, (query) => query.where(matches(q)))
-        .$if(cursor !== null, (query) => query.where(sql`(created_at, id) < (${sql.join(cursor)})`))
-        .orderBy('createdAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
-        .execute();
+export const listUsers = (db, { q, ...page }) =>
+    fetchNewestFirst(
+        selectUsers(db).$if(q !== null, (query) => query.where(matches(q))),
+        ['createdAt', 'id'],
+        page
+    );
 
 export const hasMembers = async (db) =>
     Boolean(await db.selectFrom('members').select('id').limit(1).executeTakeFirst());

@@ -5,11 +5,14 @@ const ROWS_PER_FETCH = 2000;
 
 const select = async (db, query) => (await query.execute(db)).rows;
 
+/** Leaves out the migrator's own tables, and unlogged ones, which hold nothing that lasts. */
 export const listTables = async (db) => {
     const rows = await select(
         db,
-        sql`SELECT tablename AS name FROM pg_tables
-            WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%' ORDER BY tablename`
+        sql`SELECT relname AS name FROM pg_class
+            WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relpersistence = 'p'
+                AND relname NOT LIKE 'kysely%'
+            ORDER BY relname`
     );
     return rows.map(({ name }) => name);
 };
@@ -25,6 +28,11 @@ export const listSequences = (db) =>
         sql`SELECT sequencename AS name, last_value AS value FROM pg_sequences
             WHERE schemaname = 'public' AND last_value IS NOT NULL`
     );
+
+export const listMediaUrls = async (db) =>
+    (await db.selectFrom('media').select(['url', 'previewUrl']).execute())
+        .flatMap(Object.values)
+        .filter(Boolean);
 
 /** Yields a table's rows in batches, each row as a line of JSON. */
 export async function* readRows(db, table) {

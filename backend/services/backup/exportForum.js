@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { copyFile, link, mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, link, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -9,6 +9,7 @@ import { SECRET_FILE } from '../../config/secret.js';
 import { settings } from '../../config/settings.js';
 import {
     listAppliedMigrations,
+    listMediaUrls,
     listSequences,
     listTables,
     readRows,
@@ -37,6 +38,13 @@ const linkMedia = async (folder) => {
     }
 };
 
+const keepOnlyMedia = async (folder, urls) => {
+    const wanted = new Set(urls.map((url) => path.basename(url)));
+    for (const name of await listMedia(folder)) {
+        if (!wanted.has(name)) await rm(path.join(folder, MEDIA, name));
+    }
+};
+
 const exportTable = async (db, table, folder, report) => {
     let count = 0;
     async function* readText() {
@@ -60,7 +68,12 @@ const exportTables = async (db, folder, report) => {
     for (const table of await listTables(db)) {
         tables[table] = await exportTable(db, table, folder, report);
     }
-    return { migrations, tables, sequences: await listSequences(db) };
+    return {
+        migrations,
+        tables,
+        sequences: await listSequences(db),
+        urls: await listMediaUrls(db),
+    };
 };
 
 /** Fills the work folder with the forum as it stands at one instant. Gives the manifest. */
@@ -71,11 +84,12 @@ export const exportForum = async (report) => {
 
     // Before and after: the snapshot may name files that arrive just ahead of it.
     await linkMedia(folder);
-    const contents = await getDatabase()
+    const { urls, ...contents } = await getDatabase()
         .transaction()
         .setIsolationLevel('repeatable read')
         .execute((db) => exportTables(db, folder, report));
     await linkMedia(folder);
+    await keepOnlyMedia(folder, urls);
 
     const manifest = {
         format: FORMAT,

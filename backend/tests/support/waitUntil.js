@@ -1,12 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const PATIENCE_MS = 45_000;
-
-/** Resolves once `isMet()` gives something truthy. */
-export const waitUntil = async (isMet) => {
-    const deadline = Date.now() + PATIENCE_MS;
-    while (!(await isMet())) {
-        if (Date.now() > deadline) throw new Error(`Gave up waiting for ${isMet}`);
-        await sleep(20);
+/** Gives the first truthy result of `check`, which may throw until then. */
+export const waitUntil = async (check) => {
+    const deadline = Date.now() + 45_000;
+    let cause;
+    while (Date.now() < deadline) {
+        try {
+            const result = await check();
+            if (result) return result;
+        } catch (error) {
+            cause = error;
+        }
+        await sleep(25);
     }
+    throw new Error(`This never came true: ${check}`, { cause });
 };

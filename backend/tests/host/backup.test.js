@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import * as tar from 'tar';
+
+import { createClient } from '../support/clients.js';
+import { connectDevice, draftPoll, joinRoom, readHistory, uploadFile } from '../support/devices.js';
+import { runCli } from '../support/runCli.js';
+import { logIn, refresh } from '../support/signInSteps.js';
+import { spawnForum } from '../support/spawnForum.js';
+import { createStorage, createTempDir, removeDir } from '../support/storage.js';
+import { download, uploadPicture } from '../support/uploads.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const AWKWARD_TEXT = 'سطر "أول"\n\\n \u2028 \' $1 😀';
+
+// With TEST_DATABASE_URL the forum starts on PostgreSQL, moves to the embedded engine, and returns.
+let forum;
+let folder;
+let member;
+let picture;
+let backup;
+
+const succeed = async (...args) => {
+    const { code, stdout, stderr } = await runCli(...args);
+    expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
+    return stdout;
+};
+
+const fillForum = async () => {
+    const editor = await joinRoom(forum, {}, forum.addEditor);
+    member = await joinRoom(forum, { phone: '0501234567' });
+    picture = await uploadPicture(editor);
+    const post = (url, body) => editor.post(url).send(body).expect(201);
+    await post('/news', { title: 'Example', body: AWKWARD_TEXT, imageUrls: [picture.url] });
+    const { body: gathering } = await post('/gatherings', {
+        ...{ title: 'Example', topic: 'Example', placeName: 'Hall', lat: 0.1 + 0.2, lng: -9.2372 },
+        ...{ startsAt: '2030-01-01T18:00:00Z', endsAt: '2030-01-01T20:00:00Z' },
+    });
+    const reminder = { title: 'Example', repeat: 'weekly', timeZone: 'Africa/Cairo' };
+    await member
+        .put(`/reminders/${randomUUID()}`)
+        .send({ ...reminder, fireAt: gathering.startsAt, gatheringId: gathering.id })
+        .expect(200);
+    await member.patch('/account').send({ avatarUrl: (await uploadPicture(member)).url });
+
+    const { id: messageId, poll } = await editor.send(draftPoll());
+    await member.act('poll.vote', { messageId, optionIds: [poll.options[0].id] });
+    await member.act('message.react', { messageId, emoji: '👍' });
+    await member.act('message.save', { messageId });
+    await member.send({ text: AWKWARD_TEXT, replyToId: messageId });
+    const { url } = await uploadFile(member, 'محضر الاجتماع.pdf');
+    const attachment = await member.send({ type: 'file', mediaUrl: url });
+    await post('/reports', { messageId: attachment.id, reason: 'spam' });
+    await member.put(`/blocks/${editor.id}`).expect(204);
+};
+
+// Each table as its sorted rows, and each other file as its bytes.
+const readBackup = async (file) => {
+    const entries = {};
+    await tar.list({ file, onReadEntry: (entry) => (entries[entry.path] = entry.concat()) });
+    const contents = {};
+    for (const [name, bytes] of Object.entries(entries)) {
+        if (name === 'manifest.json' || name.includes('room_state')) continue;
+        contents[name] = name.endsWith('.gz')
+            ? gunzipSync(await bytes)
+                  .toString()
+                  .split('\n')
+                  .sort()
+            : (await bytes).toString('base64');
+    }
+    return contents;
+};
+
+beforeAll(async () => {
+    [forum, folder] = await Promise.all([spawnForum(), createTempDir()]);
+    await fillForum();
+    backup = path.join(folder, 'forum.tar.gz');
+    expect(await succeed(forum.env, 'backup', backup)).toMatch(/Exporting messages: 3 rows/);
+}, 120_000);
+
+afterAll(() => Promise.all([forum.dispose(), removeDir(folder)]));
+
+test('a backup is private, and is not written over unasked', async () => {
+    expect((await stat(backup)).mode & 0o077).toBe(0);
+    expect((await runCli(forum.env, 'backup', backup)).stderr).toMatch(/already exists/);
+    expect(await readdir(forum.dataDir)).not.toContain('backup.tmp');
+});
+
+test('a restore never replaces a forum unasked, nor with a damaged file', async () => {
+    const before = await readHistory(member);
+    expect((await runCli(forum.env, 'restore', backup)).stderr).toMatch(/Add --replace/);
+
+    const bytes = await readFile(backup);
+    const flipped = Buffer.from(bytes);
+    flipped[bytes.indexOf('Example minutes')] ^= 1;
+    const damaged = path.join(folder, 'damaged.tar.gz');
+    for (const content of [flipped, bytes.subarray(0, -2000), 'not a backup']) {
+        await writeFile(damaged, content);
+        expect(await runCli(forum.env, 'restore', '--replace', damaged)).toMatchObject({
+            code: 1,
+            stderr: `${damaged} is not a Youth Forum backup, or is damaged.\n`,
+        });
+    }
+    expect(await readHistory(member)).toEqual(before);
+});
+
+test('every row and file survives a move to an embedded forum', async () => {
+    const { env, dispose } = await createStorage(null);
+    const moved = path.join(folder, 'moved.tar.gz');
+    try {
+        await succeed(env, 'restore', backup);
+        expect((await runCli(env, 'restore', backup)).stderr).toMatch(/Add --replace/);
+        await succeed(env, 'backup', moved);
+    } finally {
+        await dispose();
+    }
+    expect(await readBackup(moved)).toEqual(await readBackup(backup));
+    backup = moved;
+}, 120_000);
+
+test('a running server goes back to the backup, with a new epoch, and carries on', async () => {
+    const before = await readHistory(member);
+    const newcomer = await forum.addMember();
+    const later = await uploadFile(member, 'later.txt');
+    await member.send({ type: 'file', mediaUrl: later.url });
+    const renewed = await refresh(forum, (await refresh(forum, member)).body);
+
+    await succeed(forum.env, 'restore', '--replace', backup);
+    await member.disconnected;
+    await waitUntil(() => forum.visitor.get('/health').expect(200));
+
+    const { body: tokens } = await refresh(forum, renewed.body).expect(200);
+    const after = await readHistory(createClient(forum.url, tokens.accessToken));
+    expect(after).toEqual({ ...before, epoch: after.epoch });
+    expect(after.epoch).not.toBe(before.epoch);
+    await logIn(forum, newcomer).expect(401);
+    expect((await download(member, picture.url)).body).toHaveLength(picture.fileSize);
+    expect(await readdir(path.join(forum.dataDir, 'media'))).not.toContain(
+        path.basename(later.url)
+    );
+
+    const device = await connectDevice(forum.url, tokens);
+    const { id, seq } = await device.send('After the restore');
+    expect(seq).toBe(4);
+    await device.hear('message.created', (message) => message.id === id);
+}, 120_000);
