@@ -1,4 +1,8 @@
+import { MB } from '../../common/limits.js';
+
 const MAX_WAITING_PACKETS = 2000;
+const MAX_UNSENT_BYTES = 4 * MB;
+const CLOSING_GRACE_MS = 1000;
 
 /** Sends all that waits for one device in one system call, instead of one call for each event. */
 export const corkWrites = (engine) => {
@@ -8,10 +12,19 @@ export const corkWrites = (engine) => {
 
 /** Drops the devices that have stopped reading. They catch up when they connect again. */
 export const dropStalledReaders = (engine) => {
-    for (const connection of Object.values(engine.clients)) {
+    for (const { request, writeBuffer } of Object.values(engine.clients)) {
+        const { socket } = request;
         // A polite close would itself wait behind all that is unread.
-        if (connection.writeBuffer.length > MAX_WAITING_PACKETS) {
-            connection.request.socket.destroy();
+        if (writeBuffer.length > MAX_WAITING_PACKETS || socket.writableLength > MAX_UNSENT_BYTES) {
+            socket.destroy();
         }
     }
+};
+
+/** Closes every socket, without waiting long for a device that has lost its network. */
+export const closeSockets = async (io) => {
+    const sockets = Object.values(io.engine.clients).map(({ request }) => request.socket);
+    const timer = setTimeout(() => sockets.forEach((socket) => socket.destroy()), CLOSING_GRACE_MS);
+    await io.close();
+    clearTimeout(timer);
 };

@@ -8,7 +8,7 @@ import { finishWrites } from '../services/room/writer.js';
 
 import { checkSignIn, joinChannels, recheckSignIns } from './admission.js';
 import { answerEvents } from './events.js';
-import { corkWrites, dropStalledReaders } from './flowControl.js';
+import { closeSockets, corkWrites, dropStalledReaders } from './flowControl.js';
 import { joinOtherServers } from './otherServers.js';
 import { createPacer } from './pacing.js';
 
@@ -64,7 +64,7 @@ export const startSockets = async (httpServer) => {
         for (const stop of stops) stop();
         await finishWrites();
         attachAnnouncer(undefined, undefined);
-        await io.close();
+        await closeSockets(io);
         await Promise.all([finishWrites(), feed.whenIdle()]);
     };
 };

@@ -88,3 +88,37 @@ export const readHistory = async (member, query = {}) =>
     (await member.get('/messages').query(query).expect(200)).body;
 
 export const countFrom = (first, length) => Array.from({ length }, (_, index) => first + index);
+
+/** All that changed after rev `since`, as a device catches up. */
+export const readChangedMessages = async (member, since = 0) => {
+    const { body } = await member.get('/messages/changes').query({ since }).expect(200);
+    return body.more
+        ? [...body.items, ...(await readChangedMessages(member, body.rev))]
+        : body.items;
+};
+
+/**
+ * Sends texts one after another until one is not accepted. Gives that draft, and calls
+ * `onSent(message)` for each of the others.
+ */
+const sendUntilCutOff = async (device, onSent) => {
+    for (;;) {
+        const draft = draftMessage('Part of a burst');
+        const answer =
+            device.socket.connected && (await device.ask('message.send', draft).catch(() => null));
+        if (!answer?.ok) return draft;
+        onSent(answer.message);
+    }
+};
+
+/** Keeps every device sending, and calls `cutOff` part-way. Gives `{ sent, unanswered }`. */
+export const interruptBurst = async (devices, cutOff) => {
+    const sent = [];
+    let interruption;
+    const onSent = (message) => {
+        if (sent.push(message) === 100) interruption = cutOff();
+    };
+    const unanswered = await Promise.all(devices.map((device) => sendUntilCutOff(device, onSent)));
+    await interruption;
+    return { sent, unanswered };
+};

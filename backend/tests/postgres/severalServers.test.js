@@ -1,0 +1,94 @@
+import {
+    connectDevice,
+    countFrom,
+    draftPoll,
+    interruptBurst,
+    joinRoom,
+    readChangedMessages,
+    readHistory,
+    uploadFile,
+} from '../support/devices.js';
+import { spawnForum } from '../support/spawnForum.js';
+
+let east;
+let west;
+let eastern;
+let western;
+
+beforeAll(async () => {
+    east = await spawnForum();
+    west = await spawnForum({ sharing: east });
+    eastern = await joinRoom(east, {}, east.addEditor);
+    western = await joinRoom(west);
+});
+
+afterAll(async () => {
+    await west.dispose();
+    await east.dispose();
+});
+
+const getRevs = (device) => device.getRoomEvents().map(({ payload }) => payload.rev);
+
+test('members on either server see one room in one order', async () => {
+    const { id: messageId, poll } = await eastern.send(draftPoll());
+    const chatter = async (member, round) => {
+        await member.send(round % 2 ? 'Short' : 'طويل '.repeat(800));
+        await member.act('poll.vote', { messageId, optionIds: [poll.options[round % 3].id] });
+        await member
+            .patch('/account')
+            .send({ displayName: `Example ${round}` })
+            .expect(200);
+    };
+    await Promise.all(countFrom(1, 30).flatMap((n) => [chatter(eastern, n), chatter(western, n)]));
+
+    const { rev } = await readHistory(western);
+    await Promise.all([eastern.reachRev(rev), western.reachRev(rev)]);
+    expect(getRevs(eastern)).toEqual(countFrom(1, rev));
+    const outline = (device) =>
+        device.getRoomEvents().map(({ event, payload }) => [event, payload.id, payload.rev]);
+    expect(outline(western)).toEqual(outline(eastern));
+});
+
+test('files, and events for one member, cross to the other server', async () => {
+    const { url } = await uploadFile(eastern, 'minutes.txt');
+    const { id: messageId } = await eastern.send({ type: 'file', mediaUrl: url });
+    await western.get(url).expect(200);
+
+    const otherDevice = await connectDevice(east.url, western);
+    await western.act('message.save', { messageId });
+    expect(await otherDevice.hear('saved.changed')).toEqual({ messageId, saved: true });
+    await western.post('/reports').send({ messageId, reason: 'spam' }).expect(201);
+    await eastern.hear('reports.changed');
+});
+
+test('a sign-out or a suspension on one server closes sockets on both', async () => {
+    const ends = [
+        ({ refreshToken }) => east.visitor.post('/auth/logout').send({ refreshToken }).expect(204),
+        ({ id }) => eastern.patch(`/members/${id}`).send({ suspended: true }).expect(200),
+    ];
+    for (const end of ends) {
+        const member = await joinRoom(west);
+        const otherDevice = await connectDevice(east.url, member);
+        await end(member);
+        expect(await member.disconnected).toBe('io server disconnect');
+        expect(await otherDevice.disconnected).toBe('io server disconnect');
+    }
+});
+
+test('when one dies, the other misses nothing and its members catch up there', async () => {
+    const { rev: since } = await readHistory(eastern);
+    const member = await east.addMember();
+    const devices = await Promise.all(countFrom(1, 10).map(() => connectDevice(west.url, member)));
+    const { sent, unanswered } = await interruptBurst(devices, west.kill);
+
+    const moved = await connectDevice(east.url, member);
+    for (const draft of unanswered) await moved.act('message.send', draft);
+    const caughtUp = await readChangedMessages(member, since);
+    expect(caughtUp.map(({ clientId }) => clientId).sort()).toEqual(
+        [...sent, ...unanswered].map(({ clientId }) => clientId).sort()
+    );
+
+    const { rev } = caughtUp.at(-1);
+    await eastern.reachRev(rev);
+    expect(getRevs(eastern)).toEqual(countFrom(1, rev));
+});

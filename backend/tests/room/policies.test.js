@@ -1,0 +1,119 @@
+// These run SQL as a member, past every controller.
+import { sql } from 'kysely';
+
+import { asMember } from '../../config/database.js';
+import { draftPoll, joinRoom, readHistory } from '../support/devices.js';
+import { useForum } from '../support/useForum.js';
+
+const forum = useForum();
+const members = {};
+let text;
+let poll;
+
+// The voter also reacts, saves, blocks and reports. The sender wrote what was reported.
+beforeAll(async () => {
+    const sender = await joinRoom(forum);
+    const voter = await joinRoom(forum);
+    const editor = await joinRoom(forum, {}, forum.addEditor);
+    Object.assign(members, { sender, voter, editor });
+
+    text = await sender.send('Example words');
+    poll = await sender.send(draftPoll());
+    await voter.act('poll.vote', { messageId: poll.id, optionIds: [poll.poll.options[0].id] });
+    await voter.act('message.react', { messageId: text.id, emoji: '👍' });
+    await voter.act('message.save', { messageId: text.id });
+    await voter.put(`/blocks/${sender.id}`).expect(204);
+    await voter.post('/reports').send({ messageId: text.id, reason: 'spam' }).expect(201);
+});
+
+const run = (name, statement) =>
+    asMember(members[name]?.id ?? '', (db) => sql.raw(statement).execute(db));
+const read = async (...args) => (await run(...args)).rows;
+const countChanged = async (...args) => Number((await run(...args)).numAffectedRows);
+
+const PRIVATE_TABLES = [
+    'poll_votes',
+    'message_reactions',
+    'saved_messages',
+    'blocks',
+    'read_marks',
+];
+
+test.each(PRIVATE_TABLES)('a row of %s is for its member alone, not for editors', async (table) => {
+    const query = `SELECT * FROM ${table} WHERE member_id = '${members.voter.id}'`;
+    expect(await read('voter', query)).toHaveLength(1);
+    expect(await read('sender', query)).toEqual([]);
+    expect(await read('editor', query)).toEqual([]);
+});
+
+test.each([
+    "UPDATE poll_votes SET option_ids = '{}'",
+    'UPDATE message_reactions SET emoji = NULL',
+    'DELETE FROM saved_messages',
+    'DELETE FROM blocks',
+])("%s leaves other members' rows alone", async (statement) => {
+    expect(await countChanged('editor', statement)).toBe(0);
+});
+
+test.each([
+    "INSERT INTO messages (client_id, type, text, sender_id) VALUES (gen_random_uuid(), 'text', 'x', gen_random_uuid())",
+    "INSERT INTO messages (client_id, type, text, seq) VALUES (gen_random_uuid(), 'text', 'x', 99)",
+    "UPDATE messages SET text = 'Other words'",
+    'UPDATE messages SET poll = NULL',
+    "UPDATE messages SET reactions = '[]'",
+    'DELETE FROM messages',
+    'UPDATE room_state SET rev = 0',
+    'DELETE FROM room_log',
+    "SELECT log_room_change('message.created', gen_random_uuid())",
+    "SELECT apply_room_changes('[]')",
+    'DELETE FROM poll_votes',
+    "INSERT INTO poll_votes (message_id, member_id, option_ids) SELECT id, sender_id, '{}' FROM messages",
+    'INSERT INTO saved_messages (message_id, member_id) SELECT id, sender_id FROM messages',
+    'SELECT reporter_id FROM reports',
+    'SELECT note FROM reports',
+    "INSERT INTO reports (message_id, reporter_id, reason) SELECT id, sender_id, 'spam' FROM messages",
+    'SELECT * FROM socket_io_attachments',
+])('not even an editor may %s', async (statement) => {
+    await expect(run('editor', statement)).rejects.toMatchObject({ code: '42501' });
+});
+
+test('nothing that the sender can read in the room names the voter', async () => {
+    for (const source of ['messages', 'message_details', 'room_log', 'open_reports']) {
+        const rows = await read('sender', `SELECT * FROM ${source}`);
+        expect(JSON.stringify(rows)).not.toContain(members.voter.id);
+    }
+});
+
+test('reports are for editors only', async () => {
+    for (const name of ['sender', 'voter']) {
+        expect(await read(name, 'SELECT id FROM reports')).toEqual([]);
+        expect(await read(name, 'SELECT * FROM open_reports')).toEqual([]);
+        expect(await countChanged(name, 'DELETE FROM reports')).toBe(0);
+    }
+    expect(await read('editor', 'SELECT * FROM open_reports')).toHaveLength(1);
+});
+
+test('with no member set, the room is empty', async () => {
+    const search = "SELECT unnest(find_matching_seqs('words', NULL, NULL, 0, 9, false, 9))";
+    expect(await read('voter', search)).toHaveLength(1);
+    expect(await read('nobody', search)).toEqual([]);
+    expect(await read('nobody', 'SELECT * FROM message_details')).toEqual([]);
+});
+
+test("the database itself keeps a poll's rules", async () => {
+    const ids = poll.poll.options.map(({ id }) => id);
+    await expect(run('voter', `UPDATE poll_votes SET option_ids = '{${ids}}'`)).rejects.toThrow(
+        'single_choice'
+    );
+});
+
+test('only the sender or an editor removes a message, and it is erased and logged', async () => {
+    const remove = `UPDATE messages SET deleted_at = now() WHERE id = '${text.id}'`;
+    expect(await countChanged('voter', remove)).toBe(0);
+    expect(await countChanged('sender', remove)).toBe(1);
+    expect(await countChanged('sender', remove.replace('now()', 'NULL'))).toBe(0);
+
+    expect((await readHistory(members.voter)).items.at(-1).text).toBeNull();
+    // Nobody announced this change: the server finds it in the log.
+    expect(await members.voter.hear('message.deleted')).toMatchObject({ id: text.id });
+});

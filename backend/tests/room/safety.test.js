@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+
+import { connectDevice, joinRoom, readHistory, uploadFile } from '../support/devices.js';
+import { useForum } from '../support/useForum.js';
+
+const forum = useForum();
+let sender;
+let reporter;
+let editor;
+
+beforeAll(async () => {
+    sender = await joinRoom(forum, { displayName: 'Example sender' });
+    reporter = await joinRoom(forum, { displayName: 'Example reporter' });
+    editor = await joinRoom(forum, {}, forum.addEditor);
+});
+
+const report = (member, messageId, details) =>
+    member.post('/reports').send({ messageId, reason: 'harassment', ...details });
+const readReports = async (member = editor) => (await member.get('/reports').expect(200)).body;
+const resolve = (id, action, member = editor) =>
+    member.post(`/reports/${id}/resolution`).send({ action });
+
+describe('reports', () => {
+    test('keep a copy, file included, for editors until they are resolved', async () => {
+        const { url } = await uploadFile(sender, 'evidence.txt');
+        const message = await sender.send({ type: 'file', mediaUrl: url, text: 'Unkind words' });
+        const filed = await Promise.all(
+            [1, 2].map(() => report(reporter, message.id, { note: 'Again' }))
+        );
+        expect(filed.map(({ status }) => status).sort()).toEqual([200, 201]);
+        await editor.hear('reports.changed');
+        await sender.act('message.delete', { messageId: message.id });
+
+        const { items, openCount } = await readReports();
+        expect(openCount).toBe(1);
+        expect(items).toMatchObject([
+            {
+                reason: 'harassment',
+                note: 'Again',
+                reporter: { id: reporter.id, displayName: 'Example reporter' },
+                message: {
+                    id: message.id,
+                    text: 'Unkind words',
+                    mediaUrl: url,
+                    senderId: sender.id,
+                    deletedAt: null,
+                },
+                messageRemoved: true,
+            },
+        ]);
+        await editor.get(url).expect(200);
+        await reporter.get(url).expect(404);
+        await sender.get(url).expect(404);
+        expect(sender.heard.map(({ event }) => event)).not.toContain('reports.changed');
+
+        await resolve(items[0].id, 'remove').expect(204);
+        await resolve(items[0].id, 'remove').expect(404);
+        await editor.get(url).expect(404);
+    });
+
+    test('dismissing settles one report, and removing settles all of that message', async () => {
+        const { id } = await sender.send('Disputed');
+        for (const member of [reporter, editor, await forum.addMember()]) {
+            await report(member, id).expect(201);
+        }
+        const { items } = await readReports();
+
+        await resolve(items[0].id, 'dismiss').expect(204);
+        expect((await readReports()).openCount).toBe(2);
+        expect((await readHistory(sender)).items[0].text).toBe('Disputed');
+
+        await resolve(items[1].id, 'remove').expect(204);
+        expect(await readReports()).toEqual({ items: [], nextCursor: null, openCount: 0 });
+        await sender.hear('message.deleted', (payload) => payload.id === id);
+    });
+
+    test('an editor who is reported does not learn by whom', async () => {
+        const { id } = await editor.send('From an editor');
+        await report(reporter, id, { note: 'It was aimed at me' }).expect(201);
+
+        const [own] = (await readReports()).items;
+        expect(own).toMatchObject({ reporter: null, note: null });
+        expect((await readReports(await forum.addEditor())).items[0].reporter.id).toBe(reporter.id);
+        await resolve(own.id, 'dismiss').expect(204);
+    });
+
+    test('outlast the accounts of both sides', async () => {
+        const [author, witness] = [await joinRoom(forum), await forum.addMember()];
+        await report(witness, (await author.send('Parting words')).id).expect(201);
+        for (const { password, delete: erase } of [author, witness]) {
+            await erase('/account').send({ password }).expect(204);
+        }
+        expect((await readReports()).items).toMatchObject([
+            { reporter: null, message: { text: 'Parting words', sender: null } },
+        ]);
+    });
+
+    test('need a message that stands, and an editor to read or resolve them', async () => {
+        const { id } = await sender.send('Soon gone');
+        await report(reporter, id, { reason: 'boring' }).expect(400);
+        await report(reporter, randomUUID()).expect(404);
+        await sender.act('message.delete', { messageId: id });
+        expect((await report(reporter, id).expect(409)).body.error.reason).toBe('message_removed');
+
+        await reporter.get('/reports').expect(403);
+        await resolve((await readReports()).items[0].id, 'dismiss', reporter).expect(403);
+    });
+});
+
+describe('blocks', () => {
+    const readBlocks = async (member) => (await member.get('/blocks').expect(200)).body.items;
+
+    test("are the blocker's alone, and keep those messages out of the unread count", async () => {
+        const blocker = await joinRoom(forum);
+        await sender.send('Unwanted');
+        await blocker.put(`/blocks/${sender.id}`).expect(204);
+        await blocker.put(`/blocks/${sender.id}`).expect(204);
+
+        await blocker.hear('blocks.changed');
+        expect(await readBlocks(blocker)).toEqual([
+            { id: sender.id, displayName: 'Example sender', avatarUrl: null },
+        ]);
+        expect(await readBlocks(sender)).toEqual([]);
+        expect((await readHistory(blocker)).unreadCount).toBe(0);
+
+        await blocker.delete(`/blocks/${sender.id}`).expect(204);
+        expect(await readBlocks(blocker)).toEqual([]);
+        expect((await readHistory(blocker)).unreadCount).toBe(1);
+    });
+
+    test('need another member', async () => {
+        await reporter.put(`/blocks/${reporter.id}`).expect(400);
+        await reporter.put(`/blocks/${randomUUID()}`).expect(404);
+    });
+});
+
+describe('an open socket', () => {
+    const setMembership = ({ id }, change) =>
+        editor.patch(`/members/${id}`).send(change).expect(200);
+
+    test('closes on suspension, and opens again once the member is restored', async () => {
+        const member = await joinRoom(forum);
+        await setMembership(member, { suspended: true });
+        expect(await member.disconnected).toBe('io server disconnect');
+        await expect(connectDevice(forum.url, member)).rejects.toMatchObject({
+            data: { code: 'suspended' },
+        });
+
+        await setMembership(member, { suspended: false });
+        const device = await connectDevice(forum.url, member);
+        expect((await device.send('Back')).senderId).toBe(member.id);
+    });
+
+    test("closes on sign-out, while the member's other sign-ins stay", async () => {
+        const member = await joinRoom(forum);
+        const { email, password, refreshToken } = member;
+        const { body } = await forum.visitor.post('/auth/login').send({ email, password });
+        const otherDevice = await connectDevice(forum.url, body);
+
+        await forum.visitor.post('/auth/logout').send({ refreshToken }).expect(204);
+        expect(await member.disconnected).toBe('io server disconnect');
+        expect((await otherDevice.send('Still here')).senderId).toBe(member.id);
+    });
+
+    test("gains and loses an editor's rights at once", async () => {
+        const member = await joinRoom(forum);
+        const [first, second] = [await sender.send('One'), await sender.send('Two')];
+
+        await setMembership(member, { role: 'editor' });
+        await member.act('message.delete', { messageId: first.id });
+        await setMembership(member, { role: 'member' });
+        const refused = await member.ask('message.delete', { messageId: second.id });
+        expect(refused.error.code).toBe('forbidden');
+    });
+});
