@@ -93,6 +93,9 @@ beforeAll(async () => {
     member.socket.close();
 });
 
+// Or the calls after one that signed the editor out would all pass by being refused at the door.
+afterEach(() => editor.get('/members').expect(200));
+
 const send = (route, { params, query = {}, body, headers = {} }) => {
     const [method, pattern] = route.split(' ');
     const path = pattern.replace(/:(\w+)/g, (_match, name) => encode(params[name]));
