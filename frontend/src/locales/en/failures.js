@@ -11,6 +11,8 @@ export default {
     conflict: 'This clashes with a change made elsewhere.',
     rate_limited: 'Too many tries. Wait a little, then try again.',
     unsupported: 'This file is empty, damaged or of a kind that the forum can’t use.',
+    empty_file: 'This file is empty.',
+    too_many_pixels: 'This picture has too many pixels. Choose a smaller copy.',
     too_large: 'This is too large to send.',
     too_large_image: 'A picture can be at most {{maxMb}} MB.',
     too_large_video: 'A video can be at most {{maxMb}} MB.',
