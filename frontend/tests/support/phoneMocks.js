@@ -16,6 +16,21 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default
 );
 
+// Metro takes this from source. In the built copy, Babel does not find its worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
+
+// Neither has a stand-in for its Android half.
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: () => {} },
+}));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
+    startActivity: async () => ({}),
+}));
+
 jest.mock('expo-crypto', () => ({
     getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));

@@ -10,16 +10,17 @@ import WrittenText from '../ui/WrittenText';
 import CancelledTag from './CancelledTag';
 import FactLine from './FactLine';
 
-/** The date badge, title, time and place. `children` sit at the end. */
+const UNBROKEN_DASH = '\u00A0–\u2060\u00A0';
+
+/** The date badge, title, time and place. `children` sit at the title's end. */
 const GatheringHeading = ({ gathering, children }) => {
     const { t } = useTranslation();
     const dates = useDates();
     const { title, startsAt, endsAt, placeName, status } = gathering;
     const isCancelled = status === 'cancelled';
-    const span = t('gatherings.span', {
-        start: dates.dayAndTime(startsAt),
-        end: isSameDay(startsAt, endsAt) ? dates.time(endsAt) : dates.dayAndTime(endsAt),
-    });
+    const span = isSameDay(startsAt, endsAt)
+        ? `${dates.dayAndTime(startsAt)}${UNBROKEN_DASH}${dates.time(endsAt)}`
+        : `${dates.dayAndTime(startsAt)} – ${dates.dayAndTime(endsAt)}`;
 
     return (
         <View style={styles.heading}>
@@ -38,11 +39,18 @@ const GatheringHeading = ({ gathering, children }) => {
             </View>
             <View style={styles.facts}>
                 {isCancelled && <CancelledTag />}
-                <WrittenText role="heading" variant="subtitle" text={title} />
+                <View style={styles.titleRow}>
+                    <WrittenText
+                        role="heading"
+                        variant="subtitle"
+                        text={title}
+                        style={styles.title}
+                    />
+                    {children}
+                </View>
                 <FactLine icon="clock-outline" text={span} />
                 <FactLine icon="map-marker-outline" text={placeName} />
             </View>
-            {children}
         </View>
     );
 };

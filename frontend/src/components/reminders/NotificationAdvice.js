@@ -42,7 +42,11 @@ const NotificationAdvice = () => {
         const canTurnOn = !isBlocked && permission !== 'unsupported';
         const reason = isBlocked && !openNotificationSettings ? 'blockedInBrowser' : permission;
         return (
-            <Callout look="warning" icon="bell-off-outline" text={t('reminders.notificationsOff')}>
+            <Callout
+                look="warning"
+                icon="bell-off-outline"
+                text={<AppText variant="label">{t('reminders.notificationsOff')}</AppText>}
+            >
                 <AppText variant="small">
                     {t([`reminders.offBecause.${reason}`, 'reminders.offBecause.switchedOff'])}
                 </AppText>

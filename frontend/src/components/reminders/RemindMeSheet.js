@@ -21,6 +21,7 @@ import Callout from '../ui/Callout';
 import MenuRow from '../ui/MenuRow';
 
 const LEAD_MINUTES = { quarterHour: 15, hour: 60, day: 24 * 60 };
+const SUGGESTED_LEAD_MINUTES = 30;
 const FIELDS = { fireAt: chain(instant, laterThanNow) };
 
 const toReminder = ({ id, title, startsAt }, fireAt) => ({
@@ -75,7 +76,7 @@ const RemindMeSheet = ({ gathering, onSet, onClose }) => {
     };
 
     const customise = () => {
-        form.reset();
+        form.reset({ fireAt: getLeadTime(gathering.startsAt, SUGGESTED_LEAD_MINUTES) });
         setCustom(true);
     };
 

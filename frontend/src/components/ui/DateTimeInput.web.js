@@ -3,9 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { instant } from '../../../../common/rules';
-import { useDirection } from '../../hooks/useDirection';
+import { useDates } from '../../hooks/useDates';
 import { BROWSER_INPUT } from '../../styles/components/ui/DateTimeInputStyles';
 import { styles } from '../../styles/components/ui/OutlinedInputStyles';
+
+import LabelledField from './LabelledField';
 
 // Not null, or an optional field would take a half-typed time for none.
 const UNFINISHED = 'unfinished';
@@ -17,7 +19,7 @@ const readInput = ({ value, validity }) => {
 
 const DateTimeInput = ({ label, value = null, isInvalid, onChange }) => {
     const input = useRef(null);
-    const direction = useDirection();
+    const dates = useDates();
     const [isFocused, setFocused] = useState(false);
 
     // Writing to the input while the member types would reset the part that they are in.
@@ -31,24 +33,29 @@ const DateTimeInput = ({ label, value = null, isInvalid, onChange }) => {
         if (typed !== value) onChange(typed);
     };
 
+    // The browser orders day and month by its own language, so the choice is also spelled out.
     return (
-        <View style={[styles.outline, isFocused && styles.focused, isInvalid && styles.invalid]}>
-            <input
-                ref={input}
-                type="datetime-local"
-                min="1000-01-01T00:00"
-                max="2999-12-31T00:00"
-                aria-label={label}
-                aria-invalid={isInvalid}
-                onChange={report}
-                onFocus={() => setFocused(true)}
-                onBlur={() => {
-                    setFocused(false);
-                    report();
-                }}
-                style={{ ...BROWSER_INPUT, direction }}
-            />
-        </View>
+        <LabelledField hint={!isInvalid && !instant(value).problem && dates.dayAndTime(value)}>
+            <View
+                style={[styles.outline, isFocused && styles.focused, isInvalid && styles.invalid]}
+            >
+                <input
+                    ref={input}
+                    type="datetime-local"
+                    min="1000-01-01T00:00"
+                    max="2999-12-31T00:00"
+                    aria-label={label}
+                    aria-invalid={isInvalid}
+                    onChange={report}
+                    onFocus={() => setFocused(true)}
+                    onBlur={() => {
+                        setFocused(false);
+                        report();
+                    }}
+                    style={BROWSER_INPUT}
+                />
+            </View>
+        </LabelledField>
     );
 };
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListStandIn from '../../components/common/ListStandIn';
@@ -13,21 +13,26 @@ import AddButton from '../../components/ui/AddButton';
 import { SCREENS } from '../../constants/screens';
 import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
+import { selectConnectionStatus } from '../../store/connectionSlice';
 import {
     selectReminderFailure,
     selectReminderRecords,
     selectReminders,
 } from '../../store/reminders/remindersSlice';
+import { retryNow } from '../../store/serverJob';
 import { styles } from '../../styles/screens/reminders/ReminderListScreenStyles';
 import { groupReminders } from '../../utils/reminderSections';
 
 const ReminderListScreen = ({ navigation }) => {
     const { t } = useTranslation();
+    const dispatch = useDispatch();
     const dates = useDates();
     const now = useNow();
     const reminders = useSelector(selectReminders);
     const hasSynced = Boolean(useSelector(selectReminderRecords)?.synced);
-    const failure = useSelector(selectReminderFailure);
+    const isUnreachable = useSelector(selectConnectionStatus) === 'unreachable';
+    const failure =
+        useSelector(selectReminderFailure) ?? (isUnreachable ? { code: 'unreachable' } : null);
     const sections = useMemo(() => groupReminders(reminders, now), [reminders, now]);
 
     return (
@@ -48,6 +53,7 @@ const ReminderListScreen = ({ navigation }) => {
                     <ListStandIn
                         isLoading={!hasSynced && !failure}
                         failure={hasSynced ? null : failure}
+                        onRetry={() => dispatch(retryNow())}
                         icon="bell-outline"
                         title={t('reminders.none')}
                         help={t('reminders.noneHelp')}

@@ -1,19 +1,14 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
-import { onServerEvent } from '../../services/forumSocket';
-import { coalesce } from '../../utils/coalesce';
-import { stopAll } from '../watching';
+import { startServerJob } from '../serverJob';
 
 import { gatheringsSlice, trimForCache } from './gatheringsSlice';
-import { refreshGatherings } from './gatheringThunks';
+import { loadGatherings } from './gatheringThunks';
 import { listenForPush } from './pushTask';
 
-const keepGatheringsFresh = (store) => {
-    const refresh = coalesce(() => store.dispatch(refreshGatherings()));
-    return stopAll([
-        onServerEvent('connect', refresh),
-        onServerEvent(RECEIVED_EVENTS.gatheringChanged, refresh),
-    ]);
-};
+const keepGatheringsFresh = (store) =>
+    startServerJob(store, () => store.dispatch(loadGatherings()), [
+        RECEIVED_EVENTS.gatheringChanged,
+    ]).stop;
 
 export const gatheringsFeature = {
     slices: [gatheringsSlice],

@@ -1,25 +1,19 @@
 import i18n from '../../locales/i18n';
 import { putDeviceToken } from '../../services/api/deviceTokenService';
-import { onServerEvent } from '../../services/forumSocket';
 import { createLocalPushService } from '../../services/pushService';
 import { describeCancellation, describeFullTime } from '../../utils/gatheringTexts';
 import { selectAccountId } from '../accountSlice';
 import { notifyNow } from '../reminders/notificationThunks';
+import { startServerJob } from '../serverJob';
 import { stopAll } from '../watching';
 
 export const listenForPush = (store) => {
     const push = createLocalPushService(selectAccountId(store.getState()));
     let isRegistered = false;
 
-    // A failure is made good on the next connection.
     const register = async () => {
-        isRegistered ||= await push
-            .register()
-            .then(putDeviceToken)
-            .then(
-                () => true,
-                () => false
-            );
+        if (!isRegistered) await putDeviceToken(await push.register());
+        isRegistered = true;
     };
 
     const announce = ({ gathering }) =>
@@ -31,5 +25,5 @@ export const listenForPush = (store) => {
             })
         );
 
-    return stopAll([onServerEvent('connect', register), push.onMessage(announce)]);
+    return stopAll([startServerJob(store, register).stop, push.onMessage(announce)]);
 };

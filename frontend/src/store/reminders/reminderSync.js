@@ -2,17 +2,19 @@ import { RECEIVED_EVENTS } from '../../../../common/events';
 import { destroyReminder, fetchReminders, putReminder } from '../../services/api/reminderService';
 import { watchOtherTabs, withTabLock } from '../../services/device/otherTabs';
 import { onServerEvent } from '../../services/forumSocket';
-import { coalesce } from '../../utils/coalesce';
-import { isTransient } from '../../utils/failures';
 import { selectAccountId } from '../accountSlice';
-import { selectHasNetwork } from '../connectionSlice';
+import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
 import { getRecordPrefix, readRecords, removeRecord, writeRecord } from './reminderRecords';
-import { selectReminders, selectUnsentReminderCount, syncEnded } from './remindersSlice';
+import { selectReminderRecords, selectReminders, syncFailed } from './remindersSlice';
 import { mirrorRecords } from './reminderThunks';
 
-const RETRY_PAUSE_MS = 15_000;
+// As one text, which stays the same until the unsent changes differ.
+const selectUnsentIds = (state) => {
+    const { added = [], deleted = [] } = selectReminderRecords(state) ?? {};
+    return [...added, ...deleted].map(({ kind, id }) => kind + id).join();
+};
 
 /** Says whether the change is done with. A refused reminder stays, and works, on this device. */
 const sendChange = async ({ kind, id, reminder }) => {
@@ -45,33 +47,30 @@ export const keepRemindersSynced = (store) => {
     const prefix = getRecordPrefix(accountId);
     const mirror = () => store.dispatch(mirrorRecords(accountId));
     let isOpen = true;
-    let retry = null;
 
-    const sync = coalesce(async () => {
-        clearTimeout(retry);
-        if (!isOpen || !selectHasNetwork(store.getState())) return;
-        const failure = await withTabLock(prefix, () => exchange(accountId, () => isOpen)).catch(
-            (error) => error
-        );
-        if (!isOpen) return;
-        if (failure && isTransient(failure)) retry = setTimeout(sync, RETRY_PAUSE_MS);
-        store.dispatch(syncEnded(failure ?? null));
+    const sync = async () => {
+        try {
+            await withTabLock(prefix, () => exchange(accountId, () => isOpen));
+        } catch (failure) {
+            if (isOpen) store.dispatch(syncFailed(failure));
+            throw failure;
+        }
         await mirror();
-    });
+    };
+    const { request, stop } = startServerJob(store, sync, [RECEIVED_EVENTS.remindersChanged]);
 
     const followGathering = ({ id }) =>
-        selectReminders(store.getState()).some(({ gatheringId }) => gatheringId === id) && sync();
+        selectReminders(store.getState()).some(({ gatheringId }) => gatheringId === id) &&
+        request();
 
-    mirror().then(sync);
+    mirror();
     return stopAll([
-        onServerEvent('connect', sync),
-        onServerEvent(RECEIVED_EVENTS.remindersChanged, sync),
+        stop,
         onServerEvent(RECEIVED_EVENTS.gatheringChanged, followGathering),
-        watchState(store, selectUnsentReminderCount, (count, before) => count > before && sync()),
+        watchState(store, selectUnsentIds, (ids) => ids && request()),
         watchOtherTabs(prefix, mirror),
         () => {
             isOpen = false;
-            clearTimeout(retry);
         },
     ]);
 };

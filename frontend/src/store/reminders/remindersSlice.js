@@ -12,7 +12,7 @@ export const remindersSlice = createSlice({
         recordsRead: (state, { payload }) => {
             state.records = payload;
         },
-        syncEnded: (state, { payload: failure }) => {
+        syncFailed: (state, { payload: failure }) => {
             state.failure = failure;
         },
         permissionRead: (state, { payload }) => {
@@ -33,7 +33,7 @@ export const remindersSlice = createSlice({
     },
 });
 
-export const { recordsRead, syncEnded, permissionRead, alarmTipChanged } = remindersSlice.actions;
+export const { recordsRead, syncFailed, permissionRead, alarmTipChanged } = remindersSlice.actions;
 export const {
     selectReminderRecords,
     selectReminderFailure,

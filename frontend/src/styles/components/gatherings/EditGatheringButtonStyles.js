@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    button: { margin: -spacing.sm, marginStart: -12 },
+    button: { marginVertical: -spacing.sm, marginEnd: -spacing.sm },
 });

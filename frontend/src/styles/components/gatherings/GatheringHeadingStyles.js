@@ -14,5 +14,12 @@ export const styles = StyleSheet.create({
     },
     cancelledBadge: { backgroundColor: colors.textMuted },
     month: { marginTop: -spacing.xs, textTransform: 'uppercase' },
+    titleRow: {
+        alignSelf: 'stretch',
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        justifyContent: 'space-between',
+    },
+    title: { flexShrink: 1 },
     facts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -1,0 +1,43 @@
+// Stands in for expo-notifications, with the permission answers that each system gives.
+import { Platform } from 'react-native';
+
+export const system = {};
+
+export const resetSystem = () =>
+    Object.assign(system, {
+        permission: {
+            status: Platform.OS === 'ios' ? 'undetermined' : 'denied',
+            canAskAgain: true,
+        },
+        answer: 'granted',
+        askCount: 0,
+        failure: null,
+        channels: {},
+        scheduled: new Map(),
+        shown: [],
+    });
+
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
+
+export const setNotificationHandler = (handler) => Object.assign(system, handler);
+export const setNotificationChannelAsync = async (id, channel) => {
+    system.channels[id] = channel;
+};
+
+export const getPermissionsAsync = async () => system.permission;
+export const requestPermissionsAsync = async () => {
+    system.askCount += 1;
+    system.permission = { status: system.answer, canAskAgain: Platform.OS === 'android' };
+};
+
+export const scheduleNotificationAsync = async (request) => {
+    if (system.failure) throw system.failure;
+    if (request.trigger.type) system.scheduled.set(request.identifier, request);
+    else system.shown.push(request.content);
+};
+export const getAllScheduledNotificationsAsync = async () => [...system.scheduled.values()];
+export const cancelScheduledNotificationAsync = async (id) => system.scheduled.delete(id);
+export const dismissAllNotificationsAsync = async () => {
+    system.shown = [];
+};
