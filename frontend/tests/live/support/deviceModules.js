@@ -64,7 +64,8 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
     replace('services/device/randomId', { createRandomId: randomUUID });
     replace('services/device/serverAddress', { SERVER_URL: run.cable.url });
 
-    // These are built on the phone's notifications, and have no part in the chat.
+    // These need more of the phone, and have no part in the chat.
+    replace('store/news/newsFeature', { newsFeature: {} });
     replace('store/gatherings/gatheringsFeature', { gatheringsFeature: {} });
     replace('store/reminders/remindersFeature', { remindersFeature: {} });
 };
