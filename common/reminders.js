@@ -4,15 +4,23 @@ const WEEK_MS = 7 * DAY_MS;
 const clocks = new Map();
 
 // Only plain numeric parts are asked of Intl: Hermes lacks the offset names that zone libraries read.
-const getClock = (timeZone) => {
-    if (!clocks.has(timeZone)) {
-        const parts = ['year', 'month', 'day', 'hour', 'minute', 'second'];
-        const numeric = Object.fromEntries(parts.map((part) => [part, 'numeric']));
-        clocks.set(
-            timeZone,
-            new Intl.DateTimeFormat('en-US', { ...numeric, hour12: false, timeZone })
-        );
+const PARTS = ['year', 'month', 'day', 'hour', 'minute', 'second'];
+const CLOCK_FORMAT = {
+    ...Object.fromEntries(PARTS.map((part) => [part, 'numeric'])),
+    hour12: false,
+};
+
+const createClock = (timeZone) => {
+    try {
+        return new Intl.DateTimeFormat('en-US', { ...CLOCK_FORMAT, timeZone });
+    } catch {
+        // An old phone may not know a zone's newer name. Its own zone is the best guess.
+        return new Intl.DateTimeFormat('en-US', CLOCK_FORMAT);
     }
+};
+
+const getClock = (timeZone) => {
+    if (!clocks.has(timeZone)) clocks.set(timeZone, createClock(timeZone));
     return clocks.get(timeZone);
 };
 

@@ -86,7 +86,7 @@ test('a gathering’s reminder fires an hour before, moves with it and says when
     await expect(page.getByText(/You’re offline/).last()).toBeVisible();
     await editor.patch(`/gatherings/${id}`).send({ status: 'cancelled' });
     await page.context().setOffline(false);
-    await expect(text(page, 'Cancelled')).toBeVisible();
+    await expect(deleteButton(page, 'Open debate').locator('..')).toContainText('Cancelled');
     await expect.poll(() => getNotified(page)).toEqual(['Open debate', 'Cancelled: Open debate']);
 
     await jumpTo(page, moved - HOUR);

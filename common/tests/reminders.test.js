@@ -62,6 +62,12 @@ test('a weekly reminder is not due before its first date', () => {
     expect(next(weekly('2027-01-21T16:00Z'), '2027-01-01T00:00Z')).toBe('2027-01-21T16:00:00.000Z');
 });
 
+test('a zone that the device does not know still repeats', () => {
+    expect(next(weekly('2027-01-02T16:00Z', 'Europe/Renamed'), '2027-01-03T00:00Z')).toBe(
+        '2027-01-09T16:00:00.000Z'
+    );
+});
+
 test('weekly reminders leave room for a distant single one, and a past one takes none', () => {
     const distant = { fireAt: '2029-01-01T00:00Z', repeat: 'none' };
     const past = { fireAt: '2026-01-01T00:00Z', repeat: 'none' };
