@@ -18,7 +18,7 @@ test('a text reaches a second member as it was written, under the sender’s cur
     const writer = await openApp({
         as: await forum.addMember({ displayName: 'Example writer' }),
         path,
-        permissions: ['clipboard-read', 'clipboard-write'],
+        permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
     });
     const reader = await openApp({ as: await forum.addMember(), path, locale: 'ar' });
     const message = field(writer, 'Message');

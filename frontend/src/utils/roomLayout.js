@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 const RUN_GAP_MS = 5 * 60_000;
+const FEW_EMOJI = /^(?:\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F|\u200D){1,6}$/u;
 
 export const opensDay = (row, previous) =>
     !previous || !isSameDay(row.createdAt, previous.createdAt);
@@ -22,5 +23,7 @@ export const findRowIndex = (rows, seq) => rows.findIndex((row) => row.seq >= se
 /** The newest sent message at or before `index`: unsent ones have no `seq`. */
 export const findSeqAt = (rows, index) =>
     rows.findLast((row, at) => at <= index && row.seq)?.seq ?? 0;
+
+export const isJustEmoji = (text) => FEW_EMOJI.test(text);
 
 export const getSenderName = (t, { sender }) => sender?.displayName ?? t('common.formerMember');

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -6,15 +5,12 @@ import {
     PICTURE_PADDING,
     styles,
 } from '../../styles/components/chat/MessageBubbleStyles';
-import { isolate } from '../../utils/bidi';
-import { getSenderName } from '../../utils/roomLayout';
-import AppText from '../ui/AppText';
 
 import MessageContent from './MessageContent';
 import MessageStamp from './MessageStamp';
+import SenderName from './SenderName';
 
 const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handlers }) => {
-    const { t } = useTranslation();
     const { isOwn, deletedAt } = row;
     const isOnNavy = isOwn && !deletedAt;
     const hasPicture = !deletedAt && (row.type === 'image' || row.type === 'video');
@@ -31,11 +27,7 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
                 { maxWidth: bubbleWidth },
             ]}
         >
-            {opensRun && !isOwn && (
-                <AppText variant="label" tone="primary" numberOfLines={1} style={inset}>
-                    {isolate(getSenderName(t, row))}
-                </AppText>
-            )}
+            {opensRun && !isOwn && <SenderName message={row} tone="primary" style={inset} />}
             <MessageContent
                 row={row}
                 isOnNavy={isOnNavy}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/chat/MessageBubbleStyles';
+import { isJustEmoji } from '../../utils/roomLayout';
 import LinkedText from '../common/LinkedText';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
@@ -58,7 +59,7 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }
                     highlight={highlight}
                     tone={isOnNavy ? 'inverse' : 'normal'}
                     onLinkLongPress={openActions}
-                    style={textStyle}
+                    style={[textStyle, type === 'text' && isJustEmoji(text) && styles.emoji]}
                 />
             ) : null}
         </>

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { colors } from '../../constants/theme';
 import { styles } from '../../styles/components/chat/MessageQuoteStyles';
-import { isolate } from '../../utils/bidi';
 import { displayFileName } from '../../utils/fileNames';
-import { getSenderName } from '../../utils/roomLayout';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import WrittenText from '../ui/WrittenText';
+
+import SenderName from './SenderName';
 
 const summarise = (t, { deletedAt, isBlocked, type, text }) => {
     if (deletedAt) return { icon: 'cancel', words: t('chat.removed') };
@@ -25,10 +25,14 @@ const MessageQuote = ({ quote, title, isOnNavy, style }) => {
     const { icon, words } = summarise(t, quote);
     return (
         <View style={[styles.quote, isOnNavy && styles.onNavy, style]}>
-            {!quote.isBlocked && (
-                <AppText variant="label" tone={isOnNavy ? 'inverse' : 'primary'} numberOfLines={1}>
-                    {title ?? isolate(getSenderName(t, quote))}
+            {title ? (
+                <AppText variant="label" tone="primary" numberOfLines={1}>
+                    {title}
                 </AppText>
+            ) : (
+                !quote.isBlocked && (
+                    <SenderName message={quote} tone={isOnNavy ? 'inverse' : 'primary'} />
+                )
             )}
             <View style={styles.line}>
                 {icon && (

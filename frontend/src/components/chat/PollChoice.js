@@ -4,10 +4,10 @@ import { Pressable, View } from 'react-native';
 import { getVotePercentage } from '../../../../common/polls';
 import { colors } from '../../constants/theme';
 import { styles } from '../../styles/components/chat/PollStyles';
-import { isolate } from '../../utils/bidi';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import Tappable from '../ui/Tappable';
+import WrittenText from '../ui/WrittenText';
 
 const ICONS = {
     radio: ['circle-outline', 'check-circle'],
@@ -42,9 +42,11 @@ const PollChoice = ({ poll, option, isOnNavy, onVote, onLongPress }) => {
             />
             <View style={styles.result}>
                 <View style={styles.labels}>
-                    <AppText tone={isOnNavy ? 'inverse' : 'normal'} style={styles.label}>
-                        {isolate(option.label)}
-                    </AppText>
+                    <WrittenText
+                        text={option.label}
+                        tone={isOnNavy ? 'inverse' : 'normal'}
+                        style={styles.label}
+                    />
                     <AppText variant="caption" tone={isOnNavy ? 'inverseMuted' : 'muted'}>
                         {t('chat.poll.result', { votes, percentage })}
                     </AppText>

@@ -82,6 +82,7 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
                     aria-hidden={isRecording}
                     style={[
                         styles.field,
+                        hasText && styles.written,
                         hasFocus && styles.focused,
                         isRecording && styles.covered,
                     ]}

@@ -6,8 +6,6 @@ import { useDates } from '../../hooks/useDates';
 import { useRoomActions } from '../../hooks/useRoomActions';
 import { AVATAR_SIZE } from '../../styles/components/chat/MessageRowStyles';
 import { styles } from '../../styles/components/chat/SavedCardStyles';
-import { isolate } from '../../utils/bidi';
-import { getSenderName } from '../../utils/roomLayout';
 import PersonAvatar from '../common/PersonAvatar';
 import SwipeToRemove from '../common/SwipeToRemove';
 import AppText from '../ui/AppText';
@@ -16,6 +14,7 @@ import Tappable from '../ui/Tappable';
 
 import MessageContent from './MessageContent';
 import { BlockedFold } from './RoomMarkers';
+import SenderName from './SenderName';
 
 const SavedCard = ({ row, contentWidth, handlers }) => {
     const { t } = useTranslation();
@@ -35,9 +34,7 @@ const SavedCard = ({ row, contentWidth, handlers }) => {
                     <View style={styles.byline}>
                         <PersonAvatar person={row.sender} size={AVATAR_SIZE} />
                         <View style={styles.names}>
-                            <AppText variant="label" numberOfLines={1}>
-                                {isolate(getSenderName(t, row))}
-                            </AppText>
+                            <SenderName message={row} />
                             <AppText variant="caption" tone="muted">
                                 {dates.dayAndTime(row.createdAt)}
                             </AppText>

@@ -24,6 +24,8 @@ export const styles = StyleSheet.create({
     ownOpener: { borderTopEndRadius: radii.xs },
     pictured: { paddingHorizontal: PICTURE_PADDING, paddingTop: PICTURE_PADDING },
     inset: { paddingHorizontal: BUBBLE_PADDING - PICTURE_PADDING },
+    name: { alignSelf: 'flex-start', maxWidth: '100%' },
+    emoji: { fontSize: 40, lineHeight: 52 },
     removedLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     removedText: { flexShrink: 1 },
     stamp: {

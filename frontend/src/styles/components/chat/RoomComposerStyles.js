@@ -22,6 +22,7 @@ export const styles = StyleSheet.create({
         boxShadow: `0 0 0 1px ${colors.border}`,
     },
     focused: { boxShadow: `0 0 0 1px ${colors.primary}` },
+    written: { paddingEnd: 12 },
     covered: { opacity: 0 },
     input: {
         flex: 1,
@@ -30,8 +31,7 @@ export const styles = StyleSheet.create({
         maxHeight: 132,
         paddingTop: 11,
         paddingBottom: 11,
-        paddingStart: 2,
-        paddingEnd: 12,
+        paddingHorizontal: 2,
         fontSize: fontSizes.md,
         lineHeight: 22,
         color: colors.text,
