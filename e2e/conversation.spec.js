@@ -149,7 +149,7 @@ test('members search, reply and react, and a quote leads to its original however
         await expect(text(phone, 'The Town Hall in آسفي')).toBeInViewport();
         await author.act('message.delete', { messageId: original.id });
         await expect(row(desk, 'I will be there')).toContainText('Message removed');
-        await button(phone, 'Go to the latest').tap();
+        await phone.getByRole('button', { name: /Go to the latest|new message/ }).tap();
     });
 
     await test.step('a swipe replies, and a phone’s Enter starts a new line', async () => {

@@ -13,6 +13,8 @@ import { Failure } from '../src/utils/failures';
 import { examplePoll, exampleRoom, NEIGHBOUR } from './support/exampleRoom';
 import { EDITOR, MEMBER, renderScreen } from './support/renderScreen';
 
+jest.mock('expo-av', () => require('./support/fakeAudio'));
+jest.mock('expo-video', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('../src/hooks/useRoomActions');
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

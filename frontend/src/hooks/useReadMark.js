@@ -12,7 +12,7 @@ import {
 
 import { useRoomActions } from './useRoomActions';
 
-// A message that only flashes past has not been read.
+// A message counts as read once it has been on the screen at both ends of a glance.
 const GLANCE_MS = 300;
 
 // While a catch-up is on its way, nobody knows yet where the unread messages start.
@@ -46,10 +46,15 @@ export const useReadMark = (onUnread) => {
     }, [isCaughtUp, isLooking, onUnread, reading, store]);
 
     const markSoon = useCallback(() => {
-        reading.timer ??= setTimeout(() => {
-            reading.timer = null;
-            markRead(reading.seq);
-        }, GLANCE_MS);
+        const glance = () => {
+            const { seq } = reading;
+            reading.timer = setTimeout(() => {
+                reading.timer = null;
+                markRead(Math.min(seq, reading.seq));
+                if (reading.seq > seq) glance();
+            }, GLANCE_MS);
+        };
+        if (!reading.timer) glance();
     }, [markRead, reading]);
 
     useLayoutEffect(() => {
@@ -63,7 +68,7 @@ export const useReadMark = (onUnread) => {
     }, [isReading, markSoon, reading]);
 
     const onSeen = useCallback(
-        ({ seq, isAtLatest }) => {
+        ({ seq, isAtLatest = reading.isAtLatest }) => {
             reading.seq = seq;
             if (!reading.isActive) return;
             reading.isAtLatest = isAtLatest;

@@ -5,7 +5,10 @@ import { spacing } from '../../constants/theme';
 import { browserStyles } from '../../styles/components/chat/MessageScrollerStyles';
 
 const END_SLACK = 48;
-const TYPICAL_HEIGHTS = { text: 84, voice: 110, file: 110, image: 280, video: 280, poll: 300 };
+const TYPICAL_HEIGHTS = { text: 76, voice: 110, file: 110, image: 280, video: 280, poll: 300 };
+
+const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
+const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);
 
 // FlashList shifts when a browser prepends a page, and an inverted list reverses the keys, text
 // selection and a screen reader's order. This one keeps the rows in the page in reading order.
@@ -25,7 +28,8 @@ const MessageScroller = ({
         count: rows.length,
         getScrollElement: () => scroller.current,
         getItemKey: useCallback((index) => rows[index].key, [rows]),
-        estimateSize: (index) => TYPICAL_HEIGHTS[rows[index].type],
+        estimateSize: (index) => estimateHeight(rows[index]),
+        initialOffset: () => sumHeights(rows.slice(0, targetIndex)),
         anchorTo: 'end',
         followOnAppend: follows,
         scrollEndThreshold: END_SLACK,
@@ -39,6 +43,20 @@ const MessageScroller = ({
         if (targetIndex < 0) list.scrollToEnd();
         else list.scrollToIndex(targetIndex, { align: target.isJump ? 'center' : 'start' });
     }, [list, target, targetIndex]);
+
+    // The latest message stays in view when the keyboard or the composer takes some of the room.
+    useEffect(() => {
+        const element = scroller.current;
+        let height = element.clientHeight;
+        const observer = new ResizeObserver(() => {
+            const wasAtEnd = element.scrollHeight - element.scrollTop - height < END_SLACK;
+            const hasShrunk = element.clientHeight < height;
+            height = element.clientHeight;
+            if (wasAtEnd && hasShrunk) element.scrollTop = element.scrollHeight;
+        });
+        observer.observe(element);
+        return () => observer.disconnect();
+    }, []);
 
     const items = list.getVirtualItems();
     const { startIndex: first, endIndex: last } = list.range ?? {};

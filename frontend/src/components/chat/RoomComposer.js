@@ -80,6 +80,7 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
             <View style={styles.row}>
                 <View
                     aria-hidden={isRecording}
+                    inert={isRecording}
                     style={[
                         styles.field,
                         hasText && styles.written,

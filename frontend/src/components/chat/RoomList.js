@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -71,6 +71,8 @@ const RoomList = ({ room, view, readMark, handlers }) => {
         },
         [hasNewer, hasOlder, isNarrowed, loadNewer, loadOlder, onSeen, rows]
     );
+
+    useEffect(() => () => onSeen({ seq: 0 }), [onSeen]);
 
     const wantsOlder = hasOlder && isAtTop;
     return (
