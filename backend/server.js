@@ -10,6 +10,9 @@ const stopRequested = new Promise((resolve) => {
 // One stray failure must not take the room away from everyone else.
 process.on('unhandledRejection', (error) => log.error(error?.stack ?? error));
 
+// Nor must a log that cannot be written, on a full disk or down a closed pipe.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+
 try {
     const forum = await startForum(loadSettings());
     await stopRequested;

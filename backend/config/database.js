@@ -48,7 +48,7 @@ export const openDatabase = async ({ databaseUrl, dataDir }, migrations) => {
 
     const stopHousekeeping = embedded && startHousekeeping(database);
     const close = async () => {
-        stopHousekeeping?.();
+        await stopHousekeeping?.();
         await pool.end();
         await embedded?.release();
     };

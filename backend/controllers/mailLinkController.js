@@ -1,6 +1,7 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { asServer, getDatabase } from '../config/database.js';
 import { settings } from '../config/settings.js';
+import { forgiveSignInGuesses } from '../middleware/rateLimits.js';
 import { findCredentials, updateMember } from '../models/members.js';
 import { deleteSignInsOf } from '../models/signIns.js';
 import { announceToMember, disconnectMember } from '../services/announcer.js';
@@ -34,13 +35,14 @@ export const requestPasswordReset = async (req, res) => {
 // Whoever holds the link
 export const confirmPasswordReset = async (req, res) => {
     const passwordHash = await hashPassword(req.input.password);
-    const memberId = await asServer(async (db) => {
-        const link = await redeemMailLink(db, RESET_PASSWORD, req.input.token);
-        await updateMember(db, link.memberId, { passwordHash });
-        await deleteSignInsOf(db, link.memberId);
-        return link.memberId;
+    const { id, email } = await asServer(async (db) => {
+        const { memberId } = await redeemMailLink(db, RESET_PASSWORD, req.input.token);
+        const user = await updateMember(db, memberId, { passwordHash });
+        await deleteSignInsOf(db, memberId);
+        return user;
     });
-    disconnectMember(memberId);
+    disconnectMember(id);
+    forgiveSignInGuesses(email, req);
     res.status(204).end();
 };
 

@@ -46,12 +46,26 @@ export const limitRegistrations = createLimiter({ minutes: 10, limit: 300, by: b
 
 export const limitLinkRequests = createLimiter({ minutes: 10, limit: 300, by: byAddress });
 
+const withAddress = (email, req) => `${email} ${byAddress(req)}`;
+
 // The narrowest limit is by both, so that one stranger cannot lock a member out everywhere.
+const guessesFromHere = createGuessLimiter({
+    limit: 10,
+    by: (req) => withAddress(byEmail(req), req),
+});
+const guessesFromAnywhere = createGuessLimiter({ limit: 50, by: byEmail });
+
 export const limitSignInGuesses = [
-    createGuessLimiter({ limit: 10, by: (req) => `${byEmail(req)} ${byAddress(req)}` }),
-    createGuessLimiter({ limit: 50, by: byEmail }),
+    guessesFromHere,
+    guessesFromAnywhere,
     createGuessLimiter({ limit: 500, by: byAddress }),
 ];
+
+/** Someone who forgot their password has usually spent their guesses before they reset it. */
+export const forgiveSignInGuesses = (email, req) => {
+    guessesFromHere.resetKey(withAddress(email, req));
+    guessesFromAnywhere.resetKey(email);
+};
 
 export const limitPasswordGuesses = createGuessLimiter({ limit: 10, by: byMember });
 

@@ -77,14 +77,23 @@ export const refillTables = async (db, fill) => {
             FROM pg_constraint AS key JOIN pg_class ON pg_class.oid = conrelid
             WHERE contype = 'f' AND connamespace = 'public'::regnamespace`
     );
+    // Building an index once is several times faster than keeping it up row by row.
+    const indexes = await select(
+        db,
+        sql`SELECT indexname AS name, indexdef AS definition FROM pg_indexes
+            WHERE schemaname = 'public' AND tablename = ANY (${tables})
+                AND indexname NOT IN (SELECT conname FROM pg_constraint)`
+    );
     const alter = (table, change) => sql`ALTER TABLE ${sql.id(table)} ${change}`.execute(db);
 
     for (const { table, name } of keys) await alter(table, sql`DROP CONSTRAINT ${sql.id(name)}`);
+    for (const { name } of indexes) await sql`DROP INDEX ${sql.id(name)}`.execute(db);
     for (const table of tables) await alter(table, sql`DISABLE TRIGGER USER`);
     await sql`TRUNCATE ${sql.join(tables.map((table) => sql.id(table)))}`.execute(db);
 
     await fill();
 
+    for (const { definition } of indexes) await sql.raw(definition).execute(db);
     for (const table of tables) await sql`ANALYZE ${sql.id(table)}`.execute(db);
     for (const table of tables) await alter(table, sql`ENABLE TRIGGER USER`);
     for (const { table, name, definition } of keys) {

@@ -18,10 +18,16 @@ export const tidyDatabase = async (db) => {
     await sql`CHECKPOINT`.execute(db);
 };
 
+/** Gives the function that stops it, once any round that is under way has ended. */
 export const startHousekeeping = (db) => {
-    const timer = setInterval(
-        () => tidyDatabase(db).catch((error) => log.warn(`Housekeeping: ${error.message}`)),
-        INTERVAL_MS
-    );
-    return () => clearInterval(timer);
+    let round;
+    const timer = setInterval(() => {
+        round ??= tidyDatabase(db)
+            .catch((error) => log.warn(`Cannot tidy the database for now: ${error.message}`))
+            .finally(() => (round = undefined));
+    }, INTERVAL_MS);
+    return async () => {
+        clearInterval(timer);
+        await round;
+    };
 };

@@ -78,6 +78,7 @@ export const importForum = async (folder, manifest, { replace, report }) => {
             for (const entry of Object.entries(manifest.tables)) {
                 await importTable(db, folder, entry, report);
             }
+            report({ step: 'Building indexes' });
         });
         for (const sequence of manifest.sequences) await setSequence(db, sequence);
         await renewRoomEpoch(db);

@@ -111,6 +111,17 @@ describe('a password reset', () => {
         expect(await readInbox(email)).toHaveLength(5);
     });
 
+    test('lets in at once a member who had run out of guesses', async () => {
+        const member = { ...(await forum.addMember()), password: NEW_PASSWORD };
+        settings.rateLimits = true;
+        for (let attempt = 0; attempt < 10; attempt++) await logIn(forum, member).expect(401);
+        await logIn(forum, member).expect(429);
+
+        await resetWith(await receiveResetMail(member)).expect(204);
+        await logIn(forum, member).expect(200);
+        settings.rateLimits = false;
+    });
+
     test('is kept as a file when there is no mail server', async () => {
         const { email } = await forum.addMember();
         const { smtpUrl } = settings;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import * as tar from 'tar';
 
@@ -10,7 +10,7 @@ import { connectDevice, draftPoll, joinRoom, readHistory, uploadFile } from '../
 import { runCli } from '../support/runCli.js';
 import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { createStorage, createTempDir, removeDir } from '../support/storage.js';
+import { createTempDir, removeDir } from '../support/storage.js';
 import { download, uploadPicture } from '../support/uploads.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -36,8 +36,13 @@ const fillForum = async () => {
     const post = (url, body) => editor.post(url).send(body).expect(201);
     await post('/news', { title: 'Example', body: AWKWARD_TEXT, imageUrls: [picture.url] });
     const { body: gathering } = await post('/gatherings', {
-        ...{ title: 'Example', topic: 'Example', placeName: 'Hall', lat: 0.1 + 0.2, lng: -9.2372 },
-        ...{ startsAt: '2030-01-01T18:00:00Z', endsAt: '2030-01-01T20:00:00Z' },
+        title: 'Example',
+        topic: 'Example',
+        placeName: 'Hall',
+        lat: 0.1 + 0.2,
+        lng: -9.2372,
+        startsAt: '2030-01-01T18:00:00Z',
+        endsAt: '2030-01-01T20:00:00Z',
     });
     const reminder = { title: 'Example', repeat: 'weekly', timeZone: 'Africa/Cairo' };
     await member
@@ -107,19 +112,31 @@ test('a restore never replaces a forum unasked, nor with a damaged file', async 
     expect(await readHistory(member)).toEqual(before);
 });
 
-test('every row and file survives a move to an embedded forum', async () => {
-    const { env, dispose } = await createStorage(null);
+test('every row and file survives a move to a new folder', async () => {
+    const env = { DATA_DIR: path.join(folder, 'new') };
     const moved = path.join(folder, 'moved.tar.gz');
-    try {
-        await succeed(env, 'restore', backup);
-        expect((await runCli(env, 'restore', backup)).stderr).toMatch(/Add --replace/);
-        await succeed(env, 'backup', moved);
-    } finally {
-        await dispose();
-    }
+    await succeed(env, 'restore', backup);
+    expect((await runCli(env, 'restore', backup)).stderr).toMatch(/Add --replace/);
+    await succeed(env, 'backup', moved);
+
     expect(await readBackup(moved)).toEqual(await readBackup(backup));
     backup = moved;
 }, 120_000);
+
+test('a restore that fails half-way leaves the forum as it was', async () => {
+    const before = await readHistory(member);
+    const unpacked = await mkdtemp(path.join(folder, 'unpacked-'));
+    const incomplete = path.join(folder, 'incomplete.tar.gz');
+    await tar.extract({ file: backup, cwd: unpacked });
+    await writeFile(path.join(unpacked, 'tables', 'reminders.jsonl.gz'), gzipSync(''));
+    await tar.create({ file: incomplete, cwd: unpacked, gzip: true }, await readdir(unpacked));
+
+    const { stderr } = await runCli(forum.env, 'restore', '--replace', incomplete);
+    expect(stderr).toBe('The backup lacks rows of reminders.\n');
+    await waitUntil(() => forum.visitor.get('/health').expect(200));
+    expect(await readHistory(member)).toEqual(before);
+    member = { ...member, ...(await connectDevice(forum.url, member)) };
+});
 
 test('a running server goes back to the backup, with a new epoch, and carries on', async () => {
     const before = await readHistory(member);
