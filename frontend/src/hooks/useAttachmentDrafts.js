@@ -8,8 +8,6 @@ import { useNotices } from './useNotices';
 
 export const MOST_AT_ONCE = 20;
 
-const whenAborted = (signal) => new Promise((resolve) => signal.addEventListener('abort', resolve));
-
 /**
  * What was picked and is not yet sent. A draft is `{ id, kind, file, caption }`, and as it is
  * prepared gains `poster`, `progress`, and at last `attachment` or `failure`.
@@ -20,7 +18,6 @@ export const useAttachmentDrafts = (onSend) => {
     const [drafts, setDrafts] = useState([]);
     const [isSending, setSending] = useState(false);
     const latest = useRef(drafts);
-    const preparing = useRef(Promise.resolve());
     const sendRequest = useRef(null);
 
     const replaceAll = useCallback((next) => {
@@ -49,30 +46,23 @@ export const useAttachmentDrafts = (onSend) => {
 
     const add = useCallback(
         (picked) => {
-            const prepare = async ({ id, kind, file, preparation: { signal } }) => {
-                if (signal.aborted) return;
-                const options = {
-                    signal,
+            const toDraft = (item) => {
+                const id = createRandomId();
+                const preparation = new AbortController();
+                const prepared = prepareAttachment(item, {
+                    signal: preparation.signal,
                     onPoster: (poster) => change(id, { poster }),
                     onProgress: (progress) => change(id, { progress }),
-                };
-                const work = prepareAttachment({ kind, file }, options).then(
+                }).then(
                     (attachment) => change(id, { attachment }),
                     (failure) => change(id, { failure })
                 );
-                // An encoder that is cancelled may never answer.
-                await Promise.race([work, whenAborted(signal)]);
+                return { ...item, id, caption: '', preparation, prepared };
             };
 
             const room = MOST_AT_ONCE - latest.current.length;
             if (picked.length > room) notify(t('pictures.someLeftOut', { limit: room }));
-            for (const item of picked.slice(0, room)) {
-                const preparation = new AbortController();
-                const draft = { ...item, id: createRandomId(), caption: '', preparation };
-                replaceAll([...latest.current, draft]);
-                // One at a time, since each takes much memory.
-                preparing.current = preparing.current.then(() => prepare(draft));
-            }
+            replaceAll([...latest.current, ...picked.slice(0, room).map(toDraft)]);
         },
         [change, notify, replaceAll, t]
     );
@@ -87,11 +77,10 @@ export const useAttachmentDrafts = (onSend) => {
         if (sendRequest.current) return;
         const request = (sendRequest.current = {});
         setSending(true);
-        for (const { id } of latest.current) {
-            const find = () => latest.current.find((draft) => draft.id === id);
-            if (find() && !find().attachment) await preparing.current;
+        for (const { id, prepared } of latest.current) {
+            await prepared;
             if (sendRequest.current !== request) return;
-            const { attachment, caption } = find() ?? {};
+            const { attachment, caption } = latest.current.find((draft) => draft.id === id) ?? {};
             if (!attachment) continue;
             await onSend({ attachment, caption: caption.trim() || null }).then(
                 () => remove(id),

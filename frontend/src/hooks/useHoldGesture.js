@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
 
+import { nudge } from '../services/device/haptics';
+
 import { useDirection } from './useDirection';
 
 export const CANCEL_DISTANCE = 110;
-export const LOCK_DISTANCE = 70;
+const LOCK_DISTANCE = 70;
 
 const AT_REST = { towardsStart: 0, up: 0 };
 
@@ -22,11 +24,17 @@ export const useHoldGesture = ({ onPress, onTap, onRelease, onCancel, onLock, on
         outcome?.();
     };
 
+    const endWithNudge = (outcome) => {
+        nudge();
+        end(outcome);
+    };
+
     const handlers = {
         onStartShouldSetResponder: () => true,
         onResponderTerminationRequest: () => false,
         onResponderGrant: ({ nativeEvent: { pageX, pageY } }) => {
             touch.current = { pageX, pageY, isHold: onPress() };
+            if (touch.current.isHold) nudge();
             // Keeps Android's scroll views from taking the touch.
             return true;
         },
@@ -36,8 +44,8 @@ export const useHoldGesture = ({ onPress, onTap, onRelease, onCancel, onLock, on
             const up = touch.current.pageY - pageY;
             if (!touch.current.isHold) {
                 if (Math.hypot(sideways, up) > LOCK_DISTANCE) end();
-            } else if (sideways >= CANCEL_DISTANCE) end(onCancel);
-            else if (up >= LOCK_DISTANCE) end(onLock);
+            } else if (sideways >= CANCEL_DISTANCE) endWithNudge(onCancel);
+            else if (up >= LOCK_DISTANCE) endWithNudge(onLock);
             else setSlide({ towardsStart: Math.max(sideways, 0), up: Math.max(up, 0) });
         },
         onResponderRelease: () => touch.current && end(touch.current.isHold ? onRelease : onTap),

@@ -25,6 +25,7 @@ import DraftStrip from './DraftStrip';
 
 const checkCaption = optional(paragraphs(TEXT_LIMITS.message));
 const hasCaption = ({ caption }) => caption.trim() !== '';
+const isPreparing = ({ attachment, failure }) => !attachment && !failure;
 const isSendable = ({ attachment, failure }) => attachment || !failure;
 
 /** Full screen while it is mounted. It takes what useAttachmentDrafts gives. */
@@ -98,7 +99,7 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
                         {captionProblem && (
                             <Callout look="error" text={describeProblem(t, captionProblem)} />
                         )}
-                        {isSending && !drafts[0].attachment ? (
+                        {isSending && drafts.some(isPreparing) ? (
                             <View style={styles.waiting}>
                                 <AppText role="status" tone="inverse" style={styles.title}>
                                     {t('attachments.preview.sendsWhenReady')}

@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { findTextDirection } from '../../../../common/text';
 import { colors } from '../../constants/theme';
@@ -10,23 +11,29 @@ import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import Tappable from '../ui/Tappable';
 
+import ComposerInput from './ComposerInput';
+
 /** The shown draft's caption, and the button that sends all `count` of them. */
 const CaptionBar = ({ caption, count, onChange, onSend }) => {
     const { t } = useTranslation();
     const layoutDirection = useDirection();
+    const input = useRef(null);
     const flow = getInputFlow(findTextDirection(caption) ?? layoutDirection);
     return (
         <View style={styles.bar}>
-            <TextInput
-                {...flow}
-                multiline
-                aria-label={t('attachments.preview.caption')}
-                placeholder={t('attachments.preview.addCaption')}
-                placeholderTextColor={colors.textMuted}
-                value={caption}
-                onChangeText={onChange}
-                style={[styles.input, flow.style]}
-            />
+            <View style={styles.field}>
+                <ComposerInput
+                    {...flow}
+                    ref={input}
+                    onSend={onSend}
+                    aria-label={t('attachments.preview.caption')}
+                    placeholder={t('attachments.preview.addCaption')}
+                    placeholderTextColor={colors.textMuted}
+                    value={caption}
+                    onChangeText={onChange}
+                    style={[styles.input, flow.style]}
+                />
+            </View>
             <Tappable
                 aria-label={t('attachments.preview.send')}
                 disabled={count === 0}

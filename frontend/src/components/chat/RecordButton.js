@@ -2,31 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { getActivationProps } from '../../services/device/assistiveProps';
 import { styles } from '../../styles/components/chat/RecordButtonStyles';
 import { toLoudness } from '../../utils/waveform';
 import Glyph from '../ui/Glyph';
 
+import HoldTarget from './HoldTarget';
+
 const HELD_SCALE = 1.35;
 
 /** The microphone. It stays one element as it turns into Send, so a finger or the focus stays on it. */
-const RecordButton = ({ phase, isBlocked, amplitude = 0, slide, onActivate, ...rest }) => {
+const RecordButton = ({ phase, isBlocked, amplitude = 0, slide, ...rest }) => {
     const { t } = useTranslation();
     const isHeld = phase === 'held';
     const isSend = phase === 'locked' || phase === 'kept';
-    const activation = getActivationProps(onActivate);
     const microphone = isBlocked ? 'microphone-off' : 'microphone';
     const following = { transform: [{ translateX: slide.x }, { translateY: -slide.up }] };
     const pulsing = { transform: [{ scale: HELD_SCALE + toLoudness(amplitude) / 2 }] };
 
     return (
-        <View
-            role="button"
-            aria-label={t(isSend ? 'attachments.voice.send' : 'attachments.voice.record')}
-            aria-disabled={isBlocked}
-            {...activation}
+        <HoldTarget
+            label={t(isSend ? 'attachments.voice.send' : 'attachments.voice.record')}
+            isDisabled={isBlocked}
             {...rest}
-            style={[styles.target, activation.style]}
         >
             {isHeld && (
                 <View style={styles.lock}>
@@ -49,7 +46,7 @@ const RecordButton = ({ phase, isBlocked, amplitude = 0, slide, onActivate, ...r
                     color={isBlocked ? colors.outline : colors.onPrimary}
                 />
             </View>
-        </View>
+        </HoldTarget>
     );
 };
 

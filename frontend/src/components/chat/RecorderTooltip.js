@@ -6,7 +6,7 @@ import AppText from '../ui/AppText';
 import Tappable from '../ui/Tappable';
 
 /** Points at the microphone. `problem` is 'too_short' or a failure's code. */
-const RecorderTooltip = ({ id, problem, onHandsFree, ...rest }) => {
+const RecorderTooltip = ({ problem, onHandsFree }) => {
     const { t } = useTranslation();
     const action = {
         too_short: { label: t('attachments.voice.handsFree'), onPress: onHandsFree },
@@ -21,8 +21,14 @@ const RecorderTooltip = ({ id, problem, onHandsFree, ...rest }) => {
             : t([`failures.${problem}`, 'failures.microphone_busy']);
 
     return (
-        <View style={styles.tooltip} {...rest}>
-            <AppText id={id} role="tooltip" aria-live="polite" variant="small" tone="inverse">
+        <View style={styles.tooltip}>
+            <AppText
+                role="tooltip"
+                aria-live="polite"
+                variant="small"
+                tone="inverse"
+                style={styles.reason}
+            >
                 {text}
             </AppText>
             {action && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { WAVEFORM } from '../../../../common/limits';
-import { getSliderProps } from '../../services/device/assistiveProps';
+import { getSliderProps } from '../../services/device/sliderProps';
 import { styles } from '../../styles/components/chat/SeekBarStyles';
 import { formatClock, formatDuration } from '../../utils/mediaFormats';
 import { fitBars } from '../../utils/waveform';

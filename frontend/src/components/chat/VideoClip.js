@@ -39,6 +39,9 @@ const Unplayable = ({ url, onRetry }) => {
     );
 };
 
+// Otherwise the bubble would take a slow drag along the timeline for a long press.
+const leaveToPlayer = (event) => void event.stopPropagation();
+
 const Playing = ({ url }) => {
     const { t } = useTranslation();
     const { source, attempt, hasFailed, onError, onLoad, retry } = useMediaSource(url);
@@ -47,7 +50,7 @@ const Playing = ({ url }) => {
 
     if (hasFailed) return <Unplayable url={url} onRetry={retry} />;
     return (
-        <View style={[shared.cover, styles.screen]}>
+        <View onStartShouldSetResponder={leaveToPlayer} style={[shared.cover, styles.screen]}>
             <VideoSurface
                 key={attempt}
                 source={source}

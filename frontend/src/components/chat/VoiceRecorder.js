@@ -1,4 +1,4 @@
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHoldGesture } from '../../hooks/useHoldGesture';
@@ -15,7 +15,6 @@ const REFUSALS = ['microphone_denied', 'microphone_blocked'];
 /** The last child of the composer's row. While it is active, it covers the rest of that row. */
 const VoiceRecorder = ({ onSend, onActiveChange }) => {
     const { t } = useTranslation();
-    const tooltipId = useId();
     const [block, setBlock] = useState(null);
     const [hint, setHint] = useState(null);
     const [isPointedAt, setPointedAt] = useState(false);
@@ -67,28 +66,21 @@ const VoiceRecorder = ({ onSend, onActiveChange }) => {
     }, [hint]);
 
     const problem = !isActive && (hint || (isBlocked && isPointedAt)) && (block ?? hint.problem);
-    const point = () => setPointedAt(true);
-    const unpoint = () => setPointedAt(false);
     return (
         <>
             {isActive && <RecordingBar recording={recording} slide={slide} />}
             <RecordButton
-                {...handlers}
+                touchHandlers={handlers}
                 phase={phase}
                 isBlocked={isBlocked}
                 amplitude={recording.amplitudes.at(-1)}
                 slide={slide}
-                accessibilityHint={isBlocked ? t(`failures.${block}`) : undefined}
-                aria-describedby={problem ? tooltipId : undefined}
+                hint={isBlocked ? t(`failures.${block}`) : undefined}
                 onActivate={activate}
-                onPointerEnter={point}
-                onPointerLeave={unpoint}
-                onFocus={point}
-                onBlur={unpoint}
+                onPointedAt={setPointedAt}
             />
             {problem && (
                 <RecorderTooltip
-                    id={tooltipId}
                     problem={problem}
                     onHandsFree={() => begin(recording.beginHandsFree)}
                 />

@@ -6,8 +6,8 @@ export const pickDocuments = async () => {
     return (assets ?? []).map(({ uri, name, mimeType, size, file }) => ({
         uri,
         name,
-        mimeType: mimeType || 'application/octet-stream',
+        mimeType,
         size,
-        blob: file,
+        ...(file && { blob: file }),
     }));
 };

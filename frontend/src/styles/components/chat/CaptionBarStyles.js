@@ -6,15 +6,17 @@ const HEIGHT = 48;
 
 export const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    field: { flex: 1 },
     input: {
-        flex: 1,
         minHeight: HEIGHT,
         maxHeight: 120,
         paddingHorizontal: spacing.md,
         paddingVertical: 12,
         borderRadius: radii.xl,
         fontSize: fontSizes.md,
+        lineHeight: 24,
         color: colors.text,
+        outlineColor: colors.secondary,
         backgroundColor: colors.surface,
     },
     send: {

@@ -14,7 +14,9 @@ export const styles = StyleSheet.create({
         padding: 12,
         borderRadius: radii.md,
         backgroundColor: colors.text,
+        pointerEvents: 'box-none',
     },
+    reason: { pointerEvents: 'none' },
     action: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginBottom: -spacing.sm },
     arrow: {
         position: 'absolute',

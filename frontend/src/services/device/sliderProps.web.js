@@ -7,13 +7,6 @@ const KEY_STEPS = {
     End: Infinity,
 };
 
-export const getActivationProps = (onActivate) => ({
-    // A click that no pointer made has no click count.
-    onClick: (event) => event.detail === 0 && onActivate(),
-    onContextMenu: (event) => event.preventDefault(),
-    style: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' },
-});
-
 export const getSliderProps = (onStep) => ({
     role: 'slider',
     onKeyDown: (event) => {
