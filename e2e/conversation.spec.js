@@ -15,8 +15,12 @@ import { button, expectAccessible, field, openTab, text } from './support/steps.
 
 const path = '/app/chat';
 const getTop = async (target) => Math.round((await target.boundingBox()).y);
-const scrollBy = (page, top) =>
-    conversation(page).evaluate((list, top) => list.scrollBy({ top }), top);
+const scrollUpTo = (page, words) =>
+    expect(async () => {
+        await conversation(page).evaluate((list) => list.scrollBy({ top: -2000 }));
+        await expect(text(page, words)).toBeInViewport({ timeout: 200 });
+        await expect(conversation(page)).toHaveJSProperty('scrollTop', 0, { timeout: 200 });
+    }).toPass({ intervals: [0] });
 
 test('the list holds its place as messages arrive and older pages load', async ({
     forum,
@@ -41,8 +45,7 @@ test('the list holds its place as messages arrive and older pages load', async (
     await field(page, 'Message').fill('one\ntwo\nthree\nfour\nfive');
     await expect(text(page, 'Note 203')).toBeInViewport();
 
-    await conversation(page).press('Home');
-    await expect(conversation(page)).toHaveJSProperty('scrollTop', 0);
+    await scrollUpTo(page, 'Note 152');
     const watched = text(page, 'Note 155');
     const top = await getTop(watched);
     await sendNotes(other, 204, 205);
@@ -53,10 +56,7 @@ test('the list holds its place as messages arrive and older pages load', async (
     await expect(text(page, 'Note 150')).toBeAttached();
     expect(await getTop(watched)).toBe(top);
 
-    await expect(async () => {
-        await scrollBy(page, -2000);
-        await expect(text(page, 'Note 1')).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
+    await scrollUpTo(page, 'Note 1');
     const numbers = (await rows(page).allInnerTexts()).map((words) =>
         Number(/Note (\d+)/.exec(words)[1])
     );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { BackHandler } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useRoomActions } from '../src/hooks/useRoomActions';
 import GeneralRoomScreen from '../src/screens/chat/GeneralRoomScreen';
@@ -60,7 +61,7 @@ const openRoom = async (messages, { room, stored, ...options } = {}) => {
     return store;
 };
 
-test('a day pill and a name open each run, and a blocked member folds away', async () => {
+test('a day pill and a name open each run', async () => {
     await openRoom([
         { text: 'One' },
         { text: 'Two' },
@@ -75,7 +76,9 @@ test('a day pill and a name open each run, and a blocked member folds away', asy
     expect(screen.getAllByText(/January/)).toHaveLength(2);
     expect(screen.getByText(/Former member/)).toBeOnTheScreen();
     expect(screen.getByText('Message removed')).toBeOnTheScreen();
+});
 
+test('a blocked member’s messages, and quotes of them, fold away', async () => {
     await openRoom(
         [{ text: 'One' }, { text: 'Two' }, { senderId: MEMBER.id, text: 'Mine', replyToId: 'm1' }],
         { stored: { blocked: [NEIGHBOUR] } }
@@ -86,8 +89,7 @@ test('a day pill and a name open each run, and a blocked member folds away', asy
 
 test('the draft is cleared only once it is stored, and a double tap sends it once', async () => {
     const store = await openRoom([{ text: 'A question' }]);
-    longPress('A question');
-    await press('Reply');
+    act(() => screen.UNSAFE_getByType(Swipeable).props.onSwipeableOpen());
     type('Message', 'An answer');
     actions.sendText.mockRejectedValueOnce(new Failure({ code: 'device_full' }));
     await press('Send');

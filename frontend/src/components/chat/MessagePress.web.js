@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable } from 'react-native';
 
 import { isTouchFirst } from '../../services/device/pointer';
 import { browserStyles, styles } from '../../styles/components/chat/MessagePressStyles';
+
+const LONG_PRESS_MS = 450;
 
 // A mouse drag selects text instead of swiping the row.
 const keepMouseDrag = (event) => event.pointerType === 'mouse' && event.stopPropagation();
@@ -11,6 +13,14 @@ const keepMouseDrag = (event) => event.pointerType === 'mouse' && event.stopProp
 const MessagePress = ({ onLongPress, children }) => {
     const [isHovered, setHovered] = useState(false);
     const [hasFocus, setFocus] = useState(false);
+
+    const touchedAt = useRef(0);
+
+    // Lifting the finger would otherwise click the menu that has opened beneath it.
+    const endTouch = (event) => {
+        if (event.cancelable && Date.now() - touchedAt.current >= LONG_PRESS_MS)
+            event.preventDefault();
+    };
 
     const openMenu = (event) => {
         const { target, currentTarget } = event;
@@ -26,6 +36,8 @@ const MessagePress = ({ onLongPress, children }) => {
     return (
         <div
             onContextMenuCapture={openMenu}
+            onTouchStart={() => (touchedAt.current = Date.now())}
+            onTouchEnd={endTouch}
             onPointerDown={keepMouseDrag}
             onPointerEnter={({ pointerType }) => setHovered(pointerType === 'mouse')}
             onPointerLeave={() => setHovered(false)}
@@ -33,7 +45,12 @@ const MessagePress = ({ onLongPress, children }) => {
             onBlur={() => setFocus(false)}
             style={isTouchFirst() ? browserStyles.touched : browserStyles.selectable}
         >
-            <Pressable tabIndex={-1} onLongPress={onLongPress} style={styles.pressable}>
+            <Pressable
+                tabIndex={-1}
+                delayLongPress={LONG_PRESS_MS}
+                onLongPress={onLongPress}
+                style={styles.pressable}
+            >
                 {children(isHovered || hasFocus)}
             </Pressable>
         </div>

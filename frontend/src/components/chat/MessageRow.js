@@ -22,9 +22,9 @@ const REPLY_BACKDROP = (
     </View>
 );
 
-// On a voice note a sideways drag seeks.
+// On a voice note or a video, a sideways drag seeks.
 const SwipeToReply = ({ row, onReply, children }) =>
-    row.type === 'voice' ? (
+    row.type === 'voice' || row.type === 'video' ? (
         children
     ) : (
         <SwipeTrack backdrop={REPLY_BACKDROP} onSwiped={() => onReply(row)}>
