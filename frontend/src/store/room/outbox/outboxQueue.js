@@ -8,6 +8,8 @@ import { getLane, isMessageItem } from './outboxItems';
 import { openShelf } from './outboxShelf';
 import { itemDropped, itemsStored, selectItem, selectItems } from './outboxSlice';
 
+const withoutBytes = ({ blob: _, ...details }) => details;
+
 /** Keeps the store's items and the device's in step. The device always has an item first. */
 export const openQueue = (store) => {
     const accountId = selectAccountId(store.getState());
@@ -37,7 +39,6 @@ export const openQueue = (store) => {
         for (const { id, attachment } of items.filter((item) => item.attachment)) {
             const opened = await shelf.openFiles(attachment).catch(() => attachment);
             const { file, poster } = opened;
-            const withoutBytes = ({ blob: _, ...details }) => details;
             attachments[id] = {
                 ...opened,
                 file: withoutBytes(file),
@@ -115,10 +116,7 @@ export const openQueue = (store) => {
         if (find(id)) show([item]);
     };
 
-    const remove = async (id) => {
-        await shelf.remove(id);
-        drop(id);
-    };
+    const remove = (id) => shelf.remove(id).finally(() => drop(id));
 
     const close = stopAll([
         watchState(store, selectItems, (items, before) => {

@@ -13,7 +13,7 @@ export const createRetryClock = () => {
         getDueAt: (item) => get(item).dueAt,
         isDue: (item) => get(item).dueAt <= Date.now(),
         mayGoEarly: (item) => get(item).mayGoEarly,
-        noteTry: (item) => change(item, { mayGoEarly: false }),
+        noteTry: (item) => get(item).mayGoEarly && change(item, { mayGoEarly: false }),
 
         /** Gives false when there was no retry left to spend. The longest wait is then repeated. */
         spendRetry(item) {

@@ -1,0 +1,201 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+
+import { quoteMessage } from '../../common/messages';
+import { useRoomRows } from '../src/hooks/useRoomRows';
+import * as service from '../src/services/api/roomService';
+import { socketChanged } from '../src/store/connectionSlice';
+import { roomFeature } from '../src/store/room/roomFeature';
+import { applyUpdates } from '../src/store/room/roomFeed';
+import { createViewSelectors, selectUnreadCount } from '../src/store/room/roomSelectors';
+import { selectRoom } from '../src/store/room/roomSlice';
+import { keepRoomInStep } from '../src/store/room/roomSync';
+import { loadPage } from '../src/store/room/roomViews';
+import { Failure } from '../src/utils/failures';
+
+import { examplePoll, NEIGHBOUR } from './support/exampleRoom';
+import { createAwaited, server } from './support/fakeForumSocket';
+import { createOpenStore } from './support/renderScreen';
+import { serverMessage, serverMessages, serverPage } from './support/serverMessages';
+
+jest.mock('../src/services/forumSocket', () => require('./support/fakeForumSocket'));
+jest.mock('../src/services/api/roomService');
+jest.mock('../src/services/device/foreground', () => ({ watchForeground: () => () => {} }));
+
+const TAIL = { narrowing: null, aroundSeq: null };
+const REMOVED_AT = '2027-01-02T12:00:00.000Z';
+const { selectRows } = createViewSelectors(TAIL);
+
+let store;
+let stop;
+
+const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+const getRows = () => selectRows(store.getState());
+const listSeqs = (rows = getRows()) => rows.map(({ seq }) => seq);
+
+const hear = (event, payload) => {
+    act(() => void server.emit(event, payload));
+    return pass();
+};
+
+const connect = (latest) => {
+    service.fetchMessages.mockResolvedValueOnce(latest);
+    act(() => void store.dispatch(socketChanged('connected')));
+    return hear('connect');
+};
+
+const answerLater = (call) => {
+    const answer = createAwaited();
+    call.mockReturnValueOnce(answer);
+    return (value) => {
+        answer.resolve(value);
+        return pass();
+    };
+};
+
+beforeEach(() => {
+    jest.useFakeTimers();
+    service.fetchMessages.mockReset();
+    service.fetchChanges.mockReset();
+    service.fetchAllSavedMessages.mockResolvedValue([]);
+    store = createOpenStore();
+    stop = keepRoomInStep(store);
+});
+afterEach(() => stop());
+
+describe('races', () => {
+    test('the rev stops at a gap until the changes have filled it', async () => {
+        await connect(serverPage(serverMessages(1, 2)));
+        service.fetchMessages.mockResolvedValue(serverPage([serverMessage(4)]));
+        const answer = answerLater(service.fetchChanges);
+        await hear('message.created', serverMessage(4));
+        expect([selectRoom(store.getState()).rev, service.fetchChanges.mock.calls]).toEqual([
+            2,
+            [[2]],
+        ]);
+
+        await answer({ epoch: 'example', rev: 4, items: serverMessages(3, 4), people: [] });
+        expect([selectRoom(store.getState()).rev, listSeqs()]).toEqual([4, [1, 2, 3, 4]]);
+    });
+
+    test('a message listed late in the changes is not skipped by the events that overtake it', async () => {
+        await connect(serverPage([serverMessage(1)]));
+        const answerFirst = answerLater(service.fetchChanges);
+        service.fetchChanges.mockRejectedValueOnce(new Failure({ code: 'unreachable' }));
+        await connect(serverPage([serverMessage(3)]));
+        const late = serverMessage(2, { rev: 4, reactions: [{ emoji: '👍', count: 1 }] });
+        await hear('message.updated', late);
+        const changes = { epoch: 'example', people: [] };
+        service.fetchMessages.mockResolvedValue(serverPage([serverMessage(3)], { rev: 4 }));
+        service.fetchChanges.mockResolvedValue({ ...changes, rev: 4, items: [late] });
+        await answerFirst({ ...changes, rev: 3, more: true, items: [serverMessage(3)] });
+        expect(listSeqs()).toEqual([1, 2, 3]);
+    });
+
+    test('a page read before a removal and a rename does not undo them', async () => {
+        await connect(serverPage([serverMessage(3)]));
+        const answer = answerLater(service.fetchMessages);
+        store.dispatch(loadPage(TAIL, 'older'));
+        const original = serverMessage(1);
+        const reply = serverMessage(2, { replyToId: original.id, replyTo: quoteMessage(original) });
+        const person = { ...NEIGHBOUR, displayName: 'A new name' };
+        await hear('message.deleted', { id: original.id, deletedAt: REMOVED_AT, rev: 4 });
+        await hear('person.updated', { id: person.id, person, rev: 5 });
+
+        await answer(serverPage([original, reply], { rev: 3 }));
+        expect(getRows().slice(0, 2)).toMatchObject([
+            { text: null, deletedAt: REMOVED_AT, sender: person },
+            { replyTo: { text: null, deletedAt: REMOVED_AT, sender: person } },
+        ]);
+    });
+
+    test('a newer vote does not hide an older reaction, nor yield to an older vote', async () => {
+        const { id } = serverMessage(1);
+        await connect(serverPage([serverMessage(1, examplePoll([0, 0]))]));
+        const { poll } = examplePoll([1, 1]);
+        await hear('choice.changed', { messageId: id, poll, myOptionIds: ['o1'], rev: 4 });
+        await hear('poll.updated', { messageId: id, poll: examplePoll([1, 0]).poll, rev: 2 });
+        await hear('message.updated', { id, reactions: [{ emoji: '👍', count: 1 }], rev: 3 });
+        expect(getRows()).toMatchObject([
+            { poll: { voterCount: 2, myOptionIds: ['o1'] }, reactions: [{ count: 1 }] },
+        ]);
+    });
+});
+
+describe('with 5,000 messages', () => {
+    test('a burst takes two dispatches, and no other row is built again', async () => {
+        await connect(serverPage(serverMessages(1, 5000)));
+        const before = getRows();
+        const onChange = jest.fn();
+        store.subscribe(onChange);
+        serverMessages(5001, 5200).forEach((message) => server.emit('message.created', message));
+        await pass();
+
+        const after = getRows();
+        expect([after.length, onChange.mock.calls.length]).toEqual([5200, 2]);
+        expect(before.filter((row, index) => row !== after[index])).toEqual([]);
+    });
+
+    test.each([
+        ['short', 'Hello'],
+        ['the longest', 'ض'.repeat(4000)],
+    ])('of %s texts, all saved, the cache is small and opens as it was', async (_, text) => {
+        const messages = serverMessages(1, 5000, () => ({ text }));
+        await connect(serverPage(messages, { unreadCount: 5000 }));
+        const items = messages.map((message) => ({ ...message, savedAt: REMOVED_AT }));
+        applyUpdates(store, [{ kind: 'savedList', items }]);
+        const [{ select, trim }] = roomFeature.stored;
+        const json = JSON.stringify(trim(select(store.getState())));
+        expect(Buffer.byteLength(json)).toBeLessThan(1_100_000);
+
+        const reopened = createOpenStore({ stored: { room: JSON.parse(json) } }).getState();
+        const rows = selectRows(reopened);
+        expect(rows.length).toBeGreaterThanOrEqual(50);
+        expect(rows).toEqual(getRows().slice(-rows.length));
+        expect(selectUnreadCount(reopened)).toBe(5000);
+    });
+});
+
+describe('useRoomRows', () => {
+    const renderRows = (initialProps) =>
+        renderHook(useRoomRows, {
+            initialProps,
+            wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
+        });
+
+    beforeEach(async () => {
+        await connect(
+            serverPage(serverMessages(151, 200, (seq) => (seq === 160 ? { text: 'Hall' } : {})))
+        );
+        service.fetchMessages.mockClear();
+    });
+
+    test('searches what is loaded at once, and asks once for the rest when typing stops', async () => {
+        const older = serverMessages(1, 50, () => ({ text: 'The hall' }));
+        service.fetchMessages.mockResolvedValue(
+            serverPage(older, { nextCursor: 'more', rev: 200 })
+        );
+        const { result, rerender } = renderRows({ filter: 'all' });
+        rerender({ query: 'HA' });
+        rerender({ query: 'HALL ' });
+        expect([listSeqs(result.current.rows), result.current.isLoading]).toEqual([[160], true]);
+
+        await pass(1000);
+        await pass();
+        expect(service.fetchMessages.mock.calls).toEqual([[{ q: 'HALL', before: 151 }]]);
+        expect([result.current.rows.length, getRows().length]).toEqual([51, 50]);
+    });
+
+    test('a window that fails to open is asked for again on the next connection', async () => {
+        service.fetchMessages.mockRejectedValueOnce(new Failure({ code: 'unreachable' }));
+        const { result } = renderRows({ aroundSeq: 60 });
+        await hear('disconnect');
+        expect(result.current).toMatchObject({ rows: [], failure: { code: 'unreachable' } });
+
+        service.fetchMessages.mockResolvedValue(serverPage(serverMessages(35, 84), { rev: 200 }));
+        await connect(serverPage([serverMessage(200)]));
+        await pass();
+        expect(result.current).toMatchObject({ failure: null, hasOlder: true, hasNewer: true });
+        expect(listSeqs(result.current.rows)).toContain(60);
+    });
+});

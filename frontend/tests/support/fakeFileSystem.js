@@ -1,0 +1,64 @@
+// expo-file-system in memory: jest.mock('expo-file-system', () => require('./support/fakeFileSystem'))
+
+/** Each file's bytes by its uri. */
+export const disk = new Map();
+
+class Entry {
+    constructor(...parts) {
+        this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+}
+
+export class Directory extends Entry {
+    get contents() {
+        return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+    get exists() {
+        return this.contents.length > 0;
+    }
+    create() {}
+    delete() {
+        this.contents.forEach((uri) => disk.delete(uri));
+    }
+}
+
+export class File extends Entry {
+    static downloadFileAsync = jest.fn();
+
+    get exists() {
+        return disk.has(this.uri);
+    }
+    get name() {
+        return this.uri.split('/').pop();
+    }
+    get size() {
+        return disk.get(this.uri)?.length ?? 0;
+    }
+    open() {
+        const bytes = disk.get(this.uri);
+        return { size: bytes.length, readBytes: (count) => bytes.subarray(0, count), close() {} };
+    }
+    copy(target) {
+        if (!this.exists || target.exists) throw new Error('Unable to copy');
+        disk.set(target.uri, disk.get(this.uri));
+    }
+    move(target) {
+        this.copy(target);
+        this.delete();
+        this.uri = target.uri;
+    }
+    delete() {
+        if (!disk.delete(this.uri)) throw new Error('Unable to delete');
+    }
+}
+
+export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
+
+/** Puts a file of `size` bytes that starts with `header` in the cache, and gives its local file. */
+export const putFile = (name, { header = '\xff\xd8\xff', size = 1000 } = {}) => {
+    const bytes = Buffer.alloc(size);
+    bytes.write(header, 'latin1');
+    const uri = `${Paths.cache}/${name}`;
+    disk.set(uri, bytes);
+    return { uri, name, mimeType: 'image/jpeg', size };
+};
