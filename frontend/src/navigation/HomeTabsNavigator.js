@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import FocusBoundary from '../components/common/FocusBoundary';
 import Glyph from '../components/ui/Glyph';
 import { TABS } from '../constants/screens';
 import { colors } from '../constants/theme';
@@ -75,6 +76,7 @@ const HomeTabsNavigator = () => {
 
     return (
         <Tab.Navigator
+            screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
             screenOptions={{
                 headerShown: false,
                 tabBarInactiveTintColor: colors.textMuted,

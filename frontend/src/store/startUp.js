@@ -1,6 +1,7 @@
 import { sendUnsentSignOut } from '../services/api/signInKeeper';
 import { deviceKey, readValue } from '../services/device/keyValueStore';
 import { watchNetwork } from '../services/device/networkStatus';
+import { watchOtherTabs } from '../services/device/otherTabs';
 
 import { followSignInOfOtherTabs, resumeAccount } from './accountLifecycle';
 import { networkChanged } from './connectionSlice';
@@ -19,6 +20,7 @@ export const startStore = async (store) => {
         const key = deviceKey(slice.name);
         store.dispatch(restored(await readValue(key)));
         keepStored(store, key, { select: slice.selectSlice });
+        watchOtherTabs(key, (state) => store.dispatch(restored(state)));
     }
     flushWhenLeaving();
     watchNetwork((hasNetwork) => {

@@ -1,3 +1,7 @@
 export const getTextFlow = (direction) => ({ dir: direction, style: { textAlign: 'start' } });
 
-export const getInputFlow = getTextFlow;
+// As on phones, a field grows with its text.
+export const getInputFlow = (direction) => ({
+    dir: direction,
+    style: { textAlign: 'start', fieldSizing: 'content' },
+});
