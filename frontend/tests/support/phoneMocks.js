@@ -53,6 +53,7 @@ beforeEach(() => AsyncStorage.clear());
 // The stack's and Paper's entrance animations run on timers of their own, which no test awaits.
 const logError = console.error;
 console.error = (...parts) => {
-    const isAnimationFrame = /not wrapped in act/.test(parts[0]) && /^Animated\(/.test(parts[1]);
+    const isAnimationFrame =
+        /not wrapped in act/.test(parts[0]) && /^(Animated\(|StackView)/.test(parts[1]);
     if (!isAnimationFrame) logError(...parts);
 };

@@ -1,5 +1,4 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDates } from '../../hooks/useDates';
@@ -14,7 +13,6 @@ const UNBROKEN_DASH = '\u00A0–\u2060\u00A0';
 
 /** The date badge, title, time and place. `children` sit at the title's end. */
 const GatheringHeading = ({ gathering, children }) => {
-    const { t } = useTranslation();
     const dates = useDates();
     const { title, startsAt, endsAt, placeName, status } = gathering;
     const isCancelled = status === 'cancelled';
@@ -34,7 +32,7 @@ const GatheringHeading = ({ gathering, children }) => {
                     allowFontScaling={false}
                     style={styles.month}
                 >
-                    {dates.pattern(startsAt, t('gatherings.badgeMonthPattern'))}
+                    {dates.pattern(startsAt, 'MMM')}
                 </AppText>
             </View>
             <View style={styles.facts}>

@@ -8,7 +8,6 @@ export default {
     noCoverage: 'لا توجد تغطية بعد',
     noCoverageHelp: 'ستظهر صور اللقاءات السابقة هنا.',
     noPhotosHelp: 'ستظهر صور هذا اللقاء هنا.',
-    badgeMonthPattern: 'MMMM',
     map: 'خريطة المكان',
     openInMaps: 'فتح في الخرائط',
     noMapsApp: 'لا يوجد على هذا الجهاز تطبيق يفتح الخرائط.',

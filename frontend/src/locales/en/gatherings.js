@@ -8,7 +8,6 @@ export default {
     noCoverage: 'No coverage yet',
     noCoverageHelp: 'Photos of past sessions will appear here.',
     noPhotosHelp: 'Photos of this session will appear here.',
-    badgeMonthPattern: 'MMM',
     map: 'Map of the place',
     openInMaps: 'Open in maps',
     noMapsApp: 'No app on this device can open a map.',
