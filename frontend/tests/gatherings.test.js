@@ -19,7 +19,6 @@ import { resetSystem, system } from './support/fakeNotifications';
 import { pickTime } from './support/pickTime';
 import { createOpenStore, EDITOR, renderScreen } from './support/renderScreen';
 
-jest.mock('expo-notifications', () => require('./support/fakeNotifications'));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapsKey: {} } } }));
 jest.mock('react-native-maps', () => ({

@@ -30,7 +30,6 @@ import { resetSystem, system } from './support/fakeNotifications';
 import { pickTime } from './support/pickTime';
 import { createOpenStore, renderScreen } from './support/renderScreen';
 
-jest.mock('expo-notifications', () => require('./support/fakeNotifications'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-intent-launcher', () => ({
     ...jest.requireActual('expo-intent-launcher'),

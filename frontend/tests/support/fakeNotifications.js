@@ -17,6 +17,8 @@ export const resetSystem = () =>
         shown: [],
     });
 
+resetSystem();
+
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 

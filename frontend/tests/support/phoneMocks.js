@@ -31,6 +31,8 @@ jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
     startActivity: async () => ({}),
 }));
 
+jest.mock('expo-notifications', () => require('./fakeNotifications'));
+
 jest.mock('expo-crypto', () => ({
     getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
@@ -50,10 +52,11 @@ configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());
 
-// The stack's and Paper's entrance animations run on timers of their own, which no test awaits.
+// Entrance animations and a list's batches run on timers of their own, which no test awaits.
 const logError = console.error;
 console.error = (...parts) => {
     const isAnimationFrame =
-        /not wrapped in act/.test(parts[0]) && /^(Animated\(|StackView)/.test(parts[1]);
+        /not wrapped in act/.test(parts[0]) &&
+        /^(Animated\(|StackView|VirtualizedList)/.test(parts[1]);
     if (!isAnimationFrame) logError(...parts);
 };
