@@ -85,6 +85,7 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
     DELETE FROM poll_votes WHERE message_id = OLD.id;
     DELETE FROM message_reactions WHERE message_id = OLD.id;
+    DELETE FROM search_entries WHERE seq = OLD.seq;
     NEW.text := NULL;
     NEW.media_url := NULL;
     NEW.media := NULL;

@@ -87,3 +87,9 @@ export const findFileNames = async (db, urls) => {
         .execute();
     return new Map(rows.map(({ url, fileName }) => [url, fileName]));
 };
+
+/** Says whether more messages are waiting for the search index. */
+export const indexNextMessages = async (db, characters) => {
+    const { rows } = await sql`SELECT index_next_messages(${characters}) AS more`.execute(db);
+    return rows[0].more;
+};

@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { Server } from 'socket.io';
 
 import { log } from '../config/log.js';
 import { settings } from '../config/settings.js';
 import { attachAnnouncer } from '../services/announcer.js';
 import { openFeed } from '../services/room/feed.js';
+import { indexNewMessages } from '../services/room/searchIndexer.js';
 import { finishWrites } from '../services/room/writer.js';
 
 import { checkSignIn, joinChannels, recheckSignIns } from './admission.js';
@@ -20,20 +23,14 @@ const OPTIONS = {
 };
 
 // Pauses between runs, so that none pile up while the database is away.
-const repeat = (pauseMs, task) => {
-    let stopped = false;
-    const timer = setTimeout(async () => {
-        try {
-            await task();
-        } catch (error) {
-            log.debug(`A periodic check failed: ${error.message}`);
-        }
-        if (!stopped) timer.refresh();
-    }, pauseMs);
-    return () => {
-        stopped = true;
-        clearTimeout(timer);
-    };
+const repeat = async (signal, pauseMs, task) => {
+    while (!signal.aborted) {
+        await sleep(pauseMs, undefined, { signal })
+            .then(task)
+            .catch(
+                (error) => signal.aborted || log.debug(`A periodic task failed: ${error.message}`)
+            );
+    }
 };
 
 /** Serves the live room beside the HTTP API. Gives the function that stops it. */
@@ -52,19 +49,21 @@ export const startSockets = async (httpServer) => {
     corkWrites(io.engine);
     attachAnnouncer(io, { feed, wakeOtherServers });
 
-    const stops = [
-        pacer.stop,
-        repeat(1000, () => dropStalledReaders(io.engine)),
+    const running = new AbortController();
+    const { signal } = running;
+    const tasks = [
+        repeat(signal, 1000, () => dropStalledReaders(io.engine)),
+        repeat(signal, 1000, () => indexNewMessages(signal)),
         // A server can die, or lose its connection, between a commit and telling anyone.
-        repeat(2000, feed.catchUp),
-        repeat(5000, () => recheckSignIns(io)),
+        repeat(signal, 2000, feed.catchUp),
+        repeat(signal, 5000, () => recheckSignIns(io)),
     ];
 
     return async () => {
-        for (const stop of stops) stop();
-        await finishWrites();
+        running.abort();
+        pacer.stop();
         attachAnnouncer(undefined, undefined);
         await closeSockets(io);
-        await Promise.all([finishWrites(), feed.whenIdle()]);
+        await Promise.all([...tasks, finishWrites(), feed.whenIdle()]);
     };
 };

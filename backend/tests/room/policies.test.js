@@ -72,6 +72,7 @@ test.each([
     'SELECT reporter_id FROM reports',
     'SELECT note FROM reports',
     "INSERT INTO reports (message_id, reporter_id, reason) SELECT id, sender_id, 'spam' FROM messages",
+    'SELECT * FROM search_entries',
     'SELECT * FROM socket_io_attachments',
 ])('not even an editor may %s', async (statement) => {
     await expect(run('editor', statement)).rejects.toMatchObject({ code: '42501' });

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { foldText } from '../../../common/folding.js';
 import { getDatabase } from '../../config/database.js';
+import { indexNewMessages } from '../../services/room/searchIndexer.js';
 import { draftPoll, joinRoom, readHistory, uploadFile } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
@@ -22,10 +23,13 @@ const TEXTS = [
     '👍',
 ];
 
+const updateIndex = () => indexNewMessages(new AbortController().signal);
+
 beforeAll(async () => {
     sender = await joinRoom(forum);
     reader = await joinRoom(forum);
     for (const text of TEXTS) await sender.send(text);
+    await updateIndex();
 });
 
 const search = async (q, filters) => (await readHistory(reader, { q, ...filters })).items;
@@ -61,13 +65,19 @@ test('looks in captions, file names and questions, with the filters, and not in 
     const poll = await reader.send(draftPoll({ question: 'A picnic?' }));
     const findIds = async (filters) => (await search('picnic', filters)).map(({ id }) => id);
 
-    expect(await findIds()).toEqual([poll.id, captioned.id, named.id]);
-    expect(await findIds({ type: 'file' })).toEqual([captioned.id, named.id]);
-    expect(await findIds({ mine: true })).toEqual([poll.id]);
-    expect(await findIds({ mine: true, type: 'file' })).toEqual([]);
+    // Once as the messages arrive, and once from the index.
+    for (const prepare of [() => {}, updateIndex]) {
+        await prepare();
+        expect(await findIds()).toEqual([poll.id, captioned.id, named.id]);
+        expect(await findIds({ type: 'file' })).toEqual([captioned.id, named.id]);
+        expect(await findIds({ mine: true })).toEqual([poll.id]);
+        expect(await findIds({ mine: true, type: 'file' })).toEqual([]);
+    }
 
     await sender.act('message.delete', { messageId: captioned.id });
     expect(await findIds()).toEqual([poll.id, named.id]);
+    const entries = getDatabase().selectFrom('searchEntries').selectAll();
+    expect(await entries.where('seq', '=', captioned.seq).execute()).toEqual([]);
 });
 
 test('pages through exactly what a plain comparison finds, across blocks of the index', async () => {
@@ -81,11 +91,18 @@ test('pages through exactly what a plain comparison finds, across blocks of the 
         await sql`UPDATE room_state SET seq = seq + 511`.execute(getDatabase());
         messages.push(await sender.send(`x${text}x`));
     }
+    // From here on the index stays as it is, without the last ten messages.
+    await updateIndex();
+    await sql`
+        CREATE OR REPLACE FUNCTION index_next_messages(budget int) RETURNS boolean
+        LANGUAGE sql RETURN false
+    `.execute(getDatabase());
+    for (const { text } of messages.slice(0, 10)) messages.push(await sender.send(text));
 
     const isFound = async (q, direction) => {
         const wanted = foldText(q).trim();
         fc.pre(wanted !== '');
-        const seqs = [];
+        const pages = [];
         let page = { nextCursor: undefined };
         do {
             page = await readHistory(reader, {
@@ -94,10 +111,11 @@ test('pages through exactly what a plain comparison finds, across blocks of the 
                 ...direction,
                 cursor: page.nextCursor,
             });
-            seqs.push(...page.items.map(({ seq }) => seq).filter((seq) => !known.includes(seq)));
+            pages.push(page.items.map(({ seq }) => seq).filter((seq) => !known.includes(seq)));
         } while (page.nextCursor);
         const expected = messages.filter(({ text }) => foldText(text).includes(wanted));
-        expect(seqs.toSorted((a, b) => a - b)).toEqual(expected.map(({ seq }) => seq));
+        const newestFirst = ('after' in direction ? pages.reverse() : pages).flat();
+        expect(newestFirst).toEqual(expected.map(({ seq }) => seq).reverse());
     };
     const slices = fc
         .tuple(fc.constantFrom(...messages), fc.nat(3), fc.nat(25))
