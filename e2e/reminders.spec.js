@@ -69,6 +69,7 @@ test('a gathering’s reminder fires an hour before, moves with it and says when
     await expect(text(page, toClock(start - HOUR))).toBeVisible();
     await expect(page.getByText(/only while this page is open/)).toBeVisible();
     await expect.poll(() => listTitles(member)).toEqual(['Open debate']);
+    await expectAccessible(page);
 
     await jumpTo(page, start - HOUR - 60_000);
     expect(await getNotified(page)).toEqual([]);
