@@ -15,7 +15,7 @@ const SIGNATURES = {
     jpeg: /^ÿØ/,
     png: /^.PNG/s,
     heic: /^.{4}ftyp(hei|hev|mif1)/s,
-    tiffOrAvif: /^(II\*|MM.\*|.{4}ftypavi)/s,
+    avif: /^.{4}ftypavi/s,
     moving: /^(GIF8|RIFF)/,
 };
 

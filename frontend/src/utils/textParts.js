@@ -1,6 +1,7 @@
 import { find } from 'linkifyjs';
 
 import { findMatches } from '../../../common/folding';
+import { findTextDirection } from '../../../common/text';
 
 const OPENABLE = /^(https?:\/\/|mailto:)/i;
 
@@ -32,4 +33,17 @@ export const splitIntoParts = (text, { query, hasLinks }) => {
             isMatch: Boolean(range),
         })),
     }));
+};
+
+/** Cuts a text between paragraphs that run in different directions, and nowhere else. */
+export const splitByDirection = (text) => {
+    const passages = [];
+    for (const paragraph of text.split(/(?<=\n\s*\n)(?=\S)/)) {
+        const direction = findTextDirection(paragraph);
+        const last = passages.at(-1);
+        if (last && (!direction || direction === findTextDirection(last))) {
+            passages[passages.length - 1] += paragraph;
+        } else passages.push(paragraph);
+    }
+    return passages.map((passage) => passage.trimEnd());
 };

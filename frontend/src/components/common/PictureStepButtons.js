@@ -6,7 +6,7 @@ import { styles } from '../../styles/components/common/PictureStepButtonsStyles'
 import GlyphButton from '../ui/GlyphButton';
 
 /** Previous and next, over a row of pictures, for those who cannot or do not swipe. */
-const PictureStepButtons = ({ index, total, onStep }) => {
+const PictureStepButtons = ({ index, total, onStep, style }) => {
     const { t } = useTranslation();
     const renderButton = (by, icon, label, isPossible) => (
         <GlyphButton
@@ -20,7 +20,7 @@ const PictureStepButtons = ({ index, total, onStep }) => {
     );
     if (total < 2) return null;
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, style]}>
             {renderButton(-1, 'chevron-left', t('pictures.previous'), index > 0)}
             {renderButton(1, 'chevron-right', t('pictures.next'), index < total - 1)}
         </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { SAVING, saveMedia } from '../../services/device/mediaSaving';
 import { styles } from '../../styles/components/common/PictureViewerStyles';
 import { describeFailure } from '../../utils/failures';
@@ -19,8 +20,10 @@ const getFileName = ({ url, fileName }) => fileName ?? `youth-forum-${url.split(
 const ViewerControls = ({ picture, index, total, actions, onStep, onClose }) => {
     const { t } = useTranslation();
     const { top, bottom } = useSafeAreaInsets();
+    const isWide = useIsWide();
     const [saving, setSaving] = useState({});
     const failure = saving.url === picture.url && saving.failure;
+    const hasFoot = Boolean(failure || picture.caption);
 
     const save = async () => {
         const { url } = picture;
@@ -33,7 +36,6 @@ const ViewerControls = ({ picture, index, total, actions, onStep, onClose }) => 
 
     return (
         <View style={styles.controls}>
-            <PictureStepButtons index={index} total={total} onStep={onStep} />
             <View style={[styles.bar, { paddingTop: top }]}>
                 <GlyphButton
                     icon="close"
@@ -53,7 +55,15 @@ const ViewerControls = ({ picture, index, total, actions, onStep, onClose }) => 
                     onPress={save}
                 />
             </View>
-            {Boolean(failure || picture.caption) && (
+            <View style={styles.middle}>
+                <PictureStepButtons
+                    index={index}
+                    total={total}
+                    onStep={onStep}
+                    style={!isWide && [styles.underThumb, !hasFoot && { paddingBottom: bottom }]}
+                />
+            </View>
+            {hasFoot && (
                 <View style={[styles.foot, { paddingBottom: bottom }]}>
                     {failure ? (
                         <Callout

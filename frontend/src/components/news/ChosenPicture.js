@@ -36,7 +36,11 @@ const ChosenPicture = ({ draft: { pictures, move, remove, retry }, index, isLock
                 />
                 <PictureTag
                     icon={isCover && 'star'}
-                    text={isCover ? t('news.cover') : `${index + 1} / ${pictures.length}`}
+                    text={
+                        isCover
+                            ? t('news.cover')
+                            : t('news.position', { number: index + 1, total: pictures.length })
+                    }
                 />
             </View>
             <View style={styles.tools}>

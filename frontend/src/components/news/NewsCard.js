@@ -16,7 +16,8 @@ import PictureTag from './PictureTag';
 // More than two lines hold at any width.
 const EXCERPT_LENGTH = 260;
 
-const NewsCard = ({ item, onOpen }) => {
+/** `isWide` puts the cover beside the text. */
+const NewsCard = ({ item, isWide, onOpen }) => {
     const { t } = useTranslation();
     const dates = useDates();
     const count = item.images.length;
@@ -34,12 +35,15 @@ const NewsCard = ({ item, onOpen }) => {
             onPress={() => onOpen(item.id)}
             style={styles.card}
         >
-            <Panel>
-                <View>
-                    <Picture media={item.images[0]} style={styles.cover} />
+            <Panel style={isWide && styles.sideBySide}>
+                <View style={isWide && styles.side}>
+                    <Picture
+                        media={item.images[0]}
+                        style={isWide ? styles.sideCover : styles.cover}
+                    />
                     {count > 1 && <PictureTag icon="image-multiple" text={count} />}
                 </View>
-                <View style={styles.texts}>
+                <View style={[styles.texts, isWide && styles.sideTexts]}>
                     <WrittenText text={item.title} variant="subtitle" numberOfLines={3} />
                     <WrittenText text={excerpt} tone="muted" numberOfLines={2} />
                     <NewsDate item={item} variant="caption" style={styles.date} />

@@ -61,8 +61,10 @@ const NewsForm = ({ original, onDiscard }) => {
                     max={TEXT_LIMITS.newsTitle.max}
                     readOnly={isBusy}
                     enterKeyHint="next"
-                    submitBehavior="submit"
+                    multiline
+                    blurOnSubmit
                     onSubmitEditing={() => form.setFocus('body')}
+                    style={styles.title}
                 />
                 <FormField
                     form={form}

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH } from '../../constants/theme';
 import { useDirection } from '../../hooks/useDirection';
+import { useIsWide } from '../../hooks/useIsWide';
 import { convertScrollOffset } from '../../services/device/sideScrolling';
 import { styles } from '../../styles/components/news/NewsGalleryStyles';
 import PictureStepButtons from '../common/PictureStepButtons';
@@ -28,6 +29,7 @@ const NewsGallery = ({ pictures }) => {
     const { t } = useTranslation();
     const direction = useDirection();
     const screen = useWindowDimensions();
+    const isWide = useIsWide();
     const scroller = useRef(null);
     const [width, setWidth] = useState(Math.min(screen.width, COLUMN_WIDTH));
     const [scrolledIndex, setScrolledIndex] = useState(0);
@@ -69,18 +71,20 @@ const NewsGallery = ({ pictures }) => {
                             aria-label={t('news.openPicture', { number: at + 1, total })}
                             onPress={() => setOpenedIndex(at)}
                         >
-                            <FramedPicture media={media} isFull={at === index} style={size} />
+                            <FramedPicture media={media} isFull={at === index} size={size} />
                         </Tappable>
                     ))}
                 </ScrollView>
-                {screen.width >= COLUMN_WIDTH && (
+                {isWide && (
                     <PictureStepButtons
                         index={index}
                         total={total}
                         onStep={(by) => show(index + by)}
                     />
                 )}
-                {total > 1 && <PictureTag text={`${index + 1} / ${total}`} direction={direction} />}
+                {total > 1 && (
+                    <PictureTag text={t('news.position', { number: index + 1, total })} />
+                )}
             </View>
             {total > 1 && <GalleryThumbnails pictures={pictures} index={index} onChoose={show} />}
             {openedIndex !== null && (

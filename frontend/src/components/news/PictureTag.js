@@ -6,10 +6,10 @@ import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 
 /** A few words in the corner of a picture, which its control's name also says. */
-const PictureTag = ({ icon, text, direction }) => (
+const PictureTag = ({ icon, text }) => (
     <View aria-hidden style={styles.tag}>
         {icon && <Glyph name={icon} size={14} color={colors.onPrimary} />}
-        <AppText variant="caption" tone="inverse" direction={direction} style={styles.text}>
+        <AppText variant="caption" tone="inverse" style={styles.text}>
             {text}
         </AppText>
     </View>

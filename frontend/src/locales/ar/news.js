@@ -18,6 +18,7 @@ export default {
 
     edited: '{{when}} · مُعدَّل',
     pictures: 'الصور',
+    position: '{{number}} من {{total}}',
     openPicture: 'فتح الصورة {{number}} من {{total}}',
     shareLink: 'مشاركة الرابط',
     copyLink: 'نسخ الرابط',

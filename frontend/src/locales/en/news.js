@@ -15,6 +15,7 @@ export default {
 
     edited: '{{when}} · Edited',
     pictures: 'Pictures',
+    position: '{{number}} / {{total}}',
     openPicture: 'Open picture {{number}} of {{total}}',
     shareLink: 'Share link',
     copyLink: 'Copy link',

@@ -12,9 +12,7 @@ import WrittenText from '../../components/ui/WrittenText';
 import { useNewsItem } from '../../hooks/useNewsItem';
 import { selectNewsUpdatedAt } from '../../store/news/newsSlice';
 import { styles } from '../../styles/screens/news/NewsItemScreenStyles';
-
-// Each takes its own direction, so an item can be written in both languages.
-const splitParagraphs = (body) => body.split(/\n\s*\n/);
+import { splitByDirection } from '../../utils/textParts';
 
 const NewsItemScreen = ({ navigation, route }) => {
     const { item, ...loading } = useNewsItem(route.params.id);
@@ -35,8 +33,8 @@ const NewsItemScreen = ({ navigation, route }) => {
                 </View>
                 <NewsGallery pictures={item.images} />
                 <View style={styles.body}>
-                    {splitParagraphs(item.body).map((paragraph, index) => (
-                        <LinkedText key={index} text={paragraph} selectable style={styles.text} />
+                    {splitByDirection(item.body).map((passage, index) => (
+                        <LinkedText key={index} text={passage} selectable style={styles.text} />
                     ))}
                 </View>
             </ScrollView>

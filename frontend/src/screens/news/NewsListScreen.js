@@ -14,6 +14,7 @@ import NoNews from '../../components/news/NoNews';
 import AddButton from '../../components/ui/AddButton';
 import PillButton from '../../components/ui/PillButton';
 import { SCREENS } from '../../constants/screens';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useOlderNews } from '../../hooks/useOlderNews';
 import { selectIsEditor } from '../../store/accountSlice';
 import { getRank, selectListedNews, selectNewsUpdatedAt } from '../../store/news/newsSlice';
@@ -45,6 +46,7 @@ const NewsListScreen = ({ navigation }) => {
     const items = useSelector(selectListedNews);
     const updatedAt = useSelector(selectNewsUpdatedAt);
     const isEditor = useSelector(selectIsEditor);
+    const isWide = useIsWide();
     const older = useOlderNews();
     const { hasUnseen, onScroll } = useUnseenNews(items[0]);
     const list = useRef(null);
@@ -52,7 +54,10 @@ const NewsListScreen = ({ navigation }) => {
 
     const refresh = () => dispatch(refreshNews());
     const open = useCallback((id) => navigation.navigate(SCREENS.newsItem, { id }), [navigation]);
-    const renderCard = useCallback(({ item }) => <NewsCard item={item} onOpen={open} />, [open]);
+    const renderCard = useCallback(
+        ({ item }) => <NewsCard item={item} isWide={isWide} onOpen={open} />,
+        [isWide, open]
+    );
 
     return (
         <View style={styles.screen}>
@@ -67,7 +72,7 @@ const NewsListScreen = ({ navigation }) => {
                     testID="news-list"
                     data={items}
                     renderItem={renderCard}
-                    initialNumToRender={4}
+                    initialNumToRender={5}
                     windowSize={7}
                     maintainVisibleContentPosition={items.length > 0 ? HOLD_POSITION : undefined}
                     onRefresh={refresh}

@@ -1,5 +1,5 @@
 import { PAGE_SIZES } from '../../../../common/limits';
-import { destroyNewsItem, fetchNewsItem, fetchNewsPage } from '../../services/api/newsService';
+import { destroyNewsItem, fetchNews, fetchNewsItem } from '../../services/api/newsService';
 import { Failure } from '../../utils/failures';
 import { createTurns } from '../../utils/turns';
 
@@ -21,20 +21,12 @@ import {
 // One read at a time, so that a slow answer never undoes a newer one.
 const inTurn = createTurns();
 
-// The newest pages, as far down as the member has read, unless very much was published meanwhile.
+// As many items as the member has loaded, and a page more if new ones have pushed some of those out.
 const fetchDownTo = async (listed) => {
-    const wantedReach = listed.length > 0 ? getRank(listed.at(-1)) : null;
-    const items = [];
-    let page = null;
-    do {
-        const limit = Math.min(
-            PAGE_SIZES.max,
-            Math.max(PAGE_SIZES.news, listed.length - items.length)
-        );
-        page = await fetchNewsPage({ limit, cursor: page?.nextCursor });
-        items.push(...page.items);
-    } while (wantedReach && getReach(page) > wantedReach && items.length <= listed.length);
-    return { items, nextCursor: page.nextCursor };
+    const first = await fetchNews(Math.max(PAGE_SIZES.news, listed.length));
+    if (listed.length === 0 || getReach(first) <= getRank(listed.at(-1))) return first;
+    const rest = await fetchNews(PAGE_SIZES.news, first.nextCursor);
+    return { items: [...first.items, ...rest.items], nextCursor: rest.nextCursor };
 };
 
 /** Catches up on every item that was published, edited or deleted. */
@@ -61,7 +53,7 @@ export const loadOlderNews = () => async (dispatch, getState) => {
     }
     await inTurn(async () => {
         const cursor = selectNewsCursor(getState());
-        if (cursor) dispatch(olderNewsLoaded(await fetchNewsPage({ cursor })));
+        if (cursor) dispatch(olderNewsLoaded(await fetchNews(PAGE_SIZES.news, cursor)));
     });
 };
 

@@ -7,7 +7,6 @@ export const styles = StyleSheet.create({
     stage: { flex: 1, zIndex: 0 },
     controls: {
         ...StyleSheet.absoluteFillObject,
-        justifyContent: 'space-between',
         pointerEvents: 'box-none',
     },
     bar: {
@@ -17,6 +16,8 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.scrim,
     },
     position: { flex: 1, marginHorizontal: spacing.sm, marginVertical: spacing.md },
+    middle: { flex: 1, pointerEvents: 'box-none' },
+    underThumb: { alignItems: 'flex-end', marginBottom: spacing.sm },
     foot: { backgroundColor: colors.scrim, pointerEvents: 'none' },
     note: { margin: spacing.md },
 });

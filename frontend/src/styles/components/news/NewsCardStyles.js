@@ -8,5 +8,9 @@ export const styles = StyleSheet.create({
     card: { marginBottom: spacing.md, borderRadius: radii.md },
     cover: { aspectRatio: COVER_SHAPE, backgroundColor: colors.border },
     texts: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 12 },
+    sideBySide: { flexDirection: 'row' },
+    side: { width: 264, minHeight: 164, backgroundColor: colors.border },
+    sideCover: { flex: 1 },
+    sideTexts: { flex: 1, justifyContent: 'center' },
     date: { marginTop: spacing.xs, fontWeight: '600' },
 });
