@@ -30,7 +30,7 @@ test('paging repeats and skips nothing while news is published, edited and delet
     await expectAccessible(page);
 
     // The card being read stays where it is, also after a visit to its page.
-    await list.evaluate((element) => element.scrollTo(0, 900));
+    await list.evaluate((element) => (element.scrollTop = 900));
     await expect(card('Item 20')).toBeInViewport();
     const place = await card('Item 20').boundingBox();
     await publish(editor, { title: 'Item 24' });

@@ -6,7 +6,7 @@ import { download } from '../backend/tests/support/uploads.js';
 
 import { expect, test } from './support/fixtures.js';
 import { addPictures, cards, drawJpeg, expectPicture, slides } from './support/news.js';
-import { button, expectAccessible, field, openTab, text } from './support/steps.js';
+import { button, expectAccessible, field, text } from './support/steps.js';
 
 const HEIC = new URL('../backend/tests/media/fixtures/red.heic', import.meta.url);
 
@@ -41,7 +41,7 @@ test('a newcomer finds no news, becomes the editor and publishes two pictures fo
     await expect(text(reader, 'No news yet')).toBeVisible();
     await expect(button(reader, 'Add news')).toBeHidden();
 
-    await openTab(page, 'News');
+    await page.goto('/app/news');
     await button(page, 'Add news').click();
     await button(page, 'Publish').click();
     await expect(page.getByRole('alert')).toHaveText([

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -31,6 +31,7 @@ const NewsGallery = ({ pictures }) => {
     const screen = useWindowDimensions();
     const isWide = useIsWide();
     const scroller = useRef(null);
+    const lastViewed = useRef(null);
     const [width, setWidth] = useState(Math.min(screen.width, COLUMN_WIDTH));
     const [scrolledIndex, setScrolledIndex] = useState(0);
     const [openedIndex, setOpenedIndex] = useState(null);
@@ -49,8 +50,14 @@ const NewsGallery = ({ pictures }) => {
     const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
     const closeViewer = (lastIndex) => {
         setOpenedIndex(null);
-        show(lastIndex, false);
+        lastViewed.current = lastIndex;
     };
+
+    // Only once the viewer has gone: a browser then scrolls to the picture that had the focus.
+    useEffect(() => {
+        if (lastViewed.current !== null) show(lastViewed.current, false);
+        lastViewed.current = null;
+    });
 
     return (
         <View onLayout={measure}>
