@@ -96,7 +96,7 @@ export default [
     {
         files: ['frontend/src/**'],
         ignores: ['**/*.web.js'],
-        languageOptions: { globals: { AbortController: 'readonly' } },
+        languageOptions: { globals: { AbortController: 'readonly', TextEncoder: 'readonly' } },
         rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator'] },
     },
     { files: ['**/*.web.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },

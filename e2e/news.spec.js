@@ -183,12 +183,15 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
 
         await touch([170, 420, 90, 420], [220, 420, 300, 420]);
         await expect.poll(() => getWidth(3)).toBeGreaterThan(600);
+        // The viewer ignores touches until it has settled, and says nothing of when that is.
         await expect(async () => {
             if ((await getWidth(3)) > 390)
                 await Promise.all([touch([200, 420]), touch([200, 420])]);
             await expect.poll(() => getWidth(3), { timeout: 3000 }).toBe(390);
-        }).toPass();
-        await touch([200, 300, 200, 600]);
-        await expect(viewer).toBeHidden();
+        }).toPass({ timeout: 20_000 });
+        await expect(async () => {
+            await touch([200, 300, 200, 600]);
+            await expect(viewer).toBeHidden({ timeout: 3000 });
+        }).toPass({ timeout: 20_000 });
     }
 });

@@ -44,12 +44,11 @@ export const expectPicture = (area, url) =>
         .toBe(true);
 
 const GESTURE_STEPS = 8;
+const FRAME_SEC = 1 / 60;
 
 /** Real touches. Each finger is `[fromX, fromY, toX, toY]`; with no `to` it taps. */
 export const createTouch = async (page) => {
     const session = await page.context().newCDPSession(page);
-    const send = (type, touchPoints) =>
-        session.send('Input.dispatchTouchEvent', { type, touchPoints });
     return async (...fingers) => {
         const at = (share) =>
             fingers.map(([x, y, toX = x, toY = y], id) => ({
@@ -57,6 +56,14 @@ export const createTouch = async (page) => {
                 x: x + (toX - x) * share,
                 y: y + (toY - y) * share,
             }));
+        // Stamped a frame apart, so that a busy machine does not turn a swipe into a rest.
+        let timestamp = Date.now() / 1000;
+        const send = (type, touchPoints) =>
+            session.send('Input.dispatchTouchEvent', {
+                type,
+                touchPoints,
+                timestamp: (timestamp += FRAME_SEC),
+            });
         const steps = fingers[0].length > 2 ? GESTURE_STEPS : 0;
         const started = send('touchStart', at(0));
         for (let step = 1; step <= steps; step++) await send('touchMove', at(step / steps));

@@ -38,7 +38,7 @@ export const splitIntoParts = (text, { query, hasLinks }) => {
 /** Cuts a text between paragraphs that run in different directions, and nowhere else. */
 export const splitByDirection = (text) => {
     const passages = [];
-    for (const paragraph of text.split(/(?<=\n\s*\n)(?=\S)/)) {
+    for (const paragraph of text.match(/.+?(\n\s*\n|$)/gs)) {
         const direction = findTextDirection(paragraph);
         const last = passages.at(-1);
         if (last && (!direction || direction === findTextDirection(last))) {

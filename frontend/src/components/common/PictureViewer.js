@@ -51,7 +51,15 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
         <OverlayHost label={t('pictures.viewer')} onClose={close}>
             <View accessibilityViewIsModal onAccessibilityEscape={close} style={styles.viewer}>
                 <StatusBar style="light" />
-                <Suspense fallback={<Picture media={picture} fit="contain" style={styles.stage} />}>
+                <Suspense
+                    fallback={
+                        <Picture
+                            media={picture}
+                            fit="contain"
+                            style={[styles.stage, styles.backdrop]}
+                        />
+                    }
+                >
                     <ZoomablePictures
                         key={total}
                         ref={gallery}

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery } from 'react-native-zoom-toolkit';
 
@@ -14,6 +15,8 @@ import Picture from './Picture';
 const MAX_ZOOM = 4;
 const CLOSING_PULL = 110;
 const CLOSING_SPEED = 900;
+const FADING_PULL = 300;
+const MOST_FADE = 0.6;
 
 // The gallery keeps the first callbacks that it is given.
 const useLatest = (callback) => {
@@ -28,14 +31,19 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onTap, onPulled
     const [stage, setStage] = useState(null);
     const tap = useLatest(onTap);
     const pullAway = useLatest(onPulledAway);
+    const pull = useSharedValue(0);
+    const fading = useAnimatedStyle(() => ({
+        opacity: 1 - Math.min(pull.value / FADING_PULL, 1) * MOST_FADE,
+    }));
 
     const followPull = useCallback(
         ({ translateY, velocityY, released }) => {
             'worklet';
+            pull.value = Math.max(0, translateY);
             const isFarOrFast = translateY > CLOSING_PULL || velocityY > CLOSING_SPEED;
             if (released && isFarOrFast) scheduleOnRN(pullAway);
         },
-        [pullAway]
+        [pull, pullAway]
     );
 
     const renderPicture = (picture, at) => (
@@ -55,6 +63,7 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onTap, onPulled
 
     return (
         <View testID="viewer-stage" onLayout={measure} style={styles.stage}>
+            <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fading]} />
             {stage && (
                 <Gallery
                     ref={ref}

@@ -9,11 +9,18 @@ import { toMediaSource } from './mediaSources';
 
 export const SAVING = { icon: 'share-variant-outline', labelKey: 'pictures.saveOrShare' };
 
-const LONGEST_NAME = 60;
+const LONGEST_NAME_BYTES = 240;
 
-// File systems count bytes, and a name's end holds its extension.
-const toSafeName = (name) =>
-    [...name.replace(/[/\\:*?<>|%#\p{Cc}]|^\.+$/gu, '_')].slice(-LONGEST_NAME).join('');
+// Android's paths are URIs, in which brackets are not allowed either.
+const UNSAFE = /[/\\:*?<>|[\]^\p{Cc}]|^\.+$/gu;
+
+const toSafeName = (name) => {
+    const [, stem, extension] = /^(.*?)((?:\.\w{1,8})?)$/su.exec(name.replace(UNSAFE, '_'));
+    const letters = [...stem];
+    const join = () => letters.join('') + extension;
+    while (new TextEncoder().encode(join()).length > LONGEST_NAME_BYTES) letters.pop();
+    return join();
+};
 
 const download = (url, target) =>
     withAccessToken((token) => {

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    viewer: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.black },
+    viewer: StyleSheet.absoluteFillObject,
+    backdrop: { backgroundColor: colors.black },
     stage: { flex: 1, zIndex: 0 },
     controls: {
         ...StyleSheet.absoluteFillObject,
