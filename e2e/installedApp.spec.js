@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { createTempDir, removeDir } from '../backend/tests/support/storage.js';
+import { createTempDir, removeDir } from '../backend/tests/support/testData.js';
 import { FRONTEND } from '../scripts/paths.js';
 import { writeServiceWorker } from '../scripts/web/serviceWorker.js';
 

@@ -102,8 +102,7 @@ END $$;
 -- Or a member could put the trigger on a temporary table, and let go of what others hold.
 REVOKE EXECUTE ON FUNCTION hold_media FROM PUBLIC;
 
--- Deferrable because members and media refer to each other, and a restore fills one first.
-ALTER TABLE members ADD FOREIGN KEY (avatar_url) REFERENCES media DEFERRABLE;
+ALTER TABLE members ADD FOREIGN KEY (avatar_url) REFERENCES media;
 CREATE INDEX members_by_avatar ON members (avatar_url) WHERE avatar_url IS NOT NULL;
 
 CREATE TRIGGER hold_media BEFORE INSERT OR DELETE OR UPDATE OF avatar_url ON members

@@ -1,4 +1,4 @@
-import { getSnapshot } from '../../backend/tests/support/storage.js';
+import { getSnapshot } from '../../backend/tests/support/testData.js';
 
 // Once, before the workers race to make it.
 export default async () => {

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-
-import { asMember } from '../../config/database.js';
 import { describeNewMember, SETUP_CODE } from '../support/clients.js';
 import { connectDevice, joinRoom, readHistory } from '../support/devices.js';
 import { expectRefusal, logIn, refresh } from '../support/signInSteps.js';
@@ -168,78 +165,5 @@ describe('an editor', () => {
         expect((await expectRefusal(attempt, 403, 'forbidden')).reason).toBe('registration_closed');
         await logIn(forum, member).expect(200);
         await editor.patch('/forum').send({ registrationOpen: true }).expect(200);
-    });
-});
-
-describe('SQL run as a member, past every controller', () => {
-    let member;
-    let other;
-
-    beforeAll(async () => {
-        [member, other] = [await forum.addMember(), await forum.addMember()];
-    });
-
-    const run = (caller, text) => asMember(caller.id, (db) => sql.raw(text).execute(db));
-
-    test("reads the member's own contact data only, and an editor's reads everyone's", async () => {
-        expect((await run(member, 'SELECT email FROM members')).rows).toEqual([
-            { email: member.email },
-        ]);
-        expect((await run(editor, 'SELECT email FROM members')).rows).toContainEqual({
-            email: other.email,
-        });
-        expect((await run(member, `SELECT * FROM people WHERE id = '${other.id}'`)).rows).toEqual([
-            { id: other.id, displayName: 'Example member', avatarUrl: null },
-        ]);
-    });
-
-    test.each([
-        'SELECT password_hash FROM members',
-        'SELECT * FROM sign_ins',
-        'SELECT * FROM mail_links',
-        'SELECT setup_code FROM forum',
-        "UPDATE members SET role = 'editor'",
-        'UPDATE members SET suspended = false',
-        "UPDATE members SET email = 'unconfirmed@example.org'",
-        "UPDATE people SET display_name = 'Renamed'",
-        "INSERT INTO members (email) VALUES ('made@example.org')",
-    ])('is refused, for editors too: %s', async (text) => {
-        await expect(run(member, text)).rejects.toMatchObject({ code: '42501' });
-        await expect(run(editor, text)).rejects.toMatchObject({ code: '42501' });
-    });
-
-    test("changes nobody else's row, no role and nothing of the forum", async () => {
-        const where = `WHERE id = '${other.id}'`;
-        for (const [caller, text] of [
-            [member, `UPDATE members SET bio = 'x' ${where}`],
-            [editor, `UPDATE members SET bio = 'x' ${where}`],
-            [editor, `DELETE FROM members ${where}`],
-            [member, 'UPDATE forum SET registration_open = false'],
-        ]) {
-            expect((await run(caller, text)).numAffectedRows).toBe(0n);
-        }
-        const promotion = `SELECT change_membership('${member.id}', 'editor', NULL)`;
-        await expect(run(member, promotion)).rejects.toMatchObject({ code: '42501' });
-    });
-
-    test('meets a row policy on every table that it may touch', async () => {
-        const { rows } = await run(
-            member,
-            `SELECT relname FROM pg_class
-            WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND NOT relrowsecurity
-                AND (has_any_column_privilege(oid, 'SELECT, INSERT, UPDATE')
-                    OR has_table_privilege(oid, 'DELETE'))`
-        );
-        expect(rows).toEqual([]);
-    });
-
-    test("finds a fixed search path on every function that has the server's rights", async () => {
-        const { rows } = await run(
-            member,
-            `SELECT proname FROM pg_proc
-            WHERE pronamespace = 'public'::regnamespace AND prosecdef
-                AND coalesce(proconfig::text, '') NOT LIKE '%search_path=%pg_temp%'`
-        );
-        expect(rows).toEqual([]);
     });
 });

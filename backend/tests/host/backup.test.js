@@ -10,7 +10,7 @@ import { connectDevice, draftPoll, joinRoom, readHistory, uploadFile } from '../
 import { runCli } from '../support/runCli.js';
 import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { createTempDir, removeDir } from '../support/storage.js';
+import { createTempDir, removeDir } from '../support/testData.js';
 import { download, uploadPicture } from '../support/uploads.js';
 import { waitUntil } from '../support/waitUntil.js';
 

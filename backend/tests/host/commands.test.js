@@ -5,7 +5,7 @@ import { SETUP_CODE } from '../support/clients.js';
 import { runCli } from '../support/runCli.js';
 import { findLinkToken, logIn } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { createStorage } from '../support/storage.js';
+import { createStorage } from '../support/testData.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let forum;

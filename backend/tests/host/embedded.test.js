@@ -12,7 +12,7 @@ import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
 import { expectRefusal } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { createStorage, createTempDir, removeDir } from '../support/storage.js';
+import { createStorage, createTempDir, removeDir } from '../support/testData.js';
 import { sendUpload } from '../support/uploads.js';
 import { waitUntil } from '../support/waitUntil.js';
 

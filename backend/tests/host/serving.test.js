@@ -8,7 +8,7 @@ import { readSettings } from '../../config/settings.js';
 import { findRunningServers } from '../../control/registry.js';
 import { createClient } from '../support/clients.js';
 import { expectRefusal } from '../support/signInSteps.js';
-import { createTempDir, removeDir } from '../support/storage.js';
+import { createTempDir, removeDir } from '../support/testData.js';
 import { useForum } from '../support/useForum.js';
 
 const PAGE = '<!doctype html><title>Example</title>';

@@ -4,7 +4,7 @@ import { runCli } from '../support/runCli.js';
 import { runServer } from '../support/serverProcess.js';
 import { expectRefusal, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { createStorage } from '../support/storage.js';
+import { createStorage } from '../support/testData.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let cluster;

@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 
 import pg from 'pg';
 
-import { createTempDir, removeDir } from './storage.js';
+import { createTempDir, removeDir } from './testData.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 const run = promisify(execFile);

@@ -1,6 +1,6 @@
 import { createClient, registerMember, SETUP_CODE, TEST_ENV } from './clients.js';
 import { runServer } from './serverProcess.js';
-import { createStorage } from './storage.js';
+import { createStorage } from './testData.js';
 
 /**
  * Starts a new forum in a process of its own. Needs no test runner.

@@ -3,7 +3,7 @@ import { startForum } from '../../forum.js';
 import { appointEditor } from '../../services/editors.js';
 
 import { createClient, registerMember, TEST_ENV } from './clients.js';
-import { createStorage } from './storage.js';
+import { createStorage } from './testData.js';
 
 /**
  * Gives the test file a new forum, served from the test's own process, so that `asMember` and
