@@ -1,0 +1,204 @@
+import { draftPoll, joinRoom, readHistory } from '../backend/tests/support/devices.js';
+import { drawPicture } from '../backend/tests/support/uploads.js';
+
+import { attach } from './support/attachments.js';
+import { chooseAction, conversation, row, rows, sendNotes, write } from './support/conversation.js';
+import { expect, test } from './support/fixtures.js';
+import {
+    button,
+    expectAccessible,
+    field,
+    openTab,
+    signInAs,
+    text,
+    waitUntilKeptOffline,
+} from './support/steps.js';
+
+const status = (where, name) => where.getByRole('img', { name, exact: true });
+
+const readTexts = async (member) =>
+    (await readHistory(member, { limit: 100 })).items.map((message) => message.text).reverse();
+
+const openRoom = async (openApp, member, options) => {
+    const page = await openApp({ as: member, ...options });
+    await openTab(page, 'Chat');
+    await expect(text(page, 'No messages yet').or(rows(page).last())).toBeVisible();
+    return page;
+};
+
+const goOffline = async (page) => {
+    await page.context().setOffline(true);
+    await expect(text(page, 'You’re offline · What you send will wait')).toBeVisible();
+};
+
+const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+test('a text and a photo queued offline outlive a restart, and go by themselves', async ({
+    forum,
+    openApp,
+}) => {
+    const member = await forum.addMember();
+    const page = await openRoom(openApp, member, { serviceWorkers: 'allow' });
+    await waitUntilKeptOffline(page);
+    await goOffline(page);
+    await write(page, 'Written on the plane');
+    await expect(status(row(page, 'Written on the plane'), 'Pending')).toBeVisible();
+    const buffer = await drawPicture({ width: 400, height: 300 }).jpeg().toBuffer();
+    const preview = await attach(page, 'Choose from library', {
+        name: 'view.jpg',
+        mimeType: 'image/jpeg',
+        buffer,
+    });
+    await button(preview, 'Send').click();
+    await expect(status(page, 'Pending')).toHaveCount(2);
+
+    await page.reload();
+    await expect(status(page, 'Pending')).toHaveCount(2);
+    await expect(conversation(page).locator('img[src^="blob:"]')).toHaveJSProperty(
+        'naturalWidth',
+        400
+    );
+    await expectAccessible(page);
+
+    await page.context().setOffline(false);
+    await expect(status(page, 'Sent')).toHaveCount(2);
+    expect((await readHistory(member)).items).toMatchObject([
+        { type: 'image', media: { width: 400 } },
+        { text: 'Written on the plane' },
+    ]);
+});
+
+test.describe('with rate limits and short-lived tokens', () => {
+    test.use({ settings: { RATE_LIMITS: 'on', ACCESS_TOKEN_TTL_SEC: '2' } });
+
+    test('60 messages queued in two tabs past the token’s expiry arrive once, in order', async ({
+        forum,
+        openApp,
+    }) => {
+        const member = await forum.addMember();
+        const first = await openRoom(openApp, member);
+        const second = await first.context().newPage();
+        await second.goto('/app/chat');
+        await expect(text(second, 'No messages yet')).toBeVisible();
+        const credentials = { email: member.email, password: member.password };
+        const signIn = async () => (await forum.visitor.post('/auth/login').send(credentials)).body;
+        const ask = (url, { accessToken }) =>
+            forum.visitor.get(url).auth(accessToken, { type: 'bearer' });
+        await goOffline(first);
+        const newestToken = await signIn();
+
+        const texts = Array.from({ length: 60 }, (_, index) => `Queued ${index + 1}`);
+        for (const [index, words] of texts.entries()) {
+            const tab = index % 20 < 10 ? first : second;
+            await field(tab, 'Message').fill(words);
+            await tab.keyboard.press('Enter');
+            await expect(row(tab, words)).toBeVisible();
+        }
+        await expect(status(row(first, 'Queued 60'), 'Pending')).toBeVisible();
+        await expect.poll(async () => (await ask('/account', newestToken)).status).toBe(401);
+
+        await first.context().setOffline(false);
+        for (const tab of [first, second]) {
+            await expect(status(row(tab, 'Queued 60'), 'Sent')).toBeVisible();
+            await expect(status(tab, 'Pending')).toHaveCount(0);
+        }
+        const { body } = await ask('/messages?limit=100', await signIn());
+        expect(body.items.map((message) => message.text).reverse()).toEqual(texts);
+        expect(await readStorage(first)).not.toContain(':outbox:');
+    });
+});
+
+test('with the server down a message fails after its retries, and Retry sends it', async ({
+    forum,
+    openApp,
+}) => {
+    const member = await forum.addMember();
+    const page = await openRoom(openApp, member, { prepare: (tab) => tab.clock.install() });
+    await forum.stop();
+    await expect(text(page, 'Can’t reach the server · What you send will wait')).toBeVisible();
+    await write(page, 'Worth another try');
+    await write(page, 'Never mind');
+    await expect(async () => {
+        await page.clock.fastForward(30_000);
+        expect(await status(page, 'Failed').count()).toBe(2);
+    }).toPass({ intervals: [100] });
+    await expectAccessible(page);
+
+    await forum.restart();
+    await button(row(page, 'Never mind'), 'Discard').click();
+    await button(row(page, 'Worth another try'), 'Retry').click();
+    await expect(status(page, 'Sent')).toHaveCount(1);
+    expect(await readTexts(member)).toEqual(['Worth another try']);
+});
+
+test('a member who was away gets 500 messages, removals, votes and renames', async ({
+    forum,
+    openApp,
+}) => {
+    const friend = await joinRoom(forum, { displayName: 'Example friend' });
+    const secret = await friend.send('A secret');
+    await friend.send({ text: 'Is it?', replyToId: secret.id });
+    const { id, poll } = await friend.send(draftPoll());
+    const page = await openRoom(openApp, await forum.addMember());
+    await chooseAction(page, 'A secret', 'Save');
+    await goOffline(page);
+    await page.getByRole('radio', { name: /^B\b/ }).click();
+    await expect(text(page, '1 member voted')).toBeVisible();
+
+    await friend.act('message.delete', { messageId: secret.id });
+    await friend.act('poll.vote', { messageId: id, optionIds: [poll.options[0].id] });
+    await friend.patch('/account').send({ displayName: 'A new name' }).expect(200);
+    await page.context().setOffline(false);
+    await expect(text(page, 'Message removed')).toHaveCount(2);
+    await expect(text(page, '2 members voted')).toBeVisible();
+    await expect(conversation(page)).toContainText('A new name');
+    await expect.poll(() => readStorage(page)).not.toContain('A secret');
+
+    await goOffline(page);
+    await openTab(page, 'News');
+    await sendNotes(friend, 1, 500);
+    await page.context().setOffline(false);
+    await expect(page.getByRole('tab', { name: /Chat/ })).toContainText(/500|99\+/);
+
+    // With the server gone, only what the catch-up brought can be found.
+    await expect.poll(() => readStorage(page)).toContain('Note 500');
+    await forum.stop();
+    await page.getByRole('tab', { name: /Chat/ }).click();
+    await button(page, 'Search').click();
+    for (const words of ['Note 100', 'Note 250', 'Note 500']) {
+        await page.keyboard.press('Control+A');
+        await page.keyboard.insertText(words);
+        await expect(rows(page)).toHaveText([new RegExp(words)]);
+    }
+});
+
+test('nothing of one member’s crosses to the next on the same device', async ({
+    forum,
+    openApp,
+}) => {
+    const [leaving, arriving] = [await forum.addMember(), await forum.addMember()];
+    const page = await openRoom(openApp, leaving);
+    await write(page, 'Worth keeping');
+    await expect(status(page, 'Sent')).toBeVisible();
+    await chooseAction(page, 'Worth keeping', 'Save');
+    await openTab(page, 'More');
+    await expect(button(page, 'Sign out')).toBeVisible();
+    await openTab(page, 'Chat');
+    await goOffline(page);
+    await write(page, 'Never sent');
+    await field(page, 'Message').fill('Half a thought');
+
+    await openTab(page, 'More');
+    await button(page, 'Sign out').click();
+    await button(page, 'Sign out anyway').click();
+    await page.context().setOffline(false);
+    await expect.poll(() => readStorage(page)).not.toContain(leaving.id);
+    await page.reload();
+    await signInAs(page, arriving);
+    await openTab(page, 'Chat');
+    await expect(field(page, 'Message')).toHaveValue('');
+    await write(page, 'Hello');
+    await expect(status(page, 'Sent')).toHaveCount(1);
+    await expect(status(page, 'Saved')).toHaveCount(0);
+    expect(await readTexts(arriving)).toEqual(['Worth keeping', 'Hello']);
+});

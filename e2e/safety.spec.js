@@ -1,0 +1,84 @@
+import { joinRoom } from '../backend/tests/support/devices.js';
+import { uploadPicture } from '../backend/tests/support/uploads.js';
+
+import { chooseAction, row } from './support/conversation.js';
+import { expect, test } from './support/fixtures.js';
+import { button, expectAccessible, field, openTab, text } from './support/steps.js';
+
+const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
+
+const report = async (page, words, reason) => {
+    await chooseAction(page, words, 'Report');
+    await page.getByRole('radio', { name: reason }).click();
+    await field(page, 'Anything to add? (optional)').fill('<b>Please</b> look');
+    await expectAccessible(page);
+    await button(page, 'Send report').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+};
+
+test('a member reports, and an editor removes or dismisses with a kept copy', async ({
+    forum,
+    openApp,
+}) => {
+    const sender = await joinRoom(forum, { displayName: 'Example sender' });
+    const { url } = await uploadPicture(sender);
+    const photo = await sender.send({ type: 'image', mediaUrl: url, text: 'An unkind photo' });
+    await sender.send('Buy now');
+    const editor = await openApp({ as: await forum.addEditor() });
+    const member = await openApp({ as: await forum.addMember() });
+    await openTab(member, 'Chat');
+    const moreTab = editor.getByRole('tab', { name: /More/ });
+
+    await report(member, 'An unkind photo', 'Bullying or harassment');
+    await expect(moreTab).toContainText('1');
+    await sender.act('message.delete', { messageId: photo.id });
+    await moreTab.click();
+    await editor.getByRole('button', { name: /Reports/ }).click();
+    await expect(text(editor, 'An unkind photo')).toBeVisible();
+    await expect(text(editor, '<b>Please</b> look')).toBeVisible();
+    await expect(editor.getByText(/Already removed from the chat/)).toBeVisible();
+    await expect(editor.locator('img[src*="/media/"]')).toHaveJSProperty('naturalWidth', 40);
+
+    await report(member, 'Buy now', 'Spam or a scam');
+    await expect(moreTab).toContainText('2');
+    await expect(text(editor, 'Buy now')).toBeVisible();
+    await expectAccessible(editor);
+    await button(editor, 'Remove message').click();
+    await confirm(editor, 'Remove message');
+    await expect(text(member, 'Message removed')).toHaveCount(2);
+
+    await expect(text(editor, 'Buy now')).toBeHidden();
+    await button(editor, 'Dismiss').click();
+    await confirm(editor, 'Dismiss');
+    await expect(text(editor, 'No open reports')).toBeVisible();
+    await expect(moreTab).not.toContainText(/\d/);
+    expect(sender.heard.map(({ event }) => event)).not.toContain('reports.changed');
+});
+
+test('a block folds a member’s messages for the blocker alone, until it is lifted', async ({
+    forum,
+    openApp,
+}) => {
+    const sender = await joinRoom(forum, { displayName: 'Example sender' });
+    await sender.send('Unwanted');
+    const blocker = await openApp({ as: await forum.addMember() });
+    const other = await openApp({ as: await forum.addMember() });
+    for (const page of [blocker, other]) await openTab(page, 'Chat');
+
+    await chooseAction(blocker, 'Unwanted', 'Block');
+    await confirm(blocker, 'Block');
+    await sender.send('Still here');
+    await expect(row(other, 'Still here')).toBeVisible();
+    await expect(text(blocker, 'Hidden: from a member you blocked').first()).toBeVisible();
+    await expect(blocker.getByText(/Unwanted|Still here/)).toHaveCount(0);
+
+    await blocker.goto('/app/settings');
+    await button(blocker, 'Blocked members').click();
+    await expect(button(blocker, 'Unblock Example sender')).toBeVisible();
+    await expect(blocker.getByRole('tab', { name: /Chat/ })).not.toContainText(/\d/);
+    await expectAccessible(blocker);
+    await button(blocker, 'Unblock Example sender').click();
+    await expect(text(blocker, 'Nobody is blocked')).toBeVisible();
+    await blocker.getByRole('tab', { name: /Chat/ }).click();
+    await expect(row(blocker, 'Still here')).toBeVisible();
+});
