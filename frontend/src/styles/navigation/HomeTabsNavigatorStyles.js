@@ -5,5 +5,11 @@ import { fontSizes } from '../../constants/theme';
 export const TAB_BAR_HEIGHT = 60;
 
 export const styles = StyleSheet.create({
-    label: { fontSize: fontSizes.xs, lineHeight: 18, marginHorizontal: -5, maxWidth: '125%' },
+    label: {
+        fontFamily: 'System',
+        fontSize: fontSizes.xs,
+        lineHeight: 18,
+        marginHorizontal: -5,
+        maxWidth: '125%',
+    },
 });
