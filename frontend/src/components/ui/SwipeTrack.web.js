@@ -31,6 +31,7 @@ const SwipeTrack = ({ backdrop, onSwiped, children }) => {
 
     const settle = () => {
         startX.current = null;
+        if (!isSliding) return;
         Animated.timing(shift, { toValue: 0, duration: 150, useNativeDriver: false }).start(() =>
             setSliding(false)
         );
