@@ -209,7 +209,7 @@ test('filters narrow the chat and the saved messages, and lead back to the room'
     await expectAccessible(page);
     await chooseFilter(page, 'Video');
     await expect(button(page, 'Unsave')).toHaveCount(1);
-    await expect(text(page, 'A clip')).toBeVisible();
+    await expect(page.getByRole('button', { name: /Play video/ })).toBeVisible();
 
     await button(page, 'Show in chat').click();
     await expect(row(page, 'A clip')).toBeInViewport();

@@ -7,6 +7,16 @@ import { browserStyles } from '../../styles/components/chat/MessageScrollerStyle
 const END_SLACK = 48;
 const TYPICAL_HEIGHTS = { text: 76, voice: 110, file: 110, image: 280, video: 280, poll: 300 };
 
+const PAGE_KEYS = { PageUp: -0.85, PageDown: 0.85 };
+
+// The browser's animation of these keys would be cut short as soon as a new row is measured.
+const turnPage = (event) => {
+    const { key, target, currentTarget: list } = event;
+    if (!PAGE_KEYS[key] || !list.contains(target)) return;
+    event.preventDefault();
+    list.scrollBy(0, PAGE_KEYS[key] * list.clientHeight);
+};
+
 const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
 const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);
 
@@ -71,6 +81,7 @@ const MessageScroller = ({
             role="region"
             aria-label={label}
             tabIndex={0}
+            onKeyDown={turnPage}
             style={browserStyles.scroller}
         >
             <div role="list" style={{ ...browserStyles.content, height: list.getTotalSize() }}>

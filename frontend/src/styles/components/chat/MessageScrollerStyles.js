@@ -14,9 +14,11 @@ export const browserStyles = {
         overscrollBehavior: 'contain',
         outlineOffset: -2,
         contain: 'strict',
+        // Lets the browser scroll it without painting it again.
+        willChange: 'scroll-position',
     },
     content: { flex: 'none', position: 'relative', marginTop: 'auto' },
-    row: { position: 'absolute', width: '100%' },
+    row: { position: 'absolute', width: '100%', contain: 'layout style' },
 };
 
 export const styles = StyleSheet.create({
