@@ -1,6 +1,5 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { asMember } from '../config/database.js';
-import { removeMessage } from '../models/messages.js';
 import {
     countOpenReports,
     deleteReports,
@@ -8,6 +7,7 @@ import {
     insertReport,
     listOpenReports,
 } from '../models/reports.js';
+import { removeMessage } from '../models/roomMessages.js';
 import { announceRoomChanges, announceToEditors } from '../services/announcer.js';
 import { explainRoomError } from '../services/room/refusals.js';
 import { toPage } from '../utils/paging.js';

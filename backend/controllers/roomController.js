@@ -1,8 +1,8 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { foldText } from '../../common/folding.js';
 import { asMember } from '../config/database.js';
-import { advanceReadMark, listMessages } from '../models/messages.js';
 import { listChanges } from '../models/roomLog.js';
+import { advanceReadMark, listMessages } from '../models/roomMessages.js';
 import { listSavedMessages } from '../models/savedMessages.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';

@@ -1,5 +1,5 @@
 import { getDatabase } from '../../config/database.js';
-import { indexNextMessages } from '../../models/messages.js';
+import { indexNextMessages } from '../../models/roomMessages.js';
 
 import { finishWrites } from './writer.js';
 

@@ -1,7 +1,7 @@
 import { getSearchableText } from '../../../common/messages.js';
 import { getDatabase } from '../../config/database.js';
-import { findFileNames } from '../../models/messages.js';
 import { applyRoomChanges } from '../../models/roomLog.js';
+import { findFileNames } from '../../models/roomMessages.js';
 import Refusal from '../../utils/Refusal.js';
 import { toRefusal } from '../../utils/toRefusal.js';
 import { announceLogEntries } from '../announcer.js';
