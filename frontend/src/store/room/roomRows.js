@@ -8,7 +8,7 @@ import { findById, findQuote } from './roomTables';
 
 const NONE = [];
 
-const isSameList = (one, other) =>
+export const isSameList = (one, other) =>
     one.length === other.length && one.every((part, index) => part === other[index]);
 
 const createMemory = () => {
@@ -24,6 +24,8 @@ const createMemory = () => {
 
 const reuseRow = createMemory();
 const reuseQuote = createMemory();
+const reuseBucket = createMemory();
+const reuseReferences = createMemory();
 
 const findSender = ({ room, account }, id) => {
     const known = room.people[id];
@@ -77,6 +79,35 @@ export const toRow = (context, message) => {
         failure: null,
         attachment: null,
     }));
+};
+
+const findReferences = (room, bucket) =>
+    reuseReferences(bucket, NONE, () => {
+        const messages = Object.values(bucket);
+        const quotedIds = messages.flatMap(({ replyToId }) => replyToId ?? []);
+        const authored = [...messages, ...quotedIds.flatMap((id) => findQuote(room, id) ?? [])];
+        return {
+            quotedIds,
+            messageIds: new Set([...messages.map(({ id }) => id), ...quotedIds]),
+            senderIds: [...new Set(authored.map(({ senderId }) => senderId))],
+        };
+    });
+
+/** The rows of one bucket of the table. Its messages are not looked at unless it may have changed. */
+export const toBucketRows = (context, bucket) => {
+    const { room, account, blocked, changes } = context;
+    const { quotedIds, messageIds, senderIds } = findReferences(room, bucket);
+    const parts = [
+        account,
+        blocked,
+        room.savedAt,
+        ...senderIds.map((id) => room.people[id]),
+        ...quotedIds.map((id) => findQuote(room, id)),
+        ...Object.keys(changes).flatMap((id) => (messageIds.has(id) ? changes[id] : NONE)),
+    ];
+    return reuseBucket(bucket, parts, () =>
+        Object.values(bucket).map((message) => toRow(context, message))
+    );
 };
 
 const draftPoll = ({ options, ...poll }) => ({

@@ -7,7 +7,7 @@ import { selectBlockedById } from '../safety/safetySlice';
 import { isMessageItem } from './outbox/outboxItems';
 import { selectItems, selectLocalAttachments } from './outbox/outboxSlice';
 import { countUnread } from './readMark';
-import { toRow, toUnsentRow } from './roomRows';
+import { isSameList, toBucketRows, toRow, toUnsentRow } from './roomRows';
 import { selectRoom, selectSyncFailure } from './roomSlice';
 import { findById, listMessages } from './roomTables';
 import { findRange } from './roomViews';
@@ -34,34 +34,32 @@ const selectUnsentRows = createSelector(
         items.filter(isMessageItem).map((item) => toUnsentRow(context, item, attachments[item.id]))
 );
 
-// Keeps the last list while the new one has the same rows.
-const keepingEqualLists = {
+// A selector that gives its last result again while `isSame` says that the new one is no different.
+const keepingLast = (isSame) => ({
     memoize: lruMemoize,
-    memoizeOptions: {
-        resultEqualityCheck: (last, next) =>
-            last.length === next.length && last.every((row, index) => row === next[index]),
-    },
-};
+    memoizeOptions: { resultEqualityCheck: isSame },
+});
+
+const isSameRange = (one, other) => one?.from === other?.from && one?.to === other?.to;
 
 const narrow = (rows, narrowing) => (narrowing ? rows.filter(narrowing.matches) : rows);
 
 /** Selectors for one view of the room: its `range`, and its `rows`, oldest first. */
 export const createViewSelectors = (view) => {
-    const selectRange = createSelector(selectRoom, (room) => findRange(room, view), {
-        memoize: lruMemoize,
-        memoizeOptions: {
-            resultEqualityCheck: (last, next) => last?.from === next?.from && last?.to === next?.to,
-        },
-    });
+    const selectRange = createSelector(
+        selectRoom,
+        (room) => findRange(room, view),
+        keepingLast(isSameRange)
+    );
     const selectRows = createSelector(
         [selectContext, selectRange, selectUnsentRows],
         (context, range, unsent) => {
-            const held = range ? listMessages(context.room, range.from, range.to) : [];
+            const toRows = (bucket) => toBucketRows(context, bucket);
+            const rows = range ? listMessages(context.room, range.from, range.to, toRows) : [];
             const isWindow = range ? range.to !== undefined : view.aroundSeq !== null;
-            const rows = held.map((message) => toRow(context, message));
             return narrow(isWindow ? rows : rows.concat(unsent), view.narrowing);
         },
-        keepingEqualLists
+        keepingLast(isSameList)
     );
     return { selectRange, selectRows };
 };
@@ -79,7 +77,7 @@ export const createSavedSelector = (narrowing) =>
                 .sort((one, other) => Date.parse(other.savedAt) - Date.parse(one.savedAt));
             return narrow(rows, narrowing);
         },
-        keepingEqualLists
+        keepingLast(isSameList)
     );
 
 export const selectRowById = (state, id) => {

@@ -27,12 +27,15 @@ export const findQuote = ({ quotes }, id) => quotes[bucketOfId(id)]?.[id];
 
 export const putQuote = (room, quote) => put(room.quotes, bucketOfId(quote.id), quote.id, quote);
 
-/** The messages held from one seq to another, oldest first: whole-number keys come in order. */
-export const listMessages = ({ messages }, from, to = Infinity) => {
+/**
+ * The messages held from one seq to another, oldest first: whole-number keys come in order.
+ * `readBucket` can give something else with a `seq` for each message of a bucket.
+ */
+export const listMessages = ({ messages }, from, to = Infinity, readBucket = Object.values) => {
     const listed = [];
-    for (const [bucket, bySeq] of Object.entries(messages)) {
-        if (bucket < bucketOfSeq(from) || bucket > bucketOfSeq(to)) continue;
-        for (const message of Object.values(bySeq)) {
+    for (const [number, bucket] of Object.entries(messages)) {
+        if (number < bucketOfSeq(from) || number > bucketOfSeq(to)) continue;
+        for (const message of readBucket(bucket)) {
             if (message.seq >= from && message.seq <= to) listed.push(message);
         }
     }

@@ -74,8 +74,7 @@ const send = async (store, queue, item) => {
     });
 };
 
-/** One try at getting an item to the server and out of the queue. Throws a Failure. */
-export const deliver = (store, queue, item) =>
+const sendInTurn = (store, queue, item) =>
     withTabLock(`outbox:${getLane(item)}`, async () => {
         // Another tab may have dealt with it while this one waited for the lock.
         const stored = await queue.shelf.read(item.id);
@@ -86,3 +85,14 @@ export const deliver = (store, queue, item) =>
         if (stored) await send(store, queue, queue.find(item.id));
         await queue.remove(item.id);
     });
+
+/** One try at getting an item to the server and out of the queue. Throws a Failure. */
+export const deliver = async (store, queue, item) => {
+    // Waiting for the lock would put a new text behind its own render. If another tab sends it
+    // too, the server keeps one copy.
+    if (getLane(item) !== 'words' || !queue.isBrandNew(item.id)) {
+        return sendInTurn(store, queue, item);
+    }
+    await emit(store, item);
+    await queue.remove(item.id);
+};

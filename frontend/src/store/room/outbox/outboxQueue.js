@@ -16,6 +16,7 @@ export const openQueue = (store) => {
     const shelf = openShelf(accountId);
     const lastAdditions = new Map();
     let lastOrder = 0;
+    let newItemId = null;
     let isOpen = true;
 
     const find = (id) => (isOpen ? selectItem(store.getState(), id) : undefined);
@@ -74,7 +75,9 @@ export const openQueue = (store) => {
             const attachments = await openAttachments([item]);
             if (!isOpen) throw new Failure({ code: 'cancelled' });
             await shelf.write(item);
+            newItemId = item.id;
             show([item], attachments);
+            newItemId = null;
         } catch (failure) {
             await shelf.discardFiles(item.attachment);
             throw failure;
@@ -129,5 +132,8 @@ export const openQueue = (store) => {
         () => (isOpen = false),
     ]);
 
-    return { shelf, find, add, amend, retry, remove, close };
+    /** True only at the moment that the item first shows, when no other tab can have touched it. */
+    const isBrandNew = (id) => id === newItemId;
+
+    return { shelf, find, isBrandNew, add, amend, retry, remove, close };
 };
