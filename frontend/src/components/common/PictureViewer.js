@@ -66,6 +66,7 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
                         pictures={pictures}
                         index={index}
                         onIndexChange={setIndex}
+                        onStep={step}
                         onTap={() => setHasControls((has) => !has)}
                         onPulledAway={close}
                     />

@@ -15,6 +15,7 @@ import Picture from './Picture';
 const MAX_ZOOM = 4;
 const CLOSING_PULL = 110;
 const CLOSING_SPEED = 900;
+const TURNING_SPEED = 200;
 const FADING_PULL = 300;
 const MOST_FADE = 0.6;
 
@@ -25,7 +26,7 @@ const useLatest = (callback) => {
     return useCallback((...args) => latest.current(...args), []);
 };
 
-const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onTap, onPulledAway }) => {
+const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onStep, onTap, onPulledAway }) => {
     const { t } = useTranslation();
     const isRightToLeft = useDirection() === 'rtl';
     const [stage, setStage] = useState(null);
@@ -45,6 +46,19 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onTap, onPulled
         },
         [pull, pullAway]
     );
+
+    // The gallery misses a pull that starts abruptly, and a swipe that is neither brief nor long.
+    const isZoomedOut = () => ref.current?.getState().scale === 1;
+    const finishSwipe = useLatest((side) => side === 'down' && isZoomedOut() && onPulledAway());
+    const finishPan = useLatest(({ translationX, translationY, velocityX }) => {
+        if (!isZoomedOut()) return;
+        const across = Math.abs(translationX);
+        const isStillMoving = velocityX * Math.sign(translationX) > TURNING_SPEED;
+        if (translationY > Math.max(across, CLOSING_PULL)) onPulledAway();
+        else if (isStillMoving && across > Math.abs(translationY) && across < stage.width / 2) {
+            onStep(Math.sign(translationX) * (isRightToLeft ? 1 : -1));
+        }
+    });
 
     const renderPicture = (picture, at) => (
         <View aria-hidden={at !== index}>
@@ -77,6 +91,8 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onTap, onPulled
                     tapOnEdgeToItem={false}
                     onIndexChange={onIndexChange}
                     onTap={tap}
+                    onSwipe={finishSwipe}
+                    onPanEnd={finishPan}
                     onVerticalPull={followPull}
                 />
             )}
