@@ -1,7 +1,5 @@
 import { button } from './steps.js';
 
-export { download } from '../../backend/tests/support/uploads.js';
-
 export const readLatest = async (member) => (await member.get('/messages')).body.items[0];
 
 /** Picks `files` through the paperclip's `source` row, and gives the preview that opens. */

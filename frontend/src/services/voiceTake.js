@@ -61,7 +61,8 @@ export const beginVoiceTake = ({ onProgress, onMustEnd, onFailure }) => {
         if (!file?.size) throw new Failure({ code: 'recording_failed' });
         return {
             kind: 'voice',
-            file: { ...file, durationSec: Math.round(seconds) },
+            // An iPhone's recorder forgets the duration as it stops.
+            file: { ...file, durationSec: Math.round(file.durationSec ?? seconds) },
             waveform: buildWaveform(amplitudes),
         };
     };

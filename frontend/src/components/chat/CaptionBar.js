@@ -1,10 +1,11 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findTextDirection } from '../../../../common/text';
 import { colors } from '../../constants/theme';
 import { useDirection } from '../../hooks/useDirection';
+import { isTouchFirst } from '../../services/device/pointer';
 import { getInputFlow } from '../../services/device/textFlow';
 import { styles } from '../../styles/components/chat/CaptionBarStyles';
 import AppText from '../ui/AppText';
@@ -19,12 +20,21 @@ const CaptionBar = ({ caption, count, onChange, onSend }) => {
     const layoutDirection = useDirection();
     const input = useRef(null);
     const flow = getInputFlow(findTextDirection(caption) ?? layoutDirection);
+
+    // A frame late, so that the overlay first notes where to return the focus when it closes.
+    useEffect(() => {
+        if (isTouchFirst()) return;
+        const frame = requestAnimationFrame(() => input.current.focus());
+        return () => cancelAnimationFrame(frame);
+    }, []);
+
     return (
         <View style={styles.bar}>
             <View style={styles.field}>
                 <ComposerInput
                     {...flow}
                     ref={input}
+
                     onSend={onSend}
                     aria-label={t('attachments.preview.caption')}
                     placeholder={t('attachments.preview.addCaption')}

@@ -55,8 +55,9 @@ export const openRecorder = async ({ onReading, onInterrupted }) => {
     recorder.start();
 
     const startedAt = performance.now();
+    const getSeconds = () => (performance.now() - startedAt) / 1000;
     const timer = setInterval(() => {
-        onReading({ seconds: (performance.now() - startedAt) / 1000, amplitude: meter.read() });
+        onReading({ seconds: getSeconds(), amplitude: meter.read() });
     }, READING_INTERVAL_MS);
 
     return {
@@ -64,9 +65,10 @@ export const openRecorder = async ({ onReading, onInterrupted }) => {
             clearInterval(timer);
             recorder.onstop = null;
             recorder.stop();
+            const durationSec = getSeconds();
             stream.getTracks().forEach((track) => track.stop());
             meter.close();
-            return toLocalFile(await recorded, 'voice');
+            return { ...toLocalFile(await recorded, 'voice'), durationSec };
         },
     };
 };

@@ -1,0 +1,135 @@
+import { download } from '../backend/tests/support/uploads.js';
+
+import { readLatest } from './support/attachments.js';
+import { rows } from './support/conversation.js';
+import { expect, test } from './support/fixtures.js';
+import { button, expectAccessible, text } from './support/steps.js';
+
+const CHAT = '/app/chat';
+
+const microphone = (page) => button(page, 'Record voice');
+
+const pressDown = async (page) => {
+    const { x, y, width, height } = await microphone(page).boundingBox();
+    const centre = [x + width / 2, y + height / 2];
+    await page.mouse.move(...centre);
+    await page.mouse.down();
+    return centre;
+};
+
+const waitForSound = (page) => expect(page.getByRole('timer')).toHaveText(/0:(?!00)/);
+
+// From inside the page, since a busy machine would let go late.
+const letGoAt = async (page, clock) => {
+    await page.waitForFunction((wanted) => {
+        if (document.querySelector('[role=timer]')?.textContent < wanted) return false;
+        return document.activeElement.dispatchEvent(new MouseEvent('mouseup', { bubbles: true }));
+    }, clock);
+    await page.mouse.up();
+};
+
+const getPosition = async (player) =>
+    Number(await player.getByRole('slider').getAttribute('aria-valuenow'));
+
+test('a 10 s recording is pending, then sent, and plays on another device', async ({
+    forum,
+    openApp,
+}) => {
+    const [sender, listener] = await Promise.all([forum.addMember(), forum.addMember()]);
+    const own = await openApp({ as: sender, path: CHAT });
+    const other = await openApp({ as: listener, path: CHAT });
+    const fetched = [];
+    other.on('request', (request) => request.url().includes('/media/') && fetched.push(request));
+    const upload = new Promise((resolve) => own.route('**/media?kind=voice', resolve));
+
+    await pressDown(own);
+    await expect(text(own, 'Slide to cancel')).toBeVisible();
+    await letGoAt(own, '0:10');
+    await expect(rows(own).getByRole('img', { name: 'Pending' })).toBeVisible();
+    await expect(rows(own)).toContainText('0:10');
+    await (await upload).continue();
+    await expect(rows(own).getByRole('img', { name: 'Sent' })).toBeVisible();
+    await expect(text(own, '0:10')).toBeVisible();
+    await expect(text(other, '0:10')).toBeVisible();
+
+    const { media } = await readLatest(listener);
+    expect(media.url).toMatch(/\.m4a$/);
+    expect((await download(listener, media.url)).body.includes('mp4a')).toBe(true);
+    // The fake microphone beeps, with silence between.
+    expect(Math.max(...media.waveform)).toBe(100);
+    expect(Math.min(...media.waveform)).toBeLessThan(50);
+
+    const player = rows(other);
+    await player.getByRole('slider').press('ArrowRight');
+    expect(await getPosition(player)).toBe(1);
+    const { width } = await player.getByRole('slider').boundingBox();
+    await player.getByRole('slider').click({ position: { x: width * 0.35, y: 10 } });
+    await expect.poll(() => getPosition(player)).toBe(3);
+    expect(fetched).toEqual([]);
+
+    await button(player, 'Speed: 1×').click();
+    await button(player, 'Play').click();
+    await expect.poll(() => getPosition(player)).toBeGreaterThan(3);
+    await expect(button(player, 'Speed: 1.5×')).toBeVisible();
+    await expect(text(other, '0:10')).toBeVisible();
+    await expect(button(player, 'Play')).toBeVisible();
+    await expectAccessible(other);
+});
+
+test('taps and cancelled takes send nothing; locked and keyboard takes do', async ({
+    forum,
+    openApp,
+}) => {
+    const member = await forum.addMember();
+    const page = await openApp({ as: member, path: CHAT });
+
+    await microphone(page).click({ delay: 50 });
+    await expect(page.getByRole('tooltip')).toHaveText('Hold to record, release to send.');
+
+    const [x, y] = await pressDown(page);
+    await waitForSound(page);
+    await page.mouse.move(x - 140, y, { steps: 4 });
+    await page.mouse.up();
+    await expect(page.getByRole('timer')).toBeHidden();
+
+    await pressDown(page);
+    await page.mouse.move(x, y - 100, { steps: 4 });
+    await page.mouse.up();
+    await waitForSound(page);
+    await expectAccessible(page);
+    await button(page, 'Stop and listen').click();
+    await expect(button(page, 'Play')).toBeVisible();
+    await expect(rows(page)).toHaveCount(0);
+    await button(page, 'Send recording').click();
+    await expect(rows(page)).toHaveCount(1);
+
+    await microphone(page).press('Enter');
+    await waitForSound(page);
+    await page.keyboard.press('Space');
+    await expect(rows(page).getByRole('img', { name: 'Sent' })).toHaveCount(2);
+    expect((await member.get('/messages')).body.items).toHaveLength(2);
+});
+
+test('a microphone that cannot be used is disabled, and says why', async ({ forum, openApp }) => {
+    const member = await forum.addMember();
+    // Granting one permission denies the others.
+    const denied = await openApp({ as: member, path: CHAT, permissions: ['geolocation'] });
+    const why = denied.getByRole('tooltip');
+    await expect(microphone(denied)).toBeDisabled();
+    await microphone(denied).hover();
+    await expect(why).toContainText('The microphone is blocked');
+    await denied.mouse.move(0, 0);
+    await expect(why).toBeHidden();
+    await microphone(denied).focus();
+    await expect(why).toBeVisible();
+    await expectAccessible(denied);
+    await denied.context().grantPermissions(['microphone']);
+    await expect(microphone(denied)).toBeEnabled();
+
+    // This is what a browser withholds on plain HTTP.
+    const prepare = (page) => page.addInitScript(() => delete Navigator.prototype.mediaDevices);
+    const insecure = await openApp({ as: member, path: CHAT, hasTouch: true, prepare });
+    await expect(microphone(insecure)).toBeDisabled();
+    await microphone(insecure).tap({ force: true });
+    await expect(insecure.getByRole('tooltip')).toContainText('only on HTTPS');
+});

@@ -1,0 +1,199 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { BackHandler } from 'react-native';
+import { Video } from 'react-native-compressor';
+
+import { MB } from '../../common/limits';
+import AttachButton from '../src/components/chat/AttachButton';
+import AttachmentTray from '../src/components/chat/AttachmentTray';
+import { findBlockedSources, pickMedia } from '../src/services/device/mediaPicker';
+import { compressPicture } from '../src/services/pictureCompression';
+import { selectNotice } from '../src/store/noticeSlice';
+import { Failure } from '../src/utils/failures';
+
+import { renderScreen } from './support/renderScreen';
+
+const mockDisk = new Map();
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-video', () => ({}));
+jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
+jest.mock('react-native-compressor', () => ({
+    Video: { compress: jest.fn(), cancelCompression: jest.fn() },
+}));
+jest.mock('expo-file-system', () => ({
+    File: jest.fn((uri) => ({ size: mockDisk.get(uri), delete: () => mockDisk.delete(uri) })),
+}));
+jest.mock('../src/services/device/mediaPicker', () => ({
+    PICKER_SOURCES: ['library', 'camera'],
+    findBlockedSources: jest.fn(),
+    pickMedia: jest.fn(),
+}));
+jest.mock('../src/services/pictureCompression', () => ({ compressPicture: jest.fn() }));
+
+const POSTER = { uri: 'file:///poster.jpg', width: 1080, height: 1920 };
+const COMPRESSED = 'file:///compressed.mp4';
+
+const onSend = jest.fn();
+const Room = () => (
+    <AttachmentTray onSend={onSend}>
+        <AttachButton />
+    </AttachmentTray>
+);
+
+const save = (name, size, details) => {
+    mockDisk.set(`file:///${name}`, size);
+    return { uri: `file:///${name}`, name, size, ...details };
+};
+const photo = (name) => ({ kind: 'image', file: save(name, MB) });
+const video = (durationSec, size = 90 * MB) => ({
+    kind: 'video',
+    file: save('clip.mov', size, { durationSec }),
+});
+
+const settle = (action) => act(async () => void action());
+const control = (name) => screen.getByRole('button', { name });
+const press = (name) => settle(() => fireEvent.press(control(name)));
+const type = (caption) => fireEvent.changeText(screen.getByLabelText('Caption'), caption);
+const choose = async (source) => {
+    const store = renderScreen(Room);
+    await press('Attach');
+    await press(source);
+    return store;
+};
+const pick = (...picked) => {
+    pickMedia.mockResolvedValue(picked);
+    return choose('Choose from library');
+};
+const getSent = () => onSend.mock.calls.map(([sent]) => [sent.attachment.file.name, sent.caption]);
+
+/** Makes compression wait. Gives its `onProgress`, and `finish(size)`. */
+const stallCompression = () => {
+    const job = {};
+    Video.compress.mockImplementation((_, { getCancellationId }, onProgress) => {
+        getCancellationId('job');
+        return new Promise((resolve) => {
+            job.onProgress = onProgress;
+            job.finish = (size) => resolve(save('compressed.mp4', size).uri);
+        });
+    });
+    return job;
+};
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    mockDisk.clear();
+    onSend.mockResolvedValue();
+    findBlockedSources.mockResolvedValue([]);
+    getThumbnailAsync.mockResolvedValue(POSTER);
+    compressPicture.mockImplementation(async (file) => ({ kind: 'image', file }));
+});
+
+test('several items go in order with their own captions, once the video is compressed', async () => {
+    const job = stallCompression();
+    await pick(video(60.4), photo('park.jpg'));
+    await settle(() => job.onProgress(0.4));
+    expect(screen.getByText('Compressing… 40%')).toBeOnTheScreen();
+    await press('Item 2 of 2');
+    type('  In the park ');
+    await press('Send');
+    expect(onSend).not.toHaveBeenCalled();
+
+    await settle(() => job.finish(12 * MB));
+    expect(getSent()).toEqual([
+        ['video.mp4', null],
+        ['park.jpg', 'In the park'],
+    ]);
+    expect(onSend.mock.calls[0][0].attachment).toMatchObject({
+        file: { uri: COMPRESSED, size: 12 * MB, width: 1080, height: 1920 },
+        poster: POSTER,
+    });
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+    expect([...mockDisk.keys()]).toEqual(['file:///clip.mov', 'file:///park.jpg']);
+});
+
+test('a video over 60 s is refused without being compressed', async () => {
+    await pick(video(60.5));
+    expect(screen.getByText('A video can be at most 60 seconds long.')).toBeOnTheScreen();
+    expect(control('Send')).toBeDisabled();
+    expect(Video.compress).not.toHaveBeenCalled();
+});
+
+test('where the encoder fails, the original goes if it is within the limit', async () => {
+    Video.compress.mockRejectedValue(new Error('Compression Failed'));
+    await pick(video(10, 50 * MB), video(10, 50 * MB + 1));
+    await press('Send');
+    expect(getSent()).toEqual([['clip.mov', null]]);
+    expect(screen.getByText('A video can be at most 50 MB.')).toBeOnTheScreen();
+});
+
+test('a video with no readable frame is refused', async () => {
+    getThumbnailAsync.mockRejectedValue(new Error('Cannot Open'));
+    await pick(video(10));
+    expect(screen.getByText(/damaged/)).toBeOnTheScreen();
+    expect(control('Send')).toBeDisabled();
+});
+
+test('a send that waits can be cancelled, and closing stops the encoder', async () => {
+    stallCompression();
+    await pick(video(10));
+    await press('Send');
+    await press('Cancel');
+    await press('Close');
+    expect(Video.cancelCompression).toHaveBeenCalledWith('job');
+    expect(onSend).not.toHaveBeenCalled();
+});
+
+test('a caption is lost neither to the back button nor to a failed send', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await pick(photo('park.jpg'));
+    type('Keep me');
+    await settle(listen.mock.lastCall[1]);
+    await press('Keep editing');
+
+    onSend.mockRejectedValueOnce(new Failure({ code: 'device_full' }));
+    await press('Send');
+    expect(screen.getByText(/no room left/)).toBeOnTheScreen();
+    await press('Send');
+    expect(getSent().at(-1)).toEqual(['park.jpg', 'Keep me']);
+});
+
+test('a caption over the limit is refused beside the field', async () => {
+    await pick(photo('park.jpg'));
+    type('a'.repeat(4001));
+    await press('Send');
+    expect(screen.getByText('At most 4000 characters')).toBeOnTheScreen();
+    expect(onSend).not.toHaveBeenCalled();
+});
+
+test('files up to 20 MB go under their own names; larger and empty ones stay', async () => {
+    const assets = [save('big.zip', 20 * MB + 1), save('empty.txt', 0), save('محضر.pdf', 20 * MB)];
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+    await choose(/^File/);
+    await press('Send');
+    expect(getSent()).toEqual([['محضر.pdf', null]]);
+    expect(screen.getByText('A file can be at most 20 MB.')).toBeOnTheScreen();
+    expect(control('Send')).toBeDisabled();
+});
+
+test('a cancelled file picker does nothing, and a failing one says so', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    const store = await choose(/^File/);
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+    expect(selectNotice(store.getState())).toBeFalsy();
+
+    getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'));
+    await press('Attach');
+    await press(/^File/);
+    expect(selectNotice(store.getState())).toMatch(/Something went wrong/);
+});
+
+test('a denied camera is disabled, with the reason', async () => {
+    findBlockedSources.mockResolvedValue(['camera']);
+    renderScreen(Room);
+    await press('Attach');
+    expect(control('Record a video')).toBeDisabled();
+    expect(control('Record a video')).toHaveTextContent(/Access to the camera is off/);
+    expect(control('Choose from library')).toBeEnabled();
+});
