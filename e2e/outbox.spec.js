@@ -181,6 +181,7 @@ test('nothing of one member’s crosses to the next on the same device', async (
     await write(page, 'Worth keeping');
     await expect(status(page, 'Sent')).toBeVisible();
     await chooseAction(page, 'Worth keeping', 'Save');
+    await expect(status(page, 'Saved')).toBeVisible();
     await openTab(page, 'More');
     await expect(button(page, 'Sign out')).toBeVisible();
     await openTab(page, 'Chat');
