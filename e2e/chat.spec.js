@@ -146,6 +146,10 @@ test('two members vote in a poll, change their minds, and see it close', async (
     await chooseAction(first, 'Where shall we meet?', 'Take back my vote');
     await expect(option(second, 'Park')).toContainText('1 vote (100%)');
 
+    await button(first, 'New poll').click();
+    await expect(field(first, 'Question')).toHaveValue('');
+    await button(first, 'Back').click();
+
     const closesAt = new Date(Date.now() + 3_600_000).toISOString();
     await author.send(
         draftPoll({ question: 'Which days?', options: ['A', 'B'], multiple: true, closesAt })
@@ -201,7 +205,7 @@ test('filters narrow the chat and the saved messages, and lead back to the room'
 
     await button(page, 'Saved messages').click();
     await expect(text(page, 'Nothing saved')).toBeVisible();
-    await openTab(page, 'Chat');
+    await button(page, 'Back').click();
     await chooseAction(page, 'A clip', 'Save');
     await chooseAction(page, 'A plain text', 'Save');
     await button(page, 'Saved messages').click();
@@ -215,11 +219,16 @@ test('filters narrow the chat and the saved messages, and lead back to the room'
     await expect(row(page, 'A clip')).toBeInViewport();
     await expect(page).toHaveURL(/\/app\/chat$/);
 
+    await openTab(page, 'More');
     await button(page, 'Saved messages').click();
+    await chooseFilter(page, 'Video');
     const card = await button(page, 'Show in chat').boundingBox();
     await page.mouse.move(320, card.y + 10);
     await page.mouse.down();
     await page.mouse.move(120, card.y + 10, { steps: 5 });
     await page.mouse.up();
     await expect(text(page, 'No saved videos')).toBeVisible();
+    await chooseFilter(page, 'Text');
+    await button(page, 'Show in chat').click();
+    await expect(row(page, 'A plain text')).toBeInViewport();
 });

@@ -145,7 +145,14 @@ test('members search, reply and react, and a quote leads to its original however
         await expect(field(desk, 'Message')).toBeFocused();
         await write(desk, 'I will be there');
         await expect(row(desk, 'I will be there')).toBeInViewport();
-        await row(phone, 'I will be there').getByText(original.text).tap();
+        const quote = row(phone, 'I will be there').getByText(original.text);
+        await expect(quote).toBeVisible();
+        await phone.context().setOffline(true);
+        await quote.tap();
+        await expect(phone.getByText(/Check your connection/)).toBeVisible();
+        await phone.context().setOffline(false);
+        await expect(phone.getByText(/You’re offline/)).toBeHidden();
+        await quote.tap();
         await expect(text(phone, 'The Town Hall in آسفي')).toBeInViewport();
         await author.act('message.delete', { messageId: original.id });
         await expect(row(desk, 'I will be there')).toContainText('Message removed');

@@ -7,10 +7,15 @@ import { Stack, STACK_PROPS } from './featureStack';
 
 const GeneralRoomScreen = lazy(() => import('../screens/chat/GeneralRoomScreen'));
 const PollComposerScreen = lazy(() => import('../screens/chat/PollComposerScreen'));
+const SavedMessagesScreen = lazy(() => import('../screens/chat/SavedMessagesScreen'));
 
 export const CHAT_LINKS = {
     initialRouteName: SCREENS.generalRoom,
-    screens: { [SCREENS.generalRoom]: 'chat', [SCREENS.pollComposer]: 'chat/poll' },
+    screens: {
+        [SCREENS.generalRoom]: 'chat',
+        [SCREENS.pollComposer]: 'chat/poll',
+        [SCREENS.savedMessages]: 'chat/saved',
+    },
 };
 
 const ChatNavigator = () => {
@@ -26,6 +31,11 @@ const ChatNavigator = () => {
                 name={SCREENS.pollComposer}
                 component={PollComposerScreen}
                 options={{ title: t('chat.poll.create') }}
+            />
+            <Stack.Screen
+                name={SCREENS.savedMessages}
+                component={SavedMessagesScreen}
+                options={{ title: t('more.savedMessages') }}
             />
         </Stack.Navigator>
     );

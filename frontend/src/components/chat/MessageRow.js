@@ -8,6 +8,7 @@ import PersonAvatar from '../common/PersonAvatar';
 import Glyph from '../ui/Glyph';
 import GlyphButton from '../ui/GlyphButton';
 import SwipeTrack from '../ui/SwipeTrack';
+import Tappable from '../ui/Tappable';
 
 import JumpGlow from './JumpGlow';
 import MessageBubble from './MessageBubble';
@@ -58,12 +59,13 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                     />
                 ) : null}
                 {/* Always there for keyboards and screen readers, and drawn when pointed at. */}
-                <GlyphButton
-                    icon="dots-horizontal"
-                    color={isActive ? colors.textMuted : colors.transparent}
-                    label={t('chat.actions')}
+                <Tappable
+                    aria-label={t('chat.actions')}
                     onPress={openActions}
-                />
+                    style={styles.actions}
+                >
+                    {isActive && <Glyph name="dots-horizontal" />}
+                </Tappable>
             </View>
         </View>
     );

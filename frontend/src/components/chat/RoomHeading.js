@@ -13,10 +13,9 @@ import OutlinedInput from '../ui/OutlinedInput';
 
 import FilterChips from './FilterChips';
 
-const SearchField = ({ value, onChange }) => {
+const SearchField = ({ value, onChange, onClose }) => {
     const { t } = useTranslation();
-    const close = useCallback(() => onChange(null), [onChange]);
-    useFocusEffect(useCallback(() => takeBackButton(close), [close]));
+    useFocusEffect(useCallback(() => takeBackButton(onClose), [onClose]));
     return (
         <View style={styles.search}>
             <OutlinedInput
@@ -29,10 +28,10 @@ const SearchField = ({ value, onChange }) => {
                 maxLength={TEXT_LIMITS.search.max}
                 value={value}
                 onChangeText={onChange}
-                onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
+                onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
                 style={styles.searchInput}
             >
-                <GlyphButton icon="close" label={t('chat.closeSearch')} onPress={close} />
+                <GlyphButton icon="close" label={t('chat.closeSearch')} onPress={onClose} />
             </OutlinedInput>
         </View>
     );
@@ -63,7 +62,11 @@ const RoomHeading = ({ filter, search, moves, onOpenSaved }) => {
                 search === null ? (
                     buttons
                 ) : (
-                    <SearchField value={search} onChange={moves.setSearch} />
+                    <SearchField
+                        value={search}
+                        onChange={moves.setSearch}
+                        onClose={moves.closeSearch}
+                    />
                 )
             }
         >

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -13,23 +13,25 @@ import PageProgress from './PageProgress';
 
 const LOAD_WITHIN_ROWS = 20;
 
-/** `room` is from useRoomRows and has rows, `view` from useRoomView, `readMark` from useReadMark. */
-const RoomList = ({ room, view, readMark, handlers }) => {
+/** `view` is from useRoomView and has rows; `readMark` is from useReadMark. */
+const RoomList = ({ view, readMark, handlers }) => {
     const { t } = useTranslation();
     const bubbleWidth = getBubbleWidth(useWindowDimensions().width);
     const [isAtTop, setAtTop] = useState(false);
     const [isAtBottom, setAtBottom] = useState(true);
-    const { hasOlder, hasNewer, loadOlder, loadNewer } = room;
+    const { hasOlder, hasNewer, loadOlder, loadNewer } = view;
+    // The page that joins a window to the latest messages must not be followed to its end.
+    const hadNewer = useDeferredValue(hasNewer);
     const { target, query, isNarrowed } = view;
     const { unreadSeq, onSeen } = readMark;
 
     // A row's day pill and name depend on the row before it. The oldest one loaded is held back,
     // so that no row on the screen changes its height when an older page arrives.
-    const [oldest, second] = room.rows;
+    const [oldest, second] = view.rows;
     const heldBack = hasOlder && !isNarrowed && second && oldest.seq !== target.seq ? oldest : null;
     const rows = useMemo(
-        () => foldBlocked(heldBack ? room.rows.slice(1) : room.rows),
-        [heldBack, room.rows]
+        () => foldBlocked(heldBack ? view.rows.slice(1) : view.rows),
+        [heldBack, view.rows]
     );
     const targetIndex = target.seq ? findRowIndex(rows, target.seq) : -1;
 
@@ -83,12 +85,12 @@ const RoomList = ({ room, view, readMark, handlers }) => {
                 renderRow={renderRow}
                 target={target}
                 targetIndex={targetIndex}
-                follows={readMark.isLooking && !hasNewer}
+                follows={readMark.isLooking && !hasNewer && !hadNewer}
                 onViewChange={follow}
             />
             {(wantsOlder || (hasNewer && isAtBottom)) && (
                 <PageProgress
-                    hasFailed={Boolean(room.failure)}
+                    hasFailed={Boolean(view.failure)}
                     onRetry={wantsOlder ? loadOlder : loadNewer}
                     style={wantsOlder ? styles.above : styles.below}
                 />

@@ -2,17 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDates } from '../../hooks/useDates';
+import { useNow } from '../../hooks/useNow';
 import { styles } from '../../styles/components/chat/RoomMarkersStyles';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 
-export const DayPill = ({ when }) => (
-    <View style={styles.dayPill}>
-        <AppText variant="caption" tone="muted" style={styles.day}>
-            {useDates().day(when)}
-        </AppText>
-    </View>
-);
+export const DayPill = ({ when }) => {
+    const dates = useDates();
+    // "Today" turns into "Yesterday" at midnight.
+    useNow();
+    return (
+        <View style={styles.dayPill}>
+            <AppText variant="caption" tone="muted" style={styles.day}>
+                {dates.day(when)}
+            </AppText>
+        </View>
+    );
+};
 
 export const UnreadDivider = () => (
     <View style={styles.divider}>

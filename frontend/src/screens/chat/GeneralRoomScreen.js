@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -12,21 +12,20 @@ import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListStandIn from '../../components/common/ListStandIn';
 import AboveKeyboard from '../../components/ui/AboveKeyboard';
 import { KIND_ICONS } from '../../constants/messageKinds';
-import { SCREENS, TABS } from '../../constants/screens';
+import { SCREENS } from '../../constants/screens';
 import { useReadMark } from '../../hooks/useReadMark';
 import { useRoomDraft } from '../../hooks/useRoomDraft';
-import { useRoomRows } from '../../hooks/useRoomRows';
 import { useRoomView } from '../../hooks/useRoomView';
 import { styles } from '../../styles/screens/chat/GeneralRoomScreenStyles';
 
-const EmptyRoom = ({ room, view: { filter, query } }) => {
+const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
     const { t } = useTranslation();
     return (
         <ScrollView contentContainerStyle={styles.empty} keyboardShouldPersistTaps="handled">
             <ListStandIn
-                isLoading={room.isLoading}
-                failure={room.failure}
-                onRetry={room.reload}
+                isLoading={isLoading}
+                failure={failure}
+                onRetry={reload}
                 icon={query ? 'text-search' : KIND_ICONS[filter]}
                 title={t(query ? 'chat.noMatches' : `chat.empty.${filter}`)}
                 help={t(query ? 'chat.noMatchesHelp' : `chat.emptyHelp.${filter}`)}
@@ -39,47 +38,27 @@ const EmptyRoom = ({ room, view: { filter, query } }) => {
 const GeneralRoomScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const view = useRoomView();
-    const { filter, search, query, aroundSeq, isNarrowed, moves } = view;
-    const room = useRoomRows({ filter, query, aroundSeq });
+    const { filter, search, query, aroundSeq, rows, moves } = view;
     const draft = useRoomDraft();
     const sheets = useRef(null);
 
-    // Read by handlers that must keep their identity, or every row would render again.
-    const shown = useRef(null);
-    useLayoutEffect(() => {
-        shown.current = {
-            rows: isNarrowed ? [] : room.rows,
-            aroundSeq,
-            isSearching: isNarrowed || search !== null,
-        };
-    });
-
-    const goTo = useCallback(
-        (target) => {
-            const isLoaded = shown.current.rows.some(({ seq }) => seq === target.seq);
-            moves.showInRoom(target, isLoaded ? shown.current.aroundSeq : target.seq);
-        },
-        [moves]
-    );
-    const readMark = useReadMark(
-        useCallback((seq) => shown.current.isSearching || goTo({ seq }), [goTo])
-    );
+    const readMark = useReadMark(moves.showUnread);
 
     const handlers = useMemo(
         () => ({
             openActions: (row) => sheets.current.open(row),
             reply: (row) => row.id && !row.deletedAt && draft.replyTo(row),
-            jumpTo: (seq) => goTo({ seq, isJump: true }),
+            jumpTo: moves.jumpTo,
         }),
-        [draft, goTo]
+        [draft, moves]
     );
 
     const wantedSeq = Number(route.params?.seq);
     useEffect(() => {
         if (!Number.isInteger(wantedSeq) || wantedSeq < 1) return;
-        handlers.jumpTo(wantedSeq);
+        moves.jumpTo(wantedSeq);
         navigation.setParams({ seq: undefined });
-    }, [handlers, navigation, wantedSeq]);
+    }, [moves, navigation, wantedSeq]);
 
     const { clearDivider } = readMark;
     const commands = useMemo(() => {
@@ -94,12 +73,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                 showSent();
                 navigation.navigate(SCREENS.pollComposer);
             },
-            openSaved: () =>
-                navigation.navigate(TABS.more, {
-                    screen: SCREENS.savedMessages,
-                    initial: false,
-                    pop: true,
-                }),
+            openSaved: () => navigation.navigate(SCREENS.savedMessages),
         };
     }, [clearDivider, draft, moves, navigation]);
 
@@ -114,17 +88,16 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     onOpenSaved={commands.openSaved}
                 />
                 <ConnectionStrip note={t('chat.queueNote')} />
-                <MessageMediaHost rows={room.rows}>
-                    {room.rows.length > 0 ? (
+                <MessageMediaHost rows={rows}>
+                    {rows.length > 0 ? (
                         <RoomList
                             key={`${filter} ${aroundSeq} ${query}`}
-                            room={room}
                             view={view}
                             readMark={readMark}
                             handlers={handlers}
                         />
                     ) : (
-                        <EmptyRoom room={room} view={view} />
+                        <EmptyRoom view={view} />
                     )}
                 </MessageMediaHost>
 

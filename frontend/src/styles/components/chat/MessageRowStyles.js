@@ -31,6 +31,12 @@ export const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
     },
+    actions: {
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
     reactions: { paddingStart: AVATAR_COLUMN + spacing.sm },
     ownReactions: { justifyContent: 'flex-end', paddingEnd: spacing.sm },
     failure: {
