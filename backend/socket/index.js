@@ -28,7 +28,7 @@ const repeat = async (signal, pauseMs, task) => {
         await sleep(pauseMs, undefined, { signal })
             .then(task)
             .catch(
-                (error) => signal.aborted || log.debug(`A periodic task failed: ${error.message}`)
+                (error) => signal.aborted || log.warn(`A periodic task failed: ${error.message}`)
             );
     }
 };

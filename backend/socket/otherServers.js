@@ -35,7 +35,7 @@ const createAdapterPool = (pool) => {
  * Gives the function that wakes the others.
  */
 export const joinOtherServers = (io, onRoomAdvanced) => {
-    const errorHandler = (error) => log.debug(`Cannot reach the other servers: ${error.message}`);
+    const errorHandler = (error) => log.warn(`Cannot reach the other servers: ${error.message}`);
     io.adapter(createAdapter(createAdapterPool(getPool()), { errorHandler }));
     io.on(ROOM_ADVANCED, onRoomAdvanced);
     return () => io.serverSideEmit(ROOM_ADVANCED);

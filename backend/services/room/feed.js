@@ -44,7 +44,7 @@ export const openFeed = async (emit) => {
 
     // Any number of requests that wait together share one read.
     const reads = createBatchQueue(async (requests) => {
-        await readToEnd().catch((error) => log.debug(`Cannot read the room: ${error.message}`));
+        await readToEnd().catch((error) => log.warn(`Cannot read the room: ${error.message}`));
         for (const resolve of requests) resolve();
     }, Infinity);
 

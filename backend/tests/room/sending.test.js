@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import { sql } from 'kysely';
 
@@ -11,6 +12,7 @@ import {
     readHistory,
     uploadFile,
 } from '../support/devices.js';
+import { upload, uploadPicture } from '../support/uploads.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -142,6 +144,30 @@ describe('sending', () => {
             fileSize: media.fileSize,
         });
         await reader.get(media.url).expect(200);
+    });
+
+    test.each([
+        ['image', 'red.heic'],
+        ['video', 'browser-vp8.webm'],
+        ['voice', 'phone-voice.m4a'],
+    ])('a message of type %s carries its media to the room', async (type, fixture) => {
+        const bytes = await readFile(new URL(`../media/fixtures/${fixture}`, import.meta.url));
+        const media = await upload(sender, bytes, { kind: type });
+        const { id } = await sender.send({ type, mediaUrl: media.url });
+        expect(await reader.hear('message.created', (message) => message.id === id)).toMatchObject({
+            type,
+            text: null,
+            media,
+            mediaDurationSec: media.durationSec,
+        });
+    });
+
+    test('a new avatar is announced, and is on the messages that follow', async () => {
+        const { url: avatarUrl } = await uploadPicture(sender);
+        await sender.patch('/account').send({ avatarUrl }).expect(200);
+        const { person } = await reader.hear('person.updated');
+        expect(person).toEqual({ id: sender.id, displayName: 'Example sender', avatarUrl });
+        expect((await sender.send('A new look')).sender).toEqual(person);
     });
 });
 
