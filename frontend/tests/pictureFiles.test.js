@@ -161,9 +161,10 @@ describe('saving', () => {
         expect(disk.size).toBe(0);
     });
 
-    test('downloads and cached pictures go when the account closes', async () => {
+    test('downloads, picked files and cached pictures go when the account closes', async () => {
         serve();
         await saveMedia({ url, fileName: 'example.jpg' });
+        putFile('ImagePicker/picked.jpg');
         await eraseCachedMedia();
         expect(disk.size).toBe(0);
         expect(Image.clearDiskCache).toHaveBeenCalled();

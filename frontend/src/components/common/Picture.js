@@ -52,15 +52,19 @@ const Picture = ({ media, isFull, fit = 'cover', label, style }) => {
     const { url, previewUrl, placeholder } = media;
     const [shownUrl, setShownUrl] = useState(null);
     const addsFull = isFull && previewUrl && previewUrl !== url;
+    // Only a JPEG is sure to hide the preview beneath it.
+    const dropsPreview = addsFull && shownUrl === url && !url.endsWith('.jpg');
     const access = label ? { role: 'img', 'aria-label': label, accessible: true } : {};
     return (
         <View {...access} style={[styles.frame, style]}>
-            <Layer
-                url={previewUrl ?? url}
-                thumbhash={placeholder}
-                fit={fit}
-                isLastResort={shownUrl !== url}
-            />
+            {!dropsPreview && (
+                <Layer
+                    url={previewUrl ?? url}
+                    thumbhash={placeholder}
+                    fit={fit}
+                    isLastResort={shownUrl !== url}
+                />
+            )}
             {addsFull && <Layer url={url} fit={fit} onShown={() => setShownUrl(url)} />}
         </View>
     );

@@ -22,6 +22,7 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
     const { t } = useTranslation();
     const forwardSide = useDirection() === 'rtl' ? 'left' : 'right';
     const gallery = useRef(null);
+    const isClosed = useRef(false);
     const [chosenIndex, setIndex] = useState(startIndex);
     const [hasControls, setHasControls] = useState(true);
 
@@ -30,7 +31,11 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
     const index = Math.min(chosenIndex, total - 1);
     const picture = pictures[index];
 
-    const close = () => onClose(index);
+    // A pull that was let go reports on every frame until the viewer has gone.
+    const close = () => {
+        if (!isClosed.current) onClose(index);
+        isClosed.current = true;
+    };
     const step = (by) => {
         if (!pictures[index + by]) return;
         setIndex(index + by);

@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+// Where Expo's modules leave the pictures that a member picked.
+const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+
 const getDownloads = () => new Directory(Paths.cache, 'downloads');
 
 /** Where the downloaded copy of a Media URL belongs. */
@@ -28,4 +31,5 @@ export const forgetCachedMedia = async (urls) => {
 export const eraseCachedMedia = async () => {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     remove(getDownloads());
+    PICKED_FOLDERS.forEach((name) => remove(new Directory(Paths.cache, name)));
 };
