@@ -36,7 +36,9 @@ const useUnseenNews = (newest) => {
     }, [isNearTop, rank]);
     return {
         hasUnseen: !isNearTop && rank > seenRank,
-        onScroll: ({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y <= NEAR_TOP),
+        // On the web, a list that another screen covers reports no size and no offset.
+        onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+            layoutMeasurement.height > 0 && setNearTop(contentOffset.y <= NEAR_TOP),
     };
 };
 
