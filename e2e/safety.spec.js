@@ -69,7 +69,7 @@ test('a block folds a member’s messages for the blocker alone, until it is lif
     await confirm(blocker, 'Block');
     await sender.send('Still here');
     await expect(row(other, 'Still here')).toBeVisible();
-    await expect(text(blocker, 'Hidden: from a member you blocked').first()).toBeVisible();
+    await expect(text(blocker, 'From a member you blocked').first()).toBeVisible();
     await expect(blocker.getByText(/Unwanted|Still here/)).toHaveCount(0);
 
     await blocker.goto('/app/settings');

@@ -83,7 +83,7 @@ test('a blocked member’s messages, and quotes of them, fold away', async () =>
         [{ text: 'One' }, { text: 'Two' }, { senderId: MEMBER.id, text: 'Mine', replyToId: 'm1' }],
         { stored: { blocked: [NEIGHBOUR] } }
     );
-    expect(screen.getAllByText('Hidden: from a member you blocked')).toHaveLength(2);
+    expect(screen.getAllByText('From a member you blocked')).toHaveLength(2);
     expect(screen.queryByText(/One|Two|Example neighbour/)).toBeNull();
 });
 

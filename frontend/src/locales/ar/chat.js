@@ -5,7 +5,7 @@ export default {
     queueNote: 'ما ترسله سيبقى في الانتظار',
     status: { pending: 'قيد الإرسال', sent: 'أُرسلت', failed: 'فشل الإرسال' },
     removed: 'حُذفت الرسالة',
-    blocked: 'محتوى مخفي من عضو حظرته',
+    blocked: 'من عضو حظرته',
     kinds: {
         image: 'صورة',
         video: 'فيديو',

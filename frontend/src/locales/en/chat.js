@@ -5,7 +5,7 @@ export default {
     queueNote: 'What you send will wait',
     status: { pending: 'Pending', sent: 'Sent', failed: 'Failed' },
     removed: 'Message removed',
-    blocked: 'Hidden: from a member you blocked',
+    blocked: 'From a member you blocked',
     kinds: {
         image: 'Photo',
         video: 'Video',

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AttachmentTray from '../../components/chat/AttachmentTray';
 import MessageMediaHost from '../../components/chat/MessageMediaHost';
@@ -16,6 +17,7 @@ import { SCREENS } from '../../constants/screens';
 import { useReadMark } from '../../hooks/useReadMark';
 import { useRoomDraft } from '../../hooks/useRoomDraft';
 import { useRoomView } from '../../hooks/useRoomView';
+import { selectHasNetwork } from '../../store/connectionSlice';
 import { styles } from '../../styles/screens/chat/GeneralRoomScreenStyles';
 
 const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
@@ -39,6 +41,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const view = useRoomView();
     const { filter, search, query, aroundSeq, rows, moves } = view;
+    const hasNetwork = useSelector(selectHasNetwork);
     const draft = useRoomDraft();
     const sheets = useRef(null);
 
@@ -87,7 +90,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     moves={moves}
                     onOpenSaved={commands.openSaved}
                 />
-                <ConnectionStrip note={t('chat.queueNote')} />
+                <ConnectionStrip note={hasNetwork && t('chat.queueNote')} />
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList
