@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -56,8 +57,10 @@ export const HOME_LINKS = {
 const HomeTabsNavigator = () => {
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
+    const [isInChat, setInChat] = useState(false);
     const counts = {
-        chat: useSelector(selectUnreadCount),
+        // The room shows its own count, and a badge would blink for each message as it is read.
+        chat: useSelector((state) => (isInChat ? 0 : selectUnreadCount(state))),
         more: useSelector(selectOpenReportCount),
     };
 
@@ -77,6 +80,7 @@ const HomeTabsNavigator = () => {
     return (
         <Tab.Navigator
             screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+            screenListeners={({ route }) => ({ focus: () => setInChat(route.name === TABS.chat) })}
             screenOptions={{
                 headerShown: false,
                 tabBarInactiveTintColor: colors.textMuted,
