@@ -1,9 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
 
 import { checkFields } from '../../../common/rules';
-import { draftChanged, draftDiscarded, selectDraft } from '../store/draftsSlice';
+import { draftDiscarded, selectDraft } from '../store/draftsSlice';
+
+import { useFormDraft } from './useFormDraft';
 
 const toErrors = (problems) =>
     Object.fromEntries(
@@ -20,28 +22,30 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
     const dispatch = useDispatch();
     const [failure, setFailure] = useState(null);
     const [isDone, setDone] = useState(false);
+    const draft = selectDraft(store.getState(), draftName);
+    const [isResumed, setResumed] = useState(Boolean(draft));
     const isBusy = useRef(false);
 
     const form = useForm({
-        defaultValues: { ...defaultValues, ...selectDraft(store.getState(), draftName) },
+        defaultValues: { ...defaultValues, ...draft },
         resolver: (input) => {
             const { values, problems = findProblems?.(values) } = checkFields(fields, input);
             return problems ? { values: {}, errors: toErrors(problems) } : { values, errors: {} };
         },
     });
 
-    useEffect(() => {
-        if (!draftName) return;
-        // A copy, since the store freezes what it holds.
-        const keep = (values) =>
-            dispatch(draftChanged({ name: draftName, value: JSON.parse(JSON.stringify(values)) }));
-        return form.watch(keep).unsubscribe;
-    }, [dispatch, draftName, form]);
+    useFormDraft(form, draftName, defaultValues);
+
+    const startOver = () => {
+        form.reset(defaultValues);
+        setResumed(false);
+    };
 
     const send = async (values) => {
         try {
             await onSubmit(values);
             if (draftName) dispatch(draftDiscarded(draftName));
+            setResumed(false);
             setDone(true);
         } catch (error) {
             const errors = Object.entries(toErrors(error.fields ?? {}));
@@ -59,5 +63,6 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
         isBusy.current = false;
     };
 
-    return { ...form, submit, failure, isDone, isSubmitting: form.formState.isSubmitting };
+    const { isSubmitting } = form.formState;
+    return { ...form, submit, startOver, failure, isDone, isResumed, isSubmitting };
 };

@@ -14,7 +14,7 @@ export const draftsSlice = createSlice({
         },
     },
     extraReducers: (builder) =>
-        builder.addCase(accountOpened, (state, { payload }) => payload.stored.drafts ?? state),
+        builder.addCase(accountOpened, (_, { payload }) => payload.stored.drafts ?? {}),
     selectors: { selectDraft: (state, name) => state[name] },
 });
 

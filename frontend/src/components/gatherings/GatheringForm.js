@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { coordinates, formatCoordinates } from '../../../../common/coordinates';
 import { GATHERING_FIELDS } from '../../../../common/fields';
@@ -8,14 +8,12 @@ import { findScheduleProblems } from '../../../../common/gatherings';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { createRandomId } from '../../services/device/randomId';
-import { draftDiscarded, selectDraft } from '../../store/draftsSlice';
 import { announceGathering, changeGathering } from '../../store/gatherings/gatheringThunks';
 import DateTimeField from '../common/DateTimeField';
 import FormField from '../common/FormField';
+import ResumedDraftNote from '../common/ResumedDraftNote';
 import SubmitButton from '../common/SubmitButton';
-import Callout from '../ui/Callout';
 import Panel from '../ui/Panel';
-import PillButton from '../ui/PillButton';
 
 import LocationField from './LocationField';
 
@@ -39,17 +37,12 @@ const GatheringForm = ({ gathering, onSaved }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const [newId] = useState(createRandomId);
-    const draftName = `gathering:${gathering?.id ?? 'new'}`;
-    const [isResumed, setResumed] = useState(
-        Boolean(useSelector((state) => selectDraft(state, draftName)))
-    );
-    const defaultValues = gathering ? toFormValues(gathering) : BLANK;
 
     const form = useCheckedForm({
         fields: FIELDS,
         findProblems: findScheduleProblems,
-        defaultValues,
-        draftName,
+        defaultValues: gathering ? toFormValues(gathering) : BLANK,
+        draftName: `gathering:${gathering?.id ?? 'new'}`,
         onSubmit: async ({ location, ...typed }) => {
             const values = { ...typed, ...location };
             await dispatch(
@@ -68,23 +61,9 @@ const GatheringForm = ({ gathering, onSaved }) => {
         form.setValue('endsAt', end.toISOString(), { shouldValidate: form.formState.isSubmitted });
     };
 
-    const discardDraft = () => {
-        form.reset(defaultValues);
-        dispatch(draftDiscarded(draftName));
-        setResumed(false);
-    };
-
     return (
         <Panel isPadded>
-            {isResumed && (
-                <Callout text={t('gatherings.draftResumed')}>
-                    <PillButton
-                        look="outlined"
-                        label={t('common.discard')}
-                        onPress={discardDraft}
-                    />
-                </Callout>
-            )}
+            <ResumedDraftNote form={form} />
             <FormField
                 form={form}
                 name="title"

@@ -17,9 +17,7 @@ import {
 import { styles } from '../../styles/components/reminders/NotificationAdviceStyles';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
-import PillButton from '../ui/PillButton';
-
-const Action = (props) => <PillButton look="outlined" style={styles.action} {...props} />;
+import CalloutButton from '../ui/CalloutButton';
 
 /** What stands between the member and their notifications, and how to clear it. */
 const NotificationAdvice = () => {
@@ -50,9 +48,9 @@ const NotificationAdvice = () => {
                 <AppText variant="small">
                     {t([`reminders.offBecause.${reason}`, 'reminders.offBecause.switchedOff'])}
                 </AppText>
-                {canTurnOn && <Action label={t('reminders.turnOn')} onPress={turnOn} />}
+                {canTurnOn && <CalloutButton label={t('reminders.turnOn')} onPress={turnOn} />}
                 {isBlocked && openNotificationSettings && (
-                    <Action
+                    <CalloutButton
                         label={t('common.openSettings')}
                         onPress={() => openNotificationSettings().catch(notifyFailure)}
                     />
@@ -64,11 +62,11 @@ const NotificationAdvice = () => {
         return (
             <Callout icon="alarm" text={t('reminders.alarmTip')}>
                 <View style={styles.actions}>
-                    <Action
+                    <CalloutButton
                         label={t('reminders.alarmSettings')}
                         onPress={() => openAlarmSettings().then(closeTip, notifyFailure)}
                     />
-                    <Action look="plain" label={t('common.close')} onPress={closeTip} />
+                    <CalloutButton look="plain" label={t('common.close')} onPress={closeTip} />
                 </View>
             </Callout>
         );

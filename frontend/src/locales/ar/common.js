@@ -16,6 +16,7 @@ export default {
     retry: 'إعادة المحاولة',
     save: 'حفظ',
     saved: 'تم حفظ التغييرات',
+    draftResumed: 'هذه تغييراتك التي لم تُحفظ في المرة السابقة.',
     tryAgain: 'حاول مجددًا',
     openSettings: 'فتح الإعدادات',
     showTyping: 'إظهار ما أكتبه',

@@ -32,7 +32,6 @@ export default {
     add: 'لقاء جديد',
     edit: 'تعديل اللقاء',
     editNamed: 'تعديل {{title}}',
-    draftResumed: 'هذه تغييراتك التي لم تُحفظ في المرة السابقة.',
     title: 'العنوان',
     topic: 'الموضوع',
     start: 'البداية',

@@ -16,6 +16,7 @@ export default {
     retry: 'Retry',
     save: 'Save',
     saved: 'Changes saved',
+    draftResumed: 'These are your unsaved changes from last time.',
     tryAgain: 'Try again',
     openSettings: 'Open settings',
     showTyping: 'Show what I type',

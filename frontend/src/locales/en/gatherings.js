@@ -17,6 +17,7 @@ export default {
 
     coverage: 'Session photos',
     photo: 'Photo {{number}} of {{total}}',
+    photoCount_zero: 'No photos',
     photoCount_one: '{{count}} photo',
     photoCount_other: '{{count}} photos',
     addPhotos: 'Add photos',
@@ -28,7 +29,6 @@ export default {
     add: 'New gathering',
     edit: 'Edit gathering',
     editNamed: 'Edit {{title}}',
-    draftResumed: 'These are your unsaved changes from last time.',
     title: 'Title',
     topic: 'Topic',
     start: 'Starts',

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { FORUM_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import FormField from '../../components/common/FormField';
+import ResumedDraftNote from '../../components/common/ResumedDraftNote';
 import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import Panel from '../../components/ui/Panel';
@@ -42,6 +43,7 @@ const ForumSettingsScreen = () => {
                 />
             </Panel>
             <Panel isPadded>
+                <ResumedDraftNote form={form} />
                 <FormField
                     form={form}
                     name="contact"

@@ -5,6 +5,7 @@ import { PROFILE_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import AvatarEditor from '../../components/common/AvatarEditor';
 import FormField from '../../components/common/FormField';
+import ResumedDraftNote from '../../components/common/ResumedDraftNote';
 import ScrollPage from '../../components/common/ScrollPage';
 import SignOutRow from '../../components/common/SignOutRow';
 import SubmitButton from '../../components/common/SubmitButton';
@@ -42,6 +43,7 @@ const MyProfileScreen = ({ navigation }) => {
         <ScrollPage>
             <Panel isPadded>
                 <AvatarEditor />
+                <ResumedDraftNote form={form} />
                 <FormField
                     form={form}
                     name="displayName"

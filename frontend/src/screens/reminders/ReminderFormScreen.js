@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { chain, laterThanNow } from '../../../../common/rules';
 import { REPEATS } from '../../../../common/vocabulary';
 import DateTimeField from '../../components/common/DateTimeField';
 import FormField from '../../components/common/FormField';
+import ResumedDraftNote from '../../components/common/ResumedDraftNote';
 import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import ChoicePill from '../../components/ui/ChoicePill';
@@ -25,9 +27,10 @@ const FIELDS = { title, note, fireAt: chain(fireAt, laterThanNow), repeat };
 const ReminderFormScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
+    const [nextHour] = useState(getNextHour);
     const form = useCheckedForm({
         fields: FIELDS,
-        defaultValues: { title: '', note: '', fireAt: getNextHour(), repeat: 'none' },
+        defaultValues: { title: '', note: '', fireAt: nextHour, repeat: 'none' },
         draftName: 'reminder',
         onSubmit: async (values) => {
             await dispatch(addReminder(values));
@@ -39,6 +42,7 @@ const ReminderFormScreen = ({ navigation }) => {
     return (
         <ScrollPage>
             <Panel isPadded>
+                <ResumedDraftNote form={form} />
                 <FormField
                     form={form}
                     name="title"
