@@ -100,5 +100,6 @@ export default [
         rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator'] },
     },
     { files: ['**/*.web.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+    { files: ['frontend/public/*.js'], languageOptions: { globals: globals.serviceworker } },
     { files: ['**/tests/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -12,6 +12,7 @@ export const writeServiceWorker = (folder) =>
         swDest: path.join(folder, 'sw.js'),
         inlineWorkboxRuntime: true,
         sourcemap: false,
+        importScripts: ['notificationTaps.js'],
         clientsClaim: true,
         cleanupOutdatedCaches: true,
         navigateFallback: '/index.html',

@@ -8,6 +8,7 @@ import FocusBoundary from '../components/common/FocusBoundary';
 import Glyph from '../components/ui/Glyph';
 import { TABS } from '../constants/screens';
 import { colors } from '../constants/theme';
+import { TAB_BACK_BEHAVIOUR } from '../services/device/backButton';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
@@ -17,6 +18,7 @@ import GatheringNavigator, { GATHERING_LINKS } from './GatheringNavigator';
 import MoreNavigator, { MORE_LINKS } from './MoreNavigator';
 import NewsNavigator, { NEWS_LINKS } from './NewsNavigator';
 import RemindersNavigator, { REMINDER_LINKS } from './RemindersNavigator';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator();
 
@@ -54,7 +56,8 @@ export const HOME_LINKS = {
     screens: Object.fromEntries(HOME_TABS.map(({ id, links }) => [TABS[id], links])),
 };
 
-const HomeTabsNavigator = () => {
+const HomeTabsNavigator = ({ navigation }) => {
+    useNotificationTaps(navigation);
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     const [isInChat, setInChat] = useState(false);
@@ -79,6 +82,7 @@ const HomeTabsNavigator = () => {
 
     return (
         <Tab.Navigator
+            backBehavior={TAB_BACK_BEHAVIOUR}
             screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
             screenListeners={({ route }) => ({ focus: () => setInChat(route.name === TABS.chat) })}
             screenOptions={{

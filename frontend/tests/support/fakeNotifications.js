@@ -15,6 +15,7 @@ export const resetSystem = () =>
         channels: {},
         scheduled: new Map(),
         shown: [],
+        lastResponse: null,
     });
 
 resetSystem();
@@ -42,4 +43,19 @@ export const getAllScheduledNotificationsAsync = async () => [...system.schedule
 export const cancelScheduledNotificationAsync = async (id) => system.scheduled.delete(id);
 export const dismissAllNotificationsAsync = async () => {
     system.shown = [];
+};
+
+const tapListeners = new Set();
+
+export const tapNotification = (identifier) => {
+    system.lastResponse = { notification: { request: { identifier } } };
+    tapListeners.forEach((listener) => listener(system.lastResponse));
+};
+export const addNotificationResponseReceivedListener = (listener) => {
+    tapListeners.add(listener);
+    return { remove: () => tapListeners.delete(listener) };
+};
+export const getLastNotificationResponse = () => system.lastResponse;
+export const clearLastNotificationResponse = () => {
+    system.lastResponse = null;
 };

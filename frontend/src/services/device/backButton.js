@@ -1,5 +1,7 @@
 import { BackHandler } from 'react-native';
 
+export const TAB_BACK_BEHAVIOUR = 'firstRoute';
+
 /** Android's back button calls `onBack` and does nothing else, until this is stopped. */
 export const takeBackButton = (onBack) => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -72,3 +72,15 @@ export const replaceScheduledNotifications = async (notifications) => {
 };
 
 export const dismissShownNotifications = () => Notifications.dismissAllNotificationsAsync();
+
+/** Calls `onTap(id)` once for each tap, the one that started the app included, until it is stopped. */
+export const watchNotificationTaps = (onTap) => {
+    const take = (response) => {
+        if (!response) return;
+        Notifications.clearLastNotificationResponse();
+        onTap(response.notification.request.identifier);
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(take);
+    take(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+};

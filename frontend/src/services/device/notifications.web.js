@@ -6,6 +6,7 @@ const PERMISSIONS = { default: 'unasked', granted: 'granted', denied: 'denied' }
 const shown = new Set();
 let scheduled = [];
 let timer = null;
+let reportTap = null;
 
 export const NOTIFIES_WHILE_CLOSED = false;
 
@@ -22,7 +23,11 @@ export const showNotification = async ({ id, title, body }) => {
     const options = { body, tag: id, icon: '/icon-192.png' };
     try {
         const notification = new Notification(title, options);
-        notification.onclick = () => window.focus();
+        notification.onclick = () => {
+            window.focus();
+            notification.close();
+            reportTap?.(id);
+        };
         notification.onclose = () => shown.delete(notification);
         shown.add(notification);
     } catch {
@@ -53,4 +58,14 @@ export const dismissShownNotifications = async () => {
     const registration = await navigator.serviceWorker?.getRegistration();
     const ofWorker = (await registration?.getNotifications()) ?? [];
     [...shown, ...ofWorker].forEach((notification) => notification.close());
+};
+
+export const watchNotificationTaps = (onTap) => {
+    const hearWorker = ({ data }) => data.tappedId && onTap(data.tappedId);
+    reportTap = onTap;
+    navigator.serviceWorker?.addEventListener('message', hearWorker);
+    return () => {
+        reportTap = null;
+        navigator.serviceWorker?.removeEventListener('message', hearWorker);
+    };
 };

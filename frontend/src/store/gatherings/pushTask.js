@@ -7,6 +7,8 @@ import { notifyNow } from '../reminders/notificationThunks';
 import { startServerJob } from '../serverJob';
 import { stopAll } from '../watching';
 
+export const CANCELLATION_PREFIX = 'cancelled:';
+
 export const listenForPush = (store) => {
     const push = createLocalPushService(selectAccountId(store.getState()));
     let isRegistered = false;
@@ -19,7 +21,7 @@ export const listenForPush = (store) => {
     const announce = ({ gathering }) =>
         store.dispatch(
             notifyNow({
-                id: `cancelled:${gathering.id}`,
+                id: CANCELLATION_PREFIX + gathering.id,
                 title: describeCancellation(i18n, gathering.title),
                 body: describeFullTime(i18n, gathering.startsAt),
             })

@@ -1,0 +1,12 @@
+// Part of the service worker, which is the only one to hear of a tap on a notification that it showed.
+const openApp = async (id) => {
+    const [page] = await self.clients.matchAll({ type: 'window' });
+    if (!page) return self.clients.openWindow('/app/reminders');
+    page.postMessage({ tappedId: id });
+    return page.focus();
+};
+
+self.addEventListener('notificationclick', (event) => {
+    event.notification.close();
+    event.waitUntil(openApp(event.notification.tag));
+});
