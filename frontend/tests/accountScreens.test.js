@@ -20,10 +20,13 @@ import {
     postRegistration,
 } from '../src/services/api/accountService';
 import { fetchMembers, patchMember } from '../src/services/api/organiserService';
+import { accountClosed, accountOpened, accountUpdated } from '../src/store/accountActions';
 import { selectAccount } from '../src/store/accountSlice';
+import { selectDraft } from '../src/store/draftsSlice';
+import { languageChosen, selectUnsentLanguage } from '../src/store/preferencesSlice';
 import { Failure } from '../src/utils/failures';
 
-import { EDITOR, MEMBER, renderScreen } from './support/renderScreen';
+import { createOpenStore, EDITOR, MEMBER, renderScreen } from './support/renderScreen';
 
 jest.mock('../src/services/api/accountService');
 jest.mock('../src/services/api/organiserService');
@@ -85,6 +88,45 @@ test('the profile saves a phone number typed in Arabic digits', async () => {
     await press('Save');
 
     await waitFor(() => expect(selectAccount(store.getState()).phone).toBe('0501234567'));
+});
+
+test('a draft of the profile is announced, and undoes no change from another device', async () => {
+    patchAccount.mockImplementation(async (changes) => ({ ...MEMBER, ...changes }));
+    const store = renderScreen(MyProfileScreen);
+    type('Bio', 'Unfinished');
+    screen.unmount();
+    const renamed = { ...MEMBER, displayName: 'Renamed elsewhere' };
+    store.dispatch(accountUpdated(renamed));
+
+    renderScreen(MyProfileScreen, { store });
+    expect(screen.getByText(/unsaved changes/)).toBeOnTheScreen();
+    act(() => void store.dispatch(accountUpdated({ ...renamed, phone: '0501234567', bio: 'Old' })));
+    await press('Save');
+
+    expect(patchAccount).toHaveBeenLastCalledWith({
+        displayName: 'Renamed elsewhere',
+        phone: '0501234567',
+        bio: 'Unfinished',
+    });
+    expect(screen.queryByText(/unsaved changes/)).toBeNull();
+    expect(selectDraft(store.getState(), 'profile')).toBeUndefined();
+});
+
+test('discarding a draft brings back what is saved', async () => {
+    const stored = { drafts: { profile: { displayName: 'Unfinished' } } };
+    const store = renderScreen(MyProfileScreen, { stored });
+    await press('Discard');
+
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue(MEMBER.displayName);
+    expect(selectDraft(store.getState(), 'profile')).toBeUndefined();
+});
+
+test('a language chosen offline is not sent to the next member’s account', () => {
+    const store = createOpenStore();
+    store.dispatch(languageChosen('ar'));
+    store.dispatch(accountClosed({ reason: null }));
+    store.dispatch(accountOpened({ account: { ...MEMBER, id: 'next' }, stored: {} }));
+    expect(selectUnsentLanguage(store.getState())).toBeNull();
 });
 
 test('only editors see the editors’ menu', async () => {

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { accountOpened, accountUpdated } from './accountActions';
+import { accountClosed, accountOpened, accountUpdated } from './accountActions';
 
 export const preferencesSlice = createSlice({
     name: 'preferences',
@@ -16,12 +16,17 @@ export const preferencesSlice = createSlice({
         },
     },
     extraReducers: (builder) =>
-        builder.addMatcher(isAnyOf(accountOpened, accountUpdated), (state, { payload }) => {
-            // The account's language wins, unless a newer choice here has yet to reach it.
-            const { language } = payload.account ?? payload;
-            if (language === state.language) state.isLanguageUnsent = false;
-            else if (!state.isLanguageUnsent) state.language = language;
-        }),
+        builder
+            // Or the next member's account would get this one's choice.
+            .addCase(accountClosed, (state) => {
+                state.isLanguageUnsent = false;
+            })
+            .addMatcher(isAnyOf(accountOpened, accountUpdated), (state, { payload }) => {
+                // The account's language wins, unless a newer choice here has yet to reach it.
+                const { language } = payload.account ?? payload;
+                if (language === state.language) state.isLanguageUnsent = false;
+                else if (!state.isLanguageUnsent) state.language = language;
+            }),
     selectors: {
         selectLanguageChoice: (state) => state.language,
         selectUnsentLanguage: (state) => (state.isLanguageUnsent ? state.language : null),

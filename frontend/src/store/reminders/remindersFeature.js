@@ -1,11 +1,14 @@
 import { dismissShownNotifications } from '../../services/device/notifications';
 
 import { keepNotificationsScheduled } from './notificationSchedule';
+import { removeRecord } from './reminderRecords';
 import { remindersSlice } from './remindersSlice';
 import { keepRemindersSynced } from './reminderSync';
 
 export const remindersFeature = {
     slices: [remindersSlice],
     tasks: [keepRemindersSynced, keepNotificationsScheduled],
-    erase: dismissShownNotifications,
+    // Of a sign-in that the server ended, only the unsent changes stay on the device.
+    erase: ({ accountId }) =>
+        Promise.all([removeRecord(accountId, { kind: 'synced' }), dismissShownNotifications()]),
 };
