@@ -1,23 +1,6 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
-
-import { simpleParser } from 'mailparser';
-
 import { expect, test } from './support/fixtures.js';
+import { test as testWithMail } from './support/inbox.js';
 import { button, expectAccessible, field, openTab, signInAs, text } from './support/steps.js';
-
-const readLinkFromMail = async (forum) => {
-    const folder = path.join(forum.dataDir, 'mail');
-    const list = () =>
-        fs.readdir(folder).then(
-            (files) => files.filter((file) => file.endsWith('.eml')),
-            () => []
-        );
-    await expect.poll(list).toHaveLength(1);
-    const mail = await simpleParser(await fs.readFile(path.join(folder, (await list())[0])));
-    const { pathname, search } = new URL(/http\S+token=[\w-]+/.exec(mail.text)[0]);
-    return pathname + search;
-};
 
 test('a newcomer registers, and becomes the editor with the set-up code', async ({
     forum,
@@ -26,6 +9,9 @@ test('a newcomer registers, and becomes the editor with the set-up code', async 
     const page = await openApp();
     await expect(button(page, 'Sign in')).toBeVisible();
     await expectAccessible(page);
+    await button(page, 'Forgot password').click();
+    await expect(text(page, 'Ask the organisers')).toBeVisible();
+    await page.goBack();
     await button(page, 'Register').click();
     await button(page, 'Community rules').click();
     await expect(page.getByText('Be kind.')).toBeVisible();
@@ -53,6 +39,7 @@ test('a newcomer registers, and becomes the editor with the set-up code', async 
 
     await button(page, 'Sign out').click();
     await signInAs(page, { email: 'member@example.org', password: 'a long password' });
+    await expect(text(page, 'No news yet')).toBeVisible();
 });
 
 test('choosing Arabic translates and mirrors the app, on each of the member’s devices', async ({
@@ -64,7 +51,7 @@ test('choosing Arabic translates and mirrors the app, on each of the member’s 
     const tabX = async (name) => (await page.getByRole('tab', { name }).boundingBox()).x;
     expect(await tabX('News')).toBeLessThan(await tabX('More'));
 
-    await page.getByRole('radio', { name: 'العربية' }).click();
+    await page.getByRole('radio', { name: 'العربية' }).press('Space');
     await expect(page.getByRole('heading', { name: 'الإعدادات' })).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
     expect(await tabX('الأخبار')).toBeGreaterThan(await tabX('المزيد'));
@@ -92,36 +79,33 @@ test('a sign-in outlives an unreachable server, and a sign-out made meanwhile is
     expect(refresh.status()).toBe(401);
 });
 
-test('a forgotten password is replaced through the mailed link', async ({ forum, openApp }) => {
-    const { email } = await forum.addMember();
+testWithMail('a forgotten password is replaced by mail', async ({ forum, inbox, openApp }) => {
+    const member = await forum.addMember();
+    const { email } = member;
+    const signedIn = await openApp({ as: member });
     const page = await openApp();
     await button(page, 'Forgot password').click();
-    await expect(text(page, 'Ask the organisers')).toBeVisible();
-
-    // The same mail is written to a folder while there is no mail server.
-    await page.route('**/forum', (route) => route.fulfill({ json: { mailEnabled: true } }));
-    await page.reload();
     await field(page, 'Email').fill(email);
     await button(page, 'Send the link').click();
     await expect(text(page, 'Check your inbox')).toBeVisible();
 
-    await page.goto(await readLinkFromMail(forum));
-    await field(page, 'New password').fill('another long password');
-    await expectAccessible(page);
+    await signedIn.goto(await inbox.readLink(email));
+    await field(signedIn, 'New password').fill('another long password');
+    await expectAccessible(signedIn);
+    await button(signedIn, 'Save').click();
+    await expect(text(signedIn, 'Password changed')).toBeVisible();
+    await button(signedIn, 'Open the forum').click();
+    await signInAs(signedIn, { email, password: 'another long password' });
+
+    await page.goto(await inbox.readLink(email));
+    await field(page, 'New password').fill('a third long password');
     await button(page, 'Save').click();
-    await expect(text(page, 'Password changed')).toBeVisible();
-    await button(page, 'Open the forum').click();
-    await signInAs(page, { email, password: 'another long password' });
+    await expect(page.getByText(/was already used/)).toBeVisible();
 });
 
-test('a member changes their email, then deletes the account', async ({ forum, openApp }) => {
+testWithMail('a member changes their email, then leaves', async ({ forum, inbox, openApp }) => {
     const member = await forum.addMember();
-    const page = await openApp({
-        as: member,
-        path: '/app/profile',
-        prepare: (fresh) =>
-            fresh.route('**/forum', (route) => route.fulfill({ json: { mailEnabled: true } })),
-    });
+    const page = await openApp({ as: member, path: '/app/profile' });
     await expect(field(page, 'Bio')).toBeVisible();
     await expectAccessible(page);
     await page.getByRole('button', { name: 'Change email' }).click();
@@ -132,7 +116,7 @@ test('a member changes their email, then deletes the account', async ({ forum, o
     await field(page, 'Password').fill(member.password);
     await button(page, 'Send the link').click();
 
-    await page.goto(await readLinkFromMail(forum));
+    await page.goto(await inbox.readLink('new@example.org'));
     await button(page, 'Confirm').click();
     await expect(text(page, 'Email changed')).toBeVisible();
     await page.goto('/app/profile');
@@ -164,7 +148,10 @@ test('an editor appoints and suspends a member, and pauses registration', async 
         await button(editor, step).click();
     };
 
+    await editor.context().setOffline(true);
     await field(editor, 'Search by name, email or phone').fill('٠٥٠١٢');
+    await expect(text(editor, 'You’re offline')).toBeVisible();
+    await editor.context().setOffline(false);
     await expect(editor.getByRole('button', { name: /^Manage Example editor/ })).toBeHidden();
     await expect(text(editor, '0501234567')).toBeVisible();
     await expectAccessible(editor);
@@ -174,7 +161,7 @@ test('an editor appoints and suspends a member, and pauses registration', async 
     await expect(member.getByText('This account is suspended.')).toBeVisible();
 
     await editor.goto('/app/forum');
-    await editor.getByRole('switch').click();
+    await editor.getByRole('switch').press('Space');
     await field(editor, 'Contact the organisers').fill('organisers@example.org');
     await field(editor, 'Community rules').fill('Example rule');
     await button(editor, 'Save').click();

@@ -18,6 +18,7 @@ const recordNotifications = () => {
     window.Notification = class extends Notification {
         constructor(title, options) {
             super(title, options);
+            window.lastNotification = this;
             window.notified.push(title.replace(/\p{Cf}/gu, ''));
         }
     };
@@ -58,6 +59,14 @@ test('a gathering’s reminder fires an hour before, moves with it and says when
     const { id } = await announce(editor, 'Open debate', start);
     const page = await openApp({ as: member, path: '/app/gathering', ...NOTIFYING });
 
+    await openTab(page, 'Chat');
+    await openTab(page, 'Gathering');
+    await button(page, 'Remind me').click();
+    await page.goBack();
+    await expect(page).toHaveURL(/\/app\/chat$/);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.goBack();
+
     await button(page, 'Remind me').click();
     await button(page, 'Custom time').click();
     await expectAccessible(page);
@@ -71,10 +80,13 @@ test('a gathering’s reminder fires an hour before, moves with it and says when
     await expect.poll(() => listTitles(member)).toEqual(['Open debate']);
     await expectAccessible(page);
 
+    await openTab(page, 'News');
     await jumpTo(page, start - HOUR - 60_000);
     expect(await getNotified(page)).toEqual([]);
     await jumpTo(page, start - HOUR);
     await expect.poll(() => getNotified(page)).toEqual(['Open debate']);
+    await page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
+    await expect(page).toHaveURL(/\/app\/reminders$/);
     await expect(text(page, 'Past')).toBeVisible();
 
     const moved = start + DAY + HOUR;
@@ -166,6 +178,8 @@ test('changes made offline in two tabs outlive a restart and an ended sign-in', 
     await editor.patch(`/members/${member.id}`).send({ suspended: true }).expect(200);
     await page.context().setOffline(false);
     await expect(button(page, 'Sign in')).toBeVisible();
+    const getStored = () => page.evaluate(() => JSON.stringify(localStorage));
+    await expect.poll(getStored).not.toContain('Deleted elsewhere');
     await editor.patch(`/members/${member.id}`).send({ suspended: false }).expect(200);
     await signInAs(page, member);
     await openTab(page, 'Reminders');

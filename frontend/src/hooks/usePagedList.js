@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { onServerEvent } from '../services/forumSocket';
+
 /** An uncached list from the server. `fetchPage(cursor)` must keep its identity between renders. */
 export const usePagedList = (fetchPage) => {
     const [list, setList] = useState({
@@ -34,6 +36,9 @@ export const usePagedList = (fetchPage) => {
     useEffect(() => {
         reload();
     }, [reload]);
+    useEffect(() => {
+        if (list.failure) return onServerEvent('connect', reload);
+    }, [list.failure, reload]);
 
     return {
         ...list,

@@ -33,7 +33,7 @@ const AvatarEditor = () => {
             const avatarUrl = attachment && (await uploadAttachment(attachment)).url;
             await dispatch(saveProfile({ avatarUrl }));
             if (oldUrl) forgetCachedMedia([oldUrl]);
-            notify(t('common.saved'));
+            notify(t('more.photoChanged'));
         } catch (failure) {
             notifyFailure(failure);
         }

@@ -40,14 +40,7 @@ const MemberCard = ({ member, onChange }) => {
             <View style={styles.texts}>
                 <AppText variant="strong">{name}</AppText>
                 {[member.email, member.phone].filter(Boolean).map((contact) => (
-                    <AppText
-                        key={contact}
-                        selectable
-                        variant="small"
-                        tone="muted"
-                        direction="ltr"
-                        style={styles.contact}
-                    >
+                    <AppText key={contact} selectable variant="small" tone="muted" direction="ltr">
                         {contact}
                     </AppText>
                 ))}

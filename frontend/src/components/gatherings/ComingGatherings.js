@@ -6,11 +6,11 @@ import { selectIsEditor } from '../../store/accountSlice';
 import { styles } from '../../styles/components/gatherings/ComingGatheringsStyles';
 import BlankSlate from '../common/BlankSlate';
 import Panel from '../ui/Panel';
+import SectionTitle from '../ui/SectionTitle';
 
 import EditGatheringButton from './EditGatheringButton';
 import GatheringHeading from './GatheringHeading';
 import NextGatheringCard from './NextGatheringCard';
-import SectionTitle from './SectionTitle';
 
 /** The next session, those that were called off and, for editors to change, the later ones. */
 const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {

@@ -1,13 +1,18 @@
 import { Pressable } from 'react-native';
 
+import { getToggleKeyProps } from '../../services/device/toggleKeys';
 import { styles } from '../../styles/components/ui/TappableStyles';
 
 /** A button that shows that it is pressed or disabled. */
-const Tappable = ({ style, disabled, ...rest }) => (
+const Tappable = ({ style, ...rest }) => (
     <Pressable
         role="button"
-        disabled={disabled}
-        style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+        style={({ pressed }) => [
+            style,
+            pressed && styles.pressed,
+            rest.disabled && styles.disabled,
+        ]}
+        {...getToggleKeyProps(rest)}
         {...rest}
     />
 );

@@ -15,6 +15,7 @@ export default {
     bio: 'نبذة',
     changePhoto: 'تغيير الصورة',
     removePhoto: 'إزالة الصورة',
+    photoChanged: 'تم تحديث الصورة',
     signOut: 'تسجيل الخروج',
     signOutQuestion: 'هل تريد تسجيل الخروج؟',
     signOutAnyway: 'الخروج على أي حال',

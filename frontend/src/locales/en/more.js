@@ -15,6 +15,7 @@ export default {
     bio: 'Bio',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
+    photoChanged: 'Photo updated',
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
     signOutAnyway: 'Sign out anyway',

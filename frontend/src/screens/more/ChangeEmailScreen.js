@@ -16,7 +16,14 @@ const ChangeEmailScreen = () => {
     });
     return (
         <MailedLinkForm form={form} texts="auth.emailChange">
-            <FormField form={form} name="email" kind="email" label={t('auth.newEmail')} />
+            <FormField
+                form={form}
+                name="email"
+                kind="email"
+                label={t('auth.newEmail')}
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('password')}
+            />
             <FormField
                 form={form}
                 name="password"

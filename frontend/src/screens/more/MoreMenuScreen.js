@@ -6,10 +6,10 @@ import AccountCard from '../../components/common/AccountCard';
 import ScrollPage from '../../components/common/ScrollPage';
 import SignOutRow from '../../components/common/SignOutRow';
 import TabHeading from '../../components/common/TabHeading';
-import AppText from '../../components/ui/AppText';
 import Glyph from '../../components/ui/Glyph';
 import MenuRow from '../../components/ui/MenuRow';
 import Panel from '../../components/ui/Panel';
+import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS } from '../../constants/screens';
 import { selectIsEditor } from '../../store/accountSlice';
 import { selectForum } from '../../store/forumSlice';
@@ -47,9 +47,7 @@ const MoreMenuScreen = ({ navigation }) => {
                 </Panel>
                 {isEditor && (
                     <>
-                        <AppText role="heading" variant="label" tone="muted">
-                            {t('more.forEditors')}
-                        </AppText>
+                        <SectionTitle text={t('more.forEditors')} />
                         <Panel>
                             {link('openReports', 'flag-outline', openReportCount)}
                             {link('memberList', 'account-multiple-outline')}

@@ -3,11 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { LANGUAGES } from '../../../../common/vocabulary';
 import ScrollPage from '../../components/common/ScrollPage';
-import AppText from '../../components/ui/AppText';
 import ChoiceRow from '../../components/ui/ChoiceRow';
 import Glyph from '../../components/ui/Glyph';
 import MenuRow from '../../components/ui/MenuRow';
 import Panel from '../../components/ui/Panel';
+import SectionTitle from '../../components/ui/SectionTitle';
 import SwitchRow from '../../components/ui/SwitchRow';
 import { SCREENS } from '../../constants/screens';
 import {
@@ -25,9 +25,7 @@ const SettingsScreen = ({ navigation }) => {
 
     return (
         <ScrollPage>
-            <AppText role="heading" variant="label" tone="muted">
-                {t('more.language')}
-            </AppText>
+            <SectionTitle text={t('more.language')} />
             <Panel role="radiogroup" aria-label={t('more.language')}>
                 {LANGUAGES.map((language) => (
                     <ChoiceRow

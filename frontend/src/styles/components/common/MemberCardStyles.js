@@ -11,5 +11,4 @@ export const styles = StyleSheet.create({
         paddingEnd: spacing.xs,
     },
     texts: { flex: 1, alignItems: 'flex-start' },
-    contact: { maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
-import { styles } from '../../styles/components/gatherings/SectionTitleStyles';
-import AppText from '../ui/AppText';
+import { styles } from '../../styles/components/ui/SectionTitleStyles';
+
+import AppText from './AppText';
 
 const SectionTitle = ({ text }) => (
     <AppText role="heading" variant="label" tone="muted" style={styles.title}>
