@@ -6,6 +6,7 @@ import { prepareDataDir } from './openForum.js';
 import { serveForum } from './serveForum.js';
 import { HOST_OPERATIONS } from './services/hostOperations.js';
 import { exitWithError } from './utils/exitWithError.js';
+import { checkAddress } from './utils/listen.js';
 
 /**
  * Runs a forum with the settings that `readSettings` gave, and lets the CLI reach it.
@@ -25,6 +26,8 @@ export const startForum = async (settings) => {
         serving = await serveForum({ ...settings, port: serving.port }).catch(exitWithError);
     };
 
+    // Before anything is made, so that a start that cannot succeed leaves no empty forum behind.
+    await checkAddress(settings);
     await prepareDataDir(settings);
     const stopControl = await startControl(settings.dataDir, (name, input, caller) =>
         inTurn(() =>

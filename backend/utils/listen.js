@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { isIPv6 } from 'node:net';
+import { createServer, isIPv6 } from 'node:net';
 
 import OperatorError from './OperatorError.js';
 
@@ -17,4 +17,11 @@ export const listen = async (server, { host, port }) => {
         throw new OperatorError(explain(error, { host, port }));
     });
     return formatUrl({ host, port: server.address().port });
+};
+
+/** Refuses now an address that `listen` would refuse later. */
+export const checkAddress = async (address) => {
+    const probe = createServer((socket) => socket.destroy());
+    await listen(probe, address);
+    await once(probe.close(), 'close');
 };

@@ -5,7 +5,6 @@ import { SETUP_CODE } from '../support/clients.js';
 import { runCli } from '../support/runCli.js';
 import { findLinkToken, logIn } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { createStorage } from '../support/testData.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let forum;
@@ -50,9 +49,11 @@ test('has --help and --version', async () => {
 test('explains a wrong setting or a busy port in one line', async () => {
     expectOneLine(await runCli({ PORT: 'eighty' }), /^PORT must be/);
 
-    const storage = await createStorage();
-    const attempt = await runCli({ ...storage.env, PORT: forum.env.PORT }).finally(storage.dispose);
+    const unused = path.join(forum.dataDir, 'unused');
+    const attempt = await runCli({ DATA_DIR: unused, PORT: forum.env.PORT });
     expectOneLine(attempt, /^Port \d+ is already in use/);
+    expect(attempt.stdout).toBe('');
+    expect(existsSync(unused)).toBe(false);
 });
 
 test('makes no forum out of a mistyped DATA_DIR, and no editor of an unknown email', async () => {
