@@ -20,7 +20,8 @@ const hashToken = (token) => createHash('sha256').update(token).digest('hex');
 
 /** A single-use link. Only its hash is stored. */
 export const createMailLink = async (purpose, memberId, newEmail = null) => {
-    const token = randomBytes(32).toString('base64url');
+    // Our initials and hex digits: chat apps would take a `_` or a last `-` for punctuation.
+    const token = `yf${randomBytes(24).toString('hex')}`;
     await asServer(async (db) => {
         await deleteExpiredMailLinks(db);
         // An address that was mistyped and then corrected must not be able to take the account.

@@ -1,3 +1,5 @@
+import { LANGUAGE_DIRECTIONS } from '../../common/vocabulary.js';
+
 const TEXTS = {
     'reset-password': {
         ar: {
@@ -15,7 +17,7 @@ const TEXTS = {
         ar: {
             subject: 'تأكيد بريدك الإلكتروني الجديد',
             lead: 'افتح هذا الرابط لاعتماد هذا البريد الإلكتروني لحسابك في منتدى الشباب:',
-            note: 'الرابط صالح لمدة ٢٤ ساعة ولمرة واحدة فقط. إن لم تطلب ذلك فتجاهل هذه الرسالة، ولن يتغير شيء.',
+            note: 'الرابط صالح لمدة 24 ساعة ولمرة واحدة فقط. إن لم تطلب ذلك فتجاهل هذه الرسالة، ولن يتغير شيء.',
         },
         en: {
             subject: 'Confirm your new email',
@@ -25,17 +27,15 @@ const TEXTS = {
     },
 };
 
-const DIRECTIONS = { ar: 'rtl', en: 'ltr' };
-
 /**
  * A mail that carries a link, in one language or, for 'system', in both. It holds nothing that a
  * member typed, so nobody can use it to send words of their own to a stranger.
  */
 export const composeLinkMail = (purpose, language, link) => {
-    const languages = language === 'system' ? Object.keys(DIRECTIONS) : [language];
+    const languages = language === 'system' ? Object.keys(LANGUAGE_DIRECTIONS) : [language];
     const parts = languages.map((code) => ({ code, ...TEXTS[purpose][code] }));
     const toHtml = ({ code, lead, note }) =>
-        `<div lang="${code}" dir="${DIRECTIONS[code]}"><p>${lead}</p>` +
+        `<div lang="${code}" dir="${LANGUAGE_DIRECTIONS[code]}"><p>${lead}</p>` +
         `<p><a dir="ltr" href="${link}">${link}</a></p><p>${note}</p></div>`;
     return {
         subject: parts.map(({ subject }) => subject).join(' | '),

@@ -9,9 +9,14 @@ import { settings } from '../config/settings.js';
 
 const underWay = new Set();
 
-const keepAsFile = async (mail) => {
+// Whoever opens the file in an editor must be able to copy the link, which encoding would break up.
+const toUnencodedPart = (text) => ({
+    raw: `Content-Type: text/plain; charset=utf-8\nContent-Transfer-Encoding: 8bit\n\n${text}`,
+});
+
+const keepAsFile = async ({ text, ...mail }) => {
     const transport = nodemailer.createTransport({ streamTransport: true, newline: 'windows' });
-    const { message } = await transport.sendMail(mail);
+    const { message } = await transport.sendMail({ ...mail, text: toUnencodedPart(text) });
     const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID().slice(0, 8)}`;
     const draft = path.join(settings.dataDir, `${name}.tmp`);
     const file = path.join(settings.dataDir, 'mail', `${name}.eml`);

@@ -132,9 +132,10 @@ describe('a password reset', () => {
         const folder = path.join(forum.dataDir, 'mail');
         const files = await readdir(folder);
         expect(files).toEqual([expect.stringMatching(/\.eml$/)]);
-        await resetWith(await simpleParser(await readFile(path.join(folder, files[0])))).expect(
-            204
-        );
+        const raw = await readFile(path.join(folder, files[0]), 'utf8');
+        const mail = await simpleParser(raw);
+        expect(raw).toContain(`/app/reset-password?token=${findLinkToken(mail.text)}`);
+        await resetWith(mail).expect(204);
     });
 });
 
