@@ -36,5 +36,7 @@ export const serveMedia = async (req, res) => {
     if (!media) throw Refusal.notFound();
 
     if (media.kind === 'file') res.attachment(media.fileName).type('application/octet-stream');
+    // Or a shared browser would still show it from its cache after a sign-out.
+    res.vary('Cookie');
     res.sendFile(name, { root: getMediaFolder(), headers: MEDIA_HEADERS });
 };

@@ -7,8 +7,8 @@ const sign = (audience, claims, options) =>
     jwt.sign(claims, getSecret(), { audience, algorithm: 'HS256', ...options });
 
 /**
- * The three tokens of a sign-in. Each names the sign-in and dies with it. The refresh token holds
- * no time, so issuing the same generation twice gives the same token.
+ * The three tokens of a sign-in. Each names the sign-in and dies with it. Only the access token
+ * holds a time, so a repeated refresh gives the same refresh token, and the media token never changes.
  */
 export const issueTokens = ({ id, memberId, generation }) => ({
     accessToken: sign(
@@ -18,7 +18,7 @@ export const issueTokens = ({ id, memberId, generation }) => ({
         { subject: memberId }
     ),
     refreshToken: sign('refresh', { sid: id, generation }, { noTimestamp: true }),
-    mediaToken: sign('media', { sid: id }),
+    mediaToken: sign('media', { sid: id }, { noTimestamp: true }),
 });
 
 /** The claims of a good token of this kind ('access', 'refresh' or 'media'), or null. */

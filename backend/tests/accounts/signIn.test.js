@@ -163,6 +163,8 @@ describe('in a browser', () => {
             .expect(200);
         expect(Object.keys(renewed.body)).toEqual(['accessToken']);
         expect(renewed.get('Set-Cookie')).toEqual(Array(2).fill(expect.stringContaining('Secure')));
+        // The browser's copies of media last for as long as this cookie stays the same.
+        expect(toCookieHeader(renewed)[1]).toBe(toCookieHeader(response)[1]);
 
         // A script that leaves out `cookie: true` must not be handed the token.
         await forum.visitor

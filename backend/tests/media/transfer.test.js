@@ -74,6 +74,7 @@ describe('downloading', () => {
         expect([...body]).toEqual([0, 255]);
         expect(headers['content-range']).toBe('bytes 0-1/6');
         expect(headers['cache-control']).toMatch(/^private, .*immutable/);
+        expect(headers.vary).toContain('Cookie');
         await download(member, url).set('Range', 'bytes=99-').expect(416);
     });
 
