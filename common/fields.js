@@ -74,7 +74,7 @@ export const FORUM_FIELDS = {
 export const NEWS_FIELDS = {
     title: line(TEXT_LIMITS.newsTitle),
     body: paragraphs(TEXT_LIMITS.newsBody),
-    imageUrls: listOf(opaque, NEWS_PICTURES),
+    imageUrls: listOf(opaque, { ...NEWS_PICTURES, dropsRepeats: true }),
 };
 
 export const GATHERING_FIELDS = {

@@ -63,12 +63,16 @@ export const editGathering = async (req, res) => {
         const before = await lockGathering(db, id);
         if (!before) throw Refusal.notFound();
         checkSchedule({ ...before, ...changes });
+        // It may be a photo that another editor uploaded, which this one could not attach.
+        if (changes.coverUrl === before.coverUrl) delete changes.coverUrl;
 
-        const cancelled = before.cancelled || status === 'cancelled';
+        const wasCancelled = before.status === 'cancelled';
+        const cancelled = (status ?? before.status) === 'cancelled';
+        if (wasCancelled && !cancelled) throw Refusal.invalid({ status: { code: 'malformed' } });
         await updateGathering(db, id, { ...changes, cancelled });
         return {
             gathering: await findGathering(db, id),
-            isNewlyCancelled: cancelled !== before.cancelled,
+            isNewlyCancelled: cancelled && !wasCancelled,
         };
     });
 

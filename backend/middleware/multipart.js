@@ -1,16 +1,7 @@
 import multer from 'multer';
 
 import { MB, MEDIA_LIMITS, WAVEFORM } from '../../common/limits.js';
-import {
-    accept,
-    chain,
-    checkFields,
-    integerWithin,
-    line,
-    opaque,
-    optional,
-    refuse,
-} from '../../common/rules.js';
+import { accept, checkFields, line, optional, refuse } from '../../common/rules.js';
 import { checkAllowance } from '../services/media/allowance.js';
 import { refuseMedia, refuseOversize } from '../services/media/mediaRefusals.js';
 import Refusal from '../utils/Refusal.js';
@@ -19,20 +10,29 @@ const FILE_PARTS = [
     { name: 'file', maxCount: 1 },
     { name: 'poster', maxCount: 1 },
 ];
-const PART_LIMITS = { parts: 10, fieldSize: 4096, fieldNestingDepth: 0 };
+const PART_LIMITS = { parts: 10, fieldSize: 16_384, fieldNestingDepth: 0 };
 const ENVELOPE_BYTES = MB / 16;
 
-const bar = integerWithin(0, WAVEFORM.peak);
+const MAX_BARS = 500;
 
-const waveform = chain(opaque, (text) => {
+const isBar = (value) => Number.isFinite(value) && value >= 0;
+
+// Bars on another scale than the app's, such as 0 to 1, are brought to its full height.
+const scaleBars = (bars) => {
+    if (bars.every((bar) => Number.isInteger(bar) && bar <= WAVEFORM.peak)) return bars;
+    const tallest = Math.max(...bars);
+    return bars.map((bar) => Math.round((bar / tallest) * WAVEFORM.peak));
+};
+
+const waveform = (text) => {
     try {
         const bars = JSON.parse(text);
-        const isValid = bars.length === WAVEFORM.bars && bars.every((one) => !bar(one).problem);
-        return isValid ? accept(bars) : refuse('malformed');
+        const isValid = bars.length <= MAX_BARS && bars.every(isBar);
+        return isValid ? accept(scaleBars(bars)) : refuse('malformed');
     } catch {
         return refuse('malformed');
     }
-});
+};
 
 // React Native percent-encodes the name of a file part, so the app sends the real one beside it.
 const TEXT_PARTS = { waveform: optional(waveform), fileName: optional(line({ max: 1000 })) };

@@ -8,6 +8,7 @@ CREATE TABLE media (
     height integer,
     preview_url text UNIQUE,
     placeholder text,
+    animated boolean NOT NULL DEFAULT false,
     duration_sec integer,
     waveform smallint[],
     -- How many rows hold it for every member to see, and how many for editors only.
@@ -38,7 +39,7 @@ BEGIN
         SELECT jsonb_build_object(
             'url', url, 'width', width, 'height', height, 'previewUrl', preview_url,
             'placeholder', placeholder, 'durationSec', duration_sec, 'waveform', waveform,
-            'fileName', file_name, 'fileSize', file_size
+            'fileName', file_name, 'fileSize', file_size, 'animated', animated
         )
         FROM media WHERE url = media_url
     );

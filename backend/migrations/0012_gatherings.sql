@@ -8,14 +8,20 @@ CREATE TABLE gatherings (
     place_name text NOT NULL CHECK (char_length(place_name) BETWEEN 1 AND 120),
     lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+    cover_url text REFERENCES media,
     cancelled boolean NOT NULL DEFAULT false
 );
 
 CREATE INDEX gatherings_by_start ON gatherings (starts_at, id);
 CREATE INDEX gatherings_by_end ON gatherings (cancelled, ends_at);
+CREATE INDEX gatherings_by_cover ON gatherings (cover_url) WHERE cover_url IS NOT NULL;
+
+CREATE TRIGGER hold_media BEFORE INSERT OR DELETE OR UPDATE OF cover_url ON gatherings
+    FOR EACH ROW EXECUTE FUNCTION hold_media('cover_url', 'members', 'image');
 
 ALTER TABLE gatherings ENABLE ROW LEVEL SECURITY;
-GRANT SELECT, INSERT, UPDATE (title, topic, starts_at, ends_at, place_name, lat, lng, cancelled)
+GRANT SELECT, INSERT,
+    UPDATE (title, topic, starts_at, ends_at, place_name, lat, lng, cover_url, cancelled)
 ON gatherings TO forum_member;
 
 CREATE POLICY read_all ON gatherings FOR SELECT USING (true);

@@ -17,11 +17,19 @@ export const findCoveragePhoto = (db, gatheringId, url) =>
 export const insertCoveragePhoto = (db, gatheringId, mediaUrl) =>
     db.insertInto('coveragePhotos').values({ gatheringId, mediaUrl }).execute();
 
-/** Says whether there was one. */
+/** Says whether there was one. A photo that is taken down does not stay on as the cover. */
 export const deleteCoveragePhoto = async (db, gatheringId, id) => {
-    const { numDeletedRows } = await db
+    const photo = await db
         .deleteFrom('coveragePhotos')
         .where((where) => where.and({ gatheringId, id }))
+        .returning('mediaUrl')
         .executeTakeFirst();
-    return numDeletedRows > 0;
+    if (!photo) return false;
+
+    await db
+        .updateTable('gatherings')
+        .set({ coverUrl: null })
+        .where((where) => where.and({ id: gatheringId, coverUrl: photo.mediaUrl }))
+        .execute();
+    return true;
 };

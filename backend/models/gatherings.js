@@ -14,11 +14,11 @@ const STATUS = sql`CASE
     ELSE 'past'
 END`;
 
-// The first photo that was added.
-const COVER = sql`describe_media((
+// The one that an editor chose, or else the first photo that was added.
+const COVER = sql`describe_media(coalesce(cover_url, (
     SELECT media_url FROM coverage_photos WHERE gathering_id = gatherings.id
     ORDER BY uploaded_at, id LIMIT 1
-))`;
+)))`;
 
 const PHOTO_COUNT = sql`(SELECT count(*) FROM coverage_photos WHERE gathering_id = gatherings.id)`;
 
@@ -48,24 +48,24 @@ export const findNextGathering = async (db) =>
             .executeTakeFirst()
     );
 
-/** The stored row, which no other editor can change until the transaction ends. */
-export const lockGathering = (db, id) =>
-    db
-        .selectFrom('gatherings')
-        .select(['startsAt', 'endsAt', 'cancelled'])
-        .where('id', '=', id)
-        .forNoKeyUpdate()
-        .executeTakeFirst();
-
-/** Says whether it was new: an id that is already there changes nothing. */
-export const insertGathering = async (db, values) => {
-    const { numInsertedOrUpdatedRows } = await db
-        .insertInto('gatherings')
-        .values(values)
-        .onConflict((conflict) => conflict.column('id').doNothing())
-        .executeTakeFirst();
-    return numInsertedOrUpdatedRows > 0;
-};
+/** The gathering, which no other editor can change until the transaction ends. */
+export const lockGathering = async (db, id) =>
+    toGathering(
+        await selectGatherings(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst()
+    );
 
 export const updateGathering = (db, id, changes) =>
     db.updateTable('gatherings').set(changes).where('id', '=', id).execute();
+
+/** Says whether it was new: an id that is already there changes nothing. */
+export const insertGathering = async (db, { coverUrl, ...values }) => {
+    const row = await db
+        .insertInto('gatherings')
+        .values(values)
+        .onConflict((conflict) => conflict.column('id').doNothing())
+        .returning('id')
+        .executeTakeFirst();
+    // Not in the insert, which would hold the file even for a row that it then skips.
+    if (row && coverUrl) await updateGathering(db, row.id, { coverUrl });
+    return Boolean(row);
+};

@@ -26,6 +26,8 @@ const selectReminders = (db) =>
 const toReminder = ({ startsAt, cancelled, ...row }) => ({
     ...row,
     fireAt: row.leadMinutes === null ? row.fireAt : getLeadTime(startsAt, row.leadMinutes),
+    // Each device names a reminder's notifications after the reminder.
+    localNotificationId: row.id,
     gatheringCancelled: Boolean(cancelled),
 });
 

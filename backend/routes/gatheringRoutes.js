@@ -22,9 +22,10 @@ import { pageFields } from '../utils/paging.js';
 
 const PAGE_FIELDS = pageFields(PAGE_SIZES.standard, [instant, uuid]);
 const LIST_FIELDS = { ...PAGE_FIELDS, status: optional(oneOf(GATHERING_STATUSES)) };
-const CHANGE_FIELDS = { ...GATHERING_FIELDS, status: oneOf(['cancelled']) };
+const STORED_FIELDS = { ...GATHERING_FIELDS, coverUrl: optional(opaque) };
+const CHANGE_FIELDS = { ...STORED_FIELDS, status: oneOf(GATHERING_STATUSES) };
 
-const validateNew = validateBody({ id: optional(uuid), ...GATHERING_FIELDS });
+const validateNew = validateBody({ id: optional(uuid), ...STORED_FIELDS });
 const validateChanges = validateBody(CHANGE_FIELDS, { partial: true });
 const validatePhoto = validateBody({ url: opaque });
 

@@ -15,7 +15,7 @@ const FORMATS = {
     image: PICTURE_FORMATS,
     poster: PICTURE_FORMATS,
     video: 'MP4, MOV or WebM',
-    voice: 'AAC, Opus or WAV',
+    voice: 'AAC, Opus, MP3 or WAV',
 };
 
 const explain = (code, { kind, maxMb, maxSeconds }) => {

@@ -123,6 +123,34 @@ test('coverage is added once, gives the cover, and goes when it is removed', asy
     await member.get(`/gatherings/${randomUUID()}/photos`).expect(404);
 });
 
+test('a chosen cover comes before the first photo, and goes when that photo is removed', async () => {
+    const [first, chosen] = [await uploadPicture(editor), await uploadPicture(editor)];
+    const fields = { id: randomUUID(), coverUrl: chosen.url };
+    await send({ coverUrl: (await uploadPicture(member)).url }).expect(400);
+    await send(fields).expect(201);
+    await send(fields).expect(200);
+    const path = `/gatherings/${fields.id}`;
+    await editor.post(`${path}/photos`).send({ url: first.url }).expect(201);
+    const { body: photo } = await editor.post(`${path}/photos`).send({ url: chosen.url });
+    expect(await read(path)).toMatchObject({ coverUrl: chosen.url, cover: chosen });
+
+    await editor.delete(`${path}/photos/${photo.id}`).expect(204);
+
+    expect((await read(path)).coverUrl).toBe(first.url);
+    await member.get(chosen.url).expect(404);
+});
+
+test('another editor can send a gathering back as they read it', async () => {
+    const { id } = await announce(-48);
+    const { url } = await uploadPicture(editor);
+    await editor.post(`/gatherings/${id}/photos`).send({ url }).expect(201);
+    const other = await forum.addMember();
+    await editor.patch(`/members/${other.id}`).send({ role: 'editor' }).expect(200);
+    const renamed = { ...(await read(`/gatherings/${id}`)), title: 'Renamed' };
+
+    await other.patch(`/gatherings/${id}`).send(renamed).expect(200, renamed);
+});
+
 test('a member cannot write gatherings or coverage, even with SQL', async () => {
     const { id } = await announce();
     const { url } = await uploadPicture(editor);

@@ -54,6 +54,12 @@ test('a published item comes first, with its pictures in order', async () => {
     await member.get(`/news/${item.id}`).expect(200, item);
 });
 
+test('a picture that is listed twice is kept once', async () => {
+    const { url } = await uploadPicture(editor);
+
+    expect((await publish({ imageUrls: [url, url] })).imageUrls).toEqual([url]);
+});
+
 test('a double tap or a retry publishes once', async () => {
     const id = randomUUID();
 

@@ -52,6 +52,7 @@ describe('reminders', () => {
             gatheringId: null,
             leadMinutes: null,
             gatheringCancelled: false,
+            localNotificationId: id,
             createdAt: expect.any(String),
         });
         expect(await list()).toEqual([{ ...body, note: null }]);

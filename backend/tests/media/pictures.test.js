@@ -71,6 +71,7 @@ test('a 12 MP photo is stored at 2048 px, with a sharp preview and a placeholder
 
     const bytes = await fetchBytes(media.url);
     expect(media).toMatchObject({ width: 2048, height: 1536, fileSize: bytes.length });
+    expect(media.animated).toBe(false);
     expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 2048 });
     expect(await sharp(await fetchBytes(media.previewUrl)).metadata()).toMatchObject({
         width: 960,
@@ -127,7 +128,7 @@ test('an animated GIF still moves, at its own pace', async () => {
             .toBuffer()
     );
 
-    expect(media).toMatchObject({ width: 40, height: 30 });
+    expect(media).toMatchObject({ width: 40, height: 30, animated: true });
     for (const url of [media.url, media.previewUrl]) {
         expect(await sharp(await fetchBytes(url)).metadata()).toMatchObject({
             pages: 3,

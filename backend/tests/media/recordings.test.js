@@ -55,7 +55,21 @@ describe('video', () => {
         expect(await inspectRecording(media.url)).toMatchObject(stored);
     });
 
+    test('a codec that cannot be rewritten keeps its frames, and still loses its location', async () => {
+        const original = await readFixture('old-phone.mp4');
+        expect(original.includes('loci')).toBe(true);
+
+        const media = await upload(member, original, { kind: 'video' });
+
+        expect(media).toMatchObject({ width: 64, height: 48, durationSec: 2 });
+        const { body: bytes } = await download(member, media.url).expect(200);
+        const tags = original.indexOf('udta');
+        expect(bytes.subarray(0, tags)).toEqual(original.subarray(0, tags));
+        expect(bytes.toString('latin1', tags).replaceAll('\0', '')).toBe('free');
+    });
+
     test.each([
+        ['old-with-data-track.mp4', 415, { code: 'unsupported' }],
         ['61-seconds.mp4', 413, { code: 'too_long', kind: 'video', maxSeconds: 60 }],
         ['ac3-sound.mp4', 415, { code: 'unsupported' }],
         ['phone-voice.m4a', 415, { code: 'unsupported' }],
@@ -91,6 +105,26 @@ describe('voice', () => {
         }
     );
 
+    test('an MP3 stays one, without its tags', async () => {
+        const original = await readFixture('tagged-voice.mp3');
+        expect(original.includes(LOCATION)).toBe(true);
+
+        const media = await upload(member, original, KIND);
+
+        const { bytes, type, codecs } = await inspectRecording(media.url);
+        expect({ type, codecs }).toEqual({ type: 'audio/mpeg', codecs: ['mp3'] });
+        expect(media.durationSec).toBe(2);
+        expect(bytes.includes(LOCATION)).toBe(false);
+    });
+
+    test.each(['[0, 0.25, 0.5]', '[0, 128, 256]'])('the waveform %s is scaled', async (text) => {
+        const { body } = await sendUpload(member, await readFixture('phone-voice.m4a'), KIND)
+            .field('waveform', text)
+            .expect(201);
+
+        expect(body.waveform).toEqual([0, 50, 100]);
+    });
+
     test('a take of over five minutes is refused by its real length', async () => {
         const rate = 8000;
         const header = Buffer.from('RIFF....WAVEfmt ....................data....');
@@ -115,8 +149,8 @@ describe('voice', () => {
     });
 
     test.each([
-        ['too short', '[1, 2]'],
-        ['too loud', JSON.stringify(waveform.with(0, WAVEFORM.peak + 1))],
+        ['too long', JSON.stringify(Array(501).fill(1))],
+        ['negative', JSON.stringify(waveform.with(0, -1))],
         ['not numbers', JSON.stringify(waveform.map(String))],
         ['not JSON', 'loud'],
     ])('a waveform that is %s is refused', async (_name, text) => {

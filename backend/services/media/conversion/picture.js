@@ -26,10 +26,11 @@ export default async ({ source, target, previewTarget }) => {
     const pixels = await readPixels(source);
     const { extension, image } = encode(source, pixels);
     const picture = await image.toBuffer();
-    const isOwnPreview = pixels.frames > 1 && picture.length <= MOVING_PREVIEW_BYTES;
+    const animated = pixels.frames > 1;
+    const isOwnPreview = animated && picture.length <= MOVING_PREVIEW_BYTES;
 
     await writeFile(target, picture);
     await writeFile(previewTarget, isOwnPreview ? picture : await makePreview(pixels));
     const { width, height } = pixels;
-    return { extension, width, height, placeholder: await makePlaceholder(pixels) };
+    return { extension, width, height, animated, placeholder: await makePlaceholder(pixels) };
 };

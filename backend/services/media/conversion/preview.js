@@ -1,16 +1,17 @@
 import { rgbaToThumbHash } from 'thumbhash';
 
 // Twenty of these are a page of news, which has to stay well under 1 MB.
-const BUDGET_BYTES = 40_000;
+const BUDGET_BYTES = 42_000;
 
-// Tried in turn. The first is 960×720 for a 4:3 photo, and the last fits even pure noise.
+// Tried in turn. The first is 960×720 for a 4:3 photo, and the last fits even pure noise. Quality
+// gives way before size: on a phone's dense screen, too few pixels show more than coarse ones.
 const ATTEMPTS = [
     { pixels: 691_200, quality: 68 },
-    { pixels: 480_000, quality: 58 },
-    { pixels: 388_800, quality: 42 },
-    { pixels: 270_000, quality: 34 },
-    { pixels: 187_500, quality: 30 },
-    { pixels: 120_000, quality: 26 },
+    { pixels: 691_200, quality: 34 },
+    { pixels: 480_000, quality: 28 },
+    { pixels: 388_800, quality: 20 },
+    { pixels: 270_000, quality: 18 },
+    { pixels: 153_600, quality: 20 },
     { pixels: 58_800, quality: 26 },
     { pixels: 19_200, quality: 30 },
 ];
@@ -23,7 +24,7 @@ export const makePreview = async ({ width, height, toImage }) => {
         const scale = Math.min(1, Math.sqrt(pixels / (width * height)));
         preview = await toImage()
             .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
-            .webp({ quality, alphaQuality: 80 })
+            .webp({ quality, alphaQuality: 80, effort: 5 })
             .toBuffer();
         if (preview.length <= BUDGET_BYTES) break;
     }

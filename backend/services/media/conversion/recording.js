@@ -10,6 +10,7 @@ import {
     Logging,
     LogLevel,
     MATROSKA,
+    MP3,
     MP4,
     Mp4OutputFormat,
     OGG,
@@ -27,7 +28,7 @@ import OpusAudioDecoder from './OpusAudioDecoder.js';
 import UnusableMedia from './UnusableMedia.js';
 
 // Not mediabunny's whole list: an HLS playlist would have it open the files that it names.
-const FORMATS = [MP4, QTFF, WEBM, MATROSKA, OGG, WAVE, ADTS];
+const FORMATS = [MP4, QTFF, WEBM, MATROSKA, OGG, WAVE, ADTS, MP3];
 const WRITE_IN_CHUNKS = { chunked: true, chunkSize: MB };
 
 Logging.level = LogLevel.Silent;

@@ -28,7 +28,7 @@ const Photo = ({ message, media, onLongPress, style, children }) => {
                 onLongPress={onLongPress}
                 style={styles.cover}
             >
-                <Picture media={media} style={styles.cover} />
+                <Picture media={media} isFull={media.animated} style={styles.cover} />
             </Tappable>
             {children}
         </View>
