@@ -90,7 +90,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     moves={moves}
                     onOpenSaved={commands.openSaved}
                 />
-                <ConnectionStrip note={hasNetwork && t('chat.queueNote')} />
+                <ConnectionStrip note={!hasNetwork && t('chat.queueNote')} />
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList
