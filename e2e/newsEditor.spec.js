@@ -167,7 +167,7 @@ test('a member sets and removes a profile photo', async ({ forum, openApp }) => 
     await (
         await chooser
     ).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await drawJpeg() });
-    await expect(text(page, 'Changes saved')).toBeVisible();
+    await expect(text(page, 'Photo updated')).toBeVisible();
     await expectPicture(button(page, 'Change photo'), await getAvatarUrl());
 
     await button(page, 'Change photo').click();
