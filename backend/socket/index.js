@@ -11,7 +11,7 @@ import { finishWrites } from '../services/room/writer.js';
 
 import { checkSignIn, joinChannels, recheckSignIns } from './admission.js';
 import { answerEvents } from './events.js';
-import { closeSockets, corkWrites, dropStalledReaders } from './flowControl.js';
+import { closeSockets, corkWrites, dropStalledReaders, pauseWrites } from './flowControl.js';
 import { joinOtherServers } from './otherServers.js';
 import { createPacer } from './pacing.js';
 
@@ -36,7 +36,10 @@ const repeat = async (signal, pauseMs, task) => {
 /** Serves the live room beside the HTTP API. Gives the function that stops it. */
 export const startSockets = async (httpServer) => {
     const io = new Server(OPTIONS);
-    const feed = await openFeed((event, payload) => io.local.emit(event, payload));
+    const feed = await openFeed((events) => {
+        if (events.length > 1) pauseWrites(io.engine);
+        for (const [event, payload] of events) io.local.emit(event, payload);
+    });
     const wakeOtherServers = settings.databaseUrl ? joinOtherServers(io, feed.catchUp) : () => {};
     const pacer = createPacer();
 

@@ -22,18 +22,20 @@ const toEvent = ({ rev, event, id, subject }) => {
 };
 
 /**
- * Calls `emit(event, payload)` exactly once for each rev, in order, whichever server or
+ * Gives `emit(events)` exactly one `[event, payload]` for each rev, in order, whichever server or
  * transaction spent it. What it is not handed, it reads from the log.
  */
 export const openFeed = async (emit) => {
     let { rev } = await findRoomState(getDatabase());
 
     const emitInOrder = (entries) => {
+        const events = [];
         for (const entry of entries) {
             if (entry.rev !== rev + 1) continue;
             rev = entry.rev;
-            emit(...toEvent(entry));
+            events.push(toEvent(entry));
         }
+        emit(events);
     };
 
     const readToEnd = async () => {

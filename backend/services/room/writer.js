@@ -34,8 +34,11 @@ const commit = async (batch) => {
         else if (error) reject(toRefusal(Object.assign(new Error(error.message), error)));
         else resolve(createdId ? { body: subjects.get(createdId) } : result);
     });
-    // By then the acknowledgements are on their way.
-    if (log.length > 0) setImmediate(announceLogEntries, log);
+    if (log.length === 0) return;
+
+    // The acknowledgements leave first, so what their senders write next makes one batch.
+    await new Promise(setImmediate);
+    announceLogEntries(log);
 };
 
 const queue = createBatchQueue(
