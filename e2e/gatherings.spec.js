@@ -41,6 +41,11 @@ test('an editor announces, changes and cancels gatherings, and a member follows'
     await expect(reader.getByText(toClock(start))).toBeVisible();
     await expect(text(reader, '0, 0')).toBeVisible();
     await expectAccessible(reader);
+    await reader.evaluate(() => {
+        window.open = (url) => Object.assign(window, { openedUrl: url });
+    });
+    await button(reader, 'Open in maps').click();
+    expect(await reader.evaluate(() => window.openedUrl)).toMatch(/maps.*query=0%2C0$/);
 
     const later = await announce(editor, 'Film night', daysAhead(9));
     await editButton(page, 'Film night').click();
@@ -72,6 +77,9 @@ test('an editor adds coverage photos, tries a failed one again and deletes one',
 }) => {
     const editor = await forum.addEditor();
     await announce(editor, 'Writing workshop', daysAhead(-5));
+    for (let week = 1; week <= 20; week += 1) {
+        await announce(editor, `Week ${week}`, daysAhead(-7 * week));
+    }
     const page = await openApp({ as: editor, path });
     await text(page, 'Writing workshop').click();
     await expect(text(page, 'No coverage yet')).toBeVisible();
@@ -97,6 +105,10 @@ test('an editor adds coverage photos, tries a failed one again and deletes one',
     await expect(button(page, 'Photo 2 of 2')).toBeVisible();
     await button(page, 'Back').click();
     await expect(text(page, '2 photos')).toBeVisible();
+
+    await button(page, 'Show older sessions').click();
+    await expect(button(page, 'Show older sessions')).toBeHidden();
+    await expect(text(page, 'Week 20')).toBeVisible();
 });
 
 test.describe('with a Maps key', () => {

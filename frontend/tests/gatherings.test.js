@@ -75,7 +75,7 @@ test('the marker sits at the coordinates of the earliest gathering that has not 
         provider: 'google',
         initialRegion: place,
     });
-    expect(screen.getByText('0 photos')).toBeOnTheScreen();
+    expect(screen.getByText('No photos')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Edit|New gathering/)).toBeNull();
 });
 
