@@ -21,10 +21,10 @@ const selectIsSettled = (state) =>
 
 /**
  * Moves the read mark to the `seq` that `onSeen` reports, while the member is looking. When they
- * come back to unread messages, `unreadSeq` is the first; `onUnread` gets it too, unless they had
- * left the list scrolled back.
+ * come back to unread messages, `unreadSeq` is the first, and the view moves to it unless they
+ * had left the list scrolled back.
  */
-export const useReadMark = (onUnread) => {
+export const useReadMark = ({ target, moves: { showUnread } }) => {
     const store = useStore();
     const { markRead } = useRoomActions();
     const [isInFront, setInFront] = useState(true);
@@ -32,18 +32,30 @@ export const useReadMark = (onUnread) => {
     const isCaughtUp = useSelector(selectIsCaughtUp);
     const isReading = useSelector(selectIsSettled) && isLooking;
     const [unreadSeq, setUnreadSeq] = useState(null);
-    const [reading] = useState({ seq: 0, timer: null, isActive: false, isAtLatest: true });
+    const [reading] = useState({
+        seq: 0,
+        timer: null,
+        isActive: false,
+        isAtLatest: true,
+        wasCaughtUp: false,
+    });
 
     useEffect(() => watchForeground(setInFront), []);
 
     useLayoutEffect(() => {
+        if (target.isJump) reading.isAtLatest = false;
+    }, [reading, target]);
+
+    useLayoutEffect(() => {
         const state = store.getState();
-        if (!isLooking || selectUnreadCount(state) === 0) return;
+        const hasDisconnected = reading.wasCaughtUp && !isCaughtUp;
+        reading.wasCaughtUp = isCaughtUp;
+        if (!isLooking || hasDisconnected || selectUnreadCount(state) === 0) return;
         const seq = selectLastReadSeq(state) + 1;
         if (!reading.isAtLatest) return setUnreadSeq((old) => old ?? seq);
         setUnreadSeq(seq);
-        onUnread(seq);
-    }, [isCaughtUp, isLooking, onUnread, reading, store]);
+        showUnread(seq);
+    }, [isCaughtUp, isLooking, reading, showUnread, store]);
 
     const markSoon = useCallback(() => {
         const glance = () => {

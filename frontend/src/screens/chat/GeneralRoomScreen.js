@@ -45,7 +45,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     const draft = useRoomDraft();
     const sheets = useRef(null);
 
-    const readMark = useReadMark(moves.showUnread);
+    const readMark = useReadMark(view);
 
     const handlers = useMemo(
         () => ({
