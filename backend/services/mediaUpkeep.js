@@ -1,8 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { getDatabase } from '../config/database.js';
-import { log } from '../config/log.js';
 import { condemnExpiredMedia, deleteMedia } from '../models/media.js';
+import { repeat } from '../utils/repeat.js';
 
 import { startConverters } from './media/converters.js';
 import { prepareIncomingFolder, removeStaleWork } from './media/incomingFolder.js';
@@ -28,20 +26,6 @@ const sweep = async () => {
     );
 };
 
-const repeat = async (chore, everyMs, signal) => {
-    let isFailing = false;
-    while (!signal.aborted) {
-        try {
-            await chore();
-            isFailing = false;
-        } catch (error) {
-            if (!isFailing) log.warn(`Cannot remove unused media for now: ${error.message}`);
-            isFailing = true;
-        }
-        await sleep(everyMs, null, { signal }).catch(() => {});
-    }
-};
-
 /** Readies the folders and workers, and removes files that nothing holds. Gives a stop function. */
 export const startMediaUpkeep = async () => {
     await createMediaFolder();
@@ -49,8 +33,8 @@ export const startMediaUpkeep = async () => {
     const stopConverters = startConverters();
     const stopping = new AbortController();
     const chores = [
-        repeat(sweep, SWEEP_EVERY_MS, stopping.signal),
-        repeat(removeStaleWork, TIDY_EVERY_MS, stopping.signal),
+        repeat(stopping.signal, SWEEP_EVERY_MS, sweep),
+        repeat(stopping.signal, TIDY_EVERY_MS, removeStaleWork),
     ];
 
     return async () => {
