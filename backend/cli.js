@@ -27,10 +27,8 @@ program
     .name('youth-forum')
     .description(`${description}. With no command, runs the server.`)
     .version(version)
-    .helpCommand(true)
     .showHelpAfterError('Run youth-forum --help for the commands.')
-    .addHelpText('after', SETTINGS_HELP)
-    .action(() => import('./server.js'));
+    .addHelpText('after', SETTINGS_HELP);
 
 program
     .command('reset-link <email>')
@@ -54,4 +52,5 @@ program
     .option('--replace', 'erase the forum that is already there')
     .action(withSettings(restore));
 
-await program.parseAsync().catch(exitWithError);
+if (process.argv.length > 2) await program.parseAsync().catch(exitWithError);
+else await import('./server.js');

@@ -1,4 +1,4 @@
-import { constants, existsSync, statSync } from 'node:fs';
+import { constants, statSync } from 'node:fs';
 import { access, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -35,7 +35,11 @@ const inWorkFolder = async ({ dataDir }, work) => {
 
 export const backUp = async (settings, file, { replace }) => {
     checkForum(settings);
-    if (existsSync(file) && !replace) {
+    const existing = statSync(file, { throwIfNoEntry: false });
+    if (existing?.isDirectory()) {
+        throw new OperatorError(`${file} is a folder. Name a file, such as forum.tar.gz.`);
+    }
+    if (existing && !replace) {
         throw new OperatorError(`${file} already exists. Add --replace to write over it.`);
     }
     const destination = path.dirname(path.resolve(file));

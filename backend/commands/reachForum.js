@@ -1,6 +1,7 @@
 import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { getEmbeddedFolder } from '../config/embedded/index.js';
 import { SECRET_FILE } from '../config/secret.js';
 import { callServer } from '../control/caller.js';
 import { findRunningServers } from '../control/registry.js';
@@ -30,6 +31,10 @@ export const runOperation = async (settings, name, input, report) => {
     const [server] = await findRunningServers(settings.dataDir);
     if (server) return callServer(server, name, input, report);
 
+    // Or a forgotten DATABASE_URL would give a new, empty database, and a backup of that.
+    if (!settings.databaseUrl && !existsSync(getEmbeddedFolder(settings.dataDir))) {
+        throw new OperatorError(`${settings.dataDir} holds no database. Set DATABASE_URL.`);
+    }
     const { close } = await openForum(settings);
     return HOST_OPERATIONS[name](input, report).finally(close);
 };

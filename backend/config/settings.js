@@ -26,6 +26,11 @@ const address = (scheme, example) => ({
     parse: (value) => (scheme.test(value) ? value : null),
 });
 
+const mailServer = {
+    expected: 'an address like smtps://user:password@host:465, with the password percent-encoded',
+    parse: (value) => (/^smtps?:\/\/./.test(value) && URL.canParse(value) ? value : null),
+};
+
 const origin = {
     expected: 'an address like https://forum.example.org, with no path',
     parse: (value) => {
@@ -67,7 +72,7 @@ export const readSettings = (env) => {
             address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database')
         ),
         publicUrl: read('PUBLIC_URL', origin),
-        smtpUrl: read('SMTP_URL', address(/^smtps?:\/\/./, 'smtps://user:password@host:465')),
+        smtpUrl: read('SMTP_URL', mailServer),
         mailFrom: read('MAIL_FROM', address(/.@./, 'forum@example.org')),
         editorSetupCode: read('EDITOR_SETUP_CODE', text),
         accessTokenTtlSec: read('ACCESS_TOKEN_TTL_SEC', wholeNumber(1, 86_400), '900'),

@@ -35,9 +35,11 @@ const checkVersion = async (folder) => {
     );
 };
 
+export const getEmbeddedFolder = (dataDir) => path.join(dataDir, 'database');
+
 /** Takes the embedded database for this process. Gives `pg`'s pool options, and how to let go. */
 export const claimEmbeddedDatabase = async (dataDir) => {
-    const folder = path.join(dataDir, 'database');
+    const folder = getEmbeddedFolder(dataDir);
     const lock = await lockFile(`${folder}.lock`);
     if (!lock) throw new OperatorError(`Another server is already using ${dataDir}.`);
     try {

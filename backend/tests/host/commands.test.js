@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { SETUP_CODE } from '../support/clients.js';
@@ -41,9 +41,21 @@ test('logs requests without their tokens', async () => {
     expect(forum.output).not.toContain('private-token');
 });
 
+test('backs up no empty database when DATABASE_URL is forgotten', async () => {
+    const dataDir = path.join(forum.dataDir, 'on-postgres');
+    const file = path.join(dataDir, 'backup.tar.gz');
+    mkdirSync(dataDir);
+    copyFileSync(path.join(forum.dataDir, 'secret'), path.join(dataDir, 'secret'));
+
+    expectOneLine(await runCli({ DATA_DIR: dataDir }, 'backup', file), /Set DATABASE_URL/);
+    expect(existsSync(file)).toBe(false);
+    expectOneLine(await runCli(forum.env, 'backup', dataDir), /is a folder/);
+});
+
 test('has --help and --version', async () => {
     expect((await runCli({}, '--version')).stdout).toMatch(/^\d+\.\d+\.\d+\n$/);
     expect((await runCli({}, '--help')).stdout).toMatch(/reset-link[^]*make-editor[^]*restore/);
+    expect((await runCli({}, 'bakup')).stderr).toContain('Did you mean backup?');
 });
 
 test('explains a wrong setting or a busy port in one line', async () => {

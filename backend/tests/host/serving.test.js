@@ -101,6 +101,12 @@ describe('settings', () => {
         });
     });
 
+    test('refuse a mail password that is not percent-encoded, before any mail fails', () => {
+        const SMTP_URL = 'smtps://forum:pass#word@mail.example.org:465';
+        const env = { SMTP_URL, PUBLIC_URL: 'https://forum.example.org' };
+        expect(() => readSettings(env)).toThrow(/^SMTP_URL .*percent-encoded/);
+    });
+
     test.each([
         ['PORT', 'http'],
         ['PORT', '70000'],
