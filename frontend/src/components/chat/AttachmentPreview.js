@@ -11,7 +11,6 @@ import { askBeforeClosing } from '../../services/device/closingGuard';
 import { watchViewerKeys } from '../../services/device/viewerKeys';
 import { styles } from '../../styles/components/chat/AttachmentPreviewStyles';
 import { describeProblem } from '../../utils/failures';
-import AboveKeyboard from '../ui/AboveKeyboard';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -60,10 +59,7 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
         <OverlayHost label={t('attachments.preview.title')} onClose={close}>
             <View accessibilityViewIsModal onAccessibilityEscape={close} style={styles.backdrop}>
                 <StatusBar style="light" />
-                <AboveKeyboard
-                    keyboardVerticalOffset={-bottom}
-                    style={[styles.column, { marginTop: top }]}
-                >
+                <View style={[styles.column, { marginTop: top }]}>
                     <View style={styles.heading}>
                         <GlyphButton
                             icon="close"
@@ -112,14 +108,14 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
                             </View>
                         ) : (
                             <CaptionBar
-                                caption={shown.caption}
+                                draft={shown}
                                 count={drafts.filter(isSendable).length}
                                 onChange={(caption) => setCaption(shown.id, caption)}
                                 onSend={send}
                             />
                         )}
                     </View>
-                </AboveKeyboard>
+                </View>
             </View>
             {question && (
                 <ConfirmDialog

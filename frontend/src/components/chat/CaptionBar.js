@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,10 +15,13 @@ import Tappable from '../ui/Tappable';
 import ComposerInput from './ComposerInput';
 
 /** The shown draft's caption, and the button that sends all `count` of them. */
-const CaptionBar = ({ caption, count, onChange, onSend }) => {
+const CaptionBar = ({ draft, count, onChange, onSend }) => {
     const { t } = useTranslation();
     const layoutDirection = useDirection();
     const input = useRef(null);
+    // On phones `draft` comes through a portal, a render late, and a late value resets the field.
+    const [typed, setTyped] = useState(draft);
+    const { caption } = typed.id === draft.id ? typed : draft;
     const flow = getInputFlow(findTextDirection(caption) ?? layoutDirection);
 
     // A frame late, so that the overlay first notes where to return the focus when it closes.
@@ -27,6 +30,11 @@ const CaptionBar = ({ caption, count, onChange, onSend }) => {
         const frame = requestAnimationFrame(() => input.current.focus());
         return () => cancelAnimationFrame(frame);
     }, []);
+
+    const change = (text) => {
+        setTyped({ id: draft.id, caption: text });
+        onChange(text);
+    };
 
     return (
         <View style={styles.bar}>
@@ -40,7 +48,7 @@ const CaptionBar = ({ caption, count, onChange, onSend }) => {
                     placeholder={t('attachments.preview.addCaption')}
                     placeholderTextColor={colors.textMuted}
                     value={caption}
-                    onChangeText={onChange}
+                    onChangeText={change}
                     style={[styles.input, flow.style]}
                 />
             </View>

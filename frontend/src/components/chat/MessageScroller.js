@@ -28,6 +28,7 @@ const MessageScroller = ({
     const [isLoaded, setLoaded] = useState(false);
     const [startIndex] = useState(targetIndex < 0 ? undefined : targetIndex);
     const reached = useRef(null);
+    const hasScrolled = useRef(false);
     const view = useRef({ first: 0, last: -1, isAtEnd: true });
 
     useEffect(() => {
@@ -48,12 +49,22 @@ const MessageScroller = ({
 
     const reportRows = ({ viewableItems }) => {
         const indexes = viewableItems.map(({ index }) => index);
-        if (indexes.length > 0) report({ first: Math.min(...indexes), last: Math.max(...indexes) });
+        if (indexes.length === 0) return;
+        const last = Math.max(...indexes);
+        // A list that opens at its first row sends no scroll event.
+        const isAtEnd = hasScrolled.current ? view.current.isAtEnd : last === rows.length - 1;
+        report({ first: Math.min(...indexes), last, isAtEnd });
     };
 
     const reportEnd = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        hasScrolled.current = true;
         const isAtEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < END_SLACK;
         if (isAtEnd !== view.current.isAtEnd) report({ isAtEnd });
+    };
+
+    // The keyboard and a growing composer shorten the list, which would hide the newest rows.
+    const keepEnd = () => {
+        if (isLoaded && view.current.isAtEnd) list.current.scrollToEnd({ animated: false });
     };
 
     return (
@@ -75,6 +86,7 @@ const MessageScroller = ({
             viewabilityConfig={VIEWABILITY}
             onViewableItemsChanged={reportRows}
             onScroll={reportEnd}
+            onLayout={keepEnd}
             onLoad={() => setLoaded(true)}
         />
     );

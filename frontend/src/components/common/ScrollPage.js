@@ -1,7 +1,25 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../constants/theme';
 import { styles } from '../../styles/components/common/ScrollPageStyles';
 import KeyboardScroll from '../ui/KeyboardScroll';
 
-/** A padded, scrolling screen body whose fields stay above the keyboard. */
-const ScrollPage = (props) => <KeyboardScroll contentContainerStyle={styles.content} {...props} />;
+/** A padded, scrolling screen body that stays clear of the keyboard and the phone's own buttons. */
+const ScrollPage = (props) => {
+    const { bottom } = useSafeAreaInsets();
+    const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+
+    return (
+        <KeyboardScroll
+            contentContainerStyle={[
+                styles.content,
+                !hasTabBar && { paddingBottom: spacing.md + bottom },
+            ]}
+            {...props}
+        />
+    );
+};
 
 export default ScrollPage;

@@ -25,7 +25,7 @@ import { styles } from '../../styles/screens/auth/SignInScreenStyles';
 const SignInScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const { top, bottom } = useSafeAreaInsets();
+    const { top } = useSafeAreaInsets();
     const closedBecause = useSelector(selectClosedBecause);
     const form = useCheckedForm({
         fields: CREDENTIAL_FIELDS,
@@ -36,7 +36,7 @@ const SignInScreen = ({ navigation }) => {
     return (
         <LinearGradient
             colors={[colors.primary, colors.secondary]}
-            style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}
+            style={[styles.screen, { paddingTop: top }]}
         >
             <LightStatusBar />
             <ScrollPage>

@@ -1,6 +1,16 @@
 import { StyleSheet } from 'react-native';
 
+import { COLUMN_WIDTH } from '../../../constants/theme';
+
 export const styles = StyleSheet.create({
-    // Clear of the tab bar and the chat's composer.
-    wrapper: { bottom: 124 },
+    layer: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+    column: {
+        flex: 1,
+        width: '100%',
+        maxWidth: COLUMN_WIDTH,
+        alignSelf: 'center',
+        // Clear of the tab bar and the chat's composer.
+        marginBottom: 124,
+        pointerEvents: 'box-none',
+    },
 });
