@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -7,6 +6,7 @@ import { Provider } from 'react-redux';
 import AppNotices from './components/common/AppNotices';
 import CrashGuard from './components/common/CrashGuard';
 import PlatformRoot from './components/common/PlatformRoot';
+import BehindOverlays from './components/ui/BehindOverlays';
 import { paperTheme } from './constants/theme';
 import './locales/i18n';
 import ForumNavigation from './navigation/ForumNavigation';
@@ -15,15 +15,18 @@ import { createAppStore } from './store/appStore';
 import { startStore } from './store/startUp';
 import { styles } from './styles/AppStyles';
 
+// Android mounts App anew whenever it recreates the activity, and uploads must outlive that.
+const store = createAppStore();
+const storeStarted = startStore(store);
+
 const App = () => {
-    const [store] = useState(createAppStore);
     const [start, setStart] = useState(null);
 
     useEffect(() => {
-        Promise.all([takeStateBeforeReload(), startStore(store)]).then(([navigationState]) =>
+        Promise.all([takeStateBeforeReload(), storeStarted]).then(([navigationState]) =>
             setStart({ navigationState })
         );
-    }, [store]);
+    }, []);
 
     if (!start) return null;
     return (
@@ -31,12 +34,12 @@ const App = () => {
             <PlatformRoot style={styles.window}>
                 <SafeAreaProvider>
                     <PaperProvider theme={paperTheme}>
-                        <View style={styles.column}>
+                        <BehindOverlays style={styles.column}>
                             <CrashGuard>
                                 <ForumNavigation initialState={start.navigationState} />
                             </CrashGuard>
                             <AppNotices />
-                        </View>
+                        </BehindOverlays>
                     </PaperProvider>
                 </SafeAreaProvider>
             </PlatformRoot>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { LOOKS, styles } from '../../styles/components/ui/CalloutStyles';
 
 import AppText from './AppText';
@@ -8,6 +9,7 @@ import Glyph from './Glyph';
 /** A tinted note: `look` is info, warning or error. `children` go beneath its text. */
 const Callout = ({ look = 'info', text, icon = LOOKS[look].icon, style, children }) => {
     const { backgroundColor, color } = LOOKS[look];
+    useAnnouncement(look === 'error' && text);
     return (
         <View
             role={look === 'error' ? 'alert' : 'status'}

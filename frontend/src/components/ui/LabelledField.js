@@ -1,36 +1,41 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { styles } from '../../styles/components/ui/LabelledFieldStyles';
 
 import AppText from './AppText';
 
 /** A label above any control, with its error or hint, and a `tally`, beneath. */
-const LabelledField = ({ label, error, hint, tally, isOverLimit, style, children }) => (
-    <View style={[styles.field, style]}>
-        {label ? <AppText variant="label">{label}</AppText> : null}
-        {children}
-        {error || hint || tally ? (
-            <View style={styles.footer}>
-                <AppText
-                    role={error ? 'alert' : undefined}
-                    variant="small"
-                    tone={error ? 'error' : 'muted'}
-                    style={styles.message}
-                >
-                    {error || hint}
-                </AppText>
-                {tally ? (
+const LabelledField = ({ label, error, hint, tally, isOverLimit, style, children }) => {
+    useAnnouncement(error);
+
+    return (
+        <View style={[styles.field, style]}>
+            {label ? <AppText variant="label">{label}</AppText> : null}
+            {children}
+            {error || hint || tally ? (
+                <View style={styles.footer}>
                     <AppText
-                        variant="caption"
-                        tone={isOverLimit ? 'error' : 'muted'}
-                        direction="ltr"
+                        role={error ? 'alert' : undefined}
+                        variant="small"
+                        tone={error ? 'error' : 'muted'}
+                        style={styles.message}
                     >
-                        {tally}
+                        {error || hint}
                     </AppText>
-                ) : null}
-            </View>
-        ) : null}
-    </View>
-);
+                    {tally ? (
+                        <AppText
+                            variant="caption"
+                            tone={isOverLimit ? 'error' : 'muted'}
+                            direction="ltr"
+                        >
+                            {tally}
+                        </AppText>
+                    ) : null}
+                </View>
+            ) : null}
+        </View>
+    );
+};
 
 export default LabelledField;

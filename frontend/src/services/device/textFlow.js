@@ -1,5 +1,9 @@
+// An iPhone goes up to 3.6, at which the chat's bars and the keyboard leave no room for messages.
+const LARGEST_TEXT_SCALE = 2;
+
 // React Native swaps left and right in a mirrored layout, so "left" is the layout's start.
 export const getTextFlow = (direction, layoutDirection) => ({
+    maxFontSizeMultiplier: LARGEST_TEXT_SCALE,
     style: {
         writingDirection: direction,
         textAlign: direction === layoutDirection ? 'left' : 'right',
@@ -8,5 +12,6 @@ export const getTextFlow = (direction, layoutDirection) => ({
 
 // A text field's left and right are not swapped.
 export const getInputFlow = (direction) => ({
+    maxFontSizeMultiplier: LARGEST_TEXT_SCALE,
     style: { writingDirection: direction, textAlign: direction === 'rtl' ? 'right' : 'left' },
 });

@@ -1,10 +1,4 @@
-import { BackHandler } from 'react-native';
+import { takeBackButton } from './backButton';
 
 /** Listens for the keys of a full-screen viewer. Gives a function that stops. */
-export const watchViewerKeys = ({ onClose }) => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-    });
-    return () => subscription.remove();
-};
+export const watchViewerKeys = ({ onClose }) => takeBackButton(onClose);

@@ -1,0 +1,2 @@
+// A browser's modal keeps screen readers out by itself.
+export { View as default } from 'react-native';
