@@ -16,6 +16,8 @@ const SOURCES = {
                 allowsMultipleSelection: limit > 1,
                 selectionLimit: limit,
                 orderedSelection: true,
+                // An iPhone cannot pass on unconverted a video that it keeps in iCloud.
+                videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
             }),
     },
     camera: {
