@@ -1,32 +1,48 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
 const english = require('./assets/system-texts/en.json');
 const { version } = require('./package.json');
 
 const NAVY = '#1E3A8A';
+const { CFBundleDisplayName: name, ...permissionTexts } = english.ios;
 const {
     APP_ID = 'org.example.youthforum',
     GOOGLE_MAPS_ANDROID_KEY,
     GOOGLE_MAPS_IOS_KEY,
-    GOOGLE_SERVICES_DIR = __dirname,
 } = process.env;
 
 // The stores want a whole number that grows with each upload: 1.2.3 gives 1002003.
 const buildNumber = version.split('.').reduce((number, part) => number * 1000 + Number(part), 0);
 
-const findFirebaseFile = (name) => {
-    const file = path.join(GOOGLE_SERVICES_DIR, name);
+const findFirebaseFile = (fileName) => {
+    const file = path.join(__dirname, fileName);
     return fs.existsSync(file) ? file : undefined;
 };
 const androidFirebaseFile = findFirebaseFile('google-services.json');
 const iosFirebaseFile = findFirebaseFile('GoogleService-Info.plist');
+
+// expo-notifications brings Firebase Messaging, which would register each phone with Google.
+const withoutCloudMessaging = (config) =>
+    withAndroidManifest(config, (mod) => {
+        const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } =
+            AndroidConfig.Manifest;
+        addMetaDataItemToMainApplication(
+            getMainApplicationOrThrow(mod.modResults),
+            'firebase_messaging_auto_init_enabled',
+            'false'
+        );
+        return mod;
+    });
 
 // Firebase's plugins fail without both of its files.
 const hasCrashReports = Boolean(androidFirebaseFile && iosFirebaseFile);
 const FIREBASE_PLUGINS = [
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
+    withoutCloudMessaging,
     [
         'expo-build-properties',
         { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
@@ -34,7 +50,7 @@ const FIREBASE_PLUGINS = [
 ];
 
 module.exports = {
-    name: english.ios.CFBundleDisplayName,
+    name,
     slug: 'youth-forum',
     scheme: 'youthforum',
     version,
@@ -47,7 +63,7 @@ module.exports = {
         buildNumber: String(buildNumber),
         googleServicesFile: iosFirebaseFile,
         config: { googleMapsApiKey: GOOGLE_MAPS_IOS_KEY, usesNonExemptEncryption: false },
-        infoPlist: { ...english.ios, CFBundleAllowMixedLocalizations: true },
+        infoPlist: { ...permissionTexts, CFBundleAllowMixedLocalizations: true },
     },
     android: {
         package: APP_ID,

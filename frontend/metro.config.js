@@ -10,7 +10,19 @@ config.watchFolders.push(path.resolve(__dirname, '../common'));
 const { ICON_SUBSET_DIR } = process.env;
 const ICON_FILE = /\/(MaterialCommunityIcons\.(?:ttf|json))$/;
 
+// Otherwise the app would build, install, and never reach its server. Phones refuse plain HTTP
+// outside development.
+const checkServerUrl = ({ dev }) => {
+    const wanted = dev ? /^https?:\/\/[^/]+\/?$/ : /^https:\/\/[^/]+\/?$/;
+    if (!wanted.test(process.env.EXPO_PUBLIC_SERVER_URL)) {
+        throw new Error(
+            'Set EXPO_PUBLIC_SERVER_URL in frontend/.env to your server, such as https://forum.example.org'
+        );
+    }
+};
+
 config.resolver.resolveRequest = (context, name, platform) => {
+    if (platform !== 'web' && name.endsWith('/serverAddress')) checkServerUrl(context);
     const iconFile = ICON_SUBSET_DIR && ICON_FILE.exec(name)?.[1];
     const target = iconFile ? path.join(ICON_SUBSET_DIR, iconFile) : name;
     return context.resolveRequest(context, target, platform);

@@ -28,7 +28,7 @@ runNode(
         folder,
         ...bytecode,
     ],
-    { cwd: FRONTEND, env: EXPO_ENV }
+    { cwd: FRONTEND, env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: 'https://forum.example.org' } }
 );
 
 const strays = listFiles(folder)

@@ -4,20 +4,53 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-const FRONTEND = path.join(__dirname, '..');
+import { Platform } from 'react-native';
 
-const introspect = async (env) => {
-    const { stdout } = await promisify(execFile)(
-        process.execPath,
-        [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-        {
-            cwd: FRONTEND,
-            env: { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-        }
+const FRONTEND = path.join(__dirname, '..');
+const BUILD_FILES = ['app.config.js', 'react-native.config.js', 'package.json', 'assets'];
+
+// A copy, so that a developer's own settings and Firebase files play no part.
+let project;
+beforeEach(() => {
+    project = fs.mkdtempSync(path.join(os.tmpdir(), 'youth-forum-config-'));
+    BUILD_FILES.forEach((name) =>
+        fs.cpSync(path.join(FRONTEND, name), path.join(project, name), { recursive: true })
     );
-    const config = JSON.parse(stdout);
+    fs.symlinkSync(
+        path.join(FRONTEND, '../node_modules'),
+        path.join(project, 'node_modules'),
+        'junction'
+    );
+});
+afterEach(() => fs.rmSync(project, { recursive: true }));
+
+const runNode = (args, env) =>
+    promisify(execFile)(process.execPath, args, {
+        cwd: project,
+        env: { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    });
+const askTool = async (tool, ...args) =>
+    JSON.parse((await runNode([require.resolve(tool), ...args, '--json'])).stdout);
+
+const listLinkedLibraries = async () => {
+    const { dependencies } = await askTool(
+        'expo/bin/autolinking',
+        'react-native-config',
+        '--platform',
+        Platform.OS
+    );
+    return Object.keys(dependencies);
+};
+
+const introspect = async () => {
+    const config = await askTool('expo/bin/cli', 'config', '--type', 'introspect');
     const { ios, android } = config._internal.modResults;
-    return { config, infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
+    return {
+        config,
+        infoPlist: ios.infoPlist,
+        manifest: android.manifest.manifest,
+        strings: android.strings,
+    };
 };
 
 const readTexts = (config, language) =>
@@ -26,14 +59,8 @@ const listNames = (entries) =>
     entries.filter(({ $ }) => $['tools:node'] !== 'remove').map(({ $ }) => $['android:name']);
 const listPlugins = (config) => config.plugins.map((plugin) => [plugin].flat()[0]);
 
-let folder;
-beforeAll(() => {
-    folder = fs.mkdtempSync(path.join(os.tmpdir(), 'youth-forum-firebase-'));
-});
-afterAll(() => fs.rmSync(folder, { recursive: true }));
-
 test('a build with no keys has its permissions explained in both languages, and no Firebase', async () => {
-    const { config, infoPlist, manifest } = await introspect({ GOOGLE_SERVICES_DIR: folder });
+    const { config, infoPlist, manifest, strings } = await introspect();
 
     const purposes = Object.keys(infoPlist).filter(
         (key) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork')
@@ -61,8 +88,18 @@ test('a build with no keys has its permissions explained in both languages, and 
         '"android:scheme":"youthforum"'
     );
     expect(manifest.application[0].$['android:supportsRtl']).toBe('true');
+    expect(infoPlist.UIUserInterfaceStyle).toBe('Light');
+    expect(strings.resources.string).toContainEqual(
+        expect.objectContaining({
+            _: 'light',
+            $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+        })
+    );
 
     expect(listPlugins(config).join()).not.toMatch(/firebase/);
+    const linked = await listLinkedLibraries();
+    expect(linked).toContain('react-native-compressor');
+    expect(linked.join()).not.toMatch(/firebase/);
     expect(config.extra).toMatchObject({
         hasCrashReports: false,
         hasMapsKey: { android: false, ios: false },
@@ -70,13 +107,16 @@ test('a build with no keys has its permissions explained in both languages, and 
 });
 
 test('the Maps keys and the Firebase files reach the build', async () => {
-    fs.writeFileSync(path.join(folder, 'google-services.json'), '{}');
-    fs.writeFileSync(path.join(folder, 'GoogleService-Info.plist'), '<plist><dict></dict></plist>');
-    const { config, infoPlist, manifest } = await introspect({
-        GOOGLE_SERVICES_DIR: folder,
-        GOOGLE_MAPS_ANDROID_KEY: 'example-android-key',
-        GOOGLE_MAPS_IOS_KEY: 'example-ios-key',
-    });
+    fs.writeFileSync(path.join(project, 'google-services.json'), '{}');
+    fs.writeFileSync(
+        path.join(project, 'GoogleService-Info.plist'),
+        '<plist><dict></dict></plist>'
+    );
+    fs.writeFileSync(
+        path.join(project, '.env'),
+        'GOOGLE_MAPS_ANDROID_KEY=example-android-key\nGOOGLE_MAPS_IOS_KEY=example-ios-key'
+    );
+    const { config, infoPlist, manifest } = await introspect();
 
     expect(infoPlist.GMSApiKey).toBe('example-ios-key');
     expect(manifest.application[0]['meta-data']).toContainEqual({
@@ -85,6 +125,10 @@ test('the Maps keys and the Firebase files reach the build', async () => {
             'android:value': 'example-android-key',
         },
     });
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+        $: { 'android:name': 'firebase_messaging_auto_init_enabled', 'android:value': 'false' },
+    });
+    expect(await listLinkedLibraries()).toContain('@react-native-firebase/crashlytics');
     expect(listPlugins(config)).toEqual(
         expect.arrayContaining(['@react-native-firebase/app', '@react-native-firebase/crashlytics'])
     );
@@ -92,4 +136,15 @@ test('the Maps keys and the Firebase files reach the build', async () => {
         hasCrashReports: true,
         hasMapsKey: { android: true, ios: true },
     });
+});
+
+test('a store build is refused unless it names an HTTPS server', async () => {
+    const resolveAddress = `require(${JSON.stringify(path.join(FRONTEND, 'metro.config.js'))})
+        .resolver.resolveRequest({ dev: false, resolveRequest() {} }, './serverAddress', '${Platform.OS}')`;
+    const bundle = (url) => runNode(['--eval', resolveAddress], { EXPO_PUBLIC_SERVER_URL: url });
+
+    await bundle('https://forum.example.org/');
+    for (const url of [undefined, 'http://forum.example.org']) {
+        await expect(bundle(url)).rejects.toThrow('Set EXPO_PUBLIC_SERVER_URL');
+    }
 });
