@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { BackHandler } from 'react-native';
@@ -7,6 +7,7 @@ import { Video } from 'react-native-compressor';
 import { MB } from '../../common/limits';
 import AttachButton from '../src/components/chat/AttachButton';
 import AttachmentTray from '../src/components/chat/AttachmentTray';
+import CaptionBar from '../src/components/chat/CaptionBar';
 import { findBlockedSources, pickMedia } from '../src/services/device/mediaPicker';
 import { compressPicture } from '../src/services/pictureCompression';
 import { selectNotice } from '../src/store/noticeSlice';
@@ -17,7 +18,6 @@ import { renderScreen } from './support/renderScreen';
 const mockDisk = new Map();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-video', () => ({}));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('react-native-compressor', () => ({
     Video: { compress: jest.fn(), cancelCompression: jest.fn() },
@@ -157,6 +157,15 @@ test('a caption is lost neither to the back button nor to a failed send', async 
     expect(screen.getByText(/no room left/)).toBeOnTheScreen();
     await press('Send');
     expect(getSent().at(-1)).toEqual(['park.jpg', 'Keep me']);
+});
+
+test('the caption’s field keeps what is typed before its draft has heard of it', () => {
+    const bar = (draft) => <CaptionBar draft={draft} count={1} onChange={() => {}} />;
+    render(bar({ id: 'a', caption: '' }));
+    type('Hello');
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Hello');
+    screen.update(bar({ id: 'b', caption: 'Another' }));
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Another');
 });
 
 test('a caption over the limit is refused beside the field', async () => {

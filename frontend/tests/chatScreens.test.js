@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { BackHandler } from 'react-native';
+import { BackHandler, ScrollView } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useRoomActions } from '../src/hooks/useRoomActions';
@@ -14,19 +14,8 @@ import { Failure } from '../src/utils/failures';
 import { examplePoll, exampleRoom, NEIGHBOUR } from './support/exampleRoom';
 import { EDITOR, MEMBER, renderScreen } from './support/renderScreen';
 
-jest.mock('expo-av', () => require('./support/fakeAudio'));
-jest.mock('expo-video', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('../src/hooks/useRoomActions');
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-    const measure = (height) => () => ({ x: 0, y: 0, width: 400, height });
-    return {
-        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-        measureParentSize: measure(900),
-        measureFirstChildLayout: measure(900),
-        measureItemLayout: measure(80),
-    };
-});
 
 const ACTIONS = [
     'sendText',
@@ -76,6 +65,30 @@ test('a day pill and a name open each run', async () => {
     expect(screen.getAllByText(/January/)).toHaveLength(2);
     expect(screen.getByText(/Former member/)).toBeOnTheScreen();
     expect(screen.getByText('Message removed')).toBeOnTheScreen();
+});
+
+test('the keyboard hides no newest message, and moves nobody who has scrolled up', async () => {
+    await openRoom([{ text: 'One' }, { text: 'Two' }]);
+    const list = screen.getByLabelText('Conversation');
+    const { scrollToEnd } = ScrollView.prototype;
+    const shrinkAt = async (y) => {
+        const layout = { width: 400, height: 900 };
+        fireEvent.scroll(list, {
+            nativeEvent: {
+                contentOffset: { x: 0, y },
+                contentSize: { height: 2000 },
+                layoutMeasurement: layout,
+            },
+        });
+        await settle();
+        scrollToEnd.mockClear();
+        fireEvent(list, 'layout', { nativeEvent: { layout: { ...layout, height: 500 } } });
+        await settle();
+    };
+    await shrinkAt(1100);
+    expect(scrollToEnd).toHaveBeenCalled();
+    await shrinkAt(300);
+    expect(scrollToEnd).not.toHaveBeenCalled();
 });
 
 test('a blocked member’s messages, and quotes of them, fold away', async () => {

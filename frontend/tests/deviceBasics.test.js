@@ -4,6 +4,8 @@ import { recordError } from '@react-native-firebase/crashlytics';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
+import { impactAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
 import { AppState, I18nManager } from 'react-native';
 
@@ -11,6 +13,7 @@ import CrashGuard from '../src/components/common/CrashGuard';
 import '../src/locales/i18n';
 import { reportCrash, startCrashReports } from '../src/services/device/crashReports';
 import { watchForeground } from '../src/services/device/foreground';
+import { nudge } from '../src/services/device/haptics';
 import { accountKey, cacheKey, readValue, writeValue } from '../src/services/device/keyValueStore';
 import {
     applyLayoutDirection,
@@ -22,9 +25,13 @@ import {
     getRefreshProof,
     keepRefreshToken,
 } from '../src/services/device/refreshTokenVault';
+import { keepScreenAwake } from '../src/services/device/screenWake';
+import { convertScrollOffset } from '../src/services/device/sideScrolling';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
 jest.mock('expo-secure-store');
 jest.mock('@react-native-firebase/crashlytics', () => ({
     getCrashlytics: jest.fn(),
@@ -74,6 +81,27 @@ test('going to the background and back is told', () => {
     watchForeground((isInFront) => seen.push(isInFront));
     ['background', 'active'].forEach((state) => AppState.addEventListener.mock.lastCall[1](state));
     expect(seen).toEqual([false, true]);
+});
+
+test('the screen stays awake until it is let go, and a phone may refuse that or to vibrate', async () => {
+    const settle = () => new Promise(setImmediate);
+    activateKeepAwakeAsync.mockResolvedValueOnce().mockRejectedValueOnce(new Error('No activity'));
+    impactAsync.mockRejectedValue(new Error('No vibrator'));
+
+    const letGo = keepScreenAwake('recording');
+    keepScreenAwake('refused')();
+    nudge();
+    await settle();
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+    letGo();
+    await settle();
+    expect(deactivateKeepAwake.mock.calls).toEqual([['recording']]);
+});
+
+test('a mirrored scroller starts at its far end', () => {
+    const convert = (direction) => convertScrollOffset(100, { range: 900, direction });
+    expect([convert('ltr'), convert('rtl')]).toEqual([100, 800]);
 });
 
 describe('the layout direction', () => {

@@ -19,8 +19,6 @@ import { renderScreen } from './support/renderScreen';
 
 const mockDiscard = jest.fn();
 
-jest.mock('expo-av', () => require('./support/fakeAudio'));
-jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../src/hooks/useRoomActions', () => ({

@@ -20,6 +20,7 @@ import { renderScreen } from './support/renderScreen';
 
 jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('expo-image-picker', () => ({
+    ...jest.requireActual('expo-image-picker/src/ImagePicker.types'),
     getMediaLibraryPermissionsAsync: jest.fn(),
     requestMediaLibraryPermissionsAsync: jest.fn(),
     launchImageLibraryAsync: jest.fn(),
@@ -63,6 +64,9 @@ describe('picking', () => {
             { kind: 'video', file: { name: 'Clip.mp4', durationSec: 9.5 } },
         ]);
         expect(getNotice()).toMatch(/room for only 2/);
+        expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0].videoExportPreset).toBe(
+            ImagePicker.VideoExportPreset.H264_1280x720
+        );
     });
 
     test('cancelling says nothing, and a camera that fails says so', async () => {

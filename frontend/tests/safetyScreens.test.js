@@ -12,8 +12,6 @@ import { examplePoll, NEIGHBOUR } from './support/exampleRoom';
 import { EDITOR, renderScreen } from './support/renderScreen';
 import { serverMessage } from './support/serverMessages';
 
-jest.mock('expo-av', () => require('./support/fakeAudio'));
-jest.mock('expo-video', () => ({}));
 jest.mock('../src/services/api/safetyService');
 
 const UNREACHABLE = new Failure({ code: 'unreachable' });

@@ -10,7 +10,6 @@ import { Failure } from '../src/utils/failures';
 import { Audio, GRANTED, opened, resetAudio } from './support/fakeAudio';
 import { renderScreen } from './support/renderScreen';
 
-jest.mock('expo-av', () => require('./support/fakeAudio'));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 80_000 })) }));
 jest.mock('../src/services/device/scratchFiles');
 

@@ -1,4 +1,4 @@
-// Stands in for expo-av's native half: `jest.mock('expo-av', () => require('./support/fakeAudio'))`.
+// Stands in for expo-av's native half.
 const { RecordingOptionsPresets } = jest.requireActual('expo-av/src/Audio/RecordingConstants');
 
 export const { InterruptionModeAndroid, InterruptionModeIOS } =

@@ -2,7 +2,7 @@
 import { EventEmitter } from 'node:events';
 
 /** `server.emit(event, payload)` is heard by the app. */
-export const server = new EventEmitter();
+export const server = new EventEmitter().setMaxListeners(0);
 
 export const onServerEvent = (event, listener) => {
     server.on(event, listener);
@@ -10,6 +10,7 @@ export const onServerEvent = (event, listener) => {
 };
 
 export const connectSocket = jest.fn();
+export const disconnectSocket = jest.fn();
 export const reachServer = jest.fn();
 export const sendToServer = jest.fn();
 

@@ -1,6 +1,10 @@
 // The libraries' own stand-ins for their native halves, where jest-expo has none.
+import { format } from 'node:util';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+
+import { expectFitForPhone } from './nativeRules';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -31,12 +35,24 @@ jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
     startActivity: async () => ({}),
 }));
 
+jest.mock('expo-av', () => require('./fakeAudio'));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
 
 jest.mock('expo-crypto', () => ({
     getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 
+// Nothing is laid out here, and a list with no size draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+    const measure = (height) => () => ({ x: 0, y: 0, width: 400, height });
+    return {
+        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+        measureParentSize: measure(900),
+        measureFirstChildLayout: measure(900),
+        measureItemLayout: measure(80),
+    };
+});
 // The real icon loads its font after the first render, outside any test's control.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
     const glyphs = require('@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json');
@@ -51,12 +67,17 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());
+afterEach(expectFitForPhone);
 
 // Entrance animations and a list's batches run on timers of their own, which no test awaits.
+const ON_OWN_TIMERS = /^(Animated\(|BottomTabView|StackView|VirtualizedList)/;
+
+// React Native tells of many mistakes only on the console, so a word there fails the test. An
+// update outside act() is only shown, since it depends on timing.
+const complaints = [];
 const logError = console.error;
-console.error = (...parts) => {
-    const isAnimationFrame =
-        /not wrapped in act/.test(parts[0]) &&
-        /^(Animated\(|StackView|VirtualizedList)/.test(parts[1]);
-    if (!isAnimationFrame) logError(...parts);
+console.error = console.warn = (...parts) => {
+    if (!/not wrapped in act/.test(parts[0])) complaints.push(format(...parts));
+    else if (!ON_OWN_TIMERS.test(parts[1])) logError(...parts);
 };
+afterEach(() => expect(complaints.splice(0)).toEqual([]));
