@@ -3,14 +3,14 @@ import { toWesternDigits } from './text.js';
 const IGNORED = /[\p{M}\p{Cf}\u0640]/gu;
 const SAME_LETTER = { ٱ: 'ا', ى: 'ي', ی: 'ي', ة: 'ه', ک: 'ك', ς: 'σ' };
 
-// Decomposing splits hamza and madda from their alef, so they go with the other marks.
-const foldCharacter = (character) =>
-    toWesternDigits(character.normalize('NFKD').toLowerCase().replace(IGNORED, ''))
+/**
+ * The form in which texts are compared by search. Decomposing splits hamza and madda from their
+ * alef, so they go with the other marks.
+ */
+export const foldText = (text) =>
+    toWesternDigits(text.normalize('NFKD').toLowerCase().replace(IGNORED, ''))
         .replace(/[ٱىیةکς]/g, (letter) => SAME_LETTER[letter])
         .replace(/\s/g, ' ');
-
-/** The form in which texts are compared by search. */
-export const foldText = (text) => Array.from(text, foldCharacter).join('');
 
 /** Where `query` occurs in `text` once both are folded, as `{ start, end }` offsets in `text`. */
 export const findMatches = (text, query) => {
@@ -21,7 +21,7 @@ export const findMatches = (text, query) => {
     const origins = [];
     let offset = 0;
     for (const character of text) {
-        const part = foldCharacter(character);
+        const part = foldText(character);
         folded += part;
         origins.push(...Array(part.length).fill(offset));
         offset += character.length;
