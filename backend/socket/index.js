@@ -1,13 +1,11 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { Server } from 'socket.io';
 
-import { log } from '../config/log.js';
 import { settings } from '../config/settings.js';
 import { attachAnnouncer } from '../services/announcer.js';
 import { openFeed } from '../services/room/feed.js';
 import { indexNewMessages } from '../services/room/searchIndexer.js';
 import { finishWrites } from '../services/room/writer.js';
+import { repeat } from '../utils/repeat.js';
 
 import { checkSignIn, joinChannels, recheckSignIns } from './admission.js';
 import { answerEvents } from './events.js';
@@ -20,17 +18,6 @@ const OPTIONS = {
     serveClient: false,
     maxHttpBufferSize: 256 * 1024,
     connectTimeout: 15_000,
-};
-
-// Pauses between runs, so that none pile up while the database is away.
-const repeat = async (signal, pauseMs, task) => {
-    while (!signal.aborted) {
-        await sleep(pauseMs, undefined, { signal })
-            .then(task)
-            .catch(
-                (error) => signal.aborted || log.warn(`A periodic task failed: ${error.message}`)
-            );
-    }
 };
 
 /** Serves the live room beside the HTTP API. Gives the function that stops it. */
