@@ -28,6 +28,8 @@ test('the web app opens with no network, can go on a home screen, and takes a ne
     await waitUntilKeptOffline(page);
     const tools = await page.context().newCDPSession(page);
     const { errors, data } = await tools.send('Page.getAppManifest');
+    // While a second session is attached, a page that loads offline believes that it is online.
+    await tools.detach();
     expect(errors).toEqual([]);
     expect(JSON.parse(data)).toMatchObject({ short_name: 'Youth Forum', display: 'standalone' });
 
