@@ -43,9 +43,10 @@ const FIREBASE_PLUGINS = [
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
     withoutCloudMessaging,
+    // Firebase needs frameworks, in which it and the maps can't use a prebuilt React Native.
     [
         'expo-build-properties',
-        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+        { ios: { useFrameworks: 'static', buildReactNativeFromSource: true } },
     ],
 ];
 

@@ -128,6 +128,10 @@ test('the Maps keys and the Firebase files reach the build', async () => {
     expect(manifest.application[0]['meta-data']).toContainEqual({
         $: { 'android:name': 'firebase_messaging_auto_init_enabled', 'android:value': 'false' },
     });
+    expect(config._internal.modResults.ios.podfileProperties).toMatchObject({
+        'ios.useFrameworks': 'static',
+        'ios.buildReactNativeFromSource': 'true',
+    });
     expect(await listLinkedLibraries()).toContain('@react-native-firebase/crashlytics');
     expect(listPlugins(config)).toEqual(
         expect.arrayContaining(['@react-native-firebase/app', '@react-native-firebase/crashlytics'])
