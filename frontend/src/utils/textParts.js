@@ -35,15 +35,16 @@ export const splitIntoParts = (text, { query, hasLinks }) => {
     }));
 };
 
-/** Cuts a text between paragraphs that run in different directions, and nowhere else. */
+/** Cuts a text between lines that run in different directions, and nowhere else. */
 export const splitByDirection = (text) => {
     const passages = [];
-    for (const paragraph of text.match(/.+?(\n\s*\n|$)/gs)) {
-        const direction = findTextDirection(paragraph);
+    // Blank lines go with the line after them: a browser draws none at the end of a passage.
+    for (const line of text.match(/\s*.+/g)) {
+        const direction = findTextDirection(line);
         const last = passages.at(-1);
         if (last && (!direction || direction === findTextDirection(last))) {
-            passages[passages.length - 1] += paragraph;
-        } else passages.push(paragraph);
+            passages[passages.length - 1] += line;
+        } else passages.push(line.replace(/^\r?\n/, ''));
     }
-    return passages.map((passage) => passage.trimEnd());
+    return passages;
 };
