@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import { openURL } from 'expo-linking';
-import { BackHandler, Linking } from 'react-native';
+import { useState } from 'react';
+import { BackHandler, Button, Linking } from 'react-native';
 
 import LinkedText from '../src/components/common/LinkedText';
 import Picture from '../src/components/common/Picture';
@@ -121,7 +122,13 @@ test('the viewer opens the tapped picture in Arabic, steps on, and closes on Bac
     const listen = jest.spyOn(BackHandler, 'addEventListener');
     const onClose = jest.fn();
     const pictures = ['a', 'b', 'c'].map(makeMedia);
-    renderScreen(() => <PictureViewer pictures={pictures} onClose={onClose} />, { language: 'ar' });
+    const Opener = () => {
+        const [isOpen, setOpen] = useState(false);
+        if (!isOpen) return <Button title="Open" onPress={() => setOpen(true)} />;
+        return <PictureViewer pictures={pictures} onClose={onClose} />;
+    };
+    renderScreen(Opener, { language: 'ar' });
+    await press(/^open$/i);
     fireEvent(await screen.findByTestId('viewer-stage'), 'layout', {
         nativeEvent: { layout: { width: 390, height: 844 } },
     });
@@ -146,8 +153,9 @@ test('only web and mail links open, without the punctuation after them', async (
 });
 
 test('a text is cut only where its direction changes', () => {
-    expect(splitByDirection('One\n\n\nTwo\nسطر\n\n2025\n \nثلاثة\n\nأربعة')).toEqual([
-        'One\n\n\nTwo\nسطر\n\n2025',
-        'ثلاثة\n\nأربعة',
+    expect(splitByDirection('One\n\n\nTwo\nسطر\n\n2025\n \nثلاثة\n\nأربعة\n\nFive')).toEqual([
+        'One\n\n\nTwo',
+        'سطر\n\n2025\n \nثلاثة\n\nأربعة',
+        '\nFive',
     ]);
 });

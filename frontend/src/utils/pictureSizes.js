@@ -1,3 +1,6 @@
+/** Enlarged further, a small picture is only a blur. */
+export const MOST_ENLARGEMENT = 3;
+
 /** The largest size of the same shape inside `box`, enlarged at most `maxScale` times. */
 export const fitInside = ({ width, height }, box, maxScale = 1) => {
     const scale = Math.min(box.width / width, box.height / height, maxScale);

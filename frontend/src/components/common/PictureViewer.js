@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
+import { useLatest } from '../../hooks/useLatest';
 import { watchViewerKeys } from '../../services/device/viewerKeys';
 import { styles } from '../../styles/components/common/PictureViewerStyles';
 import OverlayHost from '../ui/OverlayHost';
@@ -22,7 +23,6 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
     const { t } = useTranslation();
     const forwardSide = useDirection() === 'rtl' ? 'left' : 'right';
     const gallery = useRef(null);
-    const isClosed = useRef(false);
     const [chosenIndex, setIndex] = useState(startIndex);
     const [hasControls, setHasControls] = useState(true);
 
@@ -31,25 +31,19 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
     const index = Math.min(chosenIndex, total - 1);
     const picture = pictures[index];
 
-    // A pull that was let go reports on every frame until the viewer has gone.
-    const close = () => {
-        if (!isClosed.current) onClose(index);
-        isClosed.current = true;
-    };
+    const close = useLatest(() => onClose(index));
     const step = (by) => {
         if (!pictures[index + by]) return;
         setIndex(index + by);
         gallery.current?.setIndex(index + by);
     };
+    const onArrow = useLatest((side) => step(side === forwardSide ? 1 : -1));
 
     useEffect(() => Keyboard.dismiss(), []);
+    useEffect(() => watchViewerKeys({ onClose: close, onArrow }), [close, onArrow]);
     useEffect(() => {
-        if (!picture) return void close();
-        return watchViewerKeys({
-            onClose: close,
-            onArrow: (side) => step(side === forwardSide ? 1 : -1),
-        });
-    });
+        if (total === 0) close();
+    }, [close, total]);
 
     if (!picture) return null;
     return (

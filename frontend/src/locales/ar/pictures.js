@@ -9,7 +9,6 @@ export default {
     next: 'الصورة التالية',
     download: 'تنزيل',
     saveOrShare: 'حفظ أو مشاركة',
-    loadFailed: 'تعذّر تحميل هذه الصورة',
     linkFailed: 'لا يوجد على هذا الجهاز تطبيق يفتح هذا الرابط.',
     refresh: 'تحديث',
 };

@@ -9,7 +9,6 @@ export default {
     next: 'Next picture',
     download: 'Download',
     saveOrShare: 'Save or share',
-    loadFailed: 'Couldn’t load this picture',
     linkFailed: 'No app on this device opens that link.',
     refresh: 'Refresh',
 };

@@ -7,6 +7,7 @@ export const STRIP_PADDING = 12;
 
 export const styles = StyleSheet.create({
     slides: { backgroundColor: colors.border },
+    frame: { alignItems: 'center', justifyContent: 'center' },
     backdrop: { opacity: 0.55, pointerEvents: 'none' },
     strip: { flexGrow: 1, paddingHorizontal: STRIP_PADDING, paddingTop: spacing.sm },
     thumbnail: { width: THUMBNAIL_SIZE },
