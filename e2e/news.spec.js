@@ -36,7 +36,7 @@ test('paging repeats and skips nothing while news is published, edited and delet
     await publish(editor, { title: 'Item 24' });
     await expect(button(page, 'Latest news')).toBeVisible();
     expect((await card('Item 20').boundingBox()).y).toBeCloseTo(place.y, -1);
-    await card('Item 20').click();
+    await card('Item 20').press('Enter');
     await editor.patch(`/news/${items[3].id}`).send({ body: 'Corrected text' }).expect(200);
     await expect(text(page, 'Corrected text').last()).toBeVisible();
     await editor.delete(`/news/${items[1].id}`).expect(204);
@@ -134,7 +134,7 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
     forum,
     openApp,
 }) => {
-    const body = '<b>hi</b> {{name}}\nexample.org/plan، ثم\n\nنلتقي غدا في Hall B';
+    const body = '<b>hi</b> {{name}}\nexample.org/plan، ثم\nنلتقي غدا في Hall B';
     const editor = await forum.addEditor();
     const { id, images } = await publish(editor, { title: '$t(x)', body, pictureCount: 3 });
 
@@ -170,6 +170,11 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
         await page.keyboard.press(forward);
         await expectOpen(2);
         await page.keyboard.press('Escape');
+        await expect(page.getByRole('radio', { name: name(2) })).toBeChecked();
+        await slides(page).nth(1).tap();
+        await expectOpen(2);
+        await page.goBack();
+        await expect(viewer).toBeHidden();
         await expect(page.getByRole('radio', { name: name(2) })).toBeChecked();
 
         await swipeForward((await slides(page).first().boundingBox()).y + 100);

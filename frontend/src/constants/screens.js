@@ -42,3 +42,5 @@ export const SCREENS = {
     openReports: 'OpenReports',
     forumSettings: 'ForumSettings',
 };
+
+export const getNewsPath = (id) => `/app/news/${id}`;

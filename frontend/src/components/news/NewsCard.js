@@ -1,8 +1,10 @@
+import { useLinkProps } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { clipText } from '../../../../common/text';
+import { getNewsPath, SCREENS } from '../../constants/screens';
 import { useDates } from '../../hooks/useDates';
 import { styles } from '../../styles/components/news/NewsCardStyles';
 import Picture from '../common/Picture';
@@ -17,9 +19,14 @@ import PictureTag from './PictureTag';
 const EXCERPT_LENGTH = 260;
 
 /** `isWide` puts the cover beside the text. */
-const NewsCard = ({ item, isWide, onOpen }) => {
+const NewsCard = ({ item, isWide }) => {
     const { t } = useTranslation();
     const dates = useDates();
+    const link = useLinkProps({
+        screen: SCREENS.newsItem,
+        params: { id: item.id },
+        href: getNewsPath(item.id),
+    });
     const count = item.images.length;
     const excerpt = clipText(item.body.replace(/\s+/g, ' '), EXCERPT_LENGTH);
     const label = t('news.card', {
@@ -29,12 +36,7 @@ const NewsCard = ({ item, isWide, onOpen }) => {
     });
 
     return (
-        <Tappable
-            role="link"
-            aria-label={label}
-            onPress={() => onOpen(item.id)}
-            style={styles.card}
-        >
+        <Tappable {...link} aria-label={label} style={styles.card}>
             <Panel style={isWide && styles.sideBySide}>
                 <View style={isWide && styles.side}>
                     <Picture

@@ -76,6 +76,7 @@ const NewsGallery = ({ pictures }) => {
                         <Tappable
                             key={media.url}
                             aria-label={t('news.openPicture', { number: at + 1, total })}
+                            tabIndex={at === index ? 0 : -1}
                             onPress={() => setOpenedIndex(at)}
                         >
                             <FramedPicture media={media} isFull={at === index} size={size} />

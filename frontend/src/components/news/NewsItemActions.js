@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { SCREENS } from '../../constants/screens';
+import { getNewsPath, SCREENS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
 import { useNotices } from '../../hooks/useNotices';
 import { LINK_SHARING, shareLink } from '../../services/device/linkSharing';
@@ -22,7 +22,7 @@ const NewsItemActions = ({ item: { id, title } }) => {
     const [isDeleting, setDeleting] = useState(false);
 
     const share = () =>
-        shareLink({ title, url: `${SERVER_URL}/app/news/${id}` }).then(
+        shareLink({ title, url: SERVER_URL + getNewsPath(id) }).then(
             (noticeKey) => noticeKey && notify(t(noticeKey)),
             notifyFailure
         );

@@ -55,10 +55,9 @@ const NewsListScreen = ({ navigation }) => {
     useScrollToTop(list);
 
     const refresh = () => dispatch(refreshNews());
-    const open = useCallback((id) => navigation.navigate(SCREENS.newsItem, { id }), [navigation]);
     const renderCard = useCallback(
-        ({ item }) => <NewsCard item={item} isWide={isWide} onOpen={open} />,
-        [isWide, open]
+        ({ item }) => <NewsCard item={item} isWide={isWide} />,
+        [isWide]
     );
 
     return (
