@@ -107,12 +107,15 @@ const drawGlass = () =>
         .png()
         .toBuffer();
 
-test('a draft outlives failed uploads, a reload and a lost answer, and is published once', async ({
+test('a draft outlives failed uploads, another tab, a reload and a lost answer, and is published once', async ({
     forum,
     openApp,
 }) => {
     const editor = await forum.addEditor();
     const page = await openApp({ as: editor, path: '/app/news-editor' });
+    const otherTab = await page.context().newPage();
+    await otherTab.goto('/app/chat');
+    await expect(field(otherTab, 'Message')).toBeVisible();
     await write(page, { title: 'First wording', body: 'Example text' });
 
     await page.route('/media?*', (route) => route.abort());
@@ -122,10 +125,13 @@ test('a draft outlives failed uploads, a reload and a lost answer, and is publis
         'gif.jpg': await drawFrames(),
         'png.jpg': await drawGlass(),
     });
-    await expect(page.getByText('This file is empty, damaged')).toBeVisible();
+    await expect(page.getByText(/text\.jpg.? wasn’t added. This file is empty/)).toBeVisible();
     await expect(text(page, '3 pictures weren’t uploaded')).toBeVisible();
     await expectAccessible(page);
 
+    await field(otherTab, 'Message').fill('Typed in another tab');
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Typed in another tab'));
+    await otherTab.close();
     await page.reload();
     await expect(text(page, 'This is the draft that you left.')).toBeVisible();
     await expect(field(page, 'Title')).toHaveValue('First wording');

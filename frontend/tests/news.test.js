@@ -143,7 +143,7 @@ test('a draft waits offline, and uploads again what the server has dropped', asy
     expect([...disk.keys()].filter((uri) => uri.includes('/kept/'))).toEqual([]);
 });
 
-test('an edit sends only what was changed, and deleting asks first', async () => {
+test('an edit builds on another editor’s changes and sends only its own, and deleting asks first', async () => {
     const item = makeNewsItem(1);
     published = [item];
     const store = renderScreen(NewsNavigator, { account: EDITOR, stored: asStoredNews(published) });
@@ -152,12 +152,21 @@ test('an edit sends only what was changed, and deleting asks first', async () =>
     await screen.findByLabelText('Body');
     await type('Body', 'Corrected text');
 
-    const retitled = { ...item, title: 'Retitled by another editor' };
-    act(() => void store.dispatch(newsItemLoaded(retitled)));
+    const retitled = {
+        ...makeNewsItem(1, { images: ['1', 'added'].map(makeMedia) }),
+        title: 'Retitled by another editor',
+        updatedAt: '2025-01-03T12:00:00.000Z',
+    };
+    await act(async () => store.dispatch(newsItemLoaded(retitled)));
+    expect(screen.getByText(/was changed after you began/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(retitled.title);
+    await press('Move later');
     patchNewsItem.mockImplementation(async (_, changes) => ({ ...retitled, ...changes }));
     await press('Save changes');
     expect(await screen.findByRole('heading', { name: retitled.title })).toBeOnTheScreen();
-    expect(patchNewsItem.mock.calls).toEqual([[item.id, { body: 'Corrected text' }]]);
+    expect(patchNewsItem.mock.calls).toEqual([
+        [item.id, { body: 'Corrected text', imageUrls: ['/media/added.jpg', '/media/1.jpg'] }],
+    ]);
 
     destroyNewsItem.mockResolvedValue();
     await press('Delete news item');

@@ -12,11 +12,12 @@ export const draftsSlice = createSlice({
         draftDiscarded: (state, { payload: name }) => {
             delete state[name];
         },
+        draftsReplaced: (_, { payload }) => payload ?? {},
     },
     extraReducers: (builder) =>
         builder.addCase(accountOpened, (_, { payload }) => payload.stored.drafts ?? {}),
     selectors: { selectDraft: (state, name) => state[name] },
 });
 
-export const { draftChanged, draftDiscarded } = draftsSlice.actions;
+export const { draftChanged, draftDiscarded, draftsReplaced } = draftsSlice.actions;
 export const { selectDraft } = draftsSlice.selectors;

@@ -1,11 +1,11 @@
 // A feature is all that the store holds and does for one part of a member's app:
 //   slices   reset when the account closes
-//   stored   `{ name, select, trim?, isCache? }`: kept on the device, given back by `accountOpened`
+//   stored   `{ name, isCache? }` and the options of `keepStored`; given back by `accountOpened`
 //   tasks    `(store) => stop`: run while the account is open
 //   erase    `({ accountId, keepsUnsent }) => promise`: removes what it keeps elsewhere on the device
 import { keepAccountFresh } from './accountThunks';
 import { keepConnected } from './connectionTask';
-import { draftsSlice } from './draftsSlice';
+import { draftsReplaced, draftsSlice } from './draftsSlice';
 import { gatheringsFeature } from './gatherings/gatheringsFeature';
 import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
@@ -15,7 +15,9 @@ import { safetyFeature } from './safety/safetyFeature';
 
 const baseFeature = {
     slices: [draftsSlice],
-    stored: [{ name: 'drafts', select: draftsSlice.selectSlice }],
+    stored: [
+        { name: 'drafts', select: draftsSlice.selectSlice, changedInOtherTab: draftsReplaced },
+    ],
     tasks: [keepConnected, keepAccountFresh],
 };
 

@@ -1,5 +1,6 @@
 import { watchForeground } from '../services/device/foreground';
 import { writeValue } from '../services/device/keyValueStore';
+import { watchOtherTabs } from '../services/device/otherTabs';
 
 import { stopAll, watchState } from './watching';
 
@@ -17,12 +18,21 @@ export const flushStoredState = () => {
     return Promise.allSettled(writes);
 };
 
-/** Keeps what `select` gives under `key`, cut down by `trim`, until it is stopped. */
-export const keepStored = (store, key, { select, trim = (value) => value }) =>
+/**
+ * Keeps what `select` gives under `key`, cut down by `trim`, until it is stopped. With the action
+ * `changedInOtherTab`, it takes over what another browser tab stores, and so never overwrites that.
+ */
+export const keepStored = (store, key, { select, trim = (value) => value, changedInOtherTab }) =>
     stopAll([
         watchState(store, select, (value) => {
             unwritten.set(key, () => trim(value));
             timer ??= setTimeout(flushStoredState, WRITE_DELAY_MS);
+        }),
+        watchOtherTabs(key, (value, changedKey) => {
+            if (!changedInOtherTab || changedKey !== key) return;
+            store.dispatch(changedInOtherTab(value));
+            // Written back later, it could undo that tab's next change.
+            unwritten.delete(key);
         }),
         () => unwritten.delete(key),
     ]);

@@ -1,7 +1,6 @@
 import { sendUnsentSignOut } from '../services/api/signInKeeper';
 import { deviceKey, readValue } from '../services/device/keyValueStore';
 import { watchNetwork } from '../services/device/networkStatus';
-import { watchOtherTabs } from '../services/device/otherTabs';
 
 import { followSignInOfOtherTabs, resumeAccount } from './accountLifecycle';
 import { networkChanged } from './connectionSlice';
@@ -19,8 +18,7 @@ export const startStore = async (store) => {
     for (const [slice, restored] of DEVICE_SLICES) {
         const key = deviceKey(slice.name);
         store.dispatch(restored(await readValue(key)));
-        keepStored(store, key, { select: slice.selectSlice });
-        watchOtherTabs(key, (state) => store.dispatch(restored(state)));
+        keepStored(store, key, { select: slice.selectSlice, changedInOtherTab: restored });
     }
     flushWhenLeaving();
     watchNetwork((hasNetwork) => {

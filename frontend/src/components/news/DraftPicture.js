@@ -15,7 +15,7 @@ const DraftPicture = ({ picture: { kept, media, status, progress }, fit }) => {
     const { t } = useTranslation();
     const uri = useKeptFile(kept);
     // The copy here shows at once and offline. It has no size if only the server can read it.
-    const shown = uri && (kept.width || !media) ? { url: uri } : !kept?.width && media;
+    const shown = kept?.width ? uri && { url: uri } : media;
     const percent = Math.round(progress * 100);
 
     return (

@@ -28,9 +28,19 @@ const NewsDraftNote = ({ original, isBusy, onDiscard }) => {
         return Boolean(selectNewsItem(state, id));
     });
 
-    // A new item is on the server if the answer to its publishing was lost.
-    const surprise = original ? !isOnServer && 'deleted' : isOnServer && 'published';
-    const note = (!isBusy && surprise) || (wasRestored && 'restored');
+    const [updatedAtOnOpening] = useState(original?.updatedAt);
+    const isOvertaken = useSelector((state) => {
+        const draft = selectNewsDraft(state, getDraftName(original?.id));
+        const startedFrom = draft?.updatedAt ?? updatedAtOnOpening;
+        return startedFrom !== original?.updatedAt && hasDraft(state, original);
+    });
+
+    const findSurprise = () => {
+        // A new item is on the server if the answer to its publishing was lost.
+        if (!original) return isOnServer && 'published';
+        return isOnServer ? isOvertaken && 'changed' : 'deleted';
+    };
+    const note = (!isBusy && findSurprise()) || (wasRestored && 'restored');
     if (!note) return null;
     return (
         <Callout look={note === 'restored' ? 'info' : 'warning'} text={t(`news.draft.${note}`)}>

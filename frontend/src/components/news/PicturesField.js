@@ -6,8 +6,11 @@ import { NEWS_PICTURES } from '../../../../common/limits';
 import { colors } from '../../constants/theme';
 import { usePickerActions } from '../../hooks/usePickerActions';
 import { styles } from '../../styles/components/news/PicturesFieldStyles';
+import { isolate } from '../../utils/bidi';
+import { describeFailure } from '../../utils/failures';
 import ActionSheet from '../ui/ActionSheet';
 import AppText from '../ui/AppText';
+import Callout from '../ui/Callout';
 import Glyph from '../ui/Glyph';
 import LabelledField from '../ui/LabelledField';
 import Tappable from '../ui/Tappable';
@@ -22,6 +25,7 @@ const PicturesField = ({ draft, error, isLocked }) => {
     const { pictures } = draft;
     const [chosenKey, setChosenKey] = useState(null);
     const [isAdding, setAdding] = useState(false);
+    const [refusals, setRefusals] = useState([]);
     const total = pictures.length;
     const room = NEWS_PICTURES.max - total;
 
@@ -37,7 +41,7 @@ const PicturesField = ({ draft, error, isLocked }) => {
 
     const sources = usePickerActions({
         limit: room,
-        onPicked: (picked) => draft.add(picked.map(({ file }) => file)),
+        onPicked: (picked) => draft.add(picked.map(({ file }) => file)).then(setRefusals),
     });
     const adding = {
         'aria-label': t('pictures.add'),
@@ -99,6 +103,16 @@ const PicturesField = ({ draft, error, isLocked }) => {
                     </AppText>
                 </Tappable>
             )}
+            {refusals.map(({ name, failure }, at) => (
+                <Callout
+                    key={at}
+                    look="error"
+                    text={t('news.notAdded', {
+                        name: isolate(name),
+                        why: describeFailure(t, failure),
+                    })}
+                />
+            ))}
             {isAdding && (
                 <ActionSheet
                     title={t('pictures.add')}

@@ -43,6 +43,7 @@ export default {
         failed: 'Not uploaded',
         ready: 'Uploaded',
     },
+    notAdded: '{{name}} wasn’t added. {{why}}',
     uploadsWait: 'The pictures will upload when you’re back online.',
     notUploaded_one: '{{count}} picture wasn’t uploaded',
     notUploaded_other: '{{count}} pictures weren’t uploaded',
@@ -54,6 +55,8 @@ export default {
     draft: {
         restored: 'This is the draft that you left.',
         published: 'This is already published. Publishing it again updates the same news item.',
+        changed:
+            'This news item was changed after you began. If you changed its title, body or pictures too, saving replaces them with yours.',
         deleted: 'This news item has been deleted. Saving publishes it again, with new pictures.',
     },
     discardDraft: 'Discard draft',

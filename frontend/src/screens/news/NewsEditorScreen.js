@@ -16,9 +16,9 @@ const NewsEditorScreen = ({ route }) => {
     const { item, ...loading } = useNewsItem(id);
     const [discardCount, setDiscardCount] = useState(0);
 
-    // The item as it was opened: another editor's change must not wipe what is being typed.
+    // The item as it was last seen: if another editor deletes it, what is being typed stays.
     const [original, setOriginal] = useState(item);
-    if (item && !original) setOriginal(item);
+    if (item && item !== original) setOriginal(item);
 
     const startOver = () => {
         dispatch(discardNewsDraft(getDraftName(id)));

@@ -66,23 +66,27 @@ const prepare = async (key, original, dispatch, getState) => {
     if (!isWanted()) return;
     try {
         const kept = await keepFile(accountId, (await compressPicture(original)).file);
-        if (!isWanted()) return await discardKeptFile(accountId, kept);
+        if (!isWanted()) {
+            await discardKeptFile(accountId, kept);
+            return;
+        }
         dispatch(pictureChanged({ key, kept }));
         flushStoredState();
         dispatch(uploadPicture(key));
     } catch (failure) {
         dispatch(pictureRemoved(key));
-        throw failure;
+        return { name: original.name, failure };
     }
 };
 
-/** The pictures show at once. One that is refused goes again, and its Failure is thrown. */
-export const addPictures = (name, files) => (dispatch, getState) => {
+/** The pictures show at once. Those that are refused go again, and are given as `{ name, failure }`. */
+export const addPictures = (name, files) => async (dispatch, getState) => {
     const keys = files.map(() => createRandomId());
     dispatch(picturesAdded({ name, keys }));
-    return Promise.all(
+    const refusals = await Promise.all(
         keys.map((key, at) => compressInTurn(() => prepare(key, files[at], dispatch, getState)))
     );
+    return refusals.filter(Boolean);
 };
 
 export const removePicture = (key) => (dispatch, getState) => {

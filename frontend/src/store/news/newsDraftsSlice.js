@@ -1,5 +1,6 @@
 // The pictures of the news items being written, by draft name; their text is in the drafts slice.
 // A draft is `{ id, pictures }`, where `id` is the item's from before its first publishing.
+// That of a published item adds the item's `updatedAt` as it was when the draft began.
 // A picture is `{ key, kept?, media? }`: the copy on this device, and the upload once it is made.
 import { createSlice } from '@reduxjs/toolkit';
 
@@ -13,13 +14,24 @@ const findPicture = (state, key) =>
         .flatMap(({ pictures }) => pictures)
         .find((picture) => picture.key === key);
 
+// A picture that is still being compressed has nothing yet that could be stored.
+const isStorable = ({ kept, media }) => Boolean(kept || media);
+
 export const newsDraftsSlice = createSlice({
     name: 'newsDrafts',
     // `uploads` holds `{ progress }` or `{ failure }` by picture, and is not stored.
     initialState: { drafts: {}, uploads: {} },
     reducers: {
-        newsDraftStarted: (state, { payload: { name, id, pictures } }) => {
-            state.drafts[name] ??= { id, pictures };
+        newsDraftStarted: (state, { payload: { name, ...draft } }) => {
+            state.drafts[name] ??= draft;
+        },
+        newsDraftsReplaced: (state, { payload }) => {
+            const own = state.drafts;
+            state.drafts = {};
+            for (const [name, draft] of Object.entries(payload ?? {})) {
+                const compressing = own[name]?.pictures.filter((each) => !isStorable(each)) ?? [];
+                state.drafts[name] = { ...draft, pictures: [...draft.pictures, ...compressing] };
+            }
         },
         newsDraftDropped: (state, { payload: name }) => {
             delete state.drafts[name];
@@ -58,12 +70,11 @@ export const newsDraftsSlice = createSlice({
     },
 });
 
-/** A picture that is still being compressed has nothing yet that could outlive a restart. */
 export const toStoredDrafts = (drafts) =>
     Object.fromEntries(
-        Object.entries(drafts).map(([name, { id, pictures }]) => [
+        Object.entries(drafts).map(([name, draft]) => [
             name,
-            { id, pictures: pictures.filter(({ kept, media }) => kept || media) },
+            { ...draft, pictures: draft.pictures.filter(isStorable) },
         ])
     );
 
@@ -72,6 +83,7 @@ export const toDraftPictures = (item) =>
 
 export const {
     newsDraftStarted,
+    newsDraftsReplaced,
     newsDraftDropped,
     picturesAdded,
     pictureChanged,

@@ -5,7 +5,12 @@ import { getMediaUrls } from '../../utils/mediaUrls';
 import { stopAll, watchState } from '../watching';
 
 import { cancelUploads, resumeUploads } from './draftPictures';
-import { newsDraftsSlice, selectNewsDrafts, toStoredDrafts } from './newsDraftsSlice';
+import {
+    newsDraftsReplaced,
+    newsDraftsSlice,
+    selectNewsDrafts,
+    toStoredDrafts,
+} from './newsDraftsSlice';
 import { newsSlice, selectKnownNews, toNewsCache } from './newsSlice';
 import { loadNewsItem, refreshNews } from './newsThunks';
 
@@ -36,7 +41,12 @@ export const newsFeature = {
     slices: [newsSlice, newsDraftsSlice],
     stored: [
         { name: 'news', select: newsSlice.selectSlice, trim: toNewsCache, isCache: true },
-        { name: 'newsDrafts', select: selectNewsDrafts, trim: toStoredDrafts },
+        {
+            name: 'newsDrafts',
+            select: selectNewsDrafts,
+            trim: toStoredDrafts,
+            changedInOtherTab: newsDraftsReplaced,
+        },
     ],
     tasks: [keepNewsFresh, forgetRemovedPictures, keepUploading],
 };

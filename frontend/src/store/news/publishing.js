@@ -21,6 +21,7 @@ export const startNewsDraft = (item) =>
     newsDraftStarted({
         name: getDraftName(item?.id),
         id: item?.id ?? createRandomId(),
+        updatedAt: item?.updatedAt,
         pictures: toDraftPictures(item),
     });
 
@@ -81,7 +82,7 @@ const forgetLostUploads = (name, dispatch, getState) => {
     return doubtful.every(({ kept }) => kept);
 };
 
-/** Publishes a new item, or saves the changes to `original`, the item as the editor opened it. */
+/** Publishes a new item, or saves the changes to `original`, the item as the form shows it. */
 export const publishNewsDraft = (text, original) => async (dispatch, getState) => {
     const name = getDraftName(original?.id);
     const attempt = () => send({ name, text, original }, dispatch, getState);
