@@ -125,6 +125,13 @@ const converse = async (people) => {
         replyToId: question.id,
     });
     await friend.act(SENT_EVENTS.reactToMessage, { messageId: answer.id, emoji: '👍' });
+    await member.put('/messages/read').send({ seq: answer.seq }).expect(204);
+    await friend.put('/messages/read').send({ seq: answer.seq }).expect(204);
+    await editor
+        .put('/messages/read')
+        .send({ seq: question.seq - 1 })
+        .expect(204);
+    await friend.send('ممتاز، إلى اللقاء هناك!');
 };
 
 /** Fills a new forum through its own API, and gives the accounts that it made. */

@@ -4,6 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 
 import { watchForeground } from '../services/device/foreground';
 import { selectConnectionStatus } from '../store/connectionSlice';
+import { selectFirstToRead } from '../store/room/readMark';
 import {
     selectIsCaughtUp,
     selectLastReadSeq,
@@ -31,7 +32,8 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
     const isLooking = useIsFocused() && isInFront;
     const isCaughtUp = useSelector(selectIsCaughtUp);
     const isReading = useSelector(selectIsSettled) && isLooking;
-    const [unreadSeq, setUnreadSeq] = useState(null);
+    const [leftOffSeq, setLeftOffSeq] = useState(null);
+    const unreadSeq = useSelector((state) => leftOffSeq && selectFirstToRead(state, leftOffSeq));
     const [reading] = useState({
         seq: 0,
         timer: null,
@@ -51,9 +53,9 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
         const hasDisconnected = reading.wasCaughtUp && !isCaughtUp;
         reading.wasCaughtUp = isCaughtUp;
         if (!isLooking || hasDisconnected || selectUnreadCount(state) === 0) return;
-        const seq = selectLastReadSeq(state) + 1;
-        if (!reading.isAtLatest) return setUnreadSeq((old) => old ?? seq);
-        setUnreadSeq(seq);
+        const seq = selectFirstToRead(state, selectLastReadSeq(state) + 1);
+        if (!reading.isAtLatest) return setLeftOffSeq((old) => old ?? seq);
+        setLeftOffSeq(seq);
         showUnread(seq);
     }, [isCaughtUp, isLooking, reading, showUnread, store]);
 
@@ -89,6 +91,6 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
         [markSoon, reading]
     );
 
-    const clearDivider = useCallback(() => setUnreadSeq(null), []);
+    const clearDivider = useCallback(() => setLeftOffSeq(null), []);
     return { isLooking, unreadSeq, onSeen, clearDivider };
 };

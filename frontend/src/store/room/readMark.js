@@ -1,23 +1,36 @@
 import { putReadMark } from '../../services/api/roomService';
+import { selectAccountId } from '../accountSlice';
+import { selectBlockedById } from '../safety/safetySlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
 import { applyUpdates } from './roomFeed';
 import { selectIsCaughtUp, selectRoom } from './roomSlice';
-import { listMessages } from './roomTables';
+import { findBySeq, listMessages } from './roomTables';
 
 const SHARING_PAUSE_MS = 1000;
 
 export const isUnreadBeyondTail = ({ lastReadSeq, tailStart }) => lastReadSeq + 1 < tailStart;
+
+const canBeUnread = ({ senderId, deletedAt }, accountId, blocked) =>
+    !deletedAt && senderId !== accountId && !blocked[senderId];
 
 export const countUnread = (room, accountId, blocked) => {
     if (room.lastReadSeq === null) return 0;
     const { count, upToSeq } = isUnreadBeyondTail(room)
         ? room.unread
         : { count: 0, upToSeq: room.lastReadSeq };
-    const isUnread = ({ senderId, deletedAt }) =>
-        !deletedAt && senderId !== accountId && !blocked[senderId];
+    const isUnread = (message) => canBeUnread(message, accountId, blocked);
     return count + listMessages(room, upToSeq + 1).filter(isUnread).length;
+};
+
+/** The first seq from this one on that is not known to be the member's own, removed or blocked. */
+export const selectFirstToRead = (state, fromSeq) => {
+    const isPassedOver = (message) =>
+        message && !canBeUnread(message, selectAccountId(state), selectBlockedById(state));
+    let seq = fromSeq;
+    while (isPassedOver(findBySeq(selectRoom(state), seq))) seq += 1;
+    return seq;
 };
 
 export const markRead = (seq) => (dispatch, getState) => {
