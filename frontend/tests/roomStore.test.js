@@ -4,7 +4,10 @@ import { Provider } from 'react-redux';
 import { quoteMessage } from '../../common/messages';
 import { useRoomRows } from '../src/hooks/useRoomRows';
 import * as service from '../src/services/api/roomService';
+import { fetchAllBlocks } from '../src/services/api/safetyService';
+import { forgetCachedMedia } from '../src/services/device/mediaCache';
 import { socketChanged } from '../src/store/connectionSlice';
+import { selectFirstToRead } from '../src/store/room/readMark';
 import { roomFeature } from '../src/store/room/roomFeature';
 import { applyUpdates } from '../src/store/room/roomFeed';
 import { createViewSelectors, selectUnreadCount } from '../src/store/room/roomSelectors';
@@ -15,11 +18,13 @@ import { Failure } from '../src/utils/failures';
 
 import { examplePoll, NEIGHBOUR } from './support/exampleRoom';
 import { createAwaited, server } from './support/fakeForumSocket';
-import { createOpenStore } from './support/renderScreen';
+import { createOpenStore, MEMBER } from './support/renderScreen';
 import { serverMessage, serverMessages, serverPage } from './support/serverMessages';
 
 jest.mock('../src/services/forumSocket', () => require('./support/fakeForumSocket'));
 jest.mock('../src/services/api/roomService');
+jest.mock('../src/services/api/safetyService');
+jest.mock('../src/services/device/mediaCache', () => ({ forgetCachedMedia: jest.fn() }));
 jest.mock('../src/services/device/foreground', () => ({ watchForeground: () => () => {} }));
 
 const TAIL = { narrowing: null, aroundSeq: null };
@@ -58,12 +63,44 @@ beforeEach(() => {
     service.fetchMessages.mockReset();
     service.fetchChanges.mockReset();
     service.fetchAllSavedMessages.mockResolvedValue([]);
+    fetchAllBlocks.mockResolvedValue([]);
     store = createOpenStore();
     stop = keepRoomInStep(store);
 });
 afterEach(() => stop());
 
+test('the first message to read is neither the member’s own nor a removed one', async () => {
+    const contents = { 2: { sender: MEMBER }, 3: { deletedAt: REMOVED_AT } };
+    await connect(serverPage(serverMessages(1, 4, (seq) => contents[seq])));
+    expect([1, 2].map((seq) => selectFirstToRead(store.getState(), seq))).toEqual([1, 4]);
+});
+
+describe('a picture leaves the device with its message', () => {
+    const withPicture = (seq) => ({ type: 'image', media: { url: `/media/${seq}` } });
+    beforeEach(() => connect(serverPage(serverMessages(1, 202, withPicture))));
+
+    test('when the cache is trimmed', () => {
+        const [{ select, trim }] = roomFeature.stored;
+        keepRoomInStep(createOpenStore({ stored: { room: trim(select(store.getState())) } }))();
+        expect(forgetCachedMedia).toHaveBeenLastCalledWith(['/media/1', '/media/2']);
+    });
+
+    test('when the cache is dropped', () => {
+        const latest = serverPage(serverMessages(2, 202, withPicture));
+        applyUpdates(store, [{ kind: 'freshStart', ...latest }]);
+        expect(forgetCachedMedia).toHaveBeenLastCalledWith(['/media/1']);
+    });
+});
+
 describe('races', () => {
+    test('a new device shows no message before it has the blocked members', async () => {
+        const answer = answerLater(fetchAllBlocks);
+        await connect(serverPage([serverMessage(1)]));
+        expect(getRows()).toEqual([]);
+        await answer([NEIGHBOUR]);
+        expect(getRows()).toMatchObject([{ isBlocked: true }]);
+    });
+
     test('the rev stops at a gap until the changes have filled it', async () => {
         await connect(serverPage(serverMessages(1, 2)));
         service.fetchMessages.mockResolvedValue(serverPage([serverMessage(4)]));

@@ -1,6 +1,8 @@
 // The store's form of a message. Its sender, quote and saving are kept elsewhere, by id.
 // Each part that can change has its own rev, since pages, acknowledgements and events each bring
 // some of the parts, in any order.
+import { getMediaUrls } from '../../utils/mediaUrls';
+
 const PARTS = ['poll', 'reactions', 'myOptionIds', 'myReaction'];
 
 const ERASED = {
@@ -41,5 +43,14 @@ export const reviseParts = (message, parts, rev) => {
 };
 
 export const eraseMessage = (message, deletedAt) => ({ ...message, ...ERASED, deletedAt });
+
+/**
+ * The media URLs of the `held` messages that are not `kept`. A removal names no URL, so a message's
+ * pictures must leave the device when it does.
+ */
+export const listUrlsOfOthers = (held, kept) => {
+    const keptIds = new Set(kept.map(({ id }) => id));
+    return held.flatMap(({ id, media }) => (media && !keptIds.has(id) ? getMediaUrls(media) : []));
+};
 
 export const eraseQuote = (quote, deletedAt) => ({ ...quote, text: null, deletedAt });

@@ -1,6 +1,8 @@
+import { listUrlsOfOthers } from './heldMessages';
 import { findById, findQuote, listMessages, putMessage, putQuote } from './roomTables';
 
 const MAX_MESSAGES = 200;
+const MAX_TRIMMED_URLS = 1000;
 
 // In characters of JSON, for the tail and again for the saved messages. Even in Arabic the stored
 // value then stays near 1 MB, half of what Android can read back.
@@ -45,6 +47,7 @@ export const trimRoom = ({ room, unreadCount }) => {
         hasSavedList,
         lastReadSeq,
         unread: { count: unreadCount, upToSeq: room.lastSeq },
+        trimmedUrls: listUrlsOfOthers(listMessages(room, 1), messages).slice(-MAX_TRIMMED_URLS),
     };
 };
 

@@ -3,8 +3,9 @@ import { forgetCachedMedia } from '../../services/device/mediaCache';
 import { getMediaUrls } from '../../utils/mediaUrls';
 import { selectAccountId } from '../accountSlice';
 
+import { listUrlsOfOthers } from './heldMessages';
 import { roomUpdated, selectRoom } from './roomSlice';
-import { findById } from './roomTables';
+import { findById, listMessages } from './roomTables';
 import { listBroughtMessages } from './roomUpdates';
 
 // What has changed since each unanswered request was made.
@@ -15,10 +16,19 @@ const listErasedUrls = (room, removals) =>
         .flatMap(({ id, deletedAt }) => (deletedAt && findById(room, id)?.media) || [])
         .flatMap(getMediaUrls);
 
+const listDroppedUrls = (room, updates) =>
+    updates.flatMap(({ kind, items }) =>
+        kind === 'freshStart' ? listUrlsOfOthers(listMessages(room, 1), items) : []
+    );
+
 export const applyUpdates = ({ dispatch, getState }, updates) => {
     const state = getState();
     const brought = listBroughtMessages(updates);
-    const erasedUrls = listErasedUrls(selectRoom(state), [...updates, ...brought]);
+    const room = selectRoom(state);
+    const erasedUrls = [
+        ...listErasedUrls(room, [...updates, ...brought]),
+        ...listDroppedUrls(room, updates),
+    ];
     const deliveredIds = brought
         .filter(({ senderId }) => senderId === selectAccountId(state))
         .map(({ clientId }) => clientId);

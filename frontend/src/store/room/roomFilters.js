@@ -28,6 +28,7 @@ export const createNarrowing = (filter, query = '') => {
         params: { type, mine, q: wanted ? typed : undefined },
         matches: (row) =>
             !row.deletedAt &&
+            !row.isBlocked &&
             (!type || row.type === type) &&
             (!mine || row.isOwn) &&
             (!wanted || contains(row, wanted)),

@@ -1,8 +1,11 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchAllSavedMessages, fetchChanges, fetchMessages } from '../../services/api/roomService';
 import { watchForeground } from '../../services/device/foreground';
+import { forgetCachedMedia } from '../../services/device/mediaCache';
 import { onServerEvent } from '../../services/forumSocket';
 import { selectIsConnected } from '../connectionSlice';
+import { loadBlocks } from '../safety/blockThunks';
+import { selectBlocked } from '../safety/safetySlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
@@ -22,11 +25,25 @@ const toUnreadUpdate = ({ items, lastReadSeq, unreadCount }) => ({
     upToSeq: items[0]?.seq ?? 0,
 });
 
+// A new device shows no message before it knows whose to hide.
+const fetchFirstPage = async (store) => {
+    const lacksBlocks = selectBlocked(store.getState()) === null;
+    const [page] = await Promise.all([
+        fetchMessages(),
+        lacksBlocks && store.dispatch(loadBlocks()),
+    ]);
+    return page;
+};
+
 const startAfresh = (store) =>
-    askAndApply(store, fetchMessages, (page) => {
-        ignoreAwaitedAnswers();
-        return [{ ...page, kind: 'freshStart' }, toUnreadUpdate(page)];
-    });
+    askAndApply(
+        store,
+        () => fetchFirstPage(store),
+        (page) => {
+            ignoreAwaitedAnswers();
+            return [{ ...page, kind: 'freshStart' }, toUnreadUpdate(page)];
+        }
+    );
 
 const applyChanges = async (store, { epoch, rev }) => {
     const changes = await askAndApply(
@@ -79,6 +96,7 @@ export const keepRoomInStep = (store) => {
     });
     const recountUnread = () => isUnreadBeyondTail(getRoom()) && sync.request();
 
+    forgetCachedMedia(getRoom().trimmedUrls);
     return stopAll([
         sync.stop,
         saved.stop,

@@ -22,6 +22,8 @@ export const createEmptyRoom = () => ({
     sharedReadSeq: 0,
     // The server's count up to a seq, for when the unread messages reach back past the tail.
     unread: { count: 0, upToSeq: 0 },
+    // The media of messages that the last run held but did not store.
+    trimmedUrls: [],
 });
 
 const isSamePerson = (one, other) =>
