@@ -108,7 +108,7 @@ test.describe('with rate limits and short-lived tokens', () => {
     });
 });
 
-test('with the server down a message fails after its retries, and Retry sends it', async ({
+test('with the server down a message fails after its retries, and can be sent again', async ({
     forum,
     openApp,
 }) => {
@@ -117,10 +117,10 @@ test('with the server down a message fails after its retries, and Retry sends it
     await forum.stop();
     await expect(text(page, 'Can’t reach the server')).toBeVisible();
     await write(page, 'Worth another try');
-    await write(page, 'Never mind');
+    for (const words of ['Never mind', 'Second', 'Third']) await write(page, words);
     await expect(async () => {
         await page.clock.fastForward(30_000);
-        expect(await status(page, 'Failed').count()).toBe(2);
+        expect(await status(page, 'Failed').count()).toBe(4);
     }).toPass({ intervals: [100] });
     await expectAccessible(page);
 
@@ -128,7 +128,10 @@ test('with the server down a message fails after its retries, and Retry sends it
     await button(row(page, 'Never mind'), 'Discard').click();
     await button(row(page, 'Worth another try'), 'Retry').click();
     await expect(status(page, 'Sent')).toHaveCount(1);
-    expect(await readTexts(member)).toEqual(['Worth another try']);
+    await expect(text(page, '2 messages weren’t sent')).toBeVisible();
+    await button(page, 'Resend all').click();
+    await expect(status(page, 'Sent')).toHaveCount(3);
+    expect(await readTexts(member)).toEqual(['Worth another try', 'Second', 'Third']);
 });
 
 test('a member who was away gets 500 messages, removals, votes and renames', async ({

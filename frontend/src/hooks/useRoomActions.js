@@ -10,6 +10,7 @@ import {
     queueSaving,
     queueText,
     queueVote,
+    retryAllMessages,
     retryMessage,
 } from '../store/room/outbox/outboxTask';
 import { markRead } from '../store/room/readMark';
@@ -39,6 +40,7 @@ export const useRoomActions = () => {
             setSaved: bindWithNotice(queueSaving),
             remove: bindWithNotice(queueRemoval),
             retry: bindWithNotice(retryMessage),
+            retryAll: bindWithNotice(retryAllMessages),
             discard: bindWithNotice(discardMessage),
             markRead: bind(markRead),
         };

@@ -4,6 +4,9 @@ export default {
     send: 'Send',
     queueNote: 'What you send will wait',
     status: { pending: 'Pending', sent: 'Sent', failed: 'Failed' },
+    notSent_one: '{{count}} message wasn’t sent',
+    notSent_other: '{{count}} messages weren’t sent',
+    resendAll: 'Resend all',
     removed: 'Message removed',
     blocked: 'From a member you blocked',
     kinds: {

@@ -119,6 +119,10 @@ export const openQueue = (store) => {
         if (find(id)) show([item]);
     };
 
+    const retryAll = async () => {
+        for (const { id } of selectItems(store.getState())) await retry(id);
+    };
+
     const remove = (id) => shelf.remove(id).finally(() => drop(id));
 
     const close = stopAll([
@@ -135,5 +139,5 @@ export const openQueue = (store) => {
     /** True only at the moment that the item first shows, when no other tab can have touched it. */
     const isBrandNew = (id) => id === newItemId;
 
-    return { shelf, find, isBrandNew, add, amend, retry, remove, close };
+    return { shelf, find, isBrandNew, add, amend, retry, retryAll, remove, close };
 };

@@ -37,11 +37,17 @@ export const outboxSlice = createSlice({
     selectors: {
         selectItems: (state) => state.items,
         selectItem: (state, id) => state.items.find((item) => item.id === id),
+        selectFailedCount: (state) => state.items.filter(({ failure }) => failure).length,
         selectLocalAttachments: (state) => state.attachments,
         selectUploadProgress: (state, id) => state.progress[id] ?? null,
     },
 });
 
 export const { itemsStored, itemDropped, uploadProgressed } = outboxSlice.actions;
-export const { selectItems, selectItem, selectLocalAttachments, selectUploadProgress } =
-    outboxSlice.selectors;
+export const {
+    selectItems,
+    selectItem,
+    selectFailedCount,
+    selectLocalAttachments,
+    selectUploadProgress,
+} = outboxSlice.selectors;

@@ -56,4 +56,6 @@ export const queueRemoval = (messageId) => queueChange(SENT_EVENTS.deleteMessage
 
 export const retryMessage = (clientId) => withQueue((queue) => queue.retry(clientId));
 
+export const retryAllMessages = () => withQueue((queue) => queue.retryAll());
+
 export const discardMessage = (clientId) => withQueue((queue) => queue.remove(clientId));
