@@ -141,6 +141,9 @@ test('members search, reply and react, and a quote leads to its original however
     });
 
     await test.step('a reply quotes, and the quote jumps', async () => {
+        await chooseAction(desk, 'Note 1', 'Reply');
+        await field(desk, 'Message').press('Escape');
+        await expect(button(desk, 'Cancel reply')).toBeHidden();
         await chooseAction(desk, original.text, 'Reply');
         await expect(field(desk, 'Message')).toBeFocused();
         await write(desk, 'I will be there');

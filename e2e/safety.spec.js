@@ -1,11 +1,18 @@
 import { joinRoom } from '../backend/tests/support/devices.js';
 import { uploadPicture } from '../backend/tests/support/uploads.js';
 
-import { chooseAction, row } from './support/conversation.js';
+import { chooseAction, chooseFilter, row } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, openTab, text } from './support/steps.js';
 
 const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
+
+const listenAsScreenReader = async (page) => {
+    const spoken = [];
+    await page.exposeFunction('hear', (words) => spoken.push(words));
+    await page.evaluate(() => void (document.ariaNotify &&= window.hear));
+    return spoken;
+};
 
 const report = async (page, words, reason) => {
     await chooseAction(page, words, 'Report');
@@ -67,10 +74,16 @@ test('a block folds a member’s messages for the blocker alone, until it is lif
 
     await chooseAction(blocker, 'Unwanted', 'Block');
     await confirm(blocker, 'Block');
+    await expect(text(blocker, 'From a member you blocked')).toBeVisible();
+    await expect(row(other, 'Unwanted')).toBeVisible();
+    const spoken = await Promise.all([blocker, other].map(listenAsScreenReader));
     await sender.send('Still here');
     await expect(row(other, 'Still here')).toBeVisible();
     await expect(text(blocker, 'From a member you blocked').first()).toBeVisible();
     await expect(blocker.getByText(/Unwanted|Still here/)).toHaveCount(0);
+    await expect.poll(() => spoken).toEqual([[], ['Example sender: Still here']]);
+    await chooseFilter(blocker, 'Text');
+    await expect(text(blocker, 'No text messages yet')).toBeVisible();
 
     await blocker.goto('/app/settings');
     await button(blocker, 'Blocked members').click();

@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
 // A phone's return key starts a new line, so nothing here sends.
-const ComposerInput = ({ onSend, ...input }) => <TextInput multiline {...input} />;
+const ComposerInput = ({ onSend, onEscape, ...input }) => <TextInput multiline {...input} />;
 
 export default ComposerInput;

@@ -7,7 +7,7 @@ import { isTouchFirst } from '../../services/device/pointer';
 const COMPOSING_KEY_CODE = 229;
 
 /** Grows with its text. On a desktop Enter sends, and Shift+Enter starts a new line. */
-const ComposerInput = ({ ref, onSend, ...input }) => {
+const ComposerInput = ({ ref, onSend, onEscape, ...input }) => {
     useLayoutEffect(() => {
         const field = ref.current;
         const holder = field.parentElement.style;
@@ -18,15 +18,16 @@ const ComposerInput = ({ ref, onSend, ...input }) => {
         holder.minHeight = '';
     }, [input.value, ref]);
 
-    const sendOnEnter = (event) => {
+    const followKey = (event) => {
         const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
-        if (key !== 'Enter' || shiftKey || isTouchFirst()) return;
         if (isComposing || keyCode === COMPOSING_KEY_CODE) return;
+        if (key === 'Escape') onEscape();
+        if (key !== 'Enter' || shiftKey || isTouchFirst()) return;
         event.preventDefault();
         onSend();
     };
 
-    return <TextInput ref={ref} multiline rows={1} onKeyPress={sendOnEnter} {...input} />;
+    return <TextInput ref={ref} multiline rows={1} onKeyPress={followKey} {...input} />;
 };
 
 export default ComposerInput;

@@ -1,28 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { KIND_ICONS } from '../../constants/messageKinds';
 import { colors } from '../../constants/theme';
 import { styles } from '../../styles/components/chat/MessageQuoteStyles';
-import { displayFileName } from '../../utils/fileNames';
+import { summariseQuote } from '../../utils/quoteSummary';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import WrittenText from '../ui/WrittenText';
 
 import SenderName from './SenderName';
 
-const summarise = (t, { deletedAt, isBlocked, type, text }) => {
-    if (deletedAt) return { icon: 'cancel', words: t('chat.removed') };
-    if (isBlocked) return { icon: 'eye-off-outline', words: t('chat.blocked') };
-    if (type === 'text') return { words: text };
-    const words = text && type === 'file' ? displayFileName(text) : text;
-    return { icon: KIND_ICONS[type], words: words ?? t(`chat.kinds.${type}`) };
-};
-
 /** A message in brief. `quote` has the shape of a `replyTo`; `title` replaces the sender's name. */
 const MessageQuote = ({ quote, title, isOnNavy, style }) => {
     const { t } = useTranslation();
-    const { icon, words } = summarise(t, quote);
+    const { icon, words } = summariseQuote(t, quote);
     return (
         <View style={[styles.quote, isOnNavy && styles.onNavy, style]}>
             {title ? (

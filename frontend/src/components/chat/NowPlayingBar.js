@@ -8,6 +8,7 @@ import { keepScreenAwake } from '../../services/device/screenWake';
 import { stopVoice } from '../../services/voicePlayback';
 import { styles } from '../../styles/components/chat/NowPlayingBarStyles';
 import { formatClock, formatDuration } from '../../utils/mediaFormats';
+import { getSenderName } from '../../utils/roomLayout';
 import AppText from '../ui/AppText';
 import GlyphButton from '../ui/GlyphButton';
 import WrittenText from '../ui/WrittenText';
@@ -32,7 +33,7 @@ const NowPlayingBar = ({ note, row }) => {
             />
             <View style={styles.sender}>
                 <WrittenText
-                    text={row.sender?.displayName ?? t('common.formerMember')}
+                    text={getSenderName(t, row)}
                     variant="label"
                     numberOfLines={1}
                     style={styles.name}

@@ -75,12 +75,14 @@ const ReportCard = ({ report, onResolve }) => {
                     look="outlined"
                     label={t('safety.dismiss.label')}
                     onPress={() => setAction('dismiss')}
+                    style={styles.button}
                 />
                 {!messageRemoved && (
                     <PillButton
                         look="danger"
                         label={t('safety.remove.label')}
                         onPress={() => setAction('remove')}
+                        style={styles.button}
                     />
                 )}
             </View>

@@ -101,6 +101,7 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
                         onFocus={() => setFocus(true)}
                         onBlur={() => setFocus(false)}
                         onSend={send}
+                        onEscape={draft.cancelReply}
                         style={[styles.input, flow.style]}
                     />
                     {!hasText && (

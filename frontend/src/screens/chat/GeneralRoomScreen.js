@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AttachmentTray from '../../components/chat/AttachmentTray';
+import FailedMessagesBar from '../../components/chat/FailedMessagesBar';
 import MessageMediaHost from '../../components/chat/MessageMediaHost';
 import MessageSheets from '../../components/chat/MessageSheets';
 import RoomComposer from '../../components/chat/RoomComposer';
@@ -17,6 +18,7 @@ import { SCREENS } from '../../constants/screens';
 import { useReadMark } from '../../hooks/useReadMark';
 import { useRoomDraft } from '../../hooks/useRoomDraft';
 import { useRoomView } from '../../hooks/useRoomView';
+import { useSpokenArrivals } from '../../hooks/useSpokenArrivals';
 import { selectHasNetwork } from '../../store/connectionSlice';
 import { styles } from '../../styles/screens/chat/GeneralRoomScreenStyles';
 
@@ -46,6 +48,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     const sheets = useRef(null);
 
     const readMark = useReadMark(view);
+    useSpokenArrivals(readMark.isLooking);
 
     const handlers = useMemo(
         () => ({
@@ -104,6 +107,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     )}
                 </MessageMediaHost>
 
+                <FailedMessagesBar />
                 <RoomComposer
                     draft={draft}
                     onSent={commands.showSent}

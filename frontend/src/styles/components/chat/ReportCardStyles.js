@@ -12,10 +12,6 @@ export const styles = StyleSheet.create({
     },
     sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     name: { flex: 1 },
-    buttons: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'flex-end',
-        gap: spacing.sm,
-    },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    button: { flexGrow: 1 },
 });

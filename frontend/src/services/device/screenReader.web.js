@@ -1,0 +1,2 @@
+// A live region would keep a message's words in the page after the message is removed.
+export const announce = (text) => document.ariaNotify?.(text);
