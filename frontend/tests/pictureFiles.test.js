@@ -165,6 +165,7 @@ describe('saving', () => {
         serve();
         await saveMedia({ url, fileName: 'example.jpg' });
         putFile('ImagePicker/picked.jpg');
+        putFile('DocumentPicker/picked.pdf');
         await eraseCachedMedia();
         expect(disk.size).toBe(0);
         expect(Image.clearDiskCache).toHaveBeenCalled();

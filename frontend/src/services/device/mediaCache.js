@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-// Where Expo's modules leave the pictures that a member picked.
-const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+// Where Expo's modules leave copies of what a member picked.
+const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'VideoThumbnails'];
 
 const getDownloads = () => new Directory(Paths.cache, 'downloads');
 
