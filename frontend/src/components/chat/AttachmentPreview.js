@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import { optional, paragraphs } from '../../../../common/rules';
 import { colors } from '../../constants/theme';
+import { takeBackButton } from '../../services/device/backButton';
 import { askBeforeClosing } from '../../services/device/closingGuard';
-import { watchViewerKeys } from '../../services/device/viewerKeys';
 import { styles } from '../../styles/components/chat/AttachmentPreviewStyles';
 import { describeProblem } from '../../utils/failures';
 import AppText from '../ui/AppText';
@@ -51,7 +51,7 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
 
     useEffect(askBeforeClosing, []);
     useEffect(() => {
-        if (!question) return watchViewerKeys({ onClose: close, onArrow: () => {} });
+        if (!question) return takeBackButton(close);
     });
 
     const position = { position: drafts.indexOf(shown) + 1, total: drafts.length };
