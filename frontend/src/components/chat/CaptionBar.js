@@ -42,7 +42,6 @@ const CaptionBar = ({ draft, count, onChange, onSend }) => {
                 <ComposerInput
                     {...flow}
                     ref={input}
-
                     onSend={onSend}
                     aria-label={t('attachments.preview.caption')}
                     placeholder={t('attachments.preview.addCaption')}

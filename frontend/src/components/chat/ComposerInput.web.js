@@ -21,7 +21,7 @@ const ComposerInput = ({ ref, onSend, onEscape, ...input }) => {
     const followKey = (event) => {
         const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
         if (isComposing || keyCode === COMPOSING_KEY_CODE) return;
-        if (key === 'Escape') onEscape();
+        if (key === 'Escape') onEscape?.();
         if (key !== 'Enter' || shiftKey || isTouchFirst()) return;
         event.preventDefault();
         onSend();
