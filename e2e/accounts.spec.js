@@ -103,11 +103,19 @@ testWithMail('a forgotten password is replaced by mail', async ({ forum, inbox, 
     await expect(page.getByText(/was already used/)).toBeVisible();
 });
 
-testWithMail('a member changes their email, then leaves', async ({ forum, inbox, openApp }) => {
+testWithMail('a member edits, then leaves', async ({ forum, inbox, openApp }) => {
     const member = await forum.addMember();
     const page = await openApp({ as: member, path: '/app/profile' });
-    await expect(field(page, 'Bio')).toBeVisible();
+    await field(page, 'Bio').fill('Written while the server was away');
     await expectAccessible(page);
+    await page.route('**/account', (route) => route.abort());
+    await button(page, 'Save').click();
+    await expect(page.getByText('Saved on this device.')).toBeVisible();
+    await page.reload();
+    await expect(field(page, 'Bio')).toHaveValue('Written while the server was away');
+    await page.unrouteAll();
+    await expect.poll(async () => (await member.get('/account')).body.bio).toMatch(/^Written/);
+
     await page.getByRole('button', { name: 'Change email' }).click();
     await field(page, 'New email').fill('new@example.org');
     await field(page, 'Password').fill('not my password');

@@ -3,6 +3,7 @@
 //   stored   `{ name, isCache? }` and the options of `keepStored`; given back by `accountOpened`
 //   tasks    `(store) => stop`: run while the account is open
 //   erase    `({ accountId, keepsUnsent }) => promise`: removes what it keeps elsewhere on the device
+import { selectUnsentProfile } from './accountSlice';
 import { keepAccountFresh } from './accountThunks';
 import { keepConnected } from './connectionTask';
 import { draftsReplaced, draftsSlice } from './draftsSlice';
@@ -17,6 +18,7 @@ const baseFeature = {
     slices: [draftsSlice],
     stored: [
         { name: 'drafts', select: draftsSlice.selectSlice, changedInOtherTab: draftsReplaced },
+        { name: 'unsentProfile', select: selectUnsentProfile },
     ],
     tasks: [keepConnected, keepAccountFresh],
 };

@@ -8,7 +8,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { uploadAttachment } from '../../services/api/mediaService';
 import { forgetCachedMedia } from '../../services/device/mediaCache';
 import { selectAccount } from '../../store/accountSlice';
-import { saveProfile } from '../../store/accountThunks';
+import { sendProfile } from '../../store/accountThunks';
 import { AVATAR_SIZE, styles } from '../../styles/components/common/AvatarEditorStyles';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
@@ -31,7 +31,7 @@ const AvatarEditor = () => {
         setSaving(true);
         try {
             const avatarUrl = attachment && (await uploadAttachment(attachment)).url;
-            await dispatch(saveProfile({ avatarUrl }));
+            await dispatch(sendProfile({ avatarUrl }));
             if (oldUrl) forgetCachedMedia([oldUrl]);
             notify(t('more.photoChanged'));
         } catch (failure) {

@@ -12,6 +12,7 @@ export default {
     forumSettings: 'القواعد والتسجيل',
     forEditors: 'للمحرّرين',
     roles: { member: 'عضو', editor: 'محرّر' },
+    profileWaits: 'حُفظت التغييرات على جهازك، وستصل إلى المنتدى عند عودة الاتصال.',
     bio: 'نبذة',
     changePhoto: 'تغيير الصورة',
     removePhoto: 'إزالة الصورة',

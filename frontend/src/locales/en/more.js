@@ -12,6 +12,7 @@ export default {
     forumSettings: 'Rules and registration',
     forEditors: 'For editors',
     roles: { member: 'Member', editor: 'Editor' },
+    profileWaits: 'Saved on this device. The forum gets it when you reconnect.',
     bio: 'Bio',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',

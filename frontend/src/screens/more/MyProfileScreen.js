@@ -34,8 +34,8 @@ const MyProfileScreen = ({ navigation }) => {
         },
         draftName: 'profile',
         onSubmit: async (changes) => {
-            await dispatch(saveProfile(changes));
-            notify(t('common.saved'));
+            const isSent = await dispatch(saveProfile(changes));
+            notify(t(isSent ? 'common.saved' : 'more.profileWaits'));
         },
     });
 
