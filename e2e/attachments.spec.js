@@ -1,11 +1,12 @@
 import fs from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
+import { joinRoom } from '../backend/tests/support/devices.js';
 import { drawPicture } from '../backend/tests/support/uploads.js';
 import { MB, PICTURE_EDGE_PX } from '../common/limits.js';
 
 import { attach, readLatest } from './support/attachments.js';
-import { row, rows } from './support/conversation.js';
+import { row, rows, sendNotes } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, text } from './support/steps.js';
 
@@ -85,10 +86,19 @@ test('videos show a poster, play on demand, and offer a download if they cannot'
 
     const boxBefore = await clip.boundingBox();
     await button(clip, 'Play video, 0:04').click();
-    const player = clip.locator('video[controls]');
+    const player = other.locator('video[controls]');
     await expect.poll(() => player.evaluate((video) => video.currentTime)).toBeGreaterThan(0);
     expect(await player.evaluate((video) => video.seekable.end(0))).toBeCloseTo(4, 0);
     expect(await clip.boundingBox()).toEqual(boxBefore);
+
+    await test.step('full screen outlasts a busy room', async () => {
+        await player.evaluate((video) => video.requestFullscreen());
+        const talker = await joinRoom(forum);
+        await sendNotes(talker, 1, 40);
+        await expect(other.getByRole('button', { name: /(3\d|40) new messages/ })).toBeAttached();
+        expect(await other.evaluate(() => document.fullscreenElement?.tagName)).toBe('VIDEO');
+        await other.evaluate(() => document.exitFullscreen());
+    });
 
     await button(other, 'Play video, 0:02').click();
     await expect(player).toBeHidden();

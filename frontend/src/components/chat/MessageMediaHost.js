@@ -12,6 +12,9 @@ import NowPlayingBar from './NowPlayingBar';
 
 export const OpenPhotoContext = createContext(null);
 
+/** `[isFullScreen, setFullScreen]`. A video plays in its row, so the list must hold still for it. */
+export const FullScreenContext = createContext([false, () => {}]);
+
 const isShown = (row) => !row.deletedAt && !row.isBlocked;
 
 // It keeps to the photos that were there on opening, so that loading older ones moves nothing.
@@ -30,6 +33,7 @@ const PhotoViewer = ({ rows, firstKey, onClose }) => {
 const MessageMediaHost = ({ rows, children }) => {
     const isFocused = useIsFocused();
     const [photoKey, setPhotoKey] = useState(null);
+    const fullScreen = useState(false);
     const note = useLoadedNote();
 
     useEffect(() => (isFocused ? silenceSound : undefined), [isFocused]);
@@ -37,7 +41,7 @@ const MessageMediaHost = ({ rows, children }) => {
     return (
         <OpenPhotoContext value={setPhotoKey}>
             <View style={styles.host}>
-                {children}
+                <FullScreenContext value={fullScreen}>{children}</FullScreenContext>
                 {isFocused && note && !note.isDraft && (
                     <NowPlayingBar
                         note={note}

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useContext, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -7,6 +7,7 @@ import { styles } from '../../styles/components/chat/RoomListStyles';
 import { findRowIndex, findSeqAt, foldBlocked, opensDay, opensRun } from '../../utils/roomLayout';
 
 import LatestButton from './LatestButton';
+import { FullScreenContext } from './MessageMediaHost';
 import MessageRow from './MessageRow';
 import MessageScroller from './MessageScroller';
 import PageProgress from './PageProgress';
@@ -17,6 +18,7 @@ const LOAD_WITHIN_ROWS = 20;
 const RoomList = ({ view, readMark, handlers }) => {
     const { t } = useTranslation();
     const bubbleWidth = getBubbleWidth(useWindowDimensions().width);
+    const [isFullScreen] = useContext(FullScreenContext);
     const [isAtTop, setAtTop] = useState(false);
     const [isAtBottom, setAtBottom] = useState(true);
     const { hasOlder, hasNewer, loadOlder, loadNewer } = view;
@@ -85,7 +87,7 @@ const RoomList = ({ view, readMark, handlers }) => {
                 renderRow={renderRow}
                 target={target}
                 targetIndex={targetIndex}
-                follows={readMark.isLooking && !hasNewer && !hadNewer}
+                follows={readMark.isLooking && !isFullScreen && !hasNewer && !hadNewer}
                 onViewChange={follow}
             />
             {(wantsOlder || (hasNewer && isAtBottom)) && (

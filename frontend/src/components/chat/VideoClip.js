@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -19,6 +19,7 @@ import Glyph from '../ui/Glyph';
 import PillButton from '../ui/PillButton';
 import Tappable from '../ui/Tappable';
 
+import { FullScreenContext } from './MessageMediaHost';
 import VideoSurface from './VideoSurface';
 
 // Players don't tell a lost connection from a format that they lack, but the socket does.
@@ -47,6 +48,10 @@ const Playing = ({ url }) => {
     const { source, attempt, hasFailed, onError, onLoad, retry } = useMediaSource(url);
     const reachedSec = useRef(0);
     const [startSec, setStartSec] = useState(0);
+    const [, setFullScreen] = useContext(FullScreenContext);
+
+    // A player that is replaced or removed leaves full screen without saying so.
+    useEffect(() => () => setFullScreen(false), [attempt, hasFailed, setFullScreen]);
 
     if (hasFailed) return <Unplayable url={url} onRetry={retry} />;
     return (
@@ -56,6 +61,7 @@ const Playing = ({ url }) => {
                 source={source}
                 startSec={startSec}
                 label={t('attachments.video.name')}
+                onFullScreenChange={setFullScreen}
                 onProgress={(seconds) => {
                     if (seconds > 0) reachedSec.current = seconds;
                     // Only headway earns another try, or a damaged video would load for ever.

@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet } from 'react-native';
 
 /** Plays at once with the system's controls, which seek and go full screen. */
-const VideoSurface = ({ source, startSec, label, onProgress, onError }) => {
+const VideoSurface = ({ source, startSec, label, onFullScreenChange, onProgress, onError }) => {
     const player = useVideoPlayer(source, (created) => {
         created.timeUpdateEventInterval = 1;
         created.play();
@@ -19,6 +19,8 @@ const VideoSurface = ({ source, startSec, label, onProgress, onError }) => {
             player={player}
             surfaceType="textureView"
             fullscreenOptions={{ enable: true }}
+            onFullscreenEnter={() => onFullScreenChange(true)}
+            onFullscreenExit={() => onFullScreenChange(false)}
             style={StyleSheet.absoluteFill}
         />
     );

@@ -3,11 +3,17 @@ import { useEffect, useRef } from 'react';
 import { WEB_VIDEO_STYLE } from '../../styles/components/chat/VideoClipStyles';
 
 // expo-video's web side leaves each refused play as an uncaught error.
-const VideoSurface = ({ source, startSec, label, onProgress, onError }) => {
+const VideoSurface = ({ source, startSec, label, onFullScreenChange, onProgress, onError }) => {
     const video = useRef(null);
 
     // It replaces the button that had the focus.
     useEffect(() => video.current.focus({ preventScroll: true }), []);
+
+    useEffect(() => {
+        const element = video.current;
+        element.onfullscreenchange = () =>
+            onFullScreenChange(document.fullscreenElement === element);
+    }, [onFullScreenChange]);
 
     const begin = ({ target }) => {
         // Given a picture that it can't decode, a browser plays the sound alone.
