@@ -1,13 +1,13 @@
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SCREENS } from '../constants/screens';
 
 import { Stack, STACK_PROPS } from './featureStack';
+import { lazyScreen } from './lazyScreen';
 
-const GeneralRoomScreen = lazy(() => import('../screens/chat/GeneralRoomScreen'));
-const PollComposerScreen = lazy(() => import('../screens/chat/PollComposerScreen'));
-const SavedMessagesScreen = lazy(() => import('../screens/chat/SavedMessagesScreen'));
+const GeneralRoomScreen = lazyScreen(() => import('../screens/chat/GeneralRoomScreen'));
+const PollComposerScreen = lazyScreen(() => import('../screens/chat/PollComposerScreen'));
+const SavedMessagesScreen = lazyScreen(() => import('../screens/chat/SavedMessagesScreen'));
 
 export const CHAT_LINKS = {
     initialRouteName: SCREENS.generalRoom,

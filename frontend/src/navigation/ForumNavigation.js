@@ -4,7 +4,6 @@ import {
     useNavigationContainerRef,
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -16,10 +15,11 @@ import { selectAccountId } from '../store/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
 import HomeTabsNavigator, { HOME_LINKS } from './HomeTabsNavigator';
+import { lazyScreen } from './lazyScreen';
 import VisitorNavigator, { VISITOR_LINKS } from './VisitorNavigator';
 
-const NewPasswordScreen = lazy(() => import('../screens/auth/NewPasswordScreen'));
-const ConfirmEmailScreen = lazy(() => import('../screens/auth/ConfirmEmailScreen'));
+const NewPasswordScreen = lazyScreen(() => import('../screens/auth/NewPasswordScreen'));
+const ConfirmEmailScreen = lazyScreen(() => import('../screens/auth/ConfirmEmailScreen'));
 
 const THEME = {
     ...DefaultTheme,

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -6,10 +5,13 @@ import { SCREENS } from '../constants/screens';
 import { selectIsEditor } from '../store/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
+import { lazyScreen } from './lazyScreen';
 
-const GatheringsScreen = lazy(() => import('../screens/gatherings/GatheringsScreen'));
-const CoverageScreen = lazy(() => import('../screens/gatherings/CoverageScreen'));
-const GatheringEditorScreen = lazy(() => import('../screens/gatherings/GatheringEditorScreen'));
+const GatheringsScreen = lazyScreen(() => import('../screens/gatherings/GatheringsScreen'));
+const CoverageScreen = lazyScreen(() => import('../screens/gatherings/CoverageScreen'));
+const GatheringEditorScreen = lazyScreen(
+    () => import('../screens/gatherings/GatheringEditorScreen')
+);
 
 export const GATHERING_LINKS = {
     initialRouteName: SCREENS.gatherings,

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -6,8 +5,9 @@ import { SCREENS } from '../constants/screens';
 import { selectIsEditor } from '../store/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
+import { lazyScreen } from './lazyScreen';
 
-const MoreMenuScreen = lazy(() => import('../screens/more/MoreMenuScreen'));
+const MoreMenuScreen = lazyScreen(() => import('../screens/more/MoreMenuScreen'));
 
 // Each has its title at `more.<id>`.
 const PAGES = [
@@ -61,7 +61,7 @@ const PAGES = [
         forEditors: true,
         load: () => import('../screens/more/ForumSettingsScreen'),
     },
-].map(({ load, ...page }) => ({ ...page, component: lazy(load) }));
+].map(({ load, ...page }) => ({ ...page, component: lazyScreen(load) }));
 
 export const MORE_LINKS = {
     initialRouteName: SCREENS.moreMenu,

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -6,10 +5,11 @@ import { SCREENS } from '../constants/screens';
 import { selectIsEditor } from '../store/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
+import { lazyScreen } from './lazyScreen';
 
-const NewsListScreen = lazy(() => import('../screens/news/NewsListScreen'));
-const NewsItemScreen = lazy(() => import('../screens/news/NewsItemScreen'));
-const NewsEditorScreen = lazy(() => import('../screens/news/NewsEditorScreen'));
+const NewsListScreen = lazyScreen(() => import('../screens/news/NewsListScreen'));
+const NewsItemScreen = lazyScreen(() => import('../screens/news/NewsItemScreen'));
+const NewsEditorScreen = lazyScreen(() => import('../screens/news/NewsEditorScreen'));
 
 export const NEWS_LINKS = {
     initialRouteName: SCREENS.newsList,

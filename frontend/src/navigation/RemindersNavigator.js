@@ -1,12 +1,12 @@
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SCREENS } from '../constants/screens';
 
 import { Stack, STACK_PROPS } from './featureStack';
+import { lazyScreen } from './lazyScreen';
 
-const ReminderListScreen = lazy(() => import('../screens/reminders/ReminderListScreen'));
-const ReminderFormScreen = lazy(() => import('../screens/reminders/ReminderFormScreen'));
+const ReminderListScreen = lazyScreen(() => import('../screens/reminders/ReminderListScreen'));
+const ReminderFormScreen = lazyScreen(() => import('../screens/reminders/ReminderFormScreen'));
 
 export const REMINDER_LINKS = {
     initialRouteName: SCREENS.reminderList,

@@ -1,4 +1,4 @@
-import { lazy, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -7,10 +7,11 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import { loadForum } from '../store/forumSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
+import { lazyScreen } from './lazyScreen';
 
-const CreateAccountScreen = lazy(() => import('../screens/auth/CreateAccountScreen'));
-const ForgotPasswordScreen = lazy(() => import('../screens/auth/ForgotPasswordScreen'));
-const CommunityRulesScreen = lazy(() => import('../screens/more/CommunityRulesScreen'));
+const CreateAccountScreen = lazyScreen(() => import('../screens/auth/CreateAccountScreen'));
+const ForgotPasswordScreen = lazyScreen(() => import('../screens/auth/ForgotPasswordScreen'));
+const CommunityRulesScreen = lazyScreen(() => import('../screens/more/CommunityRulesScreen'));
 
 export const VISITOR_LINKS = {
     initialRouteName: SCREENS.signIn,
