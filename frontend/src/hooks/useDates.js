@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import i18n from '../locales/i18n';
 import { createDateFormats } from '../utils/dateFormats';
 
+import { useLanguage } from './useLanguage';
+
 export const useDates = () => {
-    const { t, i18n } = useTranslation();
-    return useMemo(() => createDateFormats(t, i18n.language), [t, i18n.language]);
+    const language = useLanguage();
+    return useMemo(() => createDateFormats(i18n.t, language), [language]);
 };

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { colors } from '../../constants/theme';
+import { countBars } from '../../styles/components/chat/WaveformBarsStyles';
 import { toLoudness } from '../../utils/waveform';
 
-import WaveformBars, { countBars } from './WaveformBars';
+import WaveformBars from './WaveformBars';
 
 /** The last moments of a recording, the newest at the right. */
 const LiveLevel = ({ amplitudes, style }) => {

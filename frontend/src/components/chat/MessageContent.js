@@ -12,22 +12,21 @@ import MessageMedia from './MessageMedia';
 import MessageQuote from './MessageQuote';
 import PollBallot from './PollBallot';
 
+const Removed = () => (
+    <View style={styles.removedLine}>
+        <Glyph name="cancel" size={16} />
+        <AppText variant="small" tone="muted" style={styles.removedText}>
+            {useTranslation().t('chat.removed')}
+        </AppText>
+    </View>
+);
+
 /** What a message says or holds, at most `width` wide: in a bubble, or on a saved message's card. */
 const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }) => {
-    const { t } = useTranslation();
     const { type, text, replyTo } = row;
     const openActions = () => handlers.openActions(row);
 
-    if (row.deletedAt) {
-        return (
-            <View style={styles.removedLine}>
-                <Glyph name="cancel" size={16} />
-                <AppText variant="small" tone="muted" style={styles.removedText}>
-                    {t('chat.removed')}
-                </AppText>
-            </View>
-        );
-    }
+    if (row.deletedAt) return <Removed />;
     return (
         <>
             {replyTo && (

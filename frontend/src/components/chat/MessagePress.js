@@ -1,9 +1,9 @@
 import { Pressable } from 'react-native';
 
 /** Catches a long press. `children(isActive)`: a phone has no pointer to make a message active. */
-const MessagePress = ({ onLongPress, children }) => (
+const MessagePress = ({ onLongPress, style, children }) => (
     // Not one accessible element, or the links and buttons inside could not be reached.
-    <Pressable accessible={false} delayLongPress={350} onLongPress={onLongPress}>
+    <Pressable accessible={false} delayLongPress={350} onLongPress={onLongPress} style={style}>
         {children(false)}
     </Pressable>
 );

@@ -10,7 +10,7 @@ const LONG_PRESS_MS = 450;
 const keepMouseDrag = (event) => event.pointerType === 'mouse' && event.stopPropagation();
 
 /** Catches a long press and a right click. Active while the mouse or the focus is on it. */
-const MessagePress = ({ onLongPress, children }) => {
+const MessagePress = ({ onLongPress, style, children }) => {
     const [isHovered, setHovered] = useState(false);
     const [hasFocus, setFocus] = useState(false);
 
@@ -49,7 +49,7 @@ const MessagePress = ({ onLongPress, children }) => {
                 tabIndex={-1}
                 delayLongPress={LONG_PRESS_MS}
                 onLongPress={onLongPress}
-                style={styles.pressable}
+                style={[styles.pressable, style]}
             >
                 {children(isHovered || hasFocus)}
             </Pressable>

@@ -39,15 +39,20 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
     const { isOwn } = row;
     const { opensRun, isResult } = bubble;
     const openActions = () => handlers.openActions(row);
+    const hasAvatar = opensRun && !isOwn;
 
-    const renderLine = (isActive) => (
-        <View style={[styles.line, isOwn && styles.ownLine]}>
-            {!isOwn && (
-                <View style={styles.avatar}>
-                    {opensRun && <PersonAvatar person={row.sender} size={AVATAR_SIZE} />}
-                </View>
+    // Made once, so that a mouse passing over the row does not render them again.
+    const message = (
+        <>
+            {hasAvatar && (
+                <PersonAvatar person={row.sender} size={AVATAR_SIZE} style={styles.avatar} />
             )}
             <MessageBubble row={row} handlers={handlers} {...bubble} />
+        </>
+    );
+    const renderLine = (isActive) => (
+        <>
+            {message}
             <View style={[styles.beside, isOwn && styles.ownLine]}>
                 {isResult && row.seq ? (
                     <GlyphButton
@@ -67,11 +72,11 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                     {isActive && <Glyph name="dots-horizontal" />}
                 </Tappable>
             </View>
-        </View>
+        </>
     );
 
     return (
-        <View>
+        <>
             {hasDayPill && <DayPill when={row.createdAt} />}
             {hasUnreadDivider && <UnreadDivider />}
             {row.isBlocked ? (
@@ -80,7 +85,15 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                 <SwipeToReply row={row} onReply={handlers.reply}>
                     <View style={[styles.row, opensRun && styles.runOpener]}>
                         {jump && <JumpGlow jump={jump} />}
-                        <MessagePress onLongPress={openActions}>{renderLine}</MessagePress>
+                        <MessagePress
+                            onLongPress={openActions}
+                            style={[
+                                styles.line,
+                                isOwn ? styles.ownLine : !hasAvatar && styles.indented,
+                            ]}
+                        >
+                            {renderLine}
+                        </MessagePress>
                         {row.reactions.length > 0 && (
                             <ReactionTally
                                 row={row}
@@ -91,7 +104,7 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                     </View>
                 </SwipeToReply>
             )}
-        </View>
+        </>
     );
 };
 

@@ -1,7 +1,7 @@
-import { useVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 
 import { spacing } from '../../constants/theme';
+import { useSmoothList } from '../../hooks/useSmoothList';
 import { browserStyles } from '../../styles/components/chat/MessageScrollerStyles';
 
 const END_SLACK = 48;
@@ -20,6 +20,14 @@ const turnPage = (event) => {
 const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
 const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);
 
+// The list places its items, so a scroll renders only those that it brings in.
+const Item = memo(({ ref, row, index, renderRow }) => (
+    <div ref={ref} role="listitem" data-index={index} style={browserStyles.row}>
+        {renderRow({ item: row, index })}
+    </div>
+));
+Item.displayName = 'Item';
+
 // FlashList shifts when a browser prepends a page, and an inverted list reverses the keys, text
 // selection and a screen reader's order. This one keeps the rows in the page in reading order.
 const MessageScroller = ({
@@ -34,7 +42,7 @@ const MessageScroller = ({
     const scroller = useRef(null);
     const reached = useRef(null);
 
-    const list = useVirtualizer({
+    const { list, isAtEnd } = useSmoothList({
         count: rows.length,
         getScrollElement: () => scroller.current,
         getItemKey: useCallback((index) => rows[index].key, [rows]),
@@ -43,7 +51,6 @@ const MessageScroller = ({
         anchorTo: 'end',
         followOnAppend: follows,
         scrollEndThreshold: END_SLACK,
-        overscan: 6,
         paddingEnd: spacing.sm,
     });
 
@@ -70,32 +77,31 @@ const MessageScroller = ({
 
     const items = list.getVirtualItems();
     const { startIndex: first, endIndex: last } = list.range ?? {};
-    const isAtEnd = list.getTotalSize() - list.scrollOffset - list.scrollRect?.height < END_SLACK;
     useEffect(() => {
         if (last !== undefined) onViewChange({ first, last, isAtEnd });
     }, [first, isAtEnd, last, onViewChange]);
 
     return (
-        <div
-            ref={scroller}
-            role="region"
-            aria-label={label}
-            tabIndex={0}
-            onKeyDown={turnPage}
-            style={browserStyles.scroller}
-        >
-            <div role="list" style={{ ...browserStyles.content, height: list.getTotalSize() }}>
-                {items.map(({ key, index, start }) => (
-                    <div
-                        key={key}
-                        ref={list.measureElement}
-                        role="listitem"
-                        data-index={index}
-                        style={{ ...browserStyles.row, top: start }}
-                    >
-                        {renderRow({ item: rows[index], index })}
-                    </div>
-                ))}
+        <div style={browserStyles.frame}>
+            <div
+                ref={scroller}
+                role="region"
+                aria-label={label}
+                tabIndex={0}
+                onKeyDown={turnPage}
+                style={browserStyles.scroller}
+            >
+                <div ref={list.containerRef} role="list" style={browserStyles.content}>
+                    {items.map(({ key, index }) => (
+                        <Item
+                            key={key}
+                            ref={list.measureElement}
+                            row={rows[index]}
+                            index={index}
+                            renderRow={renderRow}
+                        />
+                    ))}
+                </div>
             </div>
         </div>
     );

@@ -9,22 +9,21 @@ import Glyph from '../ui/Glyph';
 
 const STATUS_ICONS = { pending: 'clock-outline', sent: 'check', failed: 'alert-circle' };
 
-const Mark = ({ icon, label, color }) => (
-    <View accessible role="img" aria-label={label}>
+const Mark = ({ icon, labelKey, color }) => (
+    <View accessible role="img" aria-label={useTranslation().t(labelKey)}>
         <Glyph name={icon} size={15} color={color} />
     </View>
 );
 
 /** A bubble's last line: whether it is saved, its time and, on one's own, its status. */
 const MessageStamp = ({ row, isOnNavy, hasDay, style }) => {
-    const { t } = useTranslation();
     const dates = useDates();
     const color = isOnNavy ? colors.onPrimaryMuted : colors.textMuted;
     const status = row.localStatus;
 
     return (
         <View style={[styles.stamp, style]}>
-            {row.saved && <Mark icon="bookmark" label={t('chat.savedMark')} color={color} />}
+            {row.saved && <Mark icon="bookmark" labelKey="chat.savedMark" color={color} />}
             <AppText
                 variant="caption"
                 tone={isOnNavy ? 'inverseMuted' : 'muted'}
@@ -35,7 +34,7 @@ const MessageStamp = ({ row, isOnNavy, hasDay, style }) => {
             {isOnNavy && (
                 <Mark
                     icon={STATUS_ICONS[status]}
-                    label={t(`chat.status.${status}`)}
+                    labelKey={`chat.status.${status}`}
                     color={color}
                 />
             )}

@@ -26,6 +26,8 @@ import VoiceRecorder from './VoiceRecorder';
 const { max } = TEXT_LIMITS.message;
 const TALLY_FROM = max - 200;
 
+const keepFocusInField = (event) => event.preventDefault();
+
 const ReplyBar = ({ row, onCancel }) => {
     const { t } = useTranslation();
     return (
@@ -119,6 +121,7 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
                         color={colors.onPrimary}
                         label={t('chat.send')}
                         disabled={isTooLong}
+                        onMouseDown={keepFocusInField}
                         onPress={send}
                         style={styles.send}
                     />

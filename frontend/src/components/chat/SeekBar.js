@@ -5,10 +5,11 @@ import { Pressable, View } from 'react-native';
 import { WAVEFORM } from '../../../../common/limits';
 import { getSliderProps } from '../../services/device/sliderProps';
 import { styles } from '../../styles/components/chat/SeekBarStyles';
+import { countBars } from '../../styles/components/chat/WaveformBarsStyles';
 import { formatClock, formatDuration } from '../../utils/mediaFormats';
 import { fitBars } from '../../utils/waveform';
 
-import WaveformBars, { countBars } from './WaveformBars';
+import WaveformBars from './WaveformBars';
 
 const DRAG_START_DISTANCE = 6;
 const STEPS_ACROSS = 10;

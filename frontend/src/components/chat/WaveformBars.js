@@ -2,9 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
-import { BAR, styles } from '../../styles/components/chat/WaveformBarsStyles';
-
-export const countBars = (width) => Math.max(Math.floor(width / (BAR.width + BAR.gap)), 1);
+import { getBarHeight, styles } from '../../styles/components/chat/WaveformBarsStyles';
 
 /** `heights` run from 0 to 1. Like every timeline, it runs left to right in both languages. */
 const WaveformBars = ({ heights, playedCount = heights.length, color, restColor }) => (
@@ -15,7 +13,7 @@ const WaveformBars = ({ heights, playedCount = heights.length, color, restColor 
                 style={[
                     styles.bar,
                     {
-                        height: Math.max(BAR.width, height * BAR.tallest),
+                        height: getBarHeight(height),
                         backgroundColor: index < playedCount ? color : restColor,
                     },
                 ]}

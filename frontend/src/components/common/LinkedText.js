@@ -19,27 +19,28 @@ const markMatches = (pieces) =>
         )
     );
 
-/** WrittenText with tappable links, and the matches of a `highlight` query marked. */
-const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, ...rest }) => {
+const Link = ({ href, onLongPress, ...rest }) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
+    const onFailure = () => notify(t('pictures.linkFailed'));
+    return <Text {...getLinkProps(href, { onFailure, onLongPress })} {...rest} />;
+};
+
+/** WrittenText with tappable links, and the matches of a `highlight` query marked. */
+const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, ...rest }) => {
     const parts = useMemo(
         () => splitIntoParts(text, { query: highlight, hasLinks }),
         [text, highlight, hasLinks]
     );
-    const handlers = {
-        onFailure: () => notify(t('pictures.linkFailed')),
-        onLongPress: onLinkLongPress,
-    };
     const linkStyle = [styles.link, rest.tone === 'inverse' && styles.linkOnNavy];
 
     return (
         <WrittenText text={text} {...rest}>
             {parts.map(({ href, pieces }, index) =>
                 href ? (
-                    <Text key={index} {...getLinkProps(href, handlers)} style={linkStyle}>
+                    <Link key={index} href={href} onLongPress={onLinkLongPress} style={linkStyle}>
                         {markMatches(pieces)}
-                    </Text>
+                    </Link>
                 ) : (
                     <Fragment key={index}>{markMatches(pieces)}</Fragment>
                 )

@@ -1,16 +1,23 @@
 import { useRef, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { flushSync } from 'react-dom';
+import { StyleSheet, View } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
-import { styles, SWIPE_DISTANCE } from '../../styles/components/ui/SwipeTrackStyles';
+import {
+    browserStyles,
+    getSlide,
+    SWIPE_DISTANCE,
+} from '../../styles/components/ui/SwipeTrackStyles';
 
 const SLOP = 10;
+const SETTLING = { duration: 150, easing: 'ease-in-out' };
 
 // Swipeable cannot mirror in a browser, and would add its animation engine to the download.
 const SwipeTrack = ({ backdrop, onSwiped, children }) => {
     const towardsStart = useDirection() === 'rtl' ? 1 : -1;
-    const [shift] = useState(() => new Animated.Value(0));
-    const [isSliding, setSliding] = useState(false);
+    // Null at rest: a transform on every row of a list costs the browser time in each frame.
+    const [shift, setShift] = useState(null);
+    const isSliding = shift !== null;
     const startX = useRef(null);
 
     const getDistance = ({ clientX }) =>
@@ -25,38 +32,37 @@ const SwipeTrack = ({ backdrop, onSwiped, children }) => {
         const distance = getDistance(event);
         if (!event.buttons || (!isSliding && distance < SLOP)) return;
         event.currentTarget.setPointerCapture(event.pointerId);
-        setSliding(true);
-        shift.setValue(distance * towardsStart);
+        setShift(distance * towardsStart);
     };
 
-    const settle = () => {
+    const settle = ({ currentTarget }) => {
+        const wasHeld = startX.current !== null;
         startX.current = null;
-        if (!isSliding) return;
-        Animated.timing(shift, { toValue: 0, duration: 150, useNativeDriver: false }).start(() =>
-            setSliding(false)
-        );
+        if (!isSliding || !wasHeld) return;
+        currentTarget.animate(getSlide(0), SETTLING).onfinish = () =>
+            flushSync(() => setShift(null));
     };
 
     const release = (event) => {
         const isFarEnough = isSliding && getDistance(event) >= SWIPE_DISTANCE;
-        settle();
+        settle(event);
         if (isFarEnough) onSwiped();
     };
 
     return (
-        <View>
+        <div style={isSliding ? browserStyles.track : undefined}>
             {isSliding && <View style={StyleSheet.absoluteFill}>{backdrop}</View>}
-            <Animated.View
+            <div
                 onPointerDown={press}
                 onPointerMove={follow}
                 onPointerUp={release}
                 onPointerCancel={settle}
                 onPointerLeave={settle}
-                style={[styles.browserRow, { transform: [{ translateX: shift }] }]}
+                style={{ ...browserStyles.row, ...(isSliding && getSlide(shift)) }}
             >
                 {children}
-            </Animated.View>
-        </View>
+            </div>
+        </div>
     );
 };
 

@@ -1,2 +1,4 @@
+const coarsePointer = window.matchMedia('(pointer: coarse)');
+
 /** True on phones and tablets, whose keyboard is on the screen. */
-export const isTouchFirst = () => window.matchMedia('(pointer: coarse)').matches;
+export const isTouchFirst = () => coarsePointer.matches;

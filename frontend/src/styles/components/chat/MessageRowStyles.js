@@ -23,7 +23,8 @@ export const styles = StyleSheet.create({
     runOpener: { paddingTop: 8.5 },
     line: { flexDirection: 'row', alignItems: 'flex-start' },
     ownLine: { flexDirection: 'row-reverse' },
-    avatar: { width: AVATAR_COLUMN },
+    avatar: { marginEnd: spacing.sm },
+    indented: { paddingStart: AVATAR_COLUMN },
     beside: {
         flex: 1,
         minWidth: TOUCH_TARGET,

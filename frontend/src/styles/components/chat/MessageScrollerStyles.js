@@ -3,8 +3,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 
 export const browserStyles = {
+    // Were the scroller itself a flex item, each new row would lay out the whole page again.
+    frame: { flex: '1 1 0', position: 'relative' },
     scroller: {
-        flex: '1 1 0',
+        position: 'absolute',
+        inset: 0,
         display: 'flex',
         flexDirection: 'column',
         overflowX: 'hidden',
@@ -18,7 +21,13 @@ export const browserStyles = {
         willChange: 'scroll-position',
     },
     content: { flex: 'none', position: 'relative', marginTop: 'auto' },
-    row: { position: 'absolute', width: '100%', contain: 'layout style' },
+    row: {
+        position: 'absolute',
+        width: '100%',
+        display: 'flex',
+        flexDirection: 'column',
+        contain: 'content',
+    },
 };
 
 export const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 export const SWIPE_DISTANCE = 110;
 
-export const styles = StyleSheet.create({
+export const browserStyles = {
+    track: { position: 'relative' },
     // The browser keeps vertical drags for scrolling, and a mouse drag selects no text.
-    browserRow: { touchAction: 'pan-y', userSelect: 'none' },
-});
+    row: { touchAction: 'pan-y', userSelect: 'none', WebkitUserSelect: 'none' },
+};
+
+export const getSlide = (shift) => ({ transform: `translateX(${shift}px)` });
