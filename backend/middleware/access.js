@@ -5,7 +5,7 @@ import Refusal from '../utils/Refusal.js';
 import { readMediaCookie } from './cookies.js';
 import { limitWrites } from './rateLimits.js';
 
-export const readBearerToken = (req) => /^Bearer +(\S+)$/i.exec(req.get('Authorization'))?.[1];
+const readBearerToken = (req) => /^Bearer +(\S+)$/i.exec(req.get('Authorization'))?.[1];
 
 export const requireMember = async (req, res, next) => {
     req.member ??= await identifyCaller(readBearerToken(req));

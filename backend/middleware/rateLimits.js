@@ -9,7 +9,7 @@ const refuseForNow = (req, _res, next) => {
 };
 
 /** Lets `limit` requests with the same `by(req)` through in `minutes`. Each server counts alone. */
-export const createLimiter = ({ minutes, limit, by, skip = () => false, ...options }) =>
+const createLimiter = ({ minutes, limit, by, skip = () => false, ...options }) =>
     rateLimit({
         windowMs: minutes * 60_000,
         limit,
