@@ -1,5 +1,5 @@
 import { draftPoll, joinRoom, readHistory } from '../backend/tests/support/devices.js';
-import { drawPicture } from '../backend/tests/support/uploads.js';
+import { drawPicture, uploadPicture } from '../backend/tests/support/uploads.js';
 
 import { attach } from './support/attachments.js';
 import { chooseAction, conversation, row, rows, sendNotes, write } from './support/conversation.js';
@@ -66,6 +66,32 @@ test('a text and a photo queued offline outlive a restart, and go by themselves'
         { type: 'image', media: { width: 400 } },
         { text: 'Written on the plane' },
     ]);
+});
+
+test('with no service worker, going offline leaves polls and photos usable, and other screens waiting', async ({
+    forum,
+    openApp,
+}) => {
+    const member = await joinRoom(forum);
+    await member.send({ type: 'image', mediaUrl: (await uploadPicture(member)).url });
+    const page = await openRoom(openApp, member);
+    await page.waitForFunction(() =>
+        performance.getEntriesByType('resource').some(({ name }) => name.includes('PollComposer'))
+    );
+    await goOffline(page);
+    await button(page, 'Open photo').click();
+    await button(page.getByRole('dialog'), 'Close').click();
+
+    await button(page, 'New poll').click();
+    for (const label of ['Question', 'Option 1', 'Option 2']) await field(page, label).fill(label);
+    await button(page, 'Send poll').click();
+    await expect(status(row(page, 'Question'), 'Pending')).toBeVisible();
+
+    await button(page, 'Saved messages').click();
+    await expect(button(page, 'Try again')).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(text(page, 'Nothing saved')).toBeVisible();
+    await member.hear('message.created', ({ type }) => type === 'poll');
 });
 
 test.describe('with rate limits and short-lived tokens', () => {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SCREENS } from '../constants/screens';
@@ -20,6 +21,8 @@ export const CHAT_LINKS = {
 
 const ChatNavigator = () => {
     const { t } = useTranslation();
+    // A poll can be queued offline, also where no service worker keeps the app's code.
+    useEffect(() => PollComposerScreen.preload(), []);
     return (
         <Stack.Navigator {...STACK_PROPS}>
             <Stack.Screen

@@ -1,26 +1,43 @@
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import ListStandIn from '../components/common/ListStandIn';
+import { restartApp } from '../services/device/restart';
+import { selectConnectionStatus } from '../store/connectionSlice';
+
+const UNREACHABLE = { code: 'unreachable' };
+
+/** Stands in for a screen, and asks for its code again whenever the connection changes. */
+const ScreenLoader = ({ load, onLoad }) => {
+    const status = useSelector(selectConnectionStatus);
+    const [error, setError] = useState(null);
+    const [attempt, setAttempt] = useState(0);
+    useEffect(() => void load().then(onLoad, setError), [attempt, load, onLoad, status]);
+
+    if (!error) return <ListStandIn isLoading />;
+    if (error.name !== 'AsyncRequireError') throw error;
+    // A server that answers but lacks the file has a newer version of the app.
+    const retry = status === 'connected' ? restartApp : () => setAttempt(attempt + 1);
+    return <ListStandIn failure={UNREACHABLE} onRetry={retry} />;
+};
 
 /**
- * A screen that the web loads when it is first opened. With React's `lazy`, Suspense would hold
- * its spinner for 300 ms, however soon the code came.
+ * A screen that the web loads when it is first opened, or on `preload()`. With React's `lazy`,
+ * Suspense would hold its spinner for 300 ms, however soon the code came.
  */
 export const lazyScreen = (importScreen) => {
     let imported = null;
+    const load = async () => (imported = await importScreen());
 
     const LazyScreen = (props) => {
-        const [{ Screen, error }, setOutcome] = useState({ Screen: imported });
-        useEffect(() => {
-            if (Screen) return;
-            importScreen().then(
-                (module) => setOutcome({ Screen: (imported = module.default) }),
-                (failure) => setOutcome({ error: failure })
-            );
-        }, [Screen]);
-
-        if (error) throw error;
-        return Screen ? <Screen {...props} /> : <ListStandIn isLoading />;
+        const [loaded, setLoaded] = useState(imported);
+        return loaded ? (
+            <loaded.default {...props} />
+        ) : (
+            <ScreenLoader load={load} onLoad={setLoaded} />
+        );
     };
+    // Opening the screen is what reports a failure.
+    LazyScreen.preload = () => void load().catch(() => {});
     return LazyScreen;
 };

@@ -12,8 +12,15 @@ import OverlayHost from '../ui/OverlayHost';
 import Picture from './Picture';
 import ViewerControls from './ViewerControls';
 
+const StillPicture = ({ pictures, index }) => (
+    <Picture media={pictures[index]} fit="contain" style={[styles.stage, styles.backdrop]} />
+);
+
 // The gesture libraries are large, so the web loads them with the first picture that is opened.
-const ZoomablePictures = lazy(() => import('./ZoomablePictures'));
+// Offline, a browser may not have them.
+const ZoomablePictures = lazy(() =>
+    import('./ZoomablePictures').catch(() => ({ default: StillPicture }))
+);
 
 /**
  * Full screen while it is mounted. `pictures` are what Picture takes, each with an optional
@@ -50,15 +57,7 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
         <OverlayHost label={t('pictures.viewer')} onClose={close}>
             <View accessibilityViewIsModal onAccessibilityEscape={close} style={styles.viewer}>
                 <StatusBar style="light" />
-                <Suspense
-                    fallback={
-                        <Picture
-                            media={picture}
-                            fit="contain"
-                            style={[styles.stage, styles.backdrop]}
-                        />
-                    }
-                >
+                <Suspense fallback={<StillPicture pictures={pictures} index={index} />}>
                     <ZoomablePictures
                         key={total}
                         ref={gallery}
