@@ -5,9 +5,9 @@ import { BackHandler } from 'react-native';
 import { Video } from 'react-native-compressor';
 
 import { MB } from '../../common/limits';
-import AttachButton from '../src/components/chat/AttachButton';
-import AttachmentTray from '../src/components/chat/AttachmentTray';
-import CaptionBar from '../src/components/chat/CaptionBar';
+import AttachButton from '../src/components/chat/attachments/AttachButton';
+import AttachmentTray from '../src/components/chat/attachments/AttachmentTray';
+import CaptionBar from '../src/components/chat/attachments/CaptionBar';
 import { findBlockedSources, pickMedia } from '../src/services/device/mediaPicker';
 import { compressPicture } from '../src/services/pictureCompression';
 import { selectNotice } from '../src/store/noticeSlice';

@@ -5,8 +5,8 @@ import { useVideoPlayer } from 'expo-video';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import MessageMedia from '../src/components/chat/MessageMedia';
-import MessageMediaHost from '../src/components/chat/MessageMediaHost';
+import MessageMedia from '../src/components/chat/media/MessageMedia';
+import MessageMediaHost from '../src/components/chat/media/MessageMediaHost';
 import { getAccessToken, peekAccessToken } from '../src/services/api/signInKeeper';
 import { fetchNamedCopy, saveMedia } from '../src/services/device/mediaSaving';
 import { socketChanged } from '../src/store/connectionSlice';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import ReportSheet from '../src/components/chat/ReportSheet';
+import ReportSheet from '../src/components/chat/actions/ReportSheet';
 import BlockedMembersScreen from '../src/screens/more/BlockedMembersScreen';
 import OpenReportsScreen from '../src/screens/more/OpenReportsScreen';
 import * as service from '../src/services/api/safetyService';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { WAVEFORM } from '../../common/limits';
-import VoiceRecorder from '../src/components/chat/VoiceRecorder';
+import VoiceRecorder from '../src/components/chat/recorder/VoiceRecorder';
 import { dropScratchFile } from '../src/services/device/scratchFiles';
 import { selectNotice } from '../src/store/noticeSlice';
 import { Failure } from '../src/utils/failures';

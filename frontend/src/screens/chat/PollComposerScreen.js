@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { POLL_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import { chain, instant, laterThanNow, optional } from '../../../../common/rules';
-import PollOptionFields from '../../components/chat/PollOptionFields';
+import PollOptionFields from '../../components/chat/polls/PollOptionFields';
 import DateTimeField from '../../components/common/DateTimeField';
 import FormField from '../../components/common/FormField';
 import ScrollPage from '../../components/common/ScrollPage';

@@ -2,16 +2,16 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import FilterChips from '../../components/chat/FilterChips';
-import MessageMediaHost from '../../components/chat/MessageMediaHost';
-import MessageSheets from '../../components/chat/MessageSheets';
-import SavedCard from '../../components/chat/SavedCard';
+import MessageSheets from '../../components/chat/actions/MessageSheets';
+import FilterChips from '../../components/chat/list/FilterChips';
+import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
+import SavedCard from '../../components/chat/message/SavedCard';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListStandIn from '../../components/common/ListStandIn';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS, TABS } from '../../constants/screens';
 import { useSavedRows } from '../../hooks/useSavedRows';
-import { getContentWidth } from '../../styles/components/chat/SavedCardStyles';
+import { getContentWidth } from '../../styles/components/chat/message/SavedCardStyles';
 import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
 
 const SavedMessagesScreen = ({ navigation }) => {

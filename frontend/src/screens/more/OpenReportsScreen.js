@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import MessageMediaHost from '../../components/chat/MessageMediaHost';
-import ReportCard from '../../components/chat/ReportCard';
+import ReportCard from '../../components/chat/actions/ReportCard';
+import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import ListStandIn from '../../components/common/ListStandIn';
 import { useOpenReports } from '../../hooks/useOpenReports';
 import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';

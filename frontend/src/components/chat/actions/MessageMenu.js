@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { quoteMessage } from '../../../../../common/messages';
+import { isPollClosed } from '../../../../../common/polls';
+import { useNotices } from '../../../hooks/useNotices';
+import { useRoomActions } from '../../../hooks/useRoomActions';
+import { copyText } from '../../../services/device/clipboard';
+import { selectIsEditor } from '../../../store/accountSlice';
+import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
+import ActionSheet from '../../ui/ActionSheet';
+import MessageQuote from '../message/MessageQuote';
+
+import ReactionPicker from './ReactionPicker';
+
+/** What may be done with a message. `onAsk(step)` leads on to a question; `onReply` is optional. */
+const MessageMenu = ({ row, onReply, onAsk, onClose }) => {
+    const { t } = useTranslation();
+    const { notify } = useNotices();
+    const actions = useRoomActions();
+    const isEditor = useSelector(selectIsEditor);
+    const { id, poll, saved, isOwn } = row;
+    const isLive = Boolean(id) && !row.deletedAt;
+    const words =
+        row.text ?? (poll && [poll.question, ...poll.options.map(({ label }) => label)].join('\n'));
+
+    const copy = async () => notify(t((await copyText(words)) ? 'chat.copied' : 'chat.copyFailed'));
+    const react = (emoji) => {
+        onClose();
+        actions.react(id, emoji);
+    };
+
+    const choices = [
+        isLive && onReply && { icon: 'reply', label: t('chat.reply'), onPress: () => onReply(row) },
+        (isLive || saved) && {
+            icon: saved ? 'bookmark-off-outline' : 'bookmark-outline',
+            label: t(saved ? 'chat.unsave' : 'chat.save'),
+            onPress: () => actions.setSaved(id, !saved),
+        },
+        words && { icon: 'content-copy', label: t('chat.copy'), onPress: copy },
+        poll?.myOptionIds.length > 0 &&
+            !isPollClosed(poll) && {
+                icon: 'undo',
+                label: t('chat.poll.takeBack'),
+                onPress: () => actions.vote(id, []),
+            },
+        isLive &&
+            !isOwn && {
+                icon: 'flag-outline',
+                label: t('chat.report'),
+                onPress: () => onAsk('report'),
+            },
+        !isOwn &&
+            row.sender && {
+                icon: 'account-cancel-outline',
+                label: t('chat.block'),
+                onPress: () => onAsk('block'),
+            },
+        isLive &&
+            (isOwn || isEditor) && {
+                icon: 'trash-can-outline',
+                label: t('common.delete'),
+                isDestructive: true,
+                onPress: () => onAsk('delete'),
+            },
+        !id && {
+            icon: 'trash-can-outline',
+            label: t('common.discard'),
+            isDestructive: true,
+            onPress: () => actions.discard(row.clientId),
+        },
+    ];
+
+    return (
+        <ActionSheet title={t('chat.actions')} isTitleHidden actions={choices} onClose={onClose}>
+            <MessageQuote quote={quoteMessage(row)} style={styles.inMenu} />
+            {isLive && <ReactionPicker chosen={row.myReaction} onPick={react} />}
+        </ActionSheet>
+    );
+};
+
+export default MessageMenu;

@@ -1,0 +1,70 @@
+import { useImperativeHandle, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useBlocking } from '../../../hooks/useBlocking';
+import { useRoomActions } from '../../../hooks/useRoomActions';
+import { selectRowById } from '../../../store/room/roomSelectors';
+import { isolate } from '../../../utils/bidi';
+import ConfirmDialog from '../../ui/ConfirmDialog';
+
+import MessageMenu from './MessageMenu';
+import ReportSheet from './ReportSheet';
+
+/** A message's menu and the questions that follow from it. `ref.current.open(row)` opens it. */
+const MessageSheets = ({ ref, onReply }) => {
+    const { t } = useTranslation();
+    const { remove } = useRoomActions();
+    const { block } = useBlocking();
+    const [sheet, setSheet] = useState(null);
+    const row = useSelector((state) => sheet && (selectRowById(state, sheet.row.id) ?? sheet.row));
+    const close = () => setSheet(null);
+
+    useImperativeHandle(ref, () => ({
+        open: (chosen) => {
+            Keyboard.dismiss();
+            setSheet({ row: chosen, step: 'menu' });
+        },
+    }));
+
+    switch (sheet?.step) {
+        case 'menu':
+            return (
+                <MessageMenu
+                    row={row}
+                    onReply={onReply}
+                    onAsk={(step) => setSheet({ row, step })}
+                    onClose={close}
+                />
+            );
+        case 'report':
+            return <ReportSheet message={row} onClose={close} />;
+        case 'block':
+            return (
+                <ConfirmDialog
+                    title={t('chat.blockTitle', { name: isolate(sheet.row.sender.displayName) })}
+                    text={t('chat.blockText')}
+                    confirmLabel={t('chat.block')}
+                    isDestructive
+                    onConfirm={() => block(sheet.row.sender)}
+                    onClose={close}
+                />
+            );
+        case 'delete':
+            return (
+                <ConfirmDialog
+                    title={t('chat.deleteTitle')}
+                    text={t('chat.deleteText')}
+                    confirmLabel={t('common.delete')}
+                    isDestructive
+                    onConfirm={() => remove(row.id)}
+                    onClose={close}
+                />
+            );
+        default:
+            return null;
+    }
+};
+
+export default MessageSheets;

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDates } from '../../../hooks/useDates';
+import { styles } from '../../../styles/components/chat/actions/ReportCardStyles';
+import { isolate } from '../../../utils/bidi';
+import PersonAvatar from '../../common/PersonAvatar';
+import AppText from '../../ui/AppText';
+import Callout from '../../ui/Callout';
+import ConfirmDialog from '../../ui/ConfirmDialog';
+import Panel from '../../ui/Panel';
+import PillButton from '../../ui/PillButton';
+import WrittenText from '../../ui/WrittenText';
+import MessageMedia from '../media/MessageMedia';
+
+// Links are left as plain text: a reported one should not open by a slip of the finger.
+const KeptCopy = ({ message }) => {
+    const { t } = useTranslation();
+    const { dayAndTime } = useDates();
+    const [width, setWidth] = useState(null);
+    const { sender, text, poll, media } = message;
+    return (
+        <View style={styles.copy}>
+            <View
+                style={styles.sender}
+                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            >
+                <PersonAvatar person={sender} size={32} />
+                <View style={styles.name}>
+                    <AppText variant="label">
+                        {isolate(sender?.displayName ?? t('common.formerMember'))}
+                    </AppText>
+                    <AppText variant="caption" tone="muted">
+                        {dayAndTime(message.createdAt)}
+                    </AppText>
+                </View>
+            </View>
+            {media && width !== null && <MessageMedia message={message} maxWidth={width} />}
+            {text && <WrittenText selectable text={text} />}
+            {poll && <WrittenText variant="strong" text={poll.question} />}
+            {poll?.options.map(({ id, label }) => (
+                <WrittenText key={id} text={`• ${label}`} />
+            ))}
+        </View>
+    );
+};
+
+/** `onResolve` gets the report and 'remove' or 'dismiss'. Each has texts at `safety.<action>`. */
+const ReportCard = ({ report, onResolve }) => {
+    const { t } = useTranslation();
+    const { dayAndTime } = useDates();
+    const [action, setAction] = useState(null);
+    const { reporter, note, messageRemoved } = report;
+
+    return (
+        <Panel isPadded>
+            <View>
+                <AppText role="heading" variant="strong" tone="error">
+                    {t(`safety.reasons.${report.reason}`)}
+                </AppText>
+                <AppText variant="small" tone="muted">
+                    {t(reporter ? 'safety.reportedBy' : 'safety.reportedAt', {
+                        name: reporter && isolate(reporter.displayName),
+                        when: dayAndTime(report.createdAt),
+                    })}
+                </AppText>
+                {note && <WrittenText text={note} style={styles.note} />}
+            </View>
+            <KeptCopy message={report.message} />
+            {messageRemoved && <Callout text={t('safety.alreadyRemoved')} />}
+            <View style={styles.buttons}>
+                <PillButton
+                    look="outlined"
+                    label={t('safety.dismiss.label')}
+                    onPress={() => setAction('dismiss')}
+                    style={styles.button}
+                />
+                {!messageRemoved && (
+                    <PillButton
+                        look="danger"
+                        label={t('safety.remove.label')}
+                        onPress={() => setAction('remove')}
+                        style={styles.button}
+                    />
+                )}
+            </View>
+            {action && (
+                <ConfirmDialog
+                    title={t(`safety.${action}.question`)}
+                    text={t(`safety.${action}.effect`)}
+                    confirmLabel={t(`safety.${action}.label`)}
+                    isDestructive={action === 'remove'}
+                    onConfirm={() => onResolve(report, action)}
+                    onClose={() => setAction(null)}
+                />
+            )}
+        </Panel>
+    );
+};
+
+export default ReportCard;

@@ -1,0 +1,67 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { REPORT_FIELDS } from '../../../../../common/fields';
+import { TEXT_LIMITS } from '../../../../../common/limits';
+import { REPORT_REASONS } from '../../../../../common/vocabulary';
+import { useCheckedForm } from '../../../hooks/useCheckedForm';
+import { useNotices } from '../../../hooks/useNotices';
+import { postReport } from '../../../services/api/safetyService';
+import { styles } from '../../../styles/components/chat/actions/ReportSheetStyles';
+import FormField from '../../common/FormField';
+import SubmitButton from '../../common/SubmitButton';
+import AppText from '../../ui/AppText';
+import BottomSheet from '../../ui/BottomSheet';
+import ChoiceRow from '../../ui/ChoiceRow';
+
+/** Open while it is mounted. */
+const ReportSheet = ({ message, onClose }) => {
+    const { t } = useTranslation();
+    const { notify } = useNotices();
+    const form = useCheckedForm({
+        fields: REPORT_FIELDS,
+        defaultValues: { messageId: message.id, reason: null, note: '' },
+        onSubmit: async (report) => {
+            await postReport(report);
+            notify(t('safety.reportSent'));
+            onClose();
+        },
+    });
+    const { field, fieldState } = useController({ control: form.control, name: 'reason' });
+
+    return (
+        <BottomSheet title={t('safety.reportMessage')} onClose={onClose}>
+            <AppText variant="small" tone="muted" style={styles.line}>
+                {t('safety.reportHelp')}
+            </AppText>
+            <View role="radiogroup" aria-label={t('safety.reason')}>
+                {REPORT_REASONS.map((reason) => (
+                    <ChoiceRow
+                        key={reason}
+                        label={t(`safety.reasons.${reason}`)}
+                        isChosen={field.value === reason}
+                        onPress={() => field.onChange(reason)}
+                    />
+                ))}
+            </View>
+            {fieldState.error && (
+                <AppText role="alert" variant="small" tone="error" style={styles.line}>
+                    {t('safety.chooseReason')}
+                </AppText>
+            )}
+            <View style={styles.ending}>
+                <FormField
+                    form={form}
+                    name="note"
+                    label={t('safety.note')}
+                    max={TEXT_LIMITS.reportNote.max}
+                    submitsForm
+                />
+                <SubmitButton form={form} label={t('safety.sendReport')} />
+            </View>
+        </BottomSheet>
+    );
+};
+
+export default ReportSheet;

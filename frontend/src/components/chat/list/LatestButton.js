@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { colors } from '../../../constants/theme';
+import { selectUnreadCount } from '../../../store/room/roomSelectors';
+import { styles } from '../../../styles/components/chat/list/RoomListStyles';
+import GlyphButton from '../../ui/GlyphButton';
+import PillButton from '../../ui/PillButton';
+
+const LatestButton = ({ countsUnread, onPress }) => {
+    const { t } = useTranslation();
+    const count = useSelector(selectUnreadCount);
+    return countsUnread && count > 0 ? (
+        <PillButton
+            icon="arrow-down"
+            label={t('chat.newMessages', { count })}
+            aria-live="polite"
+            onPress={onPress}
+            style={styles.newMessages}
+        />
+    ) : (
+        <GlyphButton
+            icon="chevron-down"
+            size={28}
+            color={colors.primary}
+            label={t('chat.goToLatest')}
+            onPress={onPress}
+            style={styles.latest}
+        />
+    );
+};
+
+export default LatestButton;

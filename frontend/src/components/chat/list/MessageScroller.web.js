@@ -1,0 +1,110 @@
+import { memo, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+
+import { spacing } from '../../../constants/theme';
+import { useSmoothList } from '../../../hooks/useSmoothList';
+import { browserStyles } from '../../../styles/components/chat/list/MessageScrollerStyles';
+
+const END_SLACK = 48;
+const TYPICAL_HEIGHTS = { text: 76, voice: 110, file: 110, image: 280, video: 280, poll: 300 };
+
+const PAGE_KEYS = { PageUp: -0.85, PageDown: 0.85 };
+
+// The browser's animation of these keys would be cut short as soon as a new row is measured.
+const turnPage = (event) => {
+    const { key, target, currentTarget: list } = event;
+    if (!PAGE_KEYS[key] || !list.contains(target)) return;
+    event.preventDefault();
+    list.scrollBy(0, PAGE_KEYS[key] * list.clientHeight);
+};
+
+const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
+const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);
+
+// The list places its items, so a scroll renders only those that it brings in.
+const Item = memo(({ ref, row, index, renderRow }) => (
+    <div ref={ref} role="listitem" data-index={index} style={browserStyles.row}>
+        {renderRow({ item: row, index })}
+    </div>
+));
+Item.displayName = 'Item';
+
+// FlashList shifts when a browser prepends a page, and an inverted list reverses the keys, text
+// selection and a screen reader's order. This one keeps the rows in the page in reading order.
+const MessageScroller = ({
+    label,
+    rows,
+    renderRow,
+    target,
+    targetIndex,
+    follows,
+    onViewChange,
+}) => {
+    const scroller = useRef(null);
+    const reached = useRef(null);
+
+    const { list, isAtEnd } = useSmoothList({
+        count: rows.length,
+        getScrollElement: () => scroller.current,
+        getItemKey: useCallback((index) => rows[index].key, [rows]),
+        estimateSize: (index) => estimateHeight(rows[index]),
+        initialOffset: () => sumHeights(rows.slice(0, targetIndex)),
+        anchorTo: 'end',
+        followOnAppend: follows,
+        scrollEndThreshold: END_SLACK,
+        paddingEnd: spacing.sm,
+    });
+
+    useLayoutEffect(() => {
+        if (reached.current === target) return;
+        reached.current = target;
+        if (targetIndex < 0) list.scrollToEnd();
+        else list.scrollToIndex(targetIndex, { align: target.isJump ? 'center' : 'start' });
+    }, [list, target, targetIndex]);
+
+    // The latest message stays in view when the keyboard or the composer takes some of the room.
+    useEffect(() => {
+        const element = scroller.current;
+        let height = element.clientHeight;
+        const observer = new ResizeObserver(() => {
+            const wasAtEnd = element.scrollHeight - element.scrollTop - height < END_SLACK;
+            const hasShrunk = element.clientHeight < height;
+            height = element.clientHeight;
+            if (wasAtEnd && hasShrunk) element.scrollTop = element.scrollHeight;
+        });
+        observer.observe(element);
+        return () => observer.disconnect();
+    }, []);
+
+    const items = list.getVirtualItems();
+    const { startIndex: first, endIndex: last } = list.range ?? {};
+    useEffect(() => {
+        if (last !== undefined) onViewChange({ first, last, isAtEnd });
+    }, [first, isAtEnd, last, onViewChange]);
+
+    return (
+        <div style={browserStyles.frame}>
+            <div
+                ref={scroller}
+                role="region"
+                aria-label={label}
+                tabIndex={0}
+                onKeyDown={turnPage}
+                style={browserStyles.scroller}
+            >
+                <div ref={list.containerRef} role="list" style={browserStyles.content}>
+                    {items.map(({ key, index }) => (
+                        <Item
+                            key={key}
+                            ref={list.measureElement}
+                            row={rows[index]}
+                            index={index}
+                            renderRow={renderRow}
+                        />
+                    ))}
+                </div>
+            </div>
+        </div>
+    );
+};
+
+export default MessageScroller;

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFileAction } from '../../../hooks/useFileAction';
+import { openFile } from '../../../services/device/fileOpening';
+import { SAVING, saveMedia } from '../../../services/device/mediaSaving';
+import { styles } from '../../../styles/components/chat/media/FileCardStyles';
+import { getInks } from '../../../styles/components/chat/media/MessageMediaStyles';
+import { displayFileName, getFileIcon } from '../../../utils/fileNames';
+import { describeFile } from '../../../utils/mediaFormats';
+import LinkedText from '../../common/LinkedText';
+import AppText from '../../ui/AppText';
+import Glyph from '../../ui/Glyph';
+import GlyphButton from '../../ui/GlyphButton';
+import Tappable from '../../ui/Tappable';
+
+import ProgressRing from './ProgressRing';
+
+/** `children` take the place of the save button. */
+const FileCard = ({ media, isOwn, highlight, onLongPress, style, children }) => {
+    const { t } = useTranslation();
+    const name = displayFileName(media.fileName);
+    const { isBusy, run } = useFileAction({ url: media.url, fileName: name });
+    const details = describeFile(t, name, media.fileSize);
+    const inks = getInks(isOwn);
+
+    return (
+        <View style={[styles.card, style]}>
+            <Tappable
+                aria-label={t('attachments.openFile', { name, details })}
+                aria-busy={isBusy}
+                onPress={() => run(openFile)}
+                onLongPress={onLongPress}
+                style={styles.opener}
+            >
+                <View style={[styles.icon, { backgroundColor: inks.strong }]}>
+                    <Glyph name={getFileIcon(name)} color={inks.onStrong} />
+                    {isBusy && <ProgressRing color={inks.onStrong} />}
+                </View>
+                <View style={styles.texts}>
+                    <LinkedText
+                        highlight={highlight}
+                        hasLinks={false}
+                        text={name}
+                        variant="label"
+                        numberOfLines={2}
+                        tone={isOwn ? 'inverse' : 'normal'}
+                        style={styles.name}
+                    />
+                    <AppText variant="caption" style={{ color: inks.muted }}>
+                        {details}
+                    </AppText>
+                </View>
+            </Tappable>
+            {children || (
+                <GlyphButton
+                    icon={SAVING.icon}
+                    size={22}
+                    color={inks.strong}
+                    label={t(SAVING.labelKey)}
+                    onPress={() => run(saveMedia)}
+                    onLongPress={onLongPress}
+                />
+            )}
+        </View>
+    );
+};
+
+export default FileCard;

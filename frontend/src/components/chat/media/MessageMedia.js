@@ -1,0 +1,76 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { colors } from '../../../constants/theme';
+import { getInks, styles } from '../../../styles/components/chat/media/MessageMediaStyles';
+import { fitMediaBox } from '../../../utils/mediaFormats';
+import { getShownMedia } from '../../../utils/shownMedia';
+import Picture from '../../common/Picture';
+import Tappable from '../../ui/Tappable';
+
+import CancelUploadButton from './CancelUploadButton';
+import FileCard from './FileCard';
+import { OpenPhotoContext } from './MessageMediaHost';
+import VideoClip from './VideoClip';
+import VoicePlayer from './VoicePlayer';
+
+const WIDEST_CARD = 260;
+
+const Photo = ({ message, media, onLongPress, style, children }) => {
+    const { t } = useTranslation();
+    const openPhoto = useContext(OpenPhotoContext);
+    return (
+        <View style={style}>
+            <Tappable
+                aria-label={t('attachments.openPhoto')}
+                onPress={() => openPhoto(message.key)}
+                onLongPress={onLongPress}
+                style={styles.cover}
+            >
+                <Picture media={media} isFull={media.animated} style={styles.cover} />
+            </Tappable>
+            {children}
+        </View>
+    );
+};
+
+const Voice = ({ message, media: { url, durationSec, waveform }, ...rest }) => (
+    <VoicePlayer note={{ key: message.key, url, durationSec }} waveform={waveform} {...rest} />
+);
+
+const VIEWS = { image: Photo, video: VideoClip, voice: Voice, file: FileCard };
+
+/** The photo, video, voice note or file of a row, sent or not, at a size known before it loads. */
+const MessageMedia = ({ message, isOwn, maxWidth, highlight, onLongPress }) => {
+    const media = getShownMedia(message);
+    const Content = VIEWS[message.type];
+    const isVisual = message.type === 'image' || message.type === 'video';
+    const inks = getInks(isOwn);
+    const size = isVisual
+        ? [styles.frame, fitMediaBox(media, maxWidth)]
+        : { width: Math.min(maxWidth, WIDEST_CARD) };
+
+    // The key stops a recycled row from inheriting another message's player or download.
+    return (
+        <Content
+            key={message.key}
+            message={message}
+            media={media}
+            isOwn={isOwn}
+            highlight={highlight}
+            onLongPress={onLongPress}
+            style={size}
+        >
+            {message.localStatus === 'pending' && (
+                <CancelUploadButton
+                    clientId={message.clientId}
+                    color={isVisual ? colors.onPrimary : inks.strong}
+                    backgroundColor={isVisual ? colors.scrim : inks.wash}
+                />
+            )}
+        </Content>
+    );
+};
+
+export default MessageMedia;

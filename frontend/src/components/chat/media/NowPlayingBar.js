@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { colors } from '../../../constants/theme';
+import { useVoicePlayback } from '../../../hooks/useVoicePlayback';
+import { keepScreenAwake } from '../../../services/device/screenWake';
+import { stopVoice } from '../../../services/voicePlayback';
+import { styles } from '../../../styles/components/chat/media/NowPlayingBarStyles';
+import { formatClock, formatDuration } from '../../../utils/mediaFormats';
+import { getSenderName } from '../../../utils/roomLayout';
+import AppText from '../../ui/AppText';
+import GlyphButton from '../../ui/GlyphButton';
+import WrittenText from '../../ui/WrittenText';
+
+/** Keeps a voice note's controls in reach wherever its `row` is. Without that row, it stops. */
+const NowPlayingBar = ({ note, row }) => {
+    const { t } = useTranslation();
+    const { isPlaying, positionSec, toggle } = useVoicePlayback(note);
+    const isGone = !row;
+
+    useEffect(() => void (isGone && stopVoice()), [isGone]);
+    useEffect(() => (isPlaying ? keepScreenAwake('voice') : undefined), [isPlaying]);
+
+    if (isGone) return null;
+    return (
+        <View role="group" aria-label={t('attachments.voice.nowPlaying')} style={styles.bar}>
+            <GlyphButton
+                icon={isPlaying ? 'pause' : 'play'}
+                color={colors.primary}
+                label={t(isPlaying ? 'attachments.voice.pause' : 'attachments.voice.resume')}
+                onPress={toggle}
+            />
+            <View style={styles.sender}>
+                <WrittenText
+                    text={getSenderName(t, row)}
+                    variant="label"
+                    numberOfLines={1}
+                    style={styles.name}
+                />
+            </View>
+            <AppText variant="caption" tone="muted" direction="ltr" style={styles.clock}>
+                {`${formatClock(positionSec)} / ${formatDuration(note.durationSec)}`}
+            </AppText>
+            <GlyphButton
+                icon="close"
+                size={20}
+                label={t('attachments.voice.stopPlaying')}
+                onPress={stopVoice}
+            />
+        </View>
+    );
+};
+
+export default NowPlayingBar;

@@ -1,0 +1,128 @@
+import { useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { colors } from '../../../constants/theme';
+import { useFileAction } from '../../../hooks/useFileAction';
+import { useMediaSource } from '../../../hooks/useMediaSource';
+import { SAVING, saveMedia } from '../../../services/device/mediaSaving';
+import { takeSoundTurn } from '../../../services/soundTurns';
+import { selectConnectionStatus } from '../../../store/connectionSlice';
+import { styles as shared } from '../../../styles/components/chat/media/MessageMediaStyles';
+import { styles } from '../../../styles/components/chat/media/VideoClipStyles';
+import { formatDuration } from '../../../utils/mediaFormats';
+import { isOnServer } from '../../../utils/mediaUrls';
+import Picture from '../../common/Picture';
+import AppText from '../../ui/AppText';
+import Glyph from '../../ui/Glyph';
+import PillButton from '../../ui/PillButton';
+import Tappable from '../../ui/Tappable';
+
+import { FullScreenContext } from './MessageMediaHost';
+import VideoSurface from './VideoSurface';
+
+// Players don't tell a lost connection from a format that they lack, but the socket does.
+const Unplayable = ({ url, onRetry }) => {
+    const { t } = useTranslation();
+    const isCutOff = useSelector(selectConnectionStatus) !== 'connected' && isOnServer(url);
+    const { isBusy, run } = useFileAction({ url, fileName: `youth-forum-${url.split('/').pop()}` });
+    const action = isCutOff
+        ? { label: t('common.tryAgain'), onPress: onRetry }
+        : { label: t(SAVING.labelKey), icon: SAVING.icon, isBusy, onPress: () => run(saveMedia) };
+    return (
+        <View style={[shared.cover, styles.problem]}>
+            <AppText role="alert" variant="small" tone="inverse" isCentred>
+                {t(isCutOff ? 'common.unreachable' : 'attachments.video.unplayable')}
+            </AppText>
+            {isOnServer(url) && <PillButton look="onNavy" {...action} />}
+        </View>
+    );
+};
+
+// Otherwise the bubble would take a slow drag along the timeline for a long press.
+const leaveToPlayer = (event) => void event.stopPropagation();
+
+const Playing = ({ url }) => {
+    const { t } = useTranslation();
+    const { source, attempt, hasFailed, onError, onLoad, retry } = useMediaSource(url);
+    const reachedSec = useRef(0);
+    const [startSec, setStartSec] = useState(0);
+    const [, setFullScreen] = useContext(FullScreenContext);
+
+    // A player that is replaced or removed leaves full screen without saying so.
+    useEffect(() => () => setFullScreen(false), [attempt, hasFailed, setFullScreen]);
+
+    if (hasFailed) return <Unplayable url={url} onRetry={retry} />;
+    return (
+        <View onStartShouldSetResponder={leaveToPlayer} style={[shared.cover, styles.screen]}>
+            <VideoSurface
+                key={attempt}
+                source={source}
+                startSec={startSec}
+                label={t('attachments.video.name')}
+                onFullScreenChange={setFullScreen}
+                onProgress={(seconds) => {
+                    if (seconds > 0) reachedSec.current = seconds;
+                    // Only headway earns another try, or a damaged video would load for ever.
+                    if (seconds > startSec + 2) onLoad();
+                }}
+                onError={() => {
+                    setStartSec(reachedSec.current);
+                    onError();
+                }}
+            />
+        </View>
+    );
+};
+
+/** A poster until it is played; only then is there a player. `children` replace the play mark. */
+const VideoClip = ({ media, fit, onLongPress, style, children }) => {
+    const { t } = useTranslation();
+    const [isPlaying, setPlaying] = useState(false);
+    const stop = useCallback(() => setPlaying(false), []);
+    const duration = formatDuration(media.durationSec ?? 0);
+    const play = () => {
+        takeSoundTurn(stop);
+        setPlaying(true);
+    };
+
+    return (
+        <View style={[style, styles.screen]}>
+            {media.previewUrl && (
+                <Picture
+                    media={{ url: media.previewUrl, placeholder: media.placeholder }}
+                    fit={fit}
+                    style={[shared.cover, styles.screen]}
+                />
+            )}
+            {isPlaying ? (
+                <Playing url={media.url} />
+            ) : (
+                <>
+                    <Tappable
+                        aria-label={t('attachments.video.play', { duration })}
+                        onPress={play}
+                        onLongPress={onLongPress}
+                        style={shared.cover}
+                    >
+                        {!children && (
+                            <View style={styles.playMark}>
+                                <Glyph name="play" size={32} color={colors.onPrimary} />
+                            </View>
+                        )}
+                        <View style={styles.duration}>
+                            <Glyph name="video" size={14} color={colors.onPrimary} />
+                            <AppText variant="caption" tone="inverse">
+                                {duration}
+                            </AppText>
+                        </View>
+                    </Tappable>
+                    {children}
+                </>
+            )}
+        </View>
+    );
+};
+
+export default VideoClip;

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import {
+    BUBBLE_PADDING,
+    PICTURE_PADDING,
+    styles,
+} from '../../../styles/components/chat/message/MessageBubbleStyles';
+
+import MessageContent from './MessageContent';
+import MessageStamp from './MessageStamp';
+import SenderName from './SenderName';
+
+const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handlers }) => {
+    const { isOwn, deletedAt } = row;
+    const isOnNavy = isOwn && !deletedAt;
+    const hasPicture = !deletedAt && (row.type === 'image' || row.type === 'video');
+    const inset = hasPicture && styles.inset;
+
+    return (
+        <View
+            style={[
+                styles.bubble,
+                isOnNavy && styles.own,
+                deletedAt && styles.removed,
+                hasPicture && styles.pictured,
+                opensRun && (isOwn ? styles.ownOpener : styles.opener),
+                { maxWidth: bubbleWidth },
+            ]}
+        >
+            {opensRun && !isOwn && <SenderName message={row} tone="primary" style={inset} />}
+            <MessageContent
+                row={row}
+                isOnNavy={isOnNavy}
+                highlight={highlight}
+                width={bubbleWidth - 2 * (hasPicture ? PICTURE_PADDING : BUBBLE_PADDING) - 2}
+                textStyle={inset}
+                handlers={handlers}
+            />
+            <MessageStamp row={row} isOnNavy={isOnNavy} hasDay={isResult} style={inset} />
+        </View>
+    );
+};
+
+export default MessageBubble;

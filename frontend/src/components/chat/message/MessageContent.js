@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
+import { isJustEmoji } from '../../../utils/roomLayout';
+import LinkedText from '../../common/LinkedText';
+import AppText from '../../ui/AppText';
+import Glyph from '../../ui/Glyph';
+import Tappable from '../../ui/Tappable';
+import MessageMedia from '../media/MessageMedia';
+import PollBallot from '../polls/PollBallot';
+
+import MessageQuote from './MessageQuote';
+
+const Removed = () => (
+    <View style={styles.removedLine}>
+        <Glyph name="cancel" size={16} />
+        <AppText variant="small" tone="muted" style={styles.removedText}>
+            {useTranslation().t('chat.removed')}
+        </AppText>
+    </View>
+);
+
+/** What a message says or holds, at most `width` wide: in a bubble, or on a saved message's card. */
+const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }) => {
+    const { type, text, replyTo } = row;
+    const openActions = () => handlers.openActions(row);
+
+    if (row.deletedAt) return <Removed />;
+    return (
+        <>
+            {replyTo && (
+                <Tappable onPress={() => handlers.jumpTo(replyTo.seq)} onLongPress={openActions}>
+                    <MessageQuote quote={replyTo} isOnNavy={isOnNavy} />
+                </Tappable>
+            )}
+            {type === 'poll' && (
+                <PollBallot
+                    row={row}
+                    isOnNavy={isOnNavy}
+                    highlight={highlight}
+                    width={width}
+                    onLongPress={openActions}
+                />
+            )}
+            {type !== 'poll' && type !== 'text' && (
+                <MessageMedia
+                    message={row}
+                    isOwn={isOnNavy}
+                    highlight={highlight}
+                    maxWidth={width}
+                    onLongPress={openActions}
+                />
+            )}
+            {text ? (
+                <LinkedText
+                    text={text}
+                    highlight={highlight}
+                    tone={isOnNavy ? 'inverse' : 'normal'}
+                    onLinkLongPress={openActions}
+                    style={[textStyle, type === 'text' && isJustEmoji(text) && styles.emoji]}
+                />
+            ) : null}
+        </>
+    );
+};
+
+export default MessageContent;

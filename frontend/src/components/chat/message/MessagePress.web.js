@@ -1,0 +1,60 @@
+import { useRef, useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { isTouchFirst } from '../../../services/device/pointer';
+import { browserStyles, styles } from '../../../styles/components/chat/message/MessagePressStyles';
+
+const LONG_PRESS_MS = 450;
+
+// A mouse drag selects text instead of swiping the row.
+const keepMouseDrag = (event) => event.pointerType === 'mouse' && event.stopPropagation();
+
+/** Catches a long press and a right click. Active while the mouse or the focus is on it. */
+const MessagePress = ({ onLongPress, style, children }) => {
+    const [isHovered, setHovered] = useState(false);
+    const [hasFocus, setFocus] = useState(false);
+
+    const touchedAt = useRef(0);
+
+    // Lifting the finger would otherwise click the menu that has opened beneath it.
+    const endTouch = (event) => {
+        if (event.cancelable && Date.now() - touchedAt.current >= LONG_PRESS_MS)
+            event.preventDefault();
+    };
+
+    const openMenu = (event) => {
+        const { target, currentTarget } = event;
+        const keepsBrowserMenu =
+            !currentTarget.contains(target) ||
+            target.closest('a') ||
+            !window.getSelection().isCollapsed;
+        if (keepsBrowserMenu) return;
+        event.preventDefault();
+        onLongPress();
+    };
+
+    return (
+        <div
+            onContextMenuCapture={openMenu}
+            onTouchStart={() => (touchedAt.current = Date.now())}
+            onTouchEnd={endTouch}
+            onPointerDown={keepMouseDrag}
+            onPointerEnter={({ pointerType }) => setHovered(pointerType === 'mouse')}
+            onPointerLeave={() => setHovered(false)}
+            onFocus={({ target }) => setFocus(target.matches(':focus-visible'))}
+            onBlur={() => setFocus(false)}
+            style={isTouchFirst() ? browserStyles.touched : browserStyles.selectable}
+        >
+            <Pressable
+                tabIndex={-1}
+                delayLongPress={LONG_PRESS_MS}
+                onLongPress={onLongPress}
+                style={[styles.pressable, style]}
+            >
+                {children(isHovered || hasFocus)}
+            </Pressable>
+        </div>
+    );
+};
+
+export default MessagePress;

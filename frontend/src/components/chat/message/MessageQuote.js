@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { colors } from '../../../constants/theme';
+import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
+import { summariseQuote } from '../../../utils/quoteSummary';
+import AppText from '../../ui/AppText';
+import Glyph from '../../ui/Glyph';
+import WrittenText from '../../ui/WrittenText';
+
+import SenderName from './SenderName';
+
+/** A message in brief. `quote` has the shape of a `replyTo`; `title` replaces the sender's name. */
+const MessageQuote = ({ quote, title, isOnNavy, style }) => {
+    const { t } = useTranslation();
+    const { icon, words } = summariseQuote(t, quote);
+    return (
+        <View style={[styles.quote, isOnNavy && styles.onNavy, style]}>
+            {title ? (
+                <AppText variant="label" tone="primary" numberOfLines={1}>
+                    {title}
+                </AppText>
+            ) : (
+                !quote.isBlocked && (
+                    <SenderName message={quote} tone={isOnNavy ? 'inverse' : 'primary'} />
+                )
+            )}
+            <View style={styles.line}>
+                {icon && (
+                    <Glyph
+                        name={icon}
+                        size={16}
+                        color={isOnNavy ? colors.onPrimaryMuted : colors.textMuted}
+                    />
+                )}
+                <WrittenText
+                    text={words.replace(/\s+/g, ' ')}
+                    variant="small"
+                    tone={isOnNavy ? 'inverseMuted' : 'muted'}
+                    numberOfLines={1}
+                    style={styles.words}
+                />
+            </View>
+        </View>
+    );
+};
+
+export default MessageQuote;

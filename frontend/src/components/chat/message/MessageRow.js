@@ -1,0 +1,111 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { colors } from '../../../constants/theme';
+import { AVATAR_SIZE, styles } from '../../../styles/components/chat/message/MessageRowStyles';
+import PersonAvatar from '../../common/PersonAvatar';
+import Glyph from '../../ui/Glyph';
+import GlyphButton from '../../ui/GlyphButton';
+import SwipeTrack from '../../ui/SwipeTrack';
+import Tappable from '../../ui/Tappable';
+import { BlockedFold, DayPill, UnreadDivider } from '../list/RoomMarkers';
+
+import JumpGlow from './JumpGlow';
+import MessageBubble from './MessageBubble';
+import MessagePress from './MessagePress';
+import ReactionTally from './ReactionTally';
+import SendFailure from './SendFailure';
+
+const REPLY_BACKDROP = (
+    <View style={styles.replyBackdrop}>
+        <Glyph name="reply" color={colors.primary} />
+    </View>
+);
+
+// On a voice note or a video, a sideways drag seeks.
+const SwipeToReply = ({ row, onReply, children }) =>
+    row.type === 'voice' || row.type === 'video' ? (
+        children
+    ) : (
+        <SwipeTrack backdrop={REPLY_BACKDROP} onSwiped={() => onReply(row)}>
+            {children}
+        </SwipeTrack>
+    );
+
+/** One message in the room, with the markers above it. A result of a filter stands by itself. */
+const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubble }) => {
+    const { t } = useTranslation();
+    const { isOwn } = row;
+    const { opensRun, isResult } = bubble;
+    const openActions = () => handlers.openActions(row);
+    const hasAvatar = opensRun && !isOwn;
+
+    // Made once, so that a mouse passing over the row does not render them again.
+    const message = (
+        <>
+            {hasAvatar && (
+                <PersonAvatar person={row.sender} size={AVATAR_SIZE} style={styles.avatar} />
+            )}
+            <MessageBubble row={row} handlers={handlers} {...bubble} />
+        </>
+    );
+    const renderLine = (isActive) => (
+        <>
+            {message}
+            <View style={[styles.beside, isOwn && styles.ownLine]}>
+                {isResult && row.seq ? (
+                    <GlyphButton
+                        icon="message-arrow-right-outline"
+                        size={22}
+                        color={colors.primary}
+                        label={t('chat.showInChat')}
+                        onPress={() => handlers.jumpTo(row.seq)}
+                    />
+                ) : null}
+                {/* Always there for keyboards and screen readers, and drawn when pointed at. */}
+                <Tappable
+                    aria-label={t('chat.actions')}
+                    onPress={openActions}
+                    style={styles.actions}
+                >
+                    {isActive && <Glyph name="dots-horizontal" />}
+                </Tappable>
+            </View>
+        </>
+    );
+
+    return (
+        <>
+            {hasDayPill && <DayPill when={row.createdAt} />}
+            {hasUnreadDivider && <UnreadDivider />}
+            {row.isBlocked ? (
+                <BlockedFold />
+            ) : (
+                <SwipeToReply row={row} onReply={handlers.reply}>
+                    <View style={[styles.row, opensRun && styles.runOpener]}>
+                        {jump && <JumpGlow jump={jump} />}
+                        <MessagePress
+                            onLongPress={openActions}
+                            style={[
+                                styles.line,
+                                isOwn ? styles.ownLine : !hasAvatar && styles.indented,
+                            ]}
+                        >
+                            {renderLine}
+                        </MessagePress>
+                        {row.reactions.length > 0 && (
+                            <ReactionTally
+                                row={row}
+                                style={isOwn ? styles.ownReactions : styles.reactions}
+                            />
+                        )}
+                        {row.localStatus === 'failed' && <SendFailure row={row} />}
+                    </View>
+                </SwipeToReply>
+            )}
+        </>
+    );
+};
+
+export default memo(MessageRow);

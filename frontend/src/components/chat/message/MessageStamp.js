@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { colors } from '../../../constants/theme';
+import { useDates } from '../../../hooks/useDates';
+import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
+import AppText from '../../ui/AppText';
+import Glyph from '../../ui/Glyph';
+
+const STATUS_ICONS = { pending: 'clock-outline', sent: 'check', failed: 'alert-circle' };
+
+const Mark = ({ icon, labelKey, color }) => (
+    <View accessible role="img" aria-label={useTranslation().t(labelKey)}>
+        <Glyph name={icon} size={15} color={color} />
+    </View>
+);
+
+/** A bubble's last line: whether it is saved, its time and, on one's own, its status. */
+const MessageStamp = ({ row, isOnNavy, hasDay, style }) => {
+    const dates = useDates();
+    const color = isOnNavy ? colors.onPrimaryMuted : colors.textMuted;
+    const status = row.localStatus;
+
+    return (
+        <View style={[styles.stamp, style]}>
+            {row.saved && <Mark icon="bookmark" labelKey="chat.savedMark" color={color} />}
+            <AppText
+                variant="caption"
+                tone={isOnNavy ? 'inverseMuted' : 'muted'}
+                style={styles.time}
+            >
+                {hasDay ? dates.dayAndTime(row.createdAt) : dates.time(row.createdAt)}
+            </AppText>
+            {isOnNavy && (
+                <Mark
+                    icon={STATUS_ICONS[status]}
+                    labelKey={`chat.status.${status}`}
+                    color={color}
+                />
+            )}
+        </View>
+    );
+};
+
+export default MessageStamp;

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRoomActions } from '../../../hooks/useRoomActions';
+import { styles } from '../../../styles/components/chat/message/ReactionStyles';
+import AppText from '../../ui/AppText';
+import Tappable from '../../ui/Tappable';
+
+/** The counts beneath a bubble. Tapping one joins it, or takes one's own reaction back. */
+const ReactionTally = ({ row, style }) => {
+    const { t } = useTranslation();
+    const { react } = useRoomActions();
+    return (
+        <View style={[styles.tally, style]}>
+            {row.reactions.map(({ emoji, count }) => {
+                const isMine = emoji === row.myReaction;
+                return (
+                    <Tappable
+                        key={emoji}
+                        role="checkbox"
+                        aria-checked={isMine}
+                        aria-label={t('chat.reactionCount', { emoji, count })}
+                        onPress={() => react(row.id, isMine ? null : emoji)}
+                        style={styles.target}
+                    >
+                        <View style={[styles.chip, isMine && styles.mine]}>
+                            <AppText variant="small">{emoji}</AppText>
+                            <AppText variant="label" tone={isMine ? 'primary' : 'muted'}>
+                                {count}
+                            </AppText>
+                        </View>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+};
+
+export default ReactionTally;

@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDates } from '../../../hooks/useDates';
+import { useRoomActions } from '../../../hooks/useRoomActions';
+import { AVATAR_SIZE } from '../../../styles/components/chat/message/MessageRowStyles';
+import { styles } from '../../../styles/components/chat/message/SavedCardStyles';
+import PersonAvatar from '../../common/PersonAvatar';
+import SwipeToRemove from '../../common/SwipeToRemove';
+import AppText from '../../ui/AppText';
+import GlyphButton from '../../ui/GlyphButton';
+import Tappable from '../../ui/Tappable';
+import { BlockedFold } from '../list/RoomMarkers';
+
+import MessageContent from './MessageContent';
+import SenderName from './SenderName';
+
+const SavedCard = ({ row, contentWidth, handlers }) => {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const { setSaved } = useRoomActions();
+
+    return (
+        <SwipeToRemove
+            icon="bookmark-off-outline"
+            label={t('chat.unsave')}
+            onRemove={() => setSaved(row.id, false)}
+        >
+            {row.isBlocked ? (
+                <BlockedFold />
+            ) : (
+                <View style={styles.card}>
+                    <View style={styles.byline}>
+                        <PersonAvatar person={row.sender} size={AVATAR_SIZE} />
+                        <View style={styles.names}>
+                            <SenderName message={row} />
+                            <AppText variant="caption" tone="muted">
+                                {dates.dayAndTime(row.createdAt)}
+                            </AppText>
+                        </View>
+                        <GlyphButton
+                            icon="dots-horizontal"
+                            label={t('chat.actions')}
+                            onPress={() => handlers.openActions(row)}
+                        />
+                    </View>
+                    <MessageContent row={row} width={contentWidth} handlers={handlers} />
+                    <Tappable onPress={() => handlers.jumpTo(row.seq)} style={styles.jump}>
+                        <AppText variant="label" tone="primary">
+                            {t('chat.showInChat')}
+                        </AppText>
+                    </Tappable>
+                </View>
+            )}
+        </SwipeToRemove>
+    );
+};
+
+export default memo(SavedCard);

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDates } from '../../../hooks/useDates';
+import { usePollClosed } from '../../../hooks/usePollClosed';
+import { useRoomActions } from '../../../hooks/useRoomActions';
+import { POLL_WIDTH, styles } from '../../../styles/components/chat/polls/PollStyles';
+import LinkedText from '../../common/LinkedText';
+import AppText from '../../ui/AppText';
+
+import PollChoice from './PollChoice';
+
+const toggle = ({ multiple, myOptionIds }, id) => {
+    if (myOptionIds.includes(id)) return myOptionIds.filter((each) => each !== id);
+    return multiple ? [...myOptionIds, id] : [id];
+};
+
+const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const { vote } = useRoomActions();
+    const { poll } = row;
+    const isClosed = usePollClosed(poll);
+    const quietTone = isOnNavy ? 'inverseMuted' : 'muted';
+    const rule = poll.multiple ? 'chat.poll.chooseAny' : 'chat.poll.chooseOne';
+    const notes = [
+        t('chat.poll.voters', { count: poll.voterCount }),
+        poll.closesAt &&
+            !isClosed &&
+            t('chat.poll.closes', { when: dates.dayAndTime(poll.closesAt) }),
+    ];
+
+    return (
+        <View style={[styles.ballot, { width: Math.min(width, POLL_WIDTH) }]}>
+            <LinkedText
+                text={poll.question}
+                highlight={highlight}
+                variant="strong"
+                tone={isOnNavy ? 'inverse' : 'normal'}
+            />
+            <AppText variant="caption" tone={quietTone}>
+                {t(isClosed ? 'chat.poll.closed' : rule)}
+            </AppText>
+            <View role={poll.multiple ? 'group' : 'radiogroup'} aria-label={poll.question}>
+                {poll.options.map((option) => (
+                    <PollChoice
+                        key={option.id}
+                        poll={poll}
+                        option={option}
+                        isOnNavy={isOnNavy}
+                        onVote={
+                            row.id && !isClosed ? () => vote(row.id, toggle(poll, option.id)) : null
+                        }
+                        onLongPress={onLongPress}
+                    />
+                ))}
+            </View>
+            <AppText variant="caption" tone={quietTone}>
+                {notes.filter(Boolean).join(' · ')}
+            </AppText>
+        </View>
+    );
+};
+
+export default PollBallot;

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    note: { marginTop: spacing.sm },
+    copy: {
+        padding: 12,
+        gap: spacing.sm,
+        borderRadius: radii.md,
+        backgroundColor: colors.background,
+    },
+    sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    name: { flex: 1 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    button: { flexGrow: 1 },
+});

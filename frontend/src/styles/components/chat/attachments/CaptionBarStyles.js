@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, fontSizes, radii, spacing } from '../../../../constants/theme';
+
+const HEIGHT = 48;
+
+export const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    field: { flex: 1 },
+    input: {
+        minHeight: HEIGHT,
+        maxHeight: 120,
+        paddingHorizontal: spacing.md,
+        paddingVertical: 12,
+        borderRadius: radii.xl,
+        fontSize: fontSizes.md,
+        lineHeight: 24,
+        color: colors.text,
+        outlineColor: colors.secondary,
+        backgroundColor: colors.surface,
+    },
+    send: {
+        width: HEIGHT,
+        height: HEIGHT,
+        borderRadius: radii.pill,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors.secondary,
+    },
+    count: {
+        position: 'absolute',
+        top: -spacing.xs,
+        end: -spacing.xs,
+        minWidth: 18,
+        paddingHorizontal: spacing.xs,
+        borderRadius: radii.pill,
+        overflow: 'hidden',
+        fontWeight: '700',
+        backgroundColor: colors.surface,
+    },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    strip: { flexGrow: 0, flexShrink: 0 },
+    tiles: { gap: spacing.sm, paddingHorizontal: 12, paddingTop: 12 },
+    tile: {
+        width: 56,
+        height: 56,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+        borderWidth: 2,
+        borderColor: colors.black,
+        borderRadius: radii.md,
+        backgroundColor: colors.primary,
+    },
+    shown: { borderColor: colors.onPrimary },
+    picture: StyleSheet.absoluteFillObject,
+    badge: {
+        position: 'absolute',
+        bottom: 2,
+        start: 2,
+        padding: 2,
+        borderRadius: radii.pill,
+        backgroundColor: colors.scrim,
+    },
+    refused: { backgroundColor: colors.error },
+});

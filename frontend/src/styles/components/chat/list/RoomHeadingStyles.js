@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing, TOUCH_TARGET } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    chipBar: { flexGrow: 0 },
+    chips: {
+        flexDirection: 'row',
+        gap: 6,
+        paddingHorizontal: spacing.md,
+        paddingBottom: spacing.xs,
+    },
+    search: { width: '68%' },
+    searchInput: { minHeight: TOUCH_TARGET },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    dayPill: {
+        alignSelf: 'center',
+        marginTop: 12,
+        marginBottom: spacing.xs,
+        paddingHorizontal: 12,
+        paddingVertical: 3,
+        borderRadius: radii.md,
+        backgroundColor: colors.border,
+    },
+    day: { fontWeight: '600' },
+    divider: {
+        marginTop: spacing.sm,
+        paddingVertical: spacing.xs,
+        backgroundColor: colors.primarySoft,
+    },
+    fold: {
+        minHeight: TOUCH_TARGET,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 6,
+        paddingHorizontal: spacing.md,
+    },
+    foldText: { flexShrink: 1 },
+});

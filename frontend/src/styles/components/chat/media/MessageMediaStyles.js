@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, TOUCH_TARGET } from '../../../../constants/theme';
+
+const INKS = {
+    onNavy: {
+        strong: colors.onPrimary,
+        onStrong: colors.primary,
+        muted: colors.onPrimaryMuted,
+        faint: colors.secondary,
+        wash: colors.onPrimaryWash,
+    },
+    onWhite: {
+        strong: colors.primary,
+        onStrong: colors.onPrimary,
+        muted: colors.textMuted,
+        faint: colors.outline,
+        wash: colors.primarySoft,
+    },
+};
+
+export const getInks = (isOwn) => (isOwn ? INKS.onNavy : INKS.onWhite);
+
+const centred = { alignItems: 'center', justifyContent: 'center' };
+
+export const styles = StyleSheet.create({
+    host: { flex: 1 },
+    frame: { ...centred, borderRadius: 14, overflow: 'hidden', backgroundColor: colors.border },
+    cover: { ...StyleSheet.absoluteFillObject, ...centred },
+    disc: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radii.pill },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, SOFT_SHADOW, spacing } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    bar: {
+        position: 'absolute',
+        top: spacing.sm,
+        start: spacing.sm,
+        end: spacing.sm,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        borderRadius: radii.pill,
+        borderWidth: StyleSheet.hairlineWidth,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+        boxShadow: SOFT_SHADOW,
+    },
+    sender: { flex: 1, flexDirection: 'row' },
+    name: { flexShrink: 1 },
+    clock: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+
+export const AVATAR_SIZE = 32;
+const AVATAR_COLUMN = AVATAR_SIZE + spacing.sm;
+
+/** Three quarters of the room, or less where the avatar and a button would not fit beside it. */
+export const getBubbleWidth = (windowWidth) => {
+    const width = Math.min(windowWidth, COLUMN_WIDTH);
+    return Math.floor(
+        Math.min(0.75 * width, width - 2 * spacing.sm - AVATAR_COLUMN - TOUCH_TARGET)
+    );
+};
+
+export const styles = StyleSheet.create({
+    // Opaque, since it slides over the reply arrow.
+    row: {
+        paddingHorizontal: spacing.sm,
+        paddingVertical: 1.5,
+        backgroundColor: colors.background,
+    },
+    runOpener: { paddingTop: 8.5 },
+    line: { flexDirection: 'row', alignItems: 'flex-start' },
+    ownLine: { flexDirection: 'row-reverse' },
+    avatar: { marginEnd: spacing.sm },
+    indented: { paddingStart: AVATAR_COLUMN },
+    beside: {
+        flex: 1,
+        minWidth: TOUCH_TARGET,
+        alignSelf: 'center',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+    },
+    actions: {
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    reactions: { paddingStart: AVATAR_COLUMN + spacing.sm },
+    ownReactions: { justifyContent: 'flex-end', paddingEnd: spacing.sm },
+    failure: {
+        alignSelf: 'flex-end',
+        alignItems: 'flex-end',
+        maxWidth: '85%',
+        gap: spacing.xs,
+        paddingVertical: spacing.xs,
+    },
+    failureButtons: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        gap: spacing.xs,
+    },
+    replyBackdrop: {
+        width: 72,
+        height: '100%',
+        alignSelf: 'flex-end',
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    glow: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.onPrimaryMuted },
+});

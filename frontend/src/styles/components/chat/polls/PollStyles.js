@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+
+export const POLL_WIDTH = 340;
+
+export const styles = StyleSheet.create({
+    ballot: { maxWidth: '100%', gap: 2 },
+    choice: {
+        minHeight: TOUCH_TARGET,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingVertical: 6,
+    },
+    unavailable: { opacity: 0.3 },
+    result: { flex: 1, gap: spacing.xs },
+    labels: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: spacing.sm,
+    },
+    label: { flexShrink: 1 },
+    track: { height: 6, borderRadius: radii.xs, backgroundColor: colors.border },
+    trackOnNavy: { backgroundColor: colors.onPrimaryWash },
+    bar: { height: 6, borderRadius: radii.xs },
+});
