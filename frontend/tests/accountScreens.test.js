@@ -109,7 +109,7 @@ test('a draft of the profile is announced, and undoes no change from another dev
 });
 
 test('discarding a draft brings back what is saved', async () => {
-    const stored = { drafts: { profile: { displayName: 'Unfinished' } } };
+    const stored = { drafts: { profile: { value: { displayName: 'Unfinished' }, changedAt: 1 } } };
     const store = renderScreen(MyProfileScreen, { stored });
     await press('Discard');
 

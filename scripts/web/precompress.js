@@ -4,13 +4,7 @@ import zlib from 'node:zlib';
 
 import { listFiles } from '../freshness.js';
 
-const ENCODERS = {
-    br: (bytes) =>
-        promisify(zlib.brotliCompress)(bytes, {
-            params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 4 },
-        }),
-    gz: promisify(zlib.gzip),
-};
+const ENCODERS = { br: promisify(zlib.brotliCompress), gz: promisify(zlib.gzip) };
 
 export const precompress = (folder) =>
     Promise.all(

@@ -2,22 +2,29 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { accountOpened } from './accountActions';
 
+const stamp = (name, value) => ({ payload: { name, value, changedAt: Date.now() } });
+
+const setDraft = (state, { payload: { name, ...draft } }) => {
+    state[name] = draft;
+};
+
 export const draftsSlice = createSlice({
     name: 'drafts',
+    // By name, `{ value, changedAt }`. A discarded one keeps its time, so that no tab brings it back.
     initialState: {},
     reducers: {
-        draftChanged: (state, { payload: { name, value } }) => {
-            state[name] = value;
+        draftChanged: { prepare: ({ name, value }) => stamp(name, value), reducer: setDraft },
+        draftDiscarded: { prepare: (name) => stamp(name), reducer: setDraft },
+        draftsChangedElsewhere: (state, { payload }) => {
+            for (const [name, draft] of Object.entries(payload ?? {})) {
+                if (draft.changedAt > (state[name]?.changedAt ?? 0)) state[name] = draft;
+            }
         },
-        draftDiscarded: (state, { payload: name }) => {
-            delete state[name];
-        },
-        draftsReplaced: (_, { payload }) => payload ?? {},
     },
     extraReducers: (builder) =>
         builder.addCase(accountOpened, (_, { payload }) => payload.stored.drafts ?? {}),
-    selectors: { selectDraft: (state, name) => state[name] },
+    selectors: { selectDraft: (state, name) => state[name]?.value },
 });
 
-export const { draftChanged, draftDiscarded, draftsReplaced } = draftsSlice.actions;
+export const { draftChanged, draftDiscarded, draftsChangedElsewhere } = draftsSlice.actions;
 export const { selectDraft } = draftsSlice.selectors;

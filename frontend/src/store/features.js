@@ -6,7 +6,7 @@
 import { selectUnsentProfile } from './accountSlice';
 import { keepAccountFresh } from './accountThunks';
 import { keepConnected } from './connectionTask';
-import { draftsReplaced, draftsSlice } from './draftsSlice';
+import { draftsChangedElsewhere, draftsSlice } from './draftsSlice';
 import { gatheringsFeature } from './gatherings/gatheringsFeature';
 import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
@@ -17,7 +17,11 @@ import { safetyFeature } from './safety/safetyFeature';
 const baseFeature = {
     slices: [draftsSlice],
     stored: [
-        { name: 'drafts', select: draftsSlice.selectSlice, changedInOtherTab: draftsReplaced },
+        {
+            name: 'drafts',
+            select: draftsSlice.selectSlice,
+            changedInOtherTab: draftsChangedElsewhere,
+        },
         { name: 'unsentProfile', select: selectUnsentProfile },
     ],
     tasks: [keepConnected, keepAccountFresh],

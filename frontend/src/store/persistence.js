@@ -30,9 +30,10 @@ export const keepStored = (store, key, { select, trim = (value) => value, change
         }),
         watchOtherTabs(key, (value, changedKey) => {
             if (!changedInOtherTab || changedKey !== key) return;
+            const hasOwnChange = unwritten.has(key);
             store.dispatch(changedInOtherTab(value));
             // Written back later, it could undo that tab's next change.
-            unwritten.delete(key);
+            if (!hasOwnChange) unwritten.delete(key);
         }),
         () => unwritten.delete(key),
     ]);
