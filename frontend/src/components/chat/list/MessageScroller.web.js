@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 
 import { spacing } from '../../../constants/theme';
+import { useLatest } from '../../../hooks/useLatest';
 import { useSmoothList } from '../../../hooks/useSmoothList';
 import { browserStyles } from '../../../styles/components/chat/list/MessageScrollerStyles';
 
@@ -61,19 +62,19 @@ const MessageScroller = ({
         else list.scrollToIndex(targetIndex, { align: target.isJump ? 'center' : 'start' });
     }, [list, target, targetIndex]);
 
-    // The latest message stays in view when the keyboard or the composer takes some of the room.
+    // The latest message stays in view when the keyboard or the composer takes some of the room,
+    // and when the window turns. A screen that another covers has no size.
+    const wasAtEnd = useLatest(() => isAtEnd);
     useEffect(() => {
-        const element = scroller.current;
-        let height = element.clientHeight;
-        const observer = new ResizeObserver(() => {
-            const wasAtEnd = element.scrollHeight - element.scrollTop - height < END_SLACK;
-            const hasShrunk = element.clientHeight < height;
-            height = element.clientHeight;
-            if (wasAtEnd && hasShrunk) element.scrollTop = element.scrollHeight;
+        let before = null;
+        const observer = new ResizeObserver(([{ contentRect: now }]) => {
+            const hasChanged = now.height < before?.height || now.width !== before?.width;
+            if (before?.height && now.height && hasChanged && wasAtEnd()) list.scrollToEnd();
+            before = now;
         });
-        observer.observe(element);
+        observer.observe(scroller.current);
         return () => observer.disconnect();
-    }, []);
+    }, [list, wasAtEnd]);
 
     const items = list.getVirtualItems();
     const { startIndex: first, endIndex: last } = list.range ?? {};
