@@ -32,12 +32,13 @@ export const putQuote = (room, quote) => put(room.quotes, bucketOfId(quote.id), 
  * `readBucket` can give something else with a `seq` for each message of a bucket.
  */
 export const listMessages = ({ messages }, from, to = Infinity, readBucket = Object.values) => {
+    const [first, last] = [from, to].map(bucketOfSeq);
+    const isWanted = ({ seq }) => seq >= from && seq <= to;
     const listed = [];
     for (const [number, bucket] of Object.entries(messages)) {
-        if (number < bucketOfSeq(from) || number > bucketOfSeq(to)) continue;
-        for (const message of readBucket(bucket)) {
-            if (message.seq >= from && message.seq <= to) listed.push(message);
-        }
+        if (number < first || number > last) continue;
+        const held = readBucket(bucket);
+        listed.push(...(number > first && number < last ? held : held.filter(isWanted)));
     }
     return listed;
 };
