@@ -13,11 +13,32 @@ const CANDIDATES = [
 export const findBrowser = () =>
     CANDIDATES.map((name) => name && which.sync(name, { nothrow: true })).find(Boolean);
 
+// The address bar's pop-ups cost a second of CPU in each new window. Naming any feature replaces
+// Playwright's own list, so the rest repeat its entries that call out or disturb a test.
+const UNWANTED_FEATURES = [
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'AimEnabled',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'AvoidCorsURLLoaderRestartOnRedirect',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'HttpsFirstBalancedModeAutoEnable',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PaintHolding',
+    'PreconnectToSearch',
+    'Translate',
+];
+
 export const BROWSER_OPTIONS = {
     executablePath: findBrowser(),
     args: [
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
         '--disable-quic',
+        `--disable-features=${UNWANTED_FEATURES}`,
     ],
 };
