@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { BackHandler, ScrollView } from 'react-native';
+import { AccessibilityInfo, BackHandler, ScrollView } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useRoomActions } from '../src/hooks/useRoomActions';
@@ -9,10 +9,13 @@ import PollComposerScreen from '../src/screens/chat/PollComposerScreen';
 import SavedMessagesScreen from '../src/screens/chat/SavedMessagesScreen';
 import { selectNotice } from '../src/store/noticeSlice';
 import { itemsStored } from '../src/store/room/outbox/outboxSlice';
+import { applyUpdates } from '../src/store/room/roomFeed';
+import { caughtUp } from '../src/store/room/roomSlice';
 import { Failure } from '../src/utils/failures';
 
 import { examplePoll, exampleRoom, NEIGHBOUR } from './support/exampleRoom';
 import { EDITOR, MEMBER, renderScreen } from './support/renderScreen';
+import { serverMessage } from './support/serverMessages';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('../src/hooks/useRoomActions');
@@ -98,6 +101,20 @@ test('a blocked member’s messages, and quotes of them, fold away', async () =>
     );
     expect(screen.getAllByText('From a member you blocked')).toHaveLength(2);
     expect(screen.queryByText(/One|Two|Example neighbour/)).toBeNull();
+});
+
+test('a screen reader says what arrives live from others, and nothing else', async () => {
+    const store = await openRoom([{ text: 'Earlier' }]);
+    const arrive = (...details) =>
+        act(() => applyUpdates(store, [{ kind: 'message', message: serverMessage(...details) }]));
+    arrive(2, { text: 'Missed while away' });
+    act(() => void store.dispatch(caughtUp()));
+    arrive(3, { sender: MEMBER });
+    arrive(4, { text: 'Hello' });
+    await settle();
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+        ['Example neighbour: Hello', { queue: true }],
+    ]);
 });
 
 test('the draft is cleared only once it is stored, and a double tap sends it once', async () => {
