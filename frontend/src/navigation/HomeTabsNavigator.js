@@ -91,6 +91,7 @@ const HomeTabsNavigator = ({ navigation }) => {
                 tabBarLabelPosition: 'below-icon',
                 tabBarAllowFontScaling: false,
                 tabBarLabelStyle: styles.label,
+                tabBarBadgeStyle: styles.badge,
                 tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
             }}
         >
