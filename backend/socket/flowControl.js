@@ -2,6 +2,7 @@ import { MB } from '../../common/limits.js';
 
 const MAX_WAITING_PACKETS = 2000;
 const MAX_UNSENT_BYTES = 4 * MB;
+const DEVICES_PER_TURN = 64;
 const CLOSING_GRACE_MS = 1000;
 
 const listSockets = (engine) => Object.values(engine.clients).map(({ request }) => request.socket);
@@ -13,13 +14,27 @@ export const corkWrites = (engine) => {
 };
 
 /**
- * Makes every device's writes wait for two turns of the event loop. In the first, the server reads
- * what senders wrote next and hands it to the database, which then commits during the fan-out.
+ * Gives the function to call before a fan-out. It holds every device's writes, and lets them go a
+ * few devices at a time. In between, the server answers requests and commits the next batch.
  */
-export const pauseWrites = (engine) => {
-    const sockets = listSockets(engine);
-    sockets.forEach((socket) => socket.cork());
-    setImmediate(setImmediate, () => sockets.forEach((socket) => socket.uncork()));
+export const paceWrites = (engine) => {
+    const held = new Set();
+
+    const releaseSome = () => {
+        for (const socket of [...held].slice(0, DEVICES_PER_TURN)) {
+            held.delete(socket);
+            socket.uncork();
+        }
+        if (held.size > 0) setImmediate(releaseSome);
+    };
+
+    return () => {
+        if (held.size === 0) setImmediate(releaseSome);
+        for (const socket of listSockets(engine).filter((each) => !held.has(each))) {
+            held.add(socket);
+            socket.cork();
+        }
+    };
 };
 
 /** Drops the devices that have stopped reading. They catch up when they connect again. */

@@ -9,7 +9,7 @@ import { repeat } from '../utils/repeat.js';
 
 import { checkSignIn, joinChannels, recheckSignIns } from './admission.js';
 import { answerEvents } from './events.js';
-import { closeSockets, corkWrites, dropStalledReaders, pauseWrites } from './flowControl.js';
+import { closeSockets, corkWrites, dropStalledReaders, paceWrites } from './flowControl.js';
 import { joinOtherServers } from './otherServers.js';
 import { createPacer } from './pacing.js';
 
@@ -24,7 +24,7 @@ const OPTIONS = {
 export const startSockets = async (httpServer) => {
     const io = new Server(OPTIONS);
     const feed = await openFeed((events) => {
-        if (events.length > 1) pauseWrites(io.engine);
+        if (events.length > 0) holdWrites();
         for (const [event, payload] of events) io.local.emit(event, payload);
     });
     const wakeOtherServers = settings.databaseUrl ? joinOtherServers(io, feed.catchUp) : () => {};
@@ -37,6 +37,7 @@ export const startSockets = async (httpServer) => {
     });
     io.attach(httpServer);
     corkWrites(io.engine);
+    const holdWrites = paceWrites(io.engine);
     attachAnnouncer(io, { feed, wakeOtherServers });
 
     const running = new AbortController();

@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import pLimit from 'p-limit';
 import Tinypool from 'tinypool';
 
@@ -6,6 +8,7 @@ import Refusal from '../../utils/Refusal.js';
 
 import { refuseMedia } from './mediaRefusals.js';
 
+const LOW_PRIORITY = fileURLToPath(new URL('./conversion/lowPriority.cjs', import.meta.url));
 const WORKERS = 2;
 const IDLE_MS = 15_000;
 // Far beyond any honest file: five minutes of voice take about 6 s.
@@ -22,7 +25,7 @@ export const startConverters = () => {
     pool = new Tinypool({
         runtime: 'child_process',
         filename: new URL('./conversion/worker.js', import.meta.url).href,
-        execArgv: [],
+        execArgv: ['--require', LOW_PRIORITY],
         minThreads: 0,
         maxThreads: WORKERS,
         idleTimeout: IDLE_MS,
