@@ -5,6 +5,7 @@ import express from 'express';
 import { allowDevelopmentOrigin, setSecurityHeaders } from './middleware/browserPolicy.js';
 import { refuseUnknownPath, sendRefusal } from './middleware/refusals.js';
 import { logRequests } from './middleware/requestLog.js';
+import { waitForTurn } from './middleware/turnTaking.js';
 import apiRoutes from './routes/index.js';
 import { createWebAppRoutes } from './routes/webAppRoutes.js';
 
@@ -22,6 +23,7 @@ export const createApp = (settings) =>
     express()
         .set('trust proxy', settings.trustProxy)
         .set('etag', false)
+        .use(waitForTurn)
         .use(logRequests)
         .use(setSecurityHeaders(settings))
         .use(allowDevelopmentOrigin)

@@ -3,8 +3,7 @@ import { getDatabase } from '../../config/database.js';
 import { log } from '../../config/log.js';
 import { toMessage, toPerson } from '../../models/messageShapes.js';
 import { findRoomState, readRoomLog } from '../../models/roomLog.js';
-
-import { createBatchQueue } from './batchQueue.js';
+import { createBatchQueue } from '../../utils/batchQueue.js';
 
 const ENTRIES_PER_READ = 100;
 

@@ -2,11 +2,11 @@ import { getSearchableText } from '../../../common/messages.js';
 import { getDatabase } from '../../config/database.js';
 import { applyRoomChanges } from '../../models/roomLog.js';
 import { findFileNames } from '../../models/roomMessages.js';
+import { createBatchQueue } from '../../utils/batchQueue.js';
 import Refusal from '../../utils/Refusal.js';
 import { toRefusal } from '../../utils/toRefusal.js';
 import { announceLogEntries } from '../announcer.js';
 
-import { createBatchQueue } from './batchQueue.js';
 import { getRoomRefusal } from './refusals.js';
 
 // Each change is a subtransaction, and PostgreSQL tracks 64 of those cheaply.
