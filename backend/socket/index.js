@@ -24,7 +24,8 @@ const OPTIONS = {
 export const startSockets = async (httpServer) => {
     const io = new Server(OPTIONS);
     const feed = await openFeed((events) => {
-        if (events.length > 0) holdWrites();
+        // One event is quickest sent straight away.
+        if (events.length > 1) holdWrites();
         for (const [event, payload] of events) io.local.emit(event, payload);
     });
     const wakeOtherServers = settings.databaseUrl ? joinOtherServers(io, feed.catchUp) : () => {};
