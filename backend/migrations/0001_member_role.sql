@@ -14,7 +14,8 @@ BEGIN
         CREATE ROLE forum_member NOLOGIN;
     END IF;
 EXCEPTION WHEN duplicate_object OR unique_violation THEN
-    NULL;
+    -- Reading the catalogue again makes this connection forget that there was no such role.
+    PERFORM FROM pg_roles;
 END $$;
 
 -- An owner that is not a superuser has to be given the role before it can switch to it.
