@@ -1,13 +1,19 @@
 // `npm test` runs every stage; `npm test -- server app` runs only those.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import os from 'node:os';
 import path from 'node:path';
 
-import { FRONTEND, MODULES } from './paths.js';
+import { FRONTEND, MODULES, ROOT } from './paths.js';
 import { runNode } from './run.js';
 
 const WORKERS = Math.min(os.availableParallelism(), 4);
 const tool = (file) => path.join(MODULES, file);
+const BUILD = path.join(ROOT, 'scripts/buildWeb.js');
 const JEST = [tool('jest/bin/jest.js'), `--maxWorkers=${WORKERS}`];
+
+// Made in the time that the earlier stages leave idle. If it fails, the browser stage shows why.
+const startBuild = () => once(spawn(process.execPath, [BUILD], { stdio: 'ignore' }), 'exit');
 
 const STAGES = {
     lint: () => {
@@ -19,7 +25,7 @@ const STAGES = {
     app: () => runNode(JEST, { cwd: FRONTEND }),
     browser: () => {
         runNode(['scripts/installBrowser.js']);
-        runNode(['scripts/buildWeb.js']);
+        runNode([BUILD]);
         runNode([tool('@playwright/test/cli.js'), 'test', `--workers=${Math.min(WORKERS, 3)}`]);
     },
 };
@@ -29,7 +35,9 @@ if (!chosen.every((name) => Object.hasOwn(STAGES, name))) {
     console.error(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
     process.exit(2);
 }
+const earlyBuild = chosen.indexOf('browser') > 0 && startBuild();
 for (const name of chosen) {
     console.log(`\n── ${name} ──`);
+    if (name === 'browser') await earlyBuild;
     STAGES[name]();
 }
