@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-import { joinRoom } from '../backend/tests/support/devices.js';
+import { seatMember } from '../backend/tests/support/devices.js';
 import { drawPicture } from '../backend/tests/support/uploads.js';
 import { MB, PICTURE_EDGE_PX } from '../common/limits.js';
 
@@ -93,7 +93,7 @@ test('videos show a poster, play on demand, and offer a download if they cannot'
 
     await test.step('full screen outlasts a busy room', async () => {
         await player.evaluate((video) => video.requestFullscreen());
-        const talker = await joinRoom(forum);
+        const talker = await seatMember(forum);
         await sendNotes(talker, 1, 40);
         await expect(other.getByRole('button', { name: /(3\d|40) new messages/ })).toBeAttached();
         expect(await other.evaluate(() => document.fullscreenElement?.tagName)).toBe('VIDEO');

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 
-import { draftPoll, joinRoom } from '../backend/tests/support/devices.js';
+import { draftPoll, seatMember } from '../backend/tests/support/devices.js';
 import { upload } from '../backend/tests/support/uploads.js';
 
 import { chooseAction, chooseFilter, row, rows, write } from './support/conversation.js';
@@ -99,7 +99,7 @@ test('two members vote in a poll, change their minds, and see it close', async (
     forum,
     openApp,
 }) => {
-    const author = await joinRoom(forum);
+    const author = await seatMember(forum);
     const first = await openApp({ as: author, path });
     const second = await openApp({
         as: await forum.addMember(),
@@ -168,7 +168,7 @@ test('filters narrow the chat and the saved messages, and lead back to the room'
     forum,
     openApp,
 }) => {
-    const other = await joinRoom(forum);
+    const other = await seatMember(forum);
     const page = await openApp({ as: await forum.addMember(), path });
     await other.send('A plain text');
     await expect(text(page, 'A plain text')).toBeVisible();

@@ -1,4 +1,4 @@
-import { joinRoom, readHistory, uploadFile } from '../backend/tests/support/devices.js';
+import { seatMember, readHistory, uploadFile } from '../backend/tests/support/devices.js';
 
 import {
     chooseAction,
@@ -26,7 +26,7 @@ test('the list holds its place as messages arrive and older pages load', async (
     forum,
     openApp,
 }) => {
-    const other = await joinRoom(forum);
+    const other = await seatMember(forum);
     await sendNotes(other, 1, 200);
     let releaseOlderPages;
     const olderPages = new Promise((resolve) => (releaseOlderPages = resolve));
@@ -71,7 +71,7 @@ test('the divider marks where a member left off, and only what was seen is read'
     forum,
     openApp,
 }) => {
-    const other = await joinRoom(forum);
+    const other = await seatMember(forum);
     await sendNotes(other, 1, 20);
     const member = await forum.addMember();
     await sendNotes(other, 21, 100);
@@ -108,7 +108,7 @@ test('members search, reply and react, and a quote leads to its original however
     forum,
     openApp,
 }) => {
-    const author = await joinRoom(forum, { displayName: 'Example author' });
+    const author = await seatMember(forum, { displayName: 'Example author' });
     const original = await author.send('نلتقي في مَرَّاكُش');
     await author.send('The Town Hall in آسفي');
     await author.send({ type: 'file', mediaUrl: (await uploadFile(author, 'hall plan.txt')).url });

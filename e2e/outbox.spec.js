@@ -1,4 +1,4 @@
-import { draftPoll, joinRoom, readHistory } from '../backend/tests/support/devices.js';
+import { draftPoll, seatMember, readHistory } from '../backend/tests/support/devices.js';
 import { drawPicture, uploadPicture } from '../backend/tests/support/uploads.js';
 
 import { attach } from './support/attachments.js';
@@ -72,7 +72,7 @@ test('with no service worker, going offline leaves polls and photos usable, and 
     forum,
     openApp,
 }) => {
-    const member = await joinRoom(forum);
+    const member = await seatMember(forum);
     await member.send({ type: 'image', mediaUrl: (await uploadPicture(member)).url });
     const page = await openRoom(openApp, member);
     await page.waitForFunction(() =>
@@ -164,7 +164,7 @@ test('a member who was away gets 500 messages, removals, votes and renames', asy
     forum,
     openApp,
 }) => {
-    const friend = await joinRoom(forum, { displayName: 'Example friend' });
+    const friend = await seatMember(forum, { displayName: 'Example friend' });
     const secret = await friend.send('A secret');
     await friend.send({ text: 'Is it?', replyToId: secret.id });
     const { id, poll } = await friend.send(draftPoll());

@@ -1,4 +1,4 @@
-import { joinRoom } from '../backend/tests/support/devices.js';
+import { seatMember } from '../backend/tests/support/devices.js';
 import { uploadPicture } from '../backend/tests/support/uploads.js';
 
 import { chooseAction, chooseFilter, row } from './support/conversation.js';
@@ -27,7 +27,7 @@ test('a member reports, and an editor removes or dismisses with a kept copy', as
     forum,
     openApp,
 }) => {
-    const sender = await joinRoom(forum, { displayName: 'Example sender' });
+    const sender = await seatMember(forum, { displayName: 'Example sender' });
     const { url } = await uploadPicture(sender);
     const photo = await sender.send({ type: 'image', mediaUrl: url, text: 'An unkind photo' });
     await sender.send('Buy now');
@@ -66,7 +66,7 @@ test('a block folds a member’s messages for the blocker alone, until it is lif
     forum,
     openApp,
 }) => {
-    const sender = await joinRoom(forum, { displayName: 'Example sender' });
+    const sender = await seatMember(forum, { displayName: 'Example sender' });
     await sender.send('Unwanted');
     const blocker = await openApp({ as: await forum.addMember() });
     const other = await openApp({ as: await forum.addMember() });

@@ -42,7 +42,7 @@ export const showChanges = async (req, res) => {
 
 // PUT /messages/read
 // Member
-export const markAsRead = async (req, res) => {
+export const moveReadMark = async (req, res) => {
     const mark = await asMember(req.member.id, (db) => advanceReadMark(db, req.input.seq));
     if (mark) announceToMember(req.member.id, RECEIVED_EVENTS.readChanged, mark);
     res.status(204).end();

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { markAsRead, showChanges, showHistory } from '../controllers/roomController.js';
+import { moveReadMark, showChanges, showHistory } from '../controllers/roomController.js';
 import { requireMember } from '../middleware/access.js';
 import { validateBody, validateQuery } from '../middleware/inputs.js';
 
@@ -11,6 +11,6 @@ const router = Router();
 router.use(requireMember);
 router.get('/', validateQuery(HISTORY_QUERY), showHistory);
 router.get('/changes', validateQuery(CHANGES_QUERY), showChanges);
-router.put('/read', validateBody(READ_MARK_FIELDS), markAsRead);
+router.put('/read', validateBody(READ_MARK_FIELDS), moveReadMark);
 
 export default router;

@@ -23,7 +23,7 @@ export const chooseAction = async (page, words, action) => {
     await button(page.getByRole('dialog'), action).click();
 };
 
-/** Sends "Note `first`" to "Note `last`" from a device of `joinRoom`, in that order. */
+/** Sends "Note `first`" to "Note `last`" from a device of `seatMember`, in that order. */
 export const sendNotes = (device, first, last) =>
     Promise.all(
         Array.from({ length: last - first + 1 }, (_, index) => device.send(`Note ${first + index}`))

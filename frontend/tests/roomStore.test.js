@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { quoteMessage } from '../../common/messages';
+import { quoteMessage } from '../../common/messageWords';
 import { useRoomRows } from '../src/hooks/useRoomRows';
 import * as service from '../src/services/api/roomService';
 import { fetchAllBlocks } from '../src/services/api/safetyService';

@@ -1,4 +1,4 @@
-import { getSearchableText } from '../../../common/messages.js';
+import { getSearchableText } from '../../../common/messageWords.js';
 import { getDatabase } from '../../config/database.js';
 import { applyRoomChanges } from '../../models/roomLog.js';
 import { findFileNames } from '../../models/roomMessages.js';

@@ -10,7 +10,7 @@ import { getDatabase } from '../../config/database.js';
 import { log } from '../../config/log.js';
 import { settings } from '../../config/settings.js';
 import { finishDeliveries } from '../../services/mailer.js';
-import { joinRoom } from '../support/devices.js';
+import { seatMember } from '../support/devices.js';
 import { expectRefusal, findLinkToken, logIn, refresh } from '../support/signInSteps.js';
 import { useForum } from '../support/useForum.js';
 
@@ -64,7 +64,7 @@ const expectExpired = async (request) =>
 
 describe('a password reset', () => {
     test('sets the password once, and ends every sign-in and every other link', async () => {
-        const member = await joinRoom(forum);
+        const member = await seatMember(forum);
         const [earlier, mail] = [await receiveResetMail(member), await receiveResetMail(member)];
         expect(mail.text).toContain(`${PUBLIC_URL}/app/reset-password?token=`);
         await logIn(forum, member).expect(200);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { describeNewMember, SETUP_CODE } from '../support/clients.js';
-import { connectDevice, joinRoom, readHistory } from '../support/devices.js';
+import { connectDevice, seatMember, readHistory } from '../support/devices.js';
 import { expectRefusal, logIn, refresh } from '../support/signInSteps.js';
 import { uploadPicture } from '../support/uploads.js';
 import { useForum } from '../support/useForum.js';
@@ -75,7 +75,7 @@ describe('the profile', () => {
 });
 
 test('deleting an account takes effect at once, and leaves its messages with no sender', async () => {
-    const member = await joinRoom(forum);
+    const member = await seatMember(forum);
     const message = await member.send('Still here afterwards');
     const erase = (password) => member.delete('/account').send({ password });
     await expectRefusal(erase('not the password'), 401, 'bad_credentials');
@@ -118,7 +118,7 @@ describe('an editor', () => {
     });
 
     test('appoints and demotes, which holds at once on an open socket', async () => {
-        const [deputy, sender] = [await joinRoom(forum), await joinRoom(forum)];
+        const [deputy, sender] = [await seatMember(forum), await seatMember(forum)];
         const remove = async () =>
             deputy.ask('message.delete', { messageId: (await sender.send('Example')).id });
 
@@ -133,7 +133,7 @@ describe('an editor', () => {
     });
 
     test('suspends and restores a member', async () => {
-        const member = await joinRoom(forum);
+        const member = await seatMember(forum);
         await change(editor, member, { suspended: true }).expect(200);
 
         await member.disconnected;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import apiRoutes from '../../routes/index.js';
 import { describeGathering } from '../content/helpers.js';
 import { readFixture } from '../media/helpers.js';
-import { joinRoom } from '../support/devices.js';
+import { seatMember } from '../support/devices.js';
 import { drawPicture, sendUpload, uploadPicture } from '../support/uploads.js';
 import { useForum } from '../support/useForum.js';
 
@@ -80,7 +80,7 @@ let known;
 
 beforeAll(async () => {
     editor = await forum.addEditor();
-    const member = await joinRoom(forum);
+    const member = await seatMember(forum);
     const { url } = await uploadPicture(editor);
     const create = async (path, body) => (await editor.post(path).send(body).expect(201)).body.id;
     known = {

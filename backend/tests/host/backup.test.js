@@ -6,7 +6,13 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import * as tar from 'tar';
 
 import { createClient } from '../support/clients.js';
-import { connectDevice, draftPoll, joinRoom, readHistory, uploadFile } from '../support/devices.js';
+import {
+    connectDevice,
+    draftPoll,
+    seatMember,
+    readHistory,
+    uploadFile,
+} from '../support/devices.js';
 import { runCli } from '../support/runCli.js';
 import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
@@ -30,8 +36,8 @@ const succeed = async (...args) => {
 };
 
 const fillForum = async () => {
-    const editor = await joinRoom(forum, {}, forum.addEditor);
-    member = await joinRoom(forum, { phone: '0501234567' });
+    const editor = await seatMember(forum, {}, forum.addEditor);
+    member = await seatMember(forum, { phone: '0501234567' });
     picture = await uploadPicture(editor);
     const post = (url, body) => editor.post(url).send(body).expect(201);
     await post('/news', { title: 'Example', body: AWKWARD_TEXT, imageUrls: [picture.url] });

@@ -7,7 +7,7 @@ import { getDatabase } from '../../config/database.js';
 import { tidyDatabase } from '../../config/embedded/housekeeping.js';
 import { readSettings } from '../../config/settings.js';
 import { openForum } from '../../openForum.js';
-import { draftMessage, joinRoom, readHistory } from '../support/devices.js';
+import { draftMessage, seatMember, readHistory } from '../support/devices.js';
 import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
 import { expectRefusal } from '../support/signInSteps.js';
@@ -59,7 +59,7 @@ describe('a server on the embedded database', () => {
     });
 
     test('acknowledges nothing while the disk is full, and recovers by itself', async () => {
-        const member = await joinRoom(forum);
+        const member = await seatMember(forum);
         await member.send('Before');
         const refused = draftMessage('Refused, then sent again');
         const diskFull = { code: 'unavailable', reason: 'disk_full' };

@@ -1,4 +1,4 @@
-import { connectDevice, draftMessage, joinRoom, readHistory } from '../support/devices.js';
+import { connectDevice, draftMessage, seatMember, readHistory } from '../support/devices.js';
 import { startPostgres } from '../support/postgresCluster.js';
 import { runCli } from '../support/runCli.js';
 import { runServer } from '../support/serverProcess.js';
@@ -37,7 +37,7 @@ describe('while PostgreSQL is away', () => {
     afterAll(() => forum.dispose());
 
     test.each(['fast', 'immediate'])('after a %s shutdown, nothing is lost', async (mode) => {
-        const member = await joinRoom(forum);
+        const member = await seatMember(forum);
         const drafts = [];
         let stopping;
         let answer;

@@ -3,7 +3,7 @@ import {
     countFrom,
     draftMessage,
     interruptBurst,
-    joinRoom,
+    seatMember,
     readChangedMessages,
 } from '../support/devices.js';
 import { startPostgres } from '../support/postgresCluster.js';
@@ -26,7 +26,7 @@ afterAll(async () => {
 });
 
 test('PostgreSQL crashes during a burst: writes are refused, then the room carries on', async () => {
-    const member = await joinRoom(forum);
+    const member = await seatMember(forum);
     const elsewhere = await connectDevice(otherServer.url, member);
     const devices = await Promise.all(countFrom(1, 10).map(() => connectDevice(forum.url, member)));
     const { sent, unanswered } = await interruptBurst(devices, () => cluster.stop('immediate'));

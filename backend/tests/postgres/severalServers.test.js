@@ -3,7 +3,7 @@ import {
     countFrom,
     draftPoll,
     interruptBurst,
-    joinRoom,
+    seatMember,
     readChangedMessages,
     readHistory,
     uploadFile,
@@ -18,8 +18,8 @@ let western;
 beforeAll(async () => {
     east = await spawnForum();
     west = await spawnForum({ sharing: east });
-    eastern = await joinRoom(east, {}, east.addEditor);
-    western = await joinRoom(west);
+    eastern = await seatMember(east, {}, east.addEditor);
+    western = await seatMember(west);
 });
 
 afterAll(async () => {
@@ -67,7 +67,7 @@ test('a sign-out or a suspension on one server closes sockets on both', async ()
         ({ id }) => eastern.patch(`/members/${id}`).send({ suspended: true }).expect(200),
     ];
     for (const end of ends) {
-        const member = await joinRoom(west);
+        const member = await seatMember(west);
         const otherDevice = await connectDevice(east.url, member);
         await end(member);
         expect(await member.disconnected).toBe('io server disconnect');

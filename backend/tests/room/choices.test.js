@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import { getVotePercentage } from '../../../common/polls.js';
 import { getDatabase } from '../../config/database.js';
-import { connectDevice, draftPoll, joinRoom, readHistory } from '../support/devices.js';
+import { connectDevice, draftPoll, seatMember, readHistory } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -12,8 +12,8 @@ let first;
 let second;
 
 beforeAll(async () => {
-    first = await joinRoom(forum);
-    second = await joinRoom(forum);
+    first = await seatMember(forum);
+    second = await seatMember(forum);
 });
 
 const openPoll = async (overrides) => {

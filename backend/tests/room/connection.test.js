@@ -14,7 +14,7 @@ import {
     countFrom,
     draftMessage,
     draftPoll,
-    joinRoom,
+    seatMember,
     readHistory,
 } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
@@ -23,7 +23,7 @@ const forum = useForum();
 let bystander;
 
 beforeAll(async () => {
-    bystander = await joinRoom(forum);
+    bystander = await seatMember(forum);
 });
 
 const runAsServer = (statement) => sql.raw(statement).execute(getDatabase());
@@ -46,7 +46,7 @@ describe('the handshake', () => {
 });
 
 test('an end that nobody announced refuses writes at once, and then closes the socket', async () => {
-    const [suspended, signedOut] = [await joinRoom(forum), await joinRoom(forum)];
+    const [suspended, signedOut] = [await seatMember(forum), await seatMember(forum)];
     await runAsServer(`UPDATE members SET suspended = true WHERE id = '${suspended.id}'`);
     await runAsServer(`DELETE FROM sign_ins WHERE member_id = '${signedOut.id}'`);
     const { rev } = await readHistory(bystander);
@@ -58,7 +58,7 @@ test('an end that nobody announced refuses writes at once, and then closes the s
 });
 
 test('the rate limit lets 60 queued messages through, and only paces a flood', async () => {
-    const member = await joinRoom(forum);
+    const member = await seatMember(forum);
     settings.rateLimits = true;
     const answers = await sendAll(member, 250);
     const other = await bystander.ask('message.send', draftMessage('Unaffected'));
@@ -74,14 +74,14 @@ test('the rate limit lets 60 queued messages through, and only paces a flood', a
 });
 
 test('an oversized frame closes only that socket', async () => {
-    const member = await joinRoom(forum);
+    const member = await seatMember(forum);
     member.socket.emit('message.send', draftMessage('a'.repeat(300_000)));
     expect(await member.disconnected).toBe('transport close');
     expect((await bystander.send('Unaffected')).text).toBe('Unaffected');
 });
 
 test('a reader that stalls is dropped, not buffered for', async () => {
-    const stalled = await joinRoom(forum);
+    const stalled = await seatMember(forum);
     stalled.socket.io.engine.transport.ws.pause();
     // More than the operating system's buffers hold, so that the rest waits in the server.
     const filler = { text: 'a'.repeat(7000) };
@@ -110,7 +110,7 @@ test('a full disk refuses the whole batch, loses nothing, and passes', async () 
 });
 
 test('malformed events, with or without an acknowledgement, are refused and break nothing', async () => {
-    const member = await joinRoom(forum);
+    const member = await seatMember(forum);
     const { id, rev: firstRev, poll } = await member.send(draftPoll());
     const junk = fc.oneof(
         fc.jsonValue({ maxDepth: 2 }),

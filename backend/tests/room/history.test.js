@@ -1,4 +1,10 @@
-import { connectDevice, countFrom, draftPoll, joinRoom, readHistory } from '../support/devices.js';
+import {
+    connectDevice,
+    countFrom,
+    draftPoll,
+    seatMember,
+    readHistory,
+} from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -7,8 +13,8 @@ let reader;
 
 // Seqs 1–500 are the sender's texts, 501 their poll, 502 the reader's text and 503 their poll.
 beforeAll(async () => {
-    sender = await joinRoom(forum);
-    reader = await joinRoom(forum);
+    sender = await seatMember(forum);
+    reader = await seatMember(forum);
     await Promise.all(countFrom(1, 500).map((number) => sender.send(`Number ${number}`)));
     await sender.send(draftPoll());
     await reader.send('An answer');

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 
 import { asMember } from '../../config/database.js';
-import { draftPoll, joinRoom, readHistory } from '../support/devices.js';
+import { draftPoll, seatMember, readHistory } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -12,9 +12,9 @@ let poll;
 
 // The voter also reacts, saves, blocks and reports. The sender wrote what was reported.
 beforeAll(async () => {
-    const sender = await joinRoom(forum);
-    const voter = await joinRoom(forum);
-    const editor = await joinRoom(forum, {}, forum.addEditor);
+    const sender = await seatMember(forum);
+    const voter = await seatMember(forum);
+    const editor = await seatMember(forum, {}, forum.addEditor);
     Object.assign(members, { sender, voter, editor });
 
     text = await sender.send('Example words');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { connectDevice, joinRoom, readHistory, uploadFile } from '../support/devices.js';
+import { connectDevice, seatMember, readHistory, uploadFile } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -9,9 +9,9 @@ let reporter;
 let editor;
 
 beforeAll(async () => {
-    sender = await joinRoom(forum, { displayName: 'Example sender' });
-    reporter = await joinRoom(forum, { displayName: 'Example reporter' });
-    editor = await joinRoom(forum, {}, forum.addEditor);
+    sender = await seatMember(forum, { displayName: 'Example sender' });
+    reporter = await seatMember(forum, { displayName: 'Example reporter' });
+    editor = await seatMember(forum, {}, forum.addEditor);
 });
 
 const report = (member, messageId, details) =>
@@ -85,7 +85,7 @@ describe('reports', () => {
     });
 
     test('outlast the accounts of both sides', async () => {
-        const [author, witness] = [await joinRoom(forum), await forum.addMember()];
+        const [author, witness] = [await seatMember(forum), await forum.addMember()];
         await report(witness, (await author.send('Parting words')).id).expect(201);
         for (const { password, delete: erase } of [author, witness]) {
             await erase('/account').send({ password }).expect(204);
@@ -111,7 +111,7 @@ describe('blocks', () => {
     const readBlocks = async (member) => (await member.get('/blocks').expect(200)).body.items;
 
     test("are the blocker's alone, and keep those messages out of the unread count", async () => {
-        const blocker = await joinRoom(forum);
+        const blocker = await seatMember(forum);
         await sender.send('Unwanted');
         await blocker.put(`/blocks/${sender.id}`).expect(204);
         await blocker.put(`/blocks/${sender.id}`).expect(204);
@@ -139,7 +139,7 @@ describe('an open socket', () => {
         editor.patch(`/members/${id}`).send(change).expect(200);
 
     test('closes on suspension, and opens again once the member is restored', async () => {
-        const member = await joinRoom(forum);
+        const member = await seatMember(forum);
         await setMembership(member, { suspended: true });
         expect(await member.disconnected).toBe('io server disconnect');
         await expect(connectDevice(forum.url, member)).rejects.toMatchObject({
@@ -152,7 +152,7 @@ describe('an open socket', () => {
     });
 
     test("closes on sign-out, while the member's other sign-ins stay", async () => {
-        const member = await joinRoom(forum);
+        const member = await seatMember(forum);
         const { email, password, refreshToken } = member;
         const { body } = await forum.visitor.post('/auth/login').send({ email, password });
         const otherDevice = await connectDevice(forum.url, body);
@@ -163,7 +163,7 @@ describe('an open socket', () => {
     });
 
     test("gains and loses an editor's rights at once", async () => {
-        const member = await joinRoom(forum);
+        const member = await seatMember(forum);
         const [first, second] = [await sender.send('One'), await sender.send('Two')];
 
         await setMembership(member, { role: 'editor' });

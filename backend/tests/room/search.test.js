@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { foldText } from '../../../common/folding.js';
 import { getDatabase } from '../../config/database.js';
 import { indexNewMessages } from '../../services/room/searchIndexer.js';
-import { draftPoll, joinRoom, readHistory, uploadFile } from '../support/devices.js';
+import { draftPoll, seatMember, readHistory, uploadFile } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -26,8 +26,8 @@ const TEXTS = [
 const updateIndex = () => indexNewMessages(new AbortController().signal);
 
 beforeAll(async () => {
-    sender = await joinRoom(forum);
-    reader = await joinRoom(forum);
+    sender = await seatMember(forum);
+    reader = await seatMember(forum);
     for (const text of TEXTS) await sender.send(text);
     await updateIndex();
 });

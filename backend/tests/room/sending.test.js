@@ -8,7 +8,7 @@ import {
     connectDevice,
     countFrom,
     draftMessage,
-    joinRoom,
+    seatMember,
     readHistory,
     uploadFile,
 } from '../support/devices.js';
@@ -21,9 +21,9 @@ let reader;
 let editor;
 
 beforeAll(async () => {
-    sender = await joinRoom(forum, { displayName: 'Example sender' });
-    reader = await joinRoom(forum);
-    editor = await joinRoom(forum, {}, forum.addEditor);
+    sender = await seatMember(forum, { displayName: 'Example sender' });
+    reader = await seatMember(forum);
+    editor = await seatMember(forum, {}, forum.addEditor);
 });
 
 const readRev = async () => (await readHistory(reader, { limit: 1 })).rev;

@@ -76,7 +76,7 @@ export const draftPoll = (overrides) => ({
 });
 
 /** Registers a member, or with `add` an editor, and connects one device of theirs. */
-export const joinRoom = async (forum, details, add = forum.addMember) => {
+export const seatMember = async (forum, details, add = forum.addMember) => {
     const member = await add(details);
     return { ...member, ...(await connectDevice(forum.url, member)) };
 };

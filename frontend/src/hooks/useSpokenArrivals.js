@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { quoteMessage } from '../../../common/messages';
+import { quoteMessage } from '../../../common/messageWords';
 import { announce } from '../services/device/screenReader';
 import { selectRowById } from '../store/room/roomSelectors';
 import { selectIsCaughtUp, selectRoom } from '../store/room/roomSlice';

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
-import { draftPoll, joinRoom } from '../../../backend/tests/support/devices';
+import { draftPoll, seatMember } from '../../../backend/tests/support/devices';
 import { spawnForum } from '../../../backend/tests/support/spawnForum';
 import { REACTIONS } from '../../../common/vocabulary';
 
@@ -23,7 +23,7 @@ let forum;
 
 beforeAll(async () => {
     forum = await spawnForum();
-    const founder = await joinRoom(forum);
+    const founder = await seatMember(forum);
     for (let round = 0; round < 6; round++) {
         await founder.send(draftPoll({ multiple: round % 2 === 0 }));
         await sendMany(founder, 20);

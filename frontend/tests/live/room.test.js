@@ -1,4 +1,9 @@
-import { countFrom, draftPoll, joinRoom, uploadFile } from '../../../backend/tests/support/devices';
+import {
+    countFrom,
+    draftPoll,
+    seatMember,
+    uploadFile,
+} from '../../../backend/tests/support/devices';
 import { spawnForum } from '../../../backend/tests/support/spawnForum';
 
 import {
@@ -19,7 +24,7 @@ beforeAll(async () => {
     forum = await spawnForum();
 });
 beforeEach(async () => {
-    friend = await joinRoom(forum, { displayName: 'Example friend' });
+    friend = await seatMember(forum, { displayName: 'Example friend' });
     member = await forum.addMember();
     phone = await startPhone(forum, member);
 });
@@ -137,7 +142,7 @@ describe('catching up', () => {
     });
 
     test('500 messages, a vote, a rename and a departure leave no hole and nothing stale', async () => {
-        const leaver = await joinRoom(forum, { displayName: 'Example leaver' });
+        const leaver = await seatMember(forum, { displayName: 'Example leaver' });
         const farewell = await leaver.send('Goodbye');
         const { id, poll } = await friend.send(draftPoll());
         await eventually(() => expect(findRow(id)).toBeDefined());

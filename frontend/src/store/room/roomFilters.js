@@ -1,6 +1,6 @@
 import { foldText } from '../../../../common/folding';
 import { TEXT_LIMITS } from '../../../../common/limits';
-import { getSearchableText } from '../../../../common/messages';
+import { getSearchableText } from '../../../../common/messageWords';
 import { clipText } from '../../../../common/text';
 
 export const ROOM_FILTERS = ['all', 'text', 'voice', 'video', 'image', 'file', 'poll', 'mine'];

@@ -1,6 +1,6 @@
 // A row is a message as screens show it: with its sender, its quote and the member's pending
 // changes. It is built again only when one of those changes, so lists can skip the others.
-import { quoteMessage } from '../../../../common/messages';
+import { quoteMessage } from '../../../../common/messageWords';
 
 import { eraseQuote, toHeldMessage } from './heldMessages';
 import { findPendingRemoval, withPendingChanges } from './pendingChanges';

@@ -127,6 +127,6 @@ export const readWholeRoom = async (member, cursor) => {
     return [...older, ...body.items.reverse()];
 };
 
-/** Sends numbered texts from a `joinRoom` member, in order. */
+/** Sends numbered texts from a `seatMember` member, in order. */
 export const sendMany = (sender, count, label = 'Note') =>
     Promise.all(Array.from({ length: count }, (_, index) => sender.send(`${label} ${index + 1}`)));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { quoteMessage } from '../../../../../common/messages';
+import { quoteMessage } from '../../../../../common/messageWords';
 import { isPollClosed } from '../../../../../common/polls';
 import { useNotices } from '../../../hooks/useNotices';
 import { useRoomActions } from '../../../hooks/useRoomActions';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { TEXT_LIMITS } from '../../../../../common/limits';
-import { quoteMessage } from '../../../../../common/messages';
+import { quoteMessage } from '../../../../../common/messageWords';
 import { countCharacters, findTextDirection, isBlank } from '../../../../../common/text';
 import { colors } from '../../../constants/theme';
 import { useDirection } from '../../../hooks/useDirection';
