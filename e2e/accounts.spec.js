@@ -68,12 +68,16 @@ test('a sign-in outlives an unreachable server, and a sign-out made meanwhile is
     const page = await openApp({ as: await forum.addMember(), path: '/app/more' });
     await page.route('**/auth/**', (route) => route.fulfill({ status: 503, body: 'Down' }));
     await page.reload();
+    const refusal = page.waitForResponse('**/auth/logout');
     await button(page, 'Sign out').click();
     await expect(button(page, 'Sign in')).toBeVisible();
+    expect((await refusal).status()).toBe(503);
 
+    // Closed before the server is back, so that only the stored sign-out can reach it.
+    await page.goto('about:blank');
     await page.unrouteAll();
     const signOut = page.waitForResponse('**/auth/logout');
-    await page.reload();
+    await page.goto('/');
     expect((await signOut).status()).toBe(204);
     const refresh = await page.request.post('/auth/refresh', { data: { cookie: true } });
     expect(refresh.status()).toBe(401);
