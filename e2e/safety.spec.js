@@ -68,13 +68,18 @@ test('a block folds a member’s messages for the blocker alone, until it is lif
 }) => {
     const sender = await seatMember(forum, { displayName: 'Example sender' });
     await sender.send('Unwanted');
-    const blocker = await openApp({ as: await forum.addMember() });
+    const member = await forum.addMember();
+    const blocker = await openApp({ as: member });
     const other = await openApp({ as: await forum.addMember() });
     for (const page of [blocker, other]) await openTab(page, 'Chat');
 
+    await expect(row(blocker, 'Unwanted')).toBeVisible();
+    await blocker.context().setOffline(true);
     await chooseAction(blocker, 'Unwanted', 'Block');
     await confirm(blocker, 'Block');
     await expect(text(blocker, 'From a member you blocked')).toBeVisible();
+    await blocker.context().setOffline(false);
+    await expect.poll(async () => (await member.get('/blocks')).body.items).toHaveLength(1);
     await expect(row(other, 'Unwanted')).toBeVisible();
     const spoken = await Promise.all([blocker, other].map(listenAsScreenReader));
     await sender.send('Still here');

@@ -1,9 +1,17 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { asMember } from '../config/database.js';
-import { deleteBlock, insertBlock, listBlocks, personExists } from '../models/blocks.js';
+import {
+    deleteBlock,
+    insertBlock,
+    listBlocks,
+    personExists,
+    selectBlocks,
+} from '../models/blocks.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
+
+import { showOwnList } from './ownLists.js';
 
 const changeBlocks = async (req, res, change) => {
     await asMember(req.member.id, change);
@@ -13,11 +21,12 @@ const changeBlocks = async (req, res, change) => {
 
 // GET /blocks
 // Member, their own
-export const showBlocked = async (req, res) => {
-    const rows = await asMember(req.member.id, (db) => listBlocks(db, req.input));
-    const page = toPage(rows, req.input.limit, ({ blockedAt, id }) => [blockedAt, id]);
-    res.json({ ...page, items: page.items.map(({ blockedAt, ...person }) => person) });
-};
+export const showBlocked = (req, res) =>
+    showOwnList(req, res, selectBlocks, async (db) => {
+        const rows = await listBlocks(db, req.input);
+        const page = toPage(rows, req.input.limit, ({ blockedAt, id }) => [blockedAt, id]);
+        return { ...page, items: page.items.map(({ blockedAt, ...person }) => person) };
+    });
 
 // PUT /blocks/:memberId
 // Member

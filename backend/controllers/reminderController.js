@@ -1,10 +1,18 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { asMember } from '../config/database.js';
 import { findGathering } from '../models/gatherings.js';
-import { buryReminder, findReminder, listReminders, putReminder } from '../models/reminders.js';
+import {
+    buryReminder,
+    findReminder,
+    listReminders,
+    putReminder,
+    selectReminders,
+} from '../models/reminders.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
+
+import { showOwnList } from './ownLists.js';
 
 const announceChange = (member) =>
     announceToMember(member.id, RECEIVED_EVENTS.remindersChanged, {});
@@ -20,10 +28,11 @@ const checkGathering = async (db, { gatheringId, leadMinutes }) => {
 
 // GET /reminders
 // Member, for their own
-export const showReminders = async (req, res) => {
-    const reminders = await asMember(req.member.id, (db) => listReminders(db, req.input));
-    res.json(toPage(reminders, req.input.limit, ({ createdAt, id }) => [createdAt, id]));
-};
+export const showReminders = (req, res) =>
+    showOwnList(req, res, selectReminders, async (db) => {
+        const reminders = await listReminders(db, req.input);
+        return toPage(reminders, req.input.limit, ({ createdAt, id }) => [createdAt, id]);
+    });
 
 // PUT /reminders/:id
 // Member, for their own

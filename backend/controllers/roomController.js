@@ -3,9 +3,11 @@ import { foldText } from '../../common/folding.js';
 import { asMember } from '../config/database.js';
 import { listChanges } from '../models/roomLog.js';
 import { advanceReadMark, listMessages } from '../models/roomMessages.js';
-import { listSavedMessages } from '../models/savedMessages.js';
+import { listSavedMarks, listSavedMessages, selectSaves } from '../models/savedMessages.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
+
+import { showOwnList } from './ownLists.js';
 
 const readFilter = ({ input, member }) => ({
     type: input.type,
@@ -51,10 +53,18 @@ export const moveReadMark = async (req, res) => {
 // GET /saved-messages
 // Member, their own
 export const showSaved = async (req, res) => {
-    const { cursor, limit } = req.input;
+    const { ids, cursor, limit } = req.input;
     const saves = await asMember(req.member.id, (db) =>
-        listSavedMessages(db, { ...readFilter(req), cursor, limit })
+        listSavedMessages(db, { ...readFilter(req), ids, cursor, limit })
     );
     const { items, nextCursor } = toPage(saves, limit, ({ key }) => key);
     res.json({ items: items.map(({ message }) => message), nextCursor });
 };
+
+// GET /saved-messages/marks
+// Member, their own
+export const showSavedMarks = (req, res) =>
+    showOwnList(req, res, selectSaves, async (db) => ({
+        items: await listSavedMarks(db),
+        nextCursor: null,
+    }));

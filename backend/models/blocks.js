@@ -1,15 +1,14 @@
 import { fetchNewestFirst } from './newestFirst.js';
 
+export const selectBlocks = (db) =>
+    db
+        .selectFrom('blocks')
+        .innerJoin('people', 'people.id', 'blocks.blockedId')
+        .select(['id', 'displayName', 'avatarUrl', 'blockedAt']);
+
 /** The people whom the member has blocked, latest first. */
 export const listBlocks = (db, page) =>
-    fetchNewestFirst(
-        db
-            .selectFrom('blocks')
-            .innerJoin('people', 'people.id', 'blocks.blockedId')
-            .select(['id', 'displayName', 'avatarUrl', 'blockedAt']),
-        ['blockedAt', 'id'],
-        page
-    );
+    fetchNewestFirst(selectBlocks(db), ['blockedAt', 'id'], page);
 
 export const personExists = async (db, id) =>
     Boolean(await db.selectFrom('people').select('id').where('id', '=', id).executeTakeFirst());

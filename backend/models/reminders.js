@@ -14,7 +14,7 @@ const TOMBSTONE = {
     leadMinutes: null,
 };
 
-const selectReminders = (db) =>
+export const selectReminders = (db) =>
     db
         .selectFrom('reminders')
         .leftJoin('gatherings', 'gatherings.id', 'gatheringId')

@@ -6,13 +6,15 @@ import { instant, uuid } from '../../common/rules.js';
 import { removeReminder, saveReminder, showReminders } from '../controllers/reminderController.js';
 import { requireMember } from '../middleware/access.js';
 import { validateBody, validateIds, validateQuery } from '../middleware/inputs.js';
-import { pageFields } from '../utils/paging.js';
+import { pageFields, VERSION_FIELDS } from '../utils/paging.js';
+
+const REMINDERS_QUERY = { ...pageFields(PAGE_SIZES.standard, [instant, uuid]), ...VERSION_FIELDS };
 
 const router = Router();
 
 router.use(requireMember);
 
-router.get('/', validateQuery(pageFields(PAGE_SIZES.standard, [instant, uuid])), showReminders);
+router.get('/', validateQuery(REMINDERS_QUERY), showReminders);
 router.put('/:id', validateIds('id'), validateBody(REMINDER_FIELDS), saveReminder);
 router.delete('/:id', validateIds('id'), removeReminder);
 

@@ -1,5 +1,14 @@
 import { PAGE_SIZES, TEXT_LIMITS } from '../../common/limits.js';
-import { accept, integerWithin, line, oneOf, optional, uuid } from '../../common/rules.js';
+import {
+    accept,
+    chain,
+    integerWithin,
+    line,
+    listOf,
+    oneOf,
+    optional,
+    uuid,
+} from '../../common/rules.js';
 import { MESSAGE_TYPES } from '../../common/vocabulary.js';
 import { pageFields, queryInteger } from '../utils/paging.js';
 
@@ -11,6 +20,11 @@ const searchText = (input) => {
     const checked = line(TEXT_LIMITS.search)(input);
     return checked.problem?.code === 'required' ? accept('') : checked;
 };
+
+const commaSeparatedIds = chain(
+    (input) => accept(String(input).split(',')),
+    listOf(uuid, { max: PAGE_SIZES.max, dropsRepeats: true })
+);
 
 const FILTER_FIELDS = {
     type: optional(oneOf(MESSAGE_TYPES)),
@@ -33,6 +47,7 @@ export const CHANGES_QUERY = {
 export const SAVED_QUERY = {
     ...FILTER_FIELDS,
     ...pageFields(PAGE_SIZES.messages, [position, uuid]),
+    ids: optional(commaSeparatedIds),
 };
 
 export const READ_MARK_FIELDS = { seq: position };

@@ -38,6 +38,9 @@ export const pageFields = (defaultLimit, keyRules) => ({
     limit: withDefault(queryInteger(1, PAGE_SIZES.max), String(defaultLimit)),
 });
 
+/** The rule for `?known=`, the version of a list that a device already has. */
+export const VERSION_FIELDS = { known: optional(opaque) };
+
 /** Makes a page of `rows`, which were fetched with `limit + 1` to learn whether more follow. */
 export const toPage = (rows, limit, getKey) => ({
     items: rows.slice(0, limit),

@@ -26,6 +26,7 @@ import { stopAll } from '../src/store/watching';
 import { Failure } from '../src/utils/failures';
 
 import { DAY, fromNow, GATHERING, HOUR } from './support/exampleGathering';
+import { createAwaited } from './support/fakeForumSocket';
 import { resetSystem, system } from './support/fakeNotifications';
 import { pickTime } from './support/pickTime';
 import { createOpenStore, renderScreen } from './support/renderScreen';
@@ -55,7 +56,7 @@ let stopTasks;
 const start = async (list) => {
     const store = createOpenStore();
     store.dispatch(networkChanged(Boolean(list)));
-    fetchReminders.mockResolvedValue(list);
+    fetchReminders.mockResolvedValue({ items: list, version: 'first' });
     stopTasks = stopAll(remindersFeature.tasks.map((task) => task(store)));
     if (list) {
         store.dispatch(socketChanged('connected'));
@@ -240,4 +241,23 @@ test('the form refuses a time from the picker that has passed', async () => {
     await press('Save');
     expect(screen.getByText('Choose a later time')).toBeOnTheScreen();
     expect(selectReminders(store.getState())).toEqual([]);
+});
+
+test('a new device shows the first page at once, and keeps the whole list until it changes', async () => {
+    const store = await start();
+    const whole = createAwaited();
+    fetchReminders.mockImplementationOnce((_known, showFirstPage) => {
+        showFirstPage([CALL]);
+        return whole;
+    });
+    store.dispatch(networkChanged(true));
+    store.dispatch(socketChanged('connected'));
+    store.dispatch(retryNow());
+    await waitFor(() => expect(selectReminders(store.getState())).toEqual([CALL]));
+
+    whole.resolve({ items: [CALL, { ...CALL, id: 'other' }], version: 'both' });
+    fetchReminders.mockResolvedValue(null);
+    store.dispatch(retryNow());
+    await waitFor(() => expect(fetchReminders).toHaveBeenLastCalledWith('both', null));
+    expect(selectReminders(store.getState())).toHaveLength(2);
 });

@@ -3,8 +3,9 @@ import { Provider } from 'react-redux';
 
 import { quoteMessage } from '../../common/messageWords';
 import { useRoomRows } from '../src/hooks/useRoomRows';
+import { useSavedRows } from '../src/hooks/useSavedRows';
 import * as service from '../src/services/api/roomService';
-import { fetchAllBlocks } from '../src/services/api/safetyService';
+import { fetchBlocks } from '../src/services/api/safetyService';
 import { forgetCachedMedia } from '../src/services/device/mediaCache';
 import { socketChanged } from '../src/store/connectionSlice';
 import { selectFirstToRead } from '../src/store/room/readMark';
@@ -14,6 +15,8 @@ import { createViewSelectors, selectUnreadCount } from '../src/store/room/roomSe
 import { selectRoom } from '../src/store/room/roomSlice';
 import { keepRoomInStep } from '../src/store/room/roomSync';
 import { loadPage } from '../src/store/room/roomViews';
+import { loadBlocks } from '../src/store/safety/blockThunks';
+import { blockDelivered } from '../src/store/safety/safetySlice';
 import { Failure } from '../src/utils/failures';
 
 import { examplePoll, NEIGHBOUR } from './support/exampleRoom';
@@ -37,6 +40,8 @@ let stop;
 const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 const getRows = () => selectRows(store.getState());
 const listSeqs = (rows = getRows()) => rows.map(({ seq }) => seq);
+
+const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
 
 const hear = (event, payload) => {
     act(() => void server.emit(event, payload));
@@ -62,8 +67,9 @@ beforeEach(() => {
     jest.useFakeTimers();
     service.fetchMessages.mockReset();
     service.fetchChanges.mockReset();
-    service.fetchAllSavedMessages.mockResolvedValue([]);
-    fetchAllBlocks.mockResolvedValue([]);
+    service.fetchSavedMarks.mockReset().mockResolvedValue(null);
+    service.fetchSavedMessages.mockReset();
+    fetchBlocks.mockResolvedValue({ items: [], version: 'empty' });
     store = createOpenStore();
     stop = keepRoomInStep(store);
 });
@@ -94,11 +100,22 @@ describe('a picture leaves the device with its message', () => {
 
 describe('races', () => {
     test('a new device shows no message before it has the blocked members', async () => {
-        const answer = answerLater(fetchAllBlocks);
+        const answer = answerLater(fetchBlocks);
         await connect(serverPage([serverMessage(1)]));
         expect(getRows()).toEqual([]);
-        await answer([NEIGHBOUR]);
+        await answer({ items: [NEIGHBOUR] });
         expect(getRows()).toMatchObject([{ isBlocked: true }]);
+    });
+
+    test('a list of blocks that a block overtook does not undo it', async () => {
+        await connect(serverPage([serverMessage(1)]));
+        const answer = answerLater(fetchBlocks);
+        answerLater(fetchBlocks);
+        store.dispatch(loadBlocks());
+        store.dispatch(blockDelivered({ person: NEIGHBOUR, blocked: true }));
+        await answer({ items: [], version: 'older' });
+        expect(getRows()).toMatchObject([{ isBlocked: true }]);
+        expect(fetchBlocks.mock.calls.slice(-2)).toEqual([['empty'], [null]]);
     });
 
     test('the rev stops at a gap until the changes have filled it', async () => {
@@ -179,8 +196,8 @@ describe('with 5,000 messages', () => {
     ])('of %s texts, all saved, the cache is small and opens as it was', async (_, text) => {
         const messages = serverMessages(1, 5000, () => ({ text }));
         await connect(serverPage(messages, { unreadCount: 5000 }));
-        const items = messages.map((message) => ({ ...message, savedAt: REMOVED_AT }));
-        applyUpdates(store, [{ kind: 'savedList', items }]);
+        const marks = messages.map(({ id, type }) => ({ id, type, savedAt: REMOVED_AT }));
+        applyUpdates(store, [{ kind: 'savedMarks', marks }]);
         const [{ select, trim }] = roomFeature.stored;
         const json = JSON.stringify(trim(select(store.getState())));
         expect(Buffer.byteLength(json)).toBeLessThan(1_100_000);
@@ -193,11 +210,79 @@ describe('with 5,000 messages', () => {
     });
 });
 
+describe('400 saved messages', () => {
+    const messages = serverMessages(1, 400, (seq) => (seq % 100 === 1 ? examplePoll([0, 0]) : {}));
+    const marks = messages
+        .map(({ id, seq, type }) => ({ id, type, savedAt: new Date(seq * 1000).toISOString() }))
+        .reverse();
+    const listFetched = () => service.fetchSavedMessages.mock.calls.flat(2);
+    const renderSaved = async (filter) => {
+        const { result } = renderHook(() => useSavedRows(filter), { wrapper });
+        await pass();
+        return result;
+    };
+    const loadMore = async (result, pages) => {
+        for (let page = 0; page < pages; page += 1) {
+            act(() => result.current.loadMore());
+            await pass();
+        }
+    };
+
+    beforeEach(() => {
+        service.fetchSavedMarks.mockResolvedValueOnce({ items: marks, version: 'first' });
+        service.fetchSavedMessages.mockImplementation(async (ids) => ({
+            items: messages.filter(({ id, seq }) => ids.includes(id) && seq !== 151),
+        }));
+        return connect(serverPage(messages.slice(-50)));
+    });
+
+    test('come as far as the cache and then as they are reached, each once', async () => {
+        const result = await renderSaved('all');
+        expect([result.current.rows.length, listFetched().length]).toEqual([50, 150]);
+
+        await loadMore(result, 8);
+        const stillSaved = listSeqs(messages).filter((seq) => seq !== 151);
+        expect(listSeqs(result.current.rows)).toEqual(stillSaved.reverse());
+        expect([result.current.isLoading, listFetched().length]).toEqual([false, 350]);
+    });
+
+    test('are filtered to the oldest, by fetching only the matches', async () => {
+        const result = await renderSaved('poll');
+        expect(listSeqs(result.current.rows)).toEqual([301, 201, 101, 1]);
+        expect(listFetched()).toHaveLength(152);
+    });
+
+    test('show what is held while offline, and the rest on return', async () => {
+        act(() => void store.dispatch(socketChanged('unreachable')));
+        const result = await renderSaved('poll');
+        expect(listSeqs(result.current.rows)).toEqual([301, 201]);
+        expect(result.current.failure).toEqual({ code: 'unreachable' });
+
+        await connect(serverPage(messages.slice(-1)));
+        expect(result.current).toMatchObject({ failure: null, rows: { length: 4 } });
+    });
+
+    test('cost one small call after a restart, unless they changed', async () => {
+        const [{ select, trim }] = roomFeature.stored;
+        const room = JSON.parse(JSON.stringify(trim(select(store.getState()))));
+        stop();
+        store = createOpenStore({ stored: { room } });
+        stop = keepRoomInStep(store);
+        await connect(serverPage(messages.slice(-1)));
+        expect(service.fetchSavedMarks).toHaveBeenLastCalledWith('first');
+        expect(listFetched()).toHaveLength(150);
+
+        await hear('saved.changed', { messageId: messages[0].id, saved: false });
+        await connect(serverPage(messages.slice(-1)));
+        expect(service.fetchSavedMarks).toHaveBeenLastCalledWith(null);
+    });
+});
+
 describe('useRoomRows', () => {
     const renderRows = (initialProps) =>
         renderHook(useRoomRows, {
             initialProps,
-            wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
+            wrapper,
         });
 
     beforeEach(async () => {

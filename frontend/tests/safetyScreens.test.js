@@ -1,20 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import ReportSheet from '../src/components/chat/actions/ReportSheet';
+import SignOutRow from '../src/components/common/SignOutRow';
 import BlockedMembersScreen from '../src/screens/more/BlockedMembersScreen';
 import OpenReportsScreen from '../src/screens/more/OpenReportsScreen';
 import * as service from '../src/services/api/safetyService';
+import { networkChanged, socketChanged } from '../src/store/connectionSlice';
 import { selectNotice } from '../src/store/noticeSlice';
-import { reportsCounted } from '../src/store/safety/safetySlice';
+import { runOutbox } from '../src/store/room/outbox/outboxTask';
+import { reportsCounted, selectBlockList } from '../src/store/safety/safetySlice';
 import { Failure } from '../src/utils/failures';
 
 import { examplePoll, NEIGHBOUR } from './support/exampleRoom';
-import { EDITOR, renderScreen } from './support/renderScreen';
+import { createOpenStore, EDITOR, renderScreen } from './support/renderScreen';
 import { serverMessage } from './support/serverMessages';
 
 jest.mock('../src/services/api/safetyService');
 
 const UNREACHABLE = new Failure({ code: 'unreachable' });
+const FULL = new Error('Full');
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const press = async (name, role = 'button') => {
@@ -22,37 +27,70 @@ const press = async (name, role = 'button') => {
     await settle();
 };
 
-beforeEach(() => jest.useFakeTimers());
+let stopOutbox;
 
-test('a report needs a reason, and keeps what was typed when sending fails', async () => {
+const openWithOutbox = (stored) => {
+    const store = createOpenStore({ stored });
+    store.dispatch(networkChanged(false));
+    stopOutbox = runOutbox(store);
+    return store;
+};
+
+// Long enough for the first retry.
+const connect = (store) =>
+    act(async () => {
+        store.dispatch(networkChanged(true));
+        store.dispatch(socketChanged('connected'));
+        await jest.advanceTimersByTimeAsync(3000);
+    });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => stopOutbox?.());
+
+test('a report needs a reason, is kept while it cannot be stored, and waits for the server', async () => {
     const message = serverMessage(1);
     const onClose = jest.fn();
     service.postReport.mockRejectedValueOnce(UNREACHABLE);
-    renderScreen(() => <ReportSheet message={message} onClose={onClose} />);
+    const store = openWithOutbox();
+    const Screen = () => (
+        <>
+            <SignOutRow />
+            <ReportSheet message={message} onClose={onClose} />
+        </>
+    );
+    renderScreen(Screen, { store });
     await settle();
 
     await press('Send report');
     expect(screen.getByText('Choose a reason.')).toBeOnTheScreen();
     await press('Spam or a scam', 'radio');
     fireEvent.changeText(screen.getByLabelText('Anything to add? (optional)'), ' Again ');
+    AsyncStorage.setItem.mockRejectedValueOnce(FULL).mockRejectedValueOnce(FULL);
     await press('Send report');
-    expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+    expect(screen.getByText(/This device has no room left/)).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
 
     await press('Send report');
+    expect(onClose).toHaveBeenCalled();
+    expect(selectNotice(store.getState())).toMatch(/as soon as you’re connected/);
+    fireEvent.press(screen.getByText('Sign out'));
+    expect(screen.getByText(/A block or a report hasn’t reached/)).toBeOnTheScreen();
+
+    await connect(store);
     const report = { messageId: message.id, reason: 'spam', note: 'Again' };
     expect(service.postReport.mock.calls).toEqual([[report], [report]]);
-    expect(onClose).toHaveBeenCalled();
 });
 
-test('a member stays blocked until the server has unblocked them', async () => {
-    service.destroyBlock.mockRejectedValueOnce(UNREACHABLE);
-    const store = renderScreen(BlockedMembersScreen, { stored: { blocked: [NEIGHBOUR] } });
-    await press('Unblock Example neighbour');
-    expect(selectNotice(store.getState())).toMatch(/Can’t reach the server/);
-
+test('a member is unblocked at once, and the server is told when it can be', async () => {
+    const store = openWithOutbox({ blocked: [NEIGHBOUR] });
+    renderScreen(BlockedMembersScreen, { store });
     await press('Unblock Example neighbour');
     expect(screen.getByText('Nobody is blocked')).toBeOnTheScreen();
+
+    service.destroyBlock.mockRejectedValueOnce(UNREACHABLE);
+    await connect(store);
+    expect(service.destroyBlock.mock.calls).toEqual([[NEIGHBOUR.id], [NEIGHBOUR.id]]);
+    expect(selectBlockList(store.getState())).toEqual([]);
 });
 
 test('an editor sees a new report at once, in Arabic too, and removes its message', async () => {

@@ -82,13 +82,15 @@ describe('reminders', () => {
         const linked = { gatheringId: gathering.id, fireAt: inHours(47) };
         await put(randomUUID(), { ...linked, leadMinutes: 60 }).expect(200);
         await put(randomUUID(), linked).expect(200);
+        const { version } = await read('/reminders?known=none');
+        await member.get(`/reminders?known=${version}`).expect(204);
 
         await editor
             .patch(`/gatherings/${gathering.id}`)
             .send({ ...describeGathering(72), status: 'cancelled' })
             .expect(200);
 
-        const { items, nextCursor } = await read('/reminders?limit=1');
+        const { items, nextCursor } = await read(`/reminders?limit=1&known=${version}`);
         expect([...items, ...(await read(`/reminders?cursor=${nextCursor}`)).items]).toMatchObject([
             { fireAt: inHours(47), gatheringCancelled: true },
             { fireAt: inHours(71), gatheringCancelled: true },

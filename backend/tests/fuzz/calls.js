@@ -86,7 +86,7 @@ export const CALLS = {
         params: { id: gatheringId, photoId: randomUUID() },
     }),
 
-    'GET /reminders': () => ({ query: PAGE }),
+    'GET /reminders': () => ({ query: { ...PAGE, known: 'a' } }),
     'PUT /reminders/:id': ({ gatheringId }) => ({
         params: { id: randomUUID() },
         body: {
@@ -106,8 +106,11 @@ export const CALLS = {
     }),
     'GET /messages/changes': () => ({ query: { since: '0', limit: '5' } }),
     'PUT /messages/read': () => ({ body: { seq: 1 } }),
-    'GET /saved-messages': () => ({ query: { ...PAGE, type: 'text', mine: 'true', q: 'a' } }),
-    'GET /blocks': () => ({ query: PAGE }),
+    'GET /saved-messages': ({ messageId }) => ({
+        query: { ...PAGE, type: 'text', mine: 'true', ids: messageId },
+    }),
+    'GET /saved-messages/marks': () => ({ query: { known: 'a' } }),
+    'GET /blocks': () => ({ query: { ...PAGE, known: 'a' } }),
     'PUT /blocks/:memberId': ({ memberId }) => ({ params: { memberId } }),
     'DELETE /blocks/:memberId': ({ memberId }) => ({ params: { memberId } }),
     'POST /reports': ({ messageId }) => ({ body: { messageId, reason: 'spam', note: 'Note' } }),

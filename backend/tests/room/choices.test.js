@@ -200,5 +200,26 @@ describe('saving', () => {
         expect(rest.nextCursor).toBeNull();
         expect(await readSavedIds(second, { type: 'poll' })).toEqual([ids[1]]);
         expect(await readSavedIds(second, { mine: true })).toEqual([ids[2]]);
+        expect(await readSavedIds(second, { ids: `${ids[2]},${ids[0]}` })).toEqual([
+            ids[0],
+            ids[2],
+        ]);
+        expect(await readSavedIds(first, { ids: ids.join() })).toEqual([]);
+
+        const readMarks = (known, member = second) =>
+            member.get('/saved-messages/marks').query({ known });
+        const { body: marks } = await readMarks('none').expect(200);
+        expect(marks.items).toEqual(
+            [...page.items, ...rest.items].map(({ id, savedAt, type, senderId }) => ({
+                id,
+                savedAt,
+                type,
+                mine: senderId === second.id,
+            }))
+        );
+        await readMarks(marks.version).expect(204);
+        expect((await readMarks(marks.version, first)).body.items).toEqual([]);
+        await second.act('message.save', { messageId: ids[1], saved: false });
+        expect((await readMarks(marks.version)).body.items).toHaveLength(2);
     });
 });

@@ -123,7 +123,11 @@ describe('blocks', () => {
         expect(await readBlocks(sender)).toEqual([]);
         expect((await readHistory(blocker)).unreadCount).toBe(0);
 
+        const { version } = (await blocker.get('/blocks?known=none')).body;
+        await blocker.get(`/blocks?known=${version}`).expect(204);
+
         await blocker.delete(`/blocks/${sender.id}`).expect(204);
+        await blocker.get(`/blocks?known=${version}`).expect(200);
         expect(await readBlocks(blocker)).toEqual([]);
         expect((await readHistory(blocker)).unreadCount).toBe(1);
     });

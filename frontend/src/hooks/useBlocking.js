@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { blockMember, unblockMember } from '../store/safety/blockThunks';
+import { queueBlock } from '../store/room/outbox/outboxTask';
 import { isolate } from '../utils/bidi';
 
 import { useNotices } from './useNotices';
@@ -17,10 +17,10 @@ export const useBlocking = () => {
         return {
             block: (person) =>
                 run(
-                    blockMember(person),
+                    queueBlock(person, true),
                     t('safety.blocked', { name: isolate(person.displayName) })
                 ),
-            unblock: (memberId) => run(unblockMember(memberId), t('safety.unblocked')),
+            unblock: (person) => run(queueBlock(person, false), t('safety.unblocked')),
         };
     }, [dispatch, notify, notifyFailure, t]);
 };

@@ -122,6 +122,50 @@ describe('the outbox', () => {
     });
 });
 
+describe('blocks and reports', () => {
+    const readBlockedIds = async () => (await member.get('/blocks')).body.items.map(({ id }) => id);
+
+    test('made offline hold at once, outlive a restart, and arrive in order', async () => {
+        const editor = await forum.addEditor();
+        const { id: messageId } = await friend.send('Unkind');
+        await eventually(() => expect(findRow(messageId).isBlocked).toBe(false));
+        await phone.flushCache();
+        phone.setNetwork(false);
+        await phone.act('queueReport', { messageId, reason: 'harassment', note: null });
+        for (const blocked of [true, false]) await phone.act('queueBlock', editor.user, blocked);
+        await phone.act('queueBlock', friend.user, true);
+        expect(findRow(messageId).isBlocked).toBe(true);
+
+        await phone.restart();
+        await eventually(() => expect(findRow(messageId).isBlocked).toBe(true));
+        expect(await readBlockedIds()).toEqual([]);
+        phone.setNetwork(true);
+        await phone.settle();
+
+        expect(await readBlockedIds()).toEqual([friend.id]);
+        expect(phone.read('selectBlocked')).toMatchObject([{ id: friend.id }]);
+        expect((await editor.get('/reports')).body.items).toMatchObject([
+            { reason: 'harassment', message: { id: messageId } },
+        ]);
+    });
+
+    test('that come too late say so only for the report', async () => {
+        const { id: messageId } = await friend.send('Soon gone');
+        phone.setNetwork(false);
+        await phone.act('queueReport', { messageId, reason: 'spam', note: null });
+        await phone.act('queueBlock', friend.user, true);
+        await friend.act('message.delete', { messageId });
+        await friend.delete('/account').send({ password: friend.password }).expect(204);
+
+        phone.setNetwork(true);
+        await phone.settle();
+        await eventually(() => expect(phone.read('selectBlocked')).toEqual([]));
+        expect(phone.read('selectNotice')).toBe(
+            'Your report wasn’t sent. This message was removed.'
+        );
+    });
+});
+
 describe('catching up', () => {
     test('a removal is erased from the room, the saved list, quotes and the device', async () => {
         const { url } = await uploadFile(friend, 'secret.txt');
@@ -227,9 +271,10 @@ describe('views', () => {
 
         phone.act('markRead', sent[4].seq);
         await expectUnread(65);
-        await phone.act('blockMember', friend.user);
+        await phone.act('queueBlock', friend.user, true);
         await expectUnread(0);
-        await other.act('unblockMember', friend.id);
+        await phone.settle();
+        await other.act('queueBlock', friend.user, false);
         await expectUnread(65);
 
         await phone.act('queueSaving', sent[0].id, true);

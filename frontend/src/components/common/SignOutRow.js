@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { signOut } from '../../store/accountLifecycle';
 import { selectUnsentReminderCount } from '../../store/reminders/remindersSlice';
+import { selectSafetyItems } from '../../store/room/outbox/outboxSlice';
 import { selectUnsentCount } from '../../store/room/roomSelectors';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import MenuRow from '../ui/MenuRow';
@@ -14,6 +15,12 @@ const SignOutRow = () => {
     const dispatch = useDispatch();
     const messageCount = useSelector(selectUnsentCount);
     const reminderCount = useSelector(selectUnsentReminderCount);
+    const safetyCount = useSelector(selectSafetyItems).length;
+    const losses = [
+        messageCount && t('more.unsentMessages', { count: messageCount }),
+        reminderCount && t('more.unsentReminders'),
+        safetyCount && t('safety.unsent'),
+    ].filter(Boolean);
     const [isWarning, setWarning] = useState(false);
     const leave = () => dispatch(signOut());
 
@@ -23,16 +30,12 @@ const SignOutRow = () => {
                 icon="logout"
                 label={t('more.signOut')}
                 isDestructive
-                onPress={messageCount + reminderCount > 0 ? () => setWarning(true) : leave}
+                onPress={losses.length > 0 ? () => setWarning(true) : leave}
             />
             {isWarning && (
                 <ConfirmDialog
                     title={t('more.signOutQuestion')}
-                    text={
-                        messageCount
-                            ? t('more.unsentMessages', { count: messageCount })
-                            : t('more.unsentReminders')
-                    }
+                    text={losses.join('\n')}
                     confirmLabel={t('more.signOutAnyway')}
                     isDestructive
                     onConfirm={leave}

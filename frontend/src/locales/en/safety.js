@@ -12,7 +12,10 @@ export default {
     chooseReason: 'Choose a reason.',
     note: 'Anything to add? (optional)',
     sendReport: 'Send report',
-    reportSent: 'Thank you. The editors have your report.',
+    reportSent: 'Thank you. Your report is on its way to the editors.',
+    reportWaits: 'Thank you. Your report goes to the editors as soon as you’re connected.',
+    reportRefused: 'Your report wasn’t sent. {{why}}',
+    unsent: 'A block or a report hasn’t reached the server yet. Signing out deletes it.',
 
     blocked: 'You blocked {{name}}',
     unblocked: 'Member unblocked',

@@ -17,7 +17,7 @@ import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
 const SavedMessagesScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const [filter, setFilter] = useState('all');
-    const { rows, isLoading, failure, reload } = useSavedRows(filter);
+    const { rows, isLoading, failure, loadMore, reload } = useSavedRows(filter);
     const contentWidth = getContentWidth(useWindowDimensions().width);
     const sheets = useRef(null);
 
@@ -48,15 +48,18 @@ const SavedMessagesScreen = ({ navigation }) => {
                         <SavedCard row={item} contentWidth={contentWidth} handlers={handlers} />
                     )}
                     contentContainerStyle={styles.list}
-                    ListEmptyComponent={
-                        <ListStandIn
-                            isLoading={isLoading}
-                            failure={failure}
-                            onRetry={reload}
-                            icon={filter === 'all' ? 'bookmark-outline' : KIND_ICONS[filter]}
-                            title={t(`chat.noneSaved.${filter}`)}
-                            help={t('chat.noneSavedHelp')}
-                        />
+                    onEndReached={loadMore}
+                    ListFooterComponent={
+                        (rows.length === 0 || isLoading || failure) && (
+                            <ListStandIn
+                                isLoading={isLoading}
+                                failure={failure}
+                                onRetry={reload}
+                                icon={filter === 'all' ? 'bookmark-outline' : KIND_ICONS[filter]}
+                                title={t(`chat.noneSaved.${filter}`)}
+                                help={t('chat.noneSavedHelp')}
+                            />
+                        )
                     }
                 />
             </MessageMediaHost>

@@ -9,7 +9,7 @@ import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import { useBlocking } from '../../hooks/useBlocking';
 import { selectRoomFailure } from '../../store/room/roomSelectors';
-import { selectBlocked } from '../../store/safety/safetySlice';
+import { selectBlocked } from '../../store/safety/blockSelectors';
 import { retryNow } from '../../store/serverJob';
 import { styles } from '../../styles/screens/more/BlockedMembersScreenStyles';
 import { isolate } from '../../utils/bidi';
@@ -31,7 +31,7 @@ const BlockedMembersScreen = () => {
                 look="plain"
                 label={t('safety.unblock')}
                 aria-label={t('safety.unblockMember', { name: person.displayName })}
-                onPress={() => unblock(person.id)}
+                onPress={() => unblock(person)}
             />
         </Panel>
     );

@@ -15,6 +15,7 @@ import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
 import { selectConnectionStatus } from '../../store/connectionSlice';
 import {
+    selectIsListPartial,
     selectReminderFailure,
     selectReminderRecords,
     selectReminders,
@@ -30,6 +31,7 @@ const ReminderListScreen = ({ navigation }) => {
     const now = useNow();
     const reminders = useSelector(selectReminders);
     const hasSynced = Boolean(useSelector(selectReminderRecords)?.synced);
+    const isPartial = useSelector(selectIsListPartial);
     const isUnreachable = useSelector(selectConnectionStatus) === 'unreachable';
     const failure =
         useSelector(selectReminderFailure) ?? (isUnreachable ? { code: 'unreachable' } : null);
@@ -49,15 +51,17 @@ const ReminderListScreen = ({ navigation }) => {
                 stickySectionHeadersEnabled={false}
                 contentContainerStyle={styles.list}
                 ListHeaderComponent={sections[0]?.day ? <NotificationAdvice /> : null}
-                ListEmptyComponent={
-                    <ListStandIn
-                        isLoading={!hasSynced && !failure}
-                        failure={hasSynced ? null : failure}
-                        onRetry={() => dispatch(retryNow())}
-                        icon="bell-outline"
-                        title={t('reminders.none')}
-                        help={t('reminders.noneHelp')}
-                    />
+                ListFooterComponent={
+                    (sections.length === 0 || isPartial) && (
+                        <ListStandIn
+                            isLoading={!hasSynced && !failure}
+                            failure={hasSynced ? null : failure}
+                            onRetry={() => dispatch(retryNow())}
+                            icon="bell-outline"
+                            title={t('reminders.none')}
+                            help={t('reminders.noneHelp')}
+                        />
+                    )
                 }
             />
             <AddButton

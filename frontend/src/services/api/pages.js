@@ -14,3 +14,13 @@ export const fetchPages = async (url, params, count = Infinity) => {
     } while (cursor && items.length < count);
     return { items, nextCursor: cursor };
 };
+
+/** Reads a whole list with its `version`, or gives null if that is still the `known` one. */
+export const fetchChangedList = async (url, known, onFirstOfMany) => {
+    const first = await api.get(url, { known: known ?? 'none', limit: PAGE_SIZES.max });
+    if (!first) return null;
+    const { items, nextCursor: cursor, version } = first;
+    if (!cursor) return { items, version };
+    onFirstOfMany?.(items);
+    return { items: [...items, ...(await fetchPages(url, { cursor })).items], version };
+};

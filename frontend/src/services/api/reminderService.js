@@ -1,6 +1,7 @@
 import { api } from './memberCalls';
-import { fetchPages } from './pages';
+import { fetchChangedList } from './pages';
 
-export const fetchReminders = async () => (await fetchPages('/reminders')).items;
+export const fetchReminders = (known, onFirstOfMany) =>
+    fetchChangedList('/reminders', known, onFirstOfMany);
 export const putReminder = ({ id, ...reminder }) => api.put(`/reminders/${id}`, reminder);
 export const destroyReminder = (id) => api.delete(`/reminders/${id}`);

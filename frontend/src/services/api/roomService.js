@@ -1,7 +1,9 @@
 import { api } from './memberCalls';
-import { fetchPages } from './pages';
+import { fetchChangedList } from './pages';
 
 export const fetchMessages = (params) => api.get('/messages', params);
 export const fetchChanges = (since) => api.get('/messages/changes', { since });
 export const putReadMark = (seq) => api.put('/messages/read', { seq });
-export const fetchAllSavedMessages = async () => (await fetchPages('/saved-messages')).items;
+export const fetchSavedMarks = (known) => fetchChangedList('/saved-messages/marks', known);
+export const fetchSavedMessages = (ids) =>
+    api.get('/saved-messages', { ids: ids.join(), limit: ids.length });

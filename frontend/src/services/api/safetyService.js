@@ -1,7 +1,7 @@
 import { api } from './memberCalls';
-import { fetchPages } from './pages';
+import { fetchChangedList } from './pages';
 
-export const fetchAllBlocks = async () => (await fetchPages('/blocks')).items;
+export const fetchBlocks = (known) => fetchChangedList('/blocks', known);
 export const putBlock = (memberId) => api.put(`/blocks/${memberId}`);
 export const destroyBlock = (memberId) => api.delete(`/blocks/${memberId}`);
 

@@ -1,8 +1,8 @@
 // What the device keeps of a member's reminders. No two writers share a key, so tabs cannot
 // overwrite each other, and the store only mirrors these records:
-//   synced      `{ kind, reminders }`      the server's list, written only by a sync
-//   added:ID    `{ kind, id, reminder }`   not yet sent
-//   deleted:ID  `{ kind, id }`             not yet sent
+//   synced      `{ kind, reminders, version }`   the server's list, written only by a sync
+//   added:ID    `{ kind, id, reminder }`         not yet sent
+//   deleted:ID  `{ kind, id }`                   not yet sent
 import {
     accountKey,
     readValues,
@@ -22,8 +22,10 @@ export const removeRecord = (accountId, record) => removeValue(getKey(accountId,
 export const readRecords = async (accountId) => {
     const records = await readValues(getRecordPrefix(accountId));
     const ofKind = (kind) => records.filter((record) => record.kind === kind);
+    const [{ reminders = null, version } = {}] = ofKind('synced');
     return {
-        synced: ofKind('synced')[0]?.reminders ?? null,
+        synced: reminders,
+        version,
         added: ofKind('added'),
         deleted: ofKind('deleted'),
     };

@@ -7,7 +7,12 @@ import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
 import { getRecordPrefix, readRecords, removeRecord, writeRecord } from './reminderRecords';
-import { selectReminderRecords, selectReminders, syncFailed } from './remindersSlice';
+import {
+    firstPageArrived,
+    selectReminderRecords,
+    selectReminders,
+    syncFailed,
+} from './remindersSlice';
 import { mirrorRecords } from './reminderThunks';
 
 // As one text, which stays the same until the unsent changes differ.
@@ -30,15 +35,22 @@ const sendChange = async ({ kind, id, reminder }) => {
 };
 
 // Changes are forgotten only once the list that holds them is kept. Sending one twice is harmless.
-const exchange = async (accountId, isOpen) => {
-    const { added, deleted } = await readRecords(accountId);
+const exchange = async (accountId, isOpen, showFirstPage) => {
+    const { synced, version, added, deleted } = await readRecords(accountId);
     const isDeleted = ({ id }) => deleted.some((record) => record.id === id);
     const done = added.filter(isDeleted);
     for (const change of [...deleted, ...added.filter((record) => !isDeleted(record))]) {
         if (isOpen() && (await sendChange(change))) done.push(change);
     }
     if (!isOpen()) return;
-    await writeRecord(accountId, { kind: 'synced', reminders: await fetchReminders() });
+    const list = await fetchReminders(version, synced ? null : showFirstPage);
+    if (list) {
+        await writeRecord(accountId, {
+            kind: 'synced',
+            reminders: list.items,
+            version: list.version,
+        });
+    }
     for (const change of done) await removeRecord(accountId, change);
 };
 
@@ -47,10 +59,11 @@ export const keepRemindersSynced = (store) => {
     const prefix = getRecordPrefix(accountId);
     const mirror = () => store.dispatch(mirrorRecords(accountId));
     let isOpen = true;
+    const showFirstPage = (reminders) => isOpen && store.dispatch(firstPageArrived(reminders));
 
     const sync = async () => {
         try {
-            await withTabLock(prefix, () => exchange(accountId, () => isOpen));
+            await withTabLock(prefix, () => exchange(accountId, () => isOpen, showFirstPage));
         } catch (failure) {
             if (isOpen) store.dispatch(syncFailed(failure));
             throw failure;

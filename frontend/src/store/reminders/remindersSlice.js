@@ -4,6 +4,8 @@ export const remindersSlice = createSlice({
     name: 'reminders',
     initialState: {
         records: null,
+        // Stands in for the server's list on a device that has yet to get all of it.
+        firstPage: [],
         failure: null,
         permission: null,
         isAlarmTipDue: false,
@@ -11,6 +13,9 @@ export const remindersSlice = createSlice({
     reducers: {
         recordsRead: (state, { payload }) => {
             state.records = payload;
+        },
+        firstPageArrived: (state, { payload }) => {
+            state.firstPage = payload;
         },
         syncFailed: (state, { payload: failure }) => {
             state.failure = failure;
@@ -24,6 +29,7 @@ export const remindersSlice = createSlice({
     },
     selectors: {
         selectReminderRecords: (state) => state.records,
+        selectIsListPartial: ({ records, firstPage }) => !records?.synced && firstPage.length > 0,
         selectReminderFailure: (state) => state.failure,
         /** 'granted', 'denied', 'unasked' or 'unsupported'; null until it has been read. */
         selectNotificationPermission: (state) => state.permission,
@@ -33,20 +39,30 @@ export const remindersSlice = createSlice({
     },
 });
 
-export const { recordsRead, syncFailed, permissionRead, alarmTipChanged } = remindersSlice.actions;
+export const { recordsRead, firstPageArrived, syncFailed, permissionRead, alarmTipChanged } =
+    remindersSlice.actions;
 export const {
     selectReminderRecords,
+    selectIsListPartial,
     selectReminderFailure,
     selectNotificationPermission,
     selectIsAlarmTipDue,
     selectUnsentReminderCount,
 } = remindersSlice.selectors;
 
+const selectFirstPage = (state) => remindersSlice.selectSlice(state).firstPage;
+
 /** The server's list with the unsent changes on top. */
-export const selectReminders = createSelector([selectReminderRecords], (records) => {
-    if (!records) return [];
-    const all = [...records.added.map(({ reminder }) => reminder), ...(records.synced ?? [])];
-    const byId = new Map(all.map((reminder) => [reminder.id, reminder]));
-    records.deleted.forEach(({ id }) => byId.delete(id));
-    return [...byId.values()];
-});
+export const selectReminders = createSelector(
+    [selectReminderRecords, selectFirstPage],
+    (records, firstPage) => {
+        if (!records) return [];
+        const all = [
+            ...records.added.map(({ reminder }) => reminder),
+            ...(records.synced ?? firstPage),
+        ];
+        const byId = new Map(all.map((reminder) => [reminder.id, reminder]));
+        records.deleted.forEach(({ id }) => byId.delete(id));
+        return [...byId.values()];
+    }
+);

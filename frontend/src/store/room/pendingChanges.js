@@ -40,6 +40,8 @@ const PREVIEWS = {
         eraseMessage(message, message.deletedAt ?? queuedAt),
 };
 
+export const changesMessage = ({ event }) => event in PREVIEWS;
+
 export const withPendingChanges = (message, items) =>
     items.reduce(
         (changed, { event, payload, queuedAt }) => PREVIEWS[event](changed, payload, queuedAt),

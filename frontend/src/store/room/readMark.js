@@ -1,6 +1,6 @@
 import { putReadMark } from '../../services/api/roomService';
 import { selectAccountId } from '../accountSlice';
-import { selectBlockedById } from '../safety/safetySlice';
+import { selectBlockedById } from '../safety/blockSelectors';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 

@@ -1,7 +1,15 @@
 import { listUrlsOfOthers } from './heldMessages';
-import { findById, findQuote, listMessages, putMessage, putQuote } from './roomTables';
+import {
+    findById,
+    findQuote,
+    listMessages,
+    listSavedIds,
+    putMessage,
+    putQuote,
+} from './roomTables';
 
-const MAX_MESSAGES = 200;
+export const MAX_MESSAGES = 200;
+const MAX_SAVES = 1000;
 const MAX_TRIMMED_URLS = 1000;
 
 // In characters of JSON, for the tail and again for the saved messages. Even in Arabic the stored
@@ -19,10 +27,13 @@ const takeWhatFits = (messages) => {
 const pick = (source, keys) =>
     Object.fromEntries(keys.filter((key) => source[key]).map((key) => [key, source[key]]));
 
-const listSaved = (room) =>
-    Object.keys(room.savedAt)
-        .sort((one, other) => Date.parse(room.savedAt[other]) - Date.parse(room.savedAt[one]))
-        .flatMap((id) => findById(room, id) ?? []);
+// Too many to store are fetched again at the next start.
+const trimSaves = ({ savedAt, savedKinds, savedVersion }, heldIds) => {
+    const allIds = Object.keys(savedAt);
+    return allIds.length > MAX_SAVES
+        ? { savedAt: pick(savedAt, heldIds) }
+        : { savedAt, savedKinds: pick(savedKinds, allIds), savedVersion };
+};
 
 /** The latest messages and the latest saved ones, with just the quotes and people that they need. */
 export const trimRoom = ({ room, unreadCount }) => {
@@ -30,7 +41,8 @@ export const trimRoom = ({ room, unreadCount }) => {
     const { epoch, rev, lastReadSeq, hasSavedList } = room;
     const wholeTail = listMessages(room, room.tailStart).reverse();
     const tail = takeWhatFits(wholeTail);
-    const messages = [...new Set([...tail, ...takeWhatFits(listSaved(room))])];
+    const saved = listSavedIds(room).flatMap((id) => findById(room, id) ?? []);
+    const messages = [...new Set([...tail, ...takeWhatFits(saved)])];
     const quotes = messages.flatMap(
         ({ replyToId }) => (replyToId && findQuote(room, replyToId)) ?? []
     );
@@ -43,7 +55,7 @@ export const trimRoom = ({ room, unreadCount }) => {
         messages,
         quotes: [...new Set(quotes)],
         people: pick(room.people, senderIds),
-        savedAt: pick(room.savedAt, ids),
+        ...trimSaves(room, ids),
         hasSavedList,
         lastReadSeq,
         unread: { count: unreadCount, upToSeq: room.lastSeq },

@@ -1,15 +1,13 @@
 // A row is a message as screens show it: with its sender, its quote and the member's pending
 // changes. It is built again only when one of those changes, so lists can skip the others.
 import { quoteMessage } from '../../../../common/messageWords';
+import { isSameList } from '../memoizing';
 
 import { eraseQuote, toHeldMessage } from './heldMessages';
 import { findPendingRemoval, withPendingChanges } from './pendingChanges';
 import { findById, findQuote } from './roomTables';
 
 const NONE = [];
-
-export const isSameList = (one, other) =>
-    one.length === other.length && one.every((part, index) => part === other[index]);
 
 const createMemory = () => {
     const built = new WeakMap();

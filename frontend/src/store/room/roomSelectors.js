@@ -1,15 +1,17 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { selectAccount, selectAccountId } from '../accountSlice';
 import { selectConnectionStatus } from '../connectionSlice';
-import { selectBlockedById } from '../safety/safetySlice';
+import { keepingLast, keepingLastList } from '../memoizing';
+import { selectBlockedById } from '../safety/blockSelectors';
 
 import { isMessageItem } from './outbox/outboxItems';
 import { selectItems, selectLocalAttachments } from './outbox/outboxSlice';
+import { changesMessage } from './pendingChanges';
 import { countUnread } from './readMark';
-import { isSameList, toBucketRows, toRow, toUnsentRow } from './roomRows';
+import { toBucketRows, toRow, toUnsentRow } from './roomRows';
 import { selectRoom, selectSyncFailure } from './roomSlice';
-import { findById, listMessages } from './roomTables';
+import { byLatestSave, findById, listMessages } from './roomTables';
 import { findRange } from './roomViews';
 
 export { selectUploadProgress } from './outbox/outboxSlice';
@@ -18,7 +20,7 @@ export { selectIsCaughtUp } from './roomSlice';
 const selectChangesById = createSelector(selectItems, (items) => {
     const changes = {};
     for (const item of items) {
-        if (!isMessageItem(item)) (changes[item.payload.messageId] ??= []).push(item);
+        if (changesMessage(item)) (changes[item.payload.messageId] ??= []).push(item);
     }
     return changes;
 });
@@ -33,12 +35,6 @@ const selectUnsentRows = createSelector(
     (context, items, attachments) =>
         items.filter(isMessageItem).map((item) => toUnsentRow(context, item, attachments[item.id]))
 );
-
-// A selector that gives its last result again while `isSame` says that the new one is no different.
-const keepingLast = (isSame) => ({
-    memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: isSame },
-});
 
 const isSameRange = (one, other) => one?.from === other?.from && one?.to === other?.to;
 
@@ -59,25 +55,31 @@ export const createViewSelectors = (view) => {
             const isWindow = range ? range.to !== undefined : view.aroundSeq !== null;
             return narrow(isWindow ? rows : rows.concat(unsent), view.narrowing);
         },
-        keepingLast(isSameList)
+        keepingLastList
     );
     return { selectRange, selectRows };
 };
 
-/** A selector of the saved rows, latest saved first. */
+const toSavedEntry = (context, id) => {
+    const { room } = context;
+    const message = findById(room, id);
+    if (message) return toRow(context, message);
+    return { id, savedAt: room.savedAt[id], ...room.savedKinds[id], isLacking: true };
+};
+
+/** A selector of the saved rows, latest saved first. One that `isLacking` has yet to be fetched. */
 export const createSavedSelector = (narrowing) =>
     createSelector(
         selectContext,
         (context) => {
             const ids = new Set([context.room.savedAt, context.changes].flatMap(Object.keys));
-            const rows = [...ids]
-                .flatMap((id) => findById(context.room, id) ?? [])
-                .map((message) => toRow(context, message))
-                .filter(({ saved }) => saved)
-                .sort((one, other) => Date.parse(other.savedAt) - Date.parse(one.savedAt));
-            return narrow(rows, narrowing);
+            const entries = [...ids]
+                .map((id) => toSavedEntry(context, id))
+                .filter(({ savedAt }) => savedAt)
+                .sort(byLatestSave);
+            return narrow(entries, narrowing);
         },
-        keepingLast(isSameList)
+        keepingLastList
     );
 
 export const selectRowById = (state, id) => {

@@ -1,11 +1,11 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
-import { fetchAllSavedMessages, fetchChanges, fetchMessages } from '../../services/api/roomService';
+import { fetchChanges, fetchMessages } from '../../services/api/roomService';
 import { watchForeground } from '../../services/device/foreground';
 import { forgetCachedMedia } from '../../services/device/mediaCache';
 import { onServerEvent } from '../../services/forumSocket';
 import { selectIsConnected } from '../connectionSlice';
 import { loadBlocks } from '../safety/blockThunks';
-import { selectBlocked } from '../safety/safetySlice';
+import { selectBlockList } from '../safety/safetySlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
@@ -13,7 +13,7 @@ import { followLiveEvents } from './liveEvents';
 import { isUnreadBeyondTail } from './readMark';
 import { applyUpdates, askAndApply, asNews, ignoreAwaitedAnswers } from './roomFeed';
 import { caughtUp, fellBehind, selectRoom, syncFailed } from './roomSlice';
-import { findById } from './roomTables';
+import { followSaves } from './savedSync';
 
 // Further behind than this, the latest page is quicker to fetch than the changes.
 const LONGEST_CATCH_UP = 2000;
@@ -27,7 +27,7 @@ const toUnreadUpdate = ({ items, lastReadSeq, unreadCount }) => ({
 
 // A new device shows no message before it knows whose to hide.
 const fetchFirstPage = async (store) => {
-    const lacksBlocks = selectBlocked(store.getState()) === null;
+    const lacksBlocks = selectBlockList(store.getState()) === null;
     const [page] = await Promise.all([
         fetchMessages(),
         lacksBlocks && store.dispatch(loadBlocks()),
@@ -68,12 +68,6 @@ const catchUp = async (store) => {
     return true;
 };
 
-// Saves are private and so not in the room's log: only the whole list says what changed elsewhere.
-const refreshSaved = async (store) => {
-    if (selectRoom(store.getState()).rev === null) return;
-    await askAndApply(store, fetchAllSavedMessages, (items) => [{ kind: 'savedList', items }]);
-};
-
 const selectRevPastGap = (state) => {
     const { rev, heardRev } = selectRoom(state);
     return rev !== null && heardRev > rev ? heardRev : null;
@@ -81,7 +75,7 @@ const selectRevPastGap = (state) => {
 
 export const keepRoomInStep = (store) => {
     const getRoom = () => selectRoom(store.getState());
-    const saved = startServerJob(store, () => refreshSaved(store));
+    const saved = followSaves(store);
     const sync = startServerJob(store, async () => {
         try {
             if (!(await catchUp(store))) {
@@ -106,9 +100,6 @@ export const keepRoomInStep = (store) => {
         onServerEvent('disconnect', () => store.dispatch(fellBehind())),
         onServerEvent(RECEIVED_EVENTS.readChanged, recountUnread),
         onServerEvent(RECEIVED_EVENTS.blocksChanged, recountUnread),
-        onServerEvent(RECEIVED_EVENTS.savedChanged, (change) => {
-            if (change.saved && !findById(getRoom(), change.messageId)) saved.request();
-        }),
         ignoreAwaitedAnswers,
     ]);
 };

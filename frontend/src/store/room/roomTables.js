@@ -49,3 +49,13 @@ export const findEndOfRun = (room, seq, step) => {
     while (findBySeq(room, end + step)) end += step;
     return end;
 };
+
+/** Times in ISO 8601 and UTC sort as text, which is much quicker than parsing them. */
+export const byLatestSave = (one, other) =>
+    Number(one.savedAt < other.savedAt) - Number(one.savedAt > other.savedAt);
+
+export const listSavedIds = ({ savedAt }) =>
+    Object.keys(savedAt)
+        .map((id) => ({ id, savedAt: savedAt[id] }))
+        .sort(byLatestSave)
+        .map(({ id }) => id);

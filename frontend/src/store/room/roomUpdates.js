@@ -12,8 +12,12 @@ export const createEmptyRoom = () => ({
     seqs: {},
     quotes: {},
     people: {},
+    // Every save, held or not. `savedKinds` has what a filter asks of those that the server listed.
     savedAt: {},
+    savedKinds: {},
     hasSavedList: false,
+    // The server's name for exactly these saves, until they change here.
+    savedVersion: null,
     lastSeq: 0,
     // From this seq on, no message is missing. `floors` says the same of each filter's matches.
     tailStart: null,
@@ -104,14 +108,18 @@ const heard = (room, { rev }) => {
 };
 
 const saved = (room, { id, savedAt }) => {
-    if (savedAt) room.savedAt[id] ??= savedAt;
+    if (Boolean(savedAt) === id in room.savedAt) return;
+    if (savedAt) room.savedAt[id] = savedAt;
     else delete room.savedAt[id];
+    room.savedVersion = null;
 };
 
-const savedList = (room, { items }) => {
-    for (const item of items) message(room, { message: item });
-    room.savedAt = Object.fromEntries(items.map(({ id, savedAt }) => [id, savedAt]));
+const savedMarks = (room, { marks, version }) => {
+    const byId = (getValue) => Object.fromEntries(marks.map((mark) => [mark.id, getValue(mark)]));
+    room.savedAt = byId(({ savedAt }) => savedAt);
+    room.savedKinds = byId(({ type, mine }) => ({ type, isOwn: mine }));
     room.hasSavedList = true;
+    room.savedVersion = version;
 };
 
 const read = (room, { seq, isShared }) => {
@@ -135,7 +143,7 @@ const APPLIERS = {
     read,
     removal,
     saved,
-    savedList,
+    savedMarks,
     unread,
 };
 

@@ -1,17 +1,11 @@
-import { destroyBlock, fetchAllBlocks, putBlock } from '../../services/api/safetyService';
+import { fetchBlocks } from '../../services/api/safetyService';
 
-import { blocksLoaded, memberBlocked, memberUnblocked } from './safetySlice';
+import { blocksLoaded, selectBlockList, selectBlocksVersion } from './safetySlice';
 
-export const loadBlocks = () => async (dispatch) => {
-    dispatch(blocksLoaded(await fetchAllBlocks()));
-};
-
-export const blockMember = (person) => async (dispatch) => {
-    await putBlock(person.id);
-    dispatch(memberBlocked(person));
-};
-
-export const unblockMember = (memberId) => async (dispatch) => {
-    await destroyBlock(memberId);
-    dispatch(memberUnblocked(memberId));
+export const loadBlocks = () => async (dispatch, getState) => {
+    const before = selectBlockList(getState());
+    const list = await fetchBlocks(selectBlocksVersion(getState()));
+    // A block that was delivered meanwhile may be missing from this answer.
+    if (selectBlockList(getState()) !== before) await dispatch(loadBlocks());
+    else if (list) dispatch(blocksLoaded(list));
 };

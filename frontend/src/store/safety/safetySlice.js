@@ -1,20 +1,26 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import { accountOpened } from '../accountActions';
 
+/** The list of people after a block or an unblock. */
+export const applyBlock = (people, { person, blocked }) => [
+    ...(blocked ? [person] : []),
+    ...(people ?? []).filter(({ id }) => id !== person.id),
+];
+
 export const safetySlice = createSlice({
     name: 'safety',
-    // `blocked` is null until the device has the list. `reportsVersion` counts changes to reports.
-    initialState: { blocked: null, openReportCount: 0, reportsVersion: 0 },
+    // `blocked` is the server's list, or null until the device has it, and `blocksVersion` the
+    // server's name for it. `reportsVersion` counts changes to reports.
+    initialState: { blocked: null, blocksVersion: null, openReportCount: 0, reportsVersion: 0 },
     reducers: {
-        blocksLoaded: (state, { payload }) => {
-            state.blocked = payload;
+        blocksLoaded: (state, { payload: { items, version } }) => {
+            state.blocked = items;
+            state.blocksVersion = version;
         },
-        memberBlocked: (state, { payload: person }) => {
-            state.blocked = [person, ...(state.blocked ?? []).filter(({ id }) => id !== person.id)];
-        },
-        memberUnblocked: (state, { payload: memberId }) => {
-            state.blocked = state.blocked?.filter(({ id }) => id !== memberId) ?? null;
+        blockDelivered: (state, { payload }) => {
+            state.blocked = applyBlock(state.blocked, payload);
+            state.blocksVersion = null;
         },
         reportsCounted: (state, { payload }) => {
             state.openReportCount = payload;
@@ -26,15 +32,13 @@ export const safetySlice = createSlice({
             state.blocked = payload.stored.blocked ?? null;
         }),
     selectors: {
-        selectBlocked: (state) => state.blocked,
+        selectBlockList: (state) => state.blocked,
+        selectBlocksVersion: (state) => state.blocksVersion,
         selectOpenReportCount: (state) => state.openReportCount,
         selectReportsVersion: (state) => state.reportsVersion,
     },
 });
 
-export const { blocksLoaded, memberBlocked, memberUnblocked, reportsCounted } = safetySlice.actions;
-export const { selectBlocked, selectOpenReportCount, selectReportsVersion } = safetySlice.selectors;
-
-export const selectBlockedById = createSelector(selectBlocked, (people) =>
-    Object.fromEntries((people ?? []).map((person) => [person.id, person]))
-);
+export const { blocksLoaded, blockDelivered, reportsCounted } = safetySlice.actions;
+export const { selectBlockList, selectBlocksVersion, selectOpenReportCount, selectReportsVersion } =
+    safetySlice.selectors;

@@ -41,7 +41,8 @@ const loadApp = (hardware, run) => {
         ...require('../../../src/store/room/roomFilters'),
         ...require('../../../src/store/room/roomSelectors'),
         ...require('../../../src/store/room/roomViews'),
-        ...require('../../../src/store/safety/blockThunks'),
+        ...require('../../../src/store/noticeSlice'),
+        ...require('../../../src/store/safety/blockSelectors'),
         flushStoredState: require('../../../src/store/persistence').flushStoredState,
     };
 };

@@ -1,13 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { REPORT_FIELDS } from '../../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { REPORT_REASONS } from '../../../../../common/vocabulary';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { useNotices } from '../../../hooks/useNotices';
-import { postReport } from '../../../services/api/safetyService';
+import { selectIsConnected } from '../../../store/connectionSlice';
+import { queueReport } from '../../../store/room/outbox/outboxTask';
 import { styles } from '../../../styles/components/chat/actions/ReportSheetStyles';
 import FormField from '../../common/FormField';
 import SubmitButton from '../../common/SubmitButton';
@@ -18,13 +20,15 @@ import ChoiceRow from '../../ui/ChoiceRow';
 /** Open while it is mounted. */
 const ReportSheet = ({ message, onClose }) => {
     const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const isConnected = useSelector(selectIsConnected);
     const { notify } = useNotices();
     const form = useCheckedForm({
         fields: REPORT_FIELDS,
         defaultValues: { messageId: message.id, reason: null, note: '' },
         onSubmit: async (report) => {
-            await postReport(report);
-            notify(t('safety.reportSent'));
+            await dispatch(queueReport(report));
+            notify(t(isConnected ? 'safety.reportSent' : 'safety.reportWaits'));
             onClose();
         },
     });

@@ -1,13 +1,15 @@
 import { SENT_EVENTS } from '../../../../../common/events';
 import { uploadAttachment } from '../../../services/api/mediaService';
+import { destroyBlock, postReport, putBlock } from '../../../services/api/safetyService';
 import { withTabLock } from '../../../services/device/otherTabs';
 import { sendToServer } from '../../../services/forumSocket';
 import { Failure } from '../../../utils/failures';
+import { blockDelivered } from '../../safety/safetySlice';
 import { watchState } from '../../watching';
 import { toPartsUpdate, toSavedUpdate } from '../liveEvents';
 import { askAndApply } from '../roomFeed';
 
-import { getLane } from './outboxItems';
+import { getLane, SAFETY_EVENTS } from './outboxItems';
 import { selectUploadProgress, uploadProgressed } from './outboxSlice';
 
 const PROGRESS_STEPS = 50;
@@ -66,7 +68,14 @@ const uploadAndEmit = async (store, queue, item) => {
     });
 };
 
+const sendBlock = async (store, queue, { id, payload }) => {
+    await (payload.blocked ? putBlock : destroyBlock)(payload.person.id);
+    if (queue.find(id)) store.dispatch(blockDelivered(payload));
+};
+
 const send = async (store, queue, item) => {
+    if (item.event === SAFETY_EVENTS.block) return sendBlock(store, queue, item);
+    if (item.event === SAFETY_EVENTS.report) return postReport(item.payload);
     if (item.attachment && !item.payload.mediaUrl) return uploadAndEmit(store, queue, item);
     return emit(store, item).catch((failure) => {
         if (failure.reason !== 'media_gone') throw failure;

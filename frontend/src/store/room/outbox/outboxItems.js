@@ -1,11 +1,16 @@
 // An item is one event that the server has yet to acknowledge. It is stored as it is:
 //   id          for a message, its clientId
-//   event       one of SENT_EVENTS, with its `payload`
+//   event       one of SENT_EVENTS or SAFETY_EVENTS, with its `payload`
 //   queuedAt    by the device's clock
 //   order       its place in the queue
 //   attachment  null, or `{ kind, file, poster, waveform }` with kept files
 //   failure     null, or why it waits for the member to retry or discard it
 import { SENT_EVENTS } from '../../../../../common/events';
+
+/** These are delivered over HTTP. */
+export const SAFETY_EVENTS = { block: 'member.block', report: 'message.report' };
+
+export const isSafetyItem = ({ event }) => Object.values(SAFETY_EVENTS).includes(event);
 
 export const isMessageItem = ({ event }) => event === SENT_EVENTS.sendMessage;
 

@@ -8,7 +8,7 @@ import { noticeShown } from '../../noticeSlice';
 import { stopAll, watchState } from '../../watching';
 
 import { deliver } from './outboxDelivery';
-import { getLane, isMessageItem, listNextItems } from './outboxItems';
+import { getLane, isMessageItem, listNextItems, SAFETY_EVENTS } from './outboxItems';
 import { selectItems } from './outboxSlice';
 import { createRetryClock } from './retryClock';
 
@@ -29,6 +29,16 @@ const toStoredFailure = ({ code, reason, kind, maxMb, maxSeconds }) => ({
     maxSeconds,
 });
 
+// The message to remove, or the member to block, is gone already.
+const isAsWished = ({ event }, { code }) =>
+    code === 'not_found' && [SENT_EVENTS.deleteMessage, SAFETY_EVENTS.block].includes(event);
+
+// A report has no mark on the screen, so its notice must say what it is about.
+const describeRefusal = ({ event }, failure) => {
+    const why = describeFailure(i18n.t, failure);
+    return event === SAFETY_EVENTS.report ? i18n.t('safety.reportRefused', { why }) : why;
+};
+
 /** Sends the queue's items as the connection allows. Gives a function that stops. */
 export const startSender = (store, queue) => {
     const clock = createRetryClock();
@@ -42,11 +52,10 @@ export const startSender = (store, queue) => {
     const refuse = async (item, failure) => {
         if (isMessageItem(item)) return queue.amend(item.id, { failure: toStoredFailure(failure) });
         await queue.remove(item.id);
-        const isAsWished = item.event === SENT_EVENTS.deleteMessage && failure.code === 'not_found';
-        if (!isAsWished) store.dispatch(noticeShown(describeFailure(i18n.t, failure)));
+        if (!isAsWished(item, failure)) store.dispatch(noticeShown(describeRefusal(item, failure)));
     };
 
-    // A vote, reaction, save or removal has no Retry button, so it never runs out of retries.
+    // Only a message has a Retry button, so nothing else runs out of retries.
     const spendRetry = async (item, failure) => {
         if (!selectHasNetwork(store.getState())) return;
         if (!clock.spendRetry(item) && isMessageItem(item)) await refuse(item, failure);

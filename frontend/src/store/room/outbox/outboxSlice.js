@@ -1,8 +1,9 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 
+import { keepingLastList } from '../../memoizing';
 import { roomUpdated } from '../roomSlice';
 
-import { byOrder } from './outboxItems';
+import { byOrder, isSafetyItem } from './outboxItems';
 
 const drop = (state, ids) => {
     if (!state.items.some(({ id }) => ids.has(id))) return;
@@ -51,3 +52,10 @@ export const {
     selectLocalAttachments,
     selectUploadProgress,
 } = outboxSlice.selectors;
+
+/** Keeps its identity while other items come and go: each row of the chat depends on it. */
+export const selectSafetyItems = createSelector(
+    selectItems,
+    (items) => items.filter(isSafetyItem),
+    keepingLastList
+);

@@ -5,6 +5,7 @@ import { createRandomId } from '../../../services/device/randomId';
 import { Failure } from '../../../utils/failures';
 import { stopAll } from '../../watching';
 
+import { SAFETY_EVENTS } from './outboxItems';
 import { openQueue } from './outboxQueue';
 import { startSender } from './outboxSender';
 
@@ -53,6 +54,11 @@ export const queueSaving = (messageId, saved) =>
     queueChange(SENT_EVENTS.saveMessage, { messageId, saved });
 
 export const queueRemoval = (messageId) => queueChange(SENT_EVENTS.deleteMessage, { messageId });
+
+export const queueBlock = (person, blocked) =>
+    queueChange(SAFETY_EVENTS.block, { person, blocked });
+
+export const queueReport = (report) => queueChange(SAFETY_EVENTS.report, report);
 
 export const retryMessage = (clientId) => withQueue((queue) => queue.retry(clientId));
 
