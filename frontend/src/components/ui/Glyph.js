@@ -5,7 +5,7 @@ import { colors } from '../../constants/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { styles } from '../../styles/components/ui/GlyphStyles';
 
-const POINTS_FORWARD_OR_BACK = /^((arrow|chevron)-(left|right)|send|reply|logout)/;
+const POINTS_FORWARD_OR_BACK = /(arrow|chevron)-(left|right)|^(send|reply|logout)/;
 
 /** Write each icon's `name` whole in the source: the web build keeps only those that it finds. */
 const Glyph = ({ name, size = 24, color = colors.textMuted, style }) => {

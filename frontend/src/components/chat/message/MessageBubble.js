@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 
 import {
+    BUBBLE_BORDER,
     BUBBLE_PADDING,
     PICTURE_PADDING,
     styles,
 } from '../../../styles/components/chat/message/MessageBubbleStyles';
+import { fitMediaBox } from '../../../utils/mediaFormats';
+import { getShownMedia } from '../../../utils/shownMedia';
 
 import MessageContent from './MessageContent';
 import MessageStamp from './MessageStamp';
@@ -15,6 +18,10 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
     const isOnNavy = isOwn && !deletedAt;
     const hasPicture = !deletedAt && (row.type === 'image' || row.type === 'video');
     const inset = hasPicture && styles.inset;
+    const frame = 2 * ((hasPicture ? PICTURE_PADDING : BUBBLE_PADDING) + BUBBLE_BORDER);
+    const room = bubbleWidth - frame;
+    // A caption or a name wraps at the picture's edge.
+    const contentWidth = hasPicture ? fitMediaBox(getShownMedia(row), room).width : room;
 
     return (
         <View
@@ -24,7 +31,7 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
                 deletedAt && styles.removed,
                 hasPicture && styles.pictured,
                 opensRun && (isOwn ? styles.ownOpener : styles.opener),
-                { maxWidth: bubbleWidth },
+                { maxWidth: contentWidth + frame },
             ]}
         >
             {opensRun && !isOwn && <SenderName message={row} tone="primary" style={inset} />}
@@ -32,7 +39,7 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
                 row={row}
                 isOnNavy={isOnNavy}
                 highlight={highlight}
-                width={bubbleWidth - 2 * (hasPicture ? PICTURE_PADDING : BUBBLE_PADDING) - 2}
+                width={contentWidth}
                 textStyle={inset}
                 handlers={handlers}
             />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../../../constants/theme';
 
+export const BUBBLE_BORDER = 1;
 export const BUBBLE_PADDING = 12;
 export const PICTURE_PADDING = 4;
 
@@ -14,7 +15,7 @@ export const styles = StyleSheet.create({
         paddingTop: spacing.sm,
         paddingBottom: 6,
         borderRadius: 18,
-        borderWidth: 1,
+        borderWidth: BUBBLE_BORDER,
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
