@@ -1,19 +1,18 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import i18n from '../locales/i18n';
 import { noticeShown } from '../store/noticeSlice';
 import { describeFailure } from '../utils/failures';
 
 /** Short messages at the foot of the screen. */
 export const useNotices = () => {
-    const { t } = useTranslation();
     const dispatch = useDispatch();
     return useMemo(() => {
         const notify = (text) => void dispatch(noticeShown(text));
         const notifyFailure = (failure) => {
-            if (failure.code !== 'cancelled') notify(describeFailure(t, failure));
+            if (failure.code !== 'cancelled') notify(describeFailure(i18n.t, failure));
         };
         return { notify, notifyFailure };
-    }, [dispatch, t]);
+    }, [dispatch]);
 };

@@ -7,7 +7,7 @@ import { startTransition, useReducer, useState } from 'react';
 import { flushSync } from 'react-dom';
 
 const SPARE_ROWS = 5;
-const ROWS_AT_A_TIME = 3;
+const ROWS_AT_A_TIME = 2;
 
 // Each change to the page costs a layout and a paint, however few rows it brings.
 const listMountedIndexes = ({ startIndex, endIndex, ...range }) =>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFileAction } from '../../../hooks/useFileAction';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { openFile } from '../../../services/device/fileOpening';
 import { SAVING, saveMedia } from '../../../services/device/mediaSaving';
 import { styles } from '../../../styles/components/chat/media/FileCardStyles';
@@ -18,7 +18,7 @@ import ProgressRing from './ProgressRing';
 
 /** `children` take the place of the save button. */
 const FileCard = ({ media, isOwn, highlight, onLongPress, style, children }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const name = displayFileName(media.fileName);
     const { isBusy, run } = useFileAction({ url: media.url, fileName: name });
     const details = describeFile(t, name, media.fileSize);

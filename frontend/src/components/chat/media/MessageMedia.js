@@ -1,8 +1,8 @@
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { getInks, styles } from '../../../styles/components/chat/media/MessageMediaStyles';
 import { fitMediaBox } from '../../../utils/mediaFormats';
 import { getShownMedia } from '../../../utils/shownMedia';
@@ -18,7 +18,7 @@ import VoicePlayer from './VoicePlayer';
 const WIDEST_CARD = 260;
 
 const Photo = ({ message, media, onLongPress, style, children }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const openPhoto = useContext(OpenPhotoContext);
     return (
         <View style={style}>

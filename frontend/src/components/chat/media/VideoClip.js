@@ -1,11 +1,11 @@
 import { useCallback, useContext, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { colors } from '../../../constants/theme';
 import { useFileAction } from '../../../hooks/useFileAction';
 import { useMediaSource } from '../../../hooks/useMediaSource';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { SAVING, saveMedia } from '../../../services/device/mediaSaving';
 import { takeSoundTurn } from '../../../services/soundTurns';
 import { selectConnectionStatus } from '../../../store/connectionSlice';
@@ -24,7 +24,7 @@ import VideoSurface from './VideoSurface';
 
 // Players don't tell a lost connection from a format that they lack, but the socket does.
 const Unplayable = ({ url, onRetry }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const isCutOff = useSelector(selectConnectionStatus) !== 'connected' && isOnServer(url);
     const { isBusy, run } = useFileAction({ url, fileName: `youth-forum-${url.split('/').pop()}` });
     const action = isCutOff
@@ -44,7 +44,7 @@ const Unplayable = ({ url, onRetry }) => {
 const leaveToPlayer = (event) => void event.stopPropagation();
 
 const Playing = ({ url }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const { source, attempt, hasFailed, onError, onLoad, retry } = useMediaSource(url);
     const reachedSec = useRef(0);
     const [startSec, setStartSec] = useState(0);
@@ -78,7 +78,7 @@ const Playing = ({ url }) => {
 
 /** A poster until it is played; only then is there a player. `children` replace the play mark. */
 const VideoClip = ({ media, fit, onLongPress, style, children }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const [isPlaying, setPlaying] = useState(false);
     const stop = useCallback(() => setPlaying(false), []);
     const duration = formatDuration(media.durationSec ?? 0);

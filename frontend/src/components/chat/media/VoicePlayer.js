@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDirection } from '../../../hooks/useDirection';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { useVoicePlayback } from '../../../hooks/useVoicePlayback';
 import { getInks } from '../../../styles/components/chat/media/MessageMediaStyles';
 import { styles } from '../../../styles/components/chat/media/VoicePlayerStyles';
@@ -14,7 +14,7 @@ import ProgressRing from './ProgressRing';
 import SeekBar from './SeekBar';
 
 const SpeedButton = ({ rate, inks, ...rest }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     return (
         <Tappable aria-label={t('attachments.voice.speed', { rate })} style={styles.side} {...rest}>
             <View style={[styles.speed, { backgroundColor: inks.wash }]}>
@@ -34,7 +34,7 @@ const SpeedButton = ({ rate, inks, ...rest }) => {
 
 /** `children` take the place of the speed button. A note that `isDraft` is shown on one line. */
 const VoicePlayer = ({ note, waveform, isOwn, onLongPress, style, children }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const isMirrored = useDirection() === 'rtl';
     const { isPlaying, isWaiting, positionSec, rate, toggle, seek, cycleRate } =
         useVoicePlayback(note);

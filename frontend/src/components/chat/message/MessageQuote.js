@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
 import { summariseQuote } from '../../../utils/quoteSummary';
 import AppText from '../../ui/AppText';
@@ -12,7 +12,7 @@ import SenderName from './SenderName';
 
 /** A message in brief. `quote` has the shape of a `replyTo`; `title` replaces the sender's name. */
 const MessageQuote = ({ quote, title, isOnNavy, style }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const { icon, words } = summariseQuote(t, quote);
     return (
         <View style={[styles.quote, isOnNavy && styles.onNavy, style]}>

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { AVATAR_SIZE, styles } from '../../../styles/components/chat/message/MessageRowStyles';
 import PersonAvatar from '../../common/PersonAvatar';
 import Glyph from '../../ui/Glyph';
@@ -35,7 +35,7 @@ const SwipeToReply = ({ row, onReply, children }) =>
 
 /** One message in the room, with the markers above it. A result of a filter stands by itself. */
 const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubble }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const { isOwn } = row;
     const { opensRun, isResult } = bubble;
     const openActions = () => handlers.openActions(row);

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
 import { useDates } from '../../../hooks/useDates';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
@@ -10,7 +10,7 @@ import Glyph from '../../ui/Glyph';
 const STATUS_ICONS = { pending: 'clock-outline', sent: 'check', failed: 'alert-circle' };
 
 const Mark = ({ icon, labelKey, color }) => (
-    <View accessible role="img" aria-label={useTranslation().t(labelKey)}>
+    <View accessible role="img" aria-label={useRowTranslation().t(labelKey)}>
         <Glyph name={icon} size={15} color={color} />
     </View>
 );

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRoomActions } from '../../../hooks/useRoomActions';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/ReactionStyles';
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/Tappable';
 
 /** The counts beneath a bubble. Tapping one joins it, or takes one's own reaction back. */
 const ReactionTally = ({ row, style }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const { react } = useRoomActions();
     return (
         <View style={[styles.tally, style]}>

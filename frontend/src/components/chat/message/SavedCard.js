@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDates } from '../../../hooks/useDates';
 import { useRoomActions } from '../../../hooks/useRoomActions';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { AVATAR_SIZE } from '../../../styles/components/chat/message/MessageRowStyles';
 import { styles } from '../../../styles/components/chat/message/SavedCardStyles';
 import PersonAvatar from '../../common/PersonAvatar';
@@ -17,7 +17,7 @@ import MessageContent from './MessageContent';
 import SenderName from './SenderName';
 
 const SavedCard = ({ row, contentWidth, handlers }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const dates = useDates();
     const { setSaved } = useRoomActions();
 

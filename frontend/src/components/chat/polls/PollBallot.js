@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDates } from '../../../hooks/useDates';
 import { usePollClosed } from '../../../hooks/usePollClosed';
 import { useRoomActions } from '../../../hooks/useRoomActions';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { POLL_WIDTH, styles } from '../../../styles/components/chat/polls/PollStyles';
 import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
@@ -16,7 +16,7 @@ const toggle = ({ multiple, myOptionIds }, id) => {
 };
 
 const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const dates = useDates();
     const { vote } = useRoomActions();
     const { poll } = row;

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { getVotePercentage } from '../../../../../common/polls';
 import { colors } from '../../../constants/theme';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { styles } from '../../../styles/components/chat/polls/PollStyles';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
@@ -16,7 +16,7 @@ const ICONS = {
 
 /** One option with its share of the voters. Without `onVote` it only shows the result. */
 const PollChoice = ({ poll, option, isOnNavy, onVote, onLongPress }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const role = poll.multiple ? 'checkbox' : 'radio';
     const isChosen = poll.myOptionIds.includes(option.id);
     const percentage = getVotePercentage(option.votes, poll.voterCount);
@@ -36,7 +36,6 @@ const PollChoice = ({ poll, option, isOnNavy, onVote, onLongPress }) => {
         >
             <Glyph
                 name={ICONS[role][Number(isChosen)]}
-                size={22}
                 color={ink}
                 style={!onVote && !isChosen && styles.unavailable}
             />
@@ -47,7 +46,11 @@ const PollChoice = ({ poll, option, isOnNavy, onVote, onLongPress }) => {
                         tone={isOnNavy ? 'inverse' : 'normal'}
                         style={styles.label}
                     />
-                    <AppText variant="caption" tone={isOnNavy ? 'inverseMuted' : 'muted'}>
+                    <AppText
+                        variant="caption"
+                        tone={isOnNavy ? 'inverseMuted' : 'muted'}
+                        style={styles.tally}
+                    >
                         {t('chat.poll.result', { votes, percentage })}
                     </AppText>
                 </View>
