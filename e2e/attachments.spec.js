@@ -5,7 +5,7 @@ import { seatMember } from '../backend/tests/support/devices.js';
 import { drawPicture } from '../backend/tests/support/uploads.js';
 import { MB, PICTURE_EDGE_PX } from '../common/limits.js';
 
-import { attach, readLatest } from './support/attachments.js';
+import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
 import { row, rows, sendNotes } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, text } from './support/steps.js';
@@ -37,7 +37,7 @@ const downloadBy = async (page, control) => {
     return { name: saved.suggestedFilename(), bytes: await fs.readFile(await saved.path()) };
 };
 
-test('photos go with their captions, compressed, and open in the viewer', async ({
+test('photos and captions outlive a reload, go compressed, and open in the viewer', async ({
     forum,
     openApp,
 }) => {
@@ -49,6 +49,10 @@ test('photos go with their captions, compressed, and open in the viewer', async 
     await field(own, 'Caption').fill('The first');
     await button(preview, 'Item 2 of 2').click();
     await field(own, 'Caption').fill('الثانية');
+    await waitForKeptFiles(own, 2);
+    await own.reload();
+    await expect(field(own, 'Caption')).toHaveValue('The first');
+    await expect(preview.getByRole('img', { name: 'tall.jpg' })).toBeVisible();
     await expectAccessible(own);
     await own.keyboard.press('Escape');
     await button(own, 'Keep editing').click();
@@ -56,6 +60,7 @@ test('photos go with their captions, compressed, and open in the viewer', async 
 
     await expect(rows(other)).toHaveText([/The first/, /الثانية/]);
     expect((await readLatest(reader)).media.width).toBe(PICTURE_EDGE_PX);
+    await waitForKeptFiles(own, 0);
     await expect(row(other, 'The first').locator('img[src*="/media/"]')).toHaveJSProperty(
         'naturalWidth',
         300

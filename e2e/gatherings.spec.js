@@ -1,5 +1,6 @@
 import { drawPicture } from '../backend/tests/support/uploads.js';
 
+import { waitForKeptFiles } from './support/attachments.js';
 import { installFakeGoogleMaps } from './support/fakeGoogleMaps.js';
 import { expect, test } from './support/fixtures.js';
 import { announce, daysAhead, HOUR, toClock, toIso, toTyped } from './support/gatherings.js';
@@ -71,7 +72,7 @@ test('an editor announces, changes and cancels gatherings, and a member follows'
     await expect(text(reader, 'Film night')).toBeVisible();
 });
 
-test('an editor adds coverage photos, tries a failed one again and deletes one', async ({
+test('an editor adds coverage photos, also after a failure and a reload, and deletes one', async ({
     forum,
     openApp,
 }) => {
@@ -95,8 +96,12 @@ test('an editor adds coverage photos, tries a failed one again and deletes one',
     await button(page, 'Choose from library').click();
     await (await chooser).setFiles([photo, photo, photo]);
     await expect(button(page, 'Photo 2 of 2')).toBeVisible();
+    const stalled = new Promise((resolve) => page.route(/\/media\?/, resolve, { times: 1 }));
     await button(page, 'Retry').click();
+    await stalled;
+    await page.reload();
     await expect(button(page, 'Photo 3 of 3')).toBeVisible();
+    await waitForKeptFiles(page, 0);
     await expectAccessible(page);
 
     await button(page, 'Photo 2 of 3').click();

@@ -1,6 +1,6 @@
 import { download } from '../backend/tests/support/uploads.js';
 
-import { readLatest } from './support/attachments.js';
+import { readLatest, waitForKeptFiles } from './support/attachments.js';
 import { rows } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, text } from './support/steps.js';
@@ -74,6 +74,20 @@ test('a 10 s recording is pending, then sent, and plays on another device', asyn
     await expect(text(other, '0:10')).toBeVisible();
     await expect(button(player, 'Play')).toBeVisible();
     await expectAccessible(other);
+
+    await test.step('in Saved messages, a drag along it seeks and does not unsave', async () => {
+        await button(player, 'Actions').click();
+        await button(other, 'Save').click();
+        await button(other, 'Saved messages').click();
+        await expect(button(other, 'Show in chat')).toBeVisible();
+        const slider = other.getByRole('slider');
+        await slider.hover({ position: { x: 150, y: 10 } });
+        const box = await slider.boundingBox();
+        await other.mouse.down();
+        await other.mouse.move(box.x + box.width * 0.15, box.y + 10, { steps: 8 });
+        await other.mouse.up();
+        await expect.poll(() => getPosition(other)).toBe(1);
+    });
 });
 
 test('taps and cancelled takes send nothing; locked and keyboard takes do', async ({
@@ -98,6 +112,8 @@ test('taps and cancelled takes send nothing; locked and keyboard takes do', asyn
     await waitForSound(page);
     await expectAccessible(page);
     await button(page, 'Stop and listen').click();
+    await waitForKeptFiles(page, 1);
+    await page.reload();
     await expect(button(page, 'Play')).toBeVisible();
     await expect(rows(page)).toHaveCount(0);
     await button(page, 'Send recording').click();
@@ -108,6 +124,7 @@ test('taps and cancelled takes send nothing; locked and keyboard takes do', asyn
     await page.keyboard.press('Space');
     await expect(rows(page).getByRole('img', { name: 'Sent' })).toHaveCount(2);
     expect((await member.get('/messages')).body.items).toHaveLength(2);
+    await waitForKeptFiles(page, 0);
 });
 
 test('a microphone that cannot be used is disabled, and says why', async ({ forum, openApp }) => {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { button } from './steps.js';
 
 export const readLatest = async (member) => (await member.get('/messages')).body.items[0];
@@ -10,3 +12,16 @@ export const attach = async (page, source, files) => {
     await (await chooser).setFiles(files);
     return page.getByRole('dialog', { name: 'Preview' });
 };
+
+const countKeptFiles = () =>
+    new Promise((resolve) => {
+        indexedDB.open('kept-files').onsuccess = ({ target: { result: database } }) => {
+            const counting = database.transaction('copies').objectStore('copies').count();
+            counting.onsuccess = () => resolve(counting.result);
+            database.close();
+        };
+    });
+
+/** Waits until the browser holds this many copies of unsent files. */
+export const waitForKeptFiles = (page, count) =>
+    expect.poll(() => page.evaluate(countKeptFiles)).toBe(count);

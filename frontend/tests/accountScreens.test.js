@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import ConfirmEmailScreen from '../src/screens/auth/ConfirmEmailScreen';
 import CreateAccountScreen from '../src/screens/auth/CreateAccountScreen';
@@ -27,15 +27,10 @@ import { languageChosen, selectUnsentLanguage } from '../src/store/preferencesSl
 import { Failure } from '../src/utils/failures';
 
 import { createOpenStore, EDITOR, MEMBER, renderScreen } from './support/renderScreen';
+import { press, type } from './support/steps';
 
 jest.mock('../src/services/api/accountService');
 jest.mock('../src/services/api/organiserService');
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = async (name) => {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-};
 
 test.each([
     ['تسجيل الدخول', SignInScreen],

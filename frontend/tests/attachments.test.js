@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { BackHandler } from 'react-native';
@@ -13,17 +13,14 @@ import { compressPicture } from '../src/services/pictureCompression';
 import { selectNotice } from '../src/store/noticeSlice';
 import { Failure } from '../src/utils/failures';
 
-import { renderScreen } from './support/renderScreen';
-
-const mockDisk = new Map();
+import { disk, listKept } from './support/fakeFileSystem';
+import { endApp, renderScreen, showScreen } from './support/renderScreen';
+import { control, press, settle, type } from './support/steps';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('react-native-compressor', () => ({
     Video: { compress: jest.fn(), cancelCompression: jest.fn() },
-}));
-jest.mock('expo-file-system', () => ({
-    File: jest.fn((uri) => ({ size: mockDisk.get(uri), delete: () => mockDisk.delete(uri) })),
 }));
 jest.mock('../src/services/device/mediaPicker', () => ({
     PICKER_SOURCES: ['library', 'camera'],
@@ -43,7 +40,7 @@ const Room = () => (
 );
 
 const save = (name, size, details) => {
-    mockDisk.set(`file:///${name}`, size);
+    disk.set(`file:///${name}`, { length: size });
     return { uri: `file:///${name}`, name, size, ...details };
 };
 const photo = (name) => ({ kind: 'image', file: save(name, MB) });
@@ -52,10 +49,6 @@ const video = (durationSec, size = 90 * MB) => ({
     file: save('clip.mov', size, { durationSec }),
 });
 
-const settle = (action) => act(async () => void action());
-const control = (name) => screen.getByRole('button', { name });
-const press = (name) => settle(() => fireEvent.press(control(name)));
-const type = (caption) => fireEvent.changeText(screen.getByLabelText('Caption'), caption);
 const choose = async (source) => {
     const store = renderScreen(Room);
     await press('Attach');
@@ -83,7 +76,7 @@ const stallCompression = () => {
 
 beforeEach(() => {
     jest.clearAllMocks();
-    mockDisk.clear();
+    disk.clear();
     onSend.mockResolvedValue();
     findBlockedSources.mockResolvedValue([]);
     getThumbnailAsync.mockResolvedValue(POSTER);
@@ -96,7 +89,7 @@ test('several items go in order with their own captions, once the video is compr
     await settle(() => job.onProgress(0.4));
     expect(screen.getByText('Compressing… 40%')).toBeOnTheScreen();
     await press('Item 2 of 2');
-    type('  In the park ');
+    type('Caption', '  In the park ');
     await press('Send');
     expect(onSend).not.toHaveBeenCalled();
 
@@ -110,7 +103,42 @@ test('several items go in order with their own captions, once the video is compr
         poster: POSTER,
     });
     expect(screen.queryByLabelText('Caption')).toBeNull();
-    expect([...mockDisk.keys()]).toEqual(['file:///clip.mov', 'file:///park.jpg']);
+    expect([...disk.keys()]).toEqual(['file:///clip.mov', 'file:///park.jpg']);
+});
+
+test('a preview outlives the app, with its captions and its order', async () => {
+    const job = stallCompression();
+    const store = await pick(video(20), photo('park.jpg'), photo('removed.jpg'));
+    type('Caption', 'Our trip');
+    await press('Item 3 of 3');
+    await press(/^Remove/);
+
+    // The large video is not copied yet, and the picker's own copy serves.
+    disk.delete('file:///park.jpg');
+    const second = await showScreen(Room, { stored: endApp(store) });
+    await settle(() => job.finish(12 * MB));
+    disk.delete('file:///clip.mov');
+    Video.compress.mockImplementation(async (uri) => uri);
+    const third = await showScreen(Room, { stored: endApp(second) });
+    await press('Send');
+    expect(getSent()).toEqual([
+        ['video.mp4', 'Our trip'],
+        ['park.jpg', null],
+    ]);
+    expect(listKept()).toEqual([]);
+
+    await showScreen(Room, { stored: endApp(third) });
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+});
+
+test('a video that the system has cleared away comes back as its caption', async () => {
+    stallCompression();
+    const store = await pick(video(20));
+    type('Caption', 'Our trip');
+    disk.clear();
+    await showScreen(Room, { stored: endApp(store) });
+    expect(screen.getByText(/no longer there/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Our trip');
 });
 
 test('a video over 60 s is refused without being compressed', async () => {
@@ -148,7 +176,7 @@ test('a send that waits can be cancelled, and closing stops the encoder', async 
 test('a caption is lost neither to the back button nor to a failed send', async () => {
     const listen = jest.spyOn(BackHandler, 'addEventListener');
     await pick(photo('park.jpg'));
-    type('Keep me');
+    type('Caption', 'Keep me');
     await settle(listen.mock.lastCall[1]);
     await press('Keep editing');
 
@@ -162,7 +190,7 @@ test('a caption is lost neither to the back button nor to a failed send', async 
 test('the caption’s field keeps what is typed before its draft has heard of it', () => {
     const bar = (draft) => <CaptionBar draft={draft} count={1} onChange={() => {}} />;
     render(bar({ id: 'a', caption: '' }));
-    type('Hello');
+    type('Caption', 'Hello');
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Hello');
     screen.update(bar({ id: 'b', caption: 'Another' }));
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Another');
@@ -170,7 +198,7 @@ test('the caption’s field keeps what is typed before its draft has heard of it
 
 test('a caption over the limit is refused beside the field', async () => {
     await pick(photo('park.jpg'));
-    type('a'.repeat(4001));
+    type('Caption', 'a'.repeat(4001));
     await press('Send');
     expect(screen.getByText('At most 4000 characters')).toBeOnTheScreen();
     expect(onSend).not.toHaveBeenCalled();

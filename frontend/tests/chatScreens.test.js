@@ -16,6 +16,7 @@ import { Failure } from '../src/utils/failures';
 import { examplePoll, exampleRoom, NEIGHBOUR } from './support/exampleRoom';
 import { EDITOR, MEMBER, renderScreen } from './support/renderScreen';
 import { serverMessage } from './support/serverMessages';
+import { press, type } from './support/steps';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('../src/hooks/useRoomActions');
@@ -39,9 +40,6 @@ beforeEach(() => {
 });
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = (name, role = 'button') =>
-    act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const longPress = (text) => fireEvent(screen.getAllByText(text)[0], 'longPress');
 
 const openRoom = async (messages, { room, stored, ...options } = {}) => {

@@ -64,6 +64,11 @@ test('the refresh token lives in the secure store alone', async () => {
     expect(await getRefreshProof()).toEqual({ refreshToken: null });
 });
 
+test('a token that the keystore can no longer read counts as none', async () => {
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+    expect(await getRefreshProof()).toEqual({ refreshToken: null });
+});
+
 test('an unknown network counts as a network, and no other host is probed', () => {
     const seen = [];
     watchNetwork((hasNetwork) => seen.push(hasNetwork));

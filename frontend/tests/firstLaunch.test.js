@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Failure } from '../src/utils/failures';
 
 import { server } from './support/fakeForumSocket';
 import { MEMBER } from './support/renderScreen';
+import { press, type } from './support/steps';
 import { launchApp, openLink, signOut } from './support/wholeApp';
 
 jest.mock('expo-secure-store');
@@ -24,9 +25,6 @@ const ANSWERS = {
     },
     '/news': { items: [], nextCursor: null },
 };
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test('a fresh install opens on Sign in, and registering leads to the empty news', async () => {
     callAsVisitor.mockImplementation(

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
@@ -17,7 +17,8 @@ import { Failure } from '../src/utils/failures';
 import { DAY, fromNow, GATHERING, HOUR, storeGatherings } from './support/exampleGathering';
 import { resetSystem, system } from './support/fakeNotifications';
 import { pickTime } from './support/pickTime';
-import { createOpenStore, EDITOR, renderScreen } from './support/renderScreen';
+import { createOpenStore, EDITOR, showScreen } from './support/renderScreen';
+import { press, type } from './support/steps';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapsKey: {} } } }));
@@ -36,13 +37,6 @@ const stored = storeGatherings(GATHERING);
 
 const setMapsKey = (hasKey) =>
     Object.assign(Constants.expoConfig.extra.hasMapsKey, { [Platform.OS]: hasKey });
-const show = async (...args) => {
-    const store = renderScreen(...args);
-    await act(async () => {});
-    return store;
-};
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 beforeEach(() => {
     jest.clearAllMocks();
@@ -67,7 +61,7 @@ test('the marker sits at the coordinates of the earliest gathering that has not 
         startsAt: fromNow(-DAY),
         endsAt: fromNow(-HOUR),
     };
-    await show(GatheringsScreen, { stored: storeGatherings(later, GATHERING, ended) });
+    await showScreen(GatheringsScreen, { stored: storeGatherings(later, GATHERING, ended) });
 
     const place = { latitude: 30.0444, longitude: 31.2357 };
     expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual(place);
@@ -80,7 +74,7 @@ test('the marker sits at the coordinates of the earliest gathering that has not 
 });
 
 test('with no Maps key the card shows the coordinates, and still opens a maps app', async () => {
-    const store = await show(GatheringsScreen, { stored });
+    const store = await showScreen(GatheringsScreen, { stored });
     expect(screen.UNSAFE_queryByType('MapView')).toBeNull();
     expect(screen.getByText('30.0444, 31.2357')).toBeOnTheScreen();
 
@@ -96,7 +90,7 @@ test('with no Maps key the card shows the coordinates, and still opens a maps ap
 });
 
 test('a list that could not be loaded can be tried again', async () => {
-    await show(GatheringsScreen, { language: 'ar' });
+    await showScreen(GatheringsScreen, { language: 'ar' });
     server.fetchGatherings.mockResolvedValue({ items: [], nextCursor: null });
     server.fetchCancellations.mockResolvedValue([]);
     await press('حاول مجددًا');
@@ -107,7 +101,7 @@ test('a list that could not be loaded can be tried again', async () => {
 test('an editor places the pin, and trying again after a lost answer announces nothing twice', async () => {
     setMapsKey(true);
     const navigation = { isFocused: () => true, goBack: jest.fn() };
-    await show((props) => <GatheringEditorScreen {...props} navigation={navigation} />, {
+    await showScreen((props) => <GatheringEditorScreen {...props} navigation={navigation} />, {
         account: EDITOR,
     });
     type('Title', 'Weekly meting');
@@ -143,7 +137,11 @@ test('coverage shows a grid of photos', async () => {
     server.fetchCoveragePhotos.mockResolvedValue(
         ['a', 'b'].map((id) => ({ id, url: `/media/${id}.jpg`, width: 4, height: 3 }))
     );
-    await show(CoverageScreen, { account: EDITOR, language: 'ar', params: { id: GATHERING.id } });
+    await showScreen(CoverageScreen, {
+        account: EDITOR,
+        language: 'ar',
+        params: { id: GATHERING.id },
+    });
     expect(screen.getByLabelText('الصورة 2 من 2')).toBeOnTheScreen();
     expect(screen.getByText('إضافة صور')).toBeOnTheScreen();
 });

@@ -14,7 +14,6 @@ import { EDITOR } from './support/renderScreen';
 import { launchApp, openLink, signOut } from './support/wholeApp';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapsKey: {} } } }));
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('../src/services/api/transport');
 jest.mock('../src/services/forumSocket', () => require('./support/fakeForumSocket'));

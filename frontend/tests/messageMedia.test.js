@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { useVideoPlayer } from 'expo-video';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import MessageMedia from '../src/components/chat/media/MessageMedia';
 import MessageMediaHost from '../src/components/chat/media/MessageMediaHost';
@@ -16,6 +18,7 @@ import { Failure } from '../src/utils/failures';
 
 import { opened, resetAudio } from './support/fakeAudio';
 import { renderScreen } from './support/renderScreen';
+import { settle } from './support/steps';
 
 const mockDiscard = jest.fn();
 
@@ -56,7 +59,6 @@ const show = (...firstRows) =>
         );
     });
 
-const settle = (action) => act(async () => void action());
 const press = (name) => settle(() => fireEvent.press(screen.getAllByRole('button', { name })[0]));
 const reach = (seconds, status) =>
     settle(() =>
@@ -101,6 +103,25 @@ test('a voice note loads only on Play, from where it was moved to, and changes s
     await reach(20, { isPlaying: false, didJustFinish: true });
     expect(sound.unloadAsync).toHaveBeenCalled();
     expect(screen.getByText('0:20')).toBeOnTheScreen();
+});
+
+test('a tap or a drag along a voice note seeks, and a drag that is taken away does not', async () => {
+    show(voice());
+    const slider = screen.getByRole('adjustable');
+    const drag = async (x, state) => {
+        // A gesture takes up its new callbacks a moment after a render.
+        await new Promise(setImmediate);
+        const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+        return settle(() => fireGestureHandler(gesture, [{ x: 0 }, { x }, { x, state }]));
+    };
+    fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 200 } } });
+    fireEvent(slider, 'touchStart', { nativeEvent: { locationX: 50 } });
+    fireEvent.press(slider);
+    expect(slider).toHaveAccessibilityValue({ now: 5 });
+
+    await drag(150, State.END);
+    await drag(20, State.CANCELLED);
+    expect(slider).toHaveAccessibilityValue({ now: 15 });
 });
 
 test('one thing plays at a time, across voice and video', async () => {

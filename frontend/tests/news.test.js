@@ -19,8 +19,8 @@ import { Failure } from '../src/utils/failures';
 import { asStoredNews, makeMedia, makeNewsItem } from './support/exampleNews';
 import { disk, putFile } from './support/fakeFileSystem';
 import { createOpenStore, EDITOR, renderScreen } from './support/renderScreen';
+import { press } from './support/steps';
 
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('../src/services/api/mediaService');
 jest.mock('../src/services/api/newsService');
 jest.mock('../src/services/device/mediaPicker', () => ({
@@ -34,10 +34,6 @@ jest.mock('../src/services/pictureCompression', () => ({
 
 let published;
 
-const press = async (name, role = 'button') => {
-    const control = await screen.findByRole(role, { name });
-    await act(async () => fireEvent.press(control));
-};
 const type = (label, text) =>
     act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 

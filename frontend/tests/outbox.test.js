@@ -15,7 +15,6 @@ import { createAwaited, reachServer, sendToServer } from './support/fakeForumSoc
 import { createOpenStore, MEMBER } from './support/renderScreen';
 import { serverMessage, serverPage } from './support/serverMessages';
 
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('../src/services/forumSocket', () => require('./support/fakeForumSocket'));
 jest.mock('../src/services/api/mediaService');
 jest.mock('../src/services/device/foreground');

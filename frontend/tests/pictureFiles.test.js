@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { MB } from '../../common/limits';
 import { uploadAttachment } from '../src/services/api/mediaService';
@@ -18,7 +19,6 @@ import { Failure } from '../src/utils/failures';
 
 import { disk, File, Paths, putFile } from './support/fakeFileSystem';
 
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('expo-image', () => ({
     Image: { getCachePathAsync: jest.fn(), clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
@@ -166,6 +166,7 @@ describe('saving', () => {
         await saveMedia({ url, fileName: 'example.jpg' });
         putFile('ImagePicker/picked.jpg');
         putFile('DocumentPicker/picked.pdf');
+        putFile(Platform.select({ ios: 'AV/take.m4a', android: 'Audio/take.m4a' }));
         await eraseCachedMedia();
         expect(disk.size).toBe(0);
         expect(Image.clearDiskCache).toHaveBeenCalled();

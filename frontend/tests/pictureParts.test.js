@@ -18,8 +18,8 @@ import { splitByDirection } from '../src/utils/textParts';
 import { makeMedia } from './support/exampleNews';
 import { putFile } from './support/fakeFileSystem';
 import { renderScreen } from './support/renderScreen';
+import { press } from './support/steps';
 
-jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('expo-image-picker', () => ({
     ...jest.requireActual('expo-image-picker/src/ImagePicker.types'),
     getMediaLibraryPermissionsAsync: jest.fn(),
@@ -31,8 +31,6 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('../src/services/api/signInKeeper');
-
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 describe('picking', () => {
     const onPicked = jest.fn();

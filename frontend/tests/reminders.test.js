@@ -30,6 +30,7 @@ import { createAwaited } from './support/fakeForumSocket';
 import { resetSystem, system } from './support/fakeNotifications';
 import { pickTime } from './support/pickTime';
 import { createOpenStore, renderScreen } from './support/renderScreen';
+import { press } from './support/steps';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-intent-launcher', () => ({
@@ -76,10 +77,6 @@ const expectScheduled = (times) =>
     waitFor(() =>
         expect(getScheduled().map(({ trigger }) => trigger.date)).toEqual(times.map(Date.parse))
     );
-const press = async (name) => {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-};
 
 beforeEach(() => {
     jest.clearAllMocks();

@@ -1,17 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { WAVEFORM } from '../../common/limits';
 import VoiceRecorder from '../src/components/chat/recorder/VoiceRecorder';
-import { dropScratchFile } from '../src/services/device/scratchFiles';
 import { selectNotice } from '../src/store/noticeSlice';
 import { Failure } from '../src/utils/failures';
 
 import { Audio, GRANTED, opened, resetAudio } from './support/fakeAudio';
-import { renderScreen } from './support/renderScreen';
-
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 80_000 })) }));
-jest.mock('../src/services/device/scratchFiles');
+import { disk, File, listKept } from './support/fakeFileSystem';
+import { endApp, showScreen } from './support/renderScreen';
+import { control, press, settle } from './support/steps';
 
 const UNDECIDED = { granted: false, canAskAgain: true };
 const DENIED = { granted: false, canAskAgain: false };
@@ -27,14 +25,7 @@ const Composer = (props) => {
     return <VoiceRecorder onSend={onSend} onActiveChange={() => {}} />;
 };
 
-const settle = (action) => act(async () => void action?.());
-const show = async (options) => {
-    const store = renderScreen(Composer, options);
-    await settle();
-    return store;
-};
-
-const control = (name) => screen.getByRole('button', { name });
+const show = (options) => showScreen(Composer, options);
 const microphone = () => control(/^(Record voice|Send recording|تسجيل صوتي)$/);
 const touch = (handler, { x = 0, y = 0 } = {}) => {
     const nativeEvent = { pageX: START.pageX + x, pageY: START.pageY + y };
@@ -69,7 +60,7 @@ const expectMicrophoneFree = () => {
 beforeEach(() => {
     resetAudio();
     onSend.mockReset();
-    dropScratchFile.mockClear();
+    disk.clear();
     AppState.currentState = 'active';
     AppState.addEventListener = (_, listener) => {
         appListeners.add(listener);
@@ -107,7 +98,7 @@ test.each([
     await touch('Release');
 
     expect(getSentDurations()).toEqual([2]);
-    expect(dropScratchFile.mock.lastCall[0].uri).toBe(opened.recordings[1].getURI());
+    expect(disk.size).toBe(0);
     expectMicrophoneFree();
 });
 
@@ -117,8 +108,8 @@ test('a slide up locks, and the take can be heard before it is sent', async () =
     await touch('Move', { y: -90 });
     await touch('Release');
     await hear(4);
-    await settle(() => fireEvent.press(control('Stop and listen')));
-    await settle(() => fireEvent.press(control('Play')));
+    await press('Stop and listen');
+    await press('Play');
     expect(opened.sounds[0].source).toEqual({ uri: opened.recordings[0].getURI() });
     expect(onSend).not.toHaveBeenCalled();
 
@@ -189,14 +180,36 @@ test.each([
     expect(getSentDurations()).toEqual([seconds]);
 });
 
+test.each([
+    ['sent', () => settle(() => fireEvent(control('Send recording'), 'click')), [20]],
+    ['deleted', () => press('Delete recording'), []],
+])('a kept take outlives the app until it is %s', async (_, finish, sentDurations) => {
+    const first = await show();
+    await holdFor(20);
+    await moveApp('background');
+    disk.delete(opened.recordings[0].getURI());
+
+    const second = await show({ stored: endApp(first) });
+    await press('Play');
+    expect([opened.sounds[0].source.uri]).toEqual(listKept());
+    await finish();
+    expect(getSentDurations()).toEqual(sentDurations);
+    expect(disk.size).toBe(0);
+    await show({ stored: endApp(second) });
+    expect(control('Record voice')).toBeEnabled();
+});
+
 test('a take that cannot be queued is kept, with the reason', async () => {
     onSend.mockRejectedValueOnce(new Failure({ code: 'device_full' }));
+    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(() => {
+        throw new Error('No space left on device');
+    });
     const store = await show();
     await holdFor(6);
     await touch('Release');
     expect(selectNotice(store.getState())).toMatch(/no room left/);
     expect(screen.getByText('0:06')).toBeOnTheScreen();
-    expect(dropScratchFile).not.toHaveBeenCalled();
+    expect([...disk.keys()]).toEqual([opened.recordings[0].getURI()]);
 });
 
 test('a denial disables the microphone and says why, until the settings allow it', async () => {

@@ -1,20 +1,28 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findBrokenMediaLimit } from '../../../common/limits';
 import { dropPrepared, prepareAttachment } from '../services/attachmentPreparation';
 import { createRandomId } from '../services/device/randomId';
 
+import { useFileDrafts } from './useFileDrafts';
 import { useNotices } from './useNotices';
 
 export const MOST_AT_ONCE = 20;
 
+const release = (draft) => {
+    draft.preparation?.abort();
+    dropPrepared(draft);
+};
+
 /**
- * What was picked and is not yet sent. A draft is `{ id, kind, file, caption }`, and as it is
- * prepared gains `poster`, `progress`, and at last `attachment` or `failure`.
+ * What was picked and is not yet sent, also before a restart. A draft is `{ id, kind, file,
+ * caption }`, and as it is prepared gains `poster`, `progress`, and at last `attachment` or `failure`.
  */
 export const useAttachmentDrafts = (onSend) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
+    const stored = useFileDrafts('roomAttachments');
     const [drafts, setDrafts] = useState([]);
     const [isSending, setSending] = useState(false);
     const latest = useRef(drafts);
@@ -35,36 +43,49 @@ export const useAttachmentDrafts = (onSend) => {
         (id) => {
             const draft = latest.current.find((each) => each.id === id);
             if (!draft) return;
-            draft.preparation.abort();
-            dropPrepared(draft);
+            release(draft);
+            stored.drop(id);
             replaceAll(latest.current.filter((each) => each !== draft));
         },
-        [replaceAll]
+        [replaceAll, stored]
     );
 
-    const removeAll = useCallback(() => latest.current.forEach(({ id }) => remove(id)), [remove]);
+    const removeAll = () => latest.current.forEach(({ id }) => remove(id));
+
+    const prepare = useCallback(
+        ({ id, kind, file, caption, kept }) => {
+            const preparation = new AbortController();
+            const { signal } = preparation;
+            // With no room for a copy the draft stays on screen, and Send tells of the full device.
+            const keep = (copied) => kept || stored.keep({ id, file: copied }).catch(() => {});
+            // An original can be far too large to copy, and then its compressed form is kept.
+            const isLarge = findBrokenMediaLimit(kind, { bytes: file.size });
+            if (!isLarge) keep(file);
+
+            const onPoster = (poster) => change(id, { poster });
+            const onProgress = (progress) => change(id, { progress });
+            const prepared = prepareAttachment({ kind, file }, { signal, onPoster, onProgress })
+                .then((attachment) => {
+                    if (isLarge) keep(attachment.file);
+                    change(id, { attachment });
+                })
+                .catch((failure) => change(id, { failure }));
+            return { id, kind, file, caption, preparation, prepared };
+        },
+        [change, stored]
+    );
 
     const add = useCallback(
         (picked) => {
-            const toDraft = (item) => {
-                const id = createRandomId();
-                const preparation = new AbortController();
-                const prepared = prepareAttachment(item, {
-                    signal: preparation.signal,
-                    onPoster: (poster) => change(id, { poster }),
-                    onProgress: (progress) => change(id, { progress }),
-                }).then(
-                    (attachment) => change(id, { attachment }),
-                    (failure) => change(id, { failure })
-                );
-                return { ...item, id, caption: '', preparation, prepared };
-            };
-
-            const room = MOST_AT_ONCE - latest.current.length;
+            const room = Math.max(MOST_AT_ONCE - latest.current.length, 0);
             if (picked.length > room) notify(t('pictures.someLeftOut', { limit: room }));
-            replaceAll([...latest.current, ...picked.slice(0, room).map(toDraft)]);
+            const items = picked
+                .slice(0, room)
+                .map((item) => ({ ...item, id: createRandomId(), caption: '' }));
+            items.forEach(stored.note);
+            replaceAll([...latest.current, ...items.map(prepare)]);
         },
-        [change, notify, replaceAll, t]
+        [notify, prepare, replaceAll, stored, t]
     );
 
     const stopSending = () => {
@@ -90,8 +111,35 @@ export const useAttachmentDrafts = (onSend) => {
         if (sendRequest.current === request) stopSending();
     };
 
-    useEffect(() => removeAll, [removeAll]);
+    // An item whose file is gone comes back too, with the reason and its caption.
+    useEffect(() => {
+        let isMounted = true;
+        const reopen = async (item) => {
+            try {
+                const file = await stored.open(item);
+                if (isMounted) return prepare({ ...item, file });
+            } catch (failure) {
+                return { ...item, failure };
+            }
+        };
+        const restore = async () => {
+            for (const item of stored.list()) {
+                const draft = await reopen(item);
+                if (isMounted) replaceAll([...latest.current, draft]);
+            }
+        };
+        restore();
+        return () => {
+            isMounted = false;
+            latest.current.forEach(release);
+            replaceAll([]);
+        };
+    }, [prepare, replaceAll, stored]);
 
-    const setCaption = (id, caption) => change(id, { caption });
+    const setCaption = (id, caption) => {
+        change(id, { caption });
+        const { kind, file } = latest.current.find((draft) => draft.id === id) ?? {};
+        if (file) stored.note({ id, kind, file, caption });
+    };
     return { drafts, isSending, add, setCaption, remove, removeAll, send, stopSending };
 };

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MEDIA_LIMITS } from '../../../common/limits';
 import { askBeforeClosing } from '../services/device/closingGuard';
+import { createRandomId } from '../services/device/randomId';
 import { dropScratchFile } from '../services/device/scratchFiles';
 import { silenceSound } from '../services/soundTurns';
 import { beginVoiceTake } from '../services/voiceTake';
 
+import { useFileDrafts } from './useFileDrafts';
 import { useNotices } from './useNotices';
 
 const IDLE = { phase: 'idle' };
@@ -21,12 +23,14 @@ const dropTake = (take) =>
 
 /**
  * `phase` is idle, held (a finger is down), locked (hands-free), or kept (stopped, with its
- * `attachment` waiting to be sent). `onProblem` gets 'too_short' or a failure's code.
+ * `attachment` waiting to be sent, also after a restart). `onProblem` gets 'too_short' or a
+ * failure's code.
  */
 export const useVoiceRecording = ({ onSend, onProblem }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { notify, notifyFailure } = useNotices();
+    const stored = useFileDrafts('roomVoice');
     const [state, setState] = useState(IDLE);
     const [progress, setProgress] = useState(NOTHING_HEARD);
     const take = useRef(null);
@@ -39,6 +43,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
     };
 
     const discard = () => {
+        stored.drop(state.id);
         dropTake(endTake() ?? state.attachment);
         silenceSound();
         setState(IDLE);
@@ -55,7 +60,15 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
         if (attachment === null) onProblem('too_short');
     };
 
-    const keepAttachment = (attachment) => setState({ phase: 'kept', attachment });
+    // With no room for a copy the take waits in memory, and Send tells of the full device.
+    const keepAttachment = (attachment) => {
+        const kept = { phase: 'kept', id: createRandomId(), attachment };
+        setState(kept);
+        stored.keep({ id: kept.id, ...attachment }).then(
+            () => setState((now) => (now === kept ? { ...kept, isStored: true } : now)),
+            () => {}
+        );
+    };
     const keep = () => finishTake(keepAttachment);
 
     const sendAttachment = async (attachment) => {
@@ -63,10 +76,12 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
         setState(IDLE);
         try {
             await onSend({ attachment, caption: null });
+            stored.drop(state.id);
             dropTake(attachment);
         } catch (failure) {
             notifyFailure(failure);
-            keepAttachment(attachment);
+            if (state.attachment) setState(state);
+            else keepAttachment(attachment);
         }
     };
 
@@ -94,7 +109,17 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
     });
     useEffect(() => navigation.addListener('blur', () => latestKeep.current()), [navigation]);
     useEffect(() => () => void dropTake(take.current?.end()), []);
-    useEffect(() => (state === IDLE ? undefined : askBeforeClosing()), [state]);
+    useEffect(() => (state === IDLE || state.isStored ? undefined : askBeforeClosing()), [state]);
+    useEffect(() => {
+        const [item] = stored.list();
+        if (!item) return;
+        const { id, kind, waveform } = item;
+        const restore = (file) => {
+            const attachment = { kind, file, waveform };
+            if (!take.current) setState({ phase: 'kept', id, attachment, isStored: true });
+        };
+        stored.open(item).then(restore, () => stored.drop(id));
+    }, [stored]);
 
     return {
         ...state,

@@ -1,4 +1,6 @@
 // Stands in for expo-av's native half.
+import { putFile } from './fakeFileSystem';
+
 const { RecordingOptionsPresets } = jest.requireActual('expo-av/src/Audio/RecordingConstants');
 
 export const { InterruptionModeAndroid, InterruptionModeIOS } =
@@ -13,7 +15,7 @@ const createRecording = async (options, report) => {
     if (opened.recordings.some(({ isOpen }) => isOpen)) {
         throw new Error('Only one Recording object can be prepared at a given time.');
     }
-    const uri = `file:///cache/take-${opened.recordings.length}.m4a`;
+    const { uri } = putFile(`take-${opened.recordings.length}.m4a`, { size: 80_000 });
     const recording = {
         options,
         report,

@@ -1,4 +1,4 @@
-// expo-file-system in memory: jest.mock('expo-file-system', () => require('./support/fakeFileSystem'))
+// expo-file-system in memory.
 
 /** Each file's bytes by its uri. */
 export const disk = new Map();
@@ -15,6 +15,9 @@ export class Directory extends Entry {
     }
     get exists() {
         return this.contents.length > 0;
+    }
+    list() {
+        return this.contents.map((uri) => new File(uri));
     }
     create() {}
     delete() {
@@ -51,6 +54,8 @@ export class File extends Entry {
         if (!disk.delete(this.uri)) throw new Error('Unable to delete');
     }
 }
+
+export const listKept = () => new Directory(Paths.document).contents;
 
 export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 

@@ -36,6 +36,7 @@ jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
 }));
 
 jest.mock('expo-av', () => require('./fakeAudio'));
+jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
 

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 
@@ -9,6 +9,8 @@ import i18n from '../../src/locales/i18n';
 import { Stack, STACK_PROPS } from '../../src/navigation/featureStack';
 import { accountOpened } from '../../src/store/accountActions';
 import { createAppStore } from '../../src/store/appStore';
+
+import { settle } from './steps';
 
 export const MEMBER = {
     id: '00000000-0000-4000-8000-000000000001',
@@ -53,4 +55,18 @@ export const renderScreen = (Screen, { params, language = 'en', store, ...openin
         </Provider>
     );
     return screenStore;
+};
+
+/** The same, once what the screen loads at first has arrived. */
+export const showScreen = async (...args) => {
+    const store = renderScreen(...args);
+    await settle();
+    return store;
+};
+
+/** Ends the app, and gives what a later start would find of the store's drafts. */
+export const endApp = (store) => {
+    const stored = JSON.parse(JSON.stringify({ drafts: store.getState().drafts }));
+    screen.unmount();
+    return stored;
 };

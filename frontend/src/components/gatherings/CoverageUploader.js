@@ -3,25 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCoverageUploads } from '../../hooks/useCoverageUploads';
+import { usePickerActions } from '../../hooks/usePickerActions';
 import { styles } from '../../styles/components/gatherings/CoverageUploaderStyles';
-import PhotoSourceSheet from '../common/PhotoSourceSheet';
+import { describeFailure } from '../../utils/failures';
+import ActionSheet from '../ui/ActionSheet';
 import Callout from '../ui/Callout';
 import PillButton from '../ui/PillButton';
 
 const MOST_AT_ONCE = 30;
 
-const CoverageUploader = ({ gatheringId, onAdded }) => {
+const CoverageUploader = ({ gatheringId }) => {
     const { t } = useTranslation();
     const [isPicking, setPicking] = useState(false);
-    const { waitingCount, failedCount, add, retry, discard } = useCoverageUploads(
-        gatheringId,
-        onAdded
-    );
+    const { waitingCount, failed, add, retry, discard } = useCoverageUploads(gatheringId);
+    const sources = usePickerActions({ limit: MOST_AT_ONCE, onPicked: add });
+    const describeFailed = () =>
+        `${t('gatherings.notAdded', { number: failed.length })}\n${describeFailure(t, failed[0].failure)}`;
 
     return (
         <>
-            {failedCount > 0 && (
-                <Callout look="error" text={t('gatherings.notAdded', { number: failedCount })}>
+            {failed.length > 0 && (
+                <Callout look="error" text={describeFailed()}>
                     <View style={styles.actions}>
                         <PillButton look="outlined" label={t('common.retry')} onPress={retry} />
                         <PillButton look="plain" label={t('common.discard')} onPress={discard} />
@@ -40,10 +42,9 @@ const CoverageUploader = ({ gatheringId, onAdded }) => {
                 onPress={() => setPicking(true)}
             />
             {isPicking && (
-                <PhotoSourceSheet
+                <ActionSheet
                     title={t('gatherings.addPhotos')}
-                    limit={MOST_AT_ONCE}
-                    onPicked={add}
+                    actions={sources}
                     onClose={() => setPicking(false)}
                 />
             )}

@@ -52,7 +52,7 @@ const CoverageScreen = ({ route }) => {
                                 <EditGatheringButton gathering={gathering} />
                             </GatheringHeading>
                             <WrittenText text={gathering.topic} />
-                            {isEditor && <CoverageUploader gatheringId={id} onAdded={reload} />}
+                            {isEditor && <CoverageUploader gatheringId={id} />}
                         </Panel>
                     )
                 }

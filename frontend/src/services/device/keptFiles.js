@@ -36,6 +36,12 @@ export const openKeptFile = async (accountId, { id, ...details }) => {
     return { ...details, uri: copy.uri };
 };
 
+/** The ids of all that the account keeps. */
+export const listKeptFiles = async (accountId) => {
+    const folder = getFolder(accountId);
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+};
+
 export const discardKeptFile = async (accountId, kept) => remove(getCopy(accountId, kept));
 
 export const eraseKeptFiles = async (accountId) => remove(getFolder(accountId));

@@ -40,7 +40,13 @@ export const openKeptFile = async (accountId, { id, ...details }) => {
 
 export const discardKeptFile = (accountId, { id }) => remove(getKey(accountId, id));
 
+export const listKeptFiles = async (accountId) => {
+    const prefix = getKey(accountId);
+    const owned = (await keys(copies)).filter((key) => key.startsWith(prefix));
+    return owned.map((key) => key.slice(prefix.length));
+};
+
 export const eraseKeptFiles = async (accountId) => {
-    const owned = (await keys(copies)).filter((key) => key.startsWith(getKey(accountId)));
-    await Promise.all(owned.map(remove));
+    const ids = await listKeptFiles(accountId);
+    await Promise.all(ids.map((id) => discardKeptFile(accountId, { id })));
 };

@@ -1,6 +1,9 @@
 // A local file is `{ uri, name, mimeType, size }` and, when known, `width`, `height`, `durationSec`.
 import { File } from 'expo-file-system';
 
+/** Whether a file that was picked before a restart can still be read. The system clears them. */
+export const isStillThere = ({ uri }) => new File(uri).exists;
+
 export const readFirstBytes = async ({ uri }, count) => {
     const handle = new File(uri).open();
     try {

@@ -7,6 +7,9 @@ export const toLocalFile = (blob, name = blob.name) => ({
     size: blob.size,
 });
 
+// A blob ends with its page.
+export const isStillThere = () => false;
+
 export const readFirstBytes = async ({ blob }, count) =>
     new Uint8Array(await blob.slice(0, count).arrayBuffer());
 

@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-// Where Expo's modules leave copies of what a member picked.
+// Where Expo's modules leave what a member picked, and what they recorded on iOS and on Android.
 const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'VideoThumbnails'];
+const RECORDED_FOLDERS = ['AV', 'Audio'];
 
 const getDownloads = () => new Directory(Paths.cache, 'downloads');
 
@@ -31,5 +32,7 @@ export const forgetCachedMedia = async (urls) => {
 export const eraseCachedMedia = async () => {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     remove(getDownloads());
-    PICKED_FOLDERS.forEach((name) => remove(new Directory(Paths.cache, name)));
+    [...PICKED_FOLDERS, ...RECORDED_FOLDERS].forEach((name) =>
+        remove(new Directory(Paths.cache, name))
+    );
 };

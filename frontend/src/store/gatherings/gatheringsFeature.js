@@ -1,6 +1,7 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { startServerJob } from '../serverJob';
 
+import { uploadCoverage } from './coverageUploads';
 import { gatheringsSlice, trimForCache } from './gatheringsSlice';
 import { loadGatherings } from './gatheringThunks';
 import { listenForPush } from './pushTask';
@@ -20,5 +21,5 @@ export const gatheringsFeature = {
             isCache: true,
         },
     ],
-    tasks: [keepGatheringsFresh, listenForPush],
+    tasks: [keepGatheringsFresh, listenForPush, uploadCoverage],
 };

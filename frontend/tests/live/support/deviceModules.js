@@ -48,6 +48,7 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
                 return { ...details, id };
             },
             openKeptFile: (_, kept) => ({ ...kept, uri: kept.id, blob: files.get(kept.id) }),
+            listKeptFiles: () => [],
             discardKeptFile: (_, { id }) => files.delete(id),
             eraseKeptFiles: () => files.clear(),
         })

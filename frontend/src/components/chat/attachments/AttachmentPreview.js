@@ -49,7 +49,9 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
         else sending.send();
     };
 
-    useEffect(askBeforeClosing, []);
+    // A large video is stored only once it is compressed.
+    const isBusy = drafts.some(isPreparing);
+    useEffect(() => (isBusy ? askBeforeClosing() : undefined), [isBusy]);
     useEffect(() => {
         if (!question) return takeBackButton(close);
     });
@@ -95,7 +97,7 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
                         {captionProblem && (
                             <Callout look="error" text={describeProblem(t, captionProblem)} />
                         )}
-                        {isSending && drafts.some(isPreparing) ? (
+                        {isSending && isBusy ? (
                             <View style={styles.waiting}>
                                 <AppText role="status" tone="inverse" style={styles.title}>
                                     {t('attachments.preview.sendsWhenReady')}

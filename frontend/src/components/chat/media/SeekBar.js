@@ -9,9 +9,9 @@ import { countBars } from '../../../styles/components/chat/media/WaveformBarsSty
 import { formatClock, formatDuration } from '../../../utils/mediaFormats';
 import { fitBars } from '../../../utils/waveform';
 
+import SeekDrag from './SeekDrag';
 import WaveformBars from './WaveformBars';
 
-const DRAG_START_DISTANCE = 6;
 const STEPS_ACROSS = 10;
 
 /** A waveform that is tapped, dragged or stepped along. `children` sit beneath it. */
@@ -19,7 +19,7 @@ const SeekBar = ({ waveform, positionSec, durationSec, inks, onSeek, onLongPress
     const { t } = useTranslation();
     const [width, setWidth] = useState(0);
     const [draggedSec, setDraggedSec] = useState(null);
-    const touch = useRef(null);
+    const touchedX = useRef(null);
     const count = countBars(width);
     const heights = useMemo(
         () => fitBars(waveform ?? [], count).map((bar) => bar / WAVEFORM.peak),
@@ -27,36 +27,22 @@ const SeekBar = ({ waveform, positionSec, durationSec, inks, onSeek, onLongPress
     );
 
     const clamp = (seconds) => Math.min(Math.max(seconds, 0), durationSec);
-    const secondsAt = (pageX) => clamp(((pageX - touch.current.edge) / width) * durationSec);
+    const secondsAt = (x) => clamp((x / width) * durationSec);
     const stepSec = Math.ceil(durationSec / STEPS_ACROSS);
     const slider = getSliderProps((steps) => onSeek(clamp(positionSec + steps * stepSec)));
 
-    const drag = {
-        onStartShouldSetResponderCapture: ({ nativeEvent: { pageX, pageY, locationX } }) => {
-            touch.current = { pageX, pageY, edge: pageX - locationX };
-            return false;
-        },
-        onMoveShouldSetResponderCapture: ({ nativeEvent: { pageX, pageY } }) =>
-            Math.abs(pageX - touch.current?.pageX) >
-            Math.max(DRAG_START_DISTANCE, Math.abs(pageY - touch.current?.pageY)),
-        onResponderGrant: () => true,
-        onResponderTerminationRequest: () => false,
-        onResponderMove: ({ nativeEvent }) => setDraggedSec(secondsAt(nativeEvent.pageX)),
-        onResponderRelease: ({ nativeEvent }) => {
-            onSeek(secondsAt(nativeEvent.pageX));
-            touch.current = null;
-            setDraggedSec(null);
-        },
-        onResponderTerminate: () => setDraggedSec(null),
-    };
-    const tap = () => {
-        if (touch.current) onSeek(secondsAt(touch.current.pageX));
-        touch.current = null;
+    const endTouch = (x) => {
+        if (x !== null) onSeek(secondsAt(x));
+        touchedX.current = null;
+        setDraggedSec(null);
     };
 
     return (
-        <View
-            {...drag}
+        <SeekDrag
+            onTouch={(x) => (touchedX.current = x)}
+            onMove={(x) => setDraggedSec(secondsAt(x))}
+            onDrop={endTouch}
+            onCancel={() => endTouch(null)}
             style={styles.track}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
@@ -70,7 +56,7 @@ const SeekBar = ({ waveform, positionSec, durationSec, inks, onSeek, onLongPress
                     position: formatClock(clamp(positionSec)),
                     duration: formatDuration(durationSec),
                 })}
-                onPress={tap}
+                onPress={() => endTouch(touchedX.current)}
                 onLongPress={onLongPress}
                 style={[styles.slider, slider.style]}
             >
@@ -82,7 +68,7 @@ const SeekBar = ({ waveform, positionSec, durationSec, inks, onSeek, onLongPress
                 />
                 <View style={styles.beneath}>{children}</View>
             </Pressable>
-        </View>
+        </SeekDrag>
     );
 };
 

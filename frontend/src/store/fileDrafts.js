@@ -1,0 +1,64 @@
+import { discardKeptFile, keepFile, openKeptFile } from '../services/device/keptFiles';
+import { isStillThere } from '../services/device/localFiles';
+import { Failure } from '../utils/failures';
+import { createTurns } from '../utils/turns';
+
+import { selectAccountId } from './accountSlice';
+import { draftChanged, selectDraft } from './draftsSlice';
+import { flushStoredState } from './persistence';
+
+const NONE = [];
+
+// A copy takes much memory in a browser, and a drop must not overtake it.
+const inTurn = createTurns();
+
+export const selectFileDrafts = (state, name) => selectDraft(state, name) ?? NONE;
+
+/**
+ * The draft `name` as a list of files that outlive a restart. An item is `{ id, file }` with any
+ * details of its owner's, and `kept` once the file is copied. It serves only the account open now.
+ */
+export const openFileDrafts = ({ dispatch, getState }, name) => {
+    const accountId = selectAccountId(getState());
+    const isOpen = () => selectAccountId(getState()) === accountId;
+    const list = () => (isOpen() ? selectFileDrafts(getState(), name) : NONE);
+    const find = (id) => list().find((item) => item.id === id);
+    const store = (value) => isOpen() && dispatch(draftChanged({ name, value }));
+
+    /** Adds an item or changes it, without copying its file. */
+    const note = ({ file: { blob: _, ...file }, ...details }) => {
+        const old = find(details.id);
+        const item = { ...old, ...details, file };
+        store(old ? list().map((each) => (each === old ? item : each)) : [...list(), item]);
+    };
+
+    // A copy that stays behind is swept up at the next start.
+    const discard = (kept) => discardKeptFile(accountId, kept).catch(() => {});
+
+    /** Notes an item with a copy of its file. Throws a Failure. */
+    const keep = (item) =>
+        inTurn(async () => {
+            if (!isOpen()) return;
+            const kept = await keepFile(accountId, item.file);
+            note({ ...item, kept });
+            await (isOpen() ? flushStoredState() : discard(kept));
+        });
+
+    /** Gives the item's local file. Before it is copied, that is the one that was picked. */
+    const open = async ({ file, kept }) => {
+        if (kept) return openKeptFile(accountId, kept);
+        if (!isStillThere(file)) throw new Failure({ code: 'media_gone' });
+        return file;
+    };
+
+    const drop = (id) =>
+        inTurn(async () => {
+            const item = find(id);
+            if (!item) return;
+            store(list().filter((each) => each !== item));
+            await flushStoredState();
+            if (item.kept) await discard(item.kept);
+        });
+
+    return { list, note, keep, open, drop };
+};
