@@ -104,11 +104,36 @@ test('an editor adds coverage photos, also after a failure and a reload, and del
     await waitForKeptFiles(page, 0);
     await expectAccessible(page);
 
+    // The browser's Back closes what is on top, and nothing else.
+    const address = page.url();
+    const goBackFrom = async (name) => {
+        const overlay = page.getByRole('dialog', { name });
+        await expect(overlay).toBeVisible();
+        await page.evaluate(
+            () =>
+                new Promise((resolve) => {
+                    const { key } = window.navigation.currentEntry;
+                    window.onpopstate = () =>
+                        window.navigation.currentEntry.key === key && resolve();
+                    window.history.back();
+                })
+        );
+        await expect(overlay).toBeHidden();
+        await expect(page).toHaveURL(address);
+    };
+    await button(page, 'Add photos').click();
+    await goBackFrom('Add photos');
+    await button(page, 'Photo 1 of 3').click();
+    await button(page, 'Delete photo').click();
+    await goBackFrom('Delete this photo for everyone?');
+    await goBackFrom('Picture viewer');
+
     await button(page, 'Photo 2 of 3').click();
     await button(page, 'Delete photo').click();
     await button(page, 'Delete').click();
     await expect(button(page, 'Photo 2 of 2')).toBeVisible();
-    await button(page, 'Back').click();
+    await page.goBack();
+    await expect(page).toHaveURL(path);
     await expect(text(page, '2 photos')).toBeVisible();
 
     await button(page, 'Show older sessions').click();

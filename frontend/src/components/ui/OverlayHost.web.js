@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 import { Modal } from 'react-native';
 
+import { useLatest } from '../../hooks/useLatest';
+import { holdBrowserHistory } from '../../services/device/backButton.web';
+
 // Unlike Paper's portal, this holds the keyboard's focus and closes on Escape.
 const OverlayHost = ({ label, onClose, children }) => {
-    // The browser's Back button would leave it open over another tab.
-    useEffect(() => {
-        const close = () => onClose();
-        window.addEventListener('popstate', close);
-        return () => window.removeEventListener('popstate', close);
-    }, [onClose]);
+    const close = useLatest(onClose);
+    useEffect(() => holdBrowserHistory(close), [close]);
 
     return (
         <Modal transparent aria-label={label} onRequestClose={onClose}>

@@ -2,3 +2,50 @@
 export const TAB_BACK_BEHAVIOUR = 'fullHistory';
 
 export const takeBackButton = () => () => {};
+
+// React Navigation knows each step of the history by its id, and keeps one that it finds there.
+const FIRST_STEP = { id: 'first' };
+const overlays = [];
+let hasSpareStep = false;
+
+// Older browsers don't tell, and a move is then taken for one step back.
+const getPosition = () => window.navigation?.currentEntry.index;
+
+// From the first step, Back would leave the app without a word to it.
+const addSpareStep = () => {
+    window.history.replaceState({ isSpare: true }, '');
+    window.history.pushState(FIRST_STEP, '');
+    hasSpareStep = true;
+};
+
+const passSpareStep = () => {
+    window.history.replaceState(FIRST_STEP, '');
+    window.history.back();
+    hasSpareStep = false;
+};
+
+const followMove = (event) => {
+    const overlay = overlays.at(-1);
+    if (overlay && overlay.stepId !== event.state?.id) {
+        event.stopImmediatePropagation();
+        window.history.go(overlay.position - getPosition() || 1);
+        overlay.onBack();
+    } else if (event.state?.isSpare) {
+        passSpareStep();
+    }
+};
+
+if (!window.history.state) window.history.replaceState(FIRST_STEP, '');
+window.addEventListener('popstate', followMove, { capture: true });
+
+/**
+ * Until this is stopped, the browser's Back is undone and calls the latest `onBack`. A step of the
+ * overlay's own would have to be left when it closes, in a race with whatever then navigates.
+ */
+export const holdBrowserHistory = (onBack) => {
+    const stepId = window.history.state?.id;
+    if (stepId === FIRST_STEP.id && !hasSpareStep) addSpareStep();
+    const overlay = { onBack, stepId, position: getPosition() };
+    overlays.push(overlay);
+    return () => void overlays.splice(overlays.indexOf(overlay), 1);
+};

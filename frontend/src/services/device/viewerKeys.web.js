@@ -6,10 +6,5 @@ export const watchViewerKeys = ({ onArrow }) => {
         if (SIDES[key] && !altKey && !metaKey) onArrow(SIDES[key]);
     };
     window.addEventListener('keydown', onKey);
-    // With a step of its own in the history, Back leaves only the viewer and not its page.
-    window.history.pushState({ ...window.history.state, isViewer: true }, '');
-    return () => {
-        window.removeEventListener('keydown', onKey);
-        if (window.history.state?.isViewer) window.history.back();
-    };
+    return () => window.removeEventListener('keydown', onKey);
 };
