@@ -152,6 +152,8 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
             await expectPicture(picture(number), images[number - 1].url);
         };
 
+        await expect(page.locator('input[autocomplete=username]')).toBeVisible();
+        await page.reload();
         await signInAs(page, editor);
         await expect(page.getByRole('heading', { name: '$t(x)' })).toBeVisible();
         await expect(text(page, '<b>hi</b> {{name}} example.org/plan، ثم')).toHaveAttribute(
@@ -175,6 +177,7 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
         await expectOpen(2);
         await page.goBack();
         await expect(viewer).toBeHidden();
+        await expect(page).toHaveURL(`/app/news/${id}`);
         await expect(page.getByRole('radio', { name: name(2) })).toBeChecked();
 
         await swipeForward((await slides(page).first().boundingBox()).y + 100);
@@ -198,5 +201,9 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
             await touch([200, 300, 200, 600]);
             await expect(viewer).toBeHidden({ timeout: 3000 });
         }).toPass({ timeout: 20_000 });
+
+        // With nothing open, one Back leaves the page that the link opened.
+        await page.evaluate(() => window.history.back());
+        await expect(page).toHaveURL('about:blank');
     }
 });

@@ -14,9 +14,10 @@ import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
 import { selectAccountId } from '../store/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
-import HomeTabsNavigator, { HOME_LINKS } from './HomeTabsNavigator';
+import HomeTabsNavigator from './HomeTabsNavigator';
 import { lazyScreen } from './lazyScreen';
-import VisitorNavigator, { VISITOR_LINKS } from './VisitorNavigator';
+import { useForumLinks } from './useForumLinks';
+import VisitorNavigator from './VisitorNavigator';
 
 const NewPasswordScreen = lazyScreen(() => import('../screens/auth/NewPasswordScreen'));
 const ConfirmEmailScreen = lazyScreen(() => import('../screens/auth/ConfirmEmailScreen'));
@@ -30,19 +31,6 @@ const THEME = {
         text: colors.text,
         border: colors.border,
         notification: colors.error,
-    },
-};
-
-const LINKING = {
-    prefixes: ['youthforum://'],
-    config: {
-        path: 'app',
-        screens: {
-            [SCREENS.visitor]: VISITOR_LINKS,
-            [SCREENS.homeTabs]: HOME_LINKS,
-            [SCREENS.newPassword]: 'reset-password',
-            [SCREENS.confirmEmail]: 'confirm-email',
-        },
     },
 };
 
@@ -62,7 +50,7 @@ const ForumNavigation = ({ initialState }) => {
             ref={navigationRef}
             theme={THEME}
             direction={useDirection()}
-            linking={LINKING}
+            linking={useForumLinks(Boolean(accountId))}
             initialState={initialState}
             documentTitle={{ formatter: formatTitle }}
         >
