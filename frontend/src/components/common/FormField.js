@@ -19,9 +19,20 @@ const KINDS = {
 
 /**
  * A text field of a `useCheckedForm` form. `max` shows a counter but never cuts what is pasted.
- * With `submitsForm`, Enter submits.
+ * Enter moves on to the field that it `leadsTo`, or with `submitsForm` submits.
  */
-const FormField = ({ form, name, label, hint, kind, max, submitsForm, children, ...rest }) => {
+const FormField = ({
+    form,
+    name,
+    label,
+    hint,
+    kind,
+    max,
+    leadsTo,
+    submitsForm,
+    children,
+    ...rest
+}) => {
     const { t } = useTranslation();
     const { field, fieldState } = useController({ control: form.control, name });
     const [isRevealed, setRevealed] = useState(false);
@@ -29,6 +40,10 @@ const FormField = ({ form, name, label, hint, kind, max, submitsForm, children, 
     const problem = fieldState.error?.problem;
     const value = field.value ?? '';
     const length = countCharacters(value.trim());
+    const onward = leadsTo && {
+        enterKeyHint: 'next',
+        onSubmitEditing: () => form.setFocus(leadsTo),
+    };
 
     return (
         <LabelledField
@@ -48,6 +63,7 @@ const FormField = ({ form, name, label, hint, kind, max, submitsForm, children, 
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
                 onSubmitEditing={submitsForm ? form.submit : undefined}
+                {...onward}
                 {...rest}
             >
                 {isPassword && (

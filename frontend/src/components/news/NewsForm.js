@@ -60,10 +60,10 @@ const NewsForm = ({ original, onDiscard }) => {
                     label={t('news.title')}
                     max={TEXT_LIMITS.newsTitle.max}
                     readOnly={isBusy}
-                    enterKeyHint="next"
+                    leadsTo="body"
                     multiline
                     blurOnSubmit
-                    onSubmitEditing={() => form.setFocus('body')}
+
                     style={styles.title}
                 />
                 <FormField

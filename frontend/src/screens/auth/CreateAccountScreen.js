@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { REGISTRATION_FIELDS } from '../../../../common/fields';
-import { TEXT_LIMITS } from '../../../../common/limits';
 import FormField from '../../components/common/FormField';
+import NewPasswordField from '../../components/common/NewPasswordField';
 import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import AppText from '../../components/ui/AppText';
@@ -24,10 +24,6 @@ const CreateAccountScreen = ({ navigation }) => {
         defaultValues: { displayName: '', email: '', phone: '', password: '' },
         onSubmit: (details) => dispatch(createAccount(details)),
     });
-    const leadsTo = (name) => ({
-        enterKeyHint: 'next',
-        onSubmitEditing: () => form.setFocus(name),
-    });
 
     return (
         <ScrollPage>
@@ -41,14 +37,14 @@ const CreateAccountScreen = ({ navigation }) => {
                     autoComplete="name"
                     label={t('auth.displayName')}
                     hint={t('auth.displayNameHint')}
-                    {...leadsTo('email')}
+                    leadsTo="email"
                 />
                 <FormField
                     form={form}
                     name="email"
                     kind="email"
                     label={t('auth.email')}
-                    {...leadsTo('phone')}
+                    leadsTo="phone"
                 />
                 <FormField
                     form={form}
@@ -56,16 +52,9 @@ const CreateAccountScreen = ({ navigation }) => {
                     kind="phone"
                     label={t('auth.phone')}
                     hint={t('auth.contactPrivacy')}
-                    {...leadsTo('password')}
+                    leadsTo="password"
                 />
-                <FormField
-                    form={form}
-                    name="password"
-                    kind="newPassword"
-                    label={t('auth.password')}
-                    hint={t('problems.too_few_characters', { count: TEXT_LIMITS.password.min })}
-                    submitsForm
-                />
+                <NewPasswordField form={form} label={t('auth.password')} />
                 <SubmitButton form={form} label={t('auth.createAccount')} />
             </Panel>
             <AppText variant="small" tone="muted" isCentred>

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { NEW_PASSWORD_FIELDS } from '../../../../common/fields';
-import { TEXT_LIMITS } from '../../../../common/limits';
 import BlankSlate from '../../components/common/BlankSlate';
-import FormField from '../../components/common/FormField';
 import LeaveLinkButton from '../../components/common/LeaveLinkButton';
+import NewPasswordField from '../../components/common/NewPasswordField';
 import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import Panel from '../../components/ui/Panel';
@@ -34,14 +33,7 @@ const NewPasswordScreen = ({ route }) => {
     return (
         <ScrollPage>
             <Panel isPadded>
-                <FormField
-                    form={form}
-                    name="password"
-                    kind="newPassword"
-                    label={t('auth.newPassword')}
-                    hint={t('problems.too_few_characters', { count: TEXT_LIMITS.password.min })}
-                    submitsForm
-                />
+                <NewPasswordField form={form} label={t('auth.newPassword')} />
                 <SubmitButton form={form} label={t('common.save')} />
             </Panel>
             <LeaveLinkButton look="plain" />

@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { CREDENTIAL_FIELDS } from '../../../../common/fields';
 import mark from '../../../assets/welcome-mark.png';
-import FormField from '../../components/common/FormField';
+import CredentialFields from '../../components/common/CredentialFields';
 import LanguageSwitch from '../../components/common/LanguageSwitch';
 import LightStatusBar from '../../components/common/LightStatusBar';
 import ScrollPage from '../../components/common/ScrollPage';
@@ -55,22 +55,10 @@ const SignInScreen = ({ navigation }) => {
                         {closedBecause && !form.failure && (
                             <Callout look="warning" text={t(`failures.${closedBecause}`)} />
                         )}
-                        <FormField
+                        <CredentialFields
                             form={form}
-                            name="email"
-                            kind="email"
-                            autoComplete="username"
                             label={t('auth.email')}
-                            enterKeyHint="next"
-                            onSubmitEditing={() => form.setFocus('password')}
-                        />
-                        <FormField
-                            form={form}
-                            name="password"
-                            kind="password"
-                            label={t('auth.password')}
-                            enterKeyHint="go"
-                            submitsForm
+                            autoComplete="username"
                         />
                         <SubmitButton form={form} label={t('auth.signIn')} />
                         <PillButton

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CREDENTIAL_FIELDS } from '../../../../common/fields';
-import FormField from '../../components/common/FormField';
+import CredentialFields from '../../components/common/CredentialFields';
 import MailedLinkForm from '../../components/common/MailedLinkForm';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { requestEmailChange } from '../../services/api/accountService';
@@ -16,21 +16,7 @@ const ChangeEmailScreen = () => {
     });
     return (
         <MailedLinkForm form={form} texts="auth.emailChange">
-            <FormField
-                form={form}
-                name="email"
-                kind="email"
-                label={t('auth.newEmail')}
-                enterKeyHint="next"
-                onSubmitEditing={() => form.setFocus('password')}
-            />
-            <FormField
-                form={form}
-                name="password"
-                kind="password"
-                label={t('auth.password')}
-                submitsForm
-            />
+            <CredentialFields form={form} label={t('auth.newEmail')} />
         </MailedLinkForm>
     );
 };
