@@ -17,6 +17,7 @@ test.each([
     ['نلتقي غدا في Hall B', 'rtl'],
     ['12:30 at قاعة', 'ltr'],
     ['😀 123', null],
+    ['+20 100 123 4567', 'ltr'],
 ])('%s runs %s', (text, direction) => {
     expect(findTextDirection(text)).toBe(direction);
 });

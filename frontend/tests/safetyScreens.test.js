@@ -114,5 +114,5 @@ test('an editor sees a new report at once, in Arabic too, and removes its messag
     await press('حذف الرسالة');
     await press('حذف الرسالة');
     expect(service.postResolution.mock.calls).toEqual([['r1', 'remove']]);
-    expect(screen.getByText('لا بلاغات مفتوحة')).toBeOnTheScreen();
+    expect(screen.getByText('لا توجد بلاغات مفتوحة')).toBeOnTheScreen();
 });

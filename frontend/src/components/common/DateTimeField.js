@@ -35,6 +35,7 @@ const DateTimeField = ({ form, name, label, hint, isOptional, onChange }) => {
                         icon="close"
                         label={t('reminders.clearTime')}
                         onPress={() => change(null)}
+                        style={styles.clear}
                     />
                 ) : null}
             </View>

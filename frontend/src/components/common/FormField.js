@@ -59,6 +59,7 @@ const FormField = ({
                 label={label}
                 value={value}
                 isInvalid={Boolean(problem)}
+                wraps={Boolean(max) && !rest.multiline}
                 secureTextEntry={isPassword && !isRevealed}
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}

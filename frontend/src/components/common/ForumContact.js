@@ -3,17 +3,18 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectForum } from '../../store/forumSlice';
+import { styles } from '../../styles/components/common/ForumContactStyles';
 import AppText from '../ui/AppText';
 import WrittenText from '../ui/WrittenText';
 
-const ForumContact = () => {
+const ForumContact = ({ isCentred }) => {
     const { t } = useTranslation();
     const { contact } = useSelector(selectForum);
     return (
         contact && (
-            <View>
+            <View style={[styles.contact, isCentred && styles.centred]}>
                 <AppText variant="label">{t('more.contact')}</AppText>
-                <WrittenText selectable text={contact} />
+                <WrittenText selectable text={contact} isCentred={isCentred} />
             </View>
         )
     );

@@ -17,13 +17,15 @@ const MailedLinkForm = ({ form, texts, children }) => {
 
     if (!mailEnabled) {
         return (
-            <BlankSlate
-                icon="account-question-outline"
-                title={t('auth.askOrganisers')}
-                help={t(`${texts}.noMail`)}
-            >
-                <ForumContact />
-            </BlankSlate>
+            <ScrollPage>
+                <BlankSlate
+                    icon="account-question-outline"
+                    title={t('auth.askOrganisers')}
+                    help={t(`${texts}.noMail`)}
+                >
+                    <ForumContact isCentred />
+                </BlankSlate>
+            </ScrollPage>
         );
     }
     if (form.isDone) {

@@ -84,7 +84,12 @@ const GatheringForm = ({ gathering, onSaved }) => {
                 onChange={moveEnd}
             />
             <DateTimeField form={form} name="endsAt" label={t('gatherings.end')} />
-            <FormField form={form} name="placeName" label={t('gatherings.placeName')} />
+            <FormField
+                form={form}
+                name="placeName"
+                label={t('gatherings.placeName')}
+                max={TEXT_LIMITS.placeName.max}
+            />
             <LocationField form={form} />
             <SubmitButton
                 form={form}

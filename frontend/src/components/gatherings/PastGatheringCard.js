@@ -33,7 +33,6 @@ const PastGatheringCard = ({ gathering: { title, startsAt, cover, photoCount }, 
                         text={t('gatherings.photoCount', { count: photoCount })}
                     />
                 </View>
-                <Glyph name="chevron-right" />
             </Tappable>
         </Panel>
     );

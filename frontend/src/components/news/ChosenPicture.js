@@ -5,6 +5,7 @@ import { colors } from '../../constants/theme';
 import { styles } from '../../styles/components/news/PicturesFieldStyles';
 import { describeFailure } from '../../utils/failures';
 import Callout from '../ui/Callout';
+import CalloutButton from '../ui/CalloutButton';
 import GlyphButton from '../ui/GlyphButton';
 import PillButton from '../ui/PillButton';
 
@@ -63,12 +64,10 @@ const ChosenPicture = ({ draft: { pictures, move, remove, retry }, index, isLock
             </View>
             {picture.failure && (
                 <Callout look="error" text={describeFailure(t, picture.failure)}>
-                    <PillButton
-                        look="plainDanger"
+                    <CalloutButton
                         icon="refresh"
                         label={t('common.retry')}
                         onPress={() => retry(picture.key)}
-                        style={styles.retry}
                     />
                 </Callout>
             )}

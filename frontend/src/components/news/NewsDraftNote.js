@@ -5,10 +5,9 @@ import { useSelector, useStore } from 'react-redux';
 import { selectDraft } from '../../store/draftsSlice';
 import { getDraftName, selectNewsDraft } from '../../store/news/newsDraftsSlice';
 import { selectNewsItem } from '../../store/news/newsSlice';
-import { styles } from '../../styles/components/news/NewsFormStyles';
 import Callout from '../ui/Callout';
+import CalloutButton from '../ui/CalloutButton';
 import ConfirmDialog from '../ui/ConfirmDialog';
-import PillButton from '../ui/PillButton';
 
 const hasDraft = (state, original) => {
     const name = getDraftName(original?.id);
@@ -44,12 +43,10 @@ const NewsDraftNote = ({ original, isBusy, onDiscard }) => {
     if (!note) return null;
     return (
         <Callout look={note === 'restored' ? 'info' : 'warning'} text={t(`news.draft.${note}`)}>
-            <PillButton
-                look="plain"
+            <CalloutButton
                 label={t('news.discardDraft')}
                 disabled={isBusy}
                 onPress={() => setAsking(true)}
-                style={styles.discard}
             />
             {isAsking && (
                 <ConfirmDialog

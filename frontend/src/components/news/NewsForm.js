@@ -61,8 +61,6 @@ const NewsForm = ({ original, onDiscard }) => {
                     max={TEXT_LIMITS.newsTitle.max}
                     readOnly={isBusy}
                     leadsTo="body"
-                    multiline
-                    blurOnSubmit
 
                     style={styles.title}
                 />

@@ -39,6 +39,7 @@ const ConfirmDialog = ({
                     look="plain"
                     label={cancelLabel ?? t('common.cancel')}
                     onPress={onClose}
+                    style={styles.cancel}
                 />
                 <PillButton
                     look={isDestructive ? 'danger' : 'filled'}

@@ -7,12 +7,18 @@ import { useDirection } from '../../hooks/useDirection';
 import { getInputFlow } from '../../services/device/textFlow';
 import { styles } from '../../styles/components/ui/OutlinedInputStyles';
 
-/** Text runs in `direction`, or else the way that it is written. `children` sit at the end. */
+const WRAPPING = { multiline: true, blurOnSubmit: true, enterKeyHint: 'done' };
+
+/**
+ * Text runs in `direction`, or else the way that it is written. A field that `wraps` holds one line
+ * of text, and grows to show all of it. `children` sit at the end.
+ */
 const OutlinedInput = ({
     label,
     value,
     direction,
     isInvalid,
+    wraps,
     onBlur,
     style,
     children,
@@ -20,11 +26,23 @@ const OutlinedInput = ({
 }) => {
     const layoutDirection = useDirection();
     const [isFocused, setFocused] = useState(false);
-    const flow = getInputFlow(direction ?? findTextDirection(value) ?? layoutDirection);
+    const flow = getInputFlow(
+        direction ?? findTextDirection(value) ?? layoutDirection,
+        rest.multiline
+    );
+    const isReversed = direction && direction !== layoutDirection;
     return (
-        <View style={[styles.outline, isFocused && styles.focused, isInvalid && styles.invalid]}>
+        <View
+            style={[
+                styles.outline,
+                isReversed && styles.reversed,
+                isFocused && styles.focused,
+                isInvalid && styles.invalid,
+            ]}
+        >
             <TextInput
                 {...flow}
+                {...(wraps && WRAPPING)}
                 aria-label={label}
                 aria-invalid={isInvalid}
                 value={value}
@@ -34,7 +52,13 @@ const OutlinedInput = ({
                     setFocused(false);
                     onBlur?.();
                 }}
-                style={[styles.input, rest.multiline && styles.multiline, flow.style, style]}
+                style={[
+                    styles.input,
+                    (wraps || rest.multiline) && styles.wrapping,
+                    rest.multiline && styles.multiline,
+                    flow.style,
+                    style,
+                ]}
                 {...rest}
             />
             {children}

@@ -2,7 +2,7 @@ export default {
     conversation: 'المحادثة',
     message: 'رسالة',
     send: 'إرسال',
-    queueNote: 'ما ترسله سيبقى في الانتظار',
+    queueNote: 'ستُرسل رسائلك لاحقًا',
     status: { pending: 'قيد الإرسال', sent: 'أُرسلت', failed: 'فشل الإرسال' },
     notSent_zero: 'أُرسلت كل الرسائل',
     notSent_one: 'لم تُرسل رسالة واحدة',
@@ -59,7 +59,7 @@ export default {
     searchHint: 'ابحث في الدردشة',
     closeSearch: 'إغلاق البحث',
     noMatches: 'لا توجد نتائج',
-    noMatchesHelp: 'جرّب كلمة أخرى أو تصفية أخرى.',
+    noMatchesHelp: 'جرّب كلمة أخرى أو نوعًا آخر من الرسائل.',
     filterBy: 'تصفية',
     filters: {
         all: 'الكل',

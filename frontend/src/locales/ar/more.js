@@ -50,7 +50,7 @@ export default {
     manageMember: 'إدارة {{name}}',
     membership: {
         appoint: {
-            label: 'تعيين محرّرًا',
+            label: 'منح صفة المحرّر',
             effect: 'ينشر المحرّرون المحتوى ويحذفون الرسائل ويرون بيانات اتصال جميع الأعضاء.',
         },
         demote: { label: 'سحب صفة المحرّر', effect: 'يبقى عضوًا في المنتدى.' },

@@ -24,7 +24,7 @@ export default {
     noBlocks: 'لم تحظر أحدًا',
     noBlocksHelp: 'لحظر عضو، اضغط مطوّلًا على إحدى رسائله في الدردشة.',
 
-    noReports: 'لا بلاغات مفتوحة',
+    noReports: 'لا توجد بلاغات مفتوحة',
     noReportsHelp: 'تظهر هنا الرسائل التي يبلّغ عنها الأعضاء.',
     reportedBy: 'بلاغ من {{name}} · {{when}}',
     reportedAt: 'وقت البلاغ: {{when}}',

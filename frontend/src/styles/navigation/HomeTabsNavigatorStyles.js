@@ -5,7 +5,7 @@ import { fontSizes } from '../../constants/theme';
 export const TAB_BAR_HEIGHT = 60;
 
 export const styles = StyleSheet.create({
-    badge: { end: -8, fontFamily: 'System', fontSize: fontSizes.xs },
+    badge: { end: -8, fontFamily: 'System', fontSize: fontSizes.xs, lineHeight: 18 },
     label: {
         fontFamily: 'System',
         fontSize: fontSizes.xs,

@@ -40,7 +40,7 @@ const KeptCopy = ({ message }) => {
             {text && <WrittenText selectable text={text} />}
             {poll && <WrittenText variant="strong" text={poll.question} />}
             {poll?.options.map(({ id, label }) => (
-                <WrittenText key={id} text={`• ${label}`} />
+                <WrittenText key={id} text={`•\u00A0${label}`} />
             ))}
         </View>
     );

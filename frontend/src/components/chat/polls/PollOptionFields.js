@@ -52,6 +52,7 @@ const PollOptionFields = ({ form }) => {
                     label={label}
                     value={value}
                     isInvalid={Boolean(error)}
+                    wraps
                     autoFocus={hasAdded}
                     onChangeText={(text) =>
                         field.onChange(labels.map((old, at) => (at === index ? text : old)))

@@ -20,6 +20,6 @@ export const styles = StyleSheet.create({
         alignItems: 'flex-start',
         justifyContent: 'space-between',
     },
-    title: { flexShrink: 1, minWidth: 0 },
+    title: { flexShrink: 1 },
     facts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

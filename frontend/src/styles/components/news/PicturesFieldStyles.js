@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
     },
     tools: { flexDirection: 'row', alignItems: 'center' },
     makeCover: { flex: 1, paddingHorizontal: spacing.xs },
-    retry: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
     cell: { width: '20%' },
     addCell: { padding: spacing.xs },

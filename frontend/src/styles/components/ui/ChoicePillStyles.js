@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
+import { colors, radii, TOUCH_TARGET } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
     pill: {
-        paddingHorizontal: spacing.md,
+        paddingHorizontal: 14,
         paddingVertical: 6,
         borderRadius: radii.pill,
         borderWidth: 1,

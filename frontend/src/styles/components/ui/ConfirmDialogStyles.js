@@ -15,9 +15,9 @@ export const styles = StyleSheet.create({
     content: { padding: spacing.lg, gap: spacing.sm },
     buttons: {
         flexDirection: 'row',
-        flexWrap: 'wrap',
+        flexWrap: 'wrap-reverse',
         justifyContent: 'flex-end',
-        gap: spacing.sm,
         marginTop: spacing.sm,
     },
+    cancel: { paddingHorizontal: spacing.md },
 });

@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.md,
         paddingHorizontal: spacing.md,
-        paddingVertical: spacing.sm,
+        paddingVertical: 12,
     },
     texts: { flex: 1 },
 });

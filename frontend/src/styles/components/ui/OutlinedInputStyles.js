@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
         borderRadius: radii.sm,
         backgroundColor: colors.surface,
     },
+    reversed: { flexDirection: 'row-reverse' },
     focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
     input: {
@@ -24,5 +25,6 @@ export const styles = StyleSheet.create({
         outlineStyle: 'solid',
         outlineWidth: 0,
     },
-    multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
+    wrapping: { paddingVertical: 12, lineHeight: 24, textAlignVertical: 'top' },
+    multiline: { minHeight: 104 },
 });

@@ -10,11 +10,11 @@ export const styles = StyleSheet.create({
         maxWidth: 420,
         alignSelf: 'center',
         justifyContent: 'center',
-        gap: spacing.xl,
+        gap: spacing.lg,
         paddingBottom: spacing.lg,
     },
     welcome: { alignItems: 'center', gap: spacing.xs },
-    mark: { width: 76, height: 76 },
+    mark: { width: 64, height: 64 },
     card: { padding: spacing.lg, borderRadius: radii.xl },
     forgot: { marginVertical: -spacing.sm },
 });

@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
     sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     name: { flex: 1 },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    button: { flexGrow: 1 },
+    button: { flexGrow: 1, paddingHorizontal: 12 },
 });
