@@ -4,6 +4,7 @@ import { waitForKeptFiles } from './support/attachments.js';
 import { installFakeGoogleMaps } from './support/fakeGoogleMaps.js';
 import { expect, test } from './support/fixtures.js';
 import { announce, daysAhead, HOUR, toClock, toIso, toTyped } from './support/gatherings.js';
+import { goBackFrom } from './support/overlays.js';
 import { button, expectAccessible, field, text, waitUntilKeptOffline } from './support/steps.js';
 
 const path = '/app/gathering';
@@ -104,29 +105,12 @@ test('an editor adds coverage photos, also after a failure and a reload, and del
     await waitForKeptFiles(page, 0);
     await expectAccessible(page);
 
-    // The browser's Back closes what is on top, and nothing else.
-    const address = page.url();
-    const goBackFrom = async (name) => {
-        const overlay = page.getByRole('dialog', { name });
-        await expect(overlay).toBeVisible();
-        await page.evaluate(
-            () =>
-                new Promise((resolve) => {
-                    const { key } = window.navigation.currentEntry;
-                    window.onpopstate = () =>
-                        window.navigation.currentEntry.key === key && resolve();
-                    window.history.back();
-                })
-        );
-        await expect(overlay).toBeHidden();
-        await expect(page).toHaveURL(address);
-    };
     await button(page, 'Add photos').click();
-    await goBackFrom('Add photos');
+    await goBackFrom(page, 'Add photos');
     await button(page, 'Photo 1 of 3').click();
     await button(page, 'Delete photo').click();
-    await goBackFrom('Delete this photo for everyone?');
-    await goBackFrom('Picture viewer');
+    await goBackFrom(page, 'Delete this photo for everyone?');
+    await goBackFrom(page, 'Picture viewer');
 
     await button(page, 'Photo 2 of 3').click();
     await button(page, 'Delete photo').click();

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { cards, createTouch, expectPicture, publish, slides } from './support/news.js';
+import { goBackFrom } from './support/overlays.js';
 import { button, expectAccessible, signInAs, text, waitUntilKeptOffline } from './support/steps.js';
 
 const listCachedPictures = (page) =>
@@ -175,9 +176,7 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
         await expect(page.getByRole('radio', { name: name(2) })).toBeChecked();
         await slides(page).nth(1).tap();
         await expectOpen(2);
-        await page.goBack();
-        await expect(viewer).toBeHidden();
-        await expect(page).toHaveURL(`/app/news/${id}`);
+        await goBackFrom(page);
         await expect(page.getByRole('radio', { name: name(2) })).toBeChecked();
 
         await swipeForward((await slides(page).first().boundingBox()).y + 100);
