@@ -149,9 +149,9 @@ export const checkFields = (fields, input, { partial = false } = {}) => {
 };
 
 /** An object inside an input. Its first problem also gives the inner `field`. */
-export const shape = (fields) =>
+export const shape = (fields, options) =>
     chain(present, (input) => {
-        const { values, problems } = checkFields(fields, input);
+        const { values, problems } = checkFields(fields, input, options);
         if (values) return accept(values);
         const [field, problem] = Object.entries(problems)[0];
         return { problem: { ...problem, field } };

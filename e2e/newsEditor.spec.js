@@ -84,6 +84,16 @@ test('a newcomer finds no news, becomes the editor and publishes two pictures fo
     await button(page, 'Edit').click();
     await field(page, 'Title').fill('Summer hike');
     await button(page, 'Remove picture').click();
+    // A save from elsewhere lands just ahead, too late for a warning.
+    const overtake = async (route) => {
+        await route.fetch({ postData: { title: 'Autumn hike', body: 'Bring water' } });
+        await route.continue();
+    };
+    await page.route(`/news/${item.id}`, overtake, { times: 1 });
+    await button(page, 'Save changes').click();
+    await expect(page.getByText(/another editor changed the same part/)).toBeVisible();
+    await expect(page.getByRole('status').getByText('Autumn hike')).toBeVisible();
+    await expect(field(page, 'Body')).toHaveValue('Bring water');
     await button(page, 'Save changes').click();
     await expect(reader.getByRole('heading', { name: 'Summer hike' })).toBeVisible();
     await expect(slides(reader)).toHaveCount(1);

@@ -1,8 +1,9 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { asMember, getDatabase } from '../config/database.js';
 import { settings } from '../config/settings.js';
-import { findForum, updateForum } from '../models/forum.js';
+import { findForum, lockForumDetails, updateForum } from '../models/forum.js';
 import { announceToAll } from '../services/announcer.js';
+import { acceptEdit } from '../services/edits.js';
 
 // GET /forum
 // Anyone
@@ -21,10 +22,11 @@ export const showForum = async (_req, res) => {
 // PATCH /forum
 // Editor
 export const editForum = async (req, res) => {
-    if (Object.keys(req.input).length) {
-        await asMember(req.member.id, (db) => updateForum(db, req.input));
-        announceToAll(RECEIVED_EVENTS.forumChanged, {});
-    }
+    await asMember(req.member.id, async (db) => {
+        const before = await lockForumDetails(db);
+        await updateForum(db, { ...before, ...acceptEdit(req.input, before) });
+    });
+    announceToAll(RECEIVED_EVENTS.forumChanged, {});
     await showForum(req, res);
 };
 

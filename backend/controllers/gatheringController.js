@@ -12,6 +12,7 @@ import {
     updateGathering,
 } from '../models/gatherings.js';
 import { announceToAll } from '../services/announcer.js';
+import { acceptEdit } from '../services/edits.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -58,10 +59,10 @@ export const createGathering = async (req, res) => {
 // Editor
 export const editGathering = async (req, res) => {
     const { id } = req.params;
-    const { status, ...changes } = req.input;
     const { gathering, isNewlyCancelled } = await asMember(req.member.id, async (db) => {
         const before = await lockGathering(db, id);
         if (!before) throw Refusal.notFound();
+        const { status, ...changes } = acceptEdit(req.input, before);
         checkSchedule({ ...before, ...changes });
         // It may be a photo that another editor uploaded, which this one could not attach.
         if (changes.coverUrl === before.coverUrl) delete changes.coverUrl;

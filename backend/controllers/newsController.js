@@ -7,9 +7,11 @@ import {
     findNewsItem,
     insertNewsItem,
     listNewsItems,
+    lockNewsItem,
     updateNewsItem,
 } from '../models/news.js';
 import { announceToAll } from '../services/announcer.js';
+import { acceptEdit } from '../services/edits.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -47,10 +49,11 @@ export const publishNewsItem = async (req, res) => {
 export const editNewsItem = async (req, res) => {
     const { id } = req.params;
     const item = await asMember(req.member.id, async (db) => {
-        await updateNewsItem(db, id, req.input);
+        const before = await lockNewsItem(db, id);
+        if (!before) throw Refusal.notFound();
+        await updateNewsItem(db, id, acceptEdit(req.input, before));
         return findNewsItem(db, id);
     });
-    if (!item) throw Refusal.notFound();
     announceChange(id);
     res.json(item);
 };

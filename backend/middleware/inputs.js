@@ -1,6 +1,6 @@
 import { body, matchedData, query, validationResult } from 'express-validator';
 
-import { uuid } from '../../common/rules.js';
+import { optional, shape, uuid } from '../../common/rules.js';
 import Refusal from '../utils/Refusal.js';
 
 const toChain = (select, name, rule) =>
@@ -33,6 +33,13 @@ const validateWith =
  * rule are dropped; with `{ partial: true }`, so are those that the body leaves out.
  */
 export const validateBody = validateWith(body);
+
+/** For a `PATCH` of some of `fields`, which may say in `expected` what they held before. */
+export const validateEdit = (fields) =>
+    validateBody(
+        { ...fields, expected: optional(shape(fields, { partial: true })) },
+        { partial: true }
+    );
 
 export const validateQuery = validateWith(query);
 

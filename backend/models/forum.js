@@ -1,18 +1,14 @@
 import { sql } from 'kysely';
 
+const DETAILS = ['rules', 'contact', 'registrationOpen'];
+
 const needsEditor = sql`NOT EXISTS (SELECT FROM members WHERE role = 'editor' AND NOT suspended)`;
 
 /** Only the server may read it. */
 export const findForum = (db) =>
     db
         .selectFrom('forum')
-        .select([
-            'rules',
-            'contact',
-            'registrationOpen',
-            'setupCode',
-            needsEditor.as('needsEditor'),
-        ])
+        .select([...DETAILS, 'setupCode', needsEditor.as('needsEditor')])
         .executeTakeFirstOrThrow();
 
 /** Like `findForum`, and holds off any other change to who is an editor until the commit. */
@@ -20,5 +16,9 @@ export const lockForum = async (db) => {
     await db.selectFrom('forum').select('onlyRow').forUpdate().execute();
     return findForum(db);
 };
+
+/** What editors may change, which no other can until the transaction ends. */
+export const lockForumDetails = (db) =>
+    db.selectFrom('forum').select(DETAILS).forUpdate().executeTakeFirstOrThrow();
 
 export const updateForum = (db, changes) => db.updateTable('forum').set(changes).execute();

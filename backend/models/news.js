@@ -30,6 +30,13 @@ export const findNewsItem = async (db, id) => {
     return row && toNewsItem(row);
 };
 
+/** The item, which no other editor can change until the transaction ends. */
+export const lockNewsItem = async (db, id) => {
+    // In a statement of its own: after waiting for the lock, that one would see the old pictures.
+    await db.selectFrom('news').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+    return findNewsItem(db, id);
+};
+
 // Pictures that stay are moved, not attached again: another editor may have uploaded them.
 const setPictures = async (db, id, urls) => {
     await sql`DELETE FROM news_pictures WHERE news_id = ${id} AND media_url <> ALL (${urls})`.execute(
@@ -61,12 +68,12 @@ export const insertNewsItem = async (db, { imageUrls, ...values }) => {
 };
 
 export const updateNewsItem = async (db, id, { imageUrls, ...changes }) => {
-    const { numUpdatedRows } = await db
+    await db
         .updateTable('news')
         .set({ ...changes, updatedAt: sql`now()` })
         .where('id', '=', id)
-        .executeTakeFirst();
-    if (numUpdatedRows && imageUrls) await setPictures(db, id, imageUrls);
+        .execute();
+    if (imageUrls) await setPictures(db, id, imageUrls);
 };
 
 /** Says whether there was one. */

@@ -17,7 +17,7 @@ import {
     showNextGathering,
 } from '../controllers/gatheringController.js';
 import { requireEditor, requireMember } from '../middleware/access.js';
-import { validateBody, validateIds, validateQuery } from '../middleware/inputs.js';
+import { validateBody, validateEdit, validateIds, validateQuery } from '../middleware/inputs.js';
 import { pageFields } from '../utils/paging.js';
 
 const PAGE_FIELDS = pageFields(PAGE_SIZES.standard, [instant, uuid]);
@@ -26,7 +26,7 @@ const STORED_FIELDS = { ...GATHERING_FIELDS, coverUrl: optional(opaque) };
 const CHANGE_FIELDS = { ...STORED_FIELDS, status: oneOf(GATHERING_STATUSES) };
 
 const validateNew = validateBody({ id: optional(uuid), ...STORED_FIELDS });
-const validateChanges = validateBody(CHANGE_FIELDS, { partial: true });
+const validateChanges = validateEdit(CHANGE_FIELDS);
 const validatePhoto = validateBody({ url: opaque });
 
 const router = Router();

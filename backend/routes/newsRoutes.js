@@ -11,12 +11,12 @@ import {
     showNewsItem,
 } from '../controllers/newsController.js';
 import { requireEditor, requireMember } from '../middleware/access.js';
-import { validateBody, validateIds, validateQuery } from '../middleware/inputs.js';
+import { validateBody, validateEdit, validateIds, validateQuery } from '../middleware/inputs.js';
 import { pageFields } from '../utils/paging.js';
 
 const validatePage = validateQuery(pageFields(PAGE_SIZES.news, [instant, uuid]));
 const validateNew = validateBody({ id: optional(uuid), ...NEWS_FIELDS });
-const validateChanges = validateBody(NEWS_FIELDS, { partial: true });
+const validateChanges = validateEdit(NEWS_FIELDS);
 
 const router = Router();
 

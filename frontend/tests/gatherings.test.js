@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
+import GatheringForm from '../src/components/gatherings/GatheringForm';
 import CoverageScreen from '../src/screens/gatherings/CoverageScreen';
 import GatheringEditorScreen from '../src/screens/gatherings/GatheringEditorScreen';
 import GatheringsScreen from '../src/screens/gatherings/GatheringsScreen';
@@ -130,6 +131,26 @@ test('an editor places the pin, and trying again after a lost answer announces n
         expect.objectContaining({ title: 'Weekly meeting' })
     );
     expect(navigation.goBack).toHaveBeenCalledTimes(1);
+});
+
+test('a draft from before another editor’s save shows their text, and replaces only what it changed', async () => {
+    const value = { topic: 'My topic', expected: { topic: 'The first topic' } };
+    const drafts = { [`gathering:${GATHERING.id}`]: { value } };
+    const onSaved = jest.fn();
+    server.patchGathering.mockResolvedValue(GATHERING);
+    await showScreen(() => <GatheringForm gathering={GATHERING} onSaved={onSaved} />, {
+        account: EDITOR,
+        stored: { drafts },
+    });
+    expect(screen.getByText(/Another editor saved the following/)).toBeOnTheScreen();
+    expect(screen.getByText(GATHERING.topic)).toBeOnTheScreen();
+
+    await press('Save');
+    await waitFor(() => expect(onSaved).toHaveBeenCalled());
+    expect(server.patchGathering).toHaveBeenLastCalledWith(GATHERING.id, {
+        topic: 'My topic',
+        expected: { topic: GATHERING.topic },
+    });
 });
 
 test('coverage shows a grid of photos', async () => {

@@ -161,7 +161,14 @@ test('an edit builds on another editor’s changes and sends only its own, and d
     await press('Save changes');
     expect(await screen.findByRole('heading', { name: retitled.title })).toBeOnTheScreen();
     expect(patchNewsItem.mock.calls).toEqual([
-        [item.id, { body: 'Corrected text', imageUrls: ['/media/added.jpg', '/media/1.jpg'] }],
+        [
+            item.id,
+            {
+                body: 'Corrected text',
+                imageUrls: ['/media/added.jpg', '/media/1.jpg'],
+                expected: { body: item.body, imageUrls: retitled.imageUrls },
+            },
+        ],
     ]);
 
     destroyNewsItem.mockResolvedValue();

@@ -157,6 +157,10 @@ describe('an editor', () => {
         };
         await member.patch('/forum').send(details).expect(403);
         await editor.patch('/forum').send(details).expect(200);
+        await editor
+            .patch('/forum')
+            .send({ rules: 'Other', expected: { rules: null } })
+            .expect(409);
 
         await forum.visitor
             .get('/forum')

@@ -55,6 +55,19 @@ test('an end before the start is refused, also when only one of them changes', a
     }
 });
 
+test('an edit that has not seen a new time is refused', async () => {
+    const gathering = await announce(48);
+    const expected = { startsAt: gathering.startsAt };
+    const { body: current } = await edit(gathering, { startsAt: inHours(47), expected }).expect(
+        200
+    );
+
+    const { body } = await edit(gathering, { startsAt: inHours(46), expected }).expect(409);
+
+    expect(body.error.current).toEqual(current);
+    expect(await read(`/gatherings/${gathering.id}`)).toEqual(current);
+});
+
 test('status follows the clock, and the next one is the earliest that has not ended', async () => {
     expect(await read('/gatherings/next')).toEqual({ gathering: null });
     const [later, past, running, cancelled] = await Promise.all([48, -48, -1, -1.5].map(announce));

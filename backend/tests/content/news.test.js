@@ -108,6 +108,24 @@ test('another editor may keep, reorder, drop and add pictures', async () => {
     await member.get(dropped.url).expect(404);
 });
 
+test('of two edits of one field, the one that has not seen the other is refused', async () => {
+    const { id } = await publish();
+    const edit = (changes) => editor.patch(`/news/${id}`).send(changes);
+    const retitle = (title) => edit({ title, expected: { title: 'Title' } });
+
+    const answers = await Promise.all(['One', 'Two'].map(retitle));
+    const [saved, refused] = answers.sort((one, other) => one.status - other.status);
+    expect([saved.status, refused.status]).toEqual([200, 409]);
+    expect(refused.body.error).toMatchObject({ reason: 'changed_meanwhile', current: saved.body });
+
+    await retitle(saved.body.title).expect(200);
+    const { body } = await edit({ body: 'Other', expected: { body: 'Body' } }).expect(200);
+    expect(body).toMatchObject({ title: saved.body.title, body: 'Other' });
+    const [imageUrls, unseen] = [[(await uploadPicture(editor)).url], ['/media/earlier']];
+    await edit({ imageUrls, expected: { imageUrls: unseen } }).expect(409);
+    await edit({ imageUrls, expected: { imageUrls: body.imageUrls } }).expect(200);
+});
+
 test('members hear of each change', async () => {
     const device = await connectDevice(forum.url, member);
     const { id } = await publish();

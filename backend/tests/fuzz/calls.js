@@ -62,7 +62,7 @@ export const CALLS = {
     'POST /news': ({ url }) => ({ body: { id: randomUUID(), ...NEWS, imageUrls: [url] } }),
     'PATCH /news/:id': ({ newsId, url }) => ({
         params: { id: newsId },
-        body: { ...NEWS, imageUrls: [url] },
+        body: { ...NEWS, imageUrls: [url], expected: NEWS },
     }),
     'DELETE /news/:id': () => ({ params: { id: randomUUID() } }),
 

@@ -23,11 +23,12 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
     const [failure, setFailure] = useState(null);
     const [isDone, setDone] = useState(false);
     const draft = selectDraft(store.getState(), draftName);
+    const { expected: _, ...typed } = draft ?? {};
     const [isResumed, setResumed] = useState(Boolean(draft));
     const isBusy = useRef(false);
 
     const form = useForm({
-        defaultValues: { ...defaultValues, ...draft },
+        defaultValues: { ...defaultValues, ...typed },
         resolver: (input) => {
             const { values, problems = findProblems?.(values) } = checkFields(fields, input);
             return problems ? { values: {}, errors: toErrors(problems) } : { values, errors: {} };
@@ -64,5 +65,15 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
     };
 
     const { isSubmitting } = form.formState;
-    return { ...form, submit, startOver, failure, isDone, isResumed, isSubmitting };
+    return {
+        ...form,
+        draftName,
+        original: defaultValues,
+        submit,
+        startOver,
+        failure,
+        isDone,
+        isResumed,
+        isSubmitting,
+    };
 };

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { fetchForum, patchForum } from '../services/api/organiserService';
+import { passOnCurrent } from '../utils/failures';
 
 export const forumSlice = createSlice({
     name: 'forum',
@@ -27,5 +28,6 @@ export const loadForum = () => (dispatch) =>
     );
 
 export const saveForum = (changes) => async (dispatch) => {
-    dispatch(forumLoaded(await patchForum(changes)));
+    const take = (forum) => dispatch(forumLoaded(forum));
+    await patchForum(changes).then(take, passOnCurrent(take));
 };

@@ -27,3 +27,9 @@ export const blamePassword = (failure) => {
     if (failure.code !== 'bad_credentials') throw failure;
     throw new Failure({ code: 'invalid', fields: { password: { code: 'wrong_password' } } });
 };
+
+/** For `.catch` on an edit: one that would overwrite another editor's is refused with their version. */
+export const passOnCurrent = (take) => (failure) => {
+    if (failure.current) take(failure.current);
+    throw failure;
+};

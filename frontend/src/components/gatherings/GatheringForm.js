@@ -7,8 +7,10 @@ import { GATHERING_FIELDS } from '../../../../common/fields';
 import { findScheduleProblems } from '../../../../common/gatherings';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useDates } from '../../hooks/useDates';
 import { createRandomId } from '../../services/device/randomId';
-import { announceGathering, changeGathering } from '../../store/gatherings/gatheringThunks';
+import { announceGathering, editGathering } from '../../store/gatherings/gatheringThunks';
+import ClashNote from '../common/ClashNote';
 import DateTimeField from '../common/DateTimeField';
 import FormField from '../common/FormField';
 import ResumedDraftNote from '../common/ResumedDraftNote';
@@ -36,7 +38,16 @@ const toFormValues = ({ title, topic, startsAt, endsAt, placeName, ...place }) =
 const GatheringForm = ({ gathering, onSaved }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
+    const dates = useDates();
     const [newId] = useState(createRandomId);
+    const labels = {
+        title: t('gatherings.title'),
+        topic: t('gatherings.topic'),
+        startsAt: t('gatherings.start'),
+        endsAt: t('gatherings.end'),
+        placeName: t('gatherings.placeName'),
+        location: t('gatherings.location'),
+    };
 
     const form = useCheckedForm({
         fields: FIELDS,
@@ -46,7 +57,7 @@ const GatheringForm = ({ gathering, onSaved }) => {
         onSubmit: async ({ location, ...typed }) => {
             const values = { ...typed, ...location };
             await dispatch(
-                gathering ? changeGathering(gathering.id, values) : announceGathering(newId, values)
+                gathering ? editGathering(gathering, values) : announceGathering(newId, values)
             );
             onSaved();
         },
@@ -67,30 +78,30 @@ const GatheringForm = ({ gathering, onSaved }) => {
             <FormField
                 form={form}
                 name="title"
-                label={t('gatherings.title')}
+                label={labels.title}
                 max={TEXT_LIMITS.gatheringTitle.max}
             />
             <FormField
                 form={form}
                 name="topic"
-                label={t('gatherings.topic')}
+                label={labels.topic}
                 max={TEXT_LIMITS.gatheringTopic.max}
                 multiline
             />
-            <DateTimeField
-                form={form}
-                name="startsAt"
-                label={t('gatherings.start')}
-                onChange={moveEnd}
-            />
-            <DateTimeField form={form} name="endsAt" label={t('gatherings.end')} />
+            <DateTimeField form={form} name="startsAt" label={labels.startsAt} onChange={moveEnd} />
+            <DateTimeField form={form} name="endsAt" label={labels.endsAt} />
             <FormField
                 form={form}
                 name="placeName"
-                label={t('gatherings.placeName')}
+                label={labels.placeName}
                 max={TEXT_LIMITS.placeName.max}
             />
             <LocationField form={form} />
+            <ClashNote
+                form={form}
+                labels={labels}
+                formats={{ startsAt: dates.dayAndTime, endsAt: dates.dayAndTime }}
+            />
             <SubmitButton
                 form={form}
                 label={t(gathering ? 'common.save' : 'gatherings.announce')}

@@ -11,6 +11,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { getDraftName } from '../../store/news/newsDraftsSlice';
 import { publishNewsDraft } from '../../store/news/publishing';
 import { styles } from '../../styles/components/news/NewsFormStyles';
+import ClashNote from '../common/ClashNote';
 import FormField from '../common/FormField';
 import ScrollPage from '../common/ScrollPage';
 import SubmitButton from '../common/SubmitButton';
@@ -79,6 +80,7 @@ const NewsForm = ({ original, onDiscard }) => {
                     isLocked={isBusy}
                 />
             </Panel>
+            <ClashNote form={form} labels={{ title: t('news.title'), body: t('news.body') }} />
             <SubmitButton form={form} label={t(original ? 'news.saveChanges' : 'news.publish')} />
             {original && (
                 <PillButton

@@ -16,6 +16,7 @@ export default {
     retry: 'Retry',
     save: 'Save',
     saved: 'Changes saved',
+    clash: 'Another editor saved the following after you began. Saving replaces it with yours, so copy what should stay.',
     draftResumed: 'These are your unsaved changes from last time.',
     tryAgain: 'Try again',
     openSettings: 'Open settings',

@@ -42,6 +42,8 @@ export default {
     wrong_setup_code: 'That isn’t the set-up code.',
     last_editor: 'The forum needs an editor. Appoint another one first.',
     link_expired: 'This link has expired or was already used. Ask for a new one.',
+    changed_meanwhile:
+        'Not saved yet: another editor changed the same part. Check their version, then save again.',
     poll_closed: 'This poll has closed.',
     message_removed: 'This message was removed.',
 };

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { toEdit } from '../../../../common/edits';
 import { FORUM_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
+import ClashNote from '../../components/common/ClashNote';
 import FormField from '../../components/common/FormField';
 import ResumedDraftNote from '../../components/common/ResumedDraftNote';
 import ScrollPage from '../../components/common/ScrollPage';
@@ -23,8 +25,9 @@ const ForumSettingsScreen = () => {
         fields: { rules: FORUM_FIELDS.rules, contact: FORUM_FIELDS.contact },
         defaultValues: { rules, contact },
         draftName: 'forum',
-        onSubmit: async (changes) => {
-            await dispatch(saveForum(changes));
+        onSubmit: async (values) => {
+            const edit = toEdit(values, { rules, contact });
+            if (edit) await dispatch(saveForum(edit));
             notify(t('common.saved'));
         },
     });
@@ -59,6 +62,10 @@ const ForumSettingsScreen = () => {
                     max={TEXT_LIMITS.communityRules.max}
                     multiline
                     style={styles.rules}
+                />
+                <ClashNote
+                    form={form}
+                    labels={{ contact: t('more.contact'), rules: t('more.communityRules') }}
                 />
                 <SubmitButton form={form} label={t('common.save')} />
             </Panel>

@@ -1,3 +1,4 @@
+import { toEdit } from '../../../../common/edits';
 import {
     destroyCoveragePhoto,
     fetchCancellations,
@@ -8,6 +9,7 @@ import {
     postGathering,
 } from '../../services/api/gatheringService';
 import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { passOnCurrent } from '../../utils/failures';
 import { getMediaUrls } from '../../utils/mediaUrls';
 
 import {
@@ -59,14 +61,21 @@ export const refreshGatherings = () => (dispatch) => dispatch(loadGatherings()).
 export const loadOlderGatherings = () => loadGatherings(PAST_PAGE_SIZE);
 
 export const changeGathering = (id, changes) => async (dispatch) => {
-    dispatch(gatheringSaved(await patchGathering(id, changes)));
+    const take = (gathering) => dispatch(gatheringSaved(gathering));
+    await patchGathering(id, changes).then(take, passOnCurrent(take));
+};
+
+export const editGathering = (original, values) => async (dispatch) => {
+    const edit = toEdit(values, original);
+    if (edit) await dispatch(changeGathering(original.id, edit));
 };
 
 /** The device makes the id, so that trying again after a lost answer announces nothing twice. */
 export const announceGathering = (id, values) => async (dispatch) => {
     const saved = await postGathering({ id, ...values });
-    const isFromEarlierTry = Object.keys(values).some((name) => saved[name] !== values[name]);
-    await dispatch(isFromEarlierTry ? changeGathering(id, values) : gatheringSaved(saved));
+    dispatch(gatheringSaved(saved));
+    // It differs if it is from an earlier try.
+    await dispatch(editGathering(saved, values));
 };
 
 export const loadCoverage = (id) => async (dispatch, getState) => {

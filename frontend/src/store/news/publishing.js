@@ -1,6 +1,7 @@
+import { toEdit } from '../../../../common/edits';
 import { patchNewsItem, postNewsItem } from '../../services/api/newsService';
 import { createRandomId } from '../../services/device/randomId';
-import { Failure } from '../../utils/failures';
+import { Failure, passOnCurrent } from '../../utils/failures';
 import { draftDiscarded } from '../draftsSlice';
 import { flushStoredState } from '../persistence';
 
@@ -33,17 +34,9 @@ export const discardNewsDraft = (name) => (dispatch, getState) => {
     flushStoredState();
 };
 
-const findChanges = (content, item) =>
-    Object.fromEntries(
-        Object.entries(content).filter(
-            ([field, value]) => JSON.stringify(value) !== JSON.stringify(item[field])
-        )
-    );
-
-// Only what this editor changed is sent, so another's changes to the other fields stand.
 const patchChanges = (item, content, original) => {
-    const changes = findChanges(content, original);
-    return Object.keys(changes).length > 0 ? patchNewsItem(item.id, changes) : item;
+    const edit = toEdit(content, original);
+    return edit ? patchNewsItem(item.id, edit) : item;
 };
 
 const uploadAll = async (name, dispatch, getState) => {
@@ -60,14 +53,18 @@ const uploadAll = async (name, dispatch, getState) => {
 };
 
 const send = async ({ name, text, original }, dispatch, getState) => {
+    const findPublished = () => original && selectNewsItem(getState(), original.id);
+    // With no draft of the pictures, they go on following what other editors do to them.
+    if (findPublished() && !selectNewsDraft(getState(), name)) {
+        return patchChanges(findPublished(), text, original);
+    }
+    dispatch(startNewsDraft(original));
     const content = { ...text, imageUrls: await uploadAll(name, dispatch, getState) };
-    const { id } = selectNewsDraft(getState(), name);
-    const published = selectNewsItem(getState(), id);
-    if (original && published) return patchChanges(published, content, original);
+    if (findPublished()) return patchChanges(findPublished(), content, original);
 
     // The id is on disk first. If an answer was lost, the server gives that try's item again.
     await flushStoredState();
-    const item = await postNewsItem({ id, ...content });
+    const item = await postNewsItem({ id: selectNewsDraft(getState(), name).id, ...content });
     return patchChanges(item, content, item);
 };
 
@@ -85,8 +82,10 @@ const forgetLostUploads = (name, dispatch, getState) => {
 /** Publishes a new item, or saves the changes to `original`, the item as the form shows it. */
 export const publishNewsDraft = (text, original) => async (dispatch, getState) => {
     const name = getDraftName(original?.id);
-    const attempt = () => send({ name, text, original }, dispatch, getState);
-    dispatch(startNewsDraft(original));
+    const attempt = () =>
+        send({ name, text, original }, dispatch, getState).catch(
+            passOnCurrent((current) => dispatch(newsItemLoaded(current)))
+        );
 
     const item = await attempt().catch((failure) => {
         const canSendAgain =
