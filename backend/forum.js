@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 
+import { prepareDataDir } from './config/dataFolder.js';
 import { log } from './config/log.js';
 import { startControl } from './control/listener.js';
-import { prepareDataDir } from './openForum.js';
 import { serveForum } from './serveForum.js';
 import { HOST_OPERATIONS } from './services/hostOperations.js';
 import { exitWithError } from './utils/exitWithError.js';

@@ -1,25 +1,42 @@
-import { mkdir } from 'node:fs/promises';
-
 import { openDatabase } from './config/database.js';
+import { hasEmbeddedDatabase, listMedia, prepareDataDir } from './config/dataFolder.js';
 import { log } from './config/log.js';
 import { loadSecret } from './config/secret.js';
 import { settings } from './config/settings.js';
 import { formatUrl } from './utils/listen.js';
 import OperatorError from './utils/OperatorError.js';
 
-export const prepareDataDir = ({ dataDir }) =>
-    mkdir(dataDir, { recursive: true, mode: 0o700 }).catch((error) => {
-        throw new OperatorError(`Cannot use DATA_DIR: ${error.message}`);
-    });
-
-/**
- * Opens a forum's data without serving it; a process has one forum open at a time. Applies every
- * migration, unless some are named. Gives `{ isNew, close }`.
- */
-export const openForum = async (chosen, migrations) => {
+const adoptSettings = (chosen) => {
     Object.assign(settings, chosen, { publicUrl: chosen.publicUrl ?? formatUrl(chosen) });
     log.level = settings.logLevel;
-    await prepareDataDir(settings);
-    await loadSecret(settings.dataDir);
-    return openDatabase(settings, migrations);
+    return prepareDataDir(settings);
+};
+
+/**
+ * Opens a forum's data without serving it; a process has one forum open at a time. Where there is
+ * none it makes one, unless it `mustExist`. Gives `{ isNew, close }`.
+ */
+export const openForum = async (chosen, { mustExist = false } = {}) => {
+    await adoptSettings(chosen);
+    const { dataDir, databaseUrl } = settings;
+    if (databaseUrl && hasEmbeddedDatabase(dataDir)) {
+        throw new OperatorError(
+            `The forum in ${dataDir} uses the embedded database. Unset DATABASE_URL, or use a new DATA_DIR.`
+        );
+    }
+    const hasMedia = (await listMedia(dataDir)).length > 0;
+    const database = await openDatabase(settings, { mustExist: mustExist || hasMedia });
+    try {
+        await loadSecret(dataDir);
+    } catch (error) {
+        await database.close();
+        throw error;
+    }
+    return database;
+};
+
+/** Opens the database with only a backup's `migrations`. The next start brings it up to date. */
+export const openForRestore = async (chosen, migrations) => {
+    await adoptSettings(chosen);
+    return openDatabase(settings, { only: migrations });
 };

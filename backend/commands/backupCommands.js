@@ -2,10 +2,11 @@ import { constants, statSync } from 'node:fs';
 import { access, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { prepareDataDir } from '../config/dataFolder.js';
 import { listMigrations } from '../config/migrate.js';
 import { pauseServer } from '../control/caller.js';
 import { findRunningServers } from '../control/registry.js';
-import { openForum, prepareDataDir } from '../openForum.js';
+import { openForRestore } from '../openForum.js';
 import { packFolder, unpackFile } from '../services/backup/archive.js';
 import { importForum, refuseToReplace } from '../services/backup/importForum.js';
 import { getWorkFolder } from '../services/backup/layout.js';
@@ -51,6 +52,11 @@ export const backUp = async (settings, file, { replace }) => {
         const manifest = await runOperation(settings, 'exportForum', {}, printProgress);
         await packFolder(folder, file, manifest, printProgress);
         console.log(`Wrote ${path.resolve(file)} (${summarise(manifest)}).`);
+        if (manifest.missingFiles > 0) {
+            throw new OperatorError(
+                `The backup lacks ${manifest.missingFiles} of the forum's media files, which are not in ${settings.dataDir}. Check DATA_DIR.`
+            );
+        }
     });
 };
 
@@ -68,13 +74,13 @@ export const restore = async (settings, file, { replace }) => {
     if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
         throw new OperatorError(`There is no file ${file}.`);
     }
+    await prepareDataDir(settings);
+    checkUser(settings);
     // Asked again when the tables are written. Asking now spares a running forum a pause.
     const servers = await findRunningServers(settings.dataDir);
     if (!replace && servers.length && (await runOperation(settings, 'hasMembers', {}))) {
         throw refuseToReplace();
     }
-    await prepareDataDir(settings);
-    checkUser(settings);
 
     await inWorkFolder(settings, async (folder) => {
         const manifest = await unpackFile(file, folder, printProgress);
@@ -83,8 +89,7 @@ export const restore = async (settings, file, { replace }) => {
             throw new OperatorError(`${file} is from a newer release. Update Youth Forum first.`);
         }
         await whilePaused(servers, async () => {
-            // The tables take the backup's shape. The next start brings them up to date.
-            const { close } = await openForum(settings, manifest.migrations);
+            const { close } = await openForRestore(settings, manifest.migrations);
             await importForum(folder, manifest, { replace, report: printProgress }).finally(close);
         });
         console.log(`Restored the forum of ${manifest.createdAt} (${summarise(manifest)}).`);

@@ -1,8 +1,6 @@
-import { existsSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { statSync } from 'node:fs';
 
-import { getEmbeddedFolder } from '../config/embedded/index.js';
-import { SECRET_FILE } from '../config/secret.js';
+import { hasForum } from '../config/dataFolder.js';
 import { callServer } from '../control/caller.js';
 import { findRunningServers } from '../control/registry.js';
 import { openForum } from '../openForum.js';
@@ -19,7 +17,7 @@ export const checkUser = ({ dataDir }) => {
 
 /** A mistyped DATA_DIR must not quietly become a new, empty forum. */
 export const checkForum = (settings) => {
-    if (!existsSync(path.join(settings.dataDir, SECRET_FILE))) {
+    if (!hasForum(settings.dataDir)) {
         throw new OperatorError(`There is no forum in ${settings.dataDir}. Check DATA_DIR.`);
     }
     checkUser(settings);
@@ -31,10 +29,6 @@ export const runOperation = async (settings, name, input, report) => {
     const [server] = await findRunningServers(settings.dataDir);
     if (server) return callServer(server, name, input, report);
 
-    // Or a forgotten DATABASE_URL would give a new, empty database, and a backup of that.
-    if (!settings.databaseUrl && !existsSync(getEmbeddedFolder(settings.dataDir))) {
-        throw new OperatorError(`${settings.dataDir} holds no database. Set DATABASE_URL.`);
-    }
-    const { close } = await openForum(settings);
+    const { close } = await openForum(settings, { mustExist: true });
     return HOST_OPERATIONS[name](input, report).finally(close);
 };

@@ -5,55 +5,45 @@ import OperatorError from '../utils/OperatorError.js';
 
 import { startHousekeeping } from './embedded/housekeeping.js';
 import { claimEmbeddedDatabase } from './embedded/index.js';
-import { log } from './log.js';
 import { migrate } from './migrate.js';
+import { createPool, createPostgresPools } from './pools.js';
 
 // Counts and positions stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 let pool;
 let database;
-
-const createPool = (options) => {
-    const created = new pg.Pool(options);
-    created.on('error', (error) => log.warn(`Lost a database connection: ${error.message}`));
-    // A connection that breaks while in use fails its query; with no listener it would also crash.
-    created.on('connect', (client) => client.on('error', () => {}));
-    return created;
-};
+let patientDatabase;
 
 // Whatever keeps us from connecting is an outage, and never the caller's fault.
-const connect = () =>
-    pool.connect().catch((cause) => {
+const connect = (from) =>
+    from.connect().catch((cause) => {
         const code = cause.code === 'ENOSPC' ? cause.code : 'DATABASE_DOWN';
         throw Object.assign(new Error(cause.message || cause.code, { cause }), { code });
     });
 
-/** Connects and migrates. Gives `{ isNew, close }`. */
-export const openDatabase = async ({ databaseUrl, dataDir }, migrations) => {
-    const embedded = databaseUrl ? null : await claimEmbeddedDatabase(dataDir);
-    pool = createPool(
-        embedded?.poolOptions ?? {
-            connectionString: databaseUrl,
-            application_name: 'youth-forum',
-            keepAlive: true,
-            keepAliveInitialDelayMillis: 10_000,
-            connectionTimeoutMillis: 10_000,
-        }
-    );
-    database = new Kysely({
-        dialect: new PostgresDialect({ pool: { connect } }),
+const createDatabase = (from) =>
+    new Kysely({
+        dialect: new PostgresDialect({ pool: { connect: () => connect(from) } }),
         plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
     });
+
+/** Connects, and migrates with these options. Gives `{ isNew, close }`. */
+export const openDatabase = async (settings, migration) => {
+    const embedded = settings.databaseUrl ? null : await claimEmbeddedDatabase(settings.dataDir);
+    const pools = embedded ? [createPool(embedded.poolOptions)] : createPostgresPools(settings);
+    [pool] = pools;
+    database = createDatabase(pool);
+    patientDatabase = createDatabase(pools.at(-1));
 
     const stopHousekeeping = embedded && startHousekeeping(database);
     const close = async () => {
         await stopHousekeeping?.();
-        await pool.end();
+        await Promise.all(pools.map((each) => each.end()));
         await embedded?.release();
     };
     try {
-        return { ...(await migrate(database, migrations)), close };
+        return { ...(await migrate(patientDatabase, migration)), close };
     } catch (error) {
         await close();
         const name = embedded ? 'the embedded database' : 'the database at DATABASE_URL';
@@ -68,6 +58,9 @@ export const getPool = () => pool;
  * embedded database has one connection, which the transaction holds.
  */
 export const getDatabase = () => database;
+
+/** The same with no time limit, for migrations, backups and restores. */
+export const getPatientDatabase = () => patientDatabase;
 
 /** Runs `work(db)` in a transaction with the server's own rights. */
 export const asServer = (work) => database.transaction().execute(work);

@@ -14,10 +14,10 @@ const toMigration = (name) => ({
 });
 
 /**
- * Applies the missing migrations, all of them or only those named, in one transaction and under a
+ * Applies the missing migrations, all of them or `only` those named, in one transaction and under a
  * lock. Says whether the forum is new.
  */
-export const migrate = async (db, only) => {
+export const migrate = async (db, { only, mustExist }) => {
     const names = only ?? (await listMigrations());
     const migrations = Object.fromEntries(names.map((name) => [name, toMigration(name)]));
     const migrator = new Migrator({
@@ -25,6 +25,9 @@ export const migrate = async (db, only) => {
         provider: { getMigrations: async () => migrations },
         allowUnorderedMigrations: true,
     });
+    if (mustExist && !(await migrator.getMigrations()).some(({ executedAt }) => executedAt)) {
+        throw new Error('it is empty, though DATA_DIR holds a forum. Check both settings.');
+    }
     const { error, results } = await migrator.migrateToLatest();
     if (error?.message.startsWith('corrupted migrations')) {
         throw new Error(

@@ -71,6 +71,7 @@ export const readSettings = (env) => {
             'DATABASE_URL',
             address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database')
         ),
+        databaseTimeoutSec: read('DATABASE_TIMEOUT_SEC', wholeNumber(1, 3600), '30'),
         publicUrl: read('PUBLIC_URL', origin),
         smtpUrl: read('SMTP_URL', mailServer),
         mailFrom: read('MAIL_FROM', address(/.@./, 'forum@example.org')),

@@ -29,10 +29,13 @@ export const listSequences = (db) =>
             WHERE schemaname = 'public' AND last_value IS NOT NULL`
     );
 
-export const listMediaUrls = async (db) =>
-    (await db.selectFrom('media').select(['url', 'previewUrl']).execute())
-        .flatMap(Object.values)
-        .filter(Boolean);
+/** One that no row holds may have no file: its upload failed, or it is being deleted. */
+export const listMediaFiles = async (db) => {
+    const rows = await db.selectFrom('media').select(['url', 'previewUrl', 'expiresAt']).execute();
+    return rows.flatMap(({ url, previewUrl, expiresAt }) =>
+        [url, previewUrl].filter(Boolean).map((each) => ({ url: each, isHeld: expiresAt === null }))
+    );
+};
 
 /** Yields a table's rows in batches, each row as a line of JSON. */
 export async function* readRows(db, table) {

@@ -3,10 +3,11 @@ import { log } from '../config/log.js';
 import Refusal from './Refusal.js';
 
 const DISK_FULL = /^(53100|ENOSPC|EDQUOT)$/;
-// SQLSTATE classes for lost connections, rollbacks, exhausted resources, shutdowns and I/O.
-const DATABASE_BUSY = /^((08|40|53|57|58)...|ECONNRESET|EPIPE|ETIMEDOUT|DATABASE_DOWN)$/;
+// SQLSTATE classes for lost connections, rollbacks, exhausted resources, timeouts, shutdowns and I/O.
+const DATABASE_BUSY = /^((08|40|53|57|58)...|25P03|ECONNRESET|EPIPE|ETIMEDOUT|DATABASE_DOWN)$/;
 // `pg` gives these no code.
-const CONNECTION_LOST = /^(Connection terminated|Client has encountered a connection error)/;
+const CONNECTION_LOST =
+    /^(Connection terminated|Client has encountered a connection error|Client was closed|Query read timeout)/;
 
 const findInputRefusal = ({ code, status }) => {
     if (code === 'YF001') {

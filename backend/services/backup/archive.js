@@ -7,11 +7,12 @@ import { createGunzip, createGzip } from 'node:zlib';
 import * as tar from 'tar';
 
 import { MB } from '../../../common/limits.js';
+import { listMedia, MEDIA } from '../../config/dataFolder.js';
 import { SECRET_FILE } from '../../config/secret.js';
 import OperatorError from '../../utils/OperatorError.js';
 import { syncPath } from '../../utils/syncTree.js';
 
-import { FORMAT, listMedia, MANIFEST, MEDIA, TABLES } from './layout.js';
+import { FORMAT, MANIFEST, TABLES } from './layout.js';
 
 const PARTS = [MANIFEST, SECRET_FILE, TABLES, MEDIA];
 

@@ -4,26 +4,19 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 
-import { getDatabase } from '../../config/database.js';
+import { getPatientDatabase } from '../../config/database.js';
+import { listMedia, MEDIA } from '../../config/dataFolder.js';
 import { SECRET_FILE } from '../../config/secret.js';
 import { settings } from '../../config/settings.js';
 import {
     listAppliedMigrations,
-    listMediaUrls,
+    listMediaFiles,
     listSequences,
     listTables,
     readRows,
 } from '../../models/wholeTables.js';
 
-import {
-    FORMAT,
-    getTableFile,
-    getWorkFolder,
-    listMedia,
-    MANIFEST,
-    MEDIA,
-    TABLES,
-} from './layout.js';
+import { FORMAT, getTableFile, getWorkFolder, MANIFEST, TABLES } from './layout.js';
 
 // A hard link copies nothing, and keeps a file that a member deletes while the backup runs.
 const linkMedia = async (folder) => {
@@ -38,11 +31,13 @@ const linkMedia = async (folder) => {
     }
 };
 
-const keepOnlyMedia = async (folder, urls) => {
-    const wanted = new Set(urls.map((url) => path.basename(url)));
+/** Gives the number of files that the forum shows, and the folder lacks. */
+const keepOnlyMedia = async (folder, files) => {
+    const wanted = new Map(files.map((file) => [path.basename(file.url), file]));
     for (const name of await listMedia(folder)) {
-        if (!wanted.has(name)) await rm(path.join(folder, MEDIA, name));
+        if (!wanted.delete(name)) await rm(path.join(folder, MEDIA, name));
     }
+    return [...wanted.values()].filter(({ isHeld }) => isHeld).length;
 };
 
 const exportTable = async (db, table, folder, report) => {
@@ -72,7 +67,7 @@ const exportTables = async (db, folder, report) => {
         migrations,
         tables,
         sequences: await listSequences(db),
-        urls: await listMediaUrls(db),
+        files: await listMediaFiles(db),
     };
 };
 
@@ -84,18 +79,19 @@ export const exportForum = async (report) => {
 
     // Before and after: the snapshot may name files that arrive just ahead of it.
     await linkMedia(folder);
-    const { urls, ...contents } = await getDatabase()
+    const { files, ...contents } = await getPatientDatabase()
         .transaction()
         .setIsolationLevel('repeatable read')
         .execute((db) => exportTables(db, folder, report));
     await linkMedia(folder);
-    await keepOnlyMedia(folder, urls);
+    const missingFiles = await keepOnlyMedia(folder, files);
 
     const manifest = {
         format: FORMAT,
         createdAt: new Date().toISOString(),
         ...contents,
         mediaFiles: (await listMedia(folder)).length,
+        missingFiles,
     };
     await copyFile(path.join(settings.dataDir, SECRET_FILE), path.join(folder, SECRET_FILE));
     await writeFile(path.join(folder, MANIFEST), JSON.stringify(manifest, null, 2));

@@ -1,10 +1,12 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
 
-import { asServer } from '../../config/database.js';
+import { getPatientDatabase } from '../../config/database.js';
+import { hasEmbeddedDatabase, listMedia, MEDIA } from '../../config/dataFolder.js';
+import { getEmbeddedFolder } from '../../config/embedded/index.js';
 import { SECRET_FILE } from '../../config/secret.js';
 import { settings } from '../../config/settings.js';
 import { hasMembers } from '../../models/members.js';
@@ -18,12 +20,25 @@ import {
 import OperatorError from '../../utils/OperatorError.js';
 import { syncPath, syncTree } from '../../utils/syncTree.js';
 
-import { getTableFile, listMedia, MEDIA } from './layout.js';
+import { getTableFile } from './layout.js';
 
 const BATCH_CHARACTERS = 1_000_000;
 
 export const refuseToReplace = () =>
     new OperatorError('There is already a forum here. Add --replace to erase it and restore.');
+
+// Even with --replace, which is meant for one forum and would erase a part of two.
+const refuseOddPair = () =>
+    new OperatorError(
+        `${settings.dataDir} and the database are not of the same forum. Check DATA_DIR and ` +
+            'DATABASE_URL, or restore into a new DATA_DIR and an empty database.'
+    );
+
+const isMovingToPostgres = () => settings.databaseUrl && hasEmbeddedDatabase(settings.dataDir);
+
+const couldBeItsFolder = () =>
+    !settings.databaseUrl ||
+    (!isMovingToPostgres() && existsSync(path.join(settings.dataDir, MEDIA)));
 
 async function* readBatches(file) {
     let batch = [];
@@ -67,25 +82,33 @@ export const importForum = async (folder, manifest, { replace, report }) => {
     const incoming = new Set(await listMedia(folder));
     const outgoing = (await listMedia(settings.dataDir)).filter((name) => !incoming.has(name));
 
-    await asServer(async (db) => {
-        if (!replace && (outgoing.length || (await hasMembers(db)))) throw refuseToReplace();
-        if (await hasOtherServers(db)) {
-            throw new OperatorError(
-                'A server on another host is using the database. Stop it first.'
-            );
-        }
-        await refillTables(db, async () => {
-            for (const entry of Object.entries(manifest.tables)) {
-                await importTable(db, folder, entry, report);
+    await getPatientDatabase()
+        .transaction()
+        .execute(async (db) => {
+            const isInUse = await hasMembers(db);
+            if (isInUse ? !couldBeItsFolder() : outgoing.length > 0) throw refuseOddPair();
+            if (isInUse && !replace) throw refuseToReplace();
+            if (await hasOtherServers(db)) {
+                throw new OperatorError(
+                    'A server on another host is using the database. Stop it first.'
+                );
             }
-            report({ step: 'Building indexes' });
+            await refillTables(db, async () => {
+                for (const entry of Object.entries(manifest.tables)) {
+                    await importTable(db, folder, entry, report);
+                }
+                report({ step: 'Building indexes' });
+            });
+            for (const sequence of manifest.sequences) await setSequence(db, sequence);
+            await renewRoomEpoch(db);
+            await moveMediaIn(folder, incoming);
         });
-        for (const sequence of manifest.sequences) await setSequence(db, sequence);
-        await renewRoomEpoch(db);
-        await moveMediaIn(folder, incoming);
-    });
 
     await rename(path.join(folder, SECRET_FILE), path.join(settings.dataDir, SECRET_FILE));
     for (const name of outgoing) await rm(path.join(settings.dataDir, MEDIA, name));
+    if (isMovingToPostgres()) {
+        const embedded = getEmbeddedFolder(settings.dataDir);
+        await rename(embedded, `${embedded}.old`);
+    }
     await syncPath(settings.dataDir);
 };

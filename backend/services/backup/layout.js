@@ -1,20 +1,11 @@
 // A backup is a .tar.gz of one folder: a manifest, the secret, a file for each table, and the media.
-import { existsSync } from 'node:fs';
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 export const FORMAT = 'youth-forum-backup-1';
 export const MANIFEST = 'manifest.json';
 export const TABLES = 'tables';
-export const MEDIA = 'media';
 
 /** Where a backup's folder is put together or unpacked: beside the media, so that files can link. */
 export const getWorkFolder = (dataDir) => path.join(dataDir, 'backup.tmp');
 
 export const getTableFile = (folder, table) => path.join(folder, TABLES, `${table}.jsonl.gz`);
-
-/** The names of the media files of a DATA_DIR, or of a backup's folder. */
-export const listMedia = async (folder) => {
-    const media = path.join(folder, MEDIA);
-    return existsSync(media) ? readdir(media) : [];
-};

@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 
+import { MEDIA } from '../../config/dataFolder.js';
 import { settings } from '../../config/settings.js';
 import { syncPath } from '../../utils/syncTree.js';
 
-export const getMediaFolder = () => join(settings.dataDir, 'media');
+export const getMediaFolder = () => join(settings.dataDir, MEDIA);
 
 const locate = (url) => join(getMediaFolder(), posix.basename(url));
 

@@ -41,13 +41,14 @@ test('logs requests without their tokens', async () => {
     expect(forum.output).not.toContain('private-token');
 });
 
-test('backs up no empty database when DATABASE_URL is forgotten', async () => {
+test('starts or backs up no empty database when DATABASE_URL is forgotten', async () => {
     const dataDir = path.join(forum.dataDir, 'on-postgres');
     const file = path.join(dataDir, 'backup.tar.gz');
     mkdirSync(dataDir);
     copyFileSync(path.join(forum.dataDir, 'secret'), path.join(dataDir, 'secret'));
 
     expectOneLine(await runCli({ DATA_DIR: dataDir }, 'backup', file), /Set DATABASE_URL/);
+    expectOneLine(await runCli({ DATA_DIR: dataDir, PORT: '0' }), /Set DATABASE_URL/);
     expect(existsSync(file)).toBe(false);
     expectOneLine(await runCli(forum.env, 'backup', dataDir), /is a folder/);
 });
