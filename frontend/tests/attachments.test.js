@@ -26,6 +26,7 @@ jest.mock('../src/services/device/mediaPicker', () => ({
     PICKER_SOURCES: ['library', 'camera'],
     findBlockedSources: jest.fn(),
     pickMedia: jest.fn(),
+    takeInterruptedPick: async () => [],
 }));
 jest.mock('../src/services/pictureCompression', () => ({ compressPicture: jest.fn() }));
 

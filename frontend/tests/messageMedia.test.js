@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { shareAsync } from 'expo-sharing';
 import { useVideoPlayer } from 'expo-video';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -10,7 +9,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import MessageMedia from '../src/components/chat/media/MessageMedia';
 import MessageMediaHost from '../src/components/chat/media/MessageMediaHost';
 import { getAccessToken, peekAccessToken } from '../src/services/api/signInKeeper';
-import { fetchNamedCopy, saveMedia } from '../src/services/device/mediaSaving';
+import { fetchNamedCopy, saveMedia, shareCopy } from '../src/services/device/mediaSaving';
 import { socketChanged } from '../src/store/connectionSlice';
 import { selectNotice } from '../src/store/noticeSlice';
 import { uploadProgressed } from '../src/store/room/outbox/outboxSlice';
@@ -23,7 +22,6 @@ import { settle } from './support/steps';
 const mockDiscard = jest.fn();
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../src/hooks/useRoomActions', () => ({
     useRoomActions: () => ({ discard: mockDiscard }),
 }));
@@ -99,6 +97,10 @@ test('a voice note loads only on Play, from where it was moved to, and changes s
     expect(sound.initial).toMatchObject({ shouldPlay: true, positionMillis: 2000 });
     for (const rate of [1, 1.5, 2]) await press(`Speed: ${rate}×`);
     expect(sound.setRateAsync.mock.calls.map(([rate]) => rate)).toEqual([1.5, 2, 1]);
+    await settle(() => fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', step));
+    expect(sound.setPositionAsync).toHaveBeenCalledWith(4000);
+    await press('Pause');
+    expect(sound.pauseAsync).toHaveBeenCalled();
 
     await reach(20, { isPlaying: false, didJustFinish: true });
     expect(sound.unloadAsync).toHaveBeenCalled();
@@ -196,7 +198,7 @@ test('a file shows its true type, and opens under its name', async () => {
     expect(startActivityAsync.mock.calls.map(([, { data }]) => data)).toEqual(
         Platform.OS === 'android' ? [copy.contentUri] : []
     );
-    expect(shareAsync).toHaveBeenCalledWith(copy.uri);
+    expect(shareCopy).toHaveBeenCalledWith(copy);
 
     fetchNamedCopy.mockRejectedValue(new Failure({ code: 'unreachable' }));
     await press(/^Open photogpj/);

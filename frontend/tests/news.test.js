@@ -27,6 +27,7 @@ jest.mock('../src/services/device/mediaPicker', () => ({
     PICKER_SOURCES: ['library', 'camera'],
     findBlockedSources: async () => [],
     pickMedia: jest.fn(),
+    takeInterruptedPick: async () => [],
 }));
 jest.mock('../src/services/pictureCompression', () => ({
     compressPicture: async (file) => ({ kind: 'image', file }),

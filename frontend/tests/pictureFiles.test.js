@@ -31,7 +31,9 @@ const withCode = (code, values) => expect.objectContaining({ code, ...values });
 
 beforeEach(() => {
     jest.resetAllMocks();
+    jest.useFakeTimers();
     disk.clear();
+    shareAsync.mockResolvedValue();
 });
 
 describe('compression', () => {
@@ -161,6 +163,17 @@ describe('saving', () => {
         expect(disk.size).toBe(0);
     });
 
+    test('a sheet that fails says so, and one that never answers holds nothing up', async () => {
+        serve();
+        shareAsync.mockRejectedValueOnce(new Error('Failed to share the file'));
+        await expect(saveMedia({ url, fileName: 'a.jpg' })).rejects.toThrow('Failed to share');
+
+        shareAsync.mockReturnValueOnce(new Promise(() => {}));
+        const saving = saveMedia({ url, fileName: 'a.jpg' });
+        await jest.runAllTimersAsync();
+        await expect(saving).resolves.toBeUndefined();
+    });
+
     test('downloads, picked files and cached pictures go when the account closes', async () => {
         serve();
         await saveMedia({ url, fileName: 'example.jpg' });
@@ -196,9 +209,6 @@ describe('uploading', () => {
         const result = uploadAttachment({ kind: 'image', file: putFile('a.jpg') }, options);
         return { result, request: callAsVisitor.mock.calls[0][0] };
     };
-
-    beforeEach(() => jest.useFakeTimers());
-    afterEach(() => jest.useRealTimers());
 
     test('it goes on while it moves, and gives up after 30 s without progress', async () => {
         const onProgress = jest.fn();

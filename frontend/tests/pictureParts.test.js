@@ -17,7 +17,7 @@ import { splitByDirection } from '../src/utils/textParts';
 
 import { makeMedia } from './support/exampleNews';
 import { putFile } from './support/fakeFileSystem';
-import { renderScreen } from './support/renderScreen';
+import { renderScreen, showScreen } from './support/renderScreen';
 import { press } from './support/steps';
 
 jest.mock('expo-image-picker', () => ({
@@ -28,17 +28,23 @@ jest.mock('expo-image-picker', () => ({
     getCameraPermissionsAsync: jest.fn(),
     requestCameraPermissionsAsync: jest.fn(),
     launchCameraAsync: jest.fn(),
+    getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('../src/services/api/signInKeeper');
 
 describe('picking', () => {
     const onPicked = jest.fn();
-    const Sheet = () => {
-        const actions = usePickerActions({ kinds: ['image', 'video'], limit: 2, onPicked });
+    const Sheet = ({ route: { params } }) => {
+        const actions = usePickerActions({
+            ...params,
+            kinds: ['image', 'video'],
+            limit: 2,
+            onPicked,
+        });
         return <ActionSheet title="Attach" actions={actions} onClose={() => {}} />;
     };
-    const open = async ({ library = {}, camera = {} } = {}) => {
+    const open = async ({ library = {}, camera = {}, name = 'room', account } = {}) => {
         const answer = (overrides) => ({ granted: true, canAskAgain: true, ...overrides });
         onPicked.mockClear();
         ImagePicker.launchCameraAsync.mockReset();
@@ -46,8 +52,7 @@ describe('picking', () => {
         ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue(answer(library));
         ImagePicker.getCameraPermissionsAsync.mockResolvedValue(answer(camera));
         ImagePicker.requestCameraPermissionsAsync.mockResolvedValue(answer(camera));
-        const store = renderScreen(Sheet);
-        await act(async () => {});
+        const store = await showScreen(Sheet, { params: { name }, account });
         return () => selectNotice(store.getState());
     };
 
@@ -81,6 +86,25 @@ describe('picking', () => {
         await press('Take a photo');
         expect(getNotice()).toMatch(/Couldn’t use the camera/);
         expect(onPicked).not.toHaveBeenCalled();
+    });
+
+    test('a photo taken while Android ended the app comes back to where it was asked for', async () => {
+        const photo = { ...putFile('a.jpg'), type: 'image' };
+        ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [photo] });
+        await open();
+        ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+        await press('Take a photo');
+
+        const countAfterStart = async (options) => {
+            screen.unmount();
+            await open(options);
+            return onPicked.mock.calls.length;
+        };
+        expect(await countAfterStart({ name: 'news' })).toBe(0);
+        expect(await countAfterStart({ account: { id: 'another' } })).toBe(0);
+        expect(await countAfterStart()).toBe(1);
+        expect(onPicked.mock.lastCall[0]).toMatchObject([{ file: { uri: photo.uri } }]);
+        expect(await countAfterStart()).toBe(0);
     });
 
     test('a denied source says why, and one denied for good is disabled', async () => {

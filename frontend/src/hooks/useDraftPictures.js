@@ -34,6 +34,7 @@ export const useDraftPictures = (original) => {
     };
 
     return {
+        name,
         pictures: (draft?.pictures ?? toDraftPictures(original)).map((picture) => ({
             ...picture,
             ...uploads[picture.key],

@@ -1,10 +1,18 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { watchForeground } from '../services/device/foreground';
-import { findBlockedSources, PICKER_SOURCES, pickMedia } from '../services/device/mediaPicker';
+import {
+    findBlockedSources,
+    PICKER_SOURCES,
+    pickMedia,
+    takeInterruptedPick,
+} from '../services/device/mediaPicker';
+import { selectAccountId } from '../store/accountSlice';
 
+import { useLatest } from './useLatest';
 import { useNotices } from './useNotices';
 
 const CAMERA_ICONS = { image: 'camera-outline', video: 'video-outline' };
@@ -23,21 +31,24 @@ const useBlockedSources = () => {
 /**
  * ActionSheet actions that pick up to `limit` pictures or videos from the library or the camera.
  * `onPicked` gets `[{ kind, file }]`, not yet compressed. A blocked source is disabled, with why.
+ * A pick that outlives the app comes to the next user of the same `name`.
  */
-export const usePickerActions = ({ kinds = ['image'], limit = 1, onPicked }) => {
+export const usePickerActions = ({ name, kinds = ['image'], limit = 1, onPicked }) => {
     const { t } = useTranslation();
     const { notify, notifyFailure } = useNotices();
     const blocked = useBlockedSources();
+    const owner = `${useSelector(selectAccountId)}:${name}`;
 
-    const pick = async (source, wanted) => {
+    const receive = useLatest(async (picking) => {
         try {
-            const picked = await pickMedia({ source, kinds: wanted, limit });
+            const picked = await picking;
             if (picked.length > limit) notify(t('pictures.someLeftOut', { limit }));
             if (picked.length > 0) await onPicked(picked.slice(0, limit));
         } catch (failure) {
             notifyFailure(failure);
         }
-    };
+    });
+    useEffect(() => void receive(takeInterruptedPick(owner)), [owner, receive]);
 
     const toAction = (source, wanted, icon, label) =>
         PICKER_SOURCES.includes(source) && {
@@ -45,7 +56,7 @@ export const usePickerActions = ({ kinds = ['image'], limit = 1, onPicked }) => 
             label,
             disabled: blocked.includes(source),
             hint: blocked.includes(source) ? t(`failures.${source}_denied`) : undefined,
-            onPress: () => pick(source, wanted),
+            onPress: () => receive(pickMedia({ source, kinds: wanted, limit, owner })),
         };
 
     return [

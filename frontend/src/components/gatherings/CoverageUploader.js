@@ -16,7 +16,11 @@ const CoverageUploader = ({ gatheringId }) => {
     const { t } = useTranslation();
     const [isPicking, setPicking] = useState(false);
     const { waitingCount, failed, add, retry, discard } = useCoverageUploads(gatheringId);
-    const sources = usePickerActions({ limit: MOST_AT_ONCE, onPicked: add });
+    const sources = usePickerActions({
+        name: `coverage:${gatheringId}`,
+        limit: MOST_AT_ONCE,
+        onPicked: add,
+    });
     const describeFailed = () =>
         `${t('gatherings.notAdded', { number: failed.length })}\n${describeFailure(t, failed[0].failure)}`;
 

@@ -33,7 +33,12 @@ const KeyedMap = ({ pin, around = pin, label, onPlace }) => {
     // On a card the map takes no touches, so that the page scrolls over it.
     return (
         <LabelledField hint={isPicker && label}>
-            <View aria-label={label} style={isPicker ? styles.picker : styles.still}>
+            <View
+                accessible={!isPicker}
+                role={isPicker ? 'group' : 'img'}
+                aria-label={label}
+                style={isPicker ? styles.picker : styles.still}
+            >
                 <MapView
                     ref={map}
                     provider={PROVIDER_GOOGLE}

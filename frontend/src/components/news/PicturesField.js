@@ -40,6 +40,7 @@ const PicturesField = ({ draft, error, isLocked }) => {
     };
 
     const sources = usePickerActions({
+        name: draft.name,
         limit: room,
         onPicked: (picked) => draft.add(picked.map(({ file }) => file)).then(setRefusals),
     });

@@ -1,17 +1,16 @@
 import { startActivityAsync } from 'expo-intent-launcher';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { fetchNamedCopy } from './mediaSaving';
+import { fetchNamedCopy, shareCopy } from './mediaSaving';
 
 const GRANT_READ_URI_PERMISSION = 1;
 
 /** Opens a file in the app that takes its type. On iOS the share sheet previews it and lists them. */
 export const openFile = async (media) => {
     const copy = await fetchNamedCopy(media);
-    if (Platform.OS === 'ios') return shareAsync(copy.uri);
+    if (Platform.OS === 'ios') return shareCopy(copy);
     await startActivityAsync('android.intent.action.VIEW', {
         data: copy.contentUri,
         flags: GRANT_READ_URI_PERMISSION,
-    }).catch(() => shareAsync(copy.uri));
+    }).catch(() => shareCopy(copy));
 };

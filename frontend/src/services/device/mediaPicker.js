@@ -4,6 +4,9 @@ import * as ImagePicker from 'expo-image-picker';
 import { MEDIA_LIMITS } from '../../../../common/limits';
 import { Failure } from '../../utils/failures';
 
+import { deviceKey, readValue, removeValue, writeValue } from './keyValueStore';
+
+const PICKER_OWNER_KEY = deviceKey('pickerOwner');
 const MEDIA_TYPES = { image: 'images', video: 'videos' };
 
 const SOURCES = {
@@ -55,15 +58,26 @@ const toPicked = ({ type, uri, fileName, mimeType, width, height, duration }) =>
 };
 
 /** Gives `[{ kind, file }]` as picked: none if cancelled, and at times more than `limit`. */
-export const pickMedia = async ({ source, kinds, limit }) => {
+export const pickMedia = async ({ source, kinds, limit, owner }) => {
     const { ask, open } = SOURCES[source];
     if (!(await ask()).granted) throw new Failure({ code: `${source}_denied` });
     try {
+        await writeValue(PICKER_OWNER_KEY, owner).catch(() => {});
         // At full quality the picker copies the original, so a GIF keeps its frames.
         const options = { mediaTypes: kinds.map((kind) => MEDIA_TYPES[kind]), quality: 1 };
         const { assets } = await open(options, limit);
         return (assets ?? []).map(toPicked);
     } catch {
         throw new Failure({ code: `${source}_failed` });
+    } finally {
+        removeValue(PICKER_OWNER_KEY).catch(() => {});
     }
+};
+
+/** Android may end the app while the camera or library covers it. This gives `owner` that pick. */
+export const takeInterruptedPick = async (owner) => {
+    if ((await readValue(PICKER_OWNER_KEY)) !== owner) return [];
+    await removeValue(PICKER_OWNER_KEY);
+    const result = await ImagePicker.getPendingResultAsync();
+    return (result?.assets ?? []).map(toPicked);
 };

@@ -8,6 +8,9 @@ export const PICKER_SOURCES = window.matchMedia('(pointer: coarse)').matches
 // A file input needs no permission.
 export const findBlockedSources = async () => [];
 
+// A file input ends with its page.
+export const takeInterruptedPick = async () => [];
+
 const ACCEPTED = { image: 'image/*,.heic,.heif', video: 'video/*' };
 
 const toPicked = (blob, kinds) => ({

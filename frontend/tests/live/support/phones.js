@@ -49,6 +49,10 @@ const loadApp = (hardware, run) => {
 
 const phones = new Set();
 
+// A killed run cannot clear its timers, which would keep Jest's worker from exiting.
+const timers = jest.spyOn(globalThis, 'setTimeout');
+afterAll(() => timers.mock.results.forEach(({ value }) => value.unref()));
+
 export const switchOffPhones = () => {
     phones.forEach((phone) => phone.kill());
     phones.clear();
