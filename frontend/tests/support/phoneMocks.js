@@ -65,7 +65,7 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
 });
 
 // A screen's first render compiles its modules.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => AsyncStorage.clear());
 afterEach(expectFitForPhone);

@@ -5,18 +5,20 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { colors } from '../../constants/theme';
 import { useNotices } from '../../hooks/useNotices';
+import { usePickerActions } from '../../hooks/usePickerActions';
 import { uploadAttachment } from '../../services/api/mediaService';
 import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { compressPicture } from '../../services/pictureCompression';
 import { selectAccount } from '../../store/accountSlice';
 import { sendProfile } from '../../store/accountThunks';
 import { AVATAR_SIZE, styles } from '../../styles/components/common/AvatarEditorStyles';
+import ActionSheet from '../ui/ActionSheet';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import Spinner from '../ui/Spinner';
 import Tappable from '../ui/Tappable';
 
 import PersonAvatar from './PersonAvatar';
-import PhotoSourceSheet from './PhotoSourceSheet';
 
 const AvatarEditor = () => {
     const { t } = useTranslation();
@@ -27,10 +29,10 @@ const AvatarEditor = () => {
     const [isSaving, setSaving] = useState(false);
     const oldUrl = account?.avatarUrl;
 
-    const replaceWith = async (attachment) => {
+    const replaceWith = async (file) => {
         setSaving(true);
         try {
-            const avatarUrl = attachment && (await uploadAttachment(attachment)).url;
+            const avatarUrl = file && (await uploadAttachment(await compressPicture(file))).url;
             await dispatch(sendProfile({ avatarUrl }));
             if (oldUrl) forgetCachedMedia([oldUrl]);
             notify(t('more.photoChanged'));
@@ -40,6 +42,10 @@ const AvatarEditor = () => {
         setSaving(false);
     };
 
+    const sources = usePickerActions({
+        name: 'avatar',
+        onPicked: ([{ file }]) => replaceWith(file),
+    });
     const removal = oldUrl && {
         icon: 'trash-can-outline',
         label: t('more.removePhoto'),
@@ -70,10 +76,9 @@ const AvatarEditor = () => {
                 </AppText>
             </Tappable>
             {isChoosing && (
-                <PhotoSourceSheet
+                <ActionSheet
                     title={t('more.changePhoto')}
-                    otherActions={[removal]}
-                    onPicked={([attachment]) => replaceWith(attachment)}
+                    actions={[...sources, removal]}
                     onClose={() => setChoosing(false)}
                 />
             )}
