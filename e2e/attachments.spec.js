@@ -8,6 +8,7 @@ import { MB, PICTURE_EDGE_PX } from '../common/limits.js';
 import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
 import { row, rows, sendNotes } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
+import { goBackFrom, goBackInPlace } from './support/overlays.js';
 import { button, expectAccessible, field, text } from './support/steps.js';
 
 const LIBRARY = 'Choose from library';
@@ -56,6 +57,8 @@ test('photos and captions outlive a reload, go compressed, and open in the viewe
     await expectAccessible(own);
     await own.keyboard.press('Escape');
     await button(own, 'Keep editing').click();
+    await goBackInPlace(own);
+    await goBackFrom(own, 'Discard without sending?');
     await button(preview, 'Send').click();
 
     await expect(rows(other)).toHaveText([/The first/, /الثانية/]);

@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
 
-/** Uses the browser's Back, which must close the overlay of this `name` and stay on the page. */
-export const goBackFrom = async (page, name) => {
-    const overlay = page.getByRole('dialog', { name });
-    await expect(overlay).toBeVisible();
+/** Uses the browser's Back, and waits until the app has undone that move. */
+export const goBackInPlace = async (page) => {
     await page.evaluate(() => {
         const { key } = window.navigation.currentEntry;
         window.isOnSameStep = false;
@@ -12,6 +10,13 @@ export const goBackFrom = async (page, name) => {
         };
         window.history.back();
     });
-    await expect(overlay).toBeHidden();
     await expect.poll(() => page.evaluate(() => window.isOnSameStep)).toBe(true);
+};
+
+/** The browser's Back must close the overlay of this `name`, and stay on the page. */
+export const goBackFrom = async (page, name) => {
+    const overlay = page.getByRole('dialog', { name });
+    await expect(overlay).toBeVisible();
+    await goBackInPlace(page);
+    await expect(overlay).toBeHidden();
 };

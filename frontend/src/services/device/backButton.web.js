@@ -5,7 +5,8 @@ export const takeBackButton = () => () => {};
 
 // React Navigation knows each step of the history by its id, and keeps one that it finds there.
 const FIRST_STEP = { id: 'first' };
-const overlays = [];
+const backHandlers = [];
+let heldStep = null;
 let hasSpareStep = false;
 
 // Older browsers don't tell, and a move is then taken for one step back.
@@ -25,11 +26,10 @@ const passSpareStep = () => {
 };
 
 const followMove = (event) => {
-    const overlay = overlays.at(-1);
-    if (overlay && overlay.stepId !== event.state?.id) {
+    if (backHandlers.length > 0 && heldStep.id !== event.state?.id) {
         event.stopImmediatePropagation();
-        window.history.go(overlay.position - getPosition() || 1);
-        overlay.onBack();
+        window.history.go(heldStep.position - getPosition() || 1);
+        backHandlers.at(-1)();
     } else if (event.state?.isSpare) {
         passSpareStep();
     }
@@ -43,9 +43,12 @@ window.addEventListener('popstate', followMove, { capture: true });
  * overlay's own would have to be left when it closes, in a race with whatever then navigates.
  */
 export const holdBrowserHistory = (onBack) => {
-    const stepId = window.history.state?.id;
-    if (stepId === FIRST_STEP.id && !hasSpareStep) addSpareStep();
-    const overlay = { onBack, stepId, position: getPosition() };
-    overlays.push(overlay);
-    return () => void overlays.splice(overlays.indexOf(overlay), 1);
+    // An overlay that Back itself opens over another would note the step that is being undone.
+    if (backHandlers.length === 0) {
+        const id = window.history.state?.id;
+        if (id === FIRST_STEP.id && !hasSpareStep) addSpareStep();
+        heldStep = { id, position: getPosition() };
+    }
+    backHandlers.push(onBack);
+    return () => void backHandlers.splice(backHandlers.indexOf(onBack), 1);
 };
