@@ -74,6 +74,7 @@ const HomeTabsNavigator = ({ navigation }) => {
             title,
             tabBarAccessibilityLabel: title,
             tabBarBadge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count || undefined,
+            tabBarBadgeStyle: [styles.badge, count > 9 && styles.wideBadge],
             tabBarIcon: ({ focused, color }) => (
                 <Glyph name={focused ? filled : outline} color={color} />
             ),
@@ -91,7 +92,7 @@ const HomeTabsNavigator = ({ navigation }) => {
                 tabBarLabelPosition: 'below-icon',
                 tabBarAllowFontScaling: false,
                 tabBarLabelStyle: styles.label,
-                tabBarBadgeStyle: styles.badge,
+
                 tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
             }}
         >

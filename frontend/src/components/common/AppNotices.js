@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { colors } from '../../constants/theme';
 import { watchForNewVersion } from '../../services/device/appUpdates';
 import { noticeDismissed, selectNotice } from '../../store/noticeSlice';
+import GlyphButton from '../ui/GlyphButton';
+import PillButton from '../ui/PillButton';
 
 import NoticeBar from './NoticeBar';
 
@@ -28,11 +31,16 @@ const AppNotices = () => {
             <NoticeBar
                 text={t('common.newVersion')}
                 duration={Infinity}
-                action={{ label: t('common.update'), onPress: newVersion.take }}
-                iconAccessibilityLabel={t('common.close')}
-                onIconPress={() => setNewVersion(null)}
                 onDismiss={() => setNewVersion(null)}
-            />
+            >
+                <PillButton look="onNavy" label={t('common.update')} onPress={newVersion.take} />
+                <GlyphButton
+                    icon="close"
+                    color={colors.onPrimary}
+                    label={t('common.close')}
+                    onPress={() => setNewVersion(null)}
+                />
+            </NoticeBar>
         )
     );
 };

@@ -24,6 +24,7 @@ const DateTimeField = ({ form, name, label, hint, isOptional, onChange }) => {
             <View style={styles.row}>
                 <View style={styles.input}>
                     <DateTimeInput
+                        ref={field.ref}
                         label={label}
                         value={field.value}
                         isInvalid={Boolean(problem)}

@@ -8,16 +8,20 @@ import AppText from '../ui/AppText';
 
 const READING_TIME_MS = 5000;
 
-const NoticeBar = ({ text, ...snackbar }) => {
+/** `children` are its buttons: Paper's own are too small, and overflow a mirrored page. */
+const NoticeBar = ({ text, children, ...snackbar }) => {
     useAnnouncement(text);
 
     return (
         <AboveKeyboard style={styles.layer}>
             <View style={styles.column}>
                 <Snackbar visible duration={READING_TIME_MS} {...snackbar}>
-                    <AppText role="status" variant="small" tone="inverse">
-                        {text}
-                    </AppText>
+                    <View style={styles.row}>
+                        <AppText role="status" variant="small" tone="inverse" style={styles.text}>
+                            {text}
+                        </AppText>
+                        {children && <View style={styles.buttons}>{children}</View>}
+                    </View>
                 </Snackbar>
             </View>
         </AboveKeyboard>

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { instant } from '../../../../common/rules';
@@ -17,10 +17,11 @@ const readInput = ({ value, validity }) => {
     return value ? new Date(value).toISOString() : null;
 };
 
-const DateTimeInput = ({ label, value = null, isInvalid, onChange }) => {
+const DateTimeInput = ({ ref, label, value = null, isInvalid, onChange }) => {
     const input = useRef(null);
     const dates = useDates();
     const [isFocused, setFocused] = useState(false);
+    useImperativeHandle(ref, () => input.current, []);
 
     // Writing to the input while the member types would reset the part that they are in.
     useEffect(() => {

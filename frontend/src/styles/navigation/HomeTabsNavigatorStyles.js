@@ -6,6 +6,8 @@ export const TAB_BAR_HEIGHT = 60;
 
 export const styles = StyleSheet.create({
     badge: { end: -8, fontFamily: 'System', fontSize: fontSizes.xs, lineHeight: 18 },
+    // A badge grows towards its icon.
+    wideBadge: { end: -16 },
     label: {
         fontFamily: 'System',
         fontSize: fontSizes.xs,

@@ -14,7 +14,12 @@ const PageProgress = ({ hasFailed, onRetry, style }) => {
     return (
         <View style={[styles.progress, style]}>
             {hasFailed ? (
-                <PillButton icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+                <PillButton
+                    look="outlined"
+                    icon="refresh"
+                    label={t('common.tryAgain')}
+                    onPress={onRetry}
+                />
             ) : (
                 <Spinner style={styles.spinner} />
             )}

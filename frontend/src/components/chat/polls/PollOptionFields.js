@@ -49,6 +49,7 @@ const PollOptionFields = ({ form }) => {
                 isOverLimit={length > max}
             >
                 <OutlinedInput
+                    ref={error ? field.ref : undefined}
                     label={label}
                     value={value}
                     isInvalid={Boolean(error)}

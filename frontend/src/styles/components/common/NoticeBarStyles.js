@@ -13,4 +13,7 @@ export const styles = StyleSheet.create({
         marginBottom: 124,
         pointerEvents: 'box-none',
     },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    text: { flex: 1 },
+    buttons: { flexDirection: 'row', alignItems: 'center', marginVertical: -8, marginEnd: -12 },
 });
