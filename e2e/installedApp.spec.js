@@ -28,7 +28,6 @@ test('the web app opens with no network, can go on a home screen, and takes a ne
     await waitUntilKeptOffline(page);
     const tools = await page.context().newCDPSession(page);
     const { errors, data } = await tools.send('Page.getAppManifest');
-    // While a second session is attached, a page that loads offline believes that it is online.
     await tools.detach();
     expect(errors).toEqual([]);
     expect(JSON.parse(data)).toMatchObject({ short_name: 'Youth Forum', display: 'standalone' });
@@ -38,6 +37,9 @@ test('the web app opens with no network, can go on a home screen, and takes a ne
     await page.goto('/app/settings');
     await expect(page.getByRole('radio', { name: 'English' })).toBeVisible();
     await openTab(page, 'Chat');
+    // Chromium 150 tells a page that loads under the emulation that it is online.
+    await page.context().setOffline(false);
+    await page.context().setOffline(true);
     await expect(page.getByText('You’re offline').first()).toBeVisible();
 
     const index = path.join(forum.env.WEB_DIR, 'index.html');

@@ -35,6 +35,8 @@ const UNWANTED_FEATURES = [
 
 export const BROWSER_OPTIONS = {
     executablePath: findBrowser(),
+    // Without a UTF-8 locale it saves a file with an Arabic name as "download".
+    env: { ...process.env, LC_ALL: 'C.UTF-8' },
     args: [
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',

@@ -35,7 +35,8 @@ export const test = base.extend({
 
     /** A new forum for each test. */
     forum: async ({ settings }, use) => {
-        const forum = await spawnForum({ env: settings });
+        // Optimising the database's WebAssembly would double the CPU time of so short a life.
+        const forum = await spawnForum({ env: settings, nodeArgs: ['--liftoff-only'] });
         await use(forum);
         await forum.dispose();
     },
