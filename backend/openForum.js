@@ -21,7 +21,7 @@ export const openForum = async (chosen, { mustExist = false } = {}) => {
     const { dataDir, databaseUrl } = settings;
     if (databaseUrl && hasEmbeddedDatabase(dataDir)) {
         throw new OperatorError(
-            `The forum in ${dataDir} uses the embedded database. Unset DATABASE_URL, or use a new DATA_DIR.`
+            `The forum in ${dataDir} uses the embedded database. Unset DATABASE_URL, use a new DATA_DIR, or move it with backup and restore.`
         );
     }
     const hasMedia = (await listMedia(dataDir)).length > 0;

@@ -23,22 +23,27 @@ import { syncPath, syncTree } from '../../utils/syncTree.js';
 import { getTableFile } from './layout.js';
 
 const BATCH_CHARACTERS = 1_000_000;
+const ADVICE =
+    'Check DATA_DIR and DATABASE_URL, or restore into a new DATA_DIR and an empty database.';
 
 export const refuseToReplace = () =>
     new OperatorError('There is already a forum here. Add --replace to erase it and restore.');
 
 // Even with --replace, which is meant for one forum and would erase a part of two.
-const refuseOddPair = () =>
-    new OperatorError(
-        `${settings.dataDir} and the database are not of the same forum. Check DATA_DIR and ` +
-            'DATABASE_URL, or restore into a new DATA_DIR and an empty database.'
-    );
-
-const isMovingToPostgres = () => settings.databaseUrl && hasEmbeddedDatabase(settings.dataDir);
-
-const couldBeItsFolder = () =>
-    !settings.databaseUrl ||
-    (!isMovingToPostgres() && existsSync(path.join(settings.dataDir, MEDIA)));
+const checkPair = ({ isInUse, outgoing }) => {
+    const { dataDir, databaseUrl } = settings;
+    if (!isInUse && outgoing.length > 0) {
+        throw new OperatorError(
+            `${dataDir} has media of neither the database nor the backup, such as ${outgoing[0]}. ${ADVICE}`
+        );
+    }
+    const isOtherFolder = hasEmbeddedDatabase(dataDir) || !existsSync(path.join(dataDir, MEDIA));
+    if (isInUse && databaseUrl && isOtherFolder) {
+        throw new OperatorError(
+            `${dataDir} is not the folder of the forum at DATABASE_URL. ${ADVICE}`
+        );
+    }
+};
 
 async function* readBatches(file) {
     let batch = [];
@@ -86,7 +91,7 @@ export const importForum = async (folder, manifest, { replace, report }) => {
         .transaction()
         .execute(async (db) => {
             const isInUse = await hasMembers(db);
-            if (isInUse ? !couldBeItsFolder() : outgoing.length > 0) throw refuseOddPair();
+            checkPair({ isInUse, outgoing });
             if (isInUse && !replace) throw refuseToReplace();
             if (await hasOtherServers(db)) {
                 throw new OperatorError(
@@ -106,7 +111,7 @@ export const importForum = async (folder, manifest, { replace, report }) => {
 
     await rename(path.join(folder, SECRET_FILE), path.join(settings.dataDir, SECRET_FILE));
     for (const name of outgoing) await rm(path.join(settings.dataDir, MEDIA, name));
-    if (isMovingToPostgres()) {
+    if (settings.databaseUrl && hasEmbeddedDatabase(settings.dataDir)) {
         const embedded = getEmbeddedFolder(settings.dataDir);
         await rename(embedded, `${embedded}.old`);
     }

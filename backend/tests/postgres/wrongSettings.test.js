@@ -66,12 +66,12 @@ test('nor with the DATABASE_URL of an empty database', async () => {
     const env = { ...empty.env, DATA_DIR: forum.dataDir };
     await expectRefused(env, [], /it is empty/);
     await expectRefused(env, ['backup', '--replace', backup], /it is empty/);
-    await expectRefused(env, ['restore', '--replace', backup], /not of the same forum/);
+    await expectRefused(env, ['restore', '--replace', backup], /has media of neither/);
 });
 
 test('with the wrong DATA_DIR, a restore is refused and a backup says what it lacks', async () => {
     const env = { ...own.env, DATA_DIR: empty.env.DATA_DIR };
-    await expectRefused(env, ['restore', '--replace', backup], /not of the same forum/);
+    await expectRefused(env, ['restore', '--replace', backup], /is not the folder of the forum/);
     await expectRefused(env, ['backup', '--replace', backup], /There is no forum/);
 
     await (await spawnForum({ sharing: { env } })).stop();
