@@ -6,23 +6,16 @@ import { getDatabase } from '../../config/database.js';
 import { connectDevice } from '../support/devices.js';
 import { runAs } from '../support/runAs.js';
 import { uploadPicture } from '../support/uploads.js';
-import { useForum } from '../support/useForum.js';
+import { useStaffedForum } from '../support/useForum.js';
 
-import { describeGathering, inHours } from './helpers.js';
+import { announceGathering, describeGathering, inHours } from './helpers.js';
 
-const forum = useForum();
-let editor;
-let member;
-
-beforeAll(async () => {
-    editor = await forum.addEditor();
-    member = await forum.addMember();
-});
+const { forum, editor, member } = useStaffedForum();
 
 beforeEach(() => sql`DELETE FROM gatherings`.execute(getDatabase()));
 
 const send = (fields) => editor.post('/gatherings').send({ ...describeGathering(), ...fields });
-const announce = async (hours) => (await send(describeGathering(hours)).expect(201)).body;
+const announce = (hours) => announceGathering(editor, hours);
 const edit = ({ id }, changes) => editor.patch(`/gatherings/${id}`).send(changes);
 const read = async (path) => (await member.get(path).expect(200)).body;
 

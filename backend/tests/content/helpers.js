@@ -12,3 +12,6 @@ export const describeGathering = (hours = 48) => ({
     lat: 0,
     lng: 0,
 });
+
+export const announceGathering = async (editor, hours) =>
+    (await editor.post('/gatherings').send(describeGathering(hours)).expect(201)).body;

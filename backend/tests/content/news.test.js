@@ -6,16 +6,12 @@ import { getDatabase } from '../../config/database.js';
 import { connectDevice } from '../support/devices.js';
 import { runAs } from '../support/runAs.js';
 import { uploadPicture } from '../support/uploads.js';
-import { useForum } from '../support/useForum.js';
+import { useStaffedForum } from '../support/useForum.js';
 
-const forum = useForum();
-let editor;
-let member;
+const { forum, editor, member } = useStaffedForum();
 let picture;
 
 beforeAll(async () => {
-    editor = await forum.addEditor();
-    member = await forum.addMember();
     picture = await uploadPicture(editor);
 });
 

@@ -5,23 +5,13 @@ import { sql } from 'kysely';
 import { getDatabase } from '../../config/database.js';
 import { connectDevice } from '../support/devices.js';
 import { runAs } from '../support/runAs.js';
-import { useForum } from '../support/useForum.js';
+import { useStaffedForum } from '../support/useForum.js';
 
-import { describeGathering, inHours } from './helpers.js';
+import { announceGathering, describeGathering, inHours } from './helpers.js';
 
-const forum = useForum();
-let editor;
-let member;
-
-beforeAll(async () => {
-    editor = await forum.addEditor();
-    member = await forum.addMember();
-});
+const { forum, editor, member } = useStaffedForum();
 
 beforeEach(() => sql`DELETE FROM reminders`.execute(getDatabase()));
-
-const announce = async () =>
-    (await editor.post('/gatherings').send(describeGathering()).expect(201)).body;
 
 describe('reminders', () => {
     const FIELDS = {
@@ -57,7 +47,7 @@ describe('reminders', () => {
         });
         expect(await list()).toEqual([{ ...body, note: null }]);
         await devices[0].hear('reminders.changed');
-        await announce();
+        await announceGathering(editor);
         await devices[1].hear('gathering.changed');
         expect(devices[1].heard).toHaveLength(1);
         devices.forEach(({ socket }) => socket.close());
@@ -78,7 +68,7 @@ describe('reminders', () => {
     });
 
     test('a lead time follows its gathering, a custom time stays, and both show a cancellation', async () => {
-        const gathering = await announce();
+        const gathering = await announceGathering(editor);
         const linked = { gatheringId: gathering.id, fireAt: inHours(47) };
         await put(randomUUID(), { ...linked, leadMinutes: 60 }).expect(200);
         await put(randomUUID(), linked).expect(200);

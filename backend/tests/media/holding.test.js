@@ -3,19 +3,12 @@ import { sql } from 'kysely';
 import { getDatabase } from '../../config/database.js';
 import { runAs } from '../support/runAs.js';
 import { upload, uploadPicture } from '../support/uploads.js';
-import { useForum } from '../support/useForum.js';
+import { useStaffedForum } from '../support/useForum.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 import { isOnDisk } from './helpers.js';
 
-const forum = useForum();
-let editor;
-let member;
-
-beforeAll(async () => {
-    editor = await forum.addEditor();
-    member = await forum.addMember();
-});
+const { forum, editor, member } = useStaffedForum();
 
 const publish = (...imageUrls) =>
     editor.post('/news').send({ title: 'Title', body: 'Body', imageUrls });

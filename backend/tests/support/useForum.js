@@ -38,3 +38,13 @@ export const useForum = (env = {}) => {
 
     return forum;
 };
+
+/** Like `useForum`, with an editor and a member. All three are ready once the tests begin. */
+export const useStaffedForum = () => {
+    const staffed = { forum: useForum(), editor: {}, member: {} };
+    beforeAll(async () => {
+        Object.assign(staffed.editor, await staffed.forum.addEditor());
+        Object.assign(staffed.member, await staffed.forum.addMember());
+    });
+    return staffed;
+};
