@@ -1,11 +1,11 @@
 import { fetchBlocks } from '../../services/api/safetyService';
 
-import { blocksLoaded, selectBlockList, selectBlocksVersion } from './safetySlice';
+import { blocksLoaded, selectBlocksVersion, selectDeliveredBlockCount } from './safetySlice';
 
 export const loadBlocks = () => async (dispatch, getState) => {
-    const before = selectBlockList(getState());
+    const before = selectDeliveredBlockCount(getState());
     const list = await fetchBlocks(selectBlocksVersion(getState()));
     // A block that was delivered meanwhile may be missing from this answer.
-    if (selectBlockList(getState()) !== before) await dispatch(loadBlocks());
+    if (selectDeliveredBlockCount(getState()) !== before) await dispatch(loadBlocks());
     else if (list) dispatch(blocksLoaded(list));
 };

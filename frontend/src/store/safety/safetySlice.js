@@ -12,7 +12,13 @@ export const safetySlice = createSlice({
     name: 'safety',
     // `blocked` is the server's list, or null until the device has it, and `blocksVersion` the
     // server's name for it. `reportsVersion` counts changes to reports.
-    initialState: { blocked: null, blocksVersion: null, openReportCount: 0, reportsVersion: 0 },
+    initialState: {
+        blocked: null,
+        blocksVersion: null,
+        deliveredBlockCount: 0,
+        openReportCount: 0,
+        reportsVersion: 0,
+    },
     reducers: {
         blocksLoaded: (state, { payload: { items, version } }) => {
             state.blocked = items;
@@ -21,6 +27,7 @@ export const safetySlice = createSlice({
         blockDelivered: (state, { payload }) => {
             state.blocked = applyBlock(state.blocked, payload);
             state.blocksVersion = null;
+            state.deliveredBlockCount += 1;
         },
         reportsCounted: (state, { payload }) => {
             state.openReportCount = payload;
@@ -34,11 +41,17 @@ export const safetySlice = createSlice({
     selectors: {
         selectBlockList: (state) => state.blocked,
         selectBlocksVersion: (state) => state.blocksVersion,
+        selectDeliveredBlockCount: (state) => state.deliveredBlockCount,
         selectOpenReportCount: (state) => state.openReportCount,
         selectReportsVersion: (state) => state.reportsVersion,
     },
 });
 
 export const { blocksLoaded, blockDelivered, reportsCounted } = safetySlice.actions;
-export const { selectBlockList, selectBlocksVersion, selectOpenReportCount, selectReportsVersion } =
-    safetySlice.selectors;
+export const {
+    selectBlockList,
+    selectBlocksVersion,
+    selectDeliveredBlockCount,
+    selectOpenReportCount,
+    selectReportsVersion,
+} = safetySlice.selectors;
