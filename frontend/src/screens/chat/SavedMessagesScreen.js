@@ -14,6 +14,8 @@ import { useSavedRows } from '../../hooks/useSavedRows';
 import { getContentWidth } from '../../styles/components/chat/message/SavedCardStyles';
 import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
 
+const Between = () => <View style={styles.between} />;
+
 const SavedMessagesScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const [filter, setFilter] = useState('all');
@@ -48,6 +50,7 @@ const SavedMessagesScreen = ({ navigation }) => {
                         <SavedCard row={item} contentWidth={contentWidth} handlers={handlers} />
                     )}
                     contentContainerStyle={styles.list}
+                    ItemSeparatorComponent={Between}
                     onEndReached={loadMore}
                     ListFooterComponent={
                         (rows.length === 0 || isLoading || failure) && (

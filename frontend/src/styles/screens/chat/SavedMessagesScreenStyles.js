@@ -9,5 +9,7 @@ export const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    list: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
+    list: { flexGrow: 1, padding: spacing.md },
+    // Not `gap`: the list would leave it out of the rows that it unmounts, and jump at each page.
+    between: { height: spacing.md },
 });
