@@ -1,7 +1,7 @@
 const INVISIBLE = /[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\p{M}\u2800]/gu;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const FIRST_LETTER = /\p{L}/u;
-const PHONE_LIKE = /\+\d|\d \d/;
+const NUMBER_GROUPS = /\+\d|\d,? -?\d/;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/;
 
 export const countCharacters = (text) => [...text].length;
@@ -14,10 +14,10 @@ export const isBlank = (text) => text.replace(INVISIBLE, '') === '';
 export const toWesternDigits = (text) =>
     text.replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 
-/** 'rtl' or 'ltr' by the first letter, or null for a text with no letters and no phone number. */
+/** 'rtl' or 'ltr' by the first letter, or null for a text with no letters and no groups of digits. */
 export const findTextDirection = (text) => {
     const letter = FIRST_LETTER.exec(text)?.[0];
-    // Right to left, the groups of a phone number would change places.
-    if (!letter) return PHONE_LIKE.test(text) ? 'ltr' : null;
+    // Right to left, the groups of a phone number or coordinates would change places.
+    if (!letter) return NUMBER_GROUPS.test(text) ? 'ltr' : null;
     return RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
 };

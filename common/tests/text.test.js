@@ -18,6 +18,7 @@ test.each([
     ['12:30 at قاعة', 'ltr'],
     ['😀 123', null],
     ['+20 100 123 4567', 'ltr'],
+    ['29.5, -31.25', 'ltr'],
 ])('%s runs %s', (text, direction) => {
     expect(findTextDirection(text)).toBe(direction);
 });

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { listClashes } from '../../../../common/edits';
 import { selectDraft } from '../../store/draftsSlice';
+import { splitByDirection } from '../../utils/textParts';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import WrittenText from '../ui/WrittenText';
@@ -20,15 +21,20 @@ const ClashNote = ({ form, labels, formats = {} }) => {
     return (
         <Callout look="warning" text={t('common.clash')}>
             {clashes.map((field) => {
-                const value = form.original[field] ?? '—';
+                const value = form.original[field] || '—';
                 return (
                     <View key={field}>
                         <AppText variant="label">{labels[field]}</AppText>
-                        <WrittenText
-                            variant="small"
-                            text={formats[field]?.(value) ?? value}
-                            selectable
-                        />
+                        {splitByDirection(formats[field]?.(value) ?? value).map(
+                            (passage, index) => (
+                                <WrittenText
+                                    key={index}
+                                    variant="small"
+                                    text={passage}
+                                    selectable
+                                />
+                            )
+                        )}
                     </View>
                 );
             })}
