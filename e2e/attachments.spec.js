@@ -59,9 +59,13 @@ test('photos and captions outlive a reload, go compressed, and open in the viewe
     await button(own, 'Keep editing').click();
     await goBackInPlace(own);
     await goBackFrom(own, 'Discard without sending?');
+    const secondTab = await own.context().newPage();
+    await secondTab.goto('/app/chat');
+    await expect(button(secondTab, 'Item 2 of 2')).toBeVisible();
     await button(preview, 'Send').click();
 
     await expect(rows(other)).toHaveText([/The first/, /الثانية/]);
+    await expect(secondTab.getByRole('dialog')).toBeHidden();
     expect((await readLatest(reader)).media.width).toBe(PICTURE_EDGE_PX);
     await waitForKeptFiles(own, 0);
     await expect(row(other, 'The first').locator('img[src*="/media/"]')).toHaveJSProperty(

@@ -1,20 +1,20 @@
+import { screen } from '@testing-library/react-native';
+
+import SignOutRow from '../src/components/common/SignOutRow';
 import { postCoveragePhoto } from '../src/services/api/gatheringService';
 import { uploadAttachment } from '../src/services/api/mediaService';
 import { keepFile } from '../src/services/device/keptFiles';
 import { accountKey, writeValue } from '../src/services/device/keyValueStore';
 import { accountClosed, accountOpened } from '../src/store/accountActions';
-import { openFileDrafts } from '../src/store/fileDrafts';
-import {
-    COVERAGE_DRAFT,
-    selectCoverageUploads,
-    uploadCoverage,
-} from '../src/store/gatherings/coverageUploads';
+import { FILE_DRAFTS, openFileDrafts } from '../src/store/fileDrafts';
+import { selectCoverageUploads, uploadCoverage } from '../src/store/gatherings/coverageUploads';
 import { mediaFeature } from '../src/store/mediaFeature';
 import { Failure } from '../src/utils/failures';
 
 import { disk, listKept, putFile } from './support/fakeFileSystem';
 import { createAwaited, server } from './support/fakeForumSocket';
-import { createOpenStore, MEMBER } from './support/renderScreen';
+import { createOpenStore, MEMBER, renderScreen } from './support/renderScreen';
+import { press } from './support/steps';
 
 jest.mock('../src/services/api/gatheringService');
 jest.mock('../src/services/api/mediaService');
@@ -58,6 +58,13 @@ test('after a start, only the kept files that no record holds are swept up', asy
     expect(listKept()).toEqual([held, later].map(({ id }) => expect.stringContaining(id)));
 });
 
+test.each(Object.values(FILE_DRAFTS))('signing out warns of what waits in %s', async (name) => {
+    const value = [{ id: 'a', file: putFile('a.jpg') }];
+    renderScreen(SignOutRow, { stored: { drafts: { [name]: { value } } } });
+    await press('Sign out');
+    expect(screen.getByText(/A recording, photo or file hasn’t been sent/)).toBeOnTheScreen();
+});
+
 describe('coverage photos', () => {
     let stop;
     const start = (store = createOpenStore()) => {
@@ -65,7 +72,7 @@ describe('coverage photos', () => {
         return store;
     };
     const add = async (store, ...names) => {
-        const { keep } = openFileDrafts(store, COVERAGE_DRAFT);
+        const { keep } = openFileDrafts(store, FILE_DRAFTS.coverage);
         await Promise.all(names.map((id) => keep({ id, gatheringId: 'g', file: putFile(id) })));
         await idle();
     };

@@ -3,6 +3,9 @@ import { AppState, Linking, Platform } from 'react-native';
 
 import { WAVEFORM } from '../../common/limits';
 import VoiceRecorder from '../src/components/chat/recorder/VoiceRecorder';
+import { accountClosed } from '../src/store/accountActions';
+import { draftsChangedElsewhere } from '../src/store/draftsSlice';
+import { FILE_DRAFTS } from '../src/store/fileDrafts';
 import { selectNotice } from '../src/store/noticeSlice';
 import { Failure } from '../src/utils/failures';
 
@@ -196,6 +199,24 @@ test.each([
     expect(getSentDurations()).toEqual(sentDurations);
     expect(disk.size).toBe(0);
     await show({ stored: endApp(second) });
+    expect(control('Record voice')).toBeEnabled();
+});
+
+test('a kept take goes once another tab has sent it, but outlasts an ended sign-in', async () => {
+    const first = await show();
+    await holdFor(20);
+    await moveApp('background');
+    const stored = endApp(first);
+
+    const second = await show({ stored });
+    await settle(() => second.dispatch(accountClosed({ reason: 'signed_out' })));
+    expect(listKept()).toHaveLength(1);
+    screen.unmount();
+
+    const third = await show({ stored });
+    expect(control('Send recording')).toBeEnabled();
+    const sent = { [FILE_DRAFTS.voice]: { value: [], changedAt: Infinity } };
+    await settle(() => third.dispatch(draftsChangedElsewhere(sent)));
     expect(control('Record voice')).toBeEnabled();
 });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findBrokenMediaLimit } from '../../../common/limits';
 import { dropPrepared, prepareAttachment } from '../services/attachmentPreparation';
 import { createRandomId } from '../services/device/randomId';
+import { FILE_DRAFTS } from '../store/fileDrafts';
 
 import { useFileDrafts } from './useFileDrafts';
 import { useNotices } from './useNotices';
@@ -22,7 +23,7 @@ const release = (draft) => {
 export const useAttachmentDrafts = (onSend) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
-    const stored = useFileDrafts('roomAttachments');
+    const stored = useFileDrafts(FILE_DRAFTS.attachments);
     const [drafts, setDrafts] = useState([]);
     const [isSending, setSending] = useState(false);
     const latest = useRef(drafts);
@@ -49,6 +50,8 @@ export const useAttachmentDrafts = (onSend) => {
         },
         [replaceAll, stored]
     );
+
+    useEffect(() => stored.watchDrops(remove), [remove, stored]);
 
     const removeAll = () => latest.current.forEach(({ id }) => remove(id));
 

@@ -1,13 +1,14 @@
 import { useSelector } from 'react-redux';
 
 import { createRandomId } from '../services/device/randomId';
-import { COVERAGE_DRAFT, selectCoverageUploads } from '../store/gatherings/coverageUploads';
+import { FILE_DRAFTS } from '../store/fileDrafts';
+import { selectCoverageUploads } from '../store/gatherings/coverageUploads';
 
 import { useFileDrafts } from './useFileDrafts';
 
 /** The photos on their way to a gathering's coverage. Those that `failed` wait for `retry`. */
 export const useCoverageUploads = (gatheringId) => {
-    const { keep, note, drop } = useFileDrafts(COVERAGE_DRAFT);
+    const { keep, note, drop } = useFileDrafts(FILE_DRAFTS.coverage);
     const photos = useSelector(selectCoverageUploads).filter(
         (photo) => photo.gatheringId === gatheringId
     );

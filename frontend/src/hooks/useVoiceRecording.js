@@ -8,6 +8,7 @@ import { createRandomId } from '../services/device/randomId';
 import { dropScratchFile } from '../services/device/scratchFiles';
 import { silenceSound } from '../services/soundTurns';
 import { beginVoiceTake } from '../services/voiceTake';
+import { FILE_DRAFTS } from '../store/fileDrafts';
 
 import { useFileDrafts } from './useFileDrafts';
 import { useNotices } from './useNotices';
@@ -30,7 +31,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { notify, notifyFailure } = useNotices();
-    const stored = useFileDrafts('roomVoice');
+    const stored = useFileDrafts(FILE_DRAFTS.voice);
     const [state, setState] = useState(IDLE);
     const [progress, setProgress] = useState(NOTHING_HEARD);
     const take = useRef(null);
@@ -107,6 +108,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
     useEffect(() => {
         latestKeep.current = keep;
     });
+    useEffect(() => stored.watchDrops((id) => id === state.id && discard()));
     useEffect(() => navigation.addListener('blur', () => latestKeep.current()), [navigation]);
     useEffect(() => () => void dropTake(take.current?.end()), []);
     useEffect(() => (state === IDLE || state.isStored ? undefined : askBeforeClosing()), [state]);

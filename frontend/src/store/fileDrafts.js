@@ -6,6 +6,13 @@ import { createTurns } from '../utils/turns';
 import { selectAccountId } from './accountSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
 import { flushStoredState } from './persistence';
+import { watchState } from './watching';
+
+export const FILE_DRAFTS = {
+    voice: 'roomVoice',
+    attachments: 'roomAttachments',
+    coverage: 'coveragePhotos',
+};
 
 const NONE = [];
 
@@ -14,11 +21,14 @@ const inTurn = createTurns();
 
 export const selectFileDrafts = (state, name) => selectDraft(state, name) ?? NONE;
 
+export const selectHasFileDrafts = (state) =>
+    Object.values(FILE_DRAFTS).some((name) => selectFileDrafts(state, name).length > 0);
+
 /**
  * The draft `name` as a list of files that outlive a restart. An item is `{ id, file }` with any
  * details of its owner's, and `kept` once the file is copied. It serves only the account open now.
  */
-export const openFileDrafts = ({ dispatch, getState }, name) => {
+export const openFileDrafts = ({ dispatch, getState, subscribe }, name) => {
     const accountId = selectAccountId(getState());
     const isOpen = () => selectAccountId(getState()) === accountId;
     const list = () => (isOpen() ? selectFileDrafts(getState(), name) : NONE);
@@ -60,5 +70,11 @@ export const openFileDrafts = ({ dispatch, getState }, name) => {
             if (item.kept) await discard(item.kept);
         });
 
-    return { list, note, keep, open, drop };
+    /** Tells the id of each item that goes, as when another tab sends it, until this is stopped. */
+    const watchDrops = (onDrop) =>
+        watchState({ getState, subscribe }, list, (_, before) => {
+            if (isOpen()) before.filter(({ id }) => !find(id)).forEach(({ id }) => onDrop(id));
+        });
+
+    return { list, note, keep, open, drop, watchDrops };
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { signOut } from '../../store/accountLifecycle';
+import { selectHasFileDrafts } from '../../store/fileDrafts';
 import { selectUnsentReminderCount } from '../../store/reminders/remindersSlice';
 import { selectSafetyItems } from '../../store/room/outbox/outboxSlice';
 import { selectUnsentCount } from '../../store/room/roomSelectors';
@@ -16,8 +17,10 @@ const SignOutRow = () => {
     const messageCount = useSelector(selectUnsentCount);
     const reminderCount = useSelector(selectUnsentReminderCount);
     const safetyCount = useSelector(selectSafetyItems).length;
+    const hasFiles = useSelector(selectHasFileDrafts);
     const losses = [
         messageCount && t('more.unsentMessages', { count: messageCount }),
+        hasFiles && t('more.unsentFiles'),
         reminderCount && t('more.unsentReminders'),
         safetyCount && t('safety.unsent'),
     ].filter(Boolean);

@@ -22,6 +22,7 @@ export default {
     signOutAnyway: 'Sign out anyway',
     unsentMessages_one: '{{count}} message hasn’t been sent. Signing out deletes it.',
     unsentMessages_other: '{{count}} messages haven’t been sent. Signing out deletes them.',
+    unsentFiles: 'A recording, photo or file hasn’t been sent. Signing out deletes it.',
     unsentReminders:
         'Changes to your reminders haven’t reached the server. Signing out deletes them.',
     deleteAccountHelp:

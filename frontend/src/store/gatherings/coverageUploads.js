@@ -8,16 +8,14 @@ import { onServerEvent } from '../../services/forumSocket';
 import { compressPicture } from '../../services/pictureCompression';
 import { coalesce } from '../../utils/coalesce';
 import { isTransient } from '../../utils/failures';
-import { openFileDrafts, selectFileDrafts } from '../fileDrafts';
+import { FILE_DRAFTS, openFileDrafts, selectFileDrafts } from '../fileDrafts';
 import { stopAll, watchState } from '../watching';
 
-export const COVERAGE_DRAFT = 'coveragePhotos';
-
-export const selectCoverageUploads = (state) => selectFileDrafts(state, COVERAGE_DRAFT);
+export const selectCoverageUploads = (state) => selectFileDrafts(state, FILE_DRAFTS.coverage);
 
 /** Adds the photos one by one, whichever screen is open, and again after a lost connection. */
 export const uploadCoverage = (store) => {
-    const photos = openFileDrafts(store, COVERAGE_DRAFT);
+    const photos = openFileDrafts(store, FILE_DRAFTS.coverage);
     const stopping = new AbortController();
     const { signal } = stopping;
     const findNext = () => !signal.aborted && photos.list().find(({ failure }) => !failure);
