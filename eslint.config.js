@@ -32,7 +32,6 @@ export default [
             'frontend/generated',
             'data',
             'data-dev',
-            'e2e/scratch',
             'test-results',
         ],
     },

@@ -8,13 +8,12 @@ import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import SavedCard from '../../components/chat/message/SavedCard';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListStandIn from '../../components/common/ListStandIn';
+import CardGap from '../../components/ui/CardGap';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS, TABS } from '../../constants/screens';
 import { useSavedRows } from '../../hooks/useSavedRows';
 import { getContentWidth } from '../../styles/components/chat/message/SavedCardStyles';
 import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
-
-const Between = () => <View style={styles.between} />;
 
 const SavedMessagesScreen = ({ navigation }) => {
     const { t } = useTranslation();
@@ -50,7 +49,7 @@ const SavedMessagesScreen = ({ navigation }) => {
                         <SavedCard row={item} contentWidth={contentWidth} handlers={handlers} />
                     )}
                     contentContainerStyle={styles.list}
-                    ItemSeparatorComponent={Between}
+                    ItemSeparatorComponent={CardGap}
                     onEndReached={loadMore}
                     ListFooterComponent={
                         (rows.length === 0 || isLoading || failure) && (

@@ -11,6 +11,7 @@ import TabHeading from '../../components/common/TabHeading';
 import ComingGatherings from '../../components/gatherings/ComingGatherings';
 import PastGatheringCard from '../../components/gatherings/PastGatheringCard';
 import AddButton from '../../components/ui/AddButton';
+import CardGap from '../../components/ui/CardGap';
 import PillButton from '../../components/ui/PillButton';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS, TABS } from '../../constants/screens';
@@ -65,6 +66,7 @@ const GatheringsScreen = ({ navigation }) => {
                     )}
                     onRefresh={refresh}
                     contentContainerStyle={styles.list}
+                    ItemSeparatorComponent={CardGap}
                     ListHeaderComponentStyle={styles.header}
                     ListHeaderComponent={
                         <>
@@ -86,6 +88,7 @@ const GatheringsScreen = ({ navigation }) => {
                                 label={t('gatherings.showOlder')}
                                 isBusy={older.isRefreshing}
                                 onPress={older.refresh}
+                                style={styles.older}
                             />
                         ) : null
                     }

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import ListStandIn from '../../components/common/ListStandIn';
 import PersonAvatar from '../../components/common/PersonAvatar';
 import AppText from '../../components/ui/AppText';
+import CardGap from '../../components/ui/CardGap';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import { useBlocking } from '../../hooks/useBlocking';
@@ -41,6 +42,7 @@ const BlockedMembersScreen = () => {
             data={blocked}
             renderItem={renderPerson}
             contentContainerStyle={styles.list}
+            ItemSeparatorComponent={CardGap}
             ListEmptyComponent={
                 <ListStandIn
                     isLoading={!blocked && !failure}

@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import ListStandIn from '../../components/common/ListStandIn';
 import MemberCard from '../../components/common/MemberCard';
+import CardGap from '../../components/ui/CardGap';
 import OutlinedInput from '../../components/ui/OutlinedInput';
 import { useNotices } from '../../hooks/useNotices';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -39,6 +40,7 @@ const MemberListScreen = () => {
                 data={members.failure ? [] : members.items}
                 renderItem={({ item }) => <MemberCard member={item} onChange={change} />}
                 contentContainerStyle={styles.list}
+                ItemSeparatorComponent={CardGap}
                 keyboardShouldPersistTaps="handled"
                 onEndReached={members.loadMore}
                 ListEmptyComponent={

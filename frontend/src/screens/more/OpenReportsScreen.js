@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import ReportCard from '../../components/chat/actions/ReportCard';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import ListStandIn from '../../components/common/ListStandIn';
+import CardGap from '../../components/ui/CardGap';
 import { useOpenReports } from '../../hooks/useOpenReports';
 import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
 
@@ -16,6 +17,7 @@ const OpenReportsScreen = () => {
                 data={reports}
                 renderItem={({ item }) => <ReportCard report={item} onResolve={resolve} />}
                 contentContainerStyle={styles.list}
+                ItemSeparatorComponent={CardGap}
                 onEndReached={loadMore}
                 ListEmptyComponent={
                     <ListStandIn

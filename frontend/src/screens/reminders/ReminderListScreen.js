@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
@@ -9,6 +9,7 @@ import TabHeading from '../../components/common/TabHeading';
 import NotificationAdvice from '../../components/reminders/NotificationAdvice';
 import ReminderCard from '../../components/reminders/ReminderCard';
 import AddButton from '../../components/ui/AddButton';
+import CardGap from '../../components/ui/CardGap';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS } from '../../constants/screens';
 import { useDates } from '../../hooks/useDates';
@@ -46,10 +47,13 @@ const ReminderListScreen = ({ navigation }) => {
                 keyExtractor={({ reminder }) => reminder.id}
                 renderItem={({ item, section }) => <ReminderCard {...item} isPast={!section.day} />}
                 renderSectionHeader={({ section: { day } }) => (
-                    <SectionTitle text={day ? dates.day(day) : t('reminders.past')} />
+                    <View style={styles.day}>
+                        <SectionTitle text={day ? dates.day(day) : t('reminders.past')} />
+                    </View>
                 )}
                 stickySectionHeadersEnabled={false}
                 contentContainerStyle={styles.list}
+                ItemSeparatorComponent={CardGap}
                 ListHeaderComponent={sections[0]?.day ? <NotificationAdvice /> : null}
                 ListFooterComponent={
                     (sections.length === 0 || isPartial) && (

@@ -10,6 +10,4 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     list: { flexGrow: 1, padding: spacing.md },
-    // Not `gap`: the list would leave it out of the rows that it unmounts, and jump at each page.
-    between: { height: spacing.md },
 });

@@ -4,5 +4,5 @@ import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     search: { padding: spacing.md, paddingBottom: spacing.sm },
-    list: { flexGrow: 1, padding: spacing.md, paddingTop: spacing.sm, gap: spacing.sm },
+    list: { flexGrow: 1, padding: spacing.md, paddingTop: spacing.sm },
 });

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    list: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
+    list: { flexGrow: 1, padding: spacing.md },
 });
