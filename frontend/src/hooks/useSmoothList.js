@@ -1,26 +1,38 @@
 import {
     defaultRangeExtractor,
+    measureElement,
     observeElementOffset,
     useVirtualizer,
 } from '@tanstack/react-virtual';
 import { startTransition, useReducer, useState } from 'react';
 import { flushSync } from 'react-dom';
 
-const SPARE_ROWS = 5;
+const SPARE_ROWS = 4;
 const ROWS_AT_A_TIME = 2;
 
 // Each change to the page costs a layout and a paint, however few rows it brings.
-const listMountedIndexes = ({ startIndex, endIndex, ...range }) =>
+const listNearby = ({ startIndex, endIndex, count }, lead) =>
     defaultRangeExtractor({
-        ...range,
-        startIndex: Math.floor(startIndex / ROWS_AT_A_TIME) * ROWS_AT_A_TIME,
-        endIndex: Math.ceil(endIndex / ROWS_AT_A_TIME) * ROWS_AT_A_TIME,
+        startIndex: Math.floor((startIndex - lead) / ROWS_AT_A_TIME) * ROWS_AT_A_TIME,
+        endIndex: Math.ceil((endIndex + lead) / ROWS_AT_A_TIME) * ROWS_AT_A_TIME,
+        overscan: SPARE_ROWS,
+        count,
     });
+
+// Rows are mounted a step before they are shown, so that no frame both renders and lays them out.
+const listMounted = (range) => listNearby(range, 1);
+const listShown = (range) => listNearby(range, 0);
+
+// A row that is hidden again is still being watched.
+const measureUnlessHidden = (element, entry, list) =>
+    element.hidden
+        ? list.measurementsCache[list.indexFromElement(element)].size
+        : measureElement(element, entry, list);
 
 const hasGap = ({ range, options, elementsCache }) =>
     range !== null &&
     [range.startIndex, range.endIndex].some(
-        (index) => !elementsCache.has(options.getItemKey(index))
+        (index) => elementsCache.get(options.getItemKey(index))?.hidden ?? true
     );
 
 const isAtEnd = (list) =>
@@ -28,7 +40,7 @@ const isAtEnd = (list) =>
     list.options.scrollEndThreshold;
 
 /**
- * A browser's virtual list that keeps its work out of the frames of a scroll. It places the items
+ * A browser's virtual list that keeps its work out of the frames of a scroll. It places the `items`
  * and sizes their container itself, through `list.measureElement` and `list.containerRef`.
  */
 export const useSmoothList = (options) => {
@@ -38,8 +50,8 @@ export const useSmoothList = (options) => {
 
     const list = useVirtualizer({
         ...options,
-        overscan: SPARE_ROWS,
-        rangeExtractor: listMountedIndexes,
+        rangeExtractor: listMounted,
+        measureElement: measureUnlessHidden,
         directDomUpdates: true,
         directDomUpdatesMode: 'position',
         useFlushSync: false,
@@ -51,5 +63,9 @@ export const useSmoothList = (options) => {
                 if (hasGap(watched)) flushSync(renderAgain);
             }),
     });
-    return { list, isAtEnd: isAtEnd(list) };
+    const shown = list.range ? listShown({ ...list.range, count: options.count }) : [];
+    const items = list
+        .getVirtualItems()
+        .map(({ key, index }) => ({ key, index, isHidden: !shown.includes(index) }));
+    return { list, items, isAtEnd: isAtEnd(list) };
 };

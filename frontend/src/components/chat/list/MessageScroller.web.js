@@ -22,8 +22,12 @@ const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
 const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);
 
 // The list places its items, so a scroll renders only those that it brings in.
-const Item = memo(({ ref, row, index, renderRow }) => (
-    <div ref={ref} role="listitem" data-index={index} style={browserStyles.row}>
+const Item = memo(({ ref, row, index, isHidden, renderRow }) => (
+    <div
+        role="listitem"
+        data-index={index}
+        {...(isHidden ? { hidden: true } : { ref, style: browserStyles.row })}
+    >
         {renderRow({ item: row, index })}
     </div>
 ));
@@ -43,7 +47,7 @@ const MessageScroller = ({
     const scroller = useRef(null);
     const reached = useRef(null);
 
-    const { list, isAtEnd } = useSmoothList({
+    const { list, items, isAtEnd } = useSmoothList({
         count: rows.length,
         getScrollElement: () => scroller.current,
         getItemKey: useCallback((index) => rows[index].key, [rows]),
@@ -76,7 +80,6 @@ const MessageScroller = ({
         return () => observer.disconnect();
     }, [list, wasAtEnd]);
 
-    const items = list.getVirtualItems();
     const { startIndex: first, endIndex: last } = list.range ?? {};
     useEffect(() => {
         if (last !== undefined) onViewChange({ first, last, isAtEnd });
@@ -93,12 +96,13 @@ const MessageScroller = ({
                 style={browserStyles.scroller}
             >
                 <div ref={list.containerRef} role="list" style={browserStyles.content}>
-                    {items.map(({ key, index }) => (
+                    {items.map(({ key, index, isHidden }) => (
                         <Item
                             key={key}
                             ref={list.measureElement}
                             row={rows[index]}
                             index={index}
+                            isHidden={isHidden}
                             renderRow={renderRow}
                         />
                     ))}
