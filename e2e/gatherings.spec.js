@@ -122,6 +122,8 @@ test('an editor adds coverage photos, also after a failure and a reload, and del
     await expect(page).toHaveURL(path);
     await expect(text(page, '2 photos')).toBeVisible();
 
+    // The button moves down until the list has drawn its last card.
+    await expect(text(page, 'Week 19')).toBeVisible();
     await button(page, 'Show older sessions').click();
     await expect(button(page, 'Show older sessions')).toBeHidden();
     await expect(text(page, 'Week 20')).toBeVisible();
