@@ -10,6 +10,7 @@ import AttachmentTray from '../src/components/chat/attachments/AttachmentTray';
 import CaptionBar from '../src/components/chat/attachments/CaptionBar';
 import { findBlockedSources, pickMedia } from '../src/services/device/mediaPicker';
 import { compressPicture } from '../src/services/pictureCompression';
+import { dropFileDrafts, FILE_DRAFTS } from '../src/store/fileDrafts';
 import { selectNotice } from '../src/store/noticeSlice';
 import { Failure } from '../src/utils/failures';
 
@@ -129,6 +130,22 @@ test('a preview outlives the app, with its captions and its order', async () => 
     expect(listKept()).toEqual([]);
 
     await showScreen(Room, { stored: endApp(third) });
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+});
+
+test('a preview that comes back is sent under the id of its draft', async () => {
+    const stored = endApp(await pick(photo('park.jpg')));
+    await showScreen(Room, { stored });
+    await press('Send');
+    const [{ id }] = stored.drafts[FILE_DRAFTS.attachments].value;
+    expect(onSend.mock.lastCall[0].clientId).toBe(id);
+});
+
+test('a preview that is dropped while its file is being opened does not come back', async () => {
+    const stored = endApp(await pick(photo('park.jpg')));
+    const [{ id }] = stored.drafts[FILE_DRAFTS.attachments].value;
+    const opening = renderScreen(Room, { stored });
+    await settle(() => dropFileDrafts(opening, [id]));
     expect(screen.queryByLabelText('Caption')).toBeNull();
 });
 

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { uploadAttachment } from '../src/services/api/mediaService';
 import { watchForeground } from '../src/services/device/foreground';
+import { createRandomId } from '../src/services/device/randomId';
 import { networkChanged, socketChanged } from '../src/store/connectionSlice';
+import { FILE_DRAFTS, selectFileDrafts } from '../src/store/fileDrafts';
 import { selectNotice } from '../src/store/noticeSlice';
 import * as outbox from '../src/store/room/outbox/outboxTask';
 import { applyUpdates } from '../src/store/room/roomFeed';
@@ -10,7 +12,7 @@ import { createViewSelectors, selectUploadProgress } from '../src/store/room/roo
 import { Failure } from '../src/utils/failures';
 
 import { examplePoll } from './support/exampleRoom';
-import { disk, Paths, putFile } from './support/fakeFileSystem';
+import { disk, listKept, Paths, putFile } from './support/fakeFileSystem';
 import { createAwaited, reachServer, sendToServer } from './support/fakeForumSocket';
 import { createOpenStore, MEMBER } from './support/renderScreen';
 import { serverMessage, serverPage } from './support/serverMessages';
@@ -45,9 +47,9 @@ const listTried = () => sendToServer.mock.calls.map(([, { text }]) => text);
 const refusal = (code, details) => new Failure({ code, ...details });
 const toOwn = (payload) => serverMessage(++lastSeq, { ...payload, sender: MEMBER });
 
-const startApp = () => {
+const startApp = (stored) => {
     stop?.();
-    store = createOpenStore();
+    store = createOpenStore({ stored });
     applyUpdates(store, [{ kind: 'freshStart', ...serverPage([POLL]) }]);
     stop = outbox.runOutbox(store);
     return run(socketChanged('connected'));
@@ -175,6 +177,25 @@ describe('attachments', () => {
         expect(uploadAttachment.mock.calls[0][0].file.uri).toMatch(/^file:\/\/\/moved\//);
         expect([disk.size, ...listOwn()]).toEqual([0, 'photo.jpg sent']);
     });
+
+    test.each([FILE_DRAFTS.attachments, FILE_DRAFTS.voice])(
+        'go once if the app is ended before their draft in %s is dropped',
+        async (name) => {
+            const clientId = createRandomId();
+            const attachment = { kind: 'image', file: putFile('photo.jpg') };
+            const send = () => run(outbox.queueAttachment({ clientId, attachment, caption: 'A' }));
+            await run(networkChanged(false));
+            await send();
+            await send();
+            expect(listKept()).toHaveLength(1);
+
+            const value = [clientId, 'unsent'].map((id) => ({ id, ...attachment }));
+            await startApp({ drafts: { [name]: { value } } });
+            expect(selectFileDrafts(store.getState(), name)).toMatchObject([{ id: 'unsent' }]);
+            await send();
+            expect([listTried().length, ...listOwn()]).toEqual([1, 'A sent']);
+        }
+    );
 
     test('are cancelled mid-upload, leaving nothing', async () => {
         uploadAttachment.mockReturnValueOnce(createAwaited());

@@ -202,6 +202,17 @@ test.each([
     expect(control('Record voice')).toBeEnabled();
 });
 
+test('a take that comes back is sent under the id of its draft', async () => {
+    const first = await show();
+    await holdFor(20);
+    await moveApp('background');
+    const stored = endApp(first);
+
+    await show({ stored });
+    await settle(() => fireEvent(control('Send recording'), 'click'));
+    expect(onSend.mock.lastCall[0].clientId).toBe(stored.drafts[FILE_DRAFTS.voice].value[0].id);
+});
+
 test('a kept take goes once another tab has sent it, but outlasts an ended sign-in', async () => {
     const first = await show();
     await holdFor(20);

@@ -106,7 +106,7 @@ export const useAttachmentDrafts = (onSend) => {
             if (sendRequest.current !== request) return;
             const { attachment, caption } = latest.current.find((draft) => draft.id === id) ?? {};
             if (!attachment) continue;
-            await onSend({ attachment, caption: caption.trim() || null }).then(
+            await onSend({ clientId: id, attachment, caption: caption.trim() || null }).then(
                 () => remove(id),
                 (failure) => change(id, { failure })
             );
@@ -119,8 +119,7 @@ export const useAttachmentDrafts = (onSend) => {
         let isMounted = true;
         const reopen = async (item) => {
             try {
-                const file = await stored.open(item);
-                if (isMounted) return prepare({ ...item, file });
+                return { ...item, file: await stored.open(item) };
             } catch (failure) {
                 return { ...item, failure };
             }
@@ -128,7 +127,8 @@ export const useAttachmentDrafts = (onSend) => {
         const restore = async () => {
             for (const item of stored.list()) {
                 const draft = await reopen(item);
-                if (isMounted) replaceAll([...latest.current, draft]);
+                if (!isMounted || !stored.find(item.id)) continue;
+                replaceAll([...latest.current, draft.failure ? draft : prepare(draft)]);
             }
         };
         restore();

@@ -76,7 +76,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
         if (state.attachment) silenceSound();
         setState(IDLE);
         try {
-            await onSend({ attachment, caption: null });
+            await onSend({ clientId: state.id, attachment, caption: null });
             stored.drop(state.id);
             dropTake(attachment);
         } catch (failure) {
@@ -118,7 +118,8 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
         const { id, kind, waveform } = item;
         const restore = (file) => {
             const attachment = { kind, file, waveform };
-            if (!take.current) setState({ phase: 'kept', id, attachment, isStored: true });
+            if (take.current || !stored.find(id)) return;
+            setState({ phase: 'kept', id, attachment, isStored: true });
         };
         stored.open(item).then(restore, () => stored.drop(id));
     }, [stored]);

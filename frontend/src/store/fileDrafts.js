@@ -76,5 +76,12 @@ export const openFileDrafts = ({ dispatch, getState, subscribe }, name) => {
             if (isOpen()) before.filter(({ id }) => !find(id)).forEach(({ id }) => onDrop(id));
         });
 
-    return { list, note, keep, open, drop, watchDrops };
+    return { list, find, note, keep, open, drop, watchDrops };
+};
+
+export const dropFileDrafts = (store, ids) => {
+    for (const name of Object.values(FILE_DRAFTS)) {
+        const { list, drop } = openFileDrafts(store, name);
+        for (const { id } of list()) if (ids.includes(id)) drop(id);
+    }
 };

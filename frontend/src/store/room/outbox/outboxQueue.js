@@ -1,5 +1,6 @@
 import { Failure } from '../../../utils/failures';
 import { selectAccountId } from '../../accountSlice';
+import { dropFileDrafts } from '../../fileDrafts';
 import { stopAll, watchState } from '../../watching';
 import { selectRoom } from '../roomSlice';
 import { listMessages } from '../roomTables';
@@ -49,13 +50,17 @@ export const openQueue = (store) => {
         return attachments;
     };
 
-    /** Takes up items from before a restart, or from another tab. Some may have arrived already. */
-    const adopt = async (items) => {
-        const attachments = await openAttachments(items.filter(({ id }) => !find(id)));
+    const findArrivedIds = () => {
         const own = listMessages(selectRoom(store.getState()), 1).filter(
             ({ senderId }) => senderId === accountId
         );
-        const arrived = new Set(own.map(({ clientId }) => clientId));
+        return new Set(own.map(({ clientId }) => clientId));
+    };
+
+    /** Takes up items from before a restart, or from another tab. Some may have arrived already. */
+    const adopt = async (items) => {
+        const attachments = await openAttachments(items.filter(({ id }) => !find(id)));
+        const arrived = findArrivedIds();
         const hasArrived = (item) => isMessageItem(item) && arrived.has(item.id);
         show(
             items.filter((item) => !hasArrived(item)),
@@ -64,9 +69,14 @@ export const openQueue = (store) => {
         await Promise.all(items.filter(hasArrived).map(forget));
     };
 
-    let adopted = shelf.readAll().then(adopt);
+    // The app may have been ended between storing an item and dropping its draft.
+    let adopted = shelf.readAll().then((items) => {
+        if (isOpen) dropFileDrafts(store, [...items.map(({ id }) => id), ...findArrivedIds()]);
+        return adopt(items);
+    });
 
     const putAway = async (draft) => {
+        if (draft.attachment && (find(draft.id) || findArrivedIds().has(draft.id))) return;
         const item = {
             ...draft,
             attachment: draft.attachment ? await shelf.keepFiles(draft.attachment) : null,

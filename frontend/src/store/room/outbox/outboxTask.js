@@ -24,11 +24,11 @@ const withQueue = (work) => async (_, getState) => {
     await work(queue);
 };
 
-const queueMessage = (input, attachment = null) =>
+const queueMessage = ({ clientId = createRandomId(), ...input }, attachment = null) =>
     withQueue((queue) => {
         // The URL comes later, from the upload.
         const { mediaUrl: _, ...fields } = getMessageFields(input.type);
-        const { values, problems } = checkFields(fields, { ...input, clientId: createRandomId() });
+        const { values, problems } = checkFields(fields, { ...input, clientId });
         if (problems) throw new Failure({ code: 'invalid', fields: problems });
         const event = SENT_EVENTS.sendMessage;
         return queue.add({ id: values.clientId, event, payload: values, attachment });
@@ -41,8 +41,9 @@ export const queueText = ({ text, replyToId }) => queueMessage({ type: 'text', t
 
 export const queuePoll = ({ poll, replyToId }) => queueMessage({ type: 'poll', poll, replyToId });
 
-export const queueAttachment = ({ attachment, caption, replyToId }) =>
-    queueMessage({ type: attachment.kind, text: caption, replyToId }, attachment);
+/** A stored draft gives its own id as `clientId`, so that it can never become two messages. */
+export const queueAttachment = ({ clientId, attachment, caption, replyToId }) =>
+    queueMessage({ clientId, type: attachment.kind, text: caption, replyToId }, attachment);
 
 export const queueVote = (messageId, optionIds) =>
     queueChange(SENT_EVENTS.votePoll, { messageId, optionIds });
