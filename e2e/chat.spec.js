@@ -11,6 +11,25 @@ const path = '/app/chat';
 const VIDEO = new URL('../scripts/demo/example.mp4', import.meta.url);
 const status = (target, name) => target.getByRole('img', { name, exact: true });
 
+/** The characters of a one-line text, in the order in which they are drawn. */
+const readFromLeft = (line) =>
+    line.evaluate((element) => {
+        const drawn = [];
+        const range = document.createRange();
+        const nodes = document.createTreeWalker(element, window.NodeFilter.SHOW_TEXT);
+        while (nodes.nextNode()) {
+            for (let at = 0; at < nodes.currentNode.length; at += 1) {
+                range.setStart(nodes.currentNode, at);
+                range.setEnd(nodes.currentNode, at + 1);
+                drawn.push([range.getBoundingClientRect().x, range.toString()]);
+            }
+        }
+        return drawn
+            .sort(([one], [other]) => one - other)
+            .map(([, character]) => character)
+            .join('');
+    });
+
 test('a text reaches a second member as it was written, under the sender’s current name', async ({
     forum,
     openApp,
@@ -48,6 +67,9 @@ test('a text reaches a second member as it was written, under the sender’s cur
             await expect(text(row(writer, words), words)).toHaveCSS('direction', direction);
             await expect(text(reader, words)).toHaveCSS('direction', direction);
         }
+        const call = 'اتصل على +٩٦٢ ٧٩ ١٢٣ غدا';
+        await write(writer, call);
+        expect(await readFromLeft(text(reader, call))).toContain('+٩٦٢ ٧٩ ١٢٣');
         await write(writer, 'Read https://example.org/a?b=1.');
         await expect(rows(reader).getByRole('link')).toHaveAttribute(
             'href',

@@ -3,6 +3,9 @@ import { find } from 'linkifyjs';
 import { findMatches } from '../../../common/folding';
 import { findTextDirection } from '../../../common/text';
 
+import { findPhoneNumbers } from './phoneNumbers';
+import { cutAt } from './textRanges';
+
 const OPENABLE = /^(https?:\/\/|mailto:)/i;
 
 // Linkify takes Arabic punctuation after an address to be part of it.
@@ -13,21 +16,20 @@ const findLinks = (text) =>
         OPENABLE.test(href)
     );
 
-// The stretches from `from` to `to`, each with the range that covers it, if any.
-const cutAt = (ranges, from, to) => {
-    const edges = ranges.flatMap(({ start, end }) => [start, end]);
-    const cuts = [...new Set([from, ...edges.filter((at) => at > from && at < to), to])];
-    return cuts.slice(1).map((end, index) => {
-        const start = cuts[index];
-        return { start, end, range: ranges.find((each) => each.start <= start && end <= each.end) };
-    });
+const addPhoneNumbers = (links, text) => {
+    const isOutsideLinks = ({ start, end }) =>
+        links.every((link) => end <= link.start || link.end <= start);
+    const numbers = findPhoneNumbers(text).filter(isOutsideLinks);
+    return [...links, ...numbers].sort((one, other) => one.start - other.start);
 };
 
-/** Cuts a text into `{ href?, pieces }` at its links, and those into `{ text, isMatch }`. */
+/** Cuts a text into `{ href?, isPhoneNumber, pieces }`, and those into `{ text, isMatch }`. */
 export const splitIntoParts = (text, { query, hasLinks }) => {
     const matches = query ? findMatches(text, query) : [];
-    return cutAt(hasLinks ? findLinks(text) : [], 0, text.length).map((part) => ({
+    const ranges = addPhoneNumbers(hasLinks ? findLinks(text) : [], text);
+    return cutAt(ranges, 0, text.length).map((part) => ({
         href: part.range?.href,
+        isPhoneNumber: Boolean(part.range && !part.range.href),
         pieces: cutAt(matches, part.start, part.end).map(({ start, end, range }) => ({
             text: text.slice(start, end),
             isMatch: Boolean(range),

@@ -6,6 +6,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { getLinkProps } from '../../services/device/outsideLinks';
 import { styles } from '../../styles/components/common/LinkedTextStyles';
 import { splitIntoParts } from '../../utils/textParts';
+import PhoneNumber from '../ui/PhoneNumber';
 import WrittenText from '../ui/WrittenText';
 
 const markMatches = (pieces) =>
@@ -36,15 +37,16 @@ const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, ...rest
 
     return (
         <WrittenText text={text} {...rest}>
-            {parts.map(({ href, pieces }, index) =>
-                href ? (
+            {parts.map(({ href, isPhoneNumber, pieces }, index) => {
+                const Plain = isPhoneNumber ? PhoneNumber : Fragment;
+                return href ? (
                     <Link key={index} href={href} onLongPress={onLinkLongPress} style={linkStyle}>
                         {markMatches(pieces)}
                     </Link>
                 ) : (
-                    <Fragment key={index}>{markMatches(pieces)}</Fragment>
-                )
-            )}
+                    <Plain key={index}>{markMatches(pieces)}</Plain>
+                );
+            })}
         </WrittenText>
     );
 };
