@@ -10,6 +10,8 @@ import GatheringsScreen from '../src/screens/gatherings/GatheringsScreen';
 import { putDeviceToken } from '../src/services/api/deviceTokenService';
 import * as server from '../src/services/api/gatheringService';
 import { onServerEvent } from '../src/services/forumSocket';
+import { selectListing } from '../src/store/gatherings/gatheringsSlice';
+import { loadGatherings, loadOlderGatherings } from '../src/store/gatherings/gatheringThunks';
 import { listenForPush } from '../src/store/gatherings/pushTask';
 import { selectNotice } from '../src/store/noticeSlice';
 import { permissionRead } from '../src/store/reminders/remindersSlice';
@@ -97,6 +99,19 @@ test('a list that could not be loaded can be tried again', async () => {
     await press('حاول مجددًا');
     expect(screen.getByText('لم يُعلَن عن لقاء قادم')).toBeOnTheScreen();
     expect(screen.getByText('لا توجد تغطية بعد')).toBeOnTheScreen();
+});
+
+test('a refresh that overtakes the request for older gatherings brings them too', async () => {
+    const past = Array.from({ length: 50 }, (_, id) => ({ ...GATHERING, id, status: 'past' }));
+    server.fetchCancellations.mockResolvedValueOnce([]).mockResolvedValueOnce([]);
+    server.fetchGatherings.mockImplementation(async ({ status }, count) => ({
+        items: status === 'past' ? past.slice(0, count) : [],
+    }));
+    const { dispatch, getState } = createOpenStore({
+        stored: storeGatherings(...past.slice(0, 20)),
+    });
+    await Promise.all([dispatch(loadOlderGatherings()), dispatch(loadGatherings())]);
+    expect(selectListing(getState()).items).toEqual(past.slice(0, 40));
 });
 
 test('an editor places the pin, and trying again after a lost answer announces nothing twice', async () => {

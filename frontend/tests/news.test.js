@@ -58,7 +58,7 @@ describe('the list in the store', () => {
         published = countDown(60, 1);
         const { dispatch, getState } = createOpenStore();
         await dispatch(refreshNews());
-        await dispatch(loadOlderNews());
+        await Promise.all([dispatch(loadOlderNews()), dispatch(refreshNews())]);
         published = [
             ...countDown(65, 31),
             makeNewsItem(29, { title: 'Edited' }),

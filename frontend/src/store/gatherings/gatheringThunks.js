@@ -24,21 +24,23 @@ import {
 
 const PAST_PAGE_SIZE = 20;
 
-let latestLoad = 0;
+// `{ pastCount }` while it is under way. A load that overtakes it must bring at least as many.
+let latestLoad = null;
 
 /** Reads again all that is shown, and `extraCount` older gatherings. */
 export const loadGatherings =
     (extraCount = 0) =>
     async (dispatch, getState) => {
-        const load = ++latestLoad;
         const shownCount = selectListing(getState())?.items.filter(isPast).length ?? 0;
+        const pastCount = Math.max(
+            latestLoad?.pastCount ?? PAST_PAGE_SIZE,
+            shownCount + extraCount
+        );
+        const load = (latestLoad = { pastCount });
         try {
             const [upcoming, past, cancelled] = await Promise.all([
                 fetchGatherings({ status: 'upcoming' }),
-                fetchGatherings(
-                    { status: 'past' },
-                    Math.max(PAST_PAGE_SIZE, shownCount + extraCount)
-                ),
+                fetchGatherings({ status: 'past' }, pastCount),
                 fetchCancellations(),
             ]);
             if (load !== latestLoad) return;
@@ -52,6 +54,8 @@ export const loadGatherings =
             if (load === latestLoad && failure.code !== 'cancelled')
                 dispatch(listingFailed(failure));
             throw failure;
+        } finally {
+            if (load === latestLoad) latestLoad = null;
         }
     };
 
