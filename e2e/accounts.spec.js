@@ -40,6 +40,15 @@ test('a newcomer registers, and becomes the editor with the set-up code', async 
     await button(page, 'Sign out').click();
     await signInAs(page, { email: 'member@example.org', password: 'a long password' });
     await expect(text(page, 'No news yet')).toBeVisible();
+
+    await openTab(page, 'Reminders');
+    await expect(page).toHaveURL('/app/reminders');
+    await openTab(page, 'More');
+    await expect(page).toHaveURL('/app/more');
+    await button(page, 'Sign out').click();
+    await expect(page).toHaveURL('/app/sign-in');
+    await page.goBack();
+    await expect(page).toHaveURL('/app/sign-in');
 });
 
 test('choosing Arabic translates and mirrors the app, on each of the member’s devices', async ({

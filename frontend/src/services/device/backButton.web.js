@@ -3,6 +3,18 @@ export const TAB_BACK_BEHAVIOUR = 'fullHistory';
 
 export const takeBackButton = () => () => {};
 
+/** Until this is stopped, a step that Back or Forward reaches gets the address `redirect(path)`. */
+export const redirectHistory = (redirect) => {
+    const rewrite = () => {
+        const { pathname, search } = window.location;
+        const path = redirect(pathname + search);
+        if (path) window.history.replaceState(window.history.state, '', path);
+    };
+    // Before React Navigation reads the address.
+    window.addEventListener('popstate', rewrite, { capture: true });
+    return () => window.removeEventListener('popstate', rewrite, { capture: true });
+};
+
 // React Navigation knows each step of the history by its id, and keeps one that it finds there.
 const FIRST_STEP = { id: 'first' };
 const backHandlers = [];
