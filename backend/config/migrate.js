@@ -13,22 +13,32 @@ const toMigration = (name) => ({
     up: async (db) => sql.raw(await readFile(new URL(`${name}.sql`, FOLDER), 'utf8')).execute(db),
 });
 
+const createMigrator = (db, names) => {
+    const migrations = Object.fromEntries(names.map((name) => [name, toMigration(name)]));
+    return new Migrator({
+        db,
+        provider: { getMigrations: async () => migrations },
+        allowUnorderedMigrations: true,
+    });
+};
+
+// The rows of a backup from before such a migration still fit a database that has had it.
+const keepsTables = (name) => name.endsWith('_functions');
+
 /**
  * Applies the missing migrations, all of them or `only` those named, in one transaction and under a
  * lock. Says whether the forum is new.
  */
 export const migrate = async (db, { only, mustExist }) => {
-    const names = only ?? (await listMigrations());
-    const migrations = Object.fromEntries(names.map((name) => [name, toMigration(name)]));
-    const migrator = new Migrator({
-        db,
-        provider: { getMigrations: async () => migrations },
-        allowUnorderedMigrations: true,
-    });
-    if (mustExist && !(await migrator.getMigrations()).some(({ executedAt }) => executedAt)) {
+    const known = await listMigrations();
+    const applied = (await createMigrator(db, known).getMigrations())
+        .filter(({ executedAt }) => executedAt)
+        .map(({ name }) => name);
+    if (mustExist && applied.length === 0) {
         throw new Error('it is empty, though DATA_DIR holds a forum. Check both settings.');
     }
-    const { error, results } = await migrator.migrateToLatest();
+    const names = only ? [...only, ...applied.filter(keepsTables)] : known;
+    const { error, results } = await createMigrator(db, names).migrateToLatest();
     if (error?.message.startsWith('corrupted migrations')) {
         throw new Error(
             only

@@ -12,11 +12,17 @@ export const insertReport = async (db, values) => {
     return numInsertedOrUpdatedRows > 0;
 };
 
+const hasCopy = (content) => Object.values(content).some(Boolean);
+
 // The copy reads as the message did when it was reported, under its sender's present name.
 const toReport = ({ body, content, reporter, ...report }) => ({
     ...report,
     reporter: toPerson(reporter),
-    message: toMessage({ ...body, ...content, deletedAt: null }),
+    message: toMessage({
+        ...body,
+        ...content,
+        deletedAt: hasCopy(content) ? null : body.deletedAt,
+    }),
     messageRemoved: body.deletedAt !== null,
 });
 

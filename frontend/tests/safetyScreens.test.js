@@ -8,7 +8,7 @@ import OpenReportsScreen from '../src/screens/more/OpenReportsScreen';
 import * as service from '../src/services/api/safetyService';
 import { networkChanged, socketChanged } from '../src/store/connectionSlice';
 import { selectNotice } from '../src/store/noticeSlice';
-import { runOutbox } from '../src/store/room/outbox/outboxTask';
+import { queueReport, runOutbox } from '../src/store/room/outbox/outboxTask';
 import { reportsCounted, selectBlockList } from '../src/store/safety/safetySlice';
 import { Failure } from '../src/utils/failures';
 
@@ -81,6 +81,14 @@ test('a report needs a reason, is kept while it cannot be stored, and waits for 
     expect(service.postReport.mock.calls).toEqual([[report], [report]]);
 });
 
+test('a report that the server refuses says so', async () => {
+    const store = openWithOutbox();
+    service.postReport.mockRejectedValueOnce(new Failure({ code: 'not_found' }));
+    await store.dispatch(queueReport({ messageId: serverMessage(1).id, reason: 'spam' }));
+    await connect(store);
+    expect(selectNotice(store.getState())).toMatch(/^Your report wasn’t sent/);
+});
+
 test('a member is unblocked at once, and the server is told when it can be', async () => {
     const store = openWithOutbox({ blocked: [NEIGHBOUR] });
     renderScreen(BlockedMembersScreen, { store });
@@ -106,10 +114,13 @@ test('an editor sees a new report at once, in Arabic too, and removes its messag
     const store = renderScreen(OpenReportsScreen, { account: EDITOR, language: 'ar' });
     await settle();
 
-    service.fetchOpenReports.mockResolvedValueOnce({ items: [report] });
+    const removed = serverMessage(2, { text: null, deletedAt: message.createdAt });
+    const late = { ...report, id: 'r2', message: removed, messageRemoved: true };
+    service.fetchOpenReports.mockResolvedValueOnce({ items: [report, late] });
     act(() => void store.dispatch(reportsCounted(1)));
     await settle();
     expect(screen.getByText('• Place 1')).toBeOnTheScreen();
+    expect(screen.getByText(/قبل وصول البلاغ/)).toBeOnTheScreen();
 
     await press('حذف الرسالة');
     await press('حذف الرسالة');

@@ -129,13 +129,27 @@ test('every row and file survives a move to a new folder', async () => {
     backup = moved;
 }, 120_000);
 
+const editBackup = async (name, edit) => {
+    const unpacked = await mkdtemp(path.join(folder, 'unpacked-'));
+    const file = path.join(folder, name);
+    await tar.extract({ file: backup, cwd: unpacked });
+    await edit(unpacked);
+    await tar.create({ file, cwd: unpacked, gzip: true }, await readdir(unpacked));
+    return file;
+};
+
+const asFirstRelease = async (unpacked) => {
+    const file = path.join(unpacked, 'manifest.json');
+    const manifest = JSON.parse(await readFile(file));
+    const migrations = manifest.migrations.filter((name) => name < '0039');
+    await writeFile(file, JSON.stringify({ ...manifest, migrations }));
+};
+
 test('a restore that fails half-way leaves the forum as it was', async () => {
     const before = await readHistory(member);
-    const unpacked = await mkdtemp(path.join(folder, 'unpacked-'));
-    const incomplete = path.join(folder, 'incomplete.tar.gz');
-    await tar.extract({ file: backup, cwd: unpacked });
-    await writeFile(path.join(unpacked, 'tables', 'reminders.jsonl.gz'), gzipSync(''));
-    await tar.create({ file: incomplete, cwd: unpacked, gzip: true }, await readdir(unpacked));
+    const incomplete = await editBackup('incomplete.tar.gz', (unpacked) =>
+        writeFile(path.join(unpacked, 'tables', 'reminders.jsonl.gz'), gzipSync(''))
+    );
 
     const { stderr } = await runCli(forum.env, 'restore', '--replace', incomplete);
     expect(stderr).toBe('The backup lacks rows of reminders.\n');
@@ -144,14 +158,19 @@ test('a restore that fails half-way leaves the forum as it was', async () => {
     member = { ...member, ...(await connectDevice(forum.url, member)) };
 });
 
-test('a running server goes back to the backup, with a new epoch, and carries on', async () => {
+test('a running server goes back to a first release’s backup, with a new epoch, and carries on', async () => {
     const before = await readHistory(member);
     const newcomer = await forum.addMember();
     const later = await uploadFile(member, 'later.txt');
     await member.send({ type: 'file', mediaUrl: later.url });
     const renewed = await refresh(forum, (await refresh(forum, member)).body);
 
-    await succeed(forum.env, 'restore', '--replace', backup);
+    await succeed(
+        forum.env,
+        'restore',
+        '--replace',
+        await editBackup('old.tar.gz', asFirstRelease)
+    );
     await member.disconnected;
     await waitUntil(() => forum.visitor.get('/health').expect(200));
 

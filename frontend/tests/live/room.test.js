@@ -149,7 +149,8 @@ describe('blocks and reports', () => {
         ]);
     });
 
-    test('that come too late say so only for the report', async () => {
+    test('that come too late still tell the editors, and bother nobody else', async () => {
+        const editor = await forum.addEditor();
         const { id: messageId } = await friend.send('Soon gone');
         phone.setNetwork(false);
         await phone.act('queueReport', { messageId, reason: 'spam', note: null });
@@ -160,9 +161,11 @@ describe('blocks and reports', () => {
         phone.setNetwork(true);
         await phone.settle();
         await eventually(() => expect(phone.read('selectBlocked')).toEqual([]));
-        expect(phone.read('selectNotice')).toBe(
-            'Your report wasn’t sent. This message was removed.'
-        );
+        expect(phone.read('selectNotice')).toBeNull();
+        expect((await editor.get('/reports')).body.items[0]).toMatchObject({
+            reason: 'spam',
+            message: { id: messageId, text: null },
+        });
     });
 });
 

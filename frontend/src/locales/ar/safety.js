@@ -17,7 +17,7 @@ export default {
     reportRefused: 'لم يُرسل بلاغك. {{why}}',
     unsent: 'لديك حظر أو بلاغ لم يصل إلى الخادم بعد، وسيُحذف إن سجّلت الخروج الآن.',
 
-    blocked: 'حظرت {{name}}',
+    blocked: 'تم حظر {{name}}',
     unblocked: 'أُلغي الحظر',
     unblock: 'إلغاء الحظر',
     unblockMember: 'إلغاء حظر {{name}}',
@@ -29,6 +29,7 @@ export default {
     reportedBy: 'بلاغ من {{name}} · {{when}}',
     reportedAt: 'وقت البلاغ: {{when}}',
     alreadyRemoved: 'حُذفت هذه الرسالة من الدردشة، ولا يرى هذه النسخة إلا المحرّرون.',
+    noCopy: 'حُذفت قبل وصول البلاغ، فلا توجد نسخة منها.',
     remove: {
         label: 'حذف الرسالة',
         question: 'هل تريد حذف هذه الرسالة؟',

@@ -29,6 +29,7 @@ export default {
     reportedBy: 'Reported by {{name}} · {{when}}',
     reportedAt: 'Reported: {{when}}',
     alreadyRemoved: 'Already removed from the chat. Only editors see this copy.',
+    noCopy: 'It was removed before the report arrived, so there is no copy.',
     remove: {
         label: 'Remove message',
         question: 'Remove this message?',

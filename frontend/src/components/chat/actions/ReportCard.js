@@ -36,6 +36,7 @@ const KeptCopy = ({ message }) => {
                     </AppText>
                 </View>
             </View>
+            {message.deletedAt && <AppText tone="muted">{t('chat.removed')}</AppText>}
             {media && width !== null && <MessageMedia message={message} maxWidth={width} />}
             {text && <WrittenText selectable text={text} />}
             {poll && <WrittenText variant="strong" text={poll.question} />}
@@ -68,7 +69,11 @@ const ReportCard = ({ report, onResolve }) => {
                 {note && <WrittenText text={note} style={styles.note} />}
             </View>
             <KeptCopy message={report.message} />
-            {messageRemoved && <Callout text={t('safety.alreadyRemoved')} />}
+            {messageRemoved && (
+                <Callout
+                    text={t(report.message.deletedAt ? 'safety.noCopy' : 'safety.alreadyRemoved')}
+                />
+            )}
             <View style={styles.buttons}>
                 <PillButton
                     look="outlined"
