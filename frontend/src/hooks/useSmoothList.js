@@ -1,27 +1,30 @@
 import {
     defaultRangeExtractor,
+    elementScroll,
     measureElement,
     observeElementOffset,
-    useVirtualizer,
-} from '@tanstack/react-virtual';
-import { startTransition, useReducer, useState } from 'react';
+    observeElementRect,
+    Virtualizer,
+} from '@tanstack/virtual-core';
+import { useCallback, useLayoutEffect, useReducer, useState } from 'react';
 import { flushSync } from 'react-dom';
+import { shallowEqual } from 'react-redux';
 
-const SPARE_ROWS = 4;
-const ROWS_AT_A_TIME = 2;
+import { fillScreen, isShown, stepBatch } from '../utils/rowBatches';
 
-// Each change to the page costs a layout and a paint, however few rows it brings.
-const listNearby = ({ startIndex, endIndex, count }, lead) =>
-    defaultRangeExtractor({
-        startIndex: Math.floor((startIndex - lead) / ROWS_AT_A_TIME) * ROWS_AT_A_TIME,
-        endIndex: Math.ceil((endIndex + lead) / ROWS_AT_A_TIME) * ROWS_AT_A_TIME,
-        overscan: SPARE_ROWS,
-        count,
-    });
+import { useLatest } from './useLatest';
 
-// Rows are mounted a step before they are shown, so that no frame both renders and lays them out.
-const listMounted = (range) => listNearby(range, 1);
-const listShown = (range) => listNearby(range, 0);
+const setPixels = (element, property, pixels) => {
+    const value = `${pixels}px`;
+    if (element && element.style[property] !== value) element.style[property] = value;
+};
+
+const place = (list, content) => {
+    setPixels(content, 'height', list.getTotalSize());
+    for (const { key, start } of list.getVirtualItems()) {
+        setPixels(list.elementsCache.get(key), 'top', start);
+    }
+};
 
 // A row that is hidden again is still being watched.
 const measureUnlessHidden = (element, entry, list) =>
@@ -36,36 +39,74 @@ const hasGap = ({ range, options, elementsCache }) =>
     );
 
 const isAtEnd = (list) =>
-    list.getTotalSize() - list.scrollOffset - list.scrollRect?.height <
+    list.getTotalSize() - list.scrollOffset - list.scrollRect.height <
     list.options.scrollEndThreshold;
 
 /**
- * A browser's virtual list that keeps its work out of the frames of a scroll. It places the `items`
- * and sizes their container itself, through `list.measureElement` and `list.containerRef`.
+ * A browser's virtual list that does a small piece of work in each frame of a scroll. It sizes the
+ * `content` element and places the `items` in it, once `list.measureElement` has been given them.
+ * TanStack's own hook renders whenever a row crosses the screen's edge, and Chromium draws no
+ * frames between the slices of a React transition while it scrolls.
  */
-export const useSmoothList = (options) => {
+export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
     const [, renderAgain] = useReducer((count) => count + 1, 0);
-    // Rows that change their height cause no render, unless that moves the end in or out of view.
-    const [, noteEnd] = useState(null);
+    const [held] = useState({ batch: null, frame: null, told: null });
 
-    const list = useVirtualizer({
-        ...options,
-        rangeExtractor: listMounted,
+    const tellView = ({ startIndex, endIndex }) => {
+        const view = { first: startIndex, last: endIndex, isAtEnd: isAtEnd(list) };
+        const told = { ...view, onViewChange };
+        if (!shallowEqual(told, held.told)) onViewChange(view);
+        held.told = told;
+    };
+
+    const onFrame = useLatest(() => {
+        held.frame = null;
+        if (!list.range || !content.current) return;
+        tellView(list.range);
+        const next = stepBatch(held.batch, list.range, rows);
+        if (!next) return;
+        held.batch = next;
+        renderAgain();
+    });
+
+    const follow = () => {
+        place(list, content.current);
+        held.frame ??= requestAnimationFrame(onFrame);
+    };
+
+    const options = {
+        ...given,
+        count: rows.length,
+        getItemKey: useCallback((index) => rows[index].key, [rows]),
+        rangeExtractor: (range) => {
+            held.batch = fillScreen(held.batch, range, rows);
+            return defaultRangeExtractor({ ...range, ...held.batch.mounted, overscan: 0 });
+        },
         measureElement: measureUnlessHidden,
-        directDomUpdates: true,
-        directDomUpdatesMode: 'position',
-        useFlushSync: false,
-        onChange: (changed) => noteEnd(isAtEnd(changed)),
-        // The spare rows are rendered in slices between frames. Only a gap cannot wait.
+        scrollToFn: elementScroll,
+        observeElementRect,
         observeElementOffset: (watched, report) =>
             observeElementOffset(watched, (offset, isScrolling) => {
-                startTransition(() => report(offset, isScrolling));
+                report(offset, isScrolling);
                 if (hasGap(watched)) flushSync(renderAgain);
             }),
+        onChange: () => {
+            follow();
+            if (hasGap(list)) renderAgain();
+        },
+    };
+    const [list] = useState(() => new Virtualizer(options));
+    list.setOptions(options);
+
+    useLayoutEffect(() => list._didMount(), [list]);
+    useLayoutEffect(() => {
+        follow();
+        list._willUpdate();
     });
-    const shown = list.range ? listShown({ ...list.range, count: options.count }) : [];
+
     const items = list
         .getVirtualItems()
-        .map(({ key, index }) => ({ key, index, isHidden: !shown.includes(index) }));
-    return { list, items, isAtEnd: isAtEnd(list) };
+        .map(({ key, index }) => ({ key, index, isHidden: !isShown(held.batch, index) }));
+    const wasAtEnd = useCallback(() => held.told?.isAtEnd, [held]);
+    return { list, items, wasAtEnd };
 };

@@ -22,7 +22,7 @@ export const findRowIndex = (rows, seq) => rows.findIndex((row) => row.seq >= se
 
 /** The newest sent message at or before `index`: unsent ones have no `seq`. */
 export const findSeqAt = (rows, index) =>
-    rows.findLast((row, at) => at <= index && row.seq)?.seq ?? 0;
+    rows[index]?.seq || (rows.findLast((row, at) => at < index && row.seq)?.seq ?? 0);
 
 export const isJustEmoji = (text) => FEW_EMOJI.test(text);
 

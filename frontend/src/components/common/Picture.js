@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { useMediaSource } from '../../hooks/useMediaSource';
@@ -9,7 +8,7 @@ import { styles } from '../../styles/components/common/PictureStyles';
 import { isOnServer } from '../../utils/mediaUrls';
 import Glyph from '../ui/Glyph';
 
-const FADE_MS = 150;
+import PictureSurface from './PictureSurface';
 
 const Layer = ({ url, thumbhash, fit, isLastResort, onShown }) => {
     const { source, attempt, hasFailed, onError, onLoad } = useMediaSource(url);
@@ -20,19 +19,14 @@ const Layer = ({ url, thumbhash, fit, isLastResort, onShown }) => {
     };
     return (
         <>
-            <Image
+            <PictureSurface
                 key={attempt}
-                accessibilityLabel=""
+                url={url}
                 source={hasFailed ? null : source}
-                recyclingKey={url}
-                placeholder={thumbhash ? { thumbhash } : null}
-                contentFit={fit}
-                placeholderContentFit={fit}
-                cachePolicy="memory-disk"
-                transition={FADE_MS}
+                thumbhash={thumbhash}
+                fit={fit}
                 onLoad={handleLoad}
                 onError={onError}
-                style={StyleSheet.absoluteFill}
             />
             {hasFailed && isLastResort && (
                 <View style={styles.missing}>

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { styles } from '../../styles/components/news/NewsGalleryStyles';
 import { fitInside, MOST_ENLARGEMENT } from '../../utils/pictureSizes';
 import Picture from '../common/Picture';
+import PictureSurface from '../common/PictureSurface';
 
 // A sliver of blur at each side looks like a mistake, so such a picture is cropped instead.
 const NEARLY_SAME_SHAPE = 1.15;
@@ -17,12 +17,9 @@ const FramedPicture = ({ media, isFull, size }) => {
     if (nearlyFills(shown, size)) return <Picture media={media} isFull={isFull} style={size} />;
     return (
         <View style={[styles.frame, size]}>
-            <Image
-                accessibilityLabel=""
-                placeholder={{ thumbhash: media.placeholder }}
-                placeholderContentFit="cover"
-                style={[StyleSheet.absoluteFill, styles.backdrop]}
-            />
+            <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+                <PictureSurface thumbhash={media.placeholder} fit="cover" />
+            </View>
             <Picture media={media} isFull={isFull} style={shown} />
         </View>
     );

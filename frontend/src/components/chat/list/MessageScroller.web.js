@@ -1,7 +1,6 @@
-import { memo, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef } from 'react';
 
 import { spacing } from '../../../constants/theme';
-import { useLatest } from '../../../hooks/useLatest';
 import { useSmoothList } from '../../../hooks/useSmoothList';
 import { browserStyles } from '../../../styles/components/chat/list/MessageScrollerStyles';
 
@@ -45,12 +44,14 @@ const MessageScroller = ({
     onViewChange,
 }) => {
     const scroller = useRef(null);
+    const content = useRef(null);
     const reached = useRef(null);
 
-    const { list, items, isAtEnd } = useSmoothList({
-        count: rows.length,
+    const { list, items, wasAtEnd } = useSmoothList({
+        content,
+        onViewChange,
+        rows,
         getScrollElement: () => scroller.current,
-        getItemKey: useCallback((index) => rows[index].key, [rows]),
         estimateSize: (index) => estimateHeight(rows[index]),
         initialOffset: () => sumHeights(rows.slice(0, targetIndex)),
         anchorTo: 'end',
@@ -68,7 +69,6 @@ const MessageScroller = ({
 
     // The latest message stays in view when the keyboard or the composer takes some of the room,
     // and when the window turns. A screen that another covers has no size.
-    const wasAtEnd = useLatest(() => isAtEnd);
     useEffect(() => {
         let before = null;
         const observer = new ResizeObserver(([{ contentRect: now }]) => {
@@ -80,11 +80,6 @@ const MessageScroller = ({
         return () => observer.disconnect();
     }, [list, wasAtEnd]);
 
-    const { startIndex: first, endIndex: last } = list.range ?? {};
-    useEffect(() => {
-        if (last !== undefined) onViewChange({ first, last, isAtEnd });
-    }, [first, isAtEnd, last, onViewChange]);
-
     return (
         <div style={browserStyles.frame}>
             <div
@@ -95,7 +90,7 @@ const MessageScroller = ({
                 onKeyDown={turnPage}
                 style={browserStyles.scroller}
             >
-                <div ref={list.containerRef} role="list" style={browserStyles.content}>
+                <div ref={content} role="list" style={browserStyles.content}>
                     {items.map(({ key, index, isHidden }) => (
                         <Item
                             key={key}

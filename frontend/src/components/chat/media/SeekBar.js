@@ -14,10 +14,22 @@ import WaveformBars from './WaveformBars';
 
 const STEPS_ACROSS = 10;
 
-/** A waveform that is tapped, dragged or stepped along. `children` sit beneath it. */
-const SeekBar = ({ waveform, positionSec, durationSec, inks, onSeek, onLongPress, children }) => {
+/**
+ * A waveform that is tapped, dragged or stepped along. `children` sit beneath it. With the right
+ * `expectedWidth` it is drawn once, and not again when it has been measured.
+ */
+const SeekBar = ({
+    waveform,
+    expectedWidth,
+    positionSec,
+    durationSec,
+    inks,
+    onSeek,
+    onLongPress,
+    children,
+}) => {
     const { t } = useTranslation();
-    const [width, setWidth] = useState(0);
+    const [width, setWidth] = useState(expectedWidth);
     const [draggedSec, setDraggedSec] = useState(null);
     const touchedX = useRef(null);
     const count = countBars(width);
@@ -44,7 +56,7 @@ const SeekBar = ({ waveform, positionSec, durationSec, inks, onSeek, onLongPress
             onDrop={endTouch}
             onCancel={() => endTouch(null)}
             style={styles.track}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         >
             <Pressable
                 {...slider}

@@ -4,7 +4,7 @@ import { useDirection } from '../../../hooks/useDirection';
 import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { useVoicePlayback } from '../../../hooks/useVoicePlayback';
 import { getInks } from '../../../styles/components/chat/media/MessageMediaStyles';
-import { styles } from '../../../styles/components/chat/media/VoicePlayerStyles';
+import { getSeekWidth, styles } from '../../../styles/components/chat/media/VoicePlayerStyles';
 import { formatClock, formatDuration } from '../../../utils/mediaFormats';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
@@ -69,6 +69,7 @@ const VoicePlayer = ({ note, waveform, isOwn, onLongPress, style, children }) =>
             </Tappable>
             <SeekBar
                 waveform={waveform}
+                expectedWidth={getSeekWidth(style)}
                 positionSec={positionSec}
                 durationSec={Math.max(note.durationSec, 1)}
                 inks={inks}

@@ -12,3 +12,11 @@ export const styles = StyleSheet.create({
     },
     missing: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.scrim },
 });
+
+export const getBrowserSurface = (fit, blur) => ({
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    objectFit: fit,
+    background: blur ? `url(${blur}) center / ${fit} no-repeat` : undefined,
+});
