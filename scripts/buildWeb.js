@@ -26,6 +26,7 @@ await whenStale({ sources: SOURCES, stamp: path.join(DIST, '.built') }, async ()
     console.error('Building the web app. The first time takes a minute or two.');
     // Loaded only now, so that a start with a fresh build does not wait for them.
     const { writeIconSubset } = await import('./web/iconSubset.js');
+    const { versionScripts } = await import('./web/versionScripts.js');
     const { writeServiceWorker } = await import('./web/serviceWorker.js');
     const { precompress } = await import('./web/precompress.js');
 
@@ -35,6 +36,7 @@ await whenStale({ sources: SOURCES, stamp: path.join(DIST, '.built') }, async ()
         env: { ...EXPO_ENV, ICON_SUBSET_DIR, NODE_ENV: 'production' },
         stdio: TO_STANDARD_ERROR,
     });
+    await versionScripts(DIST);
     await writeServiceWorker(DIST);
     await precompress(DIST);
 });
