@@ -33,14 +33,20 @@ const goOffline = async (page) => {
 
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
-test('a text and a photo queued offline outlive a restart, and go by themselves', async ({
+test('a reply, a reaction and a photo queued offline outlive a restart, and go by themselves', async ({
     forum,
     openApp,
 }) => {
+    const friend = await seatMember(forum);
+    const question = await friend.send('Where are you?');
     const member = await forum.addMember();
     const page = await openRoom(openApp, member, { serviceWorkers: 'allow' });
+    const tally = row(page, 'Where are you?').getByRole('checkbox');
     await waitUntilKeptOffline(page);
     await goOffline(page);
+    await button(row(page, 'Where are you?'), 'Actions').click();
+    await page.getByRole('checkbox', { name: 'React with 👍' }).click();
+    await chooseAction(page, 'Where are you?', 'Reply');
     await write(page, 'Written on the plane');
     await expect(status(row(page, 'Written on the plane'), 'Pending')).toBeVisible();
     const buffer = await drawPicture({ width: 400, height: 300 }).jpeg().toBuffer();
@@ -58,13 +64,18 @@ test('a text and a photo queued offline outlive a restart, and go by themselves'
         'naturalWidth',
         400
     );
+    await expect(row(page, 'Written on the plane')).toContainText('Where are you?');
+    await expect(tally).toHaveText('👍1');
     await expectAccessible(page);
 
+    await friend.act('message.react', { messageId: question.id, emoji: '👍' });
     await page.context().setOffline(false);
+    await expect(tally).toHaveText('👍2');
     await expect(status(page, 'Sent')).toHaveCount(2);
     expect((await readHistory(member)).items).toMatchObject([
         { type: 'image', media: { width: 400 } },
-        { text: 'Written on the plane' },
+        { text: 'Written on the plane', replyToId: question.id },
+        { reactions: [{ emoji: '👍', count: 2 }] },
     ]);
 });
 

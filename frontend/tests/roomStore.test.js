@@ -9,6 +9,7 @@ import { fetchBlocks } from '../src/services/api/safetyService';
 import { forgetCachedMedia } from '../src/services/device/mediaCache';
 import { socketChanged } from '../src/store/connectionSlice';
 import { selectFirstToRead } from '../src/store/room/readMark';
+import { replyStarted, selectRepliedQuote } from '../src/store/room/roomDraft';
 import { roomFeature } from '../src/store/room/roomFeature';
 import { applyUpdates } from '../src/store/room/roomFeed';
 import { createViewSelectors, selectUnreadCount } from '../src/store/room/roomSelectors';
@@ -188,6 +189,22 @@ describe('with 5,000 messages', () => {
         const after = getRows();
         expect([after.length, onChange.mock.calls.length]).toEqual([5200, 2]);
         expect(before.filter((row, index) => row !== after[index])).toEqual([]);
+    });
+
+    test('the cache keeps the quote of an old message that is being answered', async () => {
+        await connect(serverPage(serverMessages(1, 300)));
+        const { id } = serverMessage(1);
+        store.dispatch(replyStarted(id));
+        const [{ select, trim }] = roomFeature.stored;
+        const stored = { room: trim(select(store.getState())), drafts: store.getState().drafts };
+        const reopened = createOpenStore({ stored: JSON.parse(JSON.stringify(stored)) });
+        expect(selectRepliedQuote(reopened.getState())).toMatchObject({
+            text: 'Note 1',
+            sender: NEIGHBOUR,
+        });
+
+        applyUpdates(reopened, [{ kind: 'removal', id, deletedAt: REMOVED_AT }]);
+        expect(selectRepliedQuote(reopened.getState())).toMatchObject({ id, text: null });
     });
 
     test.each([

@@ -1,20 +1,15 @@
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
-import { draftChanged, draftDiscarded, selectDraft } from '../store/draftsSlice';
-import { selectRowById } from '../store/room/roomSelectors';
+import {
+    replyEnded,
+    replyStarted,
+    selectDraftText,
+    selectRepliedQuote,
+    textChanged,
+} from '../store/room/roomDraft';
 
 import { useRoomActions } from './useRoomActions';
-
-const TEXT = 'roomText';
-const REPLY = 'roomReplyToId';
-
-export const selectDraftText = (state) => selectDraft(state, TEXT) ?? '';
-
-export const selectRepliedRow = (state) => {
-    const row = selectRowById(state, selectDraft(state, REPLY));
-    return row?.deletedAt || row?.isBlocked ? undefined : row;
-};
 
 /** What the member is writing and answering. Each is cleared only once the outbox has stored it. */
 export const useRoomDraft = () => {
@@ -23,11 +18,11 @@ export const useRoomDraft = () => {
 
     return useMemo(() => {
         const { dispatch, getState } = store;
-        const setText = (value) => dispatch(draftChanged({ name: TEXT, value }));
-        const cancelReply = () => dispatch(draftDiscarded(REPLY));
+        const setText = (value) => dispatch(textChanged(value));
+        const cancelReply = () => dispatch(replyEnded());
 
         const asReply = (send) => async (content) => {
-            await send({ ...content, replyToId: selectRepliedRow(getState())?.id ?? null });
+            await send({ ...content, replyToId: selectRepliedQuote(getState())?.id ?? null });
             cancelReply();
         };
 
@@ -45,7 +40,7 @@ export const useRoomDraft = () => {
         return {
             setText,
             cancelReply,
-            replyTo: (row) => dispatch(draftChanged({ name: REPLY, value: row.id })),
+            replyTo: (row) => dispatch(replyStarted(row.id)),
             sendText: () => (storing = storing.then(storeText, storeText)),
             sendPoll: asReply(actions.sendPoll),
             sendAttachment: asReply(actions.sendAttachment),

@@ -1,3 +1,5 @@
+import { quoteMessage } from '../../../../common/messageWords';
+
 import { listUrlsOfOthers } from './heldMessages';
 import {
     findById,
@@ -35,17 +37,27 @@ const trimSaves = ({ savedAt, savedKinds, savedVersion }, heldIds) => {
         : { savedAt, savedKinds: pick(savedKinds, allIds), savedVersion };
 };
 
-/** The latest messages and the latest saved ones, with just the quotes and people that they need. */
-export const trimRoom = ({ room, unreadCount }) => {
+const quoteHeld = (room, id) => {
+    const message = findById(room, id);
+    return findQuote(room, id) ?? (message && quoteMessage(message));
+};
+
+/**
+ * The latest messages and the latest saved ones, with just the quotes and people that they and the
+ * unsent replies need.
+ */
+export const trimRoom = ({ room, unreadCount, answeredIds }) => {
     if (room.rev === null) return null;
     const { epoch, rev, lastReadSeq, hasSavedList } = room;
     const wholeTail = listMessages(room, room.tailStart).reverse();
     const tail = takeWhatFits(wholeTail);
     const saved = listSavedIds(room).flatMap((id) => findById(room, id) ?? []);
     const messages = [...new Set([...tail, ...takeWhatFits(saved)])];
-    const quotes = messages.flatMap(
-        ({ replyToId }) => (replyToId && findQuote(room, replyToId)) ?? []
-    );
+    const quotedIds = new Set([
+        ...messages.flatMap(({ replyToId }) => replyToId ?? []),
+        ...answeredIds,
+    ]);
+    const quotes = [...quotedIds].flatMap((id) => quoteHeld(room, id) ?? []);
     const senderIds = [...messages, ...quotes].map(({ senderId }) => senderId);
     const ids = messages.map(({ id }) => id);
     return {
@@ -53,7 +65,7 @@ export const trimRoom = ({ room, unreadCount }) => {
         rev,
         tailStart: tail.length < wholeTail.length ? tail.at(-1).seq : room.tailStart,
         messages,
-        quotes: [...new Set(quotes)],
+        quotes,
         people: pick(room.people, senderIds),
         ...trimSaves(room, ids),
         hasSavedList,

@@ -41,7 +41,7 @@ const describeSender = (context, id) => {
 
 const listSenderParts = (context, id) => [findSender(context, id), Boolean(context.blocked[id])];
 
-const toQuote = (context, id) => {
+export const toQuote = (context, id) => {
     const source = id && (findQuote(context.room, id) ?? findById(context.room, id));
     if (!source) return null;
     const removal = findPendingRemoval(context.changes[id] ?? NONE);

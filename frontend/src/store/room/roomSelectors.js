@@ -9,7 +9,7 @@ import { isMessageItem } from './outbox/outboxItems';
 import { selectItems, selectLocalAttachments } from './outbox/outboxSlice';
 import { changesMessage } from './pendingChanges';
 import { countUnread } from './readMark';
-import { toBucketRows, toRow, toUnsentRow } from './roomRows';
+import { toBucketRows, toQuote, toRow, toUnsentRow } from './roomRows';
 import { selectRoom, selectSyncFailure } from './roomSlice';
 import { byLatestSave, findById, listMessages } from './roomTables';
 import { findRange } from './roomViews';
@@ -86,6 +86,8 @@ export const selectRowById = (state, id) => {
     const message = id ? findById(selectRoom(state), id) : undefined;
     return message && toRow(selectContext(state), message);
 };
+
+export const selectQuoteById = (state, id) => toQuote(selectContext(state), id);
 
 export const selectUnreadCount = createSelector(
     [selectRoom, selectAccountId, selectBlockedById],

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { TEXT_LIMITS } from '../../../../../common/limits';
-import { quoteMessage } from '../../../../../common/messageWords';
 import { countCharacters, findTextDirection, isBlank } from '../../../../../common/text';
 import { colors } from '../../../constants/theme';
 import { useDirection } from '../../../hooks/useDirection';
 import { useNotices } from '../../../hooks/useNotices';
-import { selectDraftText, selectRepliedRow } from '../../../hooks/useRoomDraft';
 import { getInputFlow } from '../../../services/device/textFlow';
+import { selectDraftText, selectRepliedQuote } from '../../../store/room/roomDraft';
 import { styles } from '../../../styles/components/chat/composer/RoomComposerStyles';
 import { isolate } from '../../../utils/bidi';
 import { describeProblem } from '../../../utils/failures';
@@ -28,13 +27,13 @@ const TALLY_FROM = max - 200;
 
 const keepFocusInField = (event) => event.preventDefault();
 
-const ReplyBar = ({ row, onCancel }) => {
+const ReplyBar = ({ quote, onCancel }) => {
     const { t } = useTranslation();
     return (
         <View style={styles.replyBar}>
             <MessageQuote
-                quote={quoteMessage(row)}
-                title={t('chat.replyingTo', { name: isolate(getSenderName(t, row)) })}
+                quote={quote}
+                title={t('chat.replyingTo', { name: isolate(getSenderName(t, quote)) })}
                 style={styles.quote}
             />
             <GlyphButton icon="close" label={t('chat.cancelReply')} onPress={onCancel} />
@@ -48,13 +47,13 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
     const { notifyFailure } = useNotices();
     const layoutDirection = useDirection();
     const text = useSelector(selectDraftText);
-    const repliedRow = useSelector(selectRepliedRow);
+    const repliedQuote = useSelector(selectRepliedQuote);
     const [isRecording, setRecording] = useState(false);
     const [hasFocus, setFocus] = useState(false);
     const input = useRef(null);
 
     // A reply that was restored with the draft does not raise the keyboard.
-    const repliedId = repliedRow?.id;
+    const repliedId = repliedQuote?.id;
     const lastRepliedId = useRef(repliedId);
     useEffect(() => {
         if (repliedId && repliedId !== lastRepliedId.current) input.current.focus();
@@ -78,7 +77,7 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
             isOverLimit={isTooLong}
             style={styles.composer}
         >
-            {repliedRow && <ReplyBar row={repliedRow} onCancel={draft.cancelReply} />}
+            {repliedQuote && <ReplyBar quote={repliedQuote} onCancel={draft.cancelReply} />}
             <View style={styles.row}>
                 <View
                     aria-hidden={isRecording}

@@ -9,7 +9,12 @@ export const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    replyBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    replyBar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingBottom: spacing.xs,
+    },
     quote: { flex: 1 },
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     field: {
