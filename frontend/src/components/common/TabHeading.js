@@ -4,15 +4,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from '../../styles/components/common/TabHeadingStyles';
 import AppText from '../ui/AppText';
 
-/** The header of a tab's first screen. `actions` sit at its end, `children` beneath its title. */
+/** The header of a tab's first screen. `actions` follow its `title`, if any; `children` sit below. */
 const TabHeading = ({ title, actions, children }) => {
     const { top } = useSafeAreaInsets();
     return (
         <View style={[styles.heading, { paddingTop: top }]}>
             <View style={styles.row}>
-                <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
-                    {title}
-                </AppText>
+                {title && (
+                    <AppText
+                        role="heading"
+                        variant="heading"
+                        numberOfLines={1}
+                        style={styles.title}
+                    >
+                        {title}
+                    </AppText>
+                )}
                 {actions}
             </View>
             {children}

@@ -57,7 +57,7 @@ const RoomHeading = ({ filter, search, moves, onOpenSaved }) => {
     );
     return (
         <TabHeading
-            title={t('common.tabs.chat')}
+            title={search === null && t('common.tabs.chat')}
             actions={
                 search === null ? (
                     buttons

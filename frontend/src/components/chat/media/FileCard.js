@@ -43,7 +43,7 @@ const FileCard = ({ media, isOwn, highlight, onLongPress, style, children }) => 
                         hasLinks={false}
                         text={name}
                         variant="label"
-                        numberOfLines={2}
+                        numberOfLines={highlight ? undefined : 2}
                         tone={isOwn ? 'inverse' : 'normal'}
                         style={styles.name}
                     />

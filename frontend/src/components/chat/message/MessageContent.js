@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
+import { excerptMatch } from '../../../utils/excerpt';
 import { isJustEmoji } from '../../../utils/roomLayout';
 import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
@@ -54,7 +55,7 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }
             )}
             {text ? (
                 <LinkedText
-                    text={text}
+                    text={highlight ? excerptMatch(text, highlight) : text}
                     highlight={highlight}
                     tone={isOnNavy ? 'inverse' : 'normal'}
                     onLinkLongPress={openActions}

@@ -10,6 +10,6 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         paddingBottom: spacing.xs,
     },
-    search: { width: '68%' },
+    search: { flex: 1, marginEnd: spacing.md - spacing.sm, marginTop: spacing.sm },
     searchInput: { minHeight: TOUCH_TARGET },
 });

@@ -25,7 +25,13 @@ const centred = { alignItems: 'center', justifyContent: 'center' };
 
 export const styles = StyleSheet.create({
     host: { flex: 1 },
-    frame: { ...centred, borderRadius: 14, overflow: 'hidden', backgroundColor: colors.border },
+    frame: {
+        ...centred,
+        maxWidth: '100%',
+        borderRadius: 14,
+        overflow: 'hidden',
+        backgroundColor: colors.border,
+    },
     cover: { ...StyleSheet.absoluteFillObject, ...centred },
     disc: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radii.pill },
 });
