@@ -24,6 +24,8 @@ const zones = [
     { target: 'frontend/src', from: 'backend' },
 ];
 
+const BROWSER_CODE = ['**/*.web.js', 'frontend/src/hooks/browser/**'];
+
 export default [
     {
         ignores: [
@@ -94,11 +96,14 @@ export default [
     },
     {
         files: ['frontend/src/**'],
-        ignores: ['**/*.web.js'],
+        ignores: BROWSER_CODE,
         languageOptions: { globals: { AbortController: 'readonly', TextEncoder: 'readonly' } },
         rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator'] },
     },
-    { files: ['**/*.web.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+    {
+        files: [...BROWSER_CODE, 'e2e/**', 'bench/**'],
+        languageOptions: { globals: globals.browser },
+    },
     { files: ['frontend/public/*.js'], languageOptions: { globals: globals.serviceworker } },
     { files: ['**/tests/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -1,4 +1,9 @@
-import { seatMember, readHistory, uploadFile } from '../backend/tests/support/devices.js';
+import {
+    draftPoll,
+    seatMember,
+    readHistory,
+    uploadFile,
+} from '../backend/tests/support/devices.js';
 
 import {
     chooseAction,
@@ -14,6 +19,7 @@ import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, openTab, text } from './support/steps.js';
 
 const path = '/app/chat';
+const OLDER_PAGE = /\/messages\?.*(before|cursor)=/;
 const getTop = async (target) => Math.round((await target.boundingBox()).y);
 const scrollUpTo = (page, words) =>
     expect(async () => {
@@ -28,13 +34,16 @@ test('the list holds its place as messages arrive and older pages load', async (
 }) => {
     const other = await seatMember(forum);
     await sendNotes(other, 1, 200);
-    let releaseOlderPages;
-    const olderPages = new Promise((resolve) => (releaseOlderPages = resolve));
+    let olderPages, releaseOlderPages;
+    const holdOlderPages = () => {
+        olderPages = new Promise((resolve) => (releaseOlderPages = resolve));
+    };
+    holdOlderPages();
     const page = await openApp({
         as: await forum.addMember(),
         path,
         prepare: (page) =>
-            page.route(/\/messages\?.*(before|cursor)=/, async (route) => {
+            page.route(OLDER_PAGE, async (route) => {
                 await olderPages;
                 await route.continue();
             }),
@@ -55,6 +64,19 @@ test('the list holds its place as messages arrive and older pages load', async (
     releaseOlderPages();
     await expect(text(page, 'Note 150')).toBeAttached();
     expect(await getTop(watched)).toBe(top);
+
+    holdOlderPages();
+    await scrollUpTo(page, 'Note 102');
+    await button(page, 'Saved messages').click();
+    await expect(conversation(page)).toBeHidden();
+    const arrival = page.waitForEvent('requestfinished', (request) =>
+        OLDER_PAGE.test(request.url())
+    );
+    releaseOlderPages();
+    await arrival;
+    await button(page, 'Back').click();
+    await expect(text(page, 'Note 100')).toBeAttached();
+    await expect(text(page, 'Note 102')).toBeInViewport();
 
     await scrollUpTo(page, 'Note 1');
     const numbers = (await rows(page).allInnerTexts()).map((words) =>
@@ -112,6 +134,7 @@ test('members search, reply and react, and a quote leads to its original however
     const original = await author.send('نلتقي في مَرَّاكُش');
     await author.send('The Town Hall in آسفي');
     await author.send({ type: 'file', mediaUrl: (await uploadFile(author, 'hall plan.txt')).url });
+    await author.send(draftPoll({ question: 'Shall we walk?' }));
     await sendNotes(author, 1, 150);
     const desk = await openApp({ as: await forum.addMember(), path });
     const phone = await openApp({
@@ -124,7 +147,7 @@ test('members search, reply and react, and a quote leads to its original however
     await test.step('search folds letters, combines with a filter and jumps', async () => {
         await button(desk, 'Search').click();
         const marks = desk.getByTestId('match');
-        const found = { '%': [], اسفي: ['آسفي'], HALL: ['Hall', 'hall'] };
+        const found = { '%': [], اسفي: ['آسفي'], HALL: ['Hall', 'hall', 'hall'] };
         for (const [query, marked] of Object.entries(found)) {
             await field(desk, 'Search').fill(query);
             await expect(marks).toHaveText(marked);

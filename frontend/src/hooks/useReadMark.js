@@ -23,7 +23,7 @@ const selectIsSettled = (state) =>
 /**
  * Moves the read mark to the `seq` that `onSeen` reports, while the member is looking. When they
  * come back to unread messages, `unreadSeq` is the first, and the view moves to it unless they
- * had left the list scrolled back.
+ * had left the list scrolled back. It also follows what they have read on another device.
  */
 export const useReadMark = ({ target, moves: { showUnread } }) => {
     const store = useStore();
@@ -39,24 +39,33 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
         timer: null,
         isActive: false,
         isAtLatest: true,
+        // Nothing that is read lies below the screen.
+        isAtFront: true,
+        // A read mark past this one was made on another device.
+        markedSeq: 0,
         wasCaughtUp: false,
     });
 
     useEffect(() => watchForeground(setInFront), []);
 
     useLayoutEffect(() => {
-        if (target.isJump) reading.isAtLatest = false;
+        if (target.isJump) Object.assign(reading, { isAtLatest: false, isAtFront: false });
     }, [reading, target]);
 
     useLayoutEffect(() => {
         const state = store.getState();
         const hasDisconnected = reading.wasCaughtUp && !isCaughtUp;
         reading.wasCaughtUp = isCaughtUp;
-        if (!isLooking || hasDisconnected || selectUnreadCount(state) === 0) return;
-        const seq = selectFirstToRead(state, selectLastReadSeq(state) + 1);
-        if (!reading.isAtLatest) return setLeftOffSeq((old) => old ?? seq);
-        setLeftOffSeq(seq);
-        showUnread(seq);
+        const lastReadSeq = selectLastReadSeq(state);
+        const seq = selectUnreadCount(state) > 0 ? selectFirstToRead(state, lastReadSeq + 1) : null;
+        if (!isLooking && !seq) setLeftOffSeq(null);
+        if (!isLooking || hasDisconnected) return;
+
+        const wasReadElsewhere = lastReadSeq > reading.markedSeq;
+        reading.markedSeq = lastReadSeq;
+        const shouldMove = wasReadElsewhere ? reading.isAtFront : seq && reading.isAtLatest;
+        setLeftOffSeq((old) => (shouldMove || wasReadElsewhere ? seq : (old ?? seq)));
+        if (shouldMove) showUnread(seq);
     }, [isCaughtUp, isLooking, reading, showUnread, store]);
 
     const markSoon = useCallback(() => {
@@ -64,7 +73,9 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
             const { seq } = reading;
             reading.timer = setTimeout(() => {
                 reading.timer = null;
-                markRead(Math.min(seq, reading.seq));
+                const seenSeq = Math.min(seq, reading.seq);
+                reading.markedSeq = Math.max(reading.markedSeq, seenSeq);
+                markRead(seenSeq);
                 if (reading.seq > seq) glance();
             }, GLANCE_MS);
         };
@@ -82,10 +93,11 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
     }, [isReading, markSoon, reading]);
 
     const onSeen = useCallback(
-        ({ seq, isAtLatest = reading.isAtLatest }) => {
+        ({ seq, isAtLatest }) => {
             reading.seq = seq;
-            if (!reading.isActive) return;
+            if (!reading.isActive || !seq) return;
             reading.isAtLatest = isAtLatest;
+            reading.isAtFront = isAtLatest || seq >= reading.markedSeq;
             markSoon();
         },
         [markSoon, reading]

@@ -1,51 +1,82 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
+import { createNarrowing } from '../store/room/roomFilters';
+
 import { useNotices } from './useNotices';
 import { useRoomRows } from './useRoomRows';
 
 const WHOLE_ROOM = { filter: 'all', search: null };
 
+const toQuery = (search) => search?.trim() ?? '';
+const nameNarrowing = ({ filter, search }) => createNarrowing(filter, toQuery(search))?.key;
+
+// Each move needs a `target` of its own, or the list would take it to be reached already.
+const goTo = ({ seq, aroundSeq = null } = {}) => ({ aroundSeq, target: { seq } });
+
 /**
  * The part of the room that is on the screen, with its rows: a `filter`, a `search` (null while
  * closed), a window `aroundSeq`, and the `target` to scroll to, which without a `seq` is the end.
+ * `origin` is the place that a jump left. The list is a new one whenever its `key` changes.
  */
 export const useRoomView = () => {
     const { notifyFailure } = useNotices();
-    const [view, setView] = useState({ ...WHOLE_ROOM, aroundSeq: null, target: {} });
+    const [view, setView] = useState({ ...WHOLE_ROOM, ...goTo(), origin: null });
     const { filter, search, aroundSeq } = view;
-    const query = search?.trim() ?? '';
-    const isNarrowed = filter !== 'all' || query !== '';
+    const query = toQuery(search);
+    const narrowing = nameNarrowing(view);
+    const isNarrowed = Boolean(narrowing);
     const room = useRoomRows({ filter, query, aroundSeq });
 
     // The moves keep their identity, or every row would render again with each message.
     const shown = useRef(null);
     useLayoutEffect(() => {
-        shown.current = { ...view, rows: isNarrowed ? [] : room.rows };
+        shown.current = { ...view, narrowing, rows: isNarrowed ? [] : room.rows };
     });
 
     const moves = useMemo(() => {
+        // Where the member last was in the whole room: `{ seq, aroundSeq, isAtLatest }`.
+        let place = { isAtLatest: true };
+
         const change = (changes) => setView((old) => ({ ...old, ...changes }));
-        const showEnd = (changes) => change({ ...changes, aroundSeq: null, target: {} });
-        const showInRoom = (target) => {
-            const isLoaded = shown.current.rows.some(({ seq }) => seq === target.seq);
-            change({
-                ...WHOLE_ROOM,
-                target,
-                aroundSeq: isLoaded ? shown.current.aroundSeq : target.seq,
-            });
+        const locate = (seq) => {
+            const isLoaded = shown.current.rows.some((row) => row.seq === seq);
+            return { seq, aroundSeq: isLoaded ? shown.current.aroundSeq : seq };
         };
+        const narrow = (changes) => {
+            const next = nameNarrowing({ ...shown.current, ...changes });
+            const hasChanged = next !== shown.current.narrowing;
+            change({ ...changes, ...(hasChanged && goTo(next ? undefined : place)) });
+        };
+        const findOrigin = () => {
+            const { origin } = shown.current;
+            if (place.isAtLatest) return null;
+            return origin?.seq > place.seq ? origin : place;
+        };
+
         return {
-            setFilter: (chosen) => showEnd({ filter: chosen }),
-            setSearch: (typed) => showEnd({ search: typed }),
-            closeSearch: () => (shown.current.search ? showEnd : change)({ search: null }),
-            openSearch: () => change({ search: '' }),
-            showLatest: () => showEnd({}),
-            showWholeRoom: () => showEnd(WHOLE_ROOM),
-            jumpTo: (seq) => showInRoom({ seq, isJump: true }),
+            setFilter: (chosen) => narrow({ filter: chosen }),
+            setSearch: (typed) => narrow({ search: typed }),
+            closeSearch: () => narrow({ search: null }),
+            openSearch: () => narrow({ search: '' }),
+            showLatest: () => change(goTo()),
+            showWholeRoom: () => change({ ...WHOLE_ROOM, ...goTo() }),
+            jumpTo: (seq) =>
+                change({
+                    ...WHOLE_ROOM,
+                    ...goTo(locate(seq)),
+                    target: { seq, isJump: true },
+                    origin: findOrigin(),
+                }),
             showUnread: (seq) => {
-                if (shown.current.filter === 'all' && shown.current.search === null)
-                    showInRoom({ seq });
+                place = seq ? locate(seq) : { isAtLatest: true };
+                if (!shown.current.narrowing) change(goTo(place));
             },
+            notePlace: ({ seq, isAtLatest }) => {
+                place = { seq, isAtLatest, aroundSeq: shown.current.aroundSeq };
+                if (isAtLatest && shown.current.origin) change({ origin: null });
+            },
+            returnToPlace: () => change(goTo(place)),
+            returnToOrigin: () => change({ ...goTo(shown.current.origin), origin: null }),
         };
     }, []);
 
@@ -54,8 +85,8 @@ export const useRoomView = () => {
     useEffect(() => {
         if (!windowFailure) return;
         notifyFailure(windowFailure);
-        moves.showLatest();
+        (shown.current.origin ? moves.returnToOrigin : moves.showLatest)();
     }, [moves, notifyFailure, windowFailure]);
 
-    return { ...view, ...room, query, isNarrowed, moves };
+    return { ...view, ...room, key: `${narrowing} ${aroundSeq}`, query, isNarrowed, moves };
 };

@@ -29,6 +29,7 @@ export default {
     newMessages_many: '{{count}} رسالة جديدة',
     newMessages_other: '{{count}} رسالة جديدة',
     goToLatest: 'الانتقال إلى الأحدث',
+    goBackToPlace: 'العودة إلى حيث كنت',
     showInChat: 'عرض في الدردشة',
 
     actions: 'الإجراءات',

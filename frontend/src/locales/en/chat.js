@@ -21,6 +21,7 @@ export default {
     newMessages_one: '{{count}} new message',
     newMessages_other: '{{count}} new messages',
     goToLatest: 'Go to the latest',
+    goBackToPlace: 'Back to where you were',
     showInChat: 'Show in chat',
 
     actions: 'Actions',

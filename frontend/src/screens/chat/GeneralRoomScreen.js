@@ -38,11 +38,11 @@ const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
     );
 };
 
-/** Its `seq` parameter is a message to jump to. */
+/** Its `seq` parameter is a message to jump to; `hasSent` says that another screen has sent one. */
 const GeneralRoomScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const view = useRoomView();
-    const { filter, search, query, aroundSeq, rows, moves } = view;
+    const { filter, search, rows, moves } = view;
     const hasNetwork = useSelector(selectHasNetwork);
     const draft = useRoomDraft();
     const sheets = useRef(null);
@@ -75,13 +75,17 @@ const GeneralRoomScreen = ({ navigation, route }) => {
         return {
             showSent,
             sendAttachment: (content) => draft.sendAttachment(content).then(showSent),
-            createPoll: () => {
-                showSent();
-                navigation.navigate(SCREENS.pollComposer);
-            },
+            createPoll: () => navigation.navigate(SCREENS.pollComposer),
             openSaved: () => navigation.navigate(SCREENS.savedMessages),
         };
     }, [clearDivider, draft, moves, navigation]);
+
+    const hasSent = route.params?.hasSent;
+    useEffect(() => {
+        if (!hasSent) return;
+        commands.showSent();
+        navigation.setParams({ hasSent: undefined });
+    }, [commands, hasSent, navigation]);
 
     // The heading is inside: AboveKeyboard measures itself from the top of the screen.
     return (
@@ -97,7 +101,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList
-                            key={`${filter} ${aroundSeq} ${query}`}
+                            key={view.key}
                             view={view}
                             readMark={readMark}
                             handlers={handlers}

@@ -11,6 +11,7 @@ import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import Panel from '../../components/ui/Panel';
 import SwitchRow from '../../components/ui/SwitchRow';
+import { SCREENS } from '../../constants/screens';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useRoomDraft } from '../../hooks/useRoomDraft';
 
@@ -29,7 +30,7 @@ const PollComposerScreen = ({ navigation }) => {
         draftName: 'poll',
         onSubmit: async (poll) => {
             await sendPoll({ poll });
-            navigation.goBack();
+            navigation.popTo(SCREENS.generalRoom, { hasSent: true });
         },
     });
     const { field: multiple } = useController({ control: form.control, name: 'multiple' });

@@ -7,10 +7,11 @@ import { styles } from '../../../styles/components/chat/list/RoomListStyles';
 import GlyphButton from '../../ui/GlyphButton';
 import PillButton from '../../ui/PillButton';
 
-const LatestButton = ({ countsUnread, onPress }) => {
+/** Leads down to the latest message, or first back to the place that a jump left. */
+const LatestButton = ({ countsUnread, leadsBack, onPress }) => {
     const { t } = useTranslation();
     const count = useSelector(selectUnreadCount);
-    return countsUnread && count > 0 ? (
+    return countsUnread && !leadsBack && count > 0 ? (
         <PillButton
             icon="arrow-down"
             label={t('chat.newMessages', { count })}
@@ -23,7 +24,7 @@ const LatestButton = ({ countsUnread, onPress }) => {
             icon="chevron-down"
             size={28}
             color={colors.primary}
-            label={t('chat.goToLatest')}
+            label={t(leadsBack ? 'chat.goBackToPlace' : 'chat.goToLatest')}
             onPress={onPress}
             style={styles.latest}
         />

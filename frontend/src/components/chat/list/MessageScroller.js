@@ -11,6 +11,13 @@ const VIEWABILITY = { minimumViewTime: 0, viewAreaCoveragePercentThreshold: 4 };
 const getKey = (row) => row.key;
 const getType = (row) => row.type;
 
+// A row's height is known only once it has been drawn.
+const showRow = async (list, index, isCentred) => {
+    await list.scrollToIndex({ index, viewPosition: isCentred ? 0.5 : 0 });
+    const isTall = list.getLayout(index)?.height > list.getWindowSize().height;
+    if (isCentred && isTall) await list.scrollToIndex({ index });
+};
+
 /**
  * The room's list, oldest first. It scrolls to `targetIndex` (-1 is the end) whenever `target`
  * changes, and tells `onViewChange({ first, last, isAtEnd })` which rows are on the screen.
@@ -35,11 +42,7 @@ const MessageScroller = ({
         if (!isLoaded || reached.current === target) return;
         reached.current = target;
         if (targetIndex < 0) list.current.scrollToEnd({ animated: false });
-        else
-            list.current.scrollToIndex({
-                index: targetIndex,
-                viewPosition: target.isJump ? 0.5 : 0,
-            });
+        else showRow(list.current, targetIndex, target.isJump);
     }, [isLoaded, target, targetIndex]);
 
     const report = (changes) => {

@@ -1,21 +1,14 @@
-import { memo, useEffect, useLayoutEffect, useRef } from 'react';
+import { memo, useRef } from 'react';
 
 import { spacing } from '../../../constants/theme';
-import { useSmoothList } from '../../../hooks/useSmoothList';
+import { useElementSize } from '../../../hooks/browser/useElementSize';
+import { useListKeys } from '../../../hooks/browser/useListKeys';
+import { useListTarget } from '../../../hooks/browser/useListTarget';
+import { useSmoothList } from '../../../hooks/browser/useSmoothList';
 import { browserStyles } from '../../../styles/components/chat/list/MessageScrollerStyles';
 
 const END_SLACK = 48;
 const TYPICAL_HEIGHTS = { text: 76, voice: 110, file: 110, image: 280, video: 280, poll: 300 };
-
-const PAGE_KEYS = { PageUp: -0.85, PageDown: 0.85 };
-
-// The browser's animation of these keys would be cut short as soon as a new row is measured.
-const turnPage = (event) => {
-    const { key, target, currentTarget: list } = event;
-    if (!PAGE_KEYS[key] || !list.contains(target)) return;
-    event.preventDefault();
-    list.scrollBy(0, PAGE_KEYS[key] * list.clientHeight);
-};
 
 const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
 const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);
@@ -45,7 +38,7 @@ const MessageScroller = ({
 }) => {
     const scroller = useRef(null);
     const content = useRef(null);
-    const reached = useRef(null);
+    const lastSize = useRef(null);
 
     const { list, items, wasAtEnd } = useSmoothList({
         content,
@@ -60,25 +53,17 @@ const MessageScroller = ({
         paddingEnd: spacing.sm,
     });
 
-    useLayoutEffect(() => {
-        if (reached.current === target) return;
-        reached.current = target;
-        if (targetIndex < 0) list.scrollToEnd();
-        else list.scrollToIndex(targetIndex, { align: target.isJump ? 'center' : 'start' });
-    }, [list, target, targetIndex]);
+    useListTarget({ list, scroller, target, targetIndex });
+    const keyProps = useListKeys({ list, scroller, inheritsFocus: target.isJump });
 
     // The latest message stays in view when the keyboard or the composer takes some of the room,
     // and when the window turns. A screen that another covers has no size.
-    useEffect(() => {
-        let before = null;
-        const observer = new ResizeObserver(([{ contentRect: now }]) => {
-            const hasChanged = now.height < before?.height || now.width !== before?.width;
-            if (before?.height && now.height && hasChanged && wasAtEnd()) list.scrollToEnd();
-            before = now;
-        });
-        observer.observe(scroller.current);
-        return () => observer.disconnect();
-    }, [list, wasAtEnd]);
+    useElementSize(scroller, (now) => {
+        const before = lastSize.current;
+        const hasChanged = now.height < before?.height || now.width !== before?.width;
+        if (before?.height && now.height && hasChanged && wasAtEnd()) list.scrollToEnd();
+        lastSize.current = now;
+    });
 
     return (
         <div style={browserStyles.frame}>
@@ -86,8 +71,7 @@ const MessageScroller = ({
                 ref={scroller}
                 role="region"
                 aria-label={label}
-                tabIndex={0}
-                onKeyDown={turnPage}
+                {...keyProps}
                 style={browserStyles.scroller}
             >
                 <div ref={content} role="list" style={browserStyles.content}>

@@ -1,4 +1,13 @@
-import { useCallback, useContext, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import {
+    useCallback,
+    useContext,
+    useDeferredValue,
+    useEffect,
+    useLayoutEffect,
+    useMemo,
+    useRef,
+    useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -27,10 +36,13 @@ const RoomList = ({ view, readMark, handlers }) => {
     const [isFullScreen] = useContext(FullScreenContext);
     const [isAtTop, setAtTop] = useState(false);
     const [isAtBottom, setAtBottom] = useState(true);
+    const [isAboveOrigin, setAboveOrigin] = useState(false);
+    const topSeq = useRef(null);
     const { hasOlder, hasNewer, loadOlder, loadNewer } = view;
     // The page that joins a window to the latest messages must not be followed to its end.
     const hadNewer = useDeferredValue(hasNewer);
-    const { target, query, isNarrowed } = view;
+    const { target, origin, query, isNarrowed, moves } = view;
+    const highlight = isNarrowed ? query : '';
     const { unreadSeq, onSeen } = readMark;
 
     // A row's day pill and name depend on the row before it. The oldest one loaded is held back,
@@ -59,28 +71,49 @@ const RoomList = ({ view, readMark, handlers }) => {
                     opensRun={isNarrowed || hasDayPill || isFirstUnread || opensRun(row, previous)}
                     isResult={isNarrowed}
                     jump={target.isJump && index === targetIndex ? target : null}
-                    highlight={query}
+                    highlight={highlight}
                     bubbleWidth={bubbleWidth}
                     handlers={handlers}
                 />
             );
         },
-        [bubbleWidth, handlers, heldBack, isNarrowed, query, rows, target, targetIndex, unreadSeq]
+        [
+            bubbleWidth,
+            handlers,
+            heldBack,
+            highlight,
+            isNarrowed,
+            rows,
+            target,
+            targetIndex,
+            unreadSeq,
+        ]
     );
 
     const follow = useCallback(
         ({ first, last, isAtEnd }) => {
             setAtTop(first === 0);
             setAtBottom(isAtEnd);
-            onSeen({
-                seq: isNarrowed ? 0 : findSeqAt(rows, last),
-                isAtLatest: isAtEnd && !hasNewer,
-            });
+            if (!isNarrowed) {
+                const isAtLatest = isAtEnd && !hasNewer;
+                const seq = findSeqAt(rows, last);
+                topSeq.current = findSeqAt(rows, first);
+                setAboveOrigin(seq < origin?.seq);
+                // From the end, the member goes on with whatever arrives next.
+                moves.notePlace({ seq: isAtLatest ? seq + 1 : topSeq.current, isAtLatest });
+                onSeen({ seq, isAtLatest });
+            }
             if (hasOlder && first < LOAD_WITHIN_ROWS) loadOlder();
             if (hasNewer && rows.length - last < LOAD_WITHIN_ROWS) loadNewer();
         },
-        [hasNewer, hasOlder, isNarrowed, loadNewer, loadOlder, onSeen, rows]
+        [hasNewer, hasOlder, isNarrowed, loadNewer, loadOlder, moves, onSeen, origin, rows]
     );
+
+    // The list holds its place by its top row, which a block can fold away.
+    useLayoutEffect(() => {
+        const holder = topSeq.current && rows[findRowIndex(rows, topSeq.current)];
+        if (holder?.isBlocked && holder.seq !== topSeq.current) moves.returnToPlace();
+    }, [moves, rows]);
 
     useEffect(() => () => onSeen({ seq: 0 }), [onSeen]);
 
@@ -104,7 +137,11 @@ const RoomList = ({ view, readMark, handlers }) => {
                 />
             )}
             {(hasNewer || !isAtBottom) && (
-                <LatestButton countsUnread={!isNarrowed} onPress={view.moves.showLatest} />
+                <LatestButton
+                    countsUnread={!isNarrowed}
+                    leadsBack={isAboveOrigin}
+                    onPress={isAboveOrigin ? moves.returnToOrigin : moves.showLatest}
+                />
             )}
         </>
     );

@@ -56,7 +56,7 @@ const SeekBar = ({
             onDrop={endTouch}
             onCancel={() => endTouch(null)}
             style={styles.track}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+            onResize={(size) => setWidth(size.width || width)}
         >
             <Pressable
                 {...slider}

@@ -7,7 +7,7 @@ import { DRAG_START_DISTANCE } from '../../../styles/components/chat/media/SeekB
  * A View that tells how far along it a sideways drag is. A card's swipe takes the touch from any
  * of React Native's responders, and gives way only to a gesture that starts sooner.
  */
-const SeekDrag = ({ onTouch, onMove, onDrop, onCancel, ...view }) => {
+const SeekDrag = ({ onTouch, onMove, onDrop, onCancel, onResize, ...view }) => {
     const drag = Gesture.Pan()
         .runOnJS(true)
         .activeOffsetX([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
@@ -15,7 +15,11 @@ const SeekDrag = ({ onTouch, onMove, onDrop, onCancel, ...view }) => {
         .onEnd(({ x }, isWhole) => (isWhole ? onDrop(x) : onCancel()));
     return (
         <GestureDetector gesture={drag}>
-            <View {...view} onTouchStart={({ nativeEvent }) => onTouch(nativeEvent.locationX)} />
+            <View
+                {...view}
+                onLayout={({ nativeEvent }) => onResize(nativeEvent.layout)}
+                onTouchStart={({ nativeEvent }) => onTouch(nativeEvent.locationX)}
+            />
         </GestureDetector>
     );
 };

@@ -1,15 +1,19 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import { useElementSize } from '../../../hooks/browser/useElementSize';
 import { DRAG_START_DISTANCE } from '../../../styles/components/chat/media/SeekBarStyles';
 
 const keepFromSwipe = (event) => event.stopPropagation();
 
-const SeekDrag = ({ onTouch, onMove, onDrop, onCancel, ...view }) => {
+const SeekDrag = ({ onTouch, onMove, onDrop, onCancel, onResize, ...view }) => {
     const touch = useRef(null);
+    const track = useRef(null);
+    useElementSize(track, onResize);
     return (
         <View
             {...view}
+            ref={track}
             onPointerDown={keepFromSwipe}
             onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY, locationX } }) => {
                 touch.current = { pageX, pageY, edge: pageX - locationX };

@@ -10,9 +10,8 @@ import { useCallback, useLayoutEffect, useReducer, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { shallowEqual } from 'react-redux';
 
-import { fillScreen, isShown, stepBatch } from '../utils/rowBatches';
-
-import { useLatest } from './useLatest';
+import { fillScreen, isShown, stepBatch } from '../../utils/rowBatches';
+import { useLatest } from '../useLatest';
 
 const setPixels = (element, property, pixels) => {
     const value = `${pixels}px`;
@@ -26,11 +25,10 @@ const place = (list, content) => {
     }
 };
 
-// A row that is hidden again is still being watched.
+// A row has no height while it is hidden, or another screen covers the list.
 const measureUnlessHidden = (element, entry, list) =>
-    element.hidden
-        ? list.measurementsCache[list.indexFromElement(element)].size
-        : measureElement(element, entry, list);
+    measureElement(element, entry, list) ||
+    list.measurementsCache[list.indexFromElement(element)].size;
 
 const hasGap = ({ range, options, elementsCache }) =>
     range !== null &&
@@ -87,7 +85,9 @@ export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
         observeElementRect,
         observeElementOffset: (watched, report) =>
             observeElementOffset(watched, (offset, isScrolling) => {
-                report(offset, isScrolling);
+                // A covered list reads as scrolled to its top.
+                const isCovered = watched.scrollElement.clientHeight === 0;
+                report(isCovered ? watched.scrollOffset : offset, isScrolling);
                 if (hasGap(watched)) flushSync(renderAgain);
             }),
         onChange: () => {
