@@ -7,6 +7,7 @@ import { useRoomActions } from '../src/hooks/useRoomActions';
 import GeneralRoomScreen from '../src/screens/chat/GeneralRoomScreen';
 import PollComposerScreen from '../src/screens/chat/PollComposerScreen';
 import SavedMessagesScreen from '../src/screens/chat/SavedMessagesScreen';
+import { fetchMessages } from '../src/services/api/roomService';
 import { selectNotice } from '../src/store/noticeSlice';
 import { itemsStored } from '../src/store/room/outbox/outboxSlice';
 import { applyUpdates } from '../src/store/room/roomFeed';
@@ -20,6 +21,7 @@ import { press, type } from './support/steps';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('../src/hooks/useRoomActions');
+jest.mock('../src/services/api/roomService');
 
 const ACTIONS = [
     'sendText',
@@ -90,6 +92,44 @@ test('the keyboard hides no newest message, and moves nobody who has scrolled up
     expect(scrollToEnd).toHaveBeenCalled();
     await shrinkAt(300);
     expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+test('the list follows arrivals only once the catch-up has shown where the unread start', async () => {
+    const store = await openRoom([{ text: 'One' }, { text: 'Two' }]);
+    const { scrollToEnd } = ScrollView.prototype;
+    const grow = async () => {
+        await settle();
+        scrollToEnd.mockClear();
+        fireEvent(screen.getByLabelText('Conversation'), 'contentSizeChange', 400, 2000);
+        await settle();
+    };
+    await grow();
+    expect(scrollToEnd).not.toHaveBeenCalled();
+    act(() => void store.dispatch(caughtUp()));
+    await grow();
+    expect(scrollToEnd).toHaveBeenCalled();
+});
+
+test.each([
+    ['are not read while the first of them cannot be fetched', 10, false],
+    ['are read when the first of them is held', 50, true],
+])('unread messages %s', async (_, lastReadSeq, isRead) => {
+    fetchMessages.mockRejectedValue(new Failure({ code: 'unreachable' }));
+    const unread = { count: 52 - lastReadSeq, upToSeq: 52 };
+    const store = await openRoom(
+        [
+            { seq: 51, text: 'One' },
+            { seq: 52, text: 'Two' },
+        ],
+        {
+            room: { tailStart: 51, lastReadSeq, unread },
+        }
+    );
+    act(() => void store.dispatch(caughtUp()));
+    await settle();
+    await settle();
+    expect(screen.getByText('Two')).toBeOnTheScreen();
+    expect(actions.markRead.mock.calls.flat().includes(52)).toBe(isRead);
 });
 
 test('a blocked member’s messages, and quotes of them, fold away', async () => {

@@ -4,10 +4,11 @@ import { useSelector, useStore } from 'react-redux';
 
 import { watchForeground } from '../services/device/foreground';
 import { selectConnectionStatus } from '../store/connectionSlice';
-import { selectFirstToRead } from '../store/room/readMark';
+import { selectFirstToRead, selectLacksFirstUnread } from '../store/room/readMark';
 import {
     selectIsCaughtUp,
     selectLastReadSeq,
+    selectLastSeq,
     selectUnreadCount,
 } from '../store/room/roomSelectors';
 
@@ -25,7 +26,7 @@ const selectIsSettled = (state) =>
  * come back to unread messages, `unreadSeq` is the first, and the view moves to it unless they
  * had left the list scrolled back. It also follows what they have read on another device.
  */
-export const useReadMark = ({ target, moves: { showUnread } }) => {
+export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => {
     const store = useStore();
     const { markRead } = useRoomActions();
     const [isInFront, setInFront] = useState(true);
@@ -37,25 +38,28 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
     const [reading] = useState({
         seq: 0,
         timer: null,
+        isLooking: false,
         isActive: false,
         isAtLatest: true,
         // Nothing that is read lies below the screen.
         isAtFront: true,
         // A read mark past this one was made on another device.
         markedSeq: 0,
+        readsAll: false,
         wasCaughtUp: false,
     });
 
     useEffect(() => watchForeground(setInFront), []);
 
     useLayoutEffect(() => {
+        reading.readsAll = target.readsAll;
         if (target.isJump) Object.assign(reading, { isAtLatest: false, isAtFront: false });
     }, [reading, target]);
 
     useLayoutEffect(() => {
         const state = store.getState();
         const hasDisconnected = reading.wasCaughtUp && !isCaughtUp;
-        reading.wasCaughtUp = isCaughtUp;
+        Object.assign(reading, { wasCaughtUp: isCaughtUp, isLooking });
         const lastReadSeq = selectLastReadSeq(state);
         const seq = selectUnreadCount(state) > 0 ? selectFirstToRead(state, lastReadSeq + 1) : null;
         if (!isLooking && !seq) setLeftOffSeq(null);
@@ -63,16 +67,19 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
 
         const wasReadElsewhere = lastReadSeq > reading.markedSeq;
         reading.markedSeq = lastReadSeq;
-        const shouldMove = wasReadElsewhere ? reading.isAtFront : seq && reading.isAtLatest;
-        setLeftOffSeq((old) => (shouldMove || wasReadElsewhere ? seq : (old ?? seq)));
-        if (shouldMove) showUnread(seq);
-    }, [isCaughtUp, isLooking, reading, showUnread, store]);
+        const shouldMove = wasReadElsewhere ? reading.isAtFront : reading.isAtLatest;
+        setLeftOffSeq((old) => ((shouldMove && seq) || wasReadElsewhere ? seq : (old ?? seq)));
+        if (!shouldMove) return;
+        if (seq) showUnread(seq);
+        else showEndAfter(selectLastSeq(state));
+    }, [isCaughtUp, isLooking, reading, showEndAfter, showUnread, store]);
 
     const markSoon = useCallback(() => {
         const glance = () => {
             const { seq } = reading;
             reading.timer = setTimeout(() => {
                 reading.timer = null;
+                if (!reading.readsAll && selectLacksFirstUnread(store.getState())) return;
                 const seenSeq = Math.min(seq, reading.seq);
                 reading.markedSeq = Math.max(reading.markedSeq, seenSeq);
                 markRead(seenSeq);
@@ -80,7 +87,7 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
             }, GLANCE_MS);
         };
         if (!reading.timer) glance();
-    }, [markRead, reading]);
+    }, [markRead, reading, store]);
 
     useLayoutEffect(() => {
         if (!isReading) return;
@@ -94,15 +101,17 @@ export const useReadMark = ({ target, moves: { showUnread } }) => {
 
     const onSeen = useCallback(
         ({ seq, isAtLatest }) => {
+            // Before the reading starts, arrivals take the list from its end without the member.
+            const isMembersMove = reading.isActive || isAtLatest || seq < reading.seq;
             reading.seq = seq;
-            if (!reading.isActive || !seq) return;
+            if (!seq || !reading.isLooking || !isMembersMove) return;
             reading.isAtLatest = isAtLatest;
             reading.isAtFront = isAtLatest || seq >= reading.markedSeq;
-            markSoon();
+            if (reading.isActive) markSoon();
         },
         [markSoon, reading]
     );
 
     const clearDivider = useCallback(() => setLeftOffSeq(null), []);
-    return { isLooking, unreadSeq, onSeen, clearDivider };
+    return { isLooking, isReading, unreadSeq, onSeen, clearDivider };
 };

@@ -49,17 +49,22 @@ export const useRoomView = () => {
         };
         const findOrigin = () => {
             const { origin } = shown.current;
-            if (place.isAtLatest) return null;
             return origin?.seq > place.seq ? origin : place;
         };
+        const resumeAt = (next, move = goTo(next)) => {
+            place = next;
+            if (!shown.current.narrowing) change(move);
+        };
+        const showLatest = (changes) =>
+            change({ ...changes, aroundSeq: null, target: { readsAll: true }, origin: null });
 
         return {
             setFilter: (chosen) => narrow({ filter: chosen }),
             setSearch: (typed) => narrow({ search: typed }),
             closeSearch: () => narrow({ search: null }),
             openSearch: () => narrow({ search: '' }),
-            showLatest: () => change(goTo()),
-            showWholeRoom: () => change({ ...WHOLE_ROOM, ...goTo() }),
+            showLatest: () => showLatest({}),
+            showWholeRoom: () => showLatest(WHOLE_ROOM),
             jumpTo: (seq) =>
                 change({
                     ...WHOLE_ROOM,
@@ -67,15 +72,16 @@ export const useRoomView = () => {
                     target: { seq, isJump: true },
                     origin: findOrigin(),
                 }),
-            showUnread: (seq) => {
-                place = seq ? locate(seq) : { isAtLatest: true };
-                if (!shown.current.narrowing) change(goTo(place));
-            },
+            showUnread: (seq) => resumeAt(locate(seq)),
+            showEndAfter: (lastSeq) => resumeAt({ seq: lastSeq + 1, isAtLatest: true }, goTo()),
             notePlace: ({ seq, isAtLatest }) => {
-                place = { seq, isAtLatest, aroundSeq: shown.current.aroundSeq };
-                if (isAtLatest && shown.current.origin) change({ origin: null });
+                const { origin, aroundSeq } = shown.current;
+                if (place.seq < origin?.seq && seq >= origin.seq) change({ origin: null });
+                place = { seq, isAtLatest, aroundSeq };
             },
             returnToPlace: () => change(goTo(place)),
+            giveUpWindow: () =>
+                change(goTo(place.aroundSeq === shown.current.aroundSeq ? undefined : place)),
             returnToOrigin: () => change({ ...goTo(shown.current.origin), origin: null }),
         };
     }, []);
@@ -85,7 +91,7 @@ export const useRoomView = () => {
     useEffect(() => {
         if (!windowFailure) return;
         notifyFailure(windowFailure);
-        (shown.current.origin ? moves.returnToOrigin : moves.showLatest)();
+        moves.giveUpWindow();
     }, [moves, notifyFailure, windowFailure]);
 
     return { ...view, ...room, key: `${narrowing} ${aroundSeq}`, query, isNarrowed, moves };

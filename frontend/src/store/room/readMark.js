@@ -33,6 +33,13 @@ export const selectFirstToRead = (state, fromSeq) => {
     return seq;
 };
 
+/** Whether the unread messages start in a part of the room that has not been fetched. */
+export const selectLacksFirstUnread = (state) => {
+    const room = selectRoom(state);
+    const isHeld = findBySeq(room, room.lastReadSeq + 1);
+    return isUnreadBeyondTail(room) && room.unread.count > 0 && !isHeld;
+};
+
 export const markRead = (seq) => (dispatch, getState) => {
     if (seq > selectRoom(getState()).lastReadSeq) {
         applyUpdates({ dispatch, getState }, [{ kind: 'read', seq }]);

@@ -96,6 +96,8 @@ export const selectUnreadCount = createSelector(
 
 export const selectLastReadSeq = (state) => selectRoom(state).lastReadSeq;
 
+export const selectLastSeq = (state) => selectRoom(state).lastSeq;
+
 export const selectUnsentCount = (state) => selectUnsentRows(state).length;
 
 const UNREACHABLE = { code: 'unreachable' };

@@ -1,21 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 
+import { useLatest } from '../../../hooks/useLatest';
 import { styles } from '../../../styles/components/chat/list/MessageScrollerStyles';
 
-// As a share of the list's height.
-const FOLLOW_WITHIN = 0.1;
 const END_SLACK = 48;
 const VIEWABILITY = { minimumViewTime: 0, viewAreaCoveragePercentThreshold: 4 };
+
+// FlashList's own following is left off: it would overrule a scroll to the unread messages.
+const HOLDING_PLACE = { startRenderingFromBottom: true };
 
 const getKey = (row) => row.key;
 const getType = (row) => row.type;
 
+const showLastRow = (list, rows) =>
+    list.scrollToIndex({ index: rows.length - 1, viewPosition: 1, viewOffset: END_SLACK });
+
 // A row's height is known only once it has been drawn.
-const showRow = async (list, index, isCentred) => {
+const showRow = async (list, index, isCentred, isWanted) => {
     await list.scrollToIndex({ index, viewPosition: isCentred ? 0.5 : 0 });
     const isTall = list.getLayout(index)?.height > list.getWindowSize().height;
-    if (isCentred && isTall) await list.scrollToIndex({ index });
+    if (isCentred && isTall && isWanted()) await list.scrollToIndex({ index });
 };
 
 /**
@@ -38,12 +43,28 @@ const MessageScroller = ({
     const hasScrolled = useRef(false);
     const view = useRef({ first: 0, last: -1, isAtEnd: true });
 
+    // Arrivals lengthen the rows, and the keyboard or a growing composer shortens the list.
+    // FlashList's own scrollToEnd acts after a delay, by when the list may have a new target.
+    const keepEnd = () => {
+        if (reached.current !== target || !view.current.isAtEnd) return;
+        list.current.getNativeScrollRef().scrollToEnd({ animated: false });
+    };
+
+    const reach = useLatest(async (isWanted) => {
+        if (targetIndex < 0) await showLastRow(list.current, rows);
+        else await showRow(list.current, targetIndex, target.isJump, isWanted);
+        if (!isWanted()) return;
+        reached.current = target;
+        if (targetIndex < 0) keepEnd();
+    });
+
+    // It aims again if an older page moves the target's index before the list is there.
     useEffect(() => {
         if (!isLoaded || reached.current === target) return;
-        reached.current = target;
-        if (targetIndex < 0) list.current.scrollToEnd({ animated: false });
-        else showRow(list.current, targetIndex, target.isJump);
-    }, [isLoaded, target, targetIndex]);
+        let isCurrent = true;
+        reach(() => isCurrent);
+        return () => (isCurrent = false);
+    }, [isLoaded, reach, target, targetIndex]);
 
     const report = (changes) => {
         view.current = { ...view.current, ...changes };
@@ -65,11 +86,6 @@ const MessageScroller = ({
         if (isAtEnd !== view.current.isAtEnd) report({ isAtEnd });
     };
 
-    // The keyboard and a growing composer shorten the list, which would hide the newest rows.
-    const keepEnd = () => {
-        if (isLoaded && view.current.isAtEnd) list.current.scrollToEnd({ animated: false });
-    };
-
     return (
         <FlashList
             ref={list}
@@ -79,10 +95,7 @@ const MessageScroller = ({
             getItemType={getType}
             renderItem={renderRow}
             initialScrollIndex={startIndex}
-            maintainVisibleContentPosition={{
-                startRenderingFromBottom: true,
-                autoscrollToBottomThreshold: follows ? FOLLOW_WITHIN : -1,
-            }}
+            maintainVisibleContentPosition={HOLDING_PLACE}
             contentContainerStyle={styles.content}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
@@ -90,6 +103,7 @@ const MessageScroller = ({
             onViewableItemsChanged={reportRows}
             onScroll={reportEnd}
             onLayout={keepEnd}
+            onContentSizeChange={() => follows && keepEnd()}
             onLoad={() => setLoaded(true)}
         />
     );

@@ -126,7 +126,7 @@ const RoomList = ({ view, readMark, handlers }) => {
                 renderRow={renderRow}
                 target={target}
                 targetIndex={targetIndex}
-                follows={readMark.isLooking && !isFullScreen && !hasNewer && !hadNewer}
+                follows={readMark.isReading && !isFullScreen && !hasNewer && !hadNewer}
                 onViewChange={follow}
             />
             {(wantsOlder || (hasNewer && isAtBottom)) && (
@@ -139,7 +139,7 @@ const RoomList = ({ view, readMark, handlers }) => {
             {(hasNewer || !isAtBottom) && (
                 <LatestButton
                     countsUnread={!isNarrowed}
-                    leadsBack={isAboveOrigin}
+                    leadsBack={isAboveOrigin && !origin?.isAtLatest}
                     onPress={isAboveOrigin ? moves.returnToOrigin : moves.showLatest}
                 />
             )}
