@@ -3,7 +3,7 @@ import { asMember } from '../config/database.js';
 import {
     countOpenReports,
     deleteReports,
-    findReportedMessageId,
+    findReport,
     insertReport,
     listOpenReports,
 } from '../models/reports.js';
@@ -12,6 +12,11 @@ import { announceRoomChanges, announceToEditors } from '../services/announcer.js
 import { explainRoomError } from '../services/room/refusals.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
+
+const refuseOwnReport = () =>
+    new Refusal('forbidden', 'Another editor must resolve a report of your own message.', {
+        reason: 'needs_other_editor',
+    });
 
 // POST /reports
 // Member
@@ -40,8 +45,10 @@ export const resolveReport = async (req, res) => {
     const { id } = req.params;
     const removing = req.input.action === 'remove';
     await asMember(req.member.id, async (db) => {
-        const messageId = await findReportedMessageId(db, id);
-        if (!messageId) throw Refusal.notFound();
+        const report = await findReport(db, id);
+        if (!report) throw Refusal.notFound();
+        if (report.needsOtherEditor) throw refuseOwnReport();
+        const { messageId } = report;
         if (removing) await removeMessage(db, messageId).catch(explainRoomError);
         await deleteReports(db, removing ? { messageId } : { id });
     });

@@ -12,6 +12,8 @@ export const insertReport = async (db, values) => {
     return numInsertedOrUpdatedRows > 0;
 };
 
+const NEEDS_OTHER_EDITOR = sql`needs_other_editor(message_id)`.as('needsOtherEditor');
+
 const hasCopy = (content) => Object.values(content).some(Boolean);
 
 // The copy reads as the message did when it was reported, under its sender's present name.
@@ -29,7 +31,7 @@ const toReport = ({ body, content, reporter, ...report }) => ({
 export const listOpenReports = async (db, page) => {
     const reports = db
         .selectFrom('openReports')
-        .select(['id', 'reason', 'note', 'createdAt', 'reporter', 'content'])
+        .select(['id', 'reason', 'note', 'createdAt', 'reporter', 'content', NEEDS_OTHER_EDITOR])
         .select(sql`(SELECT body FROM message_details WHERE id = message_id)`.as('body'));
     return (await fetchNewestFirst(reports, ['createdAt', 'id'], page)).map(toReport);
 };
@@ -39,14 +41,12 @@ export const countOpenReports = async (db) => {
     return rows[0].count;
 };
 
-export const findReportedMessageId = async (db, id) => {
-    const report = await db
+export const findReport = (db, id) =>
+    db
         .selectFrom('reports')
-        .select('messageId')
+        .select(['messageId', NEEDS_OTHER_EDITOR])
         .where('id', '=', id)
         .executeTakeFirst();
-    return report?.messageId;
-};
 
 /** Deletes the reports that match `{ id }` or `{ messageId }`, and with them their copies. */
 export const deleteReports = (db, match) =>

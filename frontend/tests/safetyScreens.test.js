@@ -44,6 +44,21 @@ const connect = (store) =>
         await jest.advanceTimersByTimeAsync(3000);
     });
 
+const reportOf = (message, details) => ({
+    id: `report-${message.seq}`,
+    reason: 'spam',
+    reporter: null,
+    createdAt: message.createdAt,
+    message,
+    ...details,
+});
+
+const showReports = async (items) => {
+    service.fetchOpenReports.mockResolvedValue({ items });
+    renderScreen(OpenReportsScreen, { account: EDITOR });
+    await settle();
+};
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => stopOutbox?.());
 
@@ -103,19 +118,13 @@ test('a member is unblocked at once, and the server is told when it can be', asy
 
 test('an editor sees a new report at once, in Arabic too, and removes its message', async () => {
     const message = serverMessage(1, { ...examplePoll([0, 0]), text: null });
-    const report = {
-        id: 'r1',
-        reason: 'spam',
-        reporter: null,
-        createdAt: message.createdAt,
-        message,
-    };
+    const report = reportOf(message);
     service.fetchOpenReports.mockResolvedValue({ items: [] });
     const store = renderScreen(OpenReportsScreen, { account: EDITOR, language: 'ar' });
     await settle();
 
     const removed = serverMessage(2, { text: null, deletedAt: message.createdAt });
-    const late = { ...report, id: 'r2', message: removed, messageRemoved: true };
+    const late = reportOf(removed, { messageRemoved: true });
     service.fetchOpenReports.mockResolvedValueOnce({ items: [report, late] });
     act(() => void store.dispatch(reportsCounted(1)));
     await settle();
@@ -124,6 +133,12 @@ test('an editor sees a new report at once, in Arabic too, and removes its messag
 
     await press('حذف الرسالة');
     await press('حذف الرسالة');
-    expect(service.postResolution.mock.calls).toEqual([['r1', 'remove']]);
+    expect(service.postResolution.mock.calls).toEqual([[report.id, 'remove']]);
     expect(screen.getByText('لا توجد بلاغات مفتوحة')).toBeOnTheScreen();
+});
+
+test('a report of the editor’s own message is left to another editor', async () => {
+    await showReports([reportOf(serverMessage(1), { needsOtherEditor: true })]);
+    expect(screen.getByText(/another editor must deal with it/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Dismiss|Remove message/ })).toBeNull();
 });

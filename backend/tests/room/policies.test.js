@@ -94,6 +94,16 @@ test('reports are for editors only', async () => {
     expect(await read('editor', 'SELECT * FROM open_reports')).toHaveLength(1);
 });
 
+test('only another editor deletes the report of an editor’s message', async () => {
+    const { id } = await members.editor.send('From an editor');
+    await members.voter.post('/reports').send({ messageId: id, reason: 'spam' }).expect(201);
+    members.colleague = await forum.addEditor();
+
+    const deletion = `DELETE FROM reports WHERE message_id = '${id}'`;
+    expect(await countChanged('editor', deletion)).toBe(0);
+    expect(await countChanged('colleague', deletion)).toBe(1);
+});
+
 test('with no member set, the room is empty', async () => {
     const search = "SELECT unnest(find_matching_seqs('words', NULL, NULL, 0, 9, false, 9))";
     expect(await read('voter', search)).toHaveLength(1);

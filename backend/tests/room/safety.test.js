@@ -74,13 +74,24 @@ describe('reports', () => {
         await sender.hear('message.deleted', (payload) => payload.id === id);
     });
 
-    test('an editor who is reported does not learn by whom', async () => {
+    test('an editor who is reported does not learn by whom, and leaves it to any other editor', async () => {
         const { id } = await editor.send('From an editor');
         await report(reporter, id, { note: 'It was aimed at me' }).expect(201);
 
         const [own] = (await readReports()).items;
-        expect(own).toMatchObject({ reporter: null, note: null });
-        expect((await readReports(await forum.addEditor())).items[0].reporter.id).toBe(reporter.id);
+        expect(own).toMatchObject({ reporter: null, note: null, needsOtherEditor: false });
+
+        const colleague = await forum.addEditor();
+        expect((await readReports(colleague)).items).toMatchObject([
+            { reporter: { id: reporter.id }, needsOtherEditor: false },
+        ]);
+        expect((await readReports()).items[0].needsOtherEditor).toBe(true);
+        for (const action of ['dismiss', 'remove']) {
+            const { body } = await resolve(own.id, action).expect(403);
+            expect(body.error.reason).toBe('needs_other_editor');
+        }
+
+        await editor.patch(`/members/${colleague.id}`).send({ suspended: true }).expect(200);
         await resolve(own.id, 'dismiss').expect(204);
     });
 

@@ -41,6 +41,8 @@ export default {
     registration_closed: 'New registrations are paused for now.',
     wrong_setup_code: 'That isn’t the set-up code.',
     last_editor: 'The forum needs an editor. Appoint another one first.',
+    needs_other_editor:
+        'This report is about your own message, so another editor must deal with it.',
     link_expired: 'This link has expired or was already used. Ask for a new one.',
     changed_meanwhile:
         'Not saved yet: another editor changed the same part. Check their version, then save again.',

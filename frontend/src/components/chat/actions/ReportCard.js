@@ -74,22 +74,26 @@ const ReportCard = ({ report, onResolve }) => {
                     text={t(report.message.deletedAt ? 'safety.noCopy' : 'safety.alreadyRemoved')}
                 />
             )}
-            <View style={styles.buttons}>
-                <PillButton
-                    look="outlined"
-                    label={t('safety.dismiss.label')}
-                    onPress={() => setAction('dismiss')}
-                    style={styles.button}
-                />
-                {!messageRemoved && (
+            {report.needsOtherEditor ? (
+                <Callout look="warning" text={t('failures.needs_other_editor')} />
+            ) : (
+                <View style={styles.buttons}>
                     <PillButton
-                        look="danger"
-                        label={t('safety.remove.label')}
-                        onPress={() => setAction('remove')}
+                        look="outlined"
+                        label={t('safety.dismiss.label')}
+                        onPress={() => setAction('dismiss')}
                         style={styles.button}
                     />
-                )}
-            </View>
+                    {!messageRemoved && (
+                        <PillButton
+                            look="danger"
+                            label={t('safety.remove.label')}
+                            onPress={() => setAction('remove')}
+                            style={styles.button}
+                        />
+                    )}
+                </View>
+            )}
             {action && (
                 <ConfirmDialog
                     title={t(`safety.${action}.question`)}
