@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 
+import MessageSheets from '../src/components/chat/actions/MessageSheets';
 import ReportSheet from '../src/components/chat/actions/ReportSheet';
 import SignOutRow from '../src/components/common/SignOutRow';
 import BlockedMembersScreen from '../src/screens/more/BlockedMembersScreen';
@@ -9,10 +11,12 @@ import * as service from '../src/services/api/safetyService';
 import { networkChanged, socketChanged } from '../src/store/connectionSlice';
 import { selectNotice } from '../src/store/noticeSlice';
 import { queueReport, runOutbox } from '../src/store/room/outbox/outboxTask';
+import { applyUpdates } from '../src/store/room/roomFeed';
+import { selectRowById } from '../src/store/room/roomSelectors';
 import { reportsCounted, selectBlockList } from '../src/store/safety/safetySlice';
 import { Failure } from '../src/utils/failures';
 
-import { examplePoll, NEIGHBOUR } from './support/exampleRoom';
+import { examplePoll, exampleRoom, NEIGHBOUR } from './support/exampleRoom';
 import { createOpenStore, EDITOR, renderScreen } from './support/renderScreen';
 import { serverMessage } from './support/serverMessages';
 
@@ -20,6 +24,7 @@ jest.mock('../src/services/api/safetyService');
 
 const UNREACHABLE = new Failure({ code: 'unreachable' });
 const FULL = new Error('Full');
+const REMOVED_AT = '2027-01-01T12:01:00.000Z';
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const press = async (name, role = 'button') => {
@@ -43,6 +48,17 @@ const connect = (store) =>
         store.dispatch(socketChanged('connected'));
         await jest.advanceTimersByTimeAsync(3000);
     });
+
+const openMenu = async (content) => {
+    const sheets = createRef();
+    const store = renderScreen(() => <MessageSheets ref={sheets} />, {
+        stored: { room: exampleRoom([content]) },
+    });
+    await settle();
+    act(() => sheets.current.open(selectRowById(store.getState(), 'm1')));
+    await settle();
+    return store;
+};
 
 const reportOf = (message, details) => ({
     id: `report-${message.seq}`,
@@ -94,6 +110,24 @@ test('a report needs a reason, is kept while it cannot be stored, and waits for 
     await connect(store);
     const report = { messageId: message.id, reason: 'spam', note: 'Again' };
     expect(service.postReport.mock.calls).toEqual([[report], [report]]);
+});
+
+test('a removed message can be reported, with a warning that it leaves no copy', async () => {
+    await openMenu({ deletedAt: REMOVED_AT });
+    await press('Report');
+    expect(screen.getByText(/the editors will get no copy/)).toBeOnTheScreen();
+});
+
+test('the report sheet quotes its message, and warns when that is removed meanwhile', async () => {
+    const store = await openMenu({ text: 'Unkind words' });
+    await press('Report');
+    expect(screen.getByText('Unkind words')).toBeOnTheScreen();
+    expect(screen.queryByText(/no copy/)).toBeNull();
+
+    const removal = { kind: 'removal', id: 'm1', deletedAt: REMOVED_AT, rev: 2 };
+    act(() => applyUpdates(store, [removal]));
+    await settle();
+    expect(screen.getByText(/the editors will get no copy/)).toBeOnTheScreen();
 });
 
 test('a report that the server refuses says so', async () => {

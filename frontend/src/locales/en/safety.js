@@ -10,6 +10,8 @@ export default {
         other: 'Something else',
     },
     chooseReason: 'Choose a reason.',
+    reportHasNoCopy:
+        'This message was removed, so the editors will get no copy. Write below what it said.',
     note: 'Anything to add? (optional)',
     sendReport: 'Send report',
     reportSent: 'Thank you. Your report is on its way to the editors.',

@@ -44,12 +44,11 @@ const MessageMenu = ({ row, onReply, onAsk, onClose }) => {
                 label: t('chat.poll.takeBack'),
                 onPress: () => actions.vote(id, []),
             },
-        isLive &&
-            !isOwn && {
-                icon: 'flag-outline',
-                label: t('chat.report'),
-                onPress: () => onAsk('report'),
-            },
+        !isOwn && {
+            icon: 'flag-outline',
+            label: t('chat.report'),
+            onPress: () => onAsk('report'),
+        },
         !isOwn &&
             row.sender && {
                 icon: 'account-cancel-outline',

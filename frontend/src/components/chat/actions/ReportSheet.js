@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { REPORT_FIELDS } from '../../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../../common/limits';
+import { quoteMessage } from '../../../../../common/messageWords';
 import { REPORT_REASONS } from '../../../../../common/vocabulary';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { useNotices } from '../../../hooks/useNotices';
@@ -15,7 +16,9 @@ import FormField from '../../common/FormField';
 import SubmitButton from '../../common/SubmitButton';
 import AppText from '../../ui/AppText';
 import BottomSheet from '../../ui/BottomSheet';
+import Callout from '../../ui/Callout';
 import ChoiceRow from '../../ui/ChoiceRow';
+import MessageQuote from '../message/MessageQuote';
 
 /** Open while it is mounted. */
 const ReportSheet = ({ message, onClose }) => {
@@ -36,6 +39,7 @@ const ReportSheet = ({ message, onClose }) => {
 
     return (
         <BottomSheet title={t('safety.reportMessage')} onClose={onClose}>
+            <MessageQuote quote={quoteMessage(message)} style={styles.quote} />
             <AppText variant="small" tone="muted" style={styles.line}>
                 {t('safety.reportHelp')}
             </AppText>
@@ -55,12 +59,13 @@ const ReportSheet = ({ message, onClose }) => {
                 </AppText>
             )}
             <View style={styles.ending}>
+                {message.deletedAt && <Callout look="warning" text={t('safety.reportHasNoCopy')} />}
                 <FormField
                     form={form}
                     name="note"
                     label={t('safety.note')}
                     max={TEXT_LIMITS.reportNote.max}
-                    submitsForm
+                    multiline
                 />
                 <SubmitButton form={form} label={t('safety.sendReport')} />
             </View>
