@@ -46,6 +46,15 @@ test('a member reports, and an editor removes or dismisses with a kept copy', as
     await expect(editor.getByText(/Already removed from the chat/)).toBeVisible();
     await expect(editor.locator('img[src*="/media/"]')).toHaveJSProperty('naturalWidth', 40);
 
+    await forum.addMember({ displayName: 'Example sender' });
+    await expect(text(editor, sender.email)).toBeVisible();
+    await button(editor, 'Find Example sender in Members').click();
+    await expect(button(editor, 'Manage Example sender')).toHaveCount(1);
+    await expect(text(editor, sender.email).last()).toBeVisible();
+    await button(editor, 'Show all members').click();
+    await expect(button(editor, 'Manage Example sender')).toHaveCount(2);
+    await button(editor, 'Back').click();
+
     await report(member, 'Buy now', 'Spam or a scam');
     await expect(moreTab).toContainText('2');
     await expect(text(editor, 'Buy now')).toBeVisible();

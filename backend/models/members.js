@@ -61,9 +61,11 @@ const matches = (q) => {
     )`;
 };
 
-export const listUsers = (db, { q, ...page }) =>
+export const listUsers = (db, { id, q, ...page }) =>
     fetchNewestFirst(
-        selectUsers(db).$if(q !== null, (query) => query.where(matches(q))),
+        selectUsers(db)
+            .$if(id !== null, (query) => query.where('id', '=', id))
+            .$if(q !== null, (query) => query.where(matches(q))),
         ['createdAt', 'id'],
         page
     );

@@ -14,6 +14,10 @@ export const insertReport = async (db, values) => {
 
 const NEEDS_OTHER_EDITOR = sql`needs_other_editor(message_id)`.as('needsOtherEditor');
 
+const SENDER_EMAIL = sql`(
+    SELECT email FROM members JOIN messages ON sender_id = members.id WHERE messages.id = message_id
+)`.as('senderEmail');
+
 const hasCopy = (content) => Object.values(content).some(Boolean);
 
 // The copy reads as the message did when it was reported, under its sender's present name.
@@ -31,7 +35,16 @@ const toReport = ({ body, content, reporter, ...report }) => ({
 export const listOpenReports = async (db, page) => {
     const reports = db
         .selectFrom('openReports')
-        .select(['id', 'reason', 'note', 'createdAt', 'reporter', 'content', NEEDS_OTHER_EDITOR])
+        .select([
+            'id',
+            'reason',
+            'note',
+            'createdAt',
+            'reporter',
+            'content',
+            NEEDS_OTHER_EDITOR,
+            SENDER_EMAIL,
+        ])
         .select(sql`(SELECT body FROM message_details WHERE id = message_id)`.as('body'));
     return (await fetchNewestFirst(reports, ['createdAt', 'id'], page)).map(toReport);
 };

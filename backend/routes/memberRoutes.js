@@ -10,6 +10,7 @@ import { pageFields } from '../utils/paging.js';
 
 const LIST_FIELDS = {
     ...pageFields(PAGE_SIZES.standard, [instant, uuid]),
+    id: optional(uuid),
     q: optional(line(TEXT_LIMITS.search)),
 };
 

@@ -102,6 +102,9 @@ describe('an editor', () => {
 
         for (const q of ['اسفي', 'FIND_ME', '٩٨٧ ٦٥']) expect(await find(q)).toEqual([member.user]);
         expect(await find('%')).toEqual([]);
+        expect((await editor.get('/members').query({ id: member.id })).body.items).toEqual([
+            member.user,
+        ]);
         await expectRefusal(member.get('/members'), 403, 'forbidden');
     });
 

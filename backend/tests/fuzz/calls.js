@@ -48,7 +48,7 @@ export const CALLS = {
     'DELETE /account': () => ({ body: { password: PASSWORD } }),
     'POST /account/claim-editor': () => ({ body: { code: 'a' } }),
     'PUT /device-token': () => ({ body: { token: 'a', platform: 'ios' } }),
-    'GET /members': () => ({ query: { ...PAGE, q: 'a' } }),
+    'GET /members': ({ memberId }) => ({ query: { ...PAGE, id: memberId, q: 'a' } }),
     'PATCH /members/:id': ({ memberId }) => ({
         params: { id: memberId },
         body: { role: 'member', suspended: false },

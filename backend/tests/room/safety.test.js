@@ -37,6 +37,7 @@ describe('reports', () => {
             {
                 reason: 'harassment',
                 note: 'Again',
+                senderEmail: sender.email,
                 reporter: { id: reporter.id, displayName: 'Example reporter' },
                 message: {
                     id: message.id,
@@ -102,7 +103,7 @@ describe('reports', () => {
             await erase('/account').send({ password }).expect(204);
         }
         expect((await readReports()).items).toMatchObject([
-            { reporter: null, message: { text: 'Parting words', sender: null } },
+            { reporter: null, senderEmail: null, message: { text: 'Parting words', sender: null } },
         ]);
     });
 

@@ -45,6 +45,7 @@ export default {
     registrationOpen: 'استقبال أعضاء جدد',
     registrationOpenHint: 'أوقفه لتعليق التسجيل مؤقتًا',
     searchMembers: 'ابحث بالاسم أو البريد أو الهاتف',
+    allMembers: 'عرض كل الأعضاء',
     noMembers: 'لا توجد نتائج',
     noMembersHelp: 'جرّب جزءًا من الاسم أو البريد أو الرقم.',
     suspended: 'موقوف',

@@ -29,6 +29,7 @@ export default {
     noReportsHelp: 'تظهر هنا الرسائل التي يبلّغ عنها الأعضاء.',
     reportedBy: 'بلاغ من {{name}} · {{when}}',
     reportedAt: 'وقت البلاغ: {{when}}',
+    showMember: 'عرض {{name}} في قائمة الأعضاء',
     alreadyRemoved: 'حُذفت هذه الرسالة من الدردشة، ولا يرى هذه النسخة إلا المحرّرون.',
     noCopy: 'حُذفت قبل وصول البلاغ، فلا توجد نسخة منها.',
     remove: {

@@ -42,6 +42,7 @@ export default {
     registrationOpen: 'Open to new members',
     registrationOpenHint: 'Switch off to pause registrations',
     searchMembers: 'Search by name, email or phone',
+    allMembers: 'Show all members',
     noMembers: 'Nobody found',
     noMembersHelp: 'Try part of a name, an address or a number.',
     suspended: 'Suspended',

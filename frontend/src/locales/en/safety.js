@@ -30,6 +30,7 @@ export default {
     noReportsHelp: 'Messages that members report appear here.',
     reportedBy: 'Reported by {{name}} · {{when}}',
     reportedAt: 'Reported: {{when}}',
+    showMember: 'Find {{name}} in Members',
     alreadyRemoved: 'Already removed from the chat. Only editors see this copy.',
     noCopy: 'It was removed before the report arrived, so there is no copy.',
     remove: {

@@ -7,34 +7,46 @@ import ListStandIn from '../../components/common/ListStandIn';
 import MemberCard from '../../components/common/MemberCard';
 import CardGap from '../../components/ui/CardGap';
 import OutlinedInput from '../../components/ui/OutlinedInput';
+import PillButton from '../../components/ui/PillButton';
 import { useNotices } from '../../hooks/useNotices';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useSettledValue } from '../../hooks/useSettledValue';
 import { fetchMembers, patchMember } from '../../services/api/organiserService';
 import { styles } from '../../styles/screens/more/MemberListScreenStyles';
 
-const MemberListScreen = () => {
+const MemberListScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const { notifyFailure } = useNotices();
     const [search, setSearch] = useState('');
     const q = useSettledValue(search.trim()) || undefined;
-    const members = usePagedList(useCallback((cursor) => fetchMembers({ q, cursor }), [q]));
+    const id = route.params?.id;
+    const members = usePagedList(
+        useCallback((cursor) => fetchMembers(id ? { id } : { q, cursor }), [id, q])
+    );
 
-    const change = (id, changes) =>
-        patchMember(id, changes).then(members.replaceItem, notifyFailure);
+    const change = (memberId, changes) =>
+        patchMember(memberId, changes).then(members.replaceItem, notifyFailure);
 
     return (
         <>
             <View style={styles.search}>
-                <OutlinedInput
-                    label={t('more.searchMembers')}
-                    placeholder={t('more.searchMembers')}
-                    inputMode="search"
-                    autoCapitalize="none"
-                    maxLength={TEXT_LIMITS.search.max}
-                    value={search}
-                    onChangeText={setSearch}
-                />
+                {id ? (
+                    <PillButton
+                        look="outlined"
+                        label={t('more.allMembers')}
+                        onPress={() => navigation.setParams({ id: undefined })}
+                    />
+                ) : (
+                    <OutlinedInput
+                        label={t('more.searchMembers')}
+                        placeholder={t('more.searchMembers')}
+                        inputMode="search"
+                        autoCapitalize="none"
+                        maxLength={TEXT_LIMITS.search.max}
+                        value={search}
+                        onChangeText={setSearch}
+                    />
+                )}
             </View>
             <FlatList
                 data={members.failure ? [] : members.items}

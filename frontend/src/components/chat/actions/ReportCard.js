@@ -9,13 +9,14 @@ import PersonAvatar from '../../common/PersonAvatar';
 import AppText from '../../ui/AppText';
 import Callout from '../../ui/Callout';
 import ConfirmDialog from '../../ui/ConfirmDialog';
+import GlyphButton from '../../ui/GlyphButton';
 import Panel from '../../ui/Panel';
 import PillButton from '../../ui/PillButton';
 import WrittenText from '../../ui/WrittenText';
 import MessageMedia from '../media/MessageMedia';
 
 // Links are left as plain text: a reported one should not open by a slip of the finger.
-const KeptCopy = ({ message }) => {
+const KeptCopy = ({ message, senderEmail, onShowMember }) => {
     const { t } = useTranslation();
     const { dayAndTime } = useDates();
     const [width, setWidth] = useState(null);
@@ -31,10 +32,22 @@ const KeptCopy = ({ message }) => {
                     <AppText variant="label">
                         {isolate(sender?.displayName ?? t('common.formerMember'))}
                     </AppText>
+                    {senderEmail && (
+                        <AppText selectable variant="small" tone="muted" direction="ltr">
+                            {senderEmail}
+                        </AppText>
+                    )}
                     <AppText variant="caption" tone="muted">
                         {dayAndTime(message.createdAt)}
                     </AppText>
                 </View>
+                {sender && (
+                    <GlyphButton
+                        icon="account-search-outline"
+                        label={t('safety.showMember', { name: sender.displayName })}
+                        onPress={() => onShowMember(sender.id)}
+                    />
+                )}
             </View>
             {message.deletedAt && <AppText tone="muted">{t('chat.removed')}</AppText>}
             {media && width !== null && <MessageMedia message={message} maxWidth={width} />}
@@ -48,7 +61,7 @@ const KeptCopy = ({ message }) => {
 };
 
 /** `onResolve` gets the report and 'remove' or 'dismiss'. Each has texts at `safety.<action>`. */
-const ReportCard = ({ report, onResolve }) => {
+const ReportCard = ({ report, onResolve, onShowMember }) => {
     const { t } = useTranslation();
     const { dayAndTime } = useDates();
     const [action, setAction] = useState(null);
@@ -68,7 +81,11 @@ const ReportCard = ({ report, onResolve }) => {
                 </AppText>
                 {note && <WrittenText text={note} style={styles.note} />}
             </View>
-            <KeptCopy message={report.message} />
+            <KeptCopy
+                message={report.message}
+                senderEmail={report.senderEmail}
+                onShowMember={onShowMember}
+            />
             {messageRemoved && (
                 <Callout
                     text={t(report.message.deletedAt ? 'safety.noCopy' : 'safety.alreadyRemoved')}

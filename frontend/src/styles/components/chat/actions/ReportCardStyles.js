@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.background,
     },
     sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    name: { flex: 1 },
+    name: { flex: 1, alignItems: 'flex-start' },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     button: { flexGrow: 1, paddingHorizontal: 12 },
 });
