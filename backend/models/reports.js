@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { toMessage, toPerson } from './messageShapes.js';
 import { fetchNewestFirst } from './newestFirst.js';
 
-/** False if the member has already reported this message. */
+/** False if the member already has this very report open. */
 export const insertReport = async (db, values) => {
     const { numInsertedOrUpdatedRows } = await db
         .insertInto('reports')

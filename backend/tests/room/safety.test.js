@@ -75,6 +75,22 @@ describe('reports', () => {
         await sender.hear('message.deleted', (payload) => payload.id === id);
     });
 
+    test('by one member count again with another reason or note, and once when replayed', async () => {
+        const { id } = await sender.send('Worse than it seemed');
+        const versions = [
+            { reason: 'spam', note: null },
+            { reason: 'harassment', note: null },
+            { reason: 'harassment', note: 'It is a threat' },
+        ];
+        for (const status of [201, 200]) {
+            for (const details of versions) await report(reporter, id, details).expect(status);
+        }
+
+        const { items } = await readReports();
+        expect(items.toReversed()).toMatchObject(versions);
+        await resolve(items[0].id, 'remove').expect(204);
+    });
+
     test('an editor who is reported does not learn by whom, and leaves it to any other editor', async () => {
         const { id } = await editor.send('From an editor');
         await report(reporter, id, { note: 'It was aimed at me' }).expect(201);
