@@ -19,7 +19,7 @@ import {
     postCredentials,
     postRegistration,
 } from '../src/services/api/accountService';
-import { fetchMembers, patchMember } from '../src/services/api/organiserService';
+import { fetchForum, fetchMembers, patchMember } from '../src/services/api/organiserService';
 import { accountClosed, accountOpened, accountUpdated } from '../src/store/accountActions';
 import { selectAccount } from '../src/store/accountSlice';
 import { selectDraft } from '../src/store/draftsSlice';
@@ -31,6 +31,10 @@ import { press, type } from './support/steps';
 
 jest.mock('../src/services/api/accountService');
 jest.mock('../src/services/api/organiserService');
+
+const FORUM = { rules: null, contact: 'organisers@example.org', registrationOpen: true };
+
+beforeEach(() => fetchForum.mockResolvedValue(FORUM));
 
 test.each([
     ['تسجيل الدخول', SignInScreen],

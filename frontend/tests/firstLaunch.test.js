@@ -40,7 +40,12 @@ test('a fresh install opens on Sign in, and registering leads to the empty news'
     await openLink('reset-password?token=example', 'New password');
     await openLink('confirm-email?token=example', 'Use this address?');
     await openLink('forgot-password', 'Send the link');
-    await openLink('register/rules', /Be kind/);
+    await openLink('register/rules', 'Couldn’t load this');
+    expect(screen.queryByText(/Be kind/)).toBeNull();
+    callAsVisitor.mockResolvedValueOnce({ rules: null, contact: 'organisers@example.org' });
+    await press('Try again');
+    expect(await screen.findByText(/Be kind/)).toBeOnTheScreen();
+    expect(screen.getByText('organisers@example.org')).toBeOnTheScreen();
     await openLink('register', 'Create account');
 
     type('Display name', MEMBER.displayName);

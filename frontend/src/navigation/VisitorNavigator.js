@@ -1,10 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { SCREENS } from '../constants/screens';
+import { useFreshForum } from '../hooks/useFreshForum';
 import SignInScreen from '../screens/auth/SignInScreen';
-import { loadForum } from '../store/forumSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
 import { lazyScreen } from './lazyScreen';
@@ -25,11 +23,7 @@ export const VISITOR_LINKS = {
 
 const VisitorNavigator = () => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
-
-    useEffect(() => {
-        dispatch(loadForum());
-    }, [dispatch]);
+    useFreshForum();
 
     return (
         <Stack.Navigator {...STACK_PROPS}>

@@ -40,7 +40,8 @@ export const saveProfile = (values) => async (dispatch, getState) => {
 
 export const claimEditorRole = (claim) => async (dispatch) => {
     dispatch(accountUpdated(await postEditorClaim(claim)));
-    dispatch(loadForum());
+    // If this fails, `keepAccountFresh` catches up.
+    dispatch(loadForum()).catch(() => {});
 };
 
 export const keepAccountFresh = (store) => {

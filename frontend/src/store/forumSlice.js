@@ -6,7 +6,8 @@ import { passOnCurrent } from '../utils/failures';
 export const forumSlice = createSlice({
     name: 'forum',
     initialState: {
-        rules: null,
+        // Null is the server's word for the built-in rules.
+        rules: undefined,
         contact: null,
         registrationOpen: true,
         mailEnabled: true,
@@ -14,18 +15,16 @@ export const forumSlice = createSlice({
         mapsKey: null,
     },
     reducers: { forumLoaded: (state, { payload }) => ({ ...state, ...payload }) },
-    selectors: { selectForum: (state) => state },
+    selectors: {
+        selectForum: (state) => state,
+        selectIsForumKnown: (state) => state.rules !== undefined,
+    },
 });
 
 export const { forumLoaded } = forumSlice.actions;
-export const { selectForum } = forumSlice.selectors;
+export const { selectForum, selectIsForumKnown } = forumSlice.selectors;
 
-/** What was last known stands while the server is out of reach. */
-export const loadForum = () => (dispatch) =>
-    fetchForum().then(
-        (forum) => dispatch(forumLoaded(forum)),
-        () => {}
-    );
+export const loadForum = () => async (dispatch) => dispatch(forumLoaded(await fetchForum()));
 
 export const saveForum = (changes) => async (dispatch) => {
     const take = (forum) => dispatch(forumLoaded(forum));

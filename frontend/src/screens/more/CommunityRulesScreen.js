@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import ForumContact from '../../components/common/ForumContact';
 import ScrollPage from '../../components/common/ScrollPage';
+import WhenForumKnown from '../../components/common/WhenForumKnown';
 import Panel from '../../components/ui/Panel';
 import WrittenText from '../../components/ui/WrittenText';
 import { selectForum } from '../../store/forumSlice';
@@ -13,14 +14,16 @@ const CommunityRulesScreen = () => {
     // Paragraph by paragraph, since editors may write the rules in both languages.
     const paragraphs = (rules ?? t('more.builtInRules')).split(/\n{2,}/);
     return (
-        <ScrollPage>
-            <Panel isPadded>
-                {paragraphs.map((paragraph, index) => (
-                    <WrittenText key={index} selectable text={paragraph} />
-                ))}
-                <ForumContact />
-            </Panel>
-        </ScrollPage>
+        <WhenForumKnown>
+            <ScrollPage>
+                <Panel isPadded>
+                    {paragraphs.map((paragraph, index) => (
+                        <WrittenText key={index} selectable text={paragraph} />
+                    ))}
+                    <ForumContact />
+                </Panel>
+            </ScrollPage>
+        </WhenForumKnown>
     );
 };
 

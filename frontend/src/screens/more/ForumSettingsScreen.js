@@ -9,6 +9,7 @@ import FormField from '../../components/common/FormField';
 import ResumedDraftNote from '../../components/common/ResumedDraftNote';
 import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
+import WhenForumKnown from '../../components/common/WhenForumKnown';
 import Panel from '../../components/ui/Panel';
 import SwitchRow from '../../components/ui/SwitchRow';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
@@ -16,7 +17,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { saveForum, selectForum } from '../../store/forumSlice';
 import { styles } from '../../styles/screens/more/ForumSettingsScreenStyles';
 
-const ForumSettingsScreen = () => {
+const ForumSettings = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const { notify, notifyFailure } = useNotices();
@@ -72,5 +73,11 @@ const ForumSettingsScreen = () => {
         </ScrollPage>
     );
 };
+
+const ForumSettingsScreen = () => (
+    <WhenForumKnown>
+        <ForumSettings />
+    </WhenForumKnown>
+);
 
 export default ForumSettingsScreen;
