@@ -38,7 +38,8 @@ test('a newcomer registers, and becomes the editor with the set-up code', async 
     await expectAccessible(page);
 
     await button(page, 'Sign out').click();
-    await signInAs(page, { email: 'member@example.org', password: 'a long password' });
+    const credentials = { email: 'member@example.org', password: 'a long password' };
+    await signInAs(page, credentials);
     await expect(text(page, 'No news yet')).toBeVisible();
 
     await openTab(page, 'Reminders');
@@ -47,8 +48,16 @@ test('a newcomer registers, and becomes the editor with the set-up code', async 
     await expect(page).toHaveURL('/app/more');
     await button(page, 'Sign out').click();
     await expect(page).toHaveURL('/app/sign-in');
+    await page.reload();
+    await expect(button(page, 'Sign in')).toBeVisible();
     await page.goBack();
     await expect(page).toHaveURL('/app/sign-in');
+
+    await page.goForward();
+    await signInAs(page, credentials);
+    await page.goBack();
+    await expect(page).toHaveURL('/app/news');
+    await expect(text(page, 'No news yet')).toBeVisible();
 });
 
 test('choosing Arabic translates and mirrors the app, on each of the member’s devices', async ({

@@ -5,6 +5,7 @@ import { SCREENS } from '../constants/screens';
 import { redirectHistory } from '../services/device/backButton';
 
 import { HOME_LINKS } from './HomeTabsNavigator';
+import { NEWS_LINKS } from './NewsNavigator';
 import { VISITOR_LINKS } from './VisitorNavigator';
 
 const LINKING = {
@@ -20,10 +21,18 @@ const LINKING = {
     },
 };
 
-const SIGN_IN_PATH = `/${LINKING.config.path}/${VISITOR_LINKS.screens[SCREENS.signIn]}`;
+const getFirstPath = ({ screens, initialRouteName }) =>
+    `/${LINKING.config.path}/${screens[initialRouteName]}`;
 
-const needsSignIn = (path) =>
-    getStateFromPath(path, LINKING.config)?.routes[0].name === SCREENS.homeTabs;
+const getRootScreen = (path) => getStateFromPath(path, LINKING.config)?.routes[0].name;
+
+const needsSignIn = (path) => getRootScreen(path) === SCREENS.homeTabs;
+
+const MEMBER_LINKS = {
+    linking: LINKING,
+    // The browser's history still has the steps from before the sign-in.
+    redirect: (path) => getRootScreen(path) === SCREENS.visitor && getFirstPath(NEWS_LINKS),
+};
 
 // A link that waits for a sign-in stays in the address bar, and so outlives a reload.
 const createVisitorLinks = () => {
@@ -38,13 +47,17 @@ const createVisitorLinks = () => {
             getPathFromState: (state, config) => waitingPath ?? getPathFromState(state, config),
         },
         // The browser's history still has the steps of the member who signed out.
-        redirect: (path) => path !== waitingPath && needsSignIn(path) && SIGN_IN_PATH,
+        redirect: (path) =>
+            path !== waitingPath && needsSignIn(path) && getFirstPath(VISITOR_LINKS),
     };
 };
 
 /** NavigationContainer's `linking`. */
 export const useForumLinks = (isSignedIn) => {
-    const visitor = useMemo(() => (isSignedIn ? null : createVisitorLinks()), [isSignedIn]);
-    useEffect(() => (visitor ? redirectHistory(visitor.redirect) : undefined), [visitor]);
-    return visitor?.linking ?? LINKING;
+    const { linking, redirect } = useMemo(
+        () => (isSignedIn ? MEMBER_LINKS : createVisitorLinks()),
+        [isSignedIn]
+    );
+    useEffect(() => redirectHistory(redirect), [redirect]);
+    return linking;
 };

@@ -3,23 +3,12 @@ export const TAB_BACK_BEHAVIOUR = 'fullHistory';
 
 export const takeBackButton = () => () => {};
 
-/** Until this is stopped, a step that Back or Forward reaches gets the address `redirect(path)`. */
-export const redirectHistory = (redirect) => {
-    const rewrite = () => {
-        const { pathname, search } = window.location;
-        const path = redirect(pathname + search);
-        if (path) window.history.replaceState(window.history.state, '', path);
-    };
-    // Before React Navigation reads the address.
-    window.addEventListener('popstate', rewrite, { capture: true });
-    return () => window.removeEventListener('popstate', rewrite, { capture: true });
-};
-
 // React Navigation knows each step of the history by its id, and keeps one that it finds there.
 const FIRST_STEP = { id: 'first' };
 const backHandlers = [];
 let heldStep = null;
 let hasSpareStep = false;
+let redirect = null;
 
 // Older browsers don't tell, and a move is then taken for one step back.
 const getPosition = () => window.navigation?.currentEntry.index;
@@ -37,6 +26,12 @@ const passSpareStep = () => {
     hasSpareStep = false;
 };
 
+const redirectStep = () => {
+    const { pathname, search } = window.location;
+    const path = redirect?.(pathname + search);
+    if (path) window.history.replaceState(window.history.state, '', path);
+};
+
 const followMove = (event) => {
     if (backHandlers.length > 0 && heldStep.id !== event.state?.id) {
         event.stopImmediatePropagation();
@@ -44,11 +39,20 @@ const followMove = (event) => {
         backHandlers.at(-1)();
     } else if (event.state?.isSpare) {
         passSpareStep();
+    } else {
+        redirectStep();
     }
 };
 
 if (!window.history.state) window.history.replaceState(FIRST_STEP, '');
+// Added at import, so that it runs before React Navigation's listener reads the address.
 window.addEventListener('popstate', followMove, { capture: true });
+
+/** Until this is stopped, a step that Back or Forward reaches gets the address `findPath(path)`. */
+export const redirectHistory = (findPath) => {
+    redirect = findPath;
+    return () => void (redirect = null);
+};
 
 /**
  * Until this is stopped, the browser's Back is undone and calls the latest `onBack`. A step of the
