@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { FlatList } from 'react-native';
 
 import MessageSheets from '../src/components/chat/actions/MessageSheets';
 import ReportSheet from '../src/components/chat/actions/ReportSheet';
@@ -175,4 +176,25 @@ test('a report of the editor’s own message is left to another editor', async (
     await showReports([reportOf(serverMessage(1), { needsOtherEditor: true })]);
     expect(screen.getByText(/another editor must deal with it/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Dismiss|Remove message/ })).toBeNull();
+});
+
+test('a new report leaves a question open on a later page', async () => {
+    let reports = [3, 2, 1].map((seq) => reportOf(serverMessage(seq)));
+    service.fetchOpenReports.mockImplementation(async ({ cursor = 0 }) => ({
+        items: reports.slice(cursor, cursor + 1),
+        nextCursor: cursor + 1 < reports.length ? cursor + 1 : null,
+    }));
+    const store = renderScreen(OpenReportsScreen, { account: EDITOR });
+    await settle();
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+    await settle();
+    await press('Dismiss');
+
+    reports = [reportOf(serverMessage(4)), ...reports];
+    act(() => void store.dispatch(reportsCounted(4)));
+    await settle();
+    expect(screen.getAllByText(/^Note/)).toHaveLength(3);
+    expect(screen.getByText('Dismiss this report?')).toBeOnTheScreen();
+    await press('Dismiss');
+    expect(service.postResolution).toHaveBeenLastCalledWith('report-2', 'dismiss');
 });

@@ -2,7 +2,23 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { onServerEvent } from '../services/forumSocket';
 
-/** An uncached list from the server. `fetchPage(cursor)` must keep its identity between renders. */
+import { useLatest } from './useLatest';
+
+// Sorts as the server's lists do.
+const toPlace = ({ createdAt, id }) => `${createdAt} ${id}`;
+
+/** The page at `cursor`, joined with as many more as it takes to reach the item `oldest`. */
+const fetchPages = async (fetchPage, { cursor, oldest }) => {
+    const page = await fetchPage(cursor);
+    if (!oldest || !page.nextCursor || toPlace(page.items.at(-1)) <= toPlace(oldest)) return page;
+    const rest = await fetchPages(fetchPage, { cursor: page.nextCursor, oldest });
+    return { ...rest, items: [...page.items, ...rest.items] };
+};
+
+/**
+ * An uncached list from the server, newest first. `fetchPage(cursor)` must keep its identity between
+ * renders. `reload` reads as far back as the list had come, so that no row on screen drops out.
+ */
 export const usePagedList = (fetchPage) => {
     const [list, setList] = useState({
         items: [],
@@ -13,13 +29,13 @@ export const usePagedList = (fetchPage) => {
     const latestRequest = useRef(0);
 
     const load = useCallback(
-        async (cursor) => {
+        async ({ cursor, oldest } = {}) => {
             const request = ++latestRequest.current;
             const update = (change) =>
                 request === latestRequest.current && setList((old) => ({ ...old, ...change(old) }));
             update(() => ({ isLoading: true, failure: null }));
             try {
-                const { items, nextCursor } = await fetchPage(cursor);
+                const { items, nextCursor } = await fetchPages(fetchPage, { cursor, oldest });
                 update((old) => ({
                     items: cursor ? [...old.items, ...items] : items,
                     nextCursor,
@@ -31,11 +47,11 @@ export const usePagedList = (fetchPage) => {
         },
         [fetchPage]
     );
-    const reload = useCallback(() => load(), [load]);
+    const reload = useLatest(() => load({ oldest: list.items.at(-1) }));
 
     useEffect(() => {
-        reload();
-    }, [reload]);
+        load();
+    }, [load]);
     useEffect(() => {
         if (list.failure) return onServerEvent('connect', reload);
     }, [list.failure, reload]);
@@ -43,7 +59,7 @@ export const usePagedList = (fetchPage) => {
     return {
         ...list,
         reload,
-        loadMore: () => list.nextCursor && !list.isLoading && load(list.nextCursor),
+        loadMore: () => list.nextCursor && !list.isLoading && load({ cursor: list.nextCursor }),
         replaceItem: (item) =>
             setList((old) => ({
                 ...old,
