@@ -131,6 +131,25 @@ test('the report sheet quotes its message, and warns when that is removed meanwh
     expect(screen.getByText(/the editors will get no copy/)).toBeOnTheScreen();
 });
 
+test('leaving the report sheet asks first only if a note was typed', async () => {
+    const onClose = jest.fn();
+    renderScreen(() => <ReportSheet message={serverMessage(1)} onClose={onClose} />);
+    await settle();
+    await press('Cancel');
+    expect(onClose).toHaveBeenCalledTimes(1);
+
+    fireEvent.changeText(screen.getByLabelText('Anything to add? (optional)'), 'A long story');
+    fireEvent.press(screen.getByLabelText('Close', { includeHiddenElements: true }));
+    await settle();
+    await press('Keep editing');
+    expect(screen.getByDisplayValue('A long story')).toBeOnTheScreen();
+    expect(onClose).toHaveBeenCalledTimes(1);
+
+    await press('Cancel');
+    await press('Discard');
+    expect(onClose).toHaveBeenCalledTimes(2);
+});
+
 test('a report that the server refuses says so', async () => {
     const store = openWithOutbox();
     service.postReport.mockRejectedValueOnce(new Failure({ code: 'not_found' }));

@@ -24,7 +24,6 @@ export default {
         sendsWhenReady: 'سيُرسل فور انتهاء تجهيزه.',
         discardTitle: 'هل تريد التجاهل دون إرسال؟',
         discardText: 'ستفقد ما أضفته هنا وأي تعليق كتبته.',
-        keepEditing: 'متابعة التعديل',
     },
     video: {
         name: 'فيديو',

@@ -13,6 +13,7 @@ export default {
     delete: 'حذف',
     discard: 'تجاهل',
     edit: 'تعديل',
+    keepEditing: 'متابعة التعديل',
     retry: 'إعادة المحاولة',
     save: 'حفظ',
     saved: 'تم حفظ التغييرات',

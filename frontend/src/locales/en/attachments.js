@@ -24,7 +24,6 @@ export default {
         sendsWhenReady: 'Sending as soon as it’s ready…',
         discardTitle: 'Discard without sending?',
         discardText: 'What you added here, and any caption, will be lost.',
-        keepEditing: 'Keep editing',
     },
     video: {
         name: 'Video',

@@ -13,6 +13,7 @@ export default {
     delete: 'Delete',
     discard: 'Discard',
     edit: 'Edit',
+    keepEditing: 'Keep editing',
     retry: 'Retry',
     save: 'Save',
     saved: 'Changes saved',

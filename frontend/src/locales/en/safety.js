@@ -14,6 +14,8 @@ export default {
         'This message was removed, so the editors will get no copy. Write below what it said.',
     note: 'Anything to add? (optional)',
     sendReport: 'Send report',
+    discardQuestion: 'Discard this report?',
+    discardEffect: 'It hasn’t been sent, and what you wrote will be lost.',
     reportSent: 'Thank you. Your report is on its way to the editors.',
     reportWaits: 'Thank you. Your report goes to the editors as soon as you’re connected.',
     reportRefused: 'Your report wasn’t sent. {{why}}',

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +19,8 @@ import AppText from '../../ui/AppText';
 import BottomSheet from '../../ui/BottomSheet';
 import Callout from '../../ui/Callout';
 import ChoiceRow from '../../ui/ChoiceRow';
+import ConfirmDialog from '../../ui/ConfirmDialog';
+import PillButton from '../../ui/PillButton';
 import MessageQuote from '../message/MessageQuote';
 
 /** Open while it is mounted. */
@@ -36,40 +39,58 @@ const ReportSheet = ({ message, onClose }) => {
         },
     });
     const { field, fieldState } = useController({ control: form.control, name: 'reason' });
+    const [isAsking, setAsking] = useState(false);
+    const leave = () => (form.getValues('note').trim() ? setAsking(true) : onClose());
 
     return (
-        <BottomSheet title={t('safety.reportMessage')} onClose={onClose}>
-            <MessageQuote quote={quoteMessage(message)} style={styles.quote} />
-            <AppText variant="small" tone="muted" style={styles.line}>
-                {t('safety.reportHelp')}
-            </AppText>
-            <View role="radiogroup" aria-label={t('safety.reason')}>
-                {REPORT_REASONS.map((reason) => (
-                    <ChoiceRow
-                        key={reason}
-                        label={t(`safety.reasons.${reason}`)}
-                        isChosen={field.value === reason}
-                        onPress={() => field.onChange(reason)}
-                    />
-                ))}
-            </View>
-            {fieldState.error && (
-                <AppText role="alert" variant="small" tone="error" style={styles.line}>
-                    {t('safety.chooseReason')}
+        <>
+            <BottomSheet title={t('safety.reportMessage')} onClose={leave}>
+                <MessageQuote quote={quoteMessage(message)} style={styles.quote} />
+                <AppText variant="small" tone="muted" style={styles.line}>
+                    {t('safety.reportHelp')}
                 </AppText>
-            )}
-            <View style={styles.ending}>
-                {message.deletedAt && <Callout look="warning" text={t('safety.reportHasNoCopy')} />}
-                <FormField
-                    form={form}
-                    name="note"
-                    label={t('safety.note')}
-                    max={TEXT_LIMITS.reportNote.max}
-                    multiline
+                <View role="radiogroup" aria-label={t('safety.reason')}>
+                    {REPORT_REASONS.map((reason) => (
+                        <ChoiceRow
+                            key={reason}
+                            label={t(`safety.reasons.${reason}`)}
+                            isChosen={field.value === reason}
+                            onPress={() => field.onChange(reason)}
+                        />
+                    ))}
+                </View>
+                {fieldState.error && (
+                    <AppText role="alert" variant="small" tone="error" style={styles.line}>
+                        {t('safety.chooseReason')}
+                    </AppText>
+                )}
+                <View style={styles.ending}>
+                    {message.deletedAt && (
+                        <Callout look="warning" text={t('safety.reportHasNoCopy')} />
+                    )}
+                    <FormField
+                        form={form}
+                        name="note"
+                        label={t('safety.note')}
+                        max={TEXT_LIMITS.reportNote.max}
+                        multiline
+                    />
+                    <SubmitButton form={form} label={t('safety.sendReport')} />
+                    <PillButton look="plain" label={t('common.cancel')} onPress={leave} />
+                </View>
+            </BottomSheet>
+            {isAsking && (
+                <ConfirmDialog
+                    isDestructive
+                    title={t('safety.discardQuestion')}
+                    text={t('safety.discardEffect')}
+                    confirmLabel={t('common.discard')}
+                    cancelLabel={t('common.keepEditing')}
+                    onConfirm={onClose}
+                    onClose={() => setAsking(false)}
                 />
-                <SubmitButton form={form} label={t('safety.sendReport')} />
-            </View>
-        </BottomSheet>
+            )}
+        </>
     );
 };
 

@@ -125,7 +125,7 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
                     title={t('attachments.preview.discardTitle')}
                     text={t('attachments.preview.discardText')}
                     confirmLabel={t('common.discard')}
-                    cancelLabel={t('attachments.preview.keepEditing')}
+                    cancelLabel={t('common.keepEditing')}
                     onConfirm={question.discard}
                     onClose={() => setQuestion(null)}
                 />
