@@ -130,10 +130,11 @@ test('only editors see the editors’ menu', async () => {
     expect(screen.queryByText('Members')).toBeNull();
 });
 
-test('an editor suspends a member after confirming', async () => {
-    fetchMembers.mockResolvedValue({ items: [MEMBER], nextCursor: null });
+test('an editor suspends a member after confirming, and is not offered it for themselves', async () => {
+    const editor = { ...EDITOR, id: 'editor' };
+    fetchMembers.mockResolvedValue({ items: [MEMBER, editor], nextCursor: null });
     patchMember.mockResolvedValue({ ...MEMBER, suspended: true });
-    renderScreen(MemberListScreen, { account: EDITOR });
+    renderScreen(MemberListScreen, { account: editor });
     await press('Manage Example member');
     await press('Suspend');
     await screen.findByText(/signed out at once/);
@@ -141,4 +142,8 @@ test('an editor suspends a member after confirming', async () => {
 
     expect(await screen.findByText('Suspended')).toBeOnTheScreen();
     expect(patchMember).toHaveBeenCalledWith(MEMBER.id, { suspended: true });
+
+    await press('Manage Example editor');
+    expect(await screen.findByText('Remove editor role')).toBeOnTheScreen();
+    expect(screen.queryByText('Suspend')).toBeNull();
 });

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
+import { selectAccountId } from '../../store/accountSlice';
 import { styles } from '../../styles/components/common/MemberCardStyles';
 import { isolate } from '../../utils/bidi';
 import ActionSheet from '../ui/ActionSheet';
@@ -26,6 +28,9 @@ const MemberCard = ({ member, onChange }) => {
     const [step, setStep] = useState(null);
     const name = isolate(member.displayName);
     const isEditor = member.role === 'editor';
+    const isOwn = useSelector(selectAccountId) === member.id;
+    const steps = [isEditor ? 'demote' : 'appoint'];
+    if (!isOwn) steps.push(member.suspended ? 'restore' : 'suspend');
 
     const toAction = (id) => ({
         icon: STEPS[id].icon,
@@ -63,10 +68,7 @@ const MemberCard = ({ member, onChange }) => {
             {isChoosing && (
                 <ActionSheet
                     title={name}
-                    actions={[
-                        isEditor ? 'demote' : 'appoint',
-                        member.suspended ? 'restore' : 'suspend',
-                    ].map(toAction)}
+                    actions={steps.map(toAction)}
                     onClose={() => setChoosing(false)}
                 />
             )}
