@@ -23,7 +23,7 @@ const report = async (page, words, reason) => {
     await expect(page.getByRole('dialog')).toBeHidden();
 };
 
-test('a member reports, and an editor removes or dismisses with a kept copy', async ({
+test('a member reports, and an editor removes or closes with a kept copy', async ({
     forum,
     openApp,
 }) => {
@@ -64,8 +64,8 @@ test('a member reports, and an editor removes or dismisses with a kept copy', as
     await expect(text(member, 'Message removed')).toHaveCount(2);
 
     await expect(text(editor, 'Buy now')).toBeHidden();
-    await button(editor, 'Dismiss').click();
-    await confirm(editor, 'Dismiss');
+    await button(editor, 'Close report').click();
+    await confirm(editor, 'Close report');
     await expect(text(editor, 'No open reports')).toBeVisible();
     await expect(moreTab).not.toContainText(/\d/);
     expect(sender.heard.map(({ event }) => event)).not.toContain('reports.changed');

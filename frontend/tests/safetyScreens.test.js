@@ -18,10 +18,12 @@ import { reportsCounted, selectBlockList } from '../src/store/safety/safetySlice
 import { Failure } from '../src/utils/failures';
 
 import { examplePoll, exampleRoom, NEIGHBOUR } from './support/exampleRoom';
+import { server } from './support/fakeForumSocket';
 import { createOpenStore, EDITOR, renderScreen } from './support/renderScreen';
 import { serverMessage } from './support/serverMessages';
 
 jest.mock('../src/services/api/safetyService');
+jest.mock('../src/services/forumSocket', () => require('./support/fakeForumSocket'));
 
 const UNREACHABLE = new Failure({ code: 'unreachable' });
 const FULL = new Error('Full');
@@ -216,4 +218,17 @@ test('a new report leaves a question open on a later page', async () => {
     expect(screen.getByText('Dismiss this report?')).toBeOnTheScreen();
     await press('Dismiss');
     expect(service.postResolution).toHaveBeenLastCalledWith('report-2', 'dismiss');
+});
+
+test('an open report follows its message’s removal, and is then closed, not dismissed', async () => {
+    const report = reportOf(serverMessage(1));
+    await showReports([report]);
+    service.fetchOpenReports.mockResolvedValue({ items: [{ ...report, messageRemoved: true }] });
+    act(() => void server.emit('message.deleted', { id: report.message.id }));
+    await settle();
+    expect(screen.getByText(/Already removed/)).toBeOnTheScreen();
+
+    await press('Close report');
+    await press('Close report');
+    expect(service.postResolution).toHaveBeenLastCalledWith(report.id, 'dismiss');
 });

@@ -1,8 +1,10 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
+import { RECEIVED_EVENTS } from '../../../common/events';
 import { fetchOpenReports, postResolution } from '../services/api/safetyService';
 import { forgetCachedMedia } from '../services/device/mediaCache';
+import { onServerEvent } from '../services/forumSocket';
 import { selectReportsVersion } from '../store/safety/safetySlice';
 import { getMediaUrls } from '../utils/mediaUrls';
 
@@ -25,6 +27,7 @@ export const useOpenReports = () => {
         if (version !== loadedVersion.current) reload();
         loadedVersion.current = version;
     }, [reload, version]);
+    useEffect(() => onServerEvent(RECEIVED_EVENTS.messageDeleted, reload), [reload]);
 
     const resolve = async ({ id, message: { media } }, action) => {
         try {

@@ -45,4 +45,9 @@ export default {
         question: 'Dismiss this report?',
         effect: 'The report and its copy of the message are deleted. The chat stays as it is.',
     },
+    close: {
+        label: 'Close report',
+        question: 'Close this report?',
+        effect: 'The report and any copy of the message are deleted.',
+    },
 };

@@ -60,12 +60,16 @@ const KeptCopy = ({ message, senderEmail, onShowMember }) => {
     );
 };
 
-/** `onResolve` gets the report and 'remove' or 'dismiss'. Each has texts at `safety.<action>`. */
+/** `onResolve` gets the report and 'remove' or 'dismiss'. */
 const ReportCard = ({ report, onResolve, onShowMember }) => {
     const { t } = useTranslation();
     const { dayAndTime } = useDates();
     const [action, setAction] = useState(null);
     const { reporter, note, messageRemoved } = report;
+    const texts = {
+        remove: 'safety.remove',
+        dismiss: messageRemoved ? 'safety.close' : 'safety.dismiss',
+    };
 
     return (
         <Panel isPadded>
@@ -97,7 +101,7 @@ const ReportCard = ({ report, onResolve, onShowMember }) => {
                 <View style={styles.buttons}>
                     <PillButton
                         look="outlined"
-                        label={t('safety.dismiss.label')}
+                        label={t(`${texts.dismiss}.label`)}
                         onPress={() => setAction('dismiss')}
                         style={styles.button}
                     />
@@ -113,9 +117,9 @@ const ReportCard = ({ report, onResolve, onShowMember }) => {
             )}
             {action && (
                 <ConfirmDialog
-                    title={t(`safety.${action}.question`)}
-                    text={t(`safety.${action}.effect`)}
-                    confirmLabel={t(`safety.${action}.label`)}
+                    title={t(`${texts[action]}.question`)}
+                    text={t(`${texts[action]}.effect`)}
+                    confirmLabel={t(`${texts[action]}.label`)}
                     isDestructive={action === 'remove'}
                     onConfirm={() => onResolve(report, action)}
                     onClose={() => setAction(null)}
