@@ -160,6 +160,12 @@ test('a report that the server refuses says so', async () => {
     expect(selectNotice(store.getState())).toMatch(/^Your report wasn’t sent/);
 });
 
+test('the question before a block says to report first', async () => {
+    await openMenu({ text: 'Unkind words' });
+    await press('Block');
+    expect(screen.getByText(/To report a message, do that first/)).toBeOnTheScreen();
+});
+
 test('a member is unblocked at once, and the server is told when it can be', async () => {
     const store = openWithOutbox({ blocked: [NEIGHBOUR] });
     renderScreen(BlockedMembersScreen, { store });

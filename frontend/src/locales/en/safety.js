@@ -21,6 +21,7 @@ export default {
     reportRefused: 'Your report wasn’t sent. {{why}}',
     unsent: 'A block or a report hasn’t reached the server yet. Signing out deletes it.',
 
+    reportFirst: 'To report a message, do that first: you can’t once it is hidden.',
     blocked: 'You blocked {{name}}',
     unblocked: 'Member unblocked',
     unblock: 'Unblock',

@@ -44,7 +44,7 @@ const MessageSheets = ({ ref, onReply }) => {
             return (
                 <ConfirmDialog
                     title={t('chat.blockTitle', { name: isolate(sheet.row.sender.displayName) })}
-                    text={t('chat.blockText')}
+                    text={`${t('chat.blockText')}\n\n${t('safety.reportFirst')}`}
                     confirmLabel={t('chat.block')}
                     isDestructive
                     onConfirm={() => block(sheet.row.sender)}
