@@ -161,7 +161,7 @@ testWithMail('a member edits, then leaves', async ({ forum, inbox, openApp }) =>
         .not.toContain(member.id);
 });
 
-test('an editor appoints and suspends a member, and pauses registration', async ({
+test('an editor appoints, suspends and restores a member, and pauses registration', async ({
     forum,
     openApp,
 }) => {
@@ -188,17 +188,40 @@ test('an editor appoints and suspends a member, and pauses registration', async 
     await manage('Make editor');
     await expect(text(member, 'For editors')).toBeVisible();
     await manage('Suspend');
-    await expect(member.getByText('This account is suspended.')).toBeVisible();
+    const notice = (role) =>
+        member.getByRole(role).filter({ hasText: 'This account is suspended.' });
+    await expect(notice('status')).toBeVisible();
 
     await editor.goto('/app/forum');
     await editor.getByRole('switch').press('Space');
     await field(editor, 'Contact the organisers').fill('organisers@example.org');
-    await field(editor, 'Community rules').fill('Example rule');
+    await field(editor, 'Community rules').fill('Example rule: see example.org/rules');
     await button(editor, 'Save').click();
     await expect(text(editor, 'Changes saved')).toBeVisible();
     await member.goto('/app/register');
     await expect(text(member, 'New registrations are paused for now.')).toBeVisible();
+    await expect(button(member, 'Create account')).toBeDisabled();
     await button(member, 'Community rules').click();
-    await expect(text(member, 'Example rule')).toBeVisible();
+    await expect(member.getByText('Example rule')).toBeVisible();
     await expect(text(member, 'organisers@example.org')).toBeVisible();
+
+    await member.goto('/app/more');
+    await field(member, 'Email').fill(account.email);
+    await field(member, 'Password').fill(account.password);
+    await button(member, 'Sign in').click();
+    await expect(notice('alert').getByRole('link')).toHaveAttribute(
+        'href',
+        'mailto:organisers@example.org'
+    );
+    await expectAccessible(member);
+
+    await editor.goto('/app/members');
+    await manage('Restore');
+    await expect(text(editor, 'Suspended')).toBeHidden();
+    await signInAs(member, account);
+    await button(member, 'Community rules').click();
+    await expect(member.getByRole('link', { name: 'example.org/rules' })).toHaveAttribute(
+        'href',
+        'https://example.org/rules'
+    );
 });

@@ -19,15 +19,21 @@ import {
     postCredentials,
     postRegistration,
 } from '../src/services/api/accountService';
-import { fetchForum, fetchMembers, patchMember } from '../src/services/api/organiserService';
+import {
+    fetchForum,
+    fetchMembers,
+    patchForum,
+    patchMember,
+} from '../src/services/api/organiserService';
 import { accountClosed, accountOpened, accountUpdated } from '../src/store/accountActions';
 import { selectAccount } from '../src/store/accountSlice';
 import { selectDraft } from '../src/store/draftsSlice';
+import { forumLoaded } from '../src/store/forumSlice';
 import { languageChosen, selectUnsentLanguage } from '../src/store/preferencesSlice';
 import { Failure } from '../src/utils/failures';
 
 import { createOpenStore, EDITOR, MEMBER, renderScreen } from './support/renderScreen';
-import { press, type } from './support/steps';
+import { control, press, type } from './support/steps';
 
 jest.mock('../src/services/api/accountService');
 jest.mock('../src/services/api/organiserService');
@@ -146,4 +152,26 @@ test('an editor suspends a member after confirming, and is not offered it for th
     await press('Manage Example editor');
     expect(await screen.findByText('Remove editor role')).toBeOnTheScreen();
     expect(screen.queryByText('Suspend')).toBeNull();
+});
+
+test('Create account is off while registration is paused, and on once that has ended', async () => {
+    const store = createOpenStore({ account: null });
+    store.dispatch(forumLoaded({ ...FORUM, registrationOpen: false }));
+    renderScreen(CreateAccountScreen, { store });
+    expect(control('Create account')).toBeDisabled();
+    await waitFor(() => expect(control('Create account')).toBeEnabled());
+});
+
+test('the built-in rules are a starting text, and become the forum’s own only if changed', async () => {
+    patchForum.mockImplementation(async ({ rules }) => ({ ...FORUM, rules }));
+    renderScreen(ForumSettingsScreen, { account: EDITOR });
+    await press('Start from the built-in rules');
+    await press('Save');
+    expect(patchForum).not.toHaveBeenCalled();
+
+    await press('Start from the built-in rules');
+    const rules = `${screen.getByDisplayValue(/^Be kind/).props.value} Be on time.`;
+    type('Community rules', rules);
+    await press('Save');
+    expect(patchForum).toHaveBeenCalledWith({ rules, expected: { rules: null } });
 });

@@ -5,7 +5,8 @@ import { useSelector } from 'react-redux';
 import { selectForum } from '../../store/forumSlice';
 import { styles } from '../../styles/components/common/ForumContactStyles';
 import AppText from '../ui/AppText';
-import WrittenText from '../ui/WrittenText';
+
+import LinkedText from './LinkedText';
 
 const ForumContact = ({ isCentred }) => {
     const { t } = useTranslation();
@@ -14,7 +15,7 @@ const ForumContact = ({ isCentred }) => {
         contact && (
             <View style={[styles.contact, isCentred && styles.centred]}>
                 <AppText variant="label">{t('more.contact')}</AppText>
-                <WrittenText selectable text={contact} isCentred={isCentred} />
+                <LinkedText selectable text={contact} isCentred={isCentred} />
             </View>
         )
     );

@@ -4,12 +4,16 @@ import { describeFailure } from '../../utils/failures';
 import Callout from '../ui/Callout';
 import PillButton from '../ui/PillButton';
 
-/** Submits a `useCheckedForm` form, and shows above itself why that failed. */
-const SubmitButton = ({ form, ...button }) => {
+/** Submits a `useCheckedForm` form, and shows above itself why that failed, with any `advice`. */
+const SubmitButton = ({ form, advice, ...button }) => {
     const { t } = useTranslation();
     return (
         <>
-            {form.failure && <Callout look="error" text={describeFailure(t, form.failure)} />}
+            {form.failure && (
+                <Callout look="error" text={describeFailure(t, form.failure)}>
+                    {advice}
+                </Callout>
+            )}
             <PillButton isBusy={form.isSubmitting} onPress={form.submit} {...button} />
         </>
     );

@@ -38,7 +38,9 @@ export default {
     notificationsHint: 'Reminders and cancelled gatherings, on this device',
     contact: 'Contact the organisers',
     contactHint: 'An email address or phone number that anyone may see',
-    rulesHint: 'Leave this empty to use the built-in rules',
+    rulesHint:
+        'Leave this empty to use the built-in rules. Your own replace them in both languages.',
+    startFromBuiltIn: 'Start from the built-in rules',
     registrationOpen: 'Open to new members',
     registrationOpenHint: 'Switch off to pause registrations',
     searchMembers: 'Search by name, email or phone',

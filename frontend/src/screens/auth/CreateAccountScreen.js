@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { REGISTRATION_FIELDS } from '../../../../common/fields';
@@ -12,12 +13,15 @@ import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import { SCREENS } from '../../constants/screens';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useFreshForum } from '../../hooks/useFreshForum';
 import { createAccount } from '../../store/accountLifecycle';
 import { selectForum } from '../../store/forumSlice';
 
 const CreateAccountScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
+    // A pause that has ended must not keep the button off.
+    useFreshForum();
     const { registrationOpen } = useSelector(selectForum);
     const form = useCheckedForm({
         fields: REGISTRATION_FIELDS,
@@ -55,17 +59,23 @@ const CreateAccountScreen = ({ navigation }) => {
                     leadsTo="password"
                 />
                 <NewPasswordField form={form} label={t('auth.password')} />
-                <SubmitButton form={form} label={t('auth.createAccount')} />
+                <View>
+                    <AppText variant="small" tone="muted" isCentred>
+                        {t('auth.acceptsRules')}
+                    </AppText>
+                    <PillButton
+                        look="plain"
+                        icon="shield-check-outline"
+                        label={t('more.communityRules')}
+                        onPress={() => navigation.navigate(SCREENS.communityRules)}
+                    />
+                </View>
+                <SubmitButton
+                    form={form}
+                    label={t('auth.createAccount')}
+                    disabled={!registrationOpen}
+                />
             </Panel>
-            <AppText variant="small" tone="muted" isCentred>
-                {t('auth.acceptsRules')}
-            </AppText>
-            <PillButton
-                look="plain"
-                icon="shield-check-outline"
-                label={t('more.communityRules')}
-                onPress={() => navigation.navigate(SCREENS.communityRules)}
-            />
         </ScrollPage>
     );
 };

@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CREDENTIAL_FIELDS } from '../../../../common/fields';
 import mark from '../../../assets/welcome-mark.png';
 import CredentialFields from '../../components/common/CredentialFields';
+import ForumContact from '../../components/common/ForumContact';
 import LanguageSwitch from '../../components/common/LanguageSwitch';
 import LightStatusBar from '../../components/common/LightStatusBar';
 import ScrollPage from '../../components/common/ScrollPage';
@@ -32,6 +33,7 @@ const SignInScreen = ({ navigation }) => {
         defaultValues: { email: '', password: '' },
         onSubmit: (credentials) => dispatch(signIn(credentials)),
     });
+    const advice = (form.failure?.code ?? closedBecause) === 'suspended' && <ForumContact />;
 
     return (
         <LinearGradient
@@ -53,14 +55,16 @@ const SignInScreen = ({ navigation }) => {
                     </View>
                     <Panel isPadded style={styles.card}>
                         {closedBecause && !form.failure && (
-                            <Callout look="warning" text={t(`failures.${closedBecause}`)} />
+                            <Callout look="warning" text={t(`failures.${closedBecause}`)}>
+                                {advice}
+                            </Callout>
                         )}
                         <CredentialFields
                             form={form}
                             label={t('auth.email')}
                             autoComplete="username"
                         />
-                        <SubmitButton form={form} label={t('auth.signIn')} />
+                        <SubmitButton form={form} advice={advice} label={t('auth.signIn')} />
                         <PillButton
                             look="outlined"
                             label={t('auth.register')}

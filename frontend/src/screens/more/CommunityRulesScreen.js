@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import ForumContact from '../../components/common/ForumContact';
+import LinkedText from '../../components/common/LinkedText';
 import ScrollPage from '../../components/common/ScrollPage';
 import WhenForumKnown from '../../components/common/WhenForumKnown';
 import Panel from '../../components/ui/Panel';
-import WrittenText from '../../components/ui/WrittenText';
 import { selectForum } from '../../store/forumSlice';
 
 const CommunityRulesScreen = () => {
@@ -18,7 +18,7 @@ const CommunityRulesScreen = () => {
             <ScrollPage>
                 <Panel isPadded>
                     {paragraphs.map((paragraph, index) => (
-                        <WrittenText key={index} selectable text={paragraph} />
+                        <LinkedText key={index} selectable text={paragraph} />
                     ))}
                     <ForumContact />
                 </Panel>

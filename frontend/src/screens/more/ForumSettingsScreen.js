@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -11,6 +12,7 @@ import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import WhenForumKnown from '../../components/common/WhenForumKnown';
 import Panel from '../../components/ui/Panel';
+import PillButton from '../../components/ui/PillButton';
 import SwitchRow from '../../components/ui/SwitchRow';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useNotices } from '../../hooks/useNotices';
@@ -18,20 +20,26 @@ import { saveForum, selectForum } from '../../store/forumSlice';
 import { styles } from '../../styles/screens/more/ForumSettingsScreenStyles';
 
 const ForumSettings = () => {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const dispatch = useDispatch();
     const { notify, notifyFailure } = useNotices();
     const { rules, contact, registrationOpen } = useSelector(selectForum);
+    const isBuiltIn = (text) =>
+        Object.keys(i18n.options.resources).some((lng) => text === t('more.builtInRules', { lng }));
     const form = useCheckedForm({
         fields: { rules: FORUM_FIELDS.rules, contact: FORUM_FIELDS.contact },
         defaultValues: { rules, contact },
         draftName: 'forum',
-        onSubmit: async (values) => {
+        onSubmit: async (typed) => {
+            // Unchanged, they stay the built-in rules, which each member reads in their language.
+            const values = isBuiltIn(typed.rules) ? { ...typed, rules: null } : typed;
             const edit = toEdit(values, { rules, contact });
             if (edit) await dispatch(saveForum(edit));
+            if (values.rules === null) form.setValue('rules', null);
             notify(t('common.saved'));
         },
     });
+    const hasRules = Boolean(useWatch({ control: form.control, name: 'rules' }));
 
     return (
         <ScrollPage>
@@ -64,6 +72,13 @@ const ForumSettings = () => {
                     multiline
                     style={styles.rules}
                 />
+                {!hasRules && (
+                    <PillButton
+                        look="outlined"
+                        label={t('more.startFromBuiltIn')}
+                        onPress={() => form.setValue('rules', t('more.builtInRules'))}
+                    />
+                )}
                 <ClashNote
                     form={form}
                     labels={{ contact: t('more.contact'), rules: t('more.communityRules') }}

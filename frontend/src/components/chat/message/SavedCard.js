@@ -28,7 +28,9 @@ const SavedCard = ({ row, contentWidth, handlers }) => {
             onRemove={() => setSaved(row.id, false)}
         >
             {row.isBlocked ? (
-                <BlockedFold />
+                <View style={styles.fold}>
+                    <BlockedFold />
+                </View>
             ) : (
                 <View style={styles.card}>
                     <View style={styles.byline}>

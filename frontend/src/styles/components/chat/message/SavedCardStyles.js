@@ -8,6 +8,8 @@ export const getContentWidth = (windowWidth) =>
 
 export const styles = StyleSheet.create({
     card: { gap: spacing.xs, paddingStart: spacing.md, paddingTop: spacing.xs },
+    // Balances the button at the card's end.
+    fold: { paddingVertical: spacing.xs, paddingStart: TOUCH_TARGET + spacing.sm },
     byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     names: { flex: 1 },
     jump: { minHeight: TOUCH_TARGET, alignSelf: 'flex-start', justifyContent: 'center' },
