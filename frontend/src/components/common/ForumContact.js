@@ -8,13 +8,13 @@ import AppText from '../ui/AppText';
 
 import LinkedText from './LinkedText';
 
-const ForumContact = ({ isCentred }) => {
+const ForumContact = ({ isCentred, isLabelHidden }) => {
     const { t } = useTranslation();
     const { contact } = useSelector(selectForum);
     return (
         contact && (
             <View style={[styles.contact, isCentred && styles.centred]}>
-                <AppText variant="label">{t('more.contact')}</AppText>
+                {!isLabelHidden && <AppText variant="label">{t('more.contact')}</AppText>}
                 <LinkedText selectable text={contact} isCentred={isCentred} />
             </View>
         )

@@ -11,7 +11,7 @@ export default {
     signIn: 'Sign in',
     register: 'Register',
     createAccount: 'Create account',
-    acceptsRules: 'By creating an account you accept the community rules.',
+    acceptsRules: 'By joining you accept the community rules.',
     forgot: 'Forgot password',
     sendLink: 'Send the link',
     checkMail: 'Check your inbox',

@@ -33,7 +33,8 @@ const SignInScreen = ({ navigation }) => {
         defaultValues: { email: '', password: '' },
         onSubmit: (credentials) => dispatch(signIn(credentials)),
     });
-    const advice = (form.failure?.code ?? closedBecause) === 'suspended' && <ForumContact />;
+    const isSuspended = (form.failure?.code ?? closedBecause) === 'suspended';
+    const advice = isSuspended && <ForumContact isLabelHidden />;
 
     return (
         <LinearGradient
