@@ -21,11 +21,15 @@ import { download, uploadPicture } from '../support/uploads.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const AWKWARD_TEXT = 'سطر "أول"\n\\n \u2028 \' $1 😀';
+const DETAILS = { rules: AWKWARD_TEXT, contact: 'organisers@example.org', registrationOpen: false };
 
 // With TEST_DATABASE_URL the forum starts on PostgreSQL, moves to the embedded engine, and returns.
 let forum;
 let folder;
+let editor;
 let member;
+let suspended;
+let evidence;
 let picture;
 let backup;
 
@@ -36,7 +40,7 @@ const succeed = async (...args) => {
 };
 
 const fillForum = async () => {
-    const editor = await seatMember(forum, {}, forum.addEditor);
+    editor = await seatMember(forum, {}, forum.addEditor);
     member = await seatMember(forum, { phone: '0501234567' });
     picture = await uploadPicture(editor);
     const post = (url, body) => editor.post(url).send(body).expect(201);
@@ -66,6 +70,14 @@ const fillForum = async () => {
     const attachment = await member.send({ type: 'file', mediaUrl: url });
     await post('/reports', { messageId: attachment.id, reason: 'spam' });
     await member.put(`/blocks/${editor.id}`).expect(204);
+
+    suspended = await seatMember(forum);
+    evidence = await uploadPicture(suspended);
+    const removed = await suspended.send({ type: 'image', mediaUrl: evidence.url });
+    await post('/reports', { messageId: removed.id, reason: 'harassment', note: AWKWARD_TEXT });
+    await suspended.act('message.delete', { messageId: removed.id });
+    await editor.patch(`/members/${suspended.id}`).send({ suspended: true }).expect(200);
+    await editor.patch('/forum').send(DETAILS).expect(200);
 };
 
 // Each table as its sorted rows, and each other file as its bytes.
@@ -89,7 +101,7 @@ beforeAll(async () => {
     [forum, folder] = await Promise.all([spawnForum(), createTempDir()]);
     await fillForum();
     backup = path.join(folder, 'forum.tar.gz');
-    expect(await succeed(forum.env, 'backup', backup)).toMatch(/Exporting messages: 3 rows/);
+    expect(await succeed(forum.env, 'backup', backup)).toMatch(/Exporting messages: 4 rows/);
 }, 120_000);
 
 afterAll(() => Promise.all([forum.dispose(), removeDir(folder)]));
@@ -160,6 +172,16 @@ test('a restore that fails half-way leaves the forum as it was', async () => {
 
 test('a running server goes back to a first release’s backup, with a new epoch, and carries on', async () => {
     const before = await readHistory(member);
+    const { body: reports } = await editor.get('/reports').expect(200);
+    await editor
+        .post(`/reports/${reports.items[0].id}/resolution`)
+        .send({ action: 'dismiss' })
+        .expect(204);
+    await editor.patch(`/members/${suspended.id}`).send({ suspended: false }).expect(200);
+    await editor
+        .patch('/forum')
+        .send({ rules: null, contact: null, registrationOpen: true })
+        .expect(200);
     const newcomer = await forum.addMember();
     const later = await uploadFile(member, 'later.txt');
     await member.send({ type: 'file', mediaUrl: later.url });
@@ -184,8 +206,14 @@ test('a running server goes back to a first release’s backup, with a new epoch
         path.basename(later.url)
     );
 
+    await logIn(forum, suspended).expect(403);
+    expect((await forum.visitor.get('/forum')).body).toMatchObject(DETAILS);
+    expect((await editor.get('/reports')).body).toEqual(reports);
+    expect((await download(editor, evidence.url)).body).toHaveLength(evidence.fileSize);
+    await member.get(evidence.url).expect(404);
+
     const device = await connectDevice(forum.url, tokens);
     const { id, seq } = await device.send('After the restore');
-    expect(seq).toBe(4);
+    expect(seq).toBe(5);
     await device.hear('message.created', (message) => message.id === id);
 }, 120_000);
