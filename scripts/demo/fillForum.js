@@ -95,12 +95,31 @@ const shareAttachments = async ({ editor, member, friend }) => {
     await friend.send({ type: 'voice', mediaUrl: voice.url });
 };
 
+const reportAndBlock = async ({ member, friend, stranger }) => {
+    const advert = await friend.send('An example of an advert, which somebody has reported.');
+    await member.post('/reports').send({ messageId: advert.id, reason: 'spam' }).expect(201);
+
+    const taunt = await stranger.send(
+        'An example of an unkind message, deleted after it was reported.'
+    );
+    await member
+        .post('/reports')
+        .send({
+            messageId: taunt.id,
+            reason: 'harassment',
+            note: 'An example of a reporter’s note.',
+        })
+        .expect(201);
+    await stranger.act(SENT_EVENTS.deleteMessage, { messageId: taunt.id });
+    await stranger.send('An example of a message from somebody whom a member has blocked.');
+    await member.put(`/blocks/${stranger.id}`).expect(204);
+};
+
 const converse = async (people) => {
     const { editor, member, friend } = people;
     await editor.send('Welcome! Everything in this forum is an example.');
     await editor.send('أهلًا بكم! كل ما في هذا المنتدى أمثلة للتجربة.');
-    const advert = await friend.send('An example of an advert, which somebody has reported.');
-    await member.post('/reports').send({ messageId: advert.id, reason: 'spam' }).expect(201);
+    await reportAndBlock(people);
     const slip = await member.send('An example of a message that its sender removed.');
     await member.act(SENT_EVENTS.deleteMessage, { messageId: slip.id });
 
@@ -144,6 +163,7 @@ export const fillForum = async (forum) => {
         editor: await join(forum.addEditor, 'Example editor', 'editor@example.org'),
         member: await join(forum.addMember, 'Example member', 'member@example.org'),
         friend: await join(forum.addMember, 'عضو تجريبي', 'friend@example.org'),
+        stranger: await join(forum.addMember, 'Example stranger', 'stranger@example.org'),
     };
     const { editor, member } = people;
 
