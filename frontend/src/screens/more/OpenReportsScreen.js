@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -5,6 +6,7 @@ import ReportCard from '../../components/chat/actions/ReportCard';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import ListStandIn from '../../components/common/ListStandIn';
 import CardGap from '../../components/ui/CardGap';
+import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import { SCREENS } from '../../constants/screens';
 import { useOpenReports } from '../../hooks/useOpenReports';
 import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
@@ -12,6 +14,9 @@ import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
 const OpenReportsScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const { reports, isLoading, failure, reload, loadMore, resolve } = useOpenReports();
+    // Kept here, since the list may unmount a card when new reports push it down.
+    const [question, setQuestion] = useState(null);
+    const questioned = reports.find(({ id }) => id === question?.id);
     // By id: an email would stay in the browser's history.
     const showMember = (id) => navigation.navigate(SCREENS.memberList, { id });
     return (
@@ -19,7 +24,11 @@ const OpenReportsScreen = ({ navigation }) => {
             <FlatList
                 data={reports}
                 renderItem={({ item }) => (
-                    <ReportCard report={item} onResolve={resolve} onShowMember={showMember} />
+                    <ReportCard
+                        report={item}
+                        onAsk={(step) => setQuestion({ id: item.id, step })}
+                        onShowMember={showMember}
+                    />
                 )}
                 contentContainerStyle={styles.list}
                 ItemSeparatorComponent={CardGap}
@@ -35,6 +44,18 @@ const OpenReportsScreen = ({ navigation }) => {
                     />
                 }
             />
+            {questioned && (
+                <ConfirmDialog
+                    title={t(`safety.${question.step}.question`)}
+                    text={t(`safety.${question.step}.effect`)}
+                    confirmLabel={t(`safety.${question.step}.label`)}
+                    isDestructive={question.step === 'remove'}
+                    onConfirm={() =>
+                        resolve(questioned, question.step === 'remove' ? 'remove' : 'dismiss')
+                    }
+                    onClose={() => setQuestion(null)}
+                />
+            )}
         </MessageMediaHost>
     );
 };

@@ -8,7 +8,6 @@ import { isolate } from '../../../utils/bidi';
 import PersonAvatar from '../../common/PersonAvatar';
 import AppText from '../../ui/AppText';
 import Callout from '../../ui/Callout';
-import ConfirmDialog from '../../ui/ConfirmDialog';
 import GlyphButton from '../../ui/GlyphButton';
 import Panel from '../../ui/Panel';
 import PillButton from '../../ui/PillButton';
@@ -60,16 +59,12 @@ const KeptCopy = ({ message, senderEmail, onShowMember }) => {
     );
 };
 
-/** `onResolve` gets the report and 'remove' or 'dismiss'. */
-const ReportCard = ({ report, onResolve, onShowMember }) => {
+/** `onAsk` gets the step: 'remove', 'dismiss' or 'close'. Each has texts at `safety.<step>`. */
+const ReportCard = ({ report, onAsk, onShowMember }) => {
     const { t } = useTranslation();
     const { dayAndTime } = useDates();
-    const [action, setAction] = useState(null);
     const { reporter, note, messageRemoved } = report;
-    const texts = {
-        remove: 'safety.remove',
-        dismiss: messageRemoved ? 'safety.close' : 'safety.dismiss',
-    };
+    const ending = messageRemoved ? 'close' : 'dismiss';
 
     return (
         <Panel isPadded>
@@ -101,29 +96,19 @@ const ReportCard = ({ report, onResolve, onShowMember }) => {
                 <View style={styles.buttons}>
                     <PillButton
                         look="outlined"
-                        label={t(`${texts.dismiss}.label`)}
-                        onPress={() => setAction('dismiss')}
+                        label={t(`safety.${ending}.label`)}
+                        onPress={() => onAsk(ending)}
                         style={styles.button}
                     />
                     {!messageRemoved && (
                         <PillButton
                             look="danger"
                             label={t('safety.remove.label')}
-                            onPress={() => setAction('remove')}
+                            onPress={() => onAsk('remove')}
                             style={styles.button}
                         />
                     )}
                 </View>
-            )}
-            {action && (
-                <ConfirmDialog
-                    title={t(`${texts[action]}.question`)}
-                    text={t(`${texts[action]}.effect`)}
-                    confirmLabel={t(`${texts[action]}.label`)}
-                    isDestructive={action === 'remove'}
-                    onConfirm={() => onResolve(report, action)}
-                    onClose={() => setAction(null)}
-                />
             )}
         </Panel>
     );
