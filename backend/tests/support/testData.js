@@ -50,6 +50,17 @@ const runOnCluster = async (clusterUrl, statement) => {
     await client.query(statement).finally(() => client.end());
 };
 
+// WITH (FORCE) is refused to an ordinary role while autovacuum is at work.
+const dropDatabase = async (clusterUrl, name) => {
+    await runOnCluster(clusterUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+    await runOnCluster(
+        clusterUrl,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = '${name}' AND usename = current_user`
+    );
+    await runOnCluster(clusterUrl, `DROP DATABASE ${name}`);
+};
+
 /**
  * Storage for a new forum: a database in the cluster at `clusterUrl`, or with null an embedded one.
  * Gives `{ env, dispose }`.
@@ -66,7 +77,7 @@ export const createStorage = async (clusterUrl = process.env.TEST_DATABASE_URL) 
     return {
         env: { DATA_DIR: dataDir, DATABASE_URL: new URL(`/${name}`, clusterUrl).href },
         dispose: async () => {
-            await runOnCluster(clusterUrl, `DROP DATABASE ${name} WITH (FORCE)`);
+            await dropDatabase(clusterUrl, name);
             await removeDir(dataDir);
         },
     };
