@@ -1,58 +1,56 @@
-// A batch holds two index ranges of a list's rows: those `mounted`, and within them those `shown`.
-// They run past the list's ends, so that an arriving row is shown at once.
-// A batch's `mark` is the key and index of one row, by which it moves when rows are prepended.
+// A batch is the index `range` of a list's rows that are mounted. It runs past the list's ends, so
+// that an arriving row is mounted at once. Its `mark` is the key and index of one row, by which it
+// moves when rows are prepended.
 
-const SPARE_ROWS = 6;
-// Showing rows costs a layout and a paint, however few they are.
-const SHOWN_AT_A_TIME = 2;
+// Rows beyond an edge of the screen. The browser scrolls through the fewest while more are mounted.
+const FEWEST_SPARE = 6;
+const RESTING_SPARE = 10;
+const LEADING_SPARE = 18;
 
 const span = (startIndex, endIndex) => ({ startIndex, endIndex });
-const widen = (range, rows) => span(range.startIndex - rows, range.endIndex + rows);
-const move = (range, rows) => span(range.startIndex + rows, range.endIndex + rows);
+const widen = (range, above, below = above) =>
+    span(range.startIndex - above, range.endIndex + below);
 const countRows = (range) => range.endIndex - range.startIndex + 1;
 const join = (a, b) => span(Math.min(a.startIndex, b.startIndex), Math.max(a.endIndex, b.endIndex));
 const clip = (a, b) => span(Math.max(a.startIndex, b.startIndex), Math.min(a.endIndex, b.endIndex));
 const covers = (outer, inner) => countRows(clip(outer, inner)) === countRows(inner);
 
-const show = (range, visible, rows) => {
-    const shown = clip(range, widen(visible, SPARE_ROWS + SHOWN_AT_A_TIME));
-    const index = visible.startIndex;
-    return { shown, mounted: shown, mark: { index, key: rows[index].key } };
-};
+const makeBatch = (range, { startIndex: index }, rows) => ({
+    range,
+    mark: { index, key: rows[index].key },
+});
 
 const realign = (batch, rows) => {
-    const { shown, mounted, mark } = batch;
+    const { range, mark } = batch;
     if (rows[mark.index]?.key === mark.key) return batch;
     const index = rows.findIndex(({ key }) => key === mark.key);
     if (index < 0) return batch;
     const by = index - mark.index;
-    return { shown: move(shown, by), mounted: move(mounted, by), mark: { ...mark, index } };
+    return { ...batch, range: widen(range, -by, by), mark: { ...mark, index } };
 };
 
-export const isShown = ({ shown }, index) => covers(shown, span(index, index));
-
-/** A batch that shows all of the `visible` range, and mounts as few further rows as it can. */
+/** A batch that holds all of the `visible` range, and mounts as few further rows as it can. */
 export const fillScreen = (lastBatch, visible, rows) => {
     const batch = lastBatch && realign(lastBatch, rows);
-    if (batch && covers(batch.shown, visible)) return batch;
+    if (batch && covers(batch.range, visible)) return batch;
     const least = widen(visible, 1);
-    const isNear = batch && countRows(clip(batch.mounted, least)) > 0;
-    return show(isNear ? join(batch.mounted, least) : least, visible, rows);
+    const isNear = batch && countRows(clip(batch.range, least)) > 0;
+    if (!isNear) return { ...makeBatch(least, visible, rows), hasLeapt: true };
+    return makeBatch(clip(join(batch.range, least), widen(visible, RESTING_SPARE)), visible, rows);
 };
 
-/**
- * One frame's work towards spare rows on both sides of the `visible` range: it mounts a hidden row,
- * or shows those that it has mounted and drops the farthest. Null when there is nothing to do.
- */
-export const stepBatch = (batch, visible, rows) => {
-    const { shown, mounted } = batch;
-    if (countRows(mounted) - countRows(shown) >= SHOWN_AT_A_TIME)
-        return show(mounted, visible, rows);
+/** The batch for the next frame, with more spare rows where they run short. Null if none do. */
+export const topUp = ({ hasLeapt, ...batch }, visible, rows) => {
+    // A dragged scroll bar leaps again in each frame, and would never reach the spare rows.
+    if (hasLeapt) return batch;
 
-    const { startIndex, endIndex } = mounted;
-    const above = visible.startIndex - startIndex;
-    const below = endIndex - visible.endIndex;
-    if (Math.min(above, below) >= SPARE_ROWS) return null;
-    const grown = above < below ? span(startIndex - 1, endIndex) : span(startIndex, endIndex + 1);
-    return { ...batch, mounted: grown };
+    const above = visible.startIndex - batch.range.startIndex;
+    const below = batch.range.endIndex - visible.endIndex;
+    if (Math.min(above, below) >= FEWEST_SPARE) return null;
+    const chooseSpare = (spare, opposite) => {
+        if (spare >= FEWEST_SPARE) return Math.min(spare, RESTING_SPARE);
+        return opposite < FEWEST_SPARE ? RESTING_SPARE : LEADING_SPARE;
+    };
+    const range = widen(visible, chooseSpare(above, below), chooseSpare(below, above));
+    return makeBatch(range, visible, rows);
 };

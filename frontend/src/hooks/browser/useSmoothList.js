@@ -10,7 +10,7 @@ import { useCallback, useLayoutEffect, useReducer, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { shallowEqual } from 'react-redux';
 
-import { fillScreen, isShown, stepBatch } from '../../utils/rowBatches';
+import { fillScreen, topUp } from '../../utils/rowBatches';
 import { useLatest } from '../useLatest';
 
 const setPixels = (element, property, pixels) => {
@@ -25,15 +25,15 @@ const place = (list, content) => {
     }
 };
 
-// A row has no height while it is hidden, or another screen covers the list.
-const measureUnlessHidden = (element, entry, list) =>
+// A row has no height while another screen covers the list.
+const measureUnlessCovered = (element, entry, list) =>
     measureElement(element, entry, list) ||
     list.measurementsCache[list.indexFromElement(element)].size;
 
 const hasGap = ({ range, options, elementsCache }) =>
     range !== null &&
     [range.startIndex, range.endIndex].some(
-        (index) => elementsCache.get(options.getItemKey(index))?.hidden ?? true
+        (index) => !elementsCache.has(options.getItemKey(index))
     );
 
 const isAtEnd = (list) =>
@@ -41,10 +41,10 @@ const isAtEnd = (list) =>
     list.options.scrollEndThreshold;
 
 /**
- * A browser's virtual list that does a small piece of work in each frame of a scroll. It sizes the
- * `content` element and places the `items` in it, once `list.measureElement` has been given them.
- * TanStack's own hook renders whenever a row crosses the screen's edge, and Chromium draws no
- * frames between the slices of a React transition while it scrolls.
+ * A browser's virtual list that mounts its rows in batches, well ahead of a scroll. It sizes the
+ * `content` element and places the rows in it, once `list.measureElement` has been given them.
+ * TanStack's own hook renders, lays out and paints whenever a row crosses the screen's edge, and a
+ * slow processor then falls behind.
  */
 export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
     const [, renderAgain] = useReducer((count) => count + 1, 0);
@@ -61,7 +61,7 @@ export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
         held.frame = null;
         if (!list.range || !content.current) return;
         tellView(list.range);
-        const next = stepBatch(held.batch, list.range, rows);
+        const next = topUp(held.batch, list.range, rows);
         if (!next) return;
         held.batch = next;
         renderAgain();
@@ -78,9 +78,9 @@ export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
         getItemKey: useCallback((index) => rows[index].key, [rows]),
         rangeExtractor: (range) => {
             held.batch = fillScreen(held.batch, range, rows);
-            return defaultRangeExtractor({ ...range, ...held.batch.mounted, overscan: 0 });
+            return defaultRangeExtractor({ ...range, ...held.batch.range, overscan: 0 });
         },
-        measureElement: measureUnlessHidden,
+        measureElement: measureUnlessCovered,
         scrollToFn: elementScroll,
         observeElementRect,
         observeElementOffset: (watched, report) =>
@@ -104,9 +104,6 @@ export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
         list._willUpdate();
     });
 
-    const items = list
-        .getVirtualItems()
-        .map(({ key, index }) => ({ key, index, isHidden: !isShown(held.batch, index) }));
     const wasAtEnd = useCallback(() => held.told?.isAtEnd, [held]);
-    return { list, items, wasAtEnd };
+    return { list, wasAtEnd };
 };

@@ -14,12 +14,8 @@ const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
 const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);
 
 // The list places its items, so a scroll renders only those that it brings in.
-const Item = memo(({ ref, row, index, isHidden, renderRow }) => (
-    <div
-        role="listitem"
-        data-index={index}
-        {...(isHidden ? { hidden: true } : { ref, style: browserStyles.row })}
-    >
+const Item = memo(({ ref, row, index, renderRow }) => (
+    <div ref={ref} role="listitem" data-index={index} style={browserStyles.row}>
         {renderRow({ item: row, index })}
     </div>
 ));
@@ -40,7 +36,7 @@ const MessageScroller = ({
     const content = useRef(null);
     const lastSize = useRef(null);
 
-    const { list, items, wasAtEnd } = useSmoothList({
+    const { list, wasAtEnd } = useSmoothList({
         content,
         onViewChange,
         rows,
@@ -75,13 +71,12 @@ const MessageScroller = ({
                 style={browserStyles.scroller}
             >
                 <div ref={content} role="list" style={browserStyles.content}>
-                    {items.map(({ key, index, isHidden }) => (
+                    {list.getVirtualItems().map(({ key, index }) => (
                         <Item
                             key={key}
                             ref={list.measureElement}
                             row={rows[index]}
                             index={index}
-                            isHidden={isHidden}
                             renderRow={renderRow}
                         />
                     ))}
