@@ -5,6 +5,7 @@ import { deleteMember, findCredentials, findUser, updateMember } from '../models
 import {
     announceRoomChanges,
     announceToAll,
+    announceToEditors,
     announceToMember,
     disconnectMember,
 } from '../services/announcer.js';
@@ -53,6 +54,7 @@ export const eraseAccount = async (req, res) => {
 
     disconnectMember(id);
     await announceRoomChanges();
+    announceToEditors(RECEIVED_EVENTS.reportsChanged, {});
     if (role === 'editor' && (await offerSetupCode())) {
         announceToAll(RECEIVED_EVENTS.forumChanged, {});
     }

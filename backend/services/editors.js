@@ -9,7 +9,12 @@ import { lockForum, updateForum } from '../models/forum.js';
 import { updateMember } from '../models/members.js';
 import Refusal from '../utils/Refusal.js';
 
-import { announceRoleChange, announceToAll, announceToMember } from './announcer.js';
+import {
+    announceRoleChange,
+    announceToAll,
+    announceToEditors,
+    announceToMember,
+} from './announcer.js';
 
 // No 0, O, 1, I or L: the code is read off a screen and typed on a phone.
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -44,6 +49,8 @@ export const offerSetupCode = async () => {
 export const announceMembership = ({ id, role }) => {
     announceRoleChange(id, role);
     announceToMember(id, RECEIVED_EVENTS.accountChanged, {});
+    // Who may resolve a report depends on who the editors are.
+    announceToEditors(RECEIVED_EVENTS.reportsChanged, {});
 };
 
 const appoint = async (memberId, checkForum) => {

@@ -162,6 +162,25 @@ test('Create account is off while registration is paused, and on once that has e
     await waitFor(() => expect(control('Create account')).toBeEnabled());
 });
 
+test('each line of rules in both languages runs its own way', async () => {
+    const store = createOpenStore();
+    store.dispatch(forumLoaded({ ...FORUM, rules: 'Be kind.\n \nكن لطيفًا.\n3. No ads!' }));
+    renderScreen(CommunityRulesScreen, { store });
+    expect(await screen.findByText('كن لطيفًا.')).toHaveStyle({ writingDirection: 'rtl' });
+    expect(screen.getByText('3. No ads!')).toHaveStyle({ writingDirection: 'ltr' });
+});
+
+test('a suspended member is given the forum’s present contact', async () => {
+    const store = createOpenStore({ account: null });
+    store.dispatch(forumLoaded({ ...FORUM, contact: 'old@example.org' }));
+    postCredentials.mockRejectedValueOnce(new Failure({ code: 'suspended' }));
+    renderScreen(SignInScreen, { store });
+    type('Email', MEMBER.email);
+    type('Password', 'an example password');
+    await press('Sign in');
+    expect(await screen.findByText(FORUM.contact)).toBeOnTheScreen();
+});
+
 test('the built-in rules are a starting text, and become the forum’s own only if changed', async () => {
     patchForum.mockImplementation(async ({ rules }) => ({ ...FORUM, rules }));
     renderScreen(ForumSettingsScreen, { account: EDITOR });

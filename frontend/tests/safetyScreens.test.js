@@ -190,13 +190,22 @@ test('an editor sees a new report at once, in Arabic too, and removes its messag
     service.fetchOpenReports.mockResolvedValueOnce({ items: [report, late] });
     act(() => void store.dispatch(reportsCounted(1)));
     await settle();
-    expect(screen.getByText('• Place 1')).toBeOnTheScreen();
+    expect(screen.getByText('Place 1')).toBeOnTheScreen();
     expect(screen.getByText(/قبل وصول البلاغ/)).toBeOnTheScreen();
 
     await press('حذف الرسالة');
     await press('حذف الرسالة');
     expect(service.postResolution.mock.calls).toEqual([[report.id, 'remove']]);
     expect(screen.getByText('لا توجد بلاغات مفتوحة')).toBeOnTheScreen();
+});
+
+test('a dismissed report goes, even if the list cannot be read again', async () => {
+    await showReports([2, 1].map((seq) => reportOf(serverMessage(seq))));
+    service.fetchOpenReports.mockRejectedValue(UNREACHABLE);
+    await press('Dismiss');
+    await press('Dismiss');
+    expect(screen.queryByText('Note 1')).toBeNull();
+    expect(screen.getByText('Note 2')).toBeOnTheScreen();
 });
 
 test('a report of the editor’s own message is left to another editor', async () => {

@@ -172,6 +172,7 @@ export const fillForum = async (forum) => {
     const gatherings = await Promise.all(GATHERINGS.map((each) => announceGathering(editor, each)));
     await remindOf(member, gatherings.at(-1));
     await converse(people);
+    await editor.patch(`/members/${people.stranger.id}`).send({ suspended: true }).expect(200);
 
     Object.values(people).forEach(({ socket }) => socket.close());
     return people;

@@ -108,16 +108,20 @@ describe('reports', () => {
             expect(body.error.reason).toBe('needs_other_editor');
         }
 
+        const watcher = await connectDevice(forum.url, editor);
         await editor.patch(`/members/${colleague.id}`).send({ suspended: true }).expect(200);
+        await watcher.hear('reports.changed');
         await resolve(own.id, 'dismiss').expect(204);
     });
 
     test('outlast the accounts of both sides', async () => {
         const [author, witness] = [await seatMember(forum), await forum.addMember()];
         await report(witness, (await author.send('Parting words')).id).expect(201);
+        const watcher = await connectDevice(forum.url, editor);
         for (const { password, delete: erase } of [author, witness]) {
             await erase('/account').send({ password }).expect(204);
         }
+        await watcher.hear('reports.changed');
         expect((await readReports()).items).toMatchObject([
             { reporter: null, senderEmail: null, message: { text: 'Parting words', sender: null } },
         ]);

@@ -19,7 +19,7 @@ const withKey = (report) => ({ ...report, message: { ...report.message, key: rep
 /** The open reports, live. They hold what members reported, so they are never stored. */
 export const useOpenReports = () => {
     const { notifyFailure } = useNotices();
-    const { items, reload, ...list } = usePagedList(fetchPage);
+    const { items, reload, dropItems, ...list } = usePagedList(fetchPage);
     const version = useSelector(selectReportsVersion);
     const loadedVersion = useRef(version);
 
@@ -29,14 +29,15 @@ export const useOpenReports = () => {
     }, [reload, version]);
     useEffect(() => onServerEvent(RECEIVED_EVENTS.messageDeleted, reload), [reload]);
 
-    const resolve = async ({ id, message: { media } }, action) => {
+    const resolve = async ({ id, message }, action) => {
         try {
             await postResolution(id, action);
         } catch (failure) {
             // Another editor got there first.
             if (failure.code !== 'not_found') return notifyFailure(failure);
         }
-        if (media) forgetCachedMedia(getMediaUrls(media));
+        if (message.media) forgetCachedMedia(getMediaUrls(message.media));
+        dropItems((report) => report.id === id);
         await reload();
     };
 

@@ -65,5 +65,7 @@ export const usePagedList = (fetchPage) => {
                 ...old,
                 items: old.items.map((each) => (each.id === item.id ? item : each)),
             })),
+        dropItems: (isGone) =>
+            setList((old) => ({ ...old, items: old.items.filter((each) => !isGone(each)) })),
     };
 };

@@ -8,14 +8,14 @@ import AppText from '../ui/AppText';
 
 import LinkedText from './LinkedText';
 
-const ForumContact = ({ isCentred, isLabelHidden }) => {
+const ForumContact = ({ isCentred, isLabelHidden, variant }) => {
     const { t } = useTranslation();
     const { contact } = useSelector(selectForum);
     return (
         contact && (
             <View style={[styles.contact, isCentred && styles.centred]}>
                 {!isLabelHidden && <AppText variant="label">{t('more.contact')}</AppText>}
-                <LinkedText selectable text={contact} isCentred={isCentred} />
+                <LinkedText selectable text={contact} variant={variant} isCentred={isCentred} />
             </View>
         )
     );

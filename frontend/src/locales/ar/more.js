@@ -49,6 +49,7 @@ export default {
     allMembers: 'عرض كل الأعضاء',
     noMembers: 'لا توجد نتائج',
     noMembersHelp: 'جرّب جزءًا من الاسم أو البريد أو الرقم.',
+    memberHasLeft: 'حُذف هذا الحساب.',
     suspended: 'موقوف',
     manageMember: 'إدارة {{name}}',
     membership: {

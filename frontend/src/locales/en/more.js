@@ -47,6 +47,7 @@ export default {
     allMembers: 'Show all members',
     noMembers: 'Nobody found',
     noMembersHelp: 'Try part of a name, an address or a number.',
+    memberHasLeft: 'This account has been deleted.',
     suspended: 'Suspended',
     manageMember: 'Manage {{name}}',
     membership: {

@@ -39,7 +39,7 @@ export default {
     remove: {
         label: 'Remove message',
         question: 'Remove this message?',
-        effect: 'It is erased for everyone, and all reports about it are closed.',
+        effect: 'It is erased for everyone, and all reports about it are closed. To suspend its sender, do that first, with the button beside their name.',
     },
     dismiss: {
         label: 'Dismiss',

@@ -19,9 +19,15 @@ import PillButton from '../../components/ui/PillButton';
 import { SCREENS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useFreshForum } from '../../hooks/useFreshForum';
 import { signIn } from '../../store/accountLifecycle';
 import { selectClosedBecause } from '../../store/accountSlice';
 import { styles } from '../../styles/screens/auth/SignInScreenStyles';
+
+const PresentContact = () => {
+    useFreshForum();
+    return <ForumContact isLabelHidden variant="small" />;
+};
 
 const SignInScreen = ({ navigation }) => {
     const { t } = useTranslation();
@@ -34,7 +40,7 @@ const SignInScreen = ({ navigation }) => {
         onSubmit: (credentials) => dispatch(signIn(credentials)),
     });
     const isSuspended = (form.failure?.code ?? closedBecause) === 'suspended';
-    const advice = isSuspended && <ForumContact isLabelHidden />;
+    const advice = isSuspended && <PresentContact />;
 
     return (
         <LinearGradient

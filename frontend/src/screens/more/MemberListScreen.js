@@ -62,7 +62,7 @@ const MemberListScreen = ({ navigation, route }) => {
                         onRetry={members.reload}
                         icon="account-search-outline"
                         title={t('more.noMembers')}
-                        help={t('more.noMembersHelp')}
+                        help={t(id ? 'more.memberHasLeft' : 'more.noMembersHelp')}
                     />
                 }
             />

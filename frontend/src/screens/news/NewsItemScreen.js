@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import LinkedText from '../../components/common/LinkedText';
+import Passages from '../../components/common/Passages';
 import NewsDate from '../../components/news/NewsDate';
 import NewsGallery from '../../components/news/NewsGallery';
 import NewsItemActions from '../../components/news/NewsItemActions';
@@ -12,7 +12,6 @@ import WrittenText from '../../components/ui/WrittenText';
 import { useNewsItem } from '../../hooks/useNewsItem';
 import { selectNewsUpdatedAt } from '../../store/news/newsSlice';
 import { styles } from '../../styles/screens/news/NewsItemScreenStyles';
-import { splitByDirection } from '../../utils/textParts';
 
 const NewsItemScreen = ({ navigation, route }) => {
     const { item, ...loading } = useNewsItem(route.params.id);
@@ -32,11 +31,7 @@ const NewsItemScreen = ({ navigation, route }) => {
                     <NewsDate item={item} showsEdit />
                 </View>
                 <NewsGallery pictures={item.images} />
-                <View style={styles.body}>
-                    {splitByDirection(item.body).map((passage, index) => (
-                        <LinkedText key={index} text={passage} selectable style={styles.text} />
-                    ))}
-                </View>
+                <Passages text={item.body} style={styles.body} textStyle={styles.text} />
             </ScrollView>
         </View>
     );

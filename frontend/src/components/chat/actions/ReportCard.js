@@ -53,7 +53,10 @@ const KeptCopy = ({ message, senderEmail, onShowMember }) => {
             {text && <WrittenText selectable text={text} />}
             {poll && <WrittenText variant="strong" text={poll.question} />}
             {poll?.options.map(({ id, label }) => (
-                <WrittenText key={id} text={`•\u00A0${label}`} />
+                <View key={id} style={styles.option}>
+                    <AppText aria-hidden>•</AppText>
+                    <WrittenText text={label} style={styles.optionLabel} />
+                </View>
             ))}
         </View>
     );

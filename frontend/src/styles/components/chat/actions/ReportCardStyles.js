@@ -12,6 +12,8 @@ export const styles = StyleSheet.create({
     },
     sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     name: { flex: 1, alignItems: 'flex-start' },
+    option: { flexDirection: 'row', gap: spacing.sm },
+    optionLabel: { flexShrink: 1 },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     button: { flexGrow: 1, paddingHorizontal: 12 },
 });
