@@ -7,6 +7,7 @@ import ScrollPage from '../../components/common/ScrollPage';
 import WhenForumKnown from '../../components/common/WhenForumKnown';
 import Panel from '../../components/ui/Panel';
 import { selectForum } from '../../store/forumSlice';
+import { styles } from '../../styles/screens/more/CommunityRulesScreenStyles';
 
 const CommunityRulesScreen = () => {
     const { t } = useTranslation();
@@ -14,7 +15,7 @@ const CommunityRulesScreen = () => {
     return (
         <WhenForumKnown>
             <ScrollPage>
-                <Panel isPadded>
+                <Panel isPadded style={styles.panel}>
                     <Passages text={rules ?? t('more.builtInRules')} />
                     <ForumContact />
                 </Panel>
