@@ -104,12 +104,24 @@ test('videos show a poster, play on demand, and offer a download if they cannot'
     expect(await clip.boundingBox()).toEqual(boxBefore);
 
     await test.step('full screen outlasts a busy room', async () => {
-        await player.evaluate((video) => video.requestFullscreen());
+        await player.evaluate((video) => {
+            video.loop = true;
+            return Promise.all([video.play(), video.requestFullscreen()]);
+        });
         const talker = await seatMember(forum);
         await sendNotes(talker, 1, 40);
         await expect(other.getByRole('button', { name: /(3\d|40) new messages/ })).toBeAttached();
         expect(await other.evaluate(() => document.fullscreenElement?.tagName)).toBe('VIDEO');
+        await expect(player).toHaveJSProperty('paused', false);
         await other.evaluate(() => document.exitFullscreen());
+    });
+
+    await test.step('it pauses once it is off the screen', async () => {
+        await player.evaluate((video) => {
+            const { bottom } = video.getBoundingClientRect();
+            video.closest('[role="region"]').scrollBy(0, bottom);
+        });
+        await expect(player).toHaveJSProperty('paused', true);
     });
 
     await button(other, 'Play video, 0:02').click();

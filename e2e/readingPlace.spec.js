@@ -41,6 +41,13 @@ test('no detour loses a member’s place, and their other device goes on from it
     await expectBadge();
 
     const detours = {
+        'the keyboard, which enters the list from either end': async () => {
+            await conversation(page).press('Tab');
+            await expect(rows(page).locator(':focus')).toBeInViewport();
+            await page.getByRole('button', { name: /new messages/ }).press('Shift+Tab');
+            await expect(rows(page).locator(':focus')).toBeInViewport();
+            await expect(row(page, 'Note 101')).toBeInViewport();
+        },
         'a filter': async () => {
             await chooseFilter(page, 'Polls');
             await chooseFilter(page, 'All');

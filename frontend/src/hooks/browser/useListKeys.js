@@ -1,7 +1,8 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import { keepFocusOnScreen } from './listFocus';
+
 const PAGE_SHARE = 0.85;
-const FOCUSABLE = 'a, button, [tabindex="0"]';
 
 // The browser's animation of these keys would be cut short as soon as a new row is measured.
 const SCROLLS = {
@@ -10,10 +11,6 @@ const SCROLLS = {
     Home: (list) => list.scrollToOffset(0),
     End: (list) => list.scrollToEnd(),
 };
-
-// The first row in the page is a spare one, above the screen.
-const findFirstOnScreen = ({ range, options, elementsCache }) =>
-    elementsCache.get(options.getItemKey(range.startIndex))?.querySelector(FOCUSABLE);
 
 /**
  * The props that let a keyboard work a virtual `list`'s `scroller`. It takes the focus from a row
@@ -30,20 +27,21 @@ export const useListKeys = ({ list, scroller, inheritsFocus }) => {
     });
 
     const onKeyDown = (event) => {
-        const { key, shiftKey, target, currentTarget } = event;
-        if (!currentTarget.contains(target)) return;
-        const entersRows = key === 'Tab' && !shiftKey && target === currentTarget;
-        const first = entersRows && findFirstOnScreen(list);
-        if (first) first.focus();
-        else if (SCROLLS[key]) SCROLLS[key](list);
-        else return;
+        const { key, target, currentTarget } = event;
+        if (!currentTarget.contains(target) || !SCROLLS[key]) return;
+        SCROLLS[key](list);
         event.preventDefault();
+    };
+
+    const onFocus = (event) => {
+        hasFocus.current = true;
+        keepFocusOnScreen(event, list.scrollOffset);
     };
 
     return {
         tabIndex: 0,
         onKeyDown,
-        onFocus: () => (hasFocus.current = true),
+        onFocus,
         onBlur: () => (hasFocus.current = false),
     };
 };

@@ -15,6 +15,16 @@ const VideoSurface = ({ source, startSec, label, onFullScreenChange, onProgress,
             onFullScreenChange(document.fullscreenElement === element);
     }, [onFullScreenChange]);
 
+    // The list keeps rows far off the screen, where nobody could stop the sound.
+    useEffect(() => {
+        const observer = new IntersectionObserver((entries) => {
+            const { target, isIntersecting } = entries.at(-1);
+            if (!isIntersecting && document.pictureInPictureElement !== target) target.pause();
+        });
+        observer.observe(video.current);
+        return () => observer.disconnect();
+    }, []);
+
     const begin = ({ target }) => {
         // Given a picture that it can't decode, a browser plays the sound alone.
         if (target.videoWidth === 0) return onError();
