@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { toOwnMessage } from './messageShapes.js';
+import { selectMatchingSeqs } from './roomSearch.js';
 
 // Counting stops here, so that it costs the same however long a member was away.
 const UNREAD_WINDOW = 1000;
@@ -24,11 +25,6 @@ const selectFilteredSeqs = ({ type, senderId, after, before, oldestFirst, limit 
         LIMIT ${limit}
     )`;
 };
-
-const selectMatchingSeqs = ({ folded, type, senderId, after, before, oldestFirst, limit }) =>
-    sql`find_matching_seqs(
-        ${folded}, ${type}, ${senderId}, ${after}, ${before}, ${oldestFirst}, ${limit}
-    )`;
 
 /**
  * Up to `limit` messages with a seq between `after` and `before`, from the newest or the oldest

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { foldText } from '../../../common/folding.js';
 import { getDatabase } from '../../config/database.js';
 import { indexNewMessages } from '../../services/room/searchIndexer.js';
-import { draftPoll, seatMember, readHistory, uploadFile } from '../support/devices.js';
+import { countFrom, draftPoll, seatMember, readHistory, uploadFile } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -80,11 +80,30 @@ test('looks in captions, file names and questions, with the filters, and not in 
     expect(await entries.where('seq', '=', captioned.seq).execute()).toEqual([]);
 });
 
+test('finds one’s own messages however many came after them', async () => {
+    const talker = await seatMember(forum);
+    const oldest = await talker.send('A lantern');
+    await sender.send('Another member’s lantern');
+    const findOwn = async (query) =>
+        (await readHistory(talker, { ...query, mine: true })).items.map(({ text }) => text);
+    expect(await findOwn({ q: '\u064e' })).toEqual([]);
+
+    for (const first of countFrom(0, 20)) {
+        await Promise.all(countFrom(first * 50, 50).map((number) => talker.send(`No. ${number}`)));
+    }
+    await talker.send('The last lantern');
+    await updateIndex();
+
+    expect(await findOwn({ q: 'lantern' })).toEqual(['The last lantern', oldest.text]);
+    expect(await findOwn({ q: 'lantern', after: 0 })).toEqual(['The last lantern', oldest.text]);
+    expect(await findOwn({ q: 'no.', limit: 2 })).toEqual(['No. 999', 'No. 998']);
+    expect(await findOwn({ q: 'no.', limit: 2, after: 0 })).toEqual(['No. 1', 'No. 0']);
+});
+
 test('pages through exactly what a plain comparison finds, across blocks of the index', async () => {
     const letters = fc.constantFrom(..."abأاَ '\\:#@%_😀");
     const texts = (maxLength) => fc.string({ unit: letters, minLength: 1, maxLength, size: 'max' });
-    const { items: sent } = await readHistory(reader);
-    const known = sent.map(({ seq }) => seq);
+    const [latestBefore] = (await readHistory(reader)).items;
     const messages = [];
     for (const text of fc.sample(texts(30), { seed: 7, numRuns: 40 })) {
         // A jump in the counter stands in for the thousands of messages that fill a block.
@@ -99,19 +118,20 @@ test('pages through exactly what a plain comparison finds, across blocks of the 
     `.execute(getDatabase());
     for (const { text } of messages.slice(0, 10)) messages.push(await sender.send(text));
 
-    const isFound = async (q, direction) => {
+    const isFound = async (q, direction, mine) => {
         const wanted = foldText(q).trim();
         fc.pre(wanted !== '');
         const pages = [];
         let page = { nextCursor: undefined };
         do {
-            page = await readHistory(reader, {
+            page = await readHistory(sender, {
                 q,
                 limit: 9,
+                mine,
                 ...direction,
                 cursor: page.nextCursor,
             });
-            pages.push(page.items.map(({ seq }) => seq).filter((seq) => !known.includes(seq)));
+            pages.push(page.items.map(({ seq }) => seq).filter((seq) => seq > latestBefore.seq));
         } while (page.nextCursor);
         const expected = messages.filter(({ text }) => foldText(text).includes(wanted));
         const newestFirst = ('after' in direction ? pages.reverse() : pages).flat();
@@ -121,7 +141,12 @@ test('pages through exactly what a plain comparison finds, across blocks of the 
         .tuple(fc.constantFrom(...messages), fc.nat(3), fc.nat(25))
         .map(([{ text }, start, length]) => [...text].slice(start, start + length + 1).join(''));
     await fc.assert(
-        fc.asyncProperty(fc.oneof(texts(3), slices), fc.constantFrom({}, { after: 0 }), isFound),
+        fc.asyncProperty(
+            fc.oneof(texts(3), slices),
+            fc.constantFrom({}, { after: 0 }),
+            fc.boolean(),
+            isFound
+        ),
         { seed: 7, numRuns: 60 }
     );
 });
