@@ -152,6 +152,8 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
             await expect(picture(number)).toBeInViewport({ ratio: 0.99 });
             await expectPicture(picture(number), images[number - 1].url);
         };
+        const expectAtRest = (number) =>
+            expect(slides(page).nth(number - 1)).toBeInViewport({ ratio: 1 });
 
         await expect(page.locator('input[autocomplete=username]')).toBeVisible();
         await page.reload();
@@ -181,8 +183,9 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
 
         await swipeForward((await slides(page).first().boundingBox()).y + 100);
         await expect(page.getByRole('radio', { name: name(3) })).toBeChecked();
+        await expectAtRest(3);
         await page.getByRole('radio', { name: name(2) }).click();
-        await expect(slides(page).nth(1)).toBeInViewport({ ratio: 0.99 });
+        await expectAtRest(2);
         await slides(page).nth(1).tap();
         await expectOpen(2);
         await swipeForward(420);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH } from '../../constants/theme';
+import { useAfterSwipe } from '../../hooks/useAfterSwipe';
 import { useDirection } from '../../hooks/useDirection';
 import { useIsWide } from '../../hooks/useIsWide';
 import { convertScrollOffset } from '../../services/device/sideScrolling';
@@ -30,6 +31,7 @@ const NewsGallery = ({ pictures }) => {
     const direction = useDirection();
     const screen = useWindowDimensions();
     const isWide = useIsWide();
+    const { afterSwipe, noteSwipe, noteScroll } = useAfterSwipe();
     const scroller = useRef(null);
     const lastViewed = useRef(null);
     const [width, setWidth] = useState(Math.min(screen.width, COLUMN_WIDTH));
@@ -43,9 +45,11 @@ const NewsGallery = ({ pictures }) => {
         convertScrollOffset(offset, { range: (total - 1) * width, direction });
 
     const show = (at, animated = true) =>
-        scroller.current.scrollTo({ x: convert(at * width), animated });
-    const followScroll = ({ nativeEvent }) =>
+        afterSwipe(() => scroller.current.scrollTo({ x: convert(at * width), animated }));
+    const followScroll = ({ nativeEvent }) => {
+        noteScroll();
         setScrolledIndex(Math.round(convert(nativeEvent.contentOffset.x) / width));
+    };
     // A screen that another covers measures 0 on the web.
     const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
     const closeViewer = (lastIndex) => {
@@ -70,6 +74,7 @@ const NewsGallery = ({ pictures }) => {
                     showsHorizontalScrollIndicator={false}
                     scrollEventThrottle={32}
                     onScroll={followScroll}
+                    onTouchMove={noteSwipe}
                     style={styles.slides}
                 >
                     {pictures.map((media, at) => (
