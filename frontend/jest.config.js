@@ -54,6 +54,6 @@ const liveProject = {
 module.exports = {
     projects: [phoneProject('ios'), phoneProject('android'), liveProject],
     testTimeout: 120_000,
-    // A worker grows past 1 GB, and freeing that takes longer than Jest lets it take to exit.
-    workerIdleMemoryLimit: '400MB',
+    // Workers grow with each file, but a new one takes seconds to load Babel and the libraries.
+    workerIdleMemoryLimit: '1GB',
 };

@@ -10,7 +10,11 @@ import { runNode } from './run.js';
 const WORKERS = Math.min(os.availableParallelism(), 4);
 const tool = (file) => path.join(MODULES, file);
 const BUILD = path.join(ROOT, 'scripts/buildWeb.js');
-const JEST = [tool('jest/bin/jest.js'), `--maxWorkers=${WORKERS}`];
+// The tests' workers and servers inherit these. Optimising the database's WebAssembly would double
+// the CPU time of so short a life, and a larger young heap spares many collections.
+const FOR_SHORT_LIVES = ['--liftoff-only', '--min-semi-space-size=32', '--max-semi-space-size=32'];
+const JEST = [...FOR_SHORT_LIVES, tool('jest/bin/jest.js'), `--maxWorkers=${WORKERS}`];
+const PLAYWRIGHT = [tool('@playwright/test/cli.js'), 'test', `--workers=${Math.min(WORKERS, 3)}`];
 
 // Made in the time that the earlier stages leave idle. If it fails, the browser stage shows why.
 const startBuild = () => once(spawn(process.execPath, [BUILD], { stdio: 'ignore' }), 'exit');
@@ -26,7 +30,7 @@ const STAGES = {
     browser: () => {
         runNode(['scripts/installBrowser.js']);
         runNode([BUILD]);
-        runNode([tool('@playwright/test/cli.js'), 'test', `--workers=${Math.min(WORKERS, 3)}`]);
+        runNode([...FOR_SHORT_LIVES, ...PLAYWRIGHT]);
     },
 };
 

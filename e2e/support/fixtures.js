@@ -35,8 +35,7 @@ export const test = base.extend({
 
     /** A new forum for each test. */
     forum: async ({ settings }, use) => {
-        // Optimising the database's WebAssembly would double the CPU time of so short a life.
-        const forum = await spawnForum({ env: settings, nodeArgs: ['--liftoff-only'] });
+        const forum = await spawnForum({ env: settings });
         await use(forum);
         await forum.dispose();
     },

@@ -18,7 +18,7 @@ export const isolate = (env) => ({
 });
 
 /** Runs `node backend/server.js` until it serves. Gives `{ url, pid, end(signal) }`. */
-export const runServer = (env, { nodeArgs = [], onOutput = () => {} } = {}) =>
+export const runServer = (env, { nodeArgs = process.execArgv, onOutput = () => {} } = {}) =>
     new Promise((resolve, reject) => {
         const child = spawn(process.execPath, [...nodeArgs, 'server.js'], isolate(env));
         const killChild = () => child.kill('SIGKILL');

@@ -7,7 +7,7 @@ import { createStorage } from './testData.js';
  * - `env`: settings
  * - `clusterUrl`: the PostgreSQL to make its database in (TEST_DATABASE_URL); null for embedded
  * - `sharing`: another spawned forum, whose database and folder this server then shares
- * - `nodeArgs`: arguments for Node itself
+ * - `nodeArgs`: arguments for Node itself, by default those of this process
  */
 export const spawnForum = async ({ env = {}, clusterUrl, sharing, nodeArgs } = {}) => {
     const storage = sharing ? null : await createStorage(clusterUrl);
