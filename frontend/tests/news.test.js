@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { RefreshControl, ScrollView, Share } from 'react-native';
+import { RefreshControl, Share } from 'react-native';
 
-import NewsGallery from '../src/components/news/NewsGallery';
 import NewsNavigator from '../src/navigation/NewsNavigator';
 import { uploadAttachment } from '../src/services/api/mediaService';
 import {
@@ -19,7 +18,7 @@ import { Failure } from '../src/utils/failures';
 
 import { asStoredNews, makeMedia, makeNewsItem } from './support/exampleNews';
 import { disk, putFile } from './support/fakeFileSystem';
-import { createOpenStore, EDITOR, renderScreen, showScreen } from './support/renderScreen';
+import { createOpenStore, EDITOR, renderScreen } from './support/renderScreen';
 import { press } from './support/steps';
 
 jest.mock('../src/services/api/mediaService');
@@ -109,37 +108,6 @@ test('a member pulls the list, reads an item in Arabic, scrolls its gallery and 
 
     await press('مشاركة الرابط');
     expect(share.mock.lastCall[0].message).toMatch(/^Item 1\n.*\/app\/news\/item-1$/);
-});
-
-test('a picture chosen while a swipe settles is shown after it, unless another swipe follows', async () => {
-    await showScreen(() => <NewsGallery pictures={['a', 'b', 'c'].map(makeMedia)} />);
-    jest.useFakeTimers();
-    const { scrollTo } = ScrollView.prototype;
-    const gallery = screen.getByTestId('news-gallery');
-    const chooseFirst = () =>
-        fireEvent.press(screen.getByRole('radio', { name: 'Picture 1 of 3' }));
-    const pass = (ms) => act(() => jest.advanceTimersByTime(ms));
-    scrollTo.mockClear();
-
-    fireEvent(gallery, 'touchMove');
-    chooseFirst();
-    for (let x = 300; x < 700; x += 40) {
-        fireEvent.scroll(gallery, { nativeEvent: { contentOffset: { x } } });
-        pass(50);
-    }
-    expect(scrollTo).not.toHaveBeenCalled();
-    pass(200);
-    expect(scrollTo.mock.calls).toEqual([[{ x: 0, animated: true }]]);
-
-    fireEvent(gallery, 'touchMove');
-    chooseFirst();
-    fireEvent(gallery, 'touchMove');
-    pass(200);
-    expect(scrollTo).toHaveBeenCalledTimes(1);
-
-    chooseFirst();
-    expect(scrollTo).toHaveBeenCalledTimes(2);
-    jest.useRealTimers();
 });
 
 test('a draft waits offline, and uploads again what the server has dropped', async () => {

@@ -19,7 +19,13 @@ export const useAfterSwipe = () => {
         }, STILL_MS);
     };
 
-    useEffect(() => () => clearTimeout(restTimer.current), []);
+    // Stopping the timer would not do: the web's scroller reports once more after it has gone.
+    useEffect(
+        () => () => {
+            waiting.current = null;
+        },
+        []
+    );
 
     return {
         afterSwipe: (action) => {

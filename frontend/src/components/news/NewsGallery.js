@@ -6,7 +6,7 @@ import { COLUMN_WIDTH } from '../../constants/theme';
 import { useAfterSwipe } from '../../hooks/useAfterSwipe';
 import { useDirection } from '../../hooks/useDirection';
 import { useIsWide } from '../../hooks/useIsWide';
-import { convertScrollOffset } from '../../services/device/sideScrolling';
+import { convertScrollOffset, PAGE_STOP } from '../../services/device/sideScrolling';
 import { styles } from '../../styles/components/news/NewsGalleryStyles';
 import PictureStepButtons from '../common/PictureStepButtons';
 import PictureViewer from '../common/PictureViewer';
@@ -34,21 +34,33 @@ const NewsGallery = ({ pictures }) => {
     const { afterSwipe, noteSwipe, noteScroll } = useAfterSwipe();
     const scroller = useRef(null);
     const lastViewed = useRef(null);
+    // The picture on its way in, so that quick steps add up.
+    const coming = useRef(null);
     const [width, setWidth] = useState(Math.min(screen.width, COLUMN_WIDTH));
     const [scrolledIndex, setScrolledIndex] = useState(0);
     const [openedIndex, setOpenedIndex] = useState(null);
 
     const total = pictures.length;
-    const index = Math.max(0, Math.min(scrolledIndex, total - 1));
+    const clamp = (at) => Math.max(0, Math.min(at, total - 1));
+    const index = clamp(scrolledIndex);
     const size = { width, height: getHeight(width, pictures[0], screen.height) };
     const convert = (offset) =>
         convertScrollOffset(offset, { range: (total - 1) * width, direction });
 
-    const show = (at, animated = true) =>
+    const show = (at, animated = true) => {
+        coming.current = at === index ? null : at;
         afterSwipe(() => scroller.current.scrollTo({ x: convert(at * width), animated }));
+    };
+    const step = (by) => show(clamp((coming.current ?? index) + by));
+    const followSwipe = () => {
+        coming.current = null;
+        noteSwipe();
+    };
     const followScroll = ({ nativeEvent }) => {
+        const at = Math.round(convert(nativeEvent.contentOffset.x) / width);
+        if (at === coming.current) coming.current = null;
         noteScroll();
-        setScrolledIndex(Math.round(convert(nativeEvent.contentOffset.x) / width));
+        setScrolledIndex(at);
     };
     // A screen that another covers measures 0 on the web.
     const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
@@ -74,7 +86,7 @@ const NewsGallery = ({ pictures }) => {
                     showsHorizontalScrollIndicator={false}
                     scrollEventThrottle={32}
                     onScroll={followScroll}
-                    onTouchMove={noteSwipe}
+                    onTouchMove={followSwipe}
                     style={styles.slides}
                 >
                     {pictures.map((media, at) => (
@@ -83,18 +95,13 @@ const NewsGallery = ({ pictures }) => {
                             aria-label={t('news.openPicture', { number: at + 1, total })}
                             tabIndex={at === index ? 0 : -1}
                             onPress={() => setOpenedIndex(at)}
+                            style={PAGE_STOP}
                         >
                             <FramedPicture media={media} isFull={at === index} size={size} />
                         </Tappable>
                     ))}
                 </ScrollView>
-                {isWide && (
-                    <PictureStepButtons
-                        index={index}
-                        total={total}
-                        onStep={(by) => show(index + by)}
-                    />
-                )}
+                {isWide && <PictureStepButtons index={index} total={total} onStep={step} />}
                 {total > 1 && (
                     <PictureTag text={t('news.position', { number: index + 1, total })} />
                 )}

@@ -4,3 +4,6 @@
  */
 export const convertScrollOffset = (offset, { range, direction }) =>
     direction === 'rtl' ? range - offset : offset;
+
+/** Makes a page stop a swipe, however fast. A phone's pager does that by itself. */
+export const PAGE_STOP = null;
