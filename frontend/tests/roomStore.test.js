@@ -164,6 +164,29 @@ describe('races', () => {
         ]);
     });
 
+    test.each([
+        ['poll.updated', { poll: { ...examplePoll([1, 0]).poll, myOptionIds: ['o1'] } }],
+        ['message.updated', { reactions: [{ emoji: '👍', count: 1 }], myReaction: '👍' }],
+    ])(
+        'a choice of the member’s is fetched if a new connection heard only %s',
+        async (event, own) => {
+            const before = serverMessage(1, examplePoll([0, 0]));
+            const { id } = before;
+            const after = { ...before, ...own, rev: 2 };
+            await connect(serverPage([before]));
+            await hear('disconnect');
+
+            const answer = answerLater(service.fetchMessages);
+            const latest = serverPage([after], { rev: 2 });
+            service.fetchChanges.mockResolvedValue({ ...latest, people: [] });
+            await hear('connect');
+            const poll = { ...after.poll, myOptionIds: undefined };
+            await hear(event, { id, messageId: id, poll, reactions: after.reactions, rev: 2 });
+            await answer(latest);
+            expect(getRows()).toMatchObject([own]);
+        }
+    );
+
     test('a newer vote does not hide an older reaction, nor yield to an older vote', async () => {
         const { id } = serverMessage(1);
         await connect(serverPage([serverMessage(1, examplePoll([0, 0]))]));

@@ -3,6 +3,7 @@ import { onServerEvent } from '../../services/forumSocket';
 import { stopAll } from '../watching';
 
 import { applyUpdates, asNews } from './roomFeed';
+import { selectIsCaughtUp } from './roomSlice';
 
 const BURST_MS = 30;
 
@@ -16,11 +17,16 @@ export const toPartsUpdate = (id, source) => ({ kind: 'parts', id, rev: source.r
 
 const logged = (toUpdate) => (event) => [toUpdate(event), { kind: 'heard', rev: event.rev }];
 
+// New totals do not say whether the choice was the member's own. A private event does, but it may
+// have left just before this connection began, so such a rev is left for the catch-up.
+const loggedTotals = (toUpdate) => (event, isCaughtUp) =>
+    isCaughtUp ? logged(toUpdate)(event) : [toUpdate(event)];
+
 const TO_UPDATES = {
     [RECEIVED_EVENTS.messageCreated]: logged((message) => ({ kind: 'message', message })),
     [RECEIVED_EVENTS.messageDeleted]: logged((event) => ({ ...event, kind: 'removal' })),
-    [RECEIVED_EVENTS.messageUpdated]: logged((event) => toPartsUpdate(event.id, event)),
-    [RECEIVED_EVENTS.pollUpdated]: logged((event) => toPartsUpdate(event.messageId, event)),
+    [RECEIVED_EVENTS.messageUpdated]: loggedTotals((event) => toPartsUpdate(event.id, event)),
+    [RECEIVED_EVENTS.pollUpdated]: loggedTotals((event) => toPartsUpdate(event.messageId, event)),
     [RECEIVED_EVENTS.personUpdated]: logged((event) => ({ ...event, kind: 'person' })),
     [RECEIVED_EVENTS.choiceChanged]: (event) => [toPartsUpdate(event.messageId, event)],
     [RECEIVED_EVENTS.savedChanged]: (event) => [toSavedUpdate(event)],
@@ -40,7 +46,7 @@ export const followLiveEvents = (store) => {
     return stopAll([
         ...Object.entries(TO_UPDATES).map(([name, toUpdates]) =>
             onServerEvent(name, (event) => {
-                waiting.push(...toUpdates(event));
+                waiting.push(...toUpdates(event, selectIsCaughtUp(store.getState())));
                 if (timer === null) flush();
             })
         ),
