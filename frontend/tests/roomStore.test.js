@@ -13,7 +13,7 @@ import { replyStarted, selectRepliedQuote } from '../src/store/room/roomDraft';
 import { roomFeature } from '../src/store/room/roomFeature';
 import { applyUpdates } from '../src/store/room/roomFeed';
 import { createViewSelectors, selectUnreadCount } from '../src/store/room/roomSelectors';
-import { selectRoom } from '../src/store/room/roomSlice';
+import { selectIsCaughtUp, selectRoom } from '../src/store/room/roomSlice';
 import { keepRoomInStep } from '../src/store/room/roomSync';
 import { loadPage } from '../src/store/room/roomViews';
 import { loadBlocks } from '../src/store/safety/blockThunks';
@@ -186,6 +186,18 @@ describe('races', () => {
             expect(getRows()).toMatchObject([own]);
         }
     );
+
+    test('a catch-up from an earlier connection does not count for the next', async () => {
+        const latest = serverPage([serverMessage(1)]);
+        await connect(latest);
+        const [answerEarlier, answerNext] = [1, 2].map(() => answerLater(service.fetchMessages));
+        for (const event of ['disconnect', 'connect', 'disconnect', 'connect']) await hear(event);
+
+        await answerEarlier(latest);
+        expect(selectIsCaughtUp(store.getState())).toBe(false);
+        await answerNext(latest);
+        expect(selectIsCaughtUp(store.getState())).toBe(true);
+    });
 
     test('a newer vote does not hide an older reaction, nor yield to an older vote', async () => {
         const { id } = serverMessage(1);

@@ -76,13 +76,16 @@ const selectRevPastGap = (state) => {
 export const keepRoomInStep = (store) => {
     const getRoom = () => selectRoom(store.getState());
     const saved = followSaves(store);
+    // A catch-up speaks only for the connection that it began on. The next one starts its own.
+    let isOnSameConnection = false;
     const sync = startServerJob(store, async () => {
+        isOnSameConnection = selectIsConnected(store.getState());
         try {
             if (!(await catchUp(store))) {
                 await startAfresh(store);
                 saved.request();
             }
-            if (selectIsConnected(store.getState())) store.dispatch(caughtUp());
+            if (isOnSameConnection) store.dispatch(caughtUp());
         } catch (failure) {
             if (failure.code !== 'cancelled') store.dispatch(syncFailed({ code: failure.code }));
             throw failure;
@@ -97,7 +100,10 @@ export const keepRoomInStep = (store) => {
         followLiveEvents(store),
         watchState(store, selectRevPastGap, (rev) => rev !== null && sync.request()),
         watchForeground((isInFront) => isInFront && sync.request()),
-        onServerEvent('disconnect', () => store.dispatch(fellBehind())),
+        onServerEvent('disconnect', () => {
+            isOnSameConnection = false;
+            store.dispatch(fellBehind());
+        }),
         onServerEvent(RECEIVED_EVENTS.readChanged, recountUnread),
         onServerEvent(RECEIVED_EVENTS.blocksChanged, recountUnread),
         ignoreAwaitedAnswers,
