@@ -199,6 +199,16 @@ describe('races', () => {
         expect(selectIsCaughtUp(store.getState())).toBe(true);
     });
 
+    test('a choice that overtakes its message is not lost', async () => {
+        const { id } = serverMessage(2);
+        const totals = { reactions: [{ emoji: '👍', count: 1 }], rev: 3 };
+        await connect(serverPage([serverMessage(1)]));
+        await hear('choice.changed', { ...totals, messageId: id, myReaction: '👍' });
+        await hear('message.created', serverMessage(2));
+        await hear('message.updated', { ...totals, id });
+        expect(getRows()[1]).toMatchObject({ myReaction: '👍', reactions: totals.reactions });
+    });
+
     test('a newer vote does not hide an older reaction, nor yield to an older vote', async () => {
         const { id } = serverMessage(1);
         await connect(serverPage([serverMessage(1, examplePoll([0, 0]))]));

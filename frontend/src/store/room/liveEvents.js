@@ -37,6 +37,8 @@ const TO_UPDATES = {
 export const followLiveEvents = (store) => {
     const waiting = [];
     let timer = null;
+    // A choice can overtake its own message, so it is applied again with the room's event of its rev.
+    const earlyChoices = new Map();
 
     const flush = () => {
         timer = waiting.length > 0 ? setTimeout(flush, BURST_MS) : null;
@@ -46,7 +48,10 @@ export const followLiveEvents = (store) => {
     return stopAll([
         ...Object.entries(TO_UPDATES).map(([name, toUpdates]) =>
             onServerEvent(name, (event) => {
-                waiting.push(...toUpdates(event, selectIsCaughtUp(store.getState())));
+                const updates = toUpdates(event, selectIsCaughtUp(store.getState()));
+                waiting.push(...updates, ...(earlyChoices.get(event.rev) ?? []));
+                if (name === RECEIVED_EVENTS.choiceChanged) earlyChoices.set(event.rev, updates);
+                else earlyChoices.delete(event.rev);
                 if (timer === null) flush();
             })
         ),
