@@ -26,6 +26,15 @@ const zones = [
 
 const BROWSER_CODE = ['**/*.web.js', 'frontend/src/hooks/browser/**'];
 
+const USE_THE_CLOCK =
+    "A device's clock may be wrong. From common/clock.js, take getNow(), or getDeviceTime() for a wait.";
+
+const CLOCK_READS = [
+    'MemberExpression[object.name="Date"][property.name="now"]',
+    'NewExpression[callee.name="Date"][arguments.length=0]',
+    'ImportDeclaration[source.value=/^date-fns.*(Now|Today|Tomorrow|Yesterday|isThis|isPast|isFuture)/]',
+];
+
 export default [
     {
         ignores: [
@@ -99,6 +108,16 @@ export default [
         ignores: BROWSER_CODE,
         languageOptions: { globals: { AbortController: 'readonly', TextEncoder: 'readonly' } },
         rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator'] },
+    },
+    {
+        files: ['frontend/src/**', 'common/*.js'],
+        ignores: ['common/clock.js'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                ...CLOCK_READS.map((selector) => ({ selector, message: USE_THE_CLOCK })),
+            ],
+        },
     },
     {
         files: [...BROWSER_CODE, 'e2e/**', 'bench/**'],

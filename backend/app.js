@@ -2,6 +2,8 @@ import compression from 'compression';
 import cookieParser from 'cookie-parser';
 import express from 'express';
 
+import { getNow, SERVER_TIME_HEADER } from '../common/clock.js';
+
 import { allowDevelopmentOrigin, setSecurityHeaders } from './middleware/browserPolicy.js';
 import { refuseUnknownPath, sendRefusal } from './middleware/refusals.js';
 import { logRequests } from './middleware/requestLog.js';
@@ -19,6 +21,11 @@ const forbidCaching = (_req, res, next) => {
     next();
 };
 
+const tellTime = (_req, res, next) => {
+    res.set(SERVER_TIME_HEADER, getNow());
+    next();
+};
+
 export const createApp = (settings) =>
     express()
         .set('trust proxy', settings.trustProxy)
@@ -29,6 +36,7 @@ export const createApp = (settings) =>
         .use(allowDevelopmentOrigin)
         .use(compression({ filter: isWorthCompressing }))
         .use(forbidCaching)
+        .use(tellTime)
         .use(cookieParser())
         .use(express.json({ limit: '256kb' }))
         .use(apiRoutes)

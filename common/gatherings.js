@@ -1,7 +1,9 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { getNow } from './clock.js';
+
 /** Time alone turns a cached "upcoming" into "past". */
-export const getGatheringStatus = ({ status, endsAt }, now = Date.now()) => {
+export const getGatheringStatus = ({ status, endsAt }, now = getNow()) => {
     if (status === 'cancelled') return status;
     return now < Date.parse(endsAt) ? 'upcoming' : 'past';
 };

@@ -1,5 +1,6 @@
 // A rule takes what was typed or sent and gives `{ value }`, cleaned, or `{ problem }`.
 // A problem is `{ code, ...values }`, which the app translates.
+import { getNow } from './clock.js';
 import { PHONE_DIGITS, TEXT_LIMITS } from './limits.js';
 import { countCharacters, isBlank, toWesternDigits } from './text.js';
 
@@ -91,7 +92,7 @@ export const instant = chain(string, satisfying(isRealInstant), (value) =>
 );
 
 export const laterThanNow = (value) =>
-    Date.parse(value) > Date.now() ? accept(value) : refuse('past_time');
+    Date.parse(value) > getNow() ? accept(value) : refuse('past_time');
 
 // Addresses and numbers copied out of Arabic text carry invisible direction marks.
 const unmarked = chain(string, (value) =>

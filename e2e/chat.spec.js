@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import { draftPoll, seatMember } from '../backend/tests/support/devices.js';
 import { upload } from '../backend/tests/support/uploads.js';
 
+import { installSharedClock } from './support/clock.js';
 import { chooseAction, chooseFilter, row, rows, write } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, openTab, text } from './support/steps.js';
@@ -126,7 +127,7 @@ test('two members vote in a poll, change their minds, and see it close', async (
     const second = await openApp({
         as: await forum.addMember(),
         path,
-        prepare: (page) => page.clock.install(),
+        prepare: installSharedClock,
     });
     const option = (page, label) => rows(page).getByRole('radio').filter({ hasText: label });
 

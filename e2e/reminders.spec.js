@@ -1,3 +1,4 @@
+import { installSharedClock } from './support/clock.js';
 import { expect, test } from './support/fixtures.js';
 import { announce, DAY, daysAhead, HOUR, toClock, toIso, toTyped } from './support/gatherings.js';
 import { goBackFrom } from './support/overlays.js';
@@ -27,7 +28,7 @@ const recordNotifications = () => {
 const NOTIFYING = {
     permissions: ['notifications'],
     prepare: async (page) => {
-        await page.clock.install();
+        await installSharedClock(page);
         await page.addInitScript(recordNotifications);
     },
 };

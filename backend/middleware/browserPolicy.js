@@ -1,6 +1,8 @@
 import cors from 'cors';
 import helmet from 'helmet';
 
+import { SERVER_TIME_HEADER } from '../../common/clock.js';
+
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
 const APP_SOURCES = {
@@ -48,5 +50,6 @@ export const setSecurityHeaders = ({ mapsKey }) => {
 export const allowDevelopmentOrigin = cors({
     origin: LOOPBACK_ORIGIN,
     credentials: true,
+    exposedHeaders: SERVER_TIME_HEADER,
     maxAge: 600,
 });

@@ -1,5 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
+import { getNow, watchClock } from '../../../common/clock';
 import { isPollClosed } from '../../../common/polls';
 
 // Android warns of long timers, and a browser fires a very long one at once.
@@ -11,9 +12,10 @@ export const usePollClosed = (poll) => {
     const isClosed = isPollClosed(poll);
     const { closesAt } = poll;
 
+    useEffect(() => watchClock(checkAgain), []);
     useEffect(() => {
         if (!closesAt || isClosed) return;
-        const wait = Math.min(Date.parse(closesAt) - Date.now(), LONGEST_WAIT_MS);
+        const wait = Math.min(Date.parse(closesAt) - getNow(), LONGEST_WAIT_MS);
         const timer = setTimeout(checkAgain, wait);
         return () => clearTimeout(timer);
     }, [checks, closesAt, isClosed]);

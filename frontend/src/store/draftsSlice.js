@@ -1,8 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { getDeviceTime } from '../../../common/clock';
+
 import { accountOpened } from './accountActions';
 
-const stamp = (name, value) => ({ payload: { name, value, changedAt: Date.now() } });
+const stamp = (name, value) => ({ payload: { name, value, changedAt: getDeviceTime() } });
 
 const setDraft = (state, { payload: { name, ...draft } }) => {
     state[name] = draft;

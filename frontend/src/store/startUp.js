@@ -1,4 +1,5 @@
 import { sendUnsentSignOut } from '../services/api/signInKeeper';
+import { keepClockSet } from '../services/clockKeeping';
 import { deviceKey, readValue } from '../services/device/keyValueStore';
 import { watchNetwork } from '../services/device/networkStatus';
 
@@ -15,6 +16,7 @@ const DEVICE_SLICES = [
 
 /** Brings a new store to life from what the device kept. It never waits for the network. */
 export const startStore = async (store) => {
+    await keepClockSet();
     for (const [slice, restored] of DEVICE_SLICES) {
         const key = deviceKey(slice.name);
         store.dispatch(restored(await readValue(key)));

@@ -1,8 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
+import { isSameYear } from 'date-fns/isSameYear';
 import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
+
+import { getNow } from '../../../common/clock';
 
 const LOCALES = { ar, en: enGB };
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
@@ -12,9 +14,9 @@ export const createDateFormats = (t, language) => {
     const time = (when) => pattern(when, 'HH:mm');
     const date = (when) => pattern(when, 'd MMMM yyyy');
     const day = (when) => {
-        const nearDay = NEAR_DAYS[differenceInCalendarDays(when, Date.now())];
+        const nearDay = NEAR_DAYS[differenceInCalendarDays(when, getNow())];
         if (nearDay) return t(nearDay);
-        return isThisYear(when) ? pattern(when, 'EEEE d MMMM') : date(when);
+        return isSameYear(when, getNow()) ? pattern(when, 'EEEE d MMMM') : date(when);
     };
     const dayAndTime = (when) => t('common.dayAndTime', { day: day(when), time: time(when) });
     return { pattern, time, date, day, dayAndTime };

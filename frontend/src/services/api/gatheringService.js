@@ -1,3 +1,4 @@
+import { getNow } from '../../../../common/clock';
 import { PAGE_SIZES } from '../../../../common/limits';
 
 import { api } from './memberCalls';
@@ -18,5 +19,5 @@ export const destroyCoveragePhoto = ({ gatheringId, id }) =>
 /** The cancellations that still matter: those of gatherings that would not have ended yet. */
 export const fetchCancellations = async () =>
     (await fetchGatherings({ status: 'cancelled' }, PAGE_SIZES.max)).items.filter(
-        ({ endsAt }) => Date.parse(endsAt) > Date.now()
+        ({ endsAt }) => Date.parse(endsAt) > getNow()
     );

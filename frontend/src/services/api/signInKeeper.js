@@ -1,5 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 
+import { getDeviceTime } from '../../../../common/clock';
 import { Failure, isTransient } from '../../utils/failures';
 import { deviceKey, readValue, removeValue, writeValue } from '../device/keyValueStore';
 import { withTabLock } from '../device/otherTabs';
@@ -25,7 +26,7 @@ const alone = (work) => withTabLock('sign-in', work);
 // Counted from now, since a phone's clock may be wrong.
 const readAccess = (token) => {
     const { sub, iat, exp } = jwtDecode(token);
-    const staleAt = Date.now() + (exp - iat) * 1000 * USABLE_SHARE_OF_LIFETIME;
+    const staleAt = getDeviceTime() + (exp - iat) * 1000 * USABLE_SHARE_OF_LIFETIME;
     return { token, accountId: sub, staleAt };
 };
 
@@ -84,7 +85,7 @@ export const getAccessToken = async (refusedToken) => {
     const owner = signIn;
     if (!owner) throw new Failure({ code: 'cancelled' });
     const { access } = owner;
-    if (!access || access.token === refusedToken || access.staleAt <= Date.now()) {
+    if (!access || access.token === refusedToken || access.staleAt <= getDeviceTime()) {
         await (owner.refreshing ??= refresh(owner));
     }
     if (owner !== signIn) throw new Failure({ code: 'cancelled' });

@@ -1,5 +1,6 @@
 import axios from 'axios';
 
+import { correctClock, getDeviceTime, SERVER_TIME_HEADER } from '../../../../common/clock';
 import { Failure } from '../../utils/failures';
 import { SERVER_URL } from '../device/serverAddress';
 
@@ -16,9 +17,12 @@ const toFailure = (error) => {
 
 /** Makes an axios request with no sign-in. Gives the answer's body, or throws a Failure. */
 export const callAsVisitor = async (request) => {
-    const { data } = await client.request(request).catch((error) => {
+    const askedAt = getDeviceTime();
+    const { data, headers } = await client.request(request).catch((error) => {
         throw toFailure(error);
     });
+    const serverTime = Number(headers.get(SERVER_TIME_HEADER));
+    if (serverTime) correctClock(serverTime, askedAt);
     if (data && typeof data === 'string') throw new Failure({ code: 'unreachable' });
     return data;
 };

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { getNow, toDeviceTime } from '../../../../common/clock';
+
 import { deviceKey, readValue, writeValue } from './keyValueStore';
 
 const CHANNEL_ID = 'reminders';
@@ -63,10 +65,10 @@ export const replaceScheduledNotifications = async (notifications) => {
         }
     }
     for (const notification of notifications) {
-        if (notification.time - Date.now() < SHORTEST_WAIT_MS) continue;
+        if (notification.time - getNow() < SHORTEST_WAIT_MS) continue;
         await post(notification, {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: notification.time,
+            date: toDeviceTime(notification.time),
         });
     }
 };

@@ -1,3 +1,5 @@
+import { getNow } from '../../../../common/clock';
+
 // A long timer overflows, and stands still while the computer sleeps.
 const LONGEST_WAIT_MS = 30_000;
 
@@ -37,7 +39,7 @@ export const showNotification = async ({ id, title, body }) => {
 };
 
 const showWhatIsDue = () => {
-    const now = Date.now();
+    const now = getNow();
     scheduled.filter(({ time }) => time <= now).forEach(showNotification);
     scheduled = scheduled.filter(({ time }) => time > now);
 
@@ -50,7 +52,7 @@ const showWhatIsDue = () => {
 /** One whose time has come shows only if it was already waiting, as in a tab that was asleep. */
 export const replaceScheduledNotifications = async (notifications) => {
     const waitingIds = new Set(scheduled.map(({ id }) => id));
-    scheduled = notifications.filter(({ id, time }) => time > Date.now() || waitingIds.has(id));
+    scheduled = notifications.filter(({ id, time }) => time > getNow() || waitingIds.has(id));
     showWhatIsDue();
 };
 

@@ -1,3 +1,4 @@
+import { getNow } from '../../../../common/clock';
 import { toEdit } from '../../../../common/edits';
 import {
     destroyCoveragePhoto,
@@ -48,7 +49,7 @@ export const loadGatherings =
             const all = [...upcoming.items, ...past.items, ...cancelled];
             const items = [...new Map(all.map((item) => [item.id, item])).values()];
             dispatch(
-                listingLoaded({ items, hasOlder: past.nextCursor !== null, updatedAt: Date.now() })
+                listingLoaded({ items, hasOlder: past.nextCursor !== null, updatedAt: getNow() })
             );
         } catch (failure) {
             if (load === latestLoad && failure.code !== 'cancelled')
@@ -88,7 +89,7 @@ export const loadCoverage = (id) => async (dispatch, getState) => {
     forgetCachedMedia(
         selectCoverage(getState(), id)?.photos.filter(isGone).flatMap(getMediaUrls) ?? []
     );
-    dispatch(coverageLoaded({ id, gathering, photos, updatedAt: Date.now() }));
+    dispatch(coverageLoaded({ id, gathering, photos, updatedAt: getNow() }));
 };
 
 export const removeCoveragePhoto = (photo) => async (dispatch) => {

@@ -1,3 +1,4 @@
+import { getNowAsIso } from '../../../../common/clock';
 import { PAGE_SIZES } from '../../../../common/limits';
 import { destroyNewsItem, fetchNews, fetchNewsItem } from '../../services/api/newsService';
 import { Failure } from '../../utils/failures';
@@ -43,7 +44,7 @@ export const refreshNews = () => (dispatch, getState) =>
             (item) => getRank(item) >= getReach(page) && !present.has(item.id)
         );
         dispatch(newsItemsRemoved(gone.map(({ id }) => id)));
-        dispatch(newsRefreshed({ page, at: new Date().toISOString() }));
+        dispatch(newsRefreshed({ page, at: getNowAsIso() }));
     });
 
 export const loadOlderNews = () => async (dispatch, getState) => {

@@ -1,3 +1,4 @@
+import { getNow, watchClock } from '../../../../common/clock';
 import { listComingTimes } from '../../../../common/reminders';
 import i18n from '../../locales/i18n';
 import { watchForeground } from '../../services/device/foreground';
@@ -39,7 +40,7 @@ const toNotification = ({ reminder, time }) => {
 
 const planNotifications = (state) => {
     if (!selectCanNotify(state)) return [];
-    const since = Date.now() - LATE_DELIVERY_MS;
+    const since = getNow() - LATE_DELIVERY_MS;
     return listComingTimes(selectReminders(state), since, MOST_SCHEDULED).map(toNotification);
 };
 
@@ -70,6 +71,7 @@ export const keepNotificationsScheduled = (store) => {
     return stopAll([
         watchState(store, selectReminders, update),
         watchState(store, selectCanNotify, update),
+        watchClock(update),
         watchForeground((isInFront) => isInFront && recheck()),
         () => i18n.off('languageChanged', update),
         // Nobody is left to tell of a failure.

@@ -1,3 +1,4 @@
+import { getNowAsIso } from '../../../../common/clock';
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { onServerEvent } from '../../services/forumSocket';
 import { stopAll } from '../watching';
@@ -10,7 +11,7 @@ const BURST_MS = 30;
 export const toSavedUpdate = ({ messageId, saved }) => ({
     kind: 'saved',
     id: messageId,
-    savedAt: saved ? new Date().toISOString() : null,
+    savedAt: saved ? getNowAsIso() : null,
 });
 
 export const toPartsUpdate = (id, source) => ({ kind: 'parts', id, rev: source.rev, source });

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Pressable } from 'react-native';
 
+import { getDeviceTime } from '../../../../../common/clock';
 import { isTouchFirst } from '../../../services/device/pointer';
 import { browserStyles, styles } from '../../../styles/components/chat/message/MessagePressStyles';
 
@@ -18,7 +19,7 @@ const MessagePress = ({ onLongPress, style, children }) => {
 
     // Lifting the finger would otherwise click the menu that has opened beneath it.
     const endTouch = (event) => {
-        if (event.cancelable && Date.now() - touchedAt.current >= LONG_PRESS_MS)
+        if (event.cancelable && getDeviceTime() - touchedAt.current >= LONG_PRESS_MS)
             event.preventDefault();
     };
 
@@ -36,7 +37,7 @@ const MessagePress = ({ onLongPress, style, children }) => {
     return (
         <div
             onContextMenuCapture={openMenu}
-            onTouchStart={() => (touchedAt.current = Date.now())}
+            onTouchStart={() => (touchedAt.current = getDeviceTime())}
             onTouchEnd={endTouch}
             onPointerDown={keepMouseDrag}
             onPointerEnter={({ pointerType }) => setHovered(pointerType === 'mouse')}

@@ -1,3 +1,4 @@
+import { getNowAsIso } from '../../../../../common/clock';
 import { SENT_EVENTS } from '../../../../../common/events';
 import { uploadAttachment } from '../../../services/api/mediaService';
 import { destroyBlock, postReport, putBlock } from '../../../services/api/safetyService';
@@ -25,7 +26,7 @@ const TO_UPDATE = {
     [SENT_EVENTS.deleteMessage]: (_, { messageId }) => ({
         kind: 'removal',
         id: messageId,
-        deletedAt: new Date().toISOString(),
+        deletedAt: getNowAsIso(),
     }),
 };
 

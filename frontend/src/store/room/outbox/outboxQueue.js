@@ -1,3 +1,4 @@
+import { getDeviceTime, getNowAsIso } from '../../../../../common/clock';
 import { Failure } from '../../../utils/failures';
 import { selectAccountId } from '../../accountSlice';
 import { dropFileDrafts } from '../../fileDrafts';
@@ -31,7 +32,7 @@ export const openQueue = (store) => {
     // By the clock, so that tabs agree, but never backwards.
     const takeOrder = () => {
         const lastQueued = selectItems(store.getState()).at(-1)?.order ?? 0;
-        lastOrder = Math.max(Date.now(), lastOrder + 1, lastQueued + 1);
+        lastOrder = Math.max(getDeviceTime(), lastOrder + 1, lastQueued + 1);
         return lastOrder;
     };
 
@@ -99,7 +100,7 @@ export const openQueue = (store) => {
         await adopted;
         const item = {
             ...draft,
-            queuedAt: new Date().toISOString(),
+            queuedAt: getNowAsIso(),
             order: takeOrder(),
             failure: null,
         };
@@ -123,7 +124,7 @@ export const openQueue = (store) => {
             ...find(id),
             failure: null,
             order: takeOrder(),
-            queuedAt: new Date().toISOString(),
+            queuedAt: getNowAsIso(),
         };
         await shelf.write(item);
         if (find(id)) show([item]);

@@ -1,3 +1,4 @@
+import { getDeviceTime } from '../../../../../common/clock';
 import { SENT_EVENTS } from '../../../../../common/events';
 import i18n from '../../../locales/i18n';
 import { watchForeground } from '../../../services/device/foreground';
@@ -105,7 +106,7 @@ export const startSender = (store, queue) => {
     const proceed = () => {
         clearTimeout(timer);
         if (isStopped) return;
-        const now = Date.now();
+        const now = getDeviceTime();
         const status = selectConnectionStatus(store.getState());
         if (status === 'connected') sendNext();
         else if (status === 'unreachable') knock();

@@ -1,3 +1,5 @@
+import { getDeviceTime } from '../../../../../common/clock';
+
 const RETRY_DELAYS_MS = [2000, 8000, 30_000];
 
 const FRESH = { spent: 0, dueAt: 0, mayGoEarly: false };
@@ -11,7 +13,7 @@ export const createRetryClock = () => {
 
     return {
         getDueAt: (item) => get(item).dueAt,
-        isDue: (item) => get(item).dueAt <= Date.now(),
+        isDue: (item) => get(item).dueAt <= getDeviceTime(),
         mayGoEarly: (item) => get(item).mayGoEarly,
         noteTry: (item) => get(item).mayGoEarly && change(item, { mayGoEarly: false }),
 
@@ -19,10 +21,10 @@ export const createRetryClock = () => {
         spendRetry(item) {
             const { spent } = get(item);
             const delay = RETRY_DELAYS_MS[spent] ?? RETRY_DELAYS_MS.at(-1);
-            change(item, { spent: spent + 1, dueAt: Date.now() + delay });
+            change(item, { spent: spent + 1, dueAt: getDeviceTime() + delay });
             return spent < RETRY_DELAYS_MS.length;
         },
-        pace: (item, delay) => change(item, { dueAt: Date.now() + delay }),
+        pace: (item, delay) => change(item, { dueAt: getDeviceTime() + delay }),
 
         /** Every waiting item gets one try ahead of its time, which costs it nothing. */
         allowEarlyTries() {
