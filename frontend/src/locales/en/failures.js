@@ -31,6 +31,8 @@ export default {
         'The microphone is blocked. Allow it in the browser’s settings for this site.',
     microphone_insecure:
         'Browsers allow the microphone only on HTTPS, and this forum is on plain HTTP.',
+    microphone_unsupported:
+        'This browser can’t record sound. Open the forum in an up-to-date Chrome, Firefox or Safari.',
     microphone_missing: 'No microphone was found on this device.',
     microphone_busy: 'Couldn’t use the microphone. Another app may be using it.',
     recording_failed: 'The recording couldn’t be saved. Try again.',

@@ -2,19 +2,30 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import { Failure } from '../../utils/failures';
 
+import { HAS_INDEXED_DB } from './browserStorage.web';
 import { createRandomId } from './randomId';
 
-const copies = createStore('kept-files', 'copies');
+const openDatabase = () => {
+    const store = createStore('kept-files', 'copies');
+    return {
+        get: (key) => get(key, store),
+        set: (key, bytes) => set(key, bytes, store),
+        delete: (key) => del(key, store),
+        keys: () => keys(store),
+    };
+};
+
+const copies = HAS_INDEXED_DB ? openDatabase() : new Map();
 
 // One blob: URL for each opened copy, so that it can be revoked.
 const openUrls = new Map();
 
 const getKey = (accountId, id = '') => `${accountId}:${id}`;
 
-const remove = (key) => {
+const remove = async (key) => {
     URL.revokeObjectURL(openUrls.get(key));
     openUrls.delete(key);
-    return del(key, copies);
+    await copies.delete(key);
 };
 
 export const keepFile = async (accountId, { uri, blob, ...details }) => {
@@ -23,15 +34,17 @@ export const keepFile = async (accountId, { uri, blob, ...details }) => {
     const bytes = await blob.arrayBuffer().catch(() => {
         throw new Failure({ code: 'media_gone' });
     });
-    await set(getKey(accountId, id), bytes, copies).catch(() => {
+    try {
+        await copies.set(getKey(accountId, id), bytes);
+    } catch {
         throw new Failure({ code: 'device_full' });
-    });
+    }
     return { ...details, id };
 };
 
 export const openKeptFile = async (accountId, { id, ...details }) => {
     const key = getKey(accountId, id);
-    const bytes = await get(key, copies);
+    const bytes = await copies.get(key);
     if (!bytes) throw new Failure({ code: 'media_gone' });
     const blob = new Blob([bytes], { type: details.mimeType });
     if (!openUrls.has(key)) openUrls.set(key, URL.createObjectURL(blob));
@@ -42,7 +55,7 @@ export const discardKeptFile = (accountId, { id }) => remove(getKey(accountId, i
 
 export const listKeptFiles = async (accountId) => {
     const prefix = getKey(accountId);
-    const owned = (await keys(copies)).filter((key) => key.startsWith(prefix));
+    const owned = [...(await copies.keys())].filter((key) => key.startsWith(prefix));
     return owned.map((key) => key.slice(prefix.length));
 };
 

@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { textStorage } from './textStorage';
 
 // "v1" is the format of what is stored: changing it needs a migration.
 export const deviceKey = (name) => `v1:device:${name}`;
@@ -7,26 +7,26 @@ export const cacheKey = (accountId = '', name = '') =>
     `v1:cache:${accountId && `${accountId}:`}${name}`;
 
 const findKeys = async (prefix) =>
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    (await textStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
-export const readValue = async (key) => JSON.parse(await AsyncStorage.getItem(key));
+export const readValue = async (key) => JSON.parse(await textStorage.getItem(key));
 
 export const readValues = async (prefix) =>
-    (await AsyncStorage.multiGet(await findKeys(prefix)))
+    (await textStorage.multiGet(await findKeys(prefix)))
         .map(([, json]) => JSON.parse(json))
         .filter((value) => value !== null);
 
-export const removeValue = (key) => AsyncStorage.removeItem(key);
+export const removeValue = (key) => textStorage.removeItem(key);
 
-export const removeValues = async (prefix) => AsyncStorage.multiRemove(await findKeys(prefix));
+export const removeValues = async (prefix) => textStorage.multiRemove(await findKeys(prefix));
 
 /** When the store is full the caches make room, since they can be fetched again. */
 export const writeValue = async (key, value) => {
     const json = JSON.stringify(value);
     try {
-        await AsyncStorage.setItem(key, json);
+        await textStorage.setItem(key, json);
     } catch {
         await removeValues(cacheKey());
-        await AsyncStorage.setItem(key, json);
+        await textStorage.setItem(key, json);
     }
 };

@@ -3,14 +3,14 @@ const CACHE_NAME = 'pictures';
 
 const startedWithWorker = Boolean(navigator.serviceWorker?.controller);
 
-// There is no cache on plain HTTP, and a browser may refuse or run out of room.
-const withCache = async (work) =>
-    window.isSecureContext
-        ? caches
-              .open(CACHE_NAME)
-              .then(work)
-              .catch(() => undefined)
-        : undefined;
+// There is no cache on plain HTTP or in Lockdown Mode, and a browser may refuse or run out of room.
+const withCache = async (work) => {
+    try {
+        return await work(await caches.open(CACHE_NAME));
+    } catch {
+        return undefined;
+    }
+};
 
 export const findCachedPicture = (url) =>
     withCache((cache) => cache.match(url, { ignoreVary: true }));

@@ -1,6 +1,6 @@
-/** Runs `work` in one tab at a time. Browsers have locks only in secure contexts. */
+/** Runs `work` in one tab at a time. There are no locks on plain HTTP, or in some WebViews. */
 export const withTabLock = (name, work) =>
-    window.isSecureContext ? navigator.locks.request(name, work) : work();
+    navigator.locks ? navigator.locks.request(name, work) : work();
 
 /** Tells when another tab writes or removes (`null`) a stored value whose key has this prefix. */
 export const watchOtherTabs = (prefix, onChange) => {

@@ -9,20 +9,23 @@ const SPEECH_BITS_PER_SECOND = 64_000;
 const REFUSALS = { NotAllowedError: 'microphone_blocked', NotFoundError: 'microphone_missing' };
 const STATUS_EVENTS = ['timeupdate', 'playing', 'waiting', 'pause', 'ended'];
 
+const canRecord = () =>
+    navigator.mediaDevices?.getUserMedia && window.MediaRecorder && window.AudioContext;
+
 export const watchMicrophoneBlock = (onChange) => {
-    if (!navigator.mediaDevices) {
-        onChange('microphone_insecure');
+    if (!canRecord()) {
+        onChange(window.isSecureContext ? 'microphone_unsupported' : 'microphone_insecure');
         return () => {};
     }
     const watch = new AbortController();
-    navigator.permissions.query({ name: 'microphone' }).then(
+    // A WebView has no `permissions`, and older Firefox not this one: a refusal shows at the first try.
+    navigator.permissions?.query({ name: 'microphone' }).then(
         (permission) => {
             const report = () =>
                 onChange(permission.state === 'denied' ? REFUSALS.NotAllowedError : null);
             permission.addEventListener('change', report, { signal: watch.signal });
             report();
         },
-        // Older Firefox doesn't know this permission, so a refusal shows at the first try.
         () => {}
     );
     return () => watch.abort();
@@ -42,17 +45,28 @@ const openMeter = (stream) => {
     };
 };
 
+// A browser can have a recorder, and no encoder for it.
+const startRecorder = (stream) => {
+    try {
+        const recorder = new MediaRecorder(stream, { audioBitsPerSecond: SPEECH_BITS_PER_SECOND });
+        recorder.start();
+        return recorder;
+    } catch {
+        stream.getTracks().forEach((track) => track.stop());
+        throw new Failure({ code: 'microphone_unsupported' });
+    }
+};
+
 export const openRecorder = async ({ onReading, onInterrupted }) => {
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true }).catch(({ name }) => {
         throw new Failure({ code: REFUSALS[name] ?? 'microphone_busy' });
     });
+    const recorder = startRecorder(stream);
     const meter = openMeter(stream);
-    const recorder = new MediaRecorder(stream, { audioBitsPerSecond: SPEECH_BITS_PER_SECOND });
     const recorded = new Promise((resolve) => {
         recorder.ondataavailable = ({ data }) => resolve(data);
     });
     recorder.onstop = onInterrupted;
-    recorder.start();
 
     const startedAt = performance.now();
     const getSeconds = () => (performance.now() - startedAt) / 1000;

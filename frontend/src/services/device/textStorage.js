@@ -1,0 +1,1 @@
+export { default as textStorage } from '@react-native-async-storage/async-storage';
