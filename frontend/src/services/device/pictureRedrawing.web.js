@@ -1,17 +1,28 @@
 import { fitInside } from '../../utils/pictureSizes';
+import { withTimeLimit } from '../../utils/timeLimit';
 
 import { toLocalFile } from './localFiles.web';
 
-// expo-image-manipulator's web version resizes in JavaScript, which freezes the page for seconds.
-export const redrawPicture = async (file, { box, format, quality }) => {
-    const bitmap = await createImageBitmap(file.blob);
-    const { width, height } = fitInside(bitmap, box);
+// Pictures are prepared one at a time, so a decoder that hangs would hold up all the later ones.
+const REDRAW_LIMIT_MS = 30_000;
+
+/** Gives a local file of what `source`, a bitmap or a video, shows. */
+export const drawToFile = async (source, { width, height }, { format, quality }) => {
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const context = canvas.getContext('2d');
     context.imageSmoothingQuality = 'high';
-    context.drawImage(bitmap, 0, 0, width, height);
-    bitmap.close();
-
+    context.drawImage(source, 0, 0, width, height);
     const blob = await new Promise((resolve) => canvas.toBlob(resolve, `image/${format}`, quality));
     return { ...toLocalFile(blob), width, height };
 };
+
+const redraw = async (file, { box, ...encoding }) => {
+    const bitmap = await createImageBitmap(file.blob);
+    const drawn = drawToFile(bitmap, fitInside(bitmap, box), encoding);
+    bitmap.close();
+    return drawn;
+};
+
+// expo-image-manipulator's web version resizes in JavaScript, which freezes the page for seconds.
+export const redrawPicture = (file, options) =>
+    withTimeLimit(redraw(file, options), REDRAW_LIMIT_MS);

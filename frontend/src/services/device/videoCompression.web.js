@@ -1,10 +1,16 @@
 import { POSTER_QUALITY, VIDEO_EDGE_PX } from '../../constants/video';
 import { Failure } from '../../utils/failures';
+import { withTimeLimit } from '../../utils/timeLimit';
 
 import { toLocalFile } from './localFiles.web';
+import { drawToFile } from './pictureRedrawing.web';
 
 const BITS_PER_SECOND = 2_000_000;
 const POSTER_SEC = 0.1;
+const FRAME_LIMIT_MS = 2000;
+const PLAYER_LIMIT_MS = 10_000;
+// Time enough to fetch the library over a poor connection.
+const SILENCE_LIMIT_MS = 30_000;
 
 const getScale = ({ width, height }) => Math.min(VIDEO_EDGE_PX / Math.max(width, height), 1);
 
@@ -22,31 +28,47 @@ const seek = (video, seconds) => {
     return nextEvent(video, 'seeked');
 };
 
-const drawPoster = async (video, size) => {
-    const scale = getScale(size);
-    const [width, height] = [size.width, size.height].map((edge) => Math.round(edge * scale));
-    const canvas = new OffscreenCanvas(width, height);
-    canvas.getContext('2d').drawImage(video, 0, 0, width, height);
-    const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: POSTER_QUALITY });
-    return { ...toLocalFile(blob, 'poster.jpg'), width, height };
+// Safari draws black until it has presented a frame, which `seeked` does not promise.
+const presentFrame = async (video) => {
+    const presented = new Promise((resolve) => video.requestVideoFrameCallback?.(resolve));
+    video.play().catch(() => {});
+    // A tab in the background presents nothing, though it has the frame.
+    await withTimeLimit(presented, FRAME_LIMIT_MS).catch(() => {});
 };
 
-const inspectByPlaying = async (file) => {
-    const video = Object.assign(document.createElement('video'), { muted: true, src: file.uri });
-    try {
-        await nextEvent(video, 'loadedmetadata');
-        // A browser's own recordings state no duration until their end has been seen.
-        if (video.duration === Infinity) await seek(video, Number.MAX_SAFE_INTEGER);
-        await seek(video, POSTER_SEC);
-        const size = { width: video.videoWidth, height: video.videoHeight };
-        return {
-            file: { ...file, ...size, durationSec: video.duration },
-            poster: await drawPoster(video, size),
-        };
-    } finally {
+const readByPlaying = async (video, file) => {
+    await nextEvent(video, 'loadedmetadata');
+    // A browser's own recordings state no duration until their end has been seen.
+    if (video.duration === Infinity) await seek(video, Number.MAX_SAFE_INTEGER);
+    await seek(video, POSTER_SEC);
+    await presentFrame(video);
+
+    const size = { width: video.videoWidth, height: video.videoHeight };
+    const scale = getScale(size);
+    const poster = await drawToFile(
+        video,
+        { width: Math.round(size.width * scale), height: Math.round(size.height * scale) },
+        { format: 'jpeg', quality: POSTER_QUALITY }
+    );
+    return {
+        file: { ...file, ...size, durationSec: video.duration },
+        poster: { ...poster, name: 'poster.jpg' },
+    };
+};
+
+const inspectByPlaying = (file) => {
+    const video = Object.assign(document.createElement('video'), {
+        muted: true,
+        playsInline: true,
+        preload: 'auto',
+        src: file.uri,
+    });
+    // An iPhone loads nothing unasked.
+    video.load();
+    return withTimeLimit(readByPlaying(video, file), PLAYER_LIMIT_MS).finally(() => {
         video.removeAttribute('src');
         video.load();
-    }
+    });
 };
 
 // Other members' devices may well play what this browser cannot, so it goes without a poster.
@@ -59,7 +81,7 @@ const inspectContainer = async (file) => {
 
 export const inspectVideo = (file) =>
     inspectByPlaying(file)
-        .catch(() => inspectContainer(file))
+        .catch(() => withTimeLimit(inspectContainer(file), SILENCE_LIMIT_MS))
         .catch(() => {
             throw new Failure({ code: 'unsupported' });
         });
@@ -102,5 +124,33 @@ const encode = async (file, { onProgress, signal }) => {
     return { ...file, ...toLocalFile(blob, 'video.mp4') };
 };
 
-/** H.264 where the browser can encode it, otherwise the original. */
-export const compressVideo = (file, options) => encode(file, options).catch(() => file);
+/** H.264 where the browser can encode it. Otherwise, or if its encoder stalls, the original. */
+export const compressVideo = (file, { onProgress, signal }) =>
+    new Promise((resolve) => {
+        if (!window.VideoEncoder) return resolve(file);
+
+        const encoding = new AbortController();
+        let timer;
+        const finish = (result) => {
+            clearTimeout(timer);
+            resolve(result);
+        };
+        const giveUp = () => {
+            encoding.abort();
+            finish(file);
+        };
+        const awaitProgress = () => {
+            clearTimeout(timer);
+            timer = setTimeout(giveUp, SILENCE_LIMIT_MS);
+        };
+        const report = (progress) => {
+            awaitProgress();
+            onProgress(progress);
+        };
+
+        signal.addEventListener('abort', giveUp);
+        awaitProgress();
+        encode(file, { onProgress: report, signal: encoding.signal }).then(finish, () =>
+            finish(file)
+        );
+    });
