@@ -1,7 +1,11 @@
 import { View } from 'react-native';
 
+import { useVisibleArea } from '../../hooks/browser/useVisibleArea';
 import { useDirection } from '../../hooks/useDirection';
 
-const PlatformRoot = (props) => <View dir={useDirection()} {...props} />;
+const PlatformRoot = (props) => {
+    useVisibleArea();
+    return <View dir={useDirection()} {...props} />;
+};
 
 export default PlatformRoot;

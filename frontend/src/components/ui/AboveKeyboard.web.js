@@ -1,2 +1,2 @@
-// The browser itself makes room for the keyboard.
+// The whole page shrinks for the keyboard: see useVisibleArea.
 export { View as default } from 'react-native';

@@ -1,2 +1,2 @@
-// The browser itself keeps the focused field above the keyboard.
+// The browser, or else useVisibleArea, keeps the focused field above the keyboard.
 export { ScrollView as default } from 'react-native';
