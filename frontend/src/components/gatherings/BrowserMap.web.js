@@ -1,13 +1,37 @@
-import { APIProvider, Map as GoogleMap, Marker, useMap } from '@vis.gl/react-google-maps';
-import { useEffect } from 'react';
+import {
+    APIProvider,
+    Map as GoogleMap,
+    Marker,
+    useApiIsLoaded,
+    useMap,
+} from '@vis.gl/react-google-maps';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
 
 import i18n from '../../locales/i18n';
+import { styles } from '../../styles/components/gatherings/PinMapStyles';
+import LabelledField from '../ui/LabelledField';
 
 const STREET_ZOOM = 15;
 const WORLD = { center: { lat: 20, lng: 20 }, zoom: 2 };
 
 // Google's script loads once for a page, and keeps its first language.
 const LOADER_OPTIONS = { language: i18n.language, libraries: [] };
+
+// Google tells of a refused key by calling this global, once for the page.
+let isKeyRefused = false;
+const refusalWatchers = new Set();
+window.gm_authFailure = () => {
+    isKeyRefused = true;
+    refusalWatchers.forEach((tell) => tell());
+};
+const watchRefusal = (tell) => {
+    refusalWatchers.add(tell);
+    return () => refusalWatchers.delete(tell);
+};
+
+// A script that fails never counts as loaded, so the fallback stays.
+const keepFallback = () => {};
 
 const Pin = ({ lat, lng, onPlace }) => {
     const map = useMap();
@@ -24,19 +48,37 @@ const Pin = ({ lat, lng, onPlace }) => {
     );
 };
 
-const BrowserMap = ({ apiKey, pin, around = pin, onPlace, onError }) => (
-    <APIProvider {...LOADER_OPTIONS} apiKey={apiKey} onError={onError}>
-        <GoogleMap
-            defaultCenter={around ? { lat: around.lat, lng: around.lng } : WORLD.center}
-            defaultZoom={around ? STREET_ZOOM : WORLD.zoom}
-            disableDefaultUI
-            zoomControl={Boolean(onPlace)}
-            clickableIcons={false}
-            gestureHandling={onPlace ? 'greedy' : 'none'}
-            onClick={({ detail }) => onPlace?.(detail.latLng)}
-        >
-            {pin && <Pin lat={pin.lat} lng={pin.lng} onPlace={onPlace} />}
-        </GoogleMap>
+const FramedMap = ({ pin, around = pin, label, fallback, onPlace }) => {
+    const isLoaded = useApiIsLoaded();
+    const isRefused = useSyncExternalStore(watchRefusal, () => isKeyRefused);
+    const [isDrawn, setDrawn] = useState(false);
+
+    if (!isLoaded || isRefused) return fallback;
+    return (
+        <LabelledField hint={onPlace && label}>
+            <View role="group" aria-label={label} style={onPlace ? styles.picker : styles.card}>
+                <GoogleMap
+                    defaultCenter={around ? { lat: around.lat, lng: around.lng } : WORLD.center}
+                    defaultZoom={around ? STREET_ZOOM : WORLD.zoom}
+                    disableDefaultUI
+                    zoomControl={Boolean(onPlace)}
+                    clickableIcons={false}
+                    gestureHandling={onPlace ? 'greedy' : 'none'}
+                    onClick={({ detail }) => onPlace?.(detail.latLng)}
+                    onTilesLoaded={() => setDrawn(true)}
+                >
+                    {pin && <Pin lat={pin.lat} lng={pin.lng} onPlace={onPlace} />}
+                </GoogleMap>
+                {!isDrawn && fallback && <View style={styles.cover}>{fallback}</View>}
+            </View>
+        </LabelledField>
+    );
+};
+
+/** Shows `fallback` until Google has drawn the map, which may be never. */
+const BrowserMap = ({ apiKey, ...map }) => (
+    <APIProvider {...LOADER_OPTIONS} apiKey={apiKey} onError={keepFallback}>
+        <FramedMap {...map} />
     </APIProvider>
 );
 
