@@ -5,7 +5,7 @@ import i18n from '../locales/i18n';
 import { noticeShown } from '../store/noticeSlice';
 import { describeFailure } from '../utils/failures';
 
-/** Short messages at the foot of the screen. */
+/** Short messages over whatever is on the screen. For one with Undo, dispatch `offerUndo`. */
 export const useNotices = () => {
     const dispatch = useDispatch();
     return useMemo(() => {

@@ -2,16 +2,21 @@ import { useEffect } from 'react';
 import { Modal } from 'react-native';
 
 import { useLatest } from '../../hooks/useLatest';
+import { useOverlayLayer } from '../../hooks/useOverlayStack';
 import { holdBrowserHistory } from '../../services/device/backButton.web';
+
+import ShownNotice from './ShownNotice';
 
 // Unlike Paper's portal, this holds the keyboard's focus and closes on Escape.
 const OverlayHost = ({ label, onClose, children }) => {
+    const isOnTop = useOverlayLayer();
     const close = useLatest(onClose);
     useEffect(() => holdBrowserHistory(close), [close]);
 
     return (
         <Modal transparent aria-label={label} onRequestClose={onClose}>
             {children}
+            {isOnTop && <ShownNotice />}
         </Modal>
     );
 };

@@ -36,6 +36,8 @@ export default {
     formerMember: 'عضو سابق',
     newVersion: 'يتوفر إصدار جديد.',
     update: 'تحديث',
+    undo: 'تراجع',
+    hideNotice: 'إخفاء التنبيه',
     crashed: 'حدث خطأ ما',
     crashedHelp: 'رسائلك غير المرسلة وتذكيراتك محفوظة. أعد تشغيل التطبيق للمتابعة.',
     restart: 'إعادة التشغيل',

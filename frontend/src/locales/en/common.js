@@ -36,6 +36,8 @@ export default {
     formerMember: 'Former member',
     newVersion: 'A new version is ready.',
     update: 'Update',
+    undo: 'Undo',
+    hideNotice: 'Hide notice',
     crashed: 'Something went wrong',
     crashedHelp: 'Your unsent messages and reminders are safe. Restart the app to carry on.',
     restart: 'Restart',

@@ -1,0 +1,48 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import AppNotices from '../src/components/common/AppNotices';
+import BehindOverlays from '../src/components/ui/BehindOverlays';
+import ConfirmDialog from '../src/components/ui/ConfirmDialog';
+import { noticeShown, offerUndo } from '../src/store/noticeSlice';
+
+import { renderScreen } from './support/renderScreen';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const offer = (store) => {
+    let answer;
+    act(() => void (answer = store.dispatch(offerUndo('Deleted'))));
+    return answer;
+};
+
+test('an offer to undo is taken by its button, and lapses with time or another notice', async () => {
+    const store = renderScreen(AppNotices);
+    const taken = offer(store);
+    act(() => jest.advanceTimersByTime(9000));
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+    expect(await taken).toBe(true);
+    expect(screen.queryByText('Deleted')).toBeNull();
+
+    const replaced = offer(store);
+    const lapsed = offer(store);
+    act(() => jest.advanceTimersByTime(10_000));
+    expect([await replaced, await lapsed]).toEqual([false, false]);
+    expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+test('a screen reader finds a notice while a dialog hides the screen', () => {
+    const store = renderScreen(() => (
+        <BehindOverlays testID="behind">
+            <ConfirmDialog title="Sure?" confirmLabel="Yes" />
+            <AppNotices />
+        </BehindOverlays>
+    ));
+    act(() => void store.dispatch(noticeShown('Copied')));
+    const hidden = { includeHiddenElements: true };
+    expect(screen.queryByTestId('behind')).toBeNull();
+    expect(within(screen.getByTestId('behind', hidden)).queryByText('Copied', hidden)).toBeNull();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Hide notice' }));
+    expect(screen.queryByText('Copied')).toBeNull();
+});
