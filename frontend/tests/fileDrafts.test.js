@@ -62,7 +62,7 @@ test.each(Object.values(FILE_DRAFTS))('signing out warns of what waits in %s', a
     const value = [{ id: 'a', file: putFile('a.jpg') }];
     renderScreen(SignOutRow, { stored: { drafts: { [name]: { value } } } });
     await press('Sign out');
-    expect(screen.getByText(/A recording, photo or file hasn’t been sent/)).toBeOnTheScreen();
+    expect(screen.getByText(/You have a draft/)).toBeOnTheScreen();
 });
 
 describe('coverage photos', () => {

@@ -1,8 +1,12 @@
 // A feature is all that the store holds and does for one part of a member's app:
 //   slices   reset when the account closes
-//   stored   `{ name, isCache? }` and the options of `keepStored`; given back by `accountOpened`
+//   stored   `{ name, isCache? }` and the options of `keepStored`; given back by `accountOpened`.
+//            What is no cache is unsent work while its `selectWork`, or else `select`, gives anything
+//   unsent   `{ name, selectCount }`: unsent work that it keeps on the device in some other way
 //   tasks    `(store) => stop`: run while the account is open
 //   erase    `({ accountId, keepsUnsent }) => promise`: removes what it keeps elsewhere on the device
+import { isEmpty } from '../utils/isEmpty';
+
 import { selectUnsentProfile } from './accountSlice';
 import { keepAccountFresh } from './accountThunks';
 import { keepConnected } from './connectionTask';
@@ -14,12 +18,16 @@ import { remindersFeature } from './reminders/remindersFeature';
 import { roomFeature } from './room/roomFeature';
 import { safetyFeature } from './safety/safetyFeature';
 
+const selectUnfinishedDrafts = (state) =>
+    Object.values(draftsSlice.selectSlice(state)).filter(({ value }) => !isEmpty(value));
+
 const baseFeature = {
     slices: [draftsSlice],
     stored: [
         {
             name: 'drafts',
             select: draftsSlice.selectSlice,
+            selectWork: selectUnfinishedDrafts,
             changedInOtherTab: draftsChangedElsewhere,
         },
         { name: 'unsentProfile', select: selectUnsentProfile },

@@ -21,9 +21,6 @@ const inTurn = createTurns();
 
 export const selectFileDrafts = (state, name) => selectDraft(state, name) ?? NONE;
 
-export const selectHasFileDrafts = (state) =>
-    Object.values(FILE_DRAFTS).some((name) => selectFileDrafts(state, name).length > 0);
-
 /**
  * The draft `name` as a list of files that outlive a restart. An item is `{ id, file }` with any
  * details of its owner's, and `kept` once the file is copied. It serves only the account open now.

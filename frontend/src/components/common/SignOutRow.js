@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { signOut } from '../../store/accountLifecycle';
-import { selectHasFileDrafts } from '../../store/fileDrafts';
-import { selectUnsentReminderCount } from '../../store/reminders/remindersSlice';
-import { selectSafetyItems } from '../../store/room/outbox/outboxSlice';
-import { selectUnsentCount } from '../../store/room/roomSelectors';
+import { selectUnsentWork } from '../../store/unsentWork';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import MenuRow from '../ui/MenuRow';
 
@@ -14,16 +11,9 @@ import MenuRow from '../ui/MenuRow';
 const SignOutRow = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const messageCount = useSelector(selectUnsentCount);
-    const reminderCount = useSelector(selectUnsentReminderCount);
-    const safetyCount = useSelector(selectSafetyItems).length;
-    const hasFiles = useSelector(selectHasFileDrafts);
-    const losses = [
-        messageCount && t('more.unsentMessages', { count: messageCount }),
-        hasFiles && t('more.unsentFiles'),
-        reminderCount && t('more.unsentReminders'),
-        safetyCount && t('safety.unsent'),
-    ].filter(Boolean);
+    const losses = useSelector(selectUnsentWork).map(({ name, count }) =>
+        t([`more.unsent.${name}`, 'more.unsent.other'], { count })
+    );
     const [isWarning, setWarning] = useState(false);
     const leave = () => dispatch(signOut());
 
@@ -38,7 +28,7 @@ const SignOutRow = () => {
             {isWarning && (
                 <ConfirmDialog
                     title={t('more.signOutQuestion')}
-                    text={losses.join('\n')}
+                    text={[...new Set(losses), t('more.signOutDeletes')].join('\n')}
                     confirmLabel={t('more.signOutAnyway')}
                     isDestructive
                     onConfirm={leave}

@@ -20,11 +20,18 @@ export default {
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
     signOutAnyway: 'Sign out anyway',
-    unsentMessages_one: '{{count}} message hasn’t been sent. Signing out deletes it.',
-    unsentMessages_other: '{{count}} messages haven’t been sent. Signing out deletes them.',
-    unsentFiles: 'A recording, photo or file hasn’t been sent. Signing out deletes it.',
-    unsentReminders:
-        'Changes to your reminders haven’t reached the server. Signing out deletes them.',
+    signOutDeletes: 'Signing out deletes what is unsent.',
+    unsent: {
+        messages_one: '{{count}} message hasn’t been sent.',
+        messages_other: '{{count}} messages haven’t been sent.',
+        safety: 'A block or a report hasn’t reached the server yet.',
+        chatChanges: 'A vote, reaction or other change in the chat hasn’t been sent.',
+        reminders: 'Changes to your reminders haven’t reached the server.',
+        drafts: 'You have a draft: text, a recording, a photo or a file.',
+        newsDrafts: 'A news draft hasn’t been published.',
+        unsentProfile: 'Changes to your profile haven’t reached the server.',
+        other: 'Some of your work is only on this device.',
+    },
     deleteAccountHelp:
         'This removes your profile, reminders and saved messages, and can’t be undone. Your messages stay in the chat under the name “Former member”.',
     deleteForGood: 'Delete my account',

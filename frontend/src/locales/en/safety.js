@@ -19,7 +19,6 @@ export default {
     reportSent: 'Thank you. Your report is on its way to the editors.',
     reportWaits: 'Thank you. Your report goes to the editors as soon as you’re connected.',
     reportRefused: 'Your report wasn’t sent. {{why}}',
-    unsent: 'A block or a report hasn’t reached the server yet. Signing out deletes it.',
 
     reportFirst: 'To report a message, do that first: you can’t once it is hidden.',
     blocked: 'You blocked {{name}}',

@@ -2,11 +2,12 @@ import { dismissShownNotifications } from '../../services/device/notifications';
 
 import { keepNotificationsScheduled } from './notificationSchedule';
 import { removeRecord } from './reminderRecords';
-import { remindersSlice } from './remindersSlice';
+import { remindersSlice, selectUnsentReminderCount } from './remindersSlice';
 import { keepRemindersSynced } from './reminderSync';
 
 export const remindersFeature = {
     slices: [remindersSlice],
+    unsent: [{ name: 'reminders', selectCount: selectUnsentReminderCount }],
     tasks: [keepRemindersSynced, keepNotificationsScheduled],
     // Of a sign-in that the server ended, only the unsent changes stay on the device.
     erase: ({ accountId }) =>
