@@ -19,8 +19,15 @@ const APP_SOURCES = {
 
 const GOOGLE = ['https://*.googleapis.com', 'https://*.gstatic.com', 'https://*.google.com'];
 
+// From developers.google.com/maps/documentation/javascript/content-security-policy. Its sample also
+// allows inline scripts, and scripts from hosts where anyone can publish: those are left out.
 const MAP_SOURCES = {
-    scriptSrc: ['https://maps.googleapis.com', 'https://maps.gstatic.com'],
+    scriptSrc: [
+        "'unsafe-eval'",
+        'blob:',
+        'https://maps.googleapis.com',
+        'https://maps.gstatic.com',
+    ],
     styleSrc: ['https://fonts.googleapis.com'],
     imgSrc: [...GOOGLE, 'https://*.ggpht.com', 'https://*.googleusercontent.com'],
     fontSrc: ['https://fonts.gstatic.com'],
