@@ -1,7 +1,10 @@
 import { getNow } from '../../../../common/clock';
+import { withTimeLimit } from '../../utils/timeLimit';
 
 // A long timer overflows, and stands still while the computer sleeps.
 const LONGEST_WAIT_MS = 30_000;
+// A browser that has refused the service worker never says so.
+const WORKER_LIMIT_MS = 10_000;
 
 const PERMISSIONS = { default: 'unasked', granted: 'granted', denied: 'denied' };
 
@@ -18,7 +21,7 @@ export const nameNotificationChannel = async () => {};
 export const getNotificationPermission = async () =>
     (window.isSecureContext && PERMISSIONS[window.Notification?.permission]) || 'unsupported';
 
-export const requestNotificationPermission = () => Notification.requestPermission();
+export const requestNotificationPermission = async () => Notification.requestPermission();
 
 // The tag makes one notification of those from several tabs.
 export const showNotification = async ({ id, title, body }) => {
@@ -34,7 +37,8 @@ export const showNotification = async ({ id, title, body }) => {
         shown.add(notification);
     } catch {
         // Phones' browsers let only a service worker notify.
-        await (await navigator.serviceWorker.ready).showNotification(title, options);
+        const worker = await withTimeLimit(navigator.serviceWorker.ready, WORKER_LIMIT_MS);
+        await worker.showNotification(title, options);
     }
 };
 
@@ -58,7 +62,8 @@ export const replaceScheduledNotifications = async (notifications) => {
 
 export const dismissShownNotifications = async () => {
     const registration = await navigator.serviceWorker?.getRegistration();
-    const ofWorker = (await registration?.getNotifications()) ?? [];
+    // In a Safari tab, a worker has no notifications.
+    const ofWorker = (await registration?.getNotifications?.()) ?? [];
     [...shown, ...ofWorker].forEach((notification) => notification.close());
 };
 
