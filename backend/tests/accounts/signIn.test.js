@@ -156,13 +156,16 @@ describe('in a browser', () => {
         expect(response.get('Set-Cookie')).toEqual([
             expect.stringMatching(/^forum_refresh=.*Path=\/auth;.*HttpOnly; SameSite=Strict$/),
             expect.stringMatching(/^forum_media=.*Path=\/media;.*HttpOnly; SameSite=Strict$/),
+            expect.stringMatching(
+                /^forum_signed_in=yes;.*Path=\/; Expires=[^;]*; SameSite=Strict$/
+            ),
         ]);
 
         const renewed = await postWith(toCookieHeader(response), '/auth/refresh')
             .set('X-Forwarded-Proto', 'https')
             .expect(200);
         expect(Object.keys(renewed.body)).toEqual(['accessToken']);
-        expect(renewed.get('Set-Cookie')).toEqual(Array(2).fill(expect.stringContaining('Secure')));
+        expect(renewed.get('Set-Cookie')).toEqual(Array(3).fill(expect.stringContaining('Secure')));
         // The browser's copies of media last for as long as this cookie stays the same.
         expect(toCookieHeader(renewed)[1]).toBe(toCookieHeader(response)[1]);
 
@@ -183,7 +186,11 @@ describe('in a browser', () => {
         await forum.visitor.get('/account').set('Cookie', cookies).expect(401);
 
         const signedOut = await postWith(cookies, '/auth/logout').expect(204);
-        expect(toCookieHeader(signedOut)).toEqual(['forum_refresh=', 'forum_media=']);
+        expect(toCookieHeader(signedOut)).toEqual([
+            'forum_refresh=',
+            'forum_media=',
+            'forum_signed_in=',
+        ]);
         await forum.visitor.get(url).set('Cookie', cookies).expect(401);
     });
 

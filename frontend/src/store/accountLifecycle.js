@@ -2,6 +2,7 @@ import { destroyAccount, postCredentials, postRegistration } from '../services/a
 import {
     dropSignIn,
     holdSignIn,
+    recoverSignIn,
     sendUnsentSignOut,
     storeSignOut,
 } from '../services/api/signInKeeper';
@@ -86,12 +87,16 @@ const openAccount =
         ]);
     };
 
-const enterWith = (request) => (details) => async (dispatch) => {
-    const { user, accessToken } = await request(details);
-    await erasing;
-    await writeValue(SIGNED_IN_KEY, user);
-    await dispatch(openAccount(user, accessToken));
-};
+const enter =
+    ({ user, accessToken }) =>
+    async (dispatch) => {
+        await erasing;
+        await writeValue(SIGNED_IN_KEY, user);
+        await dispatch(openAccount(user, accessToken));
+    };
+
+const enterWith = (request) => (details) => async (dispatch) =>
+    dispatch(enter(await request(details)));
 
 export const signIn = enterWith(postCredentials);
 export const createAccount = enterWith(postRegistration);
@@ -113,10 +118,13 @@ export const deleteAccount = (proof) => async (dispatch, getState) => {
     await erasing;
 };
 
-/** Opens the account that the device was signed in to, with no need of the server. */
+/** Opens the account that the device was signed in to, asking the server only if it has forgotten which. */
 export const resumeAccount = () => async (dispatch) => {
     const account = await readValue(SIGNED_IN_KEY);
-    if (account) await dispatch(openAccount(account));
+    if (account) return dispatch(openAccount(account));
+    const recovered = await recoverSignIn();
+    // A device too full to note the account still opens, at Sign in.
+    if (recovered) await dispatch(enter(recovered)).catch(() => {});
 };
 
 export const followSignInOfOtherTabs = ({ dispatch, getState }) =>

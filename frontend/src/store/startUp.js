@@ -14,7 +14,7 @@ const DEVICE_SLICES = [
     [forumSlice, forumLoaded],
 ];
 
-/** Brings a new store to life from what the device kept. It never waits for the network. */
+/** Brings a new store to life from what the device kept. Only a lost sign-in waits for the network. */
 export const startStore = async (store) => {
     await keepClockSet();
     for (const [slice, restored] of DEVICE_SLICES) {

@@ -10,6 +10,7 @@ import {
     keepRefreshToken,
     TOKEN_DELIVERY,
 } from '../device/refreshTokenVault';
+import { hasSignInMark, removeSignInMark } from '../device/signInMark';
 
 import { callAsVisitor } from './transport';
 
@@ -68,6 +69,19 @@ const refresh = async (owner) => {
 export const requestSignIn = (url, body) =>
     requestTokens(url, () => ({ ...body, ...TOKEN_DELIVERY }));
 
+/** `{ user, accessToken }` for a sign-in that has outlived the device's storage, if there is one. */
+export const recoverSignIn = async () => {
+    if (!hasSignInMark()) return null;
+    try {
+        const { accessToken } = await requestTokens('/auth/refresh', getRefreshProof);
+        const headers = { Authorization: `Bearer ${accessToken}` };
+        return { accessToken, user: await callAsVisitor({ url: '/account', headers }) };
+    } catch (failure) {
+        if (!isTransient(failure)) removeSignInMark();
+        return null;
+    }
+};
+
 /** `onEnded` gets `unauthenticated` or `suspended` when the server refuses a refresh. */
 export const holdSignIn = ({ accountId, accessToken, onEnded }) => {
     signIn = { accountId, onEnded, access: accessToken && readAccess(accessToken) };
@@ -108,4 +122,8 @@ export const withAccessToken = async (call) => {
 /** An unreachable server leaves the sign-out stored for the next try. */
 export const sendUnsentSignOut = () => alone(deliverSignOut).catch(() => {});
 
-export const storeSignOut = () => writeValue(UNSENT_SIGN_OUT_KEY, true);
+/** Without its mark, the sign-in is not recovered even if the stored sign-out is cleared unsent. */
+export const storeSignOut = () => {
+    removeSignInMark();
+    return writeValue(UNSENT_SIGN_OUT_KEY, true);
+};
