@@ -6,11 +6,12 @@ import { createStorage } from './testData.js';
  * Starts a new forum in a process of its own. Needs no test runner.
  * - `env`: settings
  * - `clusterUrl`: the PostgreSQL to make its database in (TEST_DATABASE_URL); null for embedded
+ * - `storage`: `{ env, dispose }` of a forum that is there already
  * - `sharing`: another spawned forum, whose database and folder this server then shares
  * - `nodeArgs`: arguments for Node itself, by default those of this process
  */
-export const spawnForum = async ({ env = {}, clusterUrl, sharing, nodeArgs } = {}) => {
-    const storage = sharing ? null : await createStorage(clusterUrl);
+export const spawnForum = async ({ env = {}, clusterUrl, storage, sharing, nodeArgs } = {}) => {
+    if (!sharing) storage ??= await createStorage(clusterUrl);
     const settings = { ...TEST_ENV, ...sharing?.env, PORT: '0', ...storage?.env, ...env };
     let server;
     let firstEditor;

@@ -58,13 +58,11 @@ export const switchOffPhones = () => {
     phones.clear();
 };
 
-/** The app's real store and services on a phone of their own, signed in and caught up. */
-export const startPhone = async (forum, member) => {
-    const hardware = createHardware();
+/** The app's real store and services on a phone of their own, with what its `hardware` holds. */
+export const switchOnPhone = async (forum, hardware) => {
     let run;
 
     const phone = {
-        member,
         hardware,
         /** `act('queueText', { text })` dispatches the thunk of that name; `read` is for selectors. */
         act: (name, ...args) => run.store.dispatch(run.app[name](...args)),
@@ -120,6 +118,12 @@ export const startPhone = async (forum, member) => {
 
     await phone.start();
     phones.add(phone);
+    return phone;
+};
+
+/** A new phone, signed in and caught up. */
+export const startPhone = async (forum, member) => {
+    const phone = Object.assign(await switchOnPhone(forum, createHardware()), { member });
     await phone.signIn(member);
     await phone.settle();
     return phone;

@@ -1,0 +1,76 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import * as tar from 'tar';
+
+import { connectDevice } from '../support/devices.js';
+import {
+    readReleased,
+    RELEASED_BACKUP,
+    RELEASED_PASSWORD,
+    signInToReleased,
+    spawnReleasedForum,
+} from '../support/release.js';
+import { runCli } from '../support/runCli.js';
+import { BACKEND } from '../support/serverProcess.js';
+import { logIn, refresh } from '../support/signInSteps.js';
+import { spawnForum } from '../support/spawnForum.js';
+import { createStorage } from '../support/testData.js';
+import { download } from '../support/uploads.js';
+
+test.each(Object.entries(readReleased('migrations')))('%s is as released', async (file, hash) => {
+    const bytes = await readFile(path.join(BACKEND, 'migrations', file));
+    expect(createHash('sha256').update(bytes).digest('hex')).toBe(hash);
+});
+
+const readReleasedMedia = async () => {
+    const files = new Map();
+    const onReadEntry = (entry) =>
+        entry.type === 'File' && files.set(`/${entry.path}`, entry.concat());
+    await tar.list({ file: RELEASED_BACKUP, onReadEntry }, ['media']);
+    return files;
+};
+
+// On PostgreSQL where TEST_DATABASE_URL is set.
+const spawnRestoredForum = async () => {
+    const storage = await createStorage();
+    const restored = await runCli(storage.env, 'restore', RELEASED_BACKUP);
+    expect(restored).toMatchObject({ code: 0, stderr: '' });
+    return spawnForum({ storage });
+};
+
+test.each([
+    ['data folder', spawnReleasedForum],
+    ['backup', spawnRestoredForum],
+])(
+    'the released %s opens whole, and its forum carries on',
+    async (_, spawn) => {
+        const forum = await spawn();
+        try {
+            for (const [email, answers] of Object.entries(readReleased('answers'))) {
+                const member = await signInToReleased(forum, email);
+                for (const [url, answer] of Object.entries(answers)) {
+                    const { body } = await member.get(url).expect(200);
+                    expect({ [url]: body }).toMatchObject({ [url]: answer });
+                }
+            }
+            const editor = await signInToReleased(forum, 'editor@example.org');
+            const media = await readReleasedMedia();
+            expect(media.size).toBe(15);
+            for (const [url, bytes] of media) {
+                expect((await download(editor, url).expect(200)).body).toEqual(await bytes);
+            }
+
+            const password = RELEASED_PASSWORD;
+            await logIn(forum, { email: 'suspended@example.org', password }).expect(403);
+            await logIn(forum, { email: 'former@example.org', password }).expect(401);
+            const { body } = await refresh(forum, readReleased('phone').secureStore).expect(200);
+            const device = await connectDevice(forum.url, body);
+            expect(await device.send('After the upgrade')).toMatchObject({ seq: 10 });
+        } finally {
+            await forum.dispose();
+        }
+    },
+    180_000
+);
