@@ -165,7 +165,7 @@ test('a draft outlives failed uploads, another tab, a reload and a lost answer, 
     const [heic, gif, png] = await Promise.all(
         items[0].imageUrls.map(async (url) => sharp((await download(editor, url)).body).metadata())
     );
-    expect([heic.format, gif.pages, png.hasAlpha, png.width]).toEqual(['jpeg', 2, true, 2048]);
+    expect([heic.format, gif.pages, png.hasAlpha, png.width]).toEqual(['jpeg', 2, true, 3000]);
 
     await button(page, 'Add news').click();
     await expect(field(page, 'Title')).toHaveValue('');

@@ -69,6 +69,12 @@ describe('compression', () => {
         expect(context.release).toHaveBeenCalled();
     });
 
+    test('a long screenshot keeps 1,080 px across', async () => {
+        decodeAs({ width: 1440, height: 12_000 });
+        const { file } = await compressPicture(putFile('page.png', { header: PNG, size: MB }));
+        expect(file).toMatchObject({ width: 1080, height: 9000 });
+    });
+
     test.each([
         ['a GIF', { header: 'GIF89a' }, { width: 40, height: 30 }],
         ['a JPEG that would only grow', { size: 100 }, { width: 40, height: 30 }],

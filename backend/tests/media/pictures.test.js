@@ -80,6 +80,23 @@ test('a 12 MP photo is stored at 2048 px, with a sharp preview and a placeholder
     expect(r - g).toBeGreaterThan(0.9);
 });
 
+test.each([
+    [[1080, 9000], 1, [1080, 9000]],
+    [[1440, 4000], 1, [1080, 3000]],
+    [[4000, 1440], 6, [1080, 3000]],
+    [[15_000, 500], 1, [12_000, 400]],
+    [[3000, 1500], 1, [2048, 1024]],
+])(
+    'a long picture of %j, with orientation %i, is stored at %j',
+    async ([width, height], orientation, stored) => {
+        const picture = drawPicture({ width, height }).withMetadata({ orientation });
+
+        const media = await upload(member, await picture.jpeg().toBuffer());
+
+        expect([media.width, media.height]).toEqual(stored);
+    }
+);
+
 test.each([3, 4])('twenty previews of %i-channel noise stay under 1 MB', async (channels) => {
     const { previewUrl } = await upload(
         member,

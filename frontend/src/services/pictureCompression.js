@@ -1,11 +1,10 @@
-import { findBrokenMediaLimit, PICTURE_EDGE_PX } from '../../../common/limits';
+import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
 import { readFirstBytes } from './device/localFiles';
 import { redrawPicture } from './device/pictureRedrawing';
 
 const HEADER_BYTES = 24;
-const BOX = { width: PICTURE_EDGE_PX, height: PICTURE_EDGE_PX };
 const QUALITY = 0.85;
 const MOST_PIXELS_TO_DECODE = 120_000_000;
 const EXTENSIONS = { jpeg: 'jpg', png: 'png' };
@@ -39,9 +38,7 @@ const shrink = async (file) => {
 
     // Whatever may be transparent is drawn as PNG.
     const format = type === 'jpeg' || type === 'heic' ? 'jpeg' : 'png';
-    const redrawn = await redrawPicture(file, { box: BOX, format, quality: QUALITY }).catch(
-        () => null
-    );
+    const redrawn = await redrawPicture(file, { format, quality: QUALITY }).catch(() => null);
     if (!redrawn && !type) throw new Failure({ code: 'unsupported' });
     // The server reads formats that this device cannot.
     if (!redrawn) return file;

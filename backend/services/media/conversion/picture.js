@@ -2,16 +2,16 @@ import { writeFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-import { readPixels, WITHIN_EDGE } from './pixels.js';
+import { readPixels, shrinkToBox } from './pixels.js';
 import { makePlaceholder, makePreview } from './preview.js';
 
 const CAMERA_FORMATS = ['jpg', 'heic'];
 const MOVING_PREVIEW_BYTES = 110_000;
 
 // sharp writes no metadata unless asked to, so none of these carries EXIF or XMP.
-const encode = (source, { format, frames, toImage }) => {
+const encode = (source, { format, frames, width, height, toImage }) => {
     if (frames > 1) {
-        const animation = sharp(source, { animated: true }).resize(WITHIN_EDGE);
+        const animation = sharp(source, { animated: true }).resize(shrinkToBox({ width, height }));
         return { extension: '.webp', image: animation.webp({ quality: 75, effort: 1 }) };
     }
     if (CAMERA_FORMATS.includes(format)) {

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 
-import { PICTURE_EDGE_PX } from '../../../../common/limits.js';
+import { getPictureBox } from '../../../../common/pictures.js';
 
 import UnusableMedia from './UnusableMedia.js';
 
@@ -13,12 +13,12 @@ const MAX_PIXELS = 80_000_000;
 // sharp would also read SVG and TIFF, which no camera makes and which can do far more harm.
 const FORMATS = ['jpg', 'png', 'apng', 'gif', 'webp', 'avif', 'heic'];
 
-export const WITHIN_EDGE = {
-    width: PICTURE_EDGE_PX,
-    height: PICTURE_EDGE_PX,
+/** sharp's options for shrinking an upright picture of this size. */
+export const shrinkToBox = (size) => ({
+    ...getPictureBox(size),
     fit: 'inside',
     withoutEnlargement: true,
-};
+});
 
 sharp.cache(false);
 sharp.concurrency(1);
@@ -39,7 +39,8 @@ const openHeic = async (source) => {
     try {
         checkPixelCount(images[0].width * images[0].height);
         const { data, width, height } = await images[0].decode();
-        return { image: sharp(data, { raw: { width, height, channels: 4 } }), frames: 1 };
+        const size = { width, height };
+        return { image: sharp(data, { raw: { ...size, channels: 4 } }), size, frames: 1 };
     } finally {
         images.dispose();
     }
@@ -50,7 +51,8 @@ const openWithSharp = async (source, format) => {
     const frames = ['gif', 'webp'].includes(format) ? (header.pages ?? 1) : 1;
     checkPixelCount(header.width * header.height * frames);
     // Some phones write JPEGs that are whole but draw a warning from the decoder.
-    return { image: sharp(source, { autoOrient: true, failOn: 'error' }), frames };
+    const image = sharp(source, { autoOrient: true, failOn: 'error' });
+    return { image, size: header.autoOrient, frames };
 };
 
 /** Recognises a picture by its bytes, and decodes its first frame upright, in sRGB, within size. */
@@ -59,9 +61,9 @@ export const readPixels = async (source) => {
     if (!FORMATS.includes(format)) throw new UnusableMedia({ code: 'unsupported' });
 
     const open = format === 'heic' ? openHeic : openWithSharp;
-    const { image, frames } = await open(source, format);
+    const { image, size, frames } = await open(source, format);
     const { data, info } = await image
-        .resize(WITHIN_EDGE)
+        .resize(shrinkToBox(size))
         .toColourspace('srgb')
         .raw()
         .toBuffer({ resolveWithObject: true });

@@ -1,10 +1,11 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 
+import { getPictureBox } from '../../../../common/pictures';
 import { fitInside } from '../../utils/pictureSizes';
 
-/** Draws a picture upright inside `box`, as a new 'jpeg' or 'png' file. Throws if it cannot. */
-export const redrawPicture = async (file, { box, format, quality }) => {
+/** Draws a picture upright and within size, as a new 'jpeg' or 'png' file. Throws if it cannot. */
+export const redrawPicture = async (file, { format, quality }) => {
     const context = ImageManipulator.manipulate(file.uri);
     const held = [context];
     const render = async () => {
@@ -13,7 +14,8 @@ export const redrawPicture = async (file, { box, format, quality }) => {
         return image;
     };
     try {
-        context.resize(fitInside(await render(), box));
+        const original = await render();
+        context.resize(fitInside(original, getPictureBox(original)));
         const image = await render();
         const { uri, width, height } = await image.saveAsync({ format, compress: quality });
         return { uri, width, height, size: new File(uri).size };

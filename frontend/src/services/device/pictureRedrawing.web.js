@@ -1,3 +1,4 @@
+import { getPictureBox } from '../../../../common/pictures';
 import { fitInside } from '../../utils/pictureSizes';
 import { withTimeLimit } from '../../utils/timeLimit';
 
@@ -16,9 +17,9 @@ export const drawToFile = async (source, { width, height }, { format, quality })
     return { ...toLocalFile(blob), width, height };
 };
 
-const redraw = async (file, { box, ...encoding }) => {
+const redraw = async (file, encoding) => {
     const bitmap = await createImageBitmap(file.blob);
-    const drawn = drawToFile(bitmap, fitInside(bitmap, box), encoding);
+    const drawn = drawToFile(bitmap, fitInside(bitmap, getPictureBox(bitmap)), encoding);
     bitmap.close();
     return drawn;
 };
