@@ -1,7 +1,8 @@
 import { asMember } from '../config/database.js';
 import { receiveParts } from '../middleware/multipart.js';
 import { findMedia } from '../models/media.js';
-import { createWorkFolder, removeWorkFolder } from '../services/media/incomingFolder.js';
+import { inWorkFolder } from '../services/media/incomingFolder.js';
+import { removeStoredLocation } from '../services/media/locations.js';
 import { getMediaFolder } from '../services/media/mediaFolder.js';
 import { storeUpload } from '../services/media/uploads.js';
 import Refusal from '../utils/Refusal.js';
@@ -15,14 +16,21 @@ const MEDIA_HEADERS = {
     'Content-Security-Policy': "default-src 'none'; img-src 'self'; media-src 'self'; sandbox",
 };
 
+const watchClient = (res) => {
+    const leaving = new AbortController();
+    res.once('close', () => leaving.abort());
+    return leaving.signal;
+};
+
 // POST /media
 // Member
 export const uploadMedia = async (req, res) => {
     const { kind } = req.input;
-    const folder = await createWorkFolder();
-    const media = await receiveParts(req, res, kind, folder)
-        .then((parts) => storeUpload(req.member.id, kind, folder, parts))
-        .finally(() => removeWorkFolder(folder));
+    // Nobody could learn the URL of what is converted for a client that has left.
+    const turn = { memberId: req.member.id, signal: watchClient(res) };
+    const media = await inWorkFolder(async (folder) =>
+        storeUpload(turn, kind, folder, await receiveParts(req, res, kind, folder))
+    );
     res.status(201).json(media);
 };
 
@@ -35,7 +43,10 @@ export const serveMedia = async (req, res) => {
         (await asMember(req.member.id, (db) => findMedia(db, `/media/${name}`)));
     if (!media) throw Refusal.notFound();
 
-    if (media.kind === 'file') res.attachment(media.fileName).type('application/octet-stream');
+    if (media.kind === 'file') {
+        if (!media.locationRemoved) await removeStoredLocation(req.member.id, media.url);
+        res.attachment(media.fileName).type('application/octet-stream');
+    }
     // Or a shared browser would still show it from its cache after a sign-out.
     res.vary('Cookie');
     res.sendFile(name, { root: getMediaFolder(), headers: MEDIA_HEADERS });

@@ -2,7 +2,8 @@ import multer from 'multer';
 
 import { MB, MEDIA_LIMITS, WAVEFORM } from '../../common/limits.js';
 import { accept, checkFields, line, optional, refuse } from '../../common/rules.js';
-import { checkAllowance } from '../services/media/allowance.js';
+import { spendAllowance } from '../services/media/allowance.js';
+import { withDiskRoom } from '../services/media/diskReserve.js';
 import { refuseMedia, refuseOversize } from '../services/media/mediaRefusals.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -46,16 +47,13 @@ export const keepConnectionOpen = (_req, res, next) => {
     next();
 };
 
-/** Refuses what the headers already show to be too much. */
-export const checkDeclaredSize = async (req, _res, next) => {
-    const { kind } = req.input;
-    const declared = Number(req.get('Content-Length') ?? 0);
+/** The most that the body can hold. Refuses what the headers already show to be too much. */
+const measureBody = (req, kind) => {
     const posterBytes = kind === 'video' ? MEDIA_LIMITS.image.bytes : 0;
-    if (declared > MEDIA_LIMITS[kind].bytes + posterBytes + ENVELOPE_BYTES) {
-        throw refuseOversize(kind);
-    }
-    await checkAllowance(req.member.id, declared);
-    next();
+    const most = MEDIA_LIMITS[kind].bytes + posterBytes + ENVELOPE_BYTES;
+    const declared = Number(req.get('Content-Length') ?? most);
+    if (declared > most) throw refuseOversize(kind);
+    return declared;
 };
 
 const explainFailure = (error) =>
@@ -78,8 +76,7 @@ const streamToFolder = (req, res, kind, folder) =>
         parse(req, res, (error) => (error ? reject(explainFailure(error)) : resolve()));
     });
 
-/** Writes the request's files into `folder`. Gives `{ file, poster, waveform, fileName }`. */
-export const receiveParts = async (req, res, kind, folder) => {
+const readParts = async (req, res, kind, folder) => {
     // A request that ended while it waited for its sign-in check would never be heard from again.
     if (req.destroyed && req.is('multipart')) throw explainFailure(new Error('Request closed'));
     await streamToFolder(req, res, kind, folder);
@@ -99,4 +96,19 @@ export const receiveParts = async (req, res, kind, folder) => {
     const { values, problems } = checkFields(TEXT_PARTS, req.body);
     if (problems) throw Refusal.invalid(problems);
     return { ...values, file, poster };
+};
+
+/** Writes the request's files into `folder`. Gives `{ file, poster, waveform, fileName }`. */
+export const receiveParts = (req, res, kind, folder) => {
+    const bytes = measureBody(req, kind);
+    return withDiskRoom(bytes, async () => {
+        const correctAllowance = await spendAllowance(req.member.id, bytes);
+        let parts;
+        try {
+            parts = await readParts(req, res, kind, folder);
+            return parts;
+        } finally {
+            await correctAllowance((parts?.file?.size ?? 0) + (parts?.poster?.size ?? 0));
+        }
+    });
 };

@@ -11,9 +11,12 @@ export const insertMedia = async (db, values) => {
 export const findMedia = (db, url) =>
     db
         .selectFrom('media')
-        .select(['kind', 'fileName'])
+        .select(['url', 'kind', 'fileName', 'locationRemoved'])
         .where((where) => where('url', '=', url).or('previewUrl', '=', url))
         .executeTakeFirst();
+
+export const updateMedia = (db, url, values) =>
+    db.updateTable('media').set(values).where('url', '=', url).execute();
 
 /** Gives up to `limit` rows that nothing holds, having made sure that nothing ever will. */
 export const condemnExpiredMedia = async (db, limit) => {

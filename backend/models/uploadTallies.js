@@ -1,13 +1,11 @@
 import { sql } from 'kysely';
 
-export const findUploadedBytes = async (db, { memberId, day }) => {
-    const tally = await db
-        .selectFrom('uploadTallies')
-        .select('bytes')
+export const subtractUploadedBytes = (db, { memberId, day, bytes }) =>
+    db
+        .updateTable('uploadTallies')
+        .set((row) => ({ bytes: row('bytes', '-', bytes) }))
         .where((where) => where.and({ memberId, day }))
-        .executeTakeFirst();
-    return tally?.bytes ?? 0;
-};
+        .execute();
 
 /** Adds to the day's tally unless that would take it past `max`. Says whether it did. */
 export const addUploadedBytes = async (db, { memberId, day, bytes, max }) => {

@@ -5,20 +5,13 @@ import { oneOf, withDefault } from '../../common/rules.js';
 import { serveMedia, uploadMedia } from '../controllers/mediaController.js';
 import { requireMediaReader, requireMember } from '../middleware/access.js';
 import { validateQuery } from '../middleware/inputs.js';
-import { checkDeclaredSize, keepConnectionOpen } from '../middleware/multipart.js';
+import { keepConnectionOpen } from '../middleware/multipart.js';
 
 const UPLOAD_FIELDS = { kind: withDefault(oneOf(Object.keys(MEDIA_LIMITS)), 'image') };
 
 const router = Router();
 
-router.post(
-    '/',
-    keepConnectionOpen,
-    requireMember,
-    validateQuery(UPLOAD_FIELDS),
-    checkDeclaredSize,
-    uploadMedia
-);
+router.post('/', keepConnectionOpen, requireMember, validateQuery(UPLOAD_FIELDS), uploadMedia);
 router.get('/:name', requireMediaReader, serveMedia);
 
 export default router;

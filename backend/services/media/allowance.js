@@ -2,7 +2,7 @@
 import { MB } from '../../../common/limits.js';
 import { getDatabase } from '../../config/database.js';
 import { settings } from '../../config/settings.js';
-import { addUploadedBytes, findUploadedBytes } from '../../models/uploadTallies.js';
+import { addUploadedBytes, subtractUploadedBytes } from '../../models/uploadTallies.js';
 import Refusal from '../../utils/Refusal.js';
 
 const DAILY_MB = 1024;
@@ -19,20 +19,25 @@ const refuseUntilTomorrow = () =>
         retryAfterMs: DAY_MS - (Date.now() % DAY_MS),
     });
 
-/** Refuses an upload of this size before any of it has been received. */
-export const checkAllowance = async (memberId, bytes) => {
-    if (!settings.rateLimits) return;
-    const used = await findUploadedBytes(getDatabase(), { memberId, day: getToday() });
-    if (used + bytes > DAILY_MB * MB) throw refuseUntilTomorrow();
-};
+const toCharge = (bytes) => Math.max(bytes, LEAST_CHARGE_BYTES);
 
+/**
+ * Counts an upload of up to `bytes` before any of it is received, or refuses it. Gives the function
+ * that corrects the count to the bytes that were kept, which may be none.
+ */
 export const spendAllowance = async (memberId, bytes) => {
-    if (!settings.rateLimits) return;
+    if (!settings.rateLimits) return async () => {};
+    const tally = { memberId, day: getToday() };
+    const charged = toCharge(bytes);
     const isWithin = await addUploadedBytes(getDatabase(), {
-        memberId,
-        day: getToday(),
-        bytes: Math.max(bytes, LEAST_CHARGE_BYTES),
+        ...tally,
+        bytes: charged,
         max: DAILY_MB * MB,
     });
     if (!isWithin) throw refuseUntilTomorrow();
+
+    return async (keptBytes) => {
+        const excess = charged - (keptBytes && toCharge(keptBytes));
+        if (excess !== 0) await subtractUploadedBytes(getDatabase(), { ...tally, bytes: excess });
+    };
 };

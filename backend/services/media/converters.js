@@ -14,9 +14,26 @@ const IDLE_MS = 15_000;
 // Far beyond any honest file: five minutes of voice take about 6 s.
 const TIMEOUT_MS = 120_000;
 
-// Jobs wait here and not in the pool, so that waiting does not count towards their timeout.
-const takeTurn = pLimit(WORKERS);
+// Jobs wait here and not in the pool, so that waiting does not count towards their timeout. A member
+// has only a few in the shared line at once, so one with many holds nobody else up for long.
+const sharedLine = pLimit(WORKERS);
+const memberLines = new Map();
 let pool;
+
+const takeTurn = async (memberId, work) => {
+    const line = memberLines.get(memberId) ?? { limit: pLimit(WORKERS), jobs: 0 };
+    memberLines.set(memberId, line);
+    line.jobs += 1;
+    try {
+        return await line.limit(sharedLine, work);
+    } finally {
+        line.jobs -= 1;
+        if (line.jobs === 0) memberLines.delete(memberId);
+    }
+};
+
+const refuseForNow = () =>
+    new Refusal('unavailable', 'That file could not be processed. Try again.');
 
 /** Gives the function that stops them. */
 export const startConverters = () => {
@@ -32,20 +49,28 @@ export const startConverters = () => {
     });
     pool.on('error', (error) => log.warn(`A media worker failed while idle: ${error.message}`));
     return () => {
-        takeTurn.clearQueue();
-        return pool.destroy();
+        const stopped = pool;
+        pool = null;
+        return stopped.destroy();
     };
 };
 
-const run = (job) =>
-    pool.run(job, { signal: AbortSignal.timeout(TIMEOUT_MS) }).catch((error) => {
+const run = (job, signal) => {
+    if (!pool || signal?.aborted) throw refuseForNow();
+    return pool.run(job, { signal: AbortSignal.timeout(TIMEOUT_MS) }).catch((error) => {
         log.error(`A media worker failed on an upload of kind ${job.kind}: ${error.stack}`);
-        throw new Refusal('unavailable', 'That file could not be processed. Try again.');
+        throw refuseForNow();
     });
+};
 
-/** Converts `paths.source` into `paths.target` and `paths.previewTarget`, and describes it. */
-export const convert = async (kind, paths) => {
-    const { result, refusal, diskError } = await takeTurn(run, { kind, paths });
+/**
+ * Converts `paths.source` into `paths.target` and `paths.previewTarget`, and describes it. It waits
+ * in the line of `turn.memberId`, and is dropped if `turn.signal` has aborted by then.
+ */
+export const convert = async ({ memberId, signal }, kind, paths) => {
+    const { result, refusal, diskError } = await takeTurn(memberId, () =>
+        run({ kind, paths }, signal)
+    );
     if (diskError) throw Object.assign(new Error(diskError.message), { code: diskError.code });
     if (refusal) throw refuseMedia({ kind, ...refusal });
     return result;

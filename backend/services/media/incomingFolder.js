@@ -18,11 +18,17 @@ const isRunning = (pid) => {
     }
 };
 
-export const removeWorkFolder = (folder) =>
-    rm(folder, { recursive: true, force: true, maxRetries: 3 });
+const removeWorkFolder = (folder) => rm(folder, { recursive: true, force: true, maxRetries: 3 });
 
-export const createWorkFolder = () =>
-    mkdtemp(join(getIncomingFolder(), `${process.pid}@${hostname()}@`));
+/** Runs `work(folder)` with a folder that lasts as long as it does. */
+export const inWorkFolder = async (work) => {
+    const folder = await mkdtemp(join(getIncomingFolder(), `${process.pid}@${hostname()}@`));
+    try {
+        return await work(folder);
+    } finally {
+        await removeWorkFolder(folder);
+    }
+};
 
 const removeWhere = async (isAbandoned) => {
     for (const name of await readdir(getIncomingFolder())) {

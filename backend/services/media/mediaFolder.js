@@ -9,7 +9,7 @@ import { syncPath } from '../../utils/syncTree.js';
 
 export const getMediaFolder = () => join(settings.dataDir, MEDIA);
 
-const locate = (url) => join(getMediaFolder(), posix.basename(url));
+export const locate = (url) => join(getMediaFolder(), posix.basename(url));
 
 export const createMediaFolder = async () => {
     if (await mkdir(getMediaFolder(), { recursive: true })) await syncPath(settings.dataDir);

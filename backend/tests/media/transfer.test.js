@@ -181,6 +181,25 @@ describe('uploading', () => {
         await upload(member, BYTES, FILE);
     });
 
+    test('unfinished uploads count against the allowance, until they are cut off', async () => {
+        const heavy = await forum.addMember();
+        const readTally = async () => {
+            const tallies = getDatabase().selectFrom('uploadTallies').select('bytes');
+            return (await tallies.where('memberId', '=', heavy.id).executeTakeFirst())?.bytes;
+        };
+        const unfinished = Array.from({ length: 51 }, () =>
+            openUpload(forum, heavy, { 'Content-Length': 20 * MB })
+        );
+        await waitUntil(async () => (await readTally()) === 1020 * MB);
+
+        await sendUpload(heavy, Buffer.alloc(5 * MB), FILE).expect(429);
+        for (const { upload: request } of unfinished) request.destroy();
+
+        await waitUntil(async () => (await readTally()) === 0);
+        await upload(heavy, Buffer.alloc(5 * MB), FILE);
+        expect(await readTally()).toBe(5 * MB);
+    });
+
     test("a member's daily allowance is theirs alone, and renews the next day", async () => {
         const heavy = await forum.addMember();
         const setTally = (values) =>

@@ -2,6 +2,7 @@
 import UnusableMedia from './UnusableMedia.js';
 
 const CONVERTERS = {
+    file: () => import('./file.js'),
     image: () => import('./picture.js'),
     poster: () => import('./poster.js'),
     video: () => import('./video.js'),

@@ -22,6 +22,9 @@ const mayPass = (failure) =>
     SIGN_IN_CODES.includes(failure.code) ||
     (isTransient(failure) && failure.reason !== 'upload_allowance');
 
+// Room will not come within the retries, and each would send the file again.
+const lacksRoom = (item, { reason }) => reason === 'disk_full' && isMessageItem(item);
+
 const toStoredFailure = ({ code, reason, kind, maxMb, maxSeconds }) => ({
     code,
     reason,
@@ -71,7 +74,7 @@ export const startSender = (store, queue) => {
             const failure = error instanceof Failure ? error : new Failure({ code: 'internal' });
             if (!queue.find(item.id)) return;
             if (isPacing(failure)) clock.pace(item, failure.retryAfterMs ?? 1000);
-            else if (!mayPass(failure)) await refuse(item, failure);
+            else if (!mayPass(failure) || lacksRoom(item, failure)) await refuse(item, failure);
             else if (wasDue) await spendRetry(item, failure);
         }
     };
