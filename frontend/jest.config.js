@@ -13,6 +13,7 @@ const UNBUILT = [
     'immer',
     'react-redux',
     'react-error-boundary',
+    'thumbhash',
     'uuid',
 ];
 

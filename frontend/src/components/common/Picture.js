@@ -6,11 +6,13 @@ import { useMediaSource } from '../../hooks/useMediaSource';
 import { rememberSeenPicture } from '../../services/device/mediaCache';
 import { styles } from '../../styles/components/common/PictureStyles';
 import { isOnServer } from '../../utils/mediaUrls';
+import { findGround } from '../../utils/pictureGround';
+import { isLongPicture } from '../../utils/pictureSizes';
 import Glyph from '../ui/Glyph';
 
 import PictureSurface from './PictureSurface';
 
-const Layer = ({ url, thumbhash, fit, isLastResort, onShown }) => {
+const Layer = ({ url, isLastResort, onShown, ...surface }) => {
     const { source, attempt, hasFailed, onError, onLoad } = useMediaSource(url);
     const handleLoad = () => {
         onLoad();
@@ -23,8 +25,7 @@ const Layer = ({ url, thumbhash, fit, isLastResort, onShown }) => {
                 key={attempt}
                 url={url}
                 source={hasFailed ? null : source}
-                thumbhash={thumbhash}
-                fit={fit}
+                {...surface}
                 onLoad={handleLoad}
                 onError={onError}
             />
@@ -48,18 +49,21 @@ const Picture = ({ media, isFull, fit = 'cover', label, style }) => {
     const addsFull = isFull && previewUrl && previewUrl !== url;
     // Only a JPEG is sure to hide the preview beneath it.
     const dropsPreview = addsFull && shownUrl === url && !url.endsWith('.jpg');
+    const isCover = fit === 'cover';
+    const crop = { fit, position: isCover && isLongPicture(media) ? 'top' : 'center' };
+    const backgroundColor = isCover && findGround(media);
     const access = label ? { role: 'img', 'aria-label': label, accessible: true } : {};
     return (
-        <View {...access} style={[styles.frame, style]}>
+        <View {...access} style={[styles.frame, style, backgroundColor && { backgroundColor }]}>
             {!dropsPreview && (
                 <Layer
                     url={previewUrl ?? url}
                     thumbhash={placeholder}
-                    fit={fit}
+                    {...crop}
                     isLastResort={shownUrl !== url}
                 />
             )}
-            {addsFull && <Layer url={url} fit={fit} onShown={() => setShownUrl(url)} />}
+            {addsFull && <Layer url={url} {...crop} onShown={() => setShownUrl(url)} />}
         </View>
     );
 };

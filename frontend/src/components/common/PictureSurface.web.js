@@ -5,12 +5,12 @@ import { thumbHashToDataURL } from 'thumbhash';
 import { getBrowserSurface } from '../../styles/components/common/PictureStyles';
 
 // expo-image renders and paints a picture several times as it loads, which a scroll cannot afford.
-const PictureSurface = ({ source, thumbhash, fit, onLoad, onError }) => {
+const PictureSurface = ({ source, thumbhash, fit, position, onLoad, onError }) => {
     const blur = useMemo(
         () => thumbhash && thumbHashToDataURL(toByteArray(thumbhash)),
         [thumbhash]
     );
-    const style = getBrowserSurface(fit, blur);
+    const style = getBrowserSurface(fit, position, blur);
 
     // The blur would show through a picture that is partly clear.
     const uncover = ({ currentTarget }) => {

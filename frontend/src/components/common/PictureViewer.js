@@ -7,13 +7,15 @@ import { useDirection } from '../../hooks/useDirection';
 import { useLatest } from '../../hooks/useLatest';
 import { watchViewerKeys } from '../../services/device/viewerKeys';
 import { styles } from '../../styles/components/common/PictureViewerStyles';
+import { isLongPicture } from '../../utils/pictureSizes';
 import OverlayHost from '../ui/OverlayHost';
 
-import Picture from './Picture';
+import LongPicture from './LongPicture';
 import ViewerControls from './ViewerControls';
+import WholePicture from './WholePicture';
 
 const StillPicture = ({ pictures, index }) => (
-    <Picture media={pictures[index]} fit="contain" style={[styles.stage, styles.backdrop]} />
+    <WholePicture media={pictures[index]} style={[styles.stage, styles.backdrop]} />
 );
 
 // The gesture libraries are large, so the web loads them with the first picture that is opened.
@@ -22,20 +24,32 @@ const ZoomablePictures = lazy(() =>
     import('./ZoomablePictures').catch(() => ({ default: StillPicture }))
 );
 
+const getKey = ({ key, url }) => key ?? url;
+
+/** The place of the picture that is open. When that one is removed, another takes its place. */
+const useOpenIndex = (keys, startIndex) => {
+    const [open, setOpen] = useState({ key: keys[startIndex], index: startIndex });
+    const found = keys.indexOf(open.key);
+    const index = found >= 0 ? found : Math.min(open.index, keys.length - 1);
+    const choose = (at) => setOpen({ key: keys[at], index: at });
+    if (index !== open.index || keys[index] !== open.key) choose(index);
+    return [index, choose];
+};
+
 /**
  * Full screen while it is mounted. `pictures` are what Picture takes, each with an optional
- * `caption`. `renderActions(picture)` adds buttons. `onClose` gets the index last seen.
+ * `caption`, and a `key` if its `url` can change. `renderActions(picture)` adds buttons. `onClose`
+ * gets the index last seen.
  */
 const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => {
     const { t } = useTranslation();
     const forwardSide = useDirection() === 'rtl' ? 'left' : 'right';
     const gallery = useRef(null);
-    const [chosenIndex, setIndex] = useState(startIndex);
+    const keys = pictures.map(getKey);
+    const [index, setIndex] = useOpenIndex(keys, startIndex);
     const [hasControls, setHasControls] = useState(true);
 
-    // Pictures can be removed while they are open.
     const total = pictures.length;
-    const index = Math.min(chosenIndex, total - 1);
     const picture = pictures[index];
 
     const close = useLatest(() => onClose(index));
@@ -44,6 +58,7 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
         setIndex(index + by);
         gallery.current?.setIndex(index + by);
     };
+    const toggleControls = () => setHasControls((has) => !has);
     const onArrow = useLatest((side) => step(side === forwardSide ? 1 : -1));
 
     useEffect(() => Keyboard.dismiss(), []);
@@ -57,18 +72,28 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
         <OverlayHost label={t('pictures.viewer')} onClose={close}>
             <View accessibilityViewIsModal onAccessibilityEscape={close} style={styles.viewer}>
                 <StatusBar style="light" />
-                <Suspense fallback={<StillPicture pictures={pictures} index={index} />}>
-                    <ZoomablePictures
-                        key={total}
-                        ref={gallery}
-                        pictures={pictures}
-                        index={index}
-                        onIndexChange={setIndex}
+                {isLongPicture(picture) ? (
+                    <LongPicture
+                        key={keys[index]}
+                        picture={picture}
+                        label={t('pictures.position', { number: index + 1, total })}
                         onStep={step}
-                        onTap={() => setHasControls((has) => !has)}
-                        onPulledAway={close}
+                        onTap={toggleControls}
                     />
-                </Suspense>
+                ) : (
+                    <Suspense fallback={<StillPicture pictures={pictures} index={index} />}>
+                        <ZoomablePictures
+                            key={keys.join()}
+                            ref={gallery}
+                            pictures={pictures}
+                            index={index}
+                            onIndexChange={setIndex}
+                            onStep={step}
+                            onTap={toggleControls}
+                            onPulledAway={close}
+                        />
+                    </Suspense>
+                )}
                 {hasControls && (
                     <ViewerControls
                         picture={picture}

@@ -9,7 +9,12 @@ import { spacing } from '../../constants/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { useLatest } from '../../hooks/useLatest';
 import { styles } from '../../styles/components/common/PictureViewerStyles';
-import { fitInside, MOST_ENLARGEMENT } from '../../utils/pictureSizes';
+import {
+    fitInside,
+    getReadingSize,
+    isLongPicture,
+    MOST_ENLARGEMENT,
+} from '../../utils/pictureSizes';
 
 import Picture from './Picture';
 
@@ -41,6 +46,17 @@ const makeGlide =
         return { transform: [{ translateX }] };
     };
 
+// A long picture is only passing through: the viewer shows it in a scroller once it has arrived.
+const getSize = (picture, stage) => {
+    if (!picture.width) return stage;
+    if (!isLongPicture(picture)) return fitInside(picture, stage, MOST_ENLARGEMENT);
+    const { width, height } = getReadingSize(picture, stage);
+    return { width, height: Math.min(height, stage.height) };
+};
+
+// A panorama zooms until it is as high as the stage is wide.
+const getMaxZoom = ({ width, height }) => Math.max(MAX_ZOOM, width / height || 0);
+
 const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onStep, onTap, onPulledAway }) => {
     const { t } = useTranslation();
     const isRightToLeft = useDirection() === 'rtl';
@@ -50,6 +66,7 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onStep, onTap, 
     const glide = useMemo(() => makeGlide(width, forward), [width, forward]);
 
     // The gallery keeps the first callbacks that it is given.
+    const changeIndex = useLatest(onIndexChange);
     const tap = useLatest(onTap);
     const pullAway = useLatest(onPulledAway);
 
@@ -95,9 +112,9 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onStep, onTap, 
             <Picture
                 media={picture}
                 isFull
-                fit="contain"
+                fit={picture.width ? 'cover' : 'contain'}
                 label={t('pictures.position', { number: at + 1, total: pictures.length })}
-                style={picture.width ? fitInside(picture, stage, MOST_ENLARGEMENT) : stage}
+                style={getSize(picture, stage)}
             />
         </View>
     );
@@ -119,9 +136,9 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onStep, onTap, 
                         gap={spacing.md}
                         customTransition={glide}
                         windowSize={3}
-                        maxScale={MAX_ZOOM}
+                        maxScale={getMaxZoom(pictures[index])}
                         tapOnEdgeToItem={false}
-                        onIndexChange={onIndexChange}
+                        onIndexChange={changeIndex}
                         onTap={tap}
                         onSwipe={finishSwipe}
                         onPanEnd={finishPan}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { styles } from '../../styles/components/news/NewsGalleryStyles';
-import { fitInside, MOST_ENLARGEMENT } from '../../utils/pictureSizes';
+import { fitInside, isLongPicture, MOST_ENLARGEMENT } from '../../utils/pictureSizes';
 import Picture from '../common/Picture';
 import PictureSurface from '../common/PictureSurface';
 
@@ -11,10 +11,12 @@ const NEARLY_SAME_SHAPE = 1.15;
 const nearlyFills = (shown, box) =>
     Math.max(box.width / shown.width, box.height / shown.height) <= NEARLY_SAME_SHAPE;
 
-/** A whole picture in a box of this `size`. Its own blur fills what it leaves. */
+/** A whole picture, or the top of a long one, in a box of this `size`. Its blur fills what it leaves. */
 const FramedPicture = ({ media, isFull, size }) => {
     const shown = fitInside(media, size, MOST_ENLARGEMENT);
-    if (nearlyFills(shown, size)) return <Picture media={media} isFull={isFull} style={size} />;
+    if (isLongPicture(media) || nearlyFills(shown, size)) {
+        return <Picture media={media} isFull={isFull} style={size} />;
+    }
     return (
         <View style={[styles.frame, size]}>
             <View style={[StyleSheet.absoluteFill, styles.backdrop]}>

@@ -7,7 +7,7 @@ import { describeFailure } from '../../../utils/failures';
 import { displayFileName, getFileIcon } from '../../../utils/fileNames';
 import { describeFile } from '../../../utils/mediaFormats';
 import { toShownMedia } from '../../../utils/shownMedia';
-import Picture from '../../common/Picture';
+import WholePicture from '../../common/WholePicture';
 import AppText from '../../ui/AppText';
 import Callout from '../../ui/Callout';
 import Glyph from '../../ui/Glyph';
@@ -18,7 +18,7 @@ import VideoClip from '../media/VideoClip';
 /** The picture that stands for a draft, if it has one yet. */
 export const getDraftPicture = ({ kind, attachment, poster }) => {
     const file = kind === 'image' ? attachment?.file : poster;
-    return file && { url: file.uri };
+    return file && toShownMedia({ file });
 };
 
 const FileFace = ({ file }) => {
@@ -52,9 +52,8 @@ const Face = ({ draft }) => {
     }
     if (!picture) return <FileFace file={draft.file} />;
     return (
-        <Picture
+        <WholePicture
             media={picture}
-            fit="contain"
             label={displayFileName(draft.file.name)}
             style={styles.face}
         />

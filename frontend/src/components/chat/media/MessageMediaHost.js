@@ -23,7 +23,7 @@ const PhotoViewer = ({ rows, firstKey, onClose }) => {
     const [keys] = useState(() => photos.map(({ key }) => key));
     const pictures = photos
         .filter(({ key }) => keys.includes(key))
-        .map((row) => ({ ...getShownMedia(row), caption: row.text }));
+        .map((row) => ({ ...getShownMedia(row), key: row.key, caption: row.text }));
     return (
         <PictureViewer pictures={pictures} startIndex={keys.indexOf(firstKey)} onClose={onClose} />
     );

@@ -10,13 +10,17 @@ export const styles = StyleSheet.create({
         // A browser would drag the picture instead of the gallery.
         pointerEvents: 'none',
     },
+    centred: { alignItems: 'center', justifyContent: 'center' },
+    // Out of the flow, so that it never holds its room open.
+    floating: { position: 'absolute' },
     missing: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.scrim },
 });
 
-export const getBrowserSurface = (fit, blur) => ({
+export const getBrowserSurface = (fit, position = 'center', blur) => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
     objectFit: fit,
-    background: blur ? `url(${blur}) center / ${fit} no-repeat` : undefined,
+    objectPosition: position,
+    background: blur ? `url(${blur}) ${position} / ${fit} no-repeat` : undefined,
 });

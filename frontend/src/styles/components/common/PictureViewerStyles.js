@@ -6,6 +6,13 @@ export const styles = StyleSheet.create({
     viewer: StyleSheet.absoluteFillObject,
     backdrop: { backgroundColor: colors.black },
     stage: { flex: 1, zIndex: 0 },
+    page: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        // A browser would take a sideways swipe for Back.
+        touchAction: 'pan-y pinch-zoom',
+    },
     controls: {
         ...StyleSheet.absoluteFillObject,
         pointerEvents: 'box-none',
@@ -21,4 +28,10 @@ export const styles = StyleSheet.create({
     underThumb: { alignItems: 'flex-end', marginBottom: spacing.sm },
     foot: { backgroundColor: colors.scrim, pointerEvents: 'none' },
     note: { margin: spacing.md },
+});
+
+/** Lets both ends of a long picture scroll clear of the controls. */
+export const getReadingRoom = ({ top, bottom }) => ({
+    paddingTop: top + 56,
+    paddingBottom: bottom + 120,
 });
