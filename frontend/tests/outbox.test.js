@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { uploadAttachment } from '../src/services/api/mediaService';
+import { fetchMessages } from '../src/services/api/roomService';
 import { watchForeground } from '../src/services/device/foreground';
 import { createRandomId } from '../src/services/device/randomId';
 import { networkChanged, socketChanged } from '../src/store/connectionSlice';
@@ -19,6 +20,7 @@ import { serverMessage, serverPage } from './support/serverMessages';
 
 jest.mock('../src/services/forumSocket', () => require('./support/fakeForumSocket'));
 jest.mock('../src/services/api/mediaService');
+jest.mock('../src/services/api/roomService');
 jest.mock('../src/services/device/foreground');
 
 const POLL = serverMessage(1, examplePoll([1, 0]));
@@ -46,6 +48,8 @@ const listOwn = () =>
 const listTried = () => sendToServer.mock.calls.map(([, { text }]) => text);
 const refusal = (code, details) => new Failure({ code, ...details });
 const toOwn = (payload) => serverMessage(++lastSeq, { ...payload, sender: MEMBER });
+
+const discardFirst = () => store.dispatch(outbox.discardMessage(getRows()[1].clientId));
 
 const startApp = (stored) => {
     stop?.();
@@ -200,11 +204,68 @@ describe('attachments', () => {
     test('are cancelled mid-upload, leaving nothing', async () => {
         uploadAttachment.mockReturnValueOnce(createAwaited());
         await attach('photo.jpg');
-        await run(outbox.discardMessage(getRows()[1].clientId));
+        await run(outbox.forgetDiscarded(await discardFirst()));
 
         expect(uploadAttachment.mock.calls[0][1].signal.aborted).toBe(true);
         expect([listOwn(), await AsyncStorage.getAllKeys()]).toEqual([[], []]);
         expect([...disk.keys()]).toEqual([`${Paths.cache}/photo.jpg`]);
+    });
+
+    test('come back whole when their cancelling is undone', async () => {
+        uploadAttachment.mockReturnValueOnce(createAwaited());
+        await attach('photo.jpg');
+        const item = await discardFirst();
+        await run(socketChanged('connecting'));
+        await run(outbox.restoreMessage(item));
+        expect([...listOwn(), listKept().length]).toEqual(['photo.jpg pending', 1]);
+
+        await startApp();
+        expect([...listOwn(), listKept().length]).toEqual(['photo.jpg sent', 0]);
+    });
+
+    describe('cancelled after the last byte', () => {
+        const listEvents = () => sendToServer.mock.calls.map(([event]) => event);
+        let acknowledgement;
+        let item;
+        let message;
+
+        beforeEach(async () => {
+            acknowledgement = createAwaited();
+            sendToServer.mockReturnValueOnce(acknowledgement);
+            await attach('photo.jpg');
+            message = toOwn(sendToServer.mock.calls[0][1]);
+            fetchMessages.mockReset().mockResolvedValue({ items: [message] });
+            item = await discardFirst();
+        });
+
+        test('are removed as soon as they arrive, and Undo sends a new message', async () => {
+            await pass();
+            expect(fetchMessages).not.toHaveBeenCalled();
+            acknowledgement.resolve({ message });
+            await pass();
+            expect(sendToServer).toHaveBeenLastCalledWith('message.delete', {
+                messageId: message.id,
+            });
+
+            await run(outbox.restoreMessage(item));
+            expect(getRows().slice(1)).toMatchObject([
+                { deletedAt: expect.any(String) },
+                { text: 'photo.jpg', localStatus: 'sent' },
+            ]);
+            expect(uploadAttachment).toHaveBeenCalledTimes(2);
+        });
+
+        test('are removed after a restart, when their answer was lost', async () => {
+            await startApp();
+            expect(listEvents()).toEqual(['message.send', 'message.delete']);
+        });
+
+        test('are not sent again if they never arrived', async () => {
+            fetchMessages.mockResolvedValue({ items: [] });
+            acknowledgement.reject(refusal('unreachable'));
+            await pass(60_000);
+            expect([listEvents(), await AsyncStorage.getAllKeys()]).toEqual([['message.send'], []]);
+        });
     });
 
     test('fail at once when the day’s allowance is used', async () => {

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
 import i18n from '../locales/i18n';
-import { noticeShown } from '../store/noticeSlice';
+import { noticeShown, offerUndo } from '../store/noticeSlice';
 import { describeFailure } from '../utils/failures';
 
-/** Short messages over whatever is on the screen. For one with Undo, dispatch `offerUndo`. */
+/** Short messages over whatever is on the screen. */
 export const useNotices = () => {
     const dispatch = useDispatch();
     return useMemo(() => {
@@ -13,6 +13,11 @@ export const useNotices = () => {
         const notifyFailure = (failure) => {
             if (failure.code !== 'cancelled') notify(describeFailure(i18n.t, failure));
         };
-        return { notify, notifyFailure };
+        /** `onLapse` is called if the notice goes unused. A failure of `onUndo` is shown. */
+        const notifyWithUndo = (text, { onUndo, onLapse }) =>
+            void dispatch(offerUndo(text))
+                .then((isUndone) => (isUndone ? onUndo() : onLapse?.()))
+                .catch(notifyFailure);
+        return { notify, notifyFailure, notifyWithUndo };
     }, [dispatch]);
 };

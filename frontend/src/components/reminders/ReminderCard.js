@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { useDates } from '../../hooks/useDates';
 import { useNotices } from '../../hooks/useNotices';
-import { deleteReminder } from '../../store/reminders/reminderThunks';
+import { deleteReminder, restoreReminder } from '../../store/reminders/reminderThunks';
 import { styles } from '../../styles/components/reminders/ReminderCardStyles';
 import { isolate } from '../../utils/bidi';
 import { describeStart, getGatheringStart } from '../../utils/gatheringTexts';
@@ -18,14 +18,21 @@ const ReminderCard = ({ reminder, time, isPast }) => {
     const { t, i18n } = useTranslation();
     const dispatch = useDispatch();
     const dates = useDates();
-    const { notifyFailure } = useNotices();
+    const { notifyFailure, notifyWithUndo } = useNotices();
     const { id, title, note, repeat, gatheringCancelled } = reminder;
     const startsAt = getGatheringStart(reminder);
+
+    const remove = async () => {
+        await dispatch(deleteReminder(id));
+        notifyWithUndo(t('common.undoable.reminder'), {
+            onUndo: () => dispatch(restoreReminder(reminder)),
+        });
+    };
 
     return (
         <SwipeToRemove
             label={t('reminders.delete', { title: isolate(title) })}
-            onRemove={() => dispatch(deleteReminder(id)).catch(notifyFailure)}
+            onRemove={() => remove().catch(notifyFailure)}
         >
             <View style={styles.card}>
                 <AppText variant="strong" tone={isPast ? 'muted' : 'primary'} style={styles.time}>

@@ -37,6 +37,12 @@ export default {
     newVersion: 'A new version is ready.',
     update: 'Update',
     undo: 'Undo',
+    undoable: {
+        reminder: 'Reminder deleted',
+        save: 'Removed from your saved messages',
+        picture: 'Picture removed',
+        message: 'Message discarded',
+    },
     hideNotice: 'Hide notice',
     crashed: 'Something went wrong',
     crashedHelp: 'Your unsent messages and reminders are safe. Restart the app to carry on.',

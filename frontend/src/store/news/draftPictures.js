@@ -1,3 +1,5 @@
+import { NEWS_PICTURES } from '../../../../common/limits';
+import i18n from '../../locales/i18n';
 import { uploadAttachment } from '../../services/api/mediaService';
 import { discardKeptFile, keepFile, openKeptFile } from '../../services/device/keptFiles';
 import { createRandomId } from '../../services/device/randomId';
@@ -5,14 +7,17 @@ import { compressPicture } from '../../services/pictureCompression';
 import { createTurns } from '../../utils/turns';
 import { selectAccountId } from '../accountSlice';
 import { selectHasNetwork } from '../connectionSlice';
+import { offerUndo } from '../noticeSlice';
 import { flushStoredState } from '../persistence';
 
 import {
     pictureChanged,
+    pictureMoved,
     pictureRemoved,
     picturesAdded,
     pictureUploadChanged,
     selectDraftPicture,
+    selectNewsDraft,
     selectNewsDrafts,
 } from './newsDraftsSlice';
 
@@ -89,10 +94,38 @@ export const addPictures = (name, files) => async (dispatch, getState) => {
     return refusals.filter(Boolean);
 };
 
-export const removePicture = (key) => (dispatch, getState) => {
-    const kept = selectDraftPicture(getState(), key)?.kept;
+const findPlace = (state, key) =>
+    Object.entries(selectNewsDrafts(state))
+        .map(([name, { id, pictures }]) => ({
+            name,
+            id,
+            at: pictures.findIndex((each) => each.key === key),
+        }))
+        .find(({ at }) => at >= 0);
+
+/** Says whether the draft was still there, with room for it. */
+const putBack = (picture, { name, id, at }, dispatch, getState) => {
+    const draft = selectNewsDraft(getState(), name);
+    if (draft?.id !== id || draft.pictures.length >= NEWS_PICTURES.max) return false;
+    dispatch(picturesAdded({ name, keys: [picture.key] }));
+    dispatch(pictureChanged(picture));
+    dispatch(pictureMoved({ name, from: draft.pictures.length, to: at }));
+    dispatch(uploadPicture(picture.key));
+    return true;
+};
+
+/** Offers Undo, and ends when that offer does. */
+export const removePicture = (key) => async (dispatch, getState) => {
+    const accountId = selectAccountId(getState());
+    const picture = selectDraftPicture(getState(), key);
+    const place = findPlace(getState(), key);
     uploads.get(key)?.request.abort();
     dispatch(pictureRemoved(key));
-    // A copy that stays behind goes with the rest at sign-out.
-    if (kept) discardKeptFile(selectAccountId(getState()), kept).catch(() => {});
+    // One that is still being compressed has nothing to put back.
+    if (!picture?.kept && !picture?.media) return;
+
+    const isUndone = await dispatch(offerUndo(i18n.t('common.undoable.picture')));
+    if (isUndone && putBack(picture, place, dispatch, getState)) return;
+    // A copy that stays behind is swept up at the next start.
+    if (picture.kept) await discardKeptFile(accountId, picture.kept).catch(() => {});
 };

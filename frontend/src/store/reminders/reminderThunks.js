@@ -49,3 +49,9 @@ export const addGatheringReminder = (details) => async (dispatch, getState) => {
 };
 
 export const deleteReminder = (id) => keepChange({ kind: 'deleted', id });
+
+/** Under a new id, since the server never takes a deleted one back. */
+export const restoreReminder = (reminder) => {
+    const id = createRandomId();
+    return keepChange({ kind: 'added', id, reminder: { ...reminder, id } });
+};

@@ -10,12 +10,12 @@ import GlyphButton from '../../ui/GlyphButton';
 import ProgressRing from './ProgressRing';
 
 /** A cross, ringed by the upload's progress once that has begun. */
-const CancelUploadButton = ({ clientId, color, backgroundColor }) => {
+const CancelUploadButton = ({ clientId, color, backgroundColor, style }) => {
     const { t } = useTranslation();
     const { discard } = useRoomActions();
     const progress = useSelector((state) => selectUploadProgress(state, clientId));
     return (
-        <View style={[styles.disc, { backgroundColor }]}>
+        <View style={[styles.disc, { backgroundColor }, style]}>
             {progress !== null && (
                 <View
                     accessible

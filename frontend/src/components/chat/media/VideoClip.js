@@ -76,7 +76,7 @@ const Playing = ({ url }) => {
     );
 };
 
-/** A poster until it is played; only then is there a player. `children` replace the play mark. */
+/** A poster until it is played; only then is there a player. `children` go over the poster. */
 const VideoClip = ({ media, fit, onLongPress, style, children }) => {
     const { t } = useRowTranslation();
     const [isPlaying, setPlaying] = useState(false);
@@ -106,11 +106,9 @@ const VideoClip = ({ media, fit, onLongPress, style, children }) => {
                         onLongPress={onLongPress}
                         style={shared.cover}
                     >
-                        {!children && (
-                            <View style={styles.playMark}>
-                                <Glyph name="play" size={32} color={colors.onPrimary} />
-                            </View>
-                        )}
+                        <View style={styles.playMark}>
+                            <Glyph name="play" size={32} color={colors.onPrimary} />
+                        </View>
                         <View style={styles.duration}>
                             <Glyph name="video" size={14} color={colors.onPrimary} />
                             <AppText variant="caption" tone="inverse">

@@ -1,6 +1,7 @@
 import { getNowAsIso } from '../../../../../common/clock';
 import { SENT_EVENTS } from '../../../../../common/events';
 import { uploadAttachment } from '../../../services/api/mediaService';
+import { fetchMessages } from '../../../services/api/roomService';
 import { destroyBlock, postReport, putBlock } from '../../../services/api/safetyService';
 import { withTabLock } from '../../../services/device/otherTabs';
 import { sendToServer } from '../../../services/forumSocket';
@@ -10,7 +11,7 @@ import { watchState } from '../../watching';
 import { toPartsUpdate, toSavedUpdate } from '../liveEvents';
 import { askAndApply } from '../roomFeed';
 
-import { getLane, SAFETY_EVENTS } from './outboxItems';
+import { getLane, SAFETY_EVENTS, WITHDRAWAL } from './outboxItems';
 import { selectUploadProgress, uploadProgressed } from './outboxSlice';
 
 const PROGRESS_STEPS = 50;
@@ -74,7 +75,15 @@ const sendBlock = async (store, queue, { id, payload }) => {
     if (queue.find(id)) store.dispatch(blockDelivered(payload));
 };
 
+const withdraw = async (store, { payload }) => {
+    const { items } = await fetchMessages({ mine: true });
+    const message = items.find(({ clientId }) => clientId === payload.clientId);
+    if (!message || message.deletedAt) return;
+    await emit(store, { event: SENT_EVENTS.deleteMessage, payload: { messageId: message.id } });
+};
+
 const send = async (store, queue, item) => {
+    if (item.event === WITHDRAWAL) return withdraw(store, item);
     if (item.event === SAFETY_EVENTS.block) return sendBlock(store, queue, item);
     if (item.event === SAFETY_EVENTS.report) return postReport(item.payload);
     if (item.attachment && !item.payload.mediaUrl) return uploadAndEmit(store, queue, item);

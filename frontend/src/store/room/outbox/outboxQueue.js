@@ -1,4 +1,5 @@
 import { getDeviceTime, getNowAsIso } from '../../../../../common/clock';
+import { createRandomId } from '../../../services/device/randomId';
 import { Failure } from '../../../utils/failures';
 import { selectAccountId } from '../../accountSlice';
 import { dropFileDrafts } from '../../fileDrafts';
@@ -6,7 +7,7 @@ import { stopAll, watchState } from '../../watching';
 import { selectRoom } from '../roomSlice';
 import { listMessages } from '../roomTables';
 
-import { getLane, isMessageItem } from './outboxItems';
+import { getLane, isMessageItem, WITHDRAWAL } from './outboxItems';
 import { openShelf } from './outboxShelf';
 import { itemDropped, itemsStored, selectItem, selectItems } from './outboxSlice';
 
@@ -17,17 +18,26 @@ export const openQueue = (store) => {
     const accountId = selectAccountId(store.getState());
     const shelf = openShelf(accountId);
     const lastAdditions = new Map();
+    // Items whose files stay when they go: for Undo, or for the tab that removed them to deal with.
+    const sparedIds = new Set();
     let lastOrder = 0;
     let newItemId = null;
     let isOpen = true;
 
     const find = (id) => (isOpen ? selectItem(store.getState(), id) : undefined);
     const drop = (id) => isOpen && store.dispatch(itemDropped(id));
+    const dropSparingFiles = (id) => {
+        if (find(id)) sparedIds.add(id);
+        drop(id);
+    };
     const show = (items, attachments) =>
         isOpen && store.dispatch(itemsStored({ items, attachments }));
 
     const forget = (item) =>
-        Promise.allSettled([shelf.remove(item.id), shelf.discardFiles(item.attachment)]);
+        Promise.allSettled([
+            shelf.remove(item.id),
+            sparedIds.delete(item.id) || shelf.discardFiles(item.attachment),
+        ]);
 
     // By the clock, so that tabs agree, but never backwards.
     const takeOrder = () => {
@@ -136,13 +146,46 @@ export const openQueue = (store) => {
 
     const remove = (id) => shelf.remove(id).finally(() => drop(id));
 
+    /** Takes a message out at once, and gives its item, whose files stay for `restore`. */
+    const discard = async (id) => {
+        const item = find(id);
+        if (!item) return null;
+        if (!item.payload.mediaUrl) {
+            dropSparingFiles(id);
+            return item;
+        }
+
+        // Once it is uploaded, it may be on its way to the room, or there already.
+        const withdrawal = {
+            ...item,
+            id: createRandomId(),
+            event: WITHDRAWAL,
+            payload: { clientId: id },
+            attachment: null,
+            failure: null,
+        };
+        const written = shelf.write(withdrawal);
+        show([withdrawal]);
+        dropSparingFiles(id);
+        await written;
+        // The withdrawal uses up the id and the upload.
+        const { mediaUrl: _, ...payload } = item.payload;
+        const clientId = createRandomId();
+        return { ...item, id: clientId, payload: { ...payload, clientId } };
+    };
+
+    const restore = async (item) => {
+        await shelf.write(item);
+        await adopt([item]);
+    };
+
     const close = stopAll([
         watchState(store, selectItems, (items, before) => {
             const ids = new Set(items.map(({ id }) => id));
             before.filter(({ id }) => !ids.has(id)).forEach(forget);
         }),
         shelf.watchOtherTabs((id, item) => {
-            adopted = adopted.then(() => (item ? adopt([item]) : drop(id)));
+            adopted = adopted.then(() => (item ? adopt([item]) : dropSparingFiles(id)));
         }),
         () => (isOpen = false),
     ]);
@@ -150,5 +193,17 @@ export const openQueue = (store) => {
     /** True only at the moment that the item first shows, when no other tab can have touched it. */
     const isBrandNew = (id) => id === newItemId;
 
-    return { shelf, find, isBrandNew, add, amend, retry, retryAll, remove, close };
+    return {
+        shelf,
+        find,
+        isBrandNew,
+        add,
+        amend,
+        retry,
+        retryAll,
+        remove,
+        discard,
+        restore,
+        close,
+    };
 };

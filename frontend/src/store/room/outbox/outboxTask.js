@@ -21,7 +21,7 @@ export const runOutbox = (store) => {
 const withQueue = (work) => async (_, getState) => {
     const queue = queues.get(getState);
     if (!queue) throw new Failure({ code: 'cancelled' });
-    await work(queue);
+    return work(queue);
 };
 
 const queueMessage = ({ clientId = createRandomId(), ...input }, attachment = null) =>
@@ -65,4 +65,10 @@ export const retryMessage = (clientId) => withQueue((queue) => queue.retry(clien
 
 export const retryAllMessages = () => withQueue((queue) => queue.retryAll());
 
-export const discardMessage = (clientId) => withQueue((queue) => queue.remove(clientId));
+/** Gives the item, or null if it had gone. Pass that on to one of the next two. */
+export const discardMessage = (clientId) => withQueue((queue) => queue.discard(clientId));
+
+export const restoreMessage = (item) => withQueue((queue) => queue.restore(item));
+
+export const forgetDiscarded = (item) =>
+    withQueue((queue) => queue.shelf.discardFiles(item.attachment));

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 const INKS = {
     onNavy: {
@@ -33,5 +33,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.border,
     },
     cover: { ...StyleSheet.absoluteFillObject, ...centred },
+    // Away from the middle, where a member taps to open or play it.
+    corner: { position: 'absolute', top: spacing.sm, end: spacing.sm },
     disc: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radii.pill },
 });
