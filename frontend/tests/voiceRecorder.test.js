@@ -262,14 +262,27 @@ test('a denial disables the microphone and says why, until the settings allow it
     expect(screen.queryByText(WHY_DENIED)).toBeNull();
 });
 
-test('an earlier denial disables it from the start, and a touch asks nothing', async () => {
+test('a prompt that was not answered for good is shown again', async () => {
+    Audio.getPermissionsAsync.mockResolvedValue(UNDECIDED);
+    Audio.requestPermissionsAsync.mockResolvedValueOnce(UNDECIDED).mockResolvedValueOnce(GRANTED);
+    await show();
+    await touch('Grant');
+    await touch('Release');
+    expect(screen.getByText(/Try again and choose Allow/)).toBeOnTheScreen();
+
+    await holdFor(2);
+    await touch('Release');
+    expect(getSentDurations()).toEqual([2]);
+});
+
+test('an earlier denial disables it from the start, and a touch asks again only on Android', async () => {
     Audio.getPermissionsAsync.mockResolvedValue(DENIED);
     await show();
     expect(control('Record voice')).toBeDisabled();
     await touch('Grant');
     await touch('Release');
     expect(screen.getByText(WHY_DENIED)).toBeOnTheScreen();
-    expect(Audio.requestPermissionsAsync).not.toHaveBeenCalled();
+    expect(Audio.requestPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('a microphone that fails to open says so and can be tried again', async () => {

@@ -10,6 +10,7 @@ const PictureStepButtons = ({ index, total, onStep, style }) => {
     const { t } = useTranslation();
     const renderButton = (by, icon, label, isPossible) => (
         <GlyphButton
+            isRepeatable
             icon={icon}
             label={label}
             color={colors.onPrimary}

@@ -34,6 +34,8 @@ export default {
         record: 'Record voice',
         recording: 'Recording',
         holdHint: 'Hold to record, release to send.',
+        notAllowed:
+            'The microphone wasn’t allowed. Try again and choose Allow. If nothing asks you, allow it in the settings.',
         handsFree: 'Record without holding',
         slideToCancel: 'Slide to cancel',
         stop: 'Stop and listen',

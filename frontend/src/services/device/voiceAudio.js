@@ -32,6 +32,11 @@ export const watchMicrophoneBlock = (onChange) => {
     return watchForeground((isInFront) => isInFront && check());
 };
 
+/** Android reports a prompt that was only closed as a final denial. After a real one it shows nothing. */
+export const askDespiteBlock = () => {
+    if (Platform.OS === 'android') Audio.requestPermissionsAsync();
+};
+
 const returnToFront = () =>
     new Promise((resolve) => {
         if (AppState.currentState === 'active') return resolve();
@@ -40,8 +45,9 @@ const returnToFront = () =>
 
 const obtainPermission = async () => {
     if ((await Audio.getPermissionsAsync()).granted) return;
-    const { granted } = await Audio.requestPermissionsAsync();
-    if (!granted) throw new Failure({ code: 'microphone_denied' });
+    const { granted, canAskAgain } = await Audio.requestPermissionsAsync();
+    if (!granted)
+        throw new Failure({ code: canAskAgain ? 'microphone_not_allowed' : 'microphone_denied' });
     // The answer comes while the prompt still covers the app, and iOS records only in front.
     await returnToFront();
 };

@@ -6,7 +6,8 @@ import { toLocalFile } from './localFiles.web';
 const READING_INTERVAL_MS = 80;
 const SAMPLES_PER_READING = 4096;
 const SPEECH_BITS_PER_SECOND = 64_000;
-const REFUSALS = { NotAllowedError: 'microphone_blocked', NotFoundError: 'microphone_missing' };
+// A prompt that was only closed is also NotAllowedError. A real block shows in the permission.
+const REFUSALS = { NotAllowedError: 'microphone_not_allowed', NotFoundError: 'microphone_missing' };
 const STATUS_EVENTS = ['timeupdate', 'playing', 'waiting', 'pause', 'ended'];
 
 const canRecord = () =>
@@ -22,7 +23,7 @@ export const watchMicrophoneBlock = (onChange) => {
     navigator.permissions?.query({ name: 'microphone' }).then(
         (permission) => {
             const report = () =>
-                onChange(permission.state === 'denied' ? REFUSALS.NotAllowedError : null);
+                onChange(permission.state === 'denied' ? 'microphone_blocked' : null);
             permission.addEventListener('change', report, { signal: watch.signal });
             report();
         },
@@ -30,6 +31,9 @@ export const watchMicrophoneBlock = (onChange) => {
     );
     return () => watch.abort();
 };
+
+// A browser's block is certain, and only its settings lift it.
+export const askDespiteBlock = () => {};
 
 const openMeter = (stream) => {
     const context = new AudioContext();

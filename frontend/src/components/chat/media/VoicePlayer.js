@@ -48,7 +48,13 @@ const VoicePlayer = ({ note, waveform, isOwn, onLongPress, style, children }) =>
         </AppText>
     );
     const speed = (
-        <SpeedButton rate={rate} inks={inks} onPress={cycleRate} onLongPress={onLongPress} />
+        <SpeedButton
+            isRepeatable
+            rate={rate}
+            inks={inks}
+            onPress={cycleRate}
+            onLongPress={onLongPress}
+        />
     );
 
     return (

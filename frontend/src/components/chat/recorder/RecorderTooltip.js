@@ -5,6 +5,12 @@ import { styles } from '../../../styles/components/chat/recorder/RecorderTooltip
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/Tappable';
 
+// After these the member need only press again.
+const HINTS = {
+    too_short: 'attachments.voice.holdHint',
+    microphone_not_allowed: 'attachments.voice.notAllowed',
+};
+
 /** Points at the microphone. `problem` is 'too_short' or a failure's code. */
 const RecorderTooltip = ({ problem, onHandsFree }) => {
     const { t } = useTranslation();
@@ -15,10 +21,7 @@ const RecorderTooltip = ({ problem, onHandsFree }) => {
             onPress: () => Linking.openSettings(),
         },
     }[problem];
-    const text =
-        problem === 'too_short'
-            ? t('attachments.voice.holdHint')
-            : t([`failures.${problem}`, 'failures.microphone_busy']);
+    const text = t(HINTS[problem] ?? [`failures.${problem}`, 'failures.microphone_busy']);
 
     return (
         <View style={styles.tooltip}>

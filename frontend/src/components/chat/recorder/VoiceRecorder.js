@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useHoldGesture } from '../../../hooks/useHoldGesture';
 import { useVoiceRecording } from '../../../hooks/useVoiceRecording';
-import { watchMicrophoneBlock } from '../../../services/device/voiceAudio';
+import { askDespiteBlock, watchMicrophoneBlock } from '../../../services/device/voiceAudio';
+import { allowSecondTap } from '../../../services/secondTaps';
 
 import RecordButton from './RecordButton';
 import RecorderTooltip from './RecorderTooltip';
@@ -33,13 +34,17 @@ const VoiceRecorder = ({ onSend, onActiveChange }) => {
         how();
     };
     const activate = () => {
-        if (isBlocked) setHint({ problem: block });
-        else if (isActive) recording.send();
+        if (isBlocked) {
+            setHint({ problem: block });
+            askDespiteBlock();
+        } else if (isActive) recording.send();
         else begin(recording.beginHandsFree);
     };
     const { handlers, slide } = useHoldGesture({
         onPress: () => {
             if (isActive || isBlocked) return false;
+            // A member who taps and is told to hold does so at once.
+            allowSecondTap();
             begin(recording.hold);
             return true;
         },
