@@ -5,8 +5,12 @@ const QUOTE_LENGTH = 120;
 
 const getWords = ({ text, fileName, poll }) => [text, fileName, poll?.question].filter(Boolean);
 
-/** What search looks in: the text or caption, the file's name and the poll's question. */
-export const getSearchableText = (message) => getWords(message).map(foldText).join('\n');
+// A poll that is being sent has bare labels.
+const getLabels = ({ poll }) => poll?.options.map((option) => option.label ?? option) ?? [];
+
+/** What search looks in, a line each: the text or caption, file name, question and options. */
+export const getSearchableText = (message) =>
+    [...getWords(message), ...getLabels(message)].map(foldText).join('\n');
 
 /** The short `replyTo` form of a message. */
 export const quoteMessage = (message) => ({

@@ -31,3 +31,21 @@ export const selectMatchingSeqs = (query) =>
     query.senderId
         ? sql`coalesce(${searchOwnMessages(query)}, ${searchIndex(query)})`
         : searchIndex(query);
+
+/** Polls whose search text is one line: their question, without their options. */
+export const listPollsLackingOptions = (db) =>
+    db
+        .selectFrom('messages')
+        .select(['seq', 'poll'])
+        .where('type', '=', 'poll')
+        .where('deletedAt', 'is', null)
+        .where('searchText', 'not like', '%\n%')
+        .execute();
+
+/** Needs a transaction. The room's lock keeps a removal or the indexer from passing in between. */
+export const replaceSearchText = async (db, seq, searchText) => {
+    await db.selectFrom('roomState').select('seq').forUpdate().execute();
+    const update = (table) => db.updateTable(table).set({ searchText }).where('seq', '=', seq);
+    await update('messages').where('deletedAt', 'is', null).execute();
+    await update('searchEntries').execute();
+};

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { foldText } from '../../../common/folding.js';
 import { getDatabase } from '../../config/database.js';
-import { indexNewMessages } from '../../services/room/searchIndexer.js';
+import { indexNewMessages, indexOlderPolls } from '../../services/room/searchIndexer.js';
 import { countFrom, draftPoll, seatMember, readHistory, uploadFile } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
 
@@ -78,6 +78,22 @@ test('looks in captions, file names and questions, with the filters, and not in 
     expect(await findIds()).toEqual([poll.id, named.id]);
     const entries = getDatabase().selectFrom('searchEntries').selectAll();
     expect(await entries.where('seq', '=', captioned.seq).execute()).toEqual([]);
+});
+
+test('looks in a poll’s options, also where an earlier release stored only its question', async () => {
+    const { id, seq } = await sender.send(draftPoll({ options: ['Museum', 'الحَديقة'] }));
+    expect(await search('MUSEUM')).toMatchObject([{ id }]);
+    await updateIndex();
+
+    for (const table of ['messages', 'searchEntries']) {
+        const update = getDatabase().updateTable(table).where('seq', '=', seq);
+        await update.set({ searchText: 'where shall we meet?' }).execute();
+    }
+    expect(await search('الحديقه')).toEqual([]);
+    await indexOlderPolls(new AbortController().signal);
+    for (const q of ['الحديقه', 'shall we']) expect(await search(q)).toMatchObject([{ id }]);
+    expect(await search('museum', { mine: true })).toEqual([]);
+    expect((await readHistory(sender, { q: 'museum', mine: true })).items).toMatchObject([{ id }]);
 });
 
 test('finds one’s own messages however many came after them', async () => {
