@@ -40,15 +40,16 @@ export const showOpenReports = async (req, res) => {
 };
 
 // POST /reports/:id/resolution
-// Editor. Removing the message settles every report about it.
+// Editor. Removing the message settles every report about it. With its `messageId`, it is removed
+// even if another editor has just dismissed the report.
 export const resolveReport = async (req, res) => {
     const { id } = req.params;
     const removing = req.input.action === 'remove';
     await asMember(req.member.id, async (db) => {
         const report = await findReport(db, id);
-        if (!report) throw Refusal.notFound();
-        if (report.needsOtherEditor) throw refuseOwnReport();
-        const { messageId } = report;
+        const messageId = report?.messageId ?? (removing && req.input.messageId);
+        if (!messageId) throw Refusal.notFound();
+        if (report?.needsOtherEditor) throw refuseOwnReport();
         if (removing) await removeMessage(db, messageId).catch(explainRoomError);
         await deleteReports(db, removing ? { messageId } : { id });
     });

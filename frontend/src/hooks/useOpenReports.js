@@ -31,7 +31,7 @@ export const useOpenReports = () => {
 
     const resolve = async ({ id, message }, action) => {
         try {
-            await postResolution(id, action);
+            await postResolution(id, action, message.id);
         } catch (failure) {
             // Another editor got there first.
             if (failure.code !== 'not_found') return notifyFailure(failure);

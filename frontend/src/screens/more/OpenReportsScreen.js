@@ -14,9 +14,9 @@ import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
 const OpenReportsScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const { reports, isLoading, failure, reload, loadMore, resolve } = useOpenReports();
-    // Kept here, since the list may unmount a card when new reports push it down.
+    // Kept here, since the list may unmount a card when new reports push it down, or drop it when
+    // another editor dismisses its report.
     const [question, setQuestion] = useState(null);
-    const questioned = reports.find(({ id }) => id === question?.id);
     // By id: an email would stay in the browser's history.
     const showMember = (id) => navigation.navigate(SCREENS.memberList, { id });
     return (
@@ -26,7 +26,7 @@ const OpenReportsScreen = ({ navigation }) => {
                 renderItem={({ item }) => (
                     <ReportCard
                         report={item}
-                        onAsk={(step) => setQuestion({ id: item.id, step })}
+                        onAsk={(step) => setQuestion({ report: item, step })}
                         onShowMember={showMember}
                     />
                 )}
@@ -44,14 +44,14 @@ const OpenReportsScreen = ({ navigation }) => {
                     />
                 }
             />
-            {questioned && (
+            {question && (
                 <ConfirmDialog
                     title={t(`safety.${question.step}.question`)}
                     text={t(`safety.${question.step}.effect`)}
                     confirmLabel={t(`safety.${question.step}.label`)}
                     isDestructive={question.step === 'remove'}
                     onConfirm={() =>
-                        resolve(questioned, question.step === 'remove' ? 'remove' : 'dismiss')
+                        resolve(question.report, question.step === 'remove' ? 'remove' : 'dismiss')
                     }
                     onClose={() => setQuestion(null)}
                 />

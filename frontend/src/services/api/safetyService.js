@@ -7,4 +7,5 @@ export const destroyBlock = (memberId) => api.delete(`/blocks/${memberId}`);
 
 export const postReport = (report) => api.post('/reports', report);
 export const fetchOpenReports = (params) => api.get('/reports', params);
-export const postResolution = (id, action) => api.post(`/reports/${id}/resolution`, { action });
+export const postResolution = (id, action, messageId) =>
+    api.post(`/reports/${id}/resolution`, { action, messageId });
