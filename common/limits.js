@@ -38,6 +38,9 @@ export const PICTURE_EDGE_PX = 2048;
 // A voice note's waveform is this many whole numbers from 0 to `peak`.
 export const WAVEFORM = { bars: 48, peak: 100 };
 
+// The server stops counting a member's unread messages here, however long they were away.
+export const MOST_UNREAD = 1000;
+
 export const PAGE_SIZES = { news: 20, messages: 50, standard: 50, max: 100 };
 
 /** The limit that an upload of this kind breaks, as a refusal's code and values, or null. */

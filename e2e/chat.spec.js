@@ -88,6 +88,7 @@ test('a text reaches a second member as it was written, under the sender’s cur
         await writer.reload();
         await expect(message).toHaveValue(essay);
         await write(writer, essay.slice(1));
+        await button(reader, 'قراءة المزيد').click();
         await expect(text(reader, essay.slice(1))).toBeVisible();
     });
 
@@ -98,7 +99,7 @@ test('a text reaches a second member as it was written, under the sender’s cur
         await button(writer, 'Save').click();
         await expect(text(writer, 'Changes saved')).toBeVisible();
         await openTab(writer, 'Chat');
-        await chooseAction(writer, 'a'.repeat(3999) + '😀', 'Delete');
+        await chooseAction(writer, `${'a'.repeat(500)} …`, 'Delete');
         await button(
             writer.getByRole('dialog', { name: 'Delete this message?' }),
             'Delete'

@@ -159,7 +159,7 @@ test('members search, reply and react, and a quote leads to its original however
         await expect(text(desk, 'Nothing found')).toBeVisible();
         await chooseFilter(desk, 'All');
         await expect(marks).toHaveText(['مَرَّاكُش']);
-        await button(desk, 'Show in chat').click();
+        await marks.click();
         await expect(text(desk, 'Note 1')).toBeInViewport();
     });
 

@@ -7,6 +7,7 @@ import {
     row,
     rows,
     sendNotes,
+    write,
 } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, field, openTab, text } from './support/steps.js';
@@ -59,6 +60,11 @@ test('no detour loses a member’s place, and their other device goes on from it
             await expect(rows(page)).toHaveText([/… Item 43.*Item 47 …/s]);
             await button(page, 'Close search').click();
         },
+        'a reply': async () => {
+            await chooseAction(page, 'Note 102', 'Reply');
+            await write(page, 'Agreed');
+            await expect(text(page, 'Your reply is at the end of the chat')).toBeVisible();
+        },
         'a poll that is not sent': async () => {
             await button(page, 'New poll').click();
             await button(page, 'Back').click();
@@ -94,6 +100,15 @@ test('no detour loses a member’s place, and their other device goes on from it
         await expect(text(page, 'Note 131')).toBeInViewport();
         await expect.poll(countUnread).toBeLessThan(60);
         expect(await countUnread()).toBeGreaterThan(45);
+    });
+
+    await test.step('a jump to a recent result reads nothing that it skipped', async () => {
+        await button(page, 'Search').click();
+        await field(page, 'Search').fill('Note 188');
+        await page.getByTestId('match').click();
+        await expect(text(page, 'Note 187')).toBeInViewport();
+        await page.getByRole('button', { name: /^[45]\d unread messages above$/ }).click();
+        await expect(divider).toBeInViewport();
     });
 
     await test.step('the divider follows what another device has read', async () => {

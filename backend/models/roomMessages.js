@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 
+import { MOST_UNREAD } from '../../common/limits.js';
+
 import { toOwnMessage } from './messageShapes.js';
 import { selectMatchingSeqs } from './roomSearch.js';
-
-// Counting stops here, so that it costs the same however long a member was away.
-const UNREAD_WINDOW = 1000;
 
 // With `=` the planner may walk the whole log in order and filter. `= ANY` keeps the column in the
 // sort order, which only that filter's own index provides.
@@ -36,13 +35,13 @@ export const listMessages = async (db, query) => {
         SELECT room.rev, room.epoch, room.last_read_seq,
             (
                 SELECT count(*) FROM (
-                    SELECT sender_id, deleted_at FROM messages WHERE seq > room.last_read_seq
-                    ORDER BY seq DESC LIMIT ${UNREAD_WINDOW}
+                    SELECT FROM messages
+                    WHERE seq > room.last_read_seq AND deleted_at IS NULL AND (
+                        sender_id <> current_member_id()
+                        AND sender_id NOT IN (SELECT blocked_id FROM blocks)
+                    ) IS NOT FALSE
+                    ORDER BY seq DESC LIMIT ${MOST_UNREAD}
                 ) AS unread
-                WHERE deleted_at IS NULL AND (
-                    sender_id <> current_member_id()
-                    AND sender_id NOT IN (SELECT blocked_id FROM blocks)
-                ) IS NOT FALSE
             ) AS unread_count,
             (
                 SELECT coalesce(json_agg((

@@ -195,7 +195,7 @@ test('an editor sees a new report at once, in Arabic too, and removes its messag
 
     await press('حذف الرسالة');
     await press('حذف الرسالة');
-    expect(service.postResolution.mock.calls).toEqual([[report.id, 'remove']]);
+    expect(service.postResolution.mock.calls).toEqual([[report.id, 'remove', message.id]]);
     expect(screen.getByText('لا توجد بلاغات مفتوحة')).toBeOnTheScreen();
 });
 
@@ -233,7 +233,27 @@ test('new reports leave a question open, however far they push its card', async 
     expect(screen.queryByText('Note 2')).toBeNull();
     expect(screen.getByText('Dismiss this report?')).toBeOnTheScreen();
     await press('Dismiss');
-    expect(service.postResolution).toHaveBeenLastCalledWith(reports.at(-2).id, 'dismiss');
+    const { id, message } = reports.at(-2);
+    expect(service.postResolution).toHaveBeenLastCalledWith(id, 'dismiss', message.id);
+});
+
+test('a message is removed although another editor dismisses its report meanwhile', async () => {
+    const report = reportOf(serverMessage(1));
+    await showReports([report]);
+    await press('Remove message');
+    service.fetchOpenReports.mockResolvedValue({ items: [] });
+    act(() => void server.emit('message.deleted', { id: 'another' }));
+    await settle();
+    expect(screen.queryByText('Note 1', { includeHiddenElements: true })).toBeNull();
+    await press('Remove message');
+    expect(service.postResolution).toHaveBeenLastCalledWith(report.id, 'remove', report.message.id);
+});
+
+test('a long reported message is folded', async () => {
+    await showReports([reportOf(serverMessage(1, { text: `First${'\n'.repeat(3900)}Last` }))]);
+    expect(screen.queryByText(/Last/)).toBeNull();
+    await press('Read more');
+    expect(screen.getByText(/Last/)).toBeOnTheScreen();
 });
 
 test('an open report follows its message’s removal, and is then closed, not dismissed', async () => {
@@ -246,5 +266,9 @@ test('an open report follows its message’s removal, and is then closed, not di
 
     await press('Close report');
     await press('Close report');
-    expect(service.postResolution).toHaveBeenLastCalledWith(report.id, 'dismiss');
+    expect(service.postResolution).toHaveBeenLastCalledWith(
+        report.id,
+        'dismiss',
+        report.message.id
+    );
 });

@@ -101,15 +101,20 @@ export const useAttachmentDrafts = (onSend) => {
         if (sendRequest.current) return;
         const request = (sendRequest.current = {});
         setSending(true);
+        // What `onSend` gave for the item before this one.
+        let previous;
         for (const { id, prepared } of latest.current) {
             await prepared;
             if (sendRequest.current !== request) return;
             const { attachment, caption } = latest.current.find((draft) => draft.id === id) ?? {};
             if (!attachment) continue;
-            await onSend({ clientId: id, attachment, caption: caption.trim() || null }).then(
-                () => remove(id),
-                (failure) => change(id, { failure })
-            );
+            const content = { clientId: id, attachment, caption: caption.trim() || null };
+            try {
+                previous = await onSend(content, previous);
+                remove(id);
+            } catch (failure) {
+                change(id, { failure });
+            }
         }
         if (sendRequest.current === request) stopSending();
     };

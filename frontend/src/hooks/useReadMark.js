@@ -4,15 +4,17 @@ import { useSelector, useStore } from 'react-redux';
 
 import { watchForeground } from '../services/device/foreground';
 import { selectConnectionStatus } from '../store/connectionSlice';
-import { selectFirstToRead, selectLacksFirstUnread } from '../store/room/readMark';
+import { selectFirstToRead, selectFirstUnread } from '../store/room/readMark';
 import {
     selectIsCaughtUp,
     selectLastReadSeq,
     selectLastSeq,
     selectUnreadCount,
 } from '../store/room/roomSelectors';
+import { watchState } from '../store/watching';
 
 import { useRoomActions } from './useRoomActions';
+import { useSkippedUnread } from './useSkippedUnread';
 
 // A message counts as read once it has been on the screen at both ends of a glance.
 const GLANCE_MS = 300;
@@ -21,14 +23,18 @@ const GLANCE_MS = 300;
 const selectIsSettled = (state) =>
     selectIsCaughtUp(state) || ['offline', 'unreachable'].includes(selectConnectionStatus(state));
 
+const selectDividerSeq = (state) =>
+    selectUnreadCount(state) > 0 ? selectFirstUnread(state) : null;
+
 /**
  * Moves the read mark to the `seq` that `onSeen` reports, while the member is looking. When they
  * come back to unread messages, `unreadSeq` is the first, and the view moves to it unless they
  * had left the list scrolled back. It also follows what they have read on another device.
  */
-export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => {
+export const useReadMark = ({ target, moves: { showUnread, showEndAfter, goToUnread } }) => {
     const store = useStore();
     const { markRead } = useRoomActions();
+    const { hasSkipped, leaps } = useSkippedUnread(target);
     const [isInFront, setInFront] = useState(true);
     const isLooking = useIsFocused() && isInFront;
     const isCaughtUp = useSelector(selectIsCaughtUp);
@@ -45,14 +51,12 @@ export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => 
         isAtFront: true,
         // A read mark past this one was made on another device.
         markedSeq: 0,
-        readsAll: false,
         wasCaughtUp: false,
     });
 
     useEffect(() => watchForeground(setInFront), []);
 
     useLayoutEffect(() => {
-        reading.readsAll = target.readsAll;
         if (target.isJump) Object.assign(reading, { isAtLatest: false, isAtFront: false });
     }, [reading, target]);
 
@@ -61,7 +65,7 @@ export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => 
         const hasDisconnected = reading.wasCaughtUp && !isCaughtUp;
         Object.assign(reading, { wasCaughtUp: isCaughtUp, isLooking });
         const lastReadSeq = selectLastReadSeq(state);
-        const seq = selectUnreadCount(state) > 0 ? selectFirstToRead(state, lastReadSeq + 1) : null;
+        const seq = selectDividerSeq(state);
         if (!isLooking && !seq) setLeftOffSeq(null);
         if (!isLooking || hasDisconnected) return;
 
@@ -74,12 +78,22 @@ export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => 
         else showEndAfter(selectLastSeq(state));
     }, [isCaughtUp, isLooking, reading, showEndAfter, showUnread, store]);
 
+    // The list stays where it is, or two devices in front would push each other down the room.
+    useEffect(() => {
+        if (!isLooking) return;
+        return watchState(store, selectLastReadSeq, (lastReadSeq) => {
+            if (lastReadSeq <= reading.markedSeq) return;
+            const seq = selectDividerSeq(store.getState());
+            setLeftOffSeq((old) => old && seq);
+        });
+    }, [isLooking, reading, store]);
+
     const markSoon = useCallback(() => {
         const glance = () => {
             const { seq } = reading;
             reading.timer = setTimeout(() => {
                 reading.timer = null;
-                if (!reading.readsAll && selectLacksFirstUnread(store.getState())) return;
+                if (!leaps.allowReading()) return;
                 const seenSeq = Math.min(seq, reading.seq);
                 reading.markedSeq = Math.max(reading.markedSeq, seenSeq);
                 markRead(seenSeq);
@@ -87,7 +101,7 @@ export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => 
             }, GLANCE_MS);
         };
         if (!reading.timer) glance();
-    }, [markRead, reading, store]);
+    }, [leaps, markRead, reading]);
 
     useLayoutEffect(() => {
         if (!isReading) return;
@@ -100,7 +114,8 @@ export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => 
     }, [isReading, markSoon, reading]);
 
     const onSeen = useCallback(
-        ({ seq, isAtLatest }) => {
+        ({ topSeq, seq, isAtLatest }) => {
+            leaps.follow({ topSeq, seq });
             // Before the reading starts, arrivals take the list from its end without the member.
             const isMembersMove = reading.isActive || isAtLatest || seq < reading.seq;
             reading.seq = seq;
@@ -109,9 +124,14 @@ export const useReadMark = ({ target, moves: { showUnread, showEndAfter } }) => 
             reading.isAtFront = isAtLatest || seq >= reading.markedSeq;
             if (reading.isActive) markSoon();
         },
-        [markSoon, reading]
+        [leaps, markSoon, reading]
     );
 
     const clearDivider = useCallback(() => setLeftOffSeq(null), []);
-    return { isLooking, isReading, unreadSeq, onSeen, clearDivider };
+    const resumeReading = () => {
+        const seq = selectFirstUnread(store.getState());
+        setLeftOffSeq(seq);
+        goToUnread(seq);
+    };
+    return { isLooking, isReading, hasSkipped, unreadSeq, onSeen, clearDivider, resumeReading };
 };

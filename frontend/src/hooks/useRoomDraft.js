@@ -11,7 +11,10 @@ import {
 
 import { useRoomActions } from './useRoomActions';
 
-/** What the member is writing and answering. Each is cleared only once the outbox has stored it. */
+/**
+ * What the member is writing and answering. Each is cleared only once the outbox has stored it.
+ * Sending gives 'reply' or 'message', or nothing if there was nothing to send.
+ */
 export const useRoomDraft = () => {
     const store = useStore();
     const actions = useRoomActions();
@@ -22,17 +25,20 @@ export const useRoomDraft = () => {
         const cancelReply = () => dispatch(replyEnded());
 
         const asReply = (send) => async (content) => {
-            await send({ ...content, replyToId: selectRepliedQuote(getState())?.id ?? null });
+            const replyToId = selectRepliedQuote(getState())?.id ?? null;
+            await send({ ...content, replyToId });
             cancelReply();
+            return replyToId ? 'reply' : 'message';
         };
 
         const storeText = async () => {
             const text = selectDraftText(getState());
             if (!text.trim()) return;
-            await asReply(actions.sendText)({ text });
+            const sent = await asReply(actions.sendText)({ text });
             // The member may have typed on in the meantime.
             const latest = selectDraftText(getState());
             if (latest.startsWith(text)) setText(latest.slice(text.length));
+            return sent;
         };
 
         // One at a time, so that a double tap finds the field already empty.

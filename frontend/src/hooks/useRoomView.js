@@ -72,6 +72,10 @@ export const useRoomView = () => {
                     target: { seq, isJump: true },
                     origin: findOrigin(),
                 }),
+            showRow: (seq) => change({ target: { seq } }),
+            goToUnread: (seq) => change({ ...WHOLE_ROOM, ...goTo(locate(seq)), origin: null }),
+            endNarrowing: () => narrow(WHOLE_ROOM),
+            isAtLatest: () => place.isAtLatest,
             showUnread: (seq) => resumeAt(locate(seq)),
             showEndAfter: (lastSeq) => resumeAt({ seq: lastSeq + 1, isAtLatest: true }, goTo()),
             notePlace: ({ seq, isAtLatest }) => {

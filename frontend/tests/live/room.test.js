@@ -280,6 +280,10 @@ describe('views', () => {
         await other.act('queueBlock', friend.user, false);
         await expectUnread(65);
 
+        // The second phone never held this one.
+        await friend.act('message.delete', { messageId: sent[6].id });
+        await expectUnread(64);
+
         await phone.act('queueSaving', sent[0].id, true);
         await eventually(() => expect(other.getSavedRows()).toMatchObject([{ text: 'Note 1' }]));
 

@@ -4,11 +4,20 @@ import { splitByDirection } from '../../utils/textParts';
 
 import LinkedText from './LinkedText';
 
-/** A long `text` that may be in both languages, with each line in its own direction. */
-const Passages = ({ text, style, textStyle }) => (
+/**
+ * A long `text` that may be in both languages, with each line in its own direction. The other
+ * props are LinkedText's.
+ */
+const Passages = ({ text, style, textStyle, isSelectable = true, ...rest }) => (
     <View style={style}>
         {splitByDirection(text).map((passage, index) => (
-            <LinkedText key={index} text={passage} selectable style={textStyle} />
+            <LinkedText
+                key={index}
+                text={passage}
+                selectable={isSelectable || undefined}
+                style={textStyle}
+                {...rest}
+            />
         ))}
     </View>
 );

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import MessageSheets from '../../components/chat/actions/MessageSheets';
 import AttachmentTray from '../../components/chat/attachments/AttachmentTray';
@@ -9,17 +9,20 @@ import FailedMessagesBar from '../../components/chat/composer/FailedMessagesBar'
 import RoomComposer from '../../components/chat/composer/RoomComposer';
 import RoomHeading from '../../components/chat/list/RoomHeading';
 import RoomList from '../../components/chat/list/RoomList';
+import UnreadBar from '../../components/chat/list/UnreadBar';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListStandIn from '../../components/common/ListStandIn';
 import AboveKeyboard from '../../components/ui/AboveKeyboard';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS } from '../../constants/screens';
+import { useNotices } from '../../hooks/useNotices';
 import { useReadMark } from '../../hooks/useReadMark';
 import { useRoomDraft } from '../../hooks/useRoomDraft';
 import { useRoomView } from '../../hooks/useRoomView';
 import { useSpokenArrivals } from '../../hooks/useSpokenArrivals';
 import { selectHasNetwork } from '../../store/connectionSlice';
+import { selectUnreadCount } from '../../store/room/roomSelectors';
 import { styles } from '../../styles/screens/chat/GeneralRoomScreenStyles';
 
 const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
@@ -38,11 +41,13 @@ const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
     );
 };
 
-/** Its `seq` parameter is a message to jump to; `hasSent` says that another screen has sent one. */
+/** Its `seq` parameter is a message to jump to; `sent` is what another screen has sent. */
 const GeneralRoomScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
+    const store = useStore();
+    const { notify } = useNotices();
     const view = useRoomView();
-    const { filter, search, rows, moves } = view;
+    const { filter, search, rows, isNarrowed, moves } = view;
     const hasNetwork = useSelector(selectHasNetwork);
     const draft = useRoomDraft();
     const sheets = useRef(null);
@@ -55,6 +60,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
             openActions: (row) => sheets.current.open(row),
             reply: (row) => row.id && !row.deletedAt && draft.replyTo(row),
             jumpTo: moves.jumpTo,
+            keepInView: (row) => row.seq && moves.showRow(row.seq),
         }),
         [draft, moves]
     );
@@ -68,24 +74,35 @@ const GeneralRoomScreen = ({ navigation, route }) => {
 
     const { clearDivider } = readMark;
     const commands = useMemo(() => {
-        const showSent = () => {
-            clearDivider();
-            moves.showWholeRoom();
+        const showSent = (sent) => {
+            if (sent === 'reply' && selectUnreadCount(store.getState()) > 0) {
+                moves.endNarrowing();
+                if (!moves.isAtLatest()) notify(t('chat.replyIsAtEnd'));
+            } else if (sent) {
+                clearDivider();
+                moves.showWholeRoom();
+            }
+            return sent;
         };
         return {
             showSent,
-            sendAttachment: (content) => draft.sendAttachment(content).then(showSent),
+            // Of several attachments only the first quotes, but together they are one reply.
+            sendAttachment: (content, previous) =>
+                draft.sendAttachment(content).then((sent) => showSent(previous ?? sent)),
             createPoll: () => navigation.navigate(SCREENS.pollComposer),
             openSaved: () => navigation.navigate(SCREENS.savedMessages),
         };
-    }, [clearDivider, draft, moves, navigation]);
+    }, [clearDivider, draft, moves, navigation, notify, store, t]);
 
-    const hasSent = route.params?.hasSent;
+    const sent = route.params?.sent;
     useEffect(() => {
-        if (!hasSent) return;
-        commands.showSent();
-        navigation.setParams({ hasSent: undefined });
-    }, [commands, hasSent, navigation]);
+        if (!sent) return;
+        commands.showSent(sent);
+        navigation.setParams({ sent: undefined });
+    }, [commands, navigation, sent]);
+
+    const offlineNote =
+        isNarrowed && view.hasOlder ? t('chat.partialResults') : !hasNetwork && t('chat.queueNote');
 
     // The heading is inside: AboveKeyboard measures itself from the top of the screen.
     return (
@@ -97,7 +114,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     moves={moves}
                     onOpenSaved={commands.openSaved}
                 />
-                <ConnectionStrip note={!hasNetwork && t('chat.queueNote')} />
+                <ConnectionStrip note={offlineNote} />
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList
@@ -111,6 +128,9 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     )}
                 </MessageMediaHost>
 
+                {(isNarrowed || readMark.hasSkipped) && (
+                    <UnreadBar isAbove={!isNarrowed} onPress={readMark.resumeReading} />
+                )}
                 <FailedMessagesBar />
                 <RoomComposer
                     draft={draft}

@@ -29,8 +29,8 @@ const PollComposerScreen = ({ navigation }) => {
         defaultValues: { question: '', options: ['', ''], multiple: false, closesAt: null },
         draftName: 'poll',
         onSubmit: async (poll) => {
-            await sendPoll({ poll });
-            navigation.popTo(SCREENS.generalRoom, { hasSent: true });
+            const sent = await sendPoll({ poll });
+            navigation.popTo(SCREENS.generalRoom, { sent });
         },
     });
     const { field: multiple } = useController({ control: form.control, name: 'multiple' });

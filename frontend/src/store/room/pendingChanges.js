@@ -13,7 +13,8 @@ const withVote = (message, { optionIds }) => {
         votes: option.votes + shift((ids) => ids.includes(option.id)),
     }));
     const voterCount = poll.voterCount + shift((ids) => ids.length > 0);
-    return { ...message, myOptionIds: optionIds, poll: { ...poll, options, voterCount } };
+    const totals = { ...poll, options, voterCount };
+    return { ...message, myOptionIds: optionIds, poll: totals, hasPendingVote: true };
 };
 
 const withReaction = (message, { emoji: chosen }) => {

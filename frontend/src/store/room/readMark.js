@@ -33,6 +33,9 @@ export const selectFirstToRead = (state, fromSeq) => {
     return seq;
 };
 
+export const selectFirstUnread = (state) =>
+    selectFirstToRead(state, selectRoom(state).lastReadSeq + 1);
+
 /** Whether the unread messages start in a part of the room that has not been fetched. */
 export const selectLacksFirstUnread = (state) => {
     const room = selectRoom(state);

@@ -105,6 +105,7 @@ export const keepRoomInStep = (store) => {
             store.dispatch(fellBehind());
         }),
         onServerEvent(RECEIVED_EVENTS.readChanged, recountUnread),
+        onServerEvent(RECEIVED_EVENTS.messageDeleted, recountUnread),
         onServerEvent(RECEIVED_EVENTS.blocksChanged, recountUnread),
         ignoreAwaitedAnswers,
     ]);

@@ -13,6 +13,7 @@ import Panel from '../../ui/Panel';
 import PillButton from '../../ui/PillButton';
 import WrittenText from '../../ui/WrittenText';
 import MessageMedia from '../media/MessageMedia';
+import FoldedText from '../message/FoldedText';
 
 // Links are left as plain text: a reported one should not open by a slip of the finger.
 const KeptCopy = ({ message, senderEmail, onShowMember }) => {
@@ -50,7 +51,7 @@ const KeptCopy = ({ message, senderEmail, onShowMember }) => {
             </View>
             {message.deletedAt && <AppText tone="muted">{t('chat.removed')}</AppText>}
             {media && width !== null && <MessageMedia message={message} maxWidth={width} />}
-            {text && <WrittenText selectable text={text} />}
+            {text && <FoldedText text={text} hasLinks={false} />}
             {poll && <WrittenText variant="strong" text={poll.question} />}
             {poll?.options.map(({ id, label }) => (
                 <View key={id} style={styles.option}>
@@ -81,7 +82,7 @@ const ReportCard = ({ report, onAsk, onShowMember }) => {
                         when: dayAndTime(report.createdAt),
                     })}
                 </AppText>
-                {note && <WrittenText text={note} style={styles.note} />}
+                {note && <FoldedText text={note} hasLinks={false} style={styles.note} />}
             </View>
             <KeptCopy
                 message={report.message}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { colors } from '../../../constants/theme';
 import { selectUnreadCount } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/list/RoomListStyles';
+import { describeUnread } from '../../../utils/unreadWords';
 import GlyphButton from '../../ui/GlyphButton';
 import PillButton from '../../ui/PillButton';
 
@@ -14,7 +15,7 @@ const LatestButton = ({ countsUnread, leadsBack, onPress }) => {
     return countsUnread && !leadsBack && count > 0 ? (
         <PillButton
             icon="arrow-down"
-            label={t('chat.newMessages', { count })}
+            label={describeUnread(t, 'newMessages', count)}
             aria-live="polite"
             onPress={onPress}
             style={styles.newMessages}

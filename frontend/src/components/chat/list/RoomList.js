@@ -101,7 +101,7 @@ const RoomList = ({ view, readMark, handlers }) => {
                 setAboveOrigin(seq < origin?.seq);
                 // From the end, the member goes on with whatever arrives next.
                 moves.notePlace({ seq: isAtLatest ? seq + 1 : topSeq.current, isAtLatest });
-                onSeen({ seq, isAtLatest });
+                onSeen({ topSeq: topSeq.current, seq, isAtLatest });
             }
             if (hasOlder && first < LOAD_WITHIN_ROWS) loadOlder();
             if (hasNewer && rows.length - last < LOAD_WITHIN_ROWS) loadNewer();
@@ -138,7 +138,7 @@ const RoomList = ({ view, readMark, handlers }) => {
             )}
             {(hasNewer || !isAtBottom) && (
                 <LatestButton
-                    countsUnread={!isNarrowed}
+                    countsUnread={!isNarrowed && !readMark.hasSkipped}
                     leadsBack={isAboveOrigin && !origin?.isAtLatest}
                     onPress={isAboveOrigin ? moves.returnToOrigin : moves.showLatest}
                 />

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
 import { excerptMatch } from '../../../utils/excerpt';
 import { isJustEmoji } from '../../../utils/roomLayout';
-import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import Tappable from '../../ui/Tappable';
 import MessageMedia from '../media/MessageMedia';
 import PollBallot from '../polls/PollBallot';
 
+import FoldedText from './FoldedText';
 import MessageQuote from './MessageQuote';
 
 const Removed = () => (
@@ -54,12 +54,16 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }
                 />
             )}
             {text ? (
-                <LinkedText
+                <FoldedText
                     text={highlight ? excerptMatch(text, highlight) : text}
                     highlight={highlight}
                     tone={isOnNavy ? 'inverse' : 'normal'}
                     onLinkLongPress={openActions}
-                    style={[textStyle, type === 'text' && isJustEmoji(text) && styles.emoji]}
+                    onToggle={() => handlers.keepInView?.(row)}
+                    // On a phone, selecting would take the long press.
+                    isSelectable={false}
+                    style={textStyle}
+                    textStyle={type === 'text' && isJustEmoji(text) && styles.emoji}
                 />
             ) : null}
         </>

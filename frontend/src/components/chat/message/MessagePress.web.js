@@ -10,8 +10,10 @@ const LONG_PRESS_MS = 450;
 // A mouse drag selects text instead of swiping the row.
 const keepMouseDrag = (event) => event.pointerType === 'mouse' && event.stopPropagation();
 
-/** Catches a long press and a right click. Active while the mouse or the focus is on it. */
-const MessagePress = ({ onLongPress, style, children }) => {
+const isForBrowser = ({ target }) => target.closest('a') || !window.getSelection().isCollapsed;
+
+/** Catches a tap, a long press and a right click. Active while the mouse or the focus is on it. */
+const MessagePress = ({ onPress, onLongPress, style, children }) => {
     const [isHovered, setHovered] = useState(false);
     const [hasFocus, setFocus] = useState(false);
 
@@ -25,11 +27,7 @@ const MessagePress = ({ onLongPress, style, children }) => {
 
     const openMenu = (event) => {
         const { target, currentTarget } = event;
-        const keepsBrowserMenu =
-            !currentTarget.contains(target) ||
-            target.closest('a') ||
-            !window.getSelection().isCollapsed;
-        if (keepsBrowserMenu) return;
+        if (!currentTarget.contains(target) || isForBrowser(event)) return;
         event.preventDefault();
         onLongPress();
     };
@@ -49,6 +47,7 @@ const MessagePress = ({ onLongPress, style, children }) => {
             <Pressable
                 tabIndex={-1}
                 delayLongPress={LONG_PRESS_MS}
+                onPress={onPress && ((event) => isForBrowser(event) || onPress())}
                 onLongPress={onLongPress}
                 style={[styles.pressable, style]}
             >

@@ -23,9 +23,11 @@ const REPLY_BACKDROP = (
     </View>
 );
 
-// On a voice note or a video, a sideways drag seeks.
+// On a voice note or a video, a tap or a sideways drag seeks.
+const seeks = ({ type }) => type === 'voice' || type === 'video';
+
 const SwipeToReply = ({ row, onReply, children }) =>
-    row.type === 'voice' || row.type === 'video' ? (
+    seeks(row) ? (
         children
     ) : (
         <SwipeTrack backdrop={REPLY_BACKDROP} onSwiped={() => onReply(row)}>
@@ -39,6 +41,7 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
     const { isOwn } = row;
     const { opensRun, isResult } = bubble;
     const openActions = () => handlers.openActions(row);
+    const showInChat = isResult && row.seq ? () => handlers.jumpTo(row.seq) : undefined;
     const hasAvatar = opensRun && !isOwn;
 
     // Made once, so that a mouse passing over the row does not render them again.
@@ -54,13 +57,13 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
         <>
             {message}
             <View style={[styles.beside, isOwn && styles.ownLine]}>
-                {isResult && row.seq ? (
+                {showInChat ? (
                     <GlyphButton
                         icon="message-arrow-right-outline"
                         size={22}
                         color={colors.primary}
                         label={t('chat.showInChat')}
-                        onPress={() => handlers.jumpTo(row.seq)}
+                        onPress={showInChat}
                     />
                 ) : null}
                 {/* Always there for keyboards and screen readers, and drawn when pointed at. */}
@@ -86,6 +89,7 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                     <View style={[styles.row, opensRun && styles.runOpener]}>
                         {jump && <JumpGlow jump={jump} />}
                         <MessagePress
+                            onPress={seeks(row) ? undefined : showInChat}
                             onLongPress={openActions}
                             style={[
                                 styles.line,

@@ -23,6 +23,7 @@ const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
     const isClosed = usePollClosed(poll);
     const quietTone = isOnNavy ? 'inverseMuted' : 'muted';
     const rule = poll.multiple ? 'chat.poll.chooseAny' : 'chat.poll.chooseOne';
+    const state = isClosed ? 'chat.poll.closed' : rule;
     const notes = [
         t('chat.poll.voters', { count: poll.voterCount }),
         poll.closesAt &&
@@ -39,7 +40,7 @@ const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
                 tone={isOnNavy ? 'inverse' : 'normal'}
             />
             <AppText variant="caption" tone={quietTone}>
-                {t(isClosed ? 'chat.poll.closed' : rule)}
+                {t(row.hasPendingVote ? 'chat.poll.votePending' : state)}
             </AppText>
             <View role={poll.multiple ? 'group' : 'radiogroup'} aria-label={poll.question}>
                 {poll.options.map((option) => (
@@ -47,6 +48,8 @@ const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
                         key={option.id}
                         poll={poll}
                         option={option}
+                        highlight={highlight}
+                        isPending={row.hasPendingVote}
                         isOnNavy={isOnNavy}
                         onVote={
                             row.id && !isClosed ? () => vote(row.id, toggle(poll, option.id)) : null

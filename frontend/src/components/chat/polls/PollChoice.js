@@ -4,10 +4,10 @@ import { getVotePercentage } from '../../../../../common/polls';
 import { colors } from '../../../constants/theme';
 import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { styles } from '../../../styles/components/chat/polls/PollStyles';
+import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import Tappable from '../../ui/Tappable';
-import WrittenText from '../../ui/WrittenText';
 
 const ICONS = {
     radio: ['circle-outline', 'check-circle'],
@@ -15,7 +15,7 @@ const ICONS = {
 };
 
 /** One option with its share of the voters. Without `onVote` it only shows the result. */
-const PollChoice = ({ poll, option, isOnNavy, onVote, onLongPress }) => {
+const PollChoice = ({ poll, option, highlight, isPending, isOnNavy, onVote, onLongPress }) => {
     const { t } = useRowTranslation();
     const role = poll.multiple ? 'checkbox' : 'radio';
     const isChosen = poll.myOptionIds.includes(option.id);
@@ -35,14 +35,16 @@ const PollChoice = ({ poll, option, isOnNavy, onVote, onLongPress }) => {
             style={styles.choice}
         >
             <Glyph
-                name={ICONS[role][Number(isChosen)]}
+                name={isChosen && isPending ? 'clock-outline' : ICONS[role][Number(isChosen)]}
                 color={ink}
                 style={!onVote && !isChosen && styles.unavailable}
             />
             <View style={styles.result}>
                 <View style={styles.labels}>
-                    <WrittenText
+                    <LinkedText
                         text={option.label}
+                        highlight={highlight}
+                        hasLinks={false}
                         tone={isOnNavy ? 'inverse' : 'normal'}
                         style={styles.label}
                     />

@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
         borderColor: colors.surface,
         boxShadow: SOFT_SHADOW,
     },
+    unreadBar: { borderRadius: 0, backgroundColor: colors.primarySoft },
     latest: {
         position: 'absolute',
         bottom: 12,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const BUBBLE_BORDER = 1;
 export const BUBBLE_PADDING = 12;
@@ -27,6 +27,7 @@ export const styles = StyleSheet.create({
     inset: { paddingHorizontal: BUBBLE_PADDING - PICTURE_PADDING },
     name: { alignSelf: 'flex-start', maxWidth: '100%' },
     emoji: { fontSize: 40, lineHeight: 52 },
+    foldButton: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
     removedLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     removedText: { flexShrink: 1 },
     stamp: {
