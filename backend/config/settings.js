@@ -1,3 +1,4 @@
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -90,6 +91,11 @@ export const readSettings = (env) => {
 
 /** The settings of this process's environment and of `.env` in the working folder. */
 export const loadSettings = () => {
+    const file = path.resolve('.env');
+    // Windows PowerShell saves text as UTF-16, in which dotenv would find no settings.
+    if (statSync(file, { throwIfNoEntry: false })?.isFile() && readFileSync(file).includes(0)) {
+        throw new OperatorError(`${file} is saved as UTF-16. Save it as UTF-8.`);
+    }
     dotenv.config({ quiet: true });
     return readSettings(process.env);
 };
