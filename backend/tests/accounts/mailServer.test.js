@@ -1,0 +1,101 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+import { findLinkToken, logIn } from '../support/signInSteps.js';
+import { spawnForum } from '../support/spawnForum.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const CERTIFICATE = fileURLToPath(new URL('fixtures/loopback.pem', import.meta.url));
+const MAILBOX = { username: 'forum@example.org', password: 'p@ss#word/1 %' };
+const LOGIN = [MAILBOX.username, MAILBOX.password].map(encodeURIComponent).join(':');
+
+let forum;
+let member;
+let smtp;
+let logins;
+let received;
+
+beforeAll(async () => {
+    const env = { PUBLIC_URL: 'https://forum.example.org', MAIL_FROM: MAILBOX.username };
+    forum = await spawnForum({ env });
+    member = await forum.addMember();
+});
+
+afterEach(() => new Promise((resolve) => smtp.close(resolve)));
+
+afterAll(() => forum.dispose());
+
+/** Starts a mail server that needs the password, and restarts the forum to use it. */
+const useMailServer = async (url, options, { isTrusted = true } = {}) => {
+    [logins, received] = [[], []];
+    smtp = new SMTPServer({
+        key: readFileSync(CERTIFICATE),
+        cert: readFileSync(CERTIFICATE),
+        disableReverseLookup: true,
+        onAuth: ({ username, password }, { secure }, done) => {
+            logins.push({ username, password, secure });
+            if (password === MAILBOX.password) done(null, { user: username });
+            else done(new Error('Wrong password'));
+        },
+        onData: async (stream, _session, done) => {
+            received.push(await simpleParser(stream));
+            done();
+        },
+        ...options,
+    });
+    // A client that refuses the certificate breaks off the handshake.
+    smtp.on('error', () => {});
+    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    forum.env.SMTP_URL = url.replace('HOST', `127.0.0.1:${smtp.server.address().port}`);
+    forum.env.NODE_EXTRA_CA_CERTS = isTrusted ? CERTIFICATE : '';
+    await forum.restart();
+    forum.output = '';
+};
+
+const askToChangeEmail = (email) =>
+    member.post('/auth/email-change').send({ email, password: member.password });
+
+const expectNotSent = async (cause) => {
+    await askToChangeEmail('unsent@example.org').expect(503);
+    await waitUntil(() => forum.output.includes('A mail could not be sent'));
+    expect(forum.output).toMatch(cause);
+    expect(received).toEqual([]);
+};
+
+test.each([
+    ['TLS from the start', `smtps://${LOGIN}@HOST`, true],
+    ['STARTTLS', `smtp://${LOGIN}@HOST?requireTLS=true`, false],
+])('a link arrives through %s and a password', async (_, url, secure) => {
+    await useMailServer(url, { secure });
+    const email = `moved-${secure}@example.org`;
+    await askToChangeEmail(email).expect(202);
+
+    expect(logins).toEqual([{ ...MAILBOX, secure: true }]);
+    expect(received).toMatchObject([{ from: { text: MAILBOX.username }, to: { text: email } }]);
+    const token = findLinkToken(received[0].text);
+    await forum.visitor.post('/auth/email-change/confirm').send({ token }).expect(204);
+    await logIn(forum, { ...member, email }).expect(200);
+});
+
+test('a wrong password is named in the log, and not written there', async () => {
+    await useMailServer('smtps://forum:mistyped@HOST', { secure: true });
+    await expectNotSent(/Wrong password/);
+    expect(forum.output).not.toContain('mistyped');
+});
+
+test('the password is not given to a server whose certificate is unknown', async () => {
+    await useMailServer(`smtps://${LOGIN}@HOST`, { secure: true }, { isTrusted: false });
+    await expectNotSent(/self.signed certificate/);
+    expect(logins).toEqual([]);
+});
+
+test('the password is not given to a server that lacks the TLS asked for', async () => {
+    const options = { disabledCommands: ['STARTTLS'], allowInsecureAuth: true };
+    await useMailServer(`smtp://${LOGIN}@HOST?requireTLS=true`, options);
+    await expectNotSent(/STARTTLS/);
+    expect(logins).toEqual([]);
+});
