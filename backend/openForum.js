@@ -35,8 +35,8 @@ export const openForum = async (chosen, { mustExist = false } = {}) => {
     return database;
 };
 
-/** Opens the database with only a backup's `migrations`. The next start brings it up to date. */
-export const openForRestore = async (chosen, migrations) => {
+/** Opens only the database, whether or not it belongs with DATA_DIR: the restore checks that. */
+export const openForRestore = async (chosen) => {
     await adoptSettings(chosen);
-    return openDatabase(settings, { only: migrations });
+    return openDatabase(settings);
 };

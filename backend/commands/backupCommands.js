@@ -89,7 +89,7 @@ export const restore = async (settings, file, { replace }) => {
             throw new OperatorError(`${file} is from a newer release. Update Youth Forum first.`);
         }
         await whilePaused(servers, async () => {
-            const { close } = await openForRestore(settings, manifest.migrations);
+            const { close } = await openForRestore(settings);
             await importForum(folder, manifest, { replace, report: printProgress }).finally(close);
         });
         console.log(`Restored the forum of ${manifest.createdAt} (${summarise(manifest)}).`);

@@ -7,44 +7,31 @@ const FOLDER = new URL('../migrations/', import.meta.url);
 export const listMigrations = async () =>
     (await readdir(FOLDER))
         .filter((file) => file.endsWith('.sql'))
-        .map((file) => file.slice(0, -4));
+        .map((file) => file.slice(0, -4))
+        .sort();
 
-const toMigration = (name) => ({
-    up: async (db) => sql.raw(await readFile(new URL(`${name}.sql`, FOLDER), 'utf8')).execute(db),
-});
+/** Runs a migration's SQL, and keeps no record of it. */
+export const runMigration = async (db, name) =>
+    sql.raw(await readFile(new URL(`${name}.sql`, FOLDER), 'utf8')).execute(db);
 
-const createMigrator = (db, names) => {
-    const migrations = Object.fromEntries(names.map((name) => [name, toMigration(name)]));
-    return new Migrator({
+const getMigrations = async () =>
+    Object.fromEntries(
+        (await listMigrations()).map((name) => [name, { up: (db) => runMigration(db, name) }])
+    );
+
+/** Applies the missing migrations in one transaction and under a lock. Says if the forum is new. */
+export const migrate = async (db, { mustExist = false } = {}) => {
+    const migrator = new Migrator({
         db,
-        provider: { getMigrations: async () => migrations },
+        provider: { getMigrations },
         allowUnorderedMigrations: true,
     });
-};
-
-// The rows of a backup from before such a migration still fit a database that has had it.
-const keepsTables = (name) => name.endsWith('_functions');
-
-/**
- * Applies the missing migrations, all of them or `only` those named, in one transaction and under a
- * lock. Says whether the forum is new.
- */
-export const migrate = async (db, { only, mustExist }) => {
-    const known = await listMigrations();
-    const applied = (await createMigrator(db, known).getMigrations())
-        .filter(({ executedAt }) => executedAt)
-        .map(({ name }) => name);
-    if (mustExist && applied.length === 0) {
+    if (mustExist && !(await migrator.getMigrations()).some(({ executedAt }) => executedAt)) {
         throw new Error('it is empty, though DATA_DIR holds a forum. Check both settings.');
     }
-    const names = only ? [...only, ...applied.filter(keepsTables)] : known;
-    const { error, results } = await createMigrator(db, names).migrateToLatest();
+    const { error, results } = await migrator.migrateToLatest();
     if (error?.message.startsWith('corrupted migrations')) {
-        throw new Error(
-            only
-                ? 'it is newer than the backup. Restore into a new DATA_DIR or an empty database.'
-                : 'a newer release has used it. Update Youth Forum.'
-        );
+        throw new Error('a newer release has used it. Update Youth Forum.');
     }
     if (error) {
         const failed = results?.find(({ status }) => status === 'Error');

@@ -68,6 +68,25 @@ export const prepareInsert = async (db, table) => {
         `.execute(db);
 };
 
+/** Drops all that the migrations made. The migrator's record, and the host's extensions, stay. */
+export const dropMigratedObjects = async (db) => {
+    const objects = await select(
+        db,
+        sql`SELECT type, identity
+            FROM pg_depend AS own, pg_identify_object(classid, objid, objsubid)
+            WHERE refclassid = 'pg_namespace'::regclass AND refobjid = 'public'::regnamespace
+                AND type IN ('table', 'view', 'sequence', 'function', 'procedure', 'type')
+                AND identity NOT LIKE 'public.kysely%'
+                AND NOT EXISTS (
+                    SELECT FROM pg_depend
+                    WHERE classid = own.classid AND objid = own.objid AND deptype IN ('e', 'i')
+                )`
+    );
+    for (const { type, identity } of objects) {
+        await sql.raw(`DROP ${type} IF EXISTS ${identity} CASCADE`).execute(db);
+    }
+};
+
 /**
  * Empties every table and has `fill()` write them, in any order and with no trigger firing.
  * Foreign keys are checked at the end. Needs only the tables' owner, and no superuser.

@@ -7,10 +7,13 @@ import { createGunzip } from 'node:zlib';
 import { getPatientDatabase } from '../../config/database.js';
 import { hasEmbeddedDatabase, listMedia, MEDIA } from '../../config/dataFolder.js';
 import { getEmbeddedFolder } from '../../config/embedded/index.js';
+import { listMigrations, runMigration } from '../../config/migrate.js';
 import { SECRET_FILE } from '../../config/secret.js';
 import { settings } from '../../config/settings.js';
+import { keepAccess, readAccess } from '../../models/access.js';
 import { hasMembers } from '../../models/members.js';
 import {
+    dropMigratedObjects,
     hasOtherServers,
     prepareInsert,
     refillTables,
@@ -71,6 +74,20 @@ const importTable = async (db, folder, [table, total], report) => {
     if (done !== total) throw new OperatorError(`The backup lacks rows of ${table}.`);
 };
 
+// The rows go into the tables of their own release, and the later migrations then update them.
+const rebuildTables = async (db, folder, { migrations, tables, sequences }, report) => {
+    await dropMigratedObjects(db);
+    for (const name of migrations) await runMigration(db, name);
+    await refillTables(db, async () => {
+        for (const entry of Object.entries(tables)) await importTable(db, folder, entry, report);
+        report({ step: 'Building indexes' });
+    });
+    for (const sequence of sequences) await setSequence(db, sequence);
+    for (const name of await listMigrations()) {
+        if (!migrations.includes(name)) await runMigration(db, name);
+    }
+};
+
 const moveMediaIn = async (folder, names) => {
     const media = path.join(settings.dataDir, MEDIA);
     await mkdir(media, { recursive: true });
@@ -98,13 +115,9 @@ export const importForum = async (folder, manifest, { replace, report }) => {
                     'A server on another host is using the database. Stop it first.'
                 );
             }
-            await refillTables(db, async () => {
-                for (const entry of Object.entries(manifest.tables)) {
-                    await importTable(db, folder, entry, report);
-                }
-                report({ step: 'Building indexes' });
-            });
-            for (const sequence of manifest.sequences) await setSequence(db, sequence);
+            const access = await readAccess(db);
+            await rebuildTables(db, folder, manifest, report);
+            await keepAccess(db, access);
             await renewRoomEpoch(db);
             await moveMediaIn(folder, incoming);
         });

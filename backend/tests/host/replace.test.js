@@ -1,0 +1,120 @@
+import path from 'node:path';
+
+import { readHistory } from '../support/devices.js';
+import { readReleased, RELEASED_BACKUP, signInToReleased } from '../support/release.js';
+import { runCli } from '../support/runCli.js';
+import { findLinkToken, logIn, refresh } from '../support/signInSteps.js';
+import { spawnForum } from '../support/spawnForum.js';
+import { createStorage } from '../support/testData.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const NEW_PASSWORD = 'a replacement password';
+
+let forum;
+let editor;
+
+const succeed = async (env, ...args) => {
+    const { code, stdout, stderr } = await runCli(env, ...args);
+    expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
+    return stdout;
+};
+
+const backUp = async (name) => {
+    const file = path.join(forum.dataDir, name);
+    await succeed(forum.env, 'backup', file);
+    return file;
+};
+
+const replaceWith = async (file, target = forum) => {
+    await succeed(target.env, 'restore', '--replace', file);
+    await waitUntil(() => target.visitor.get('/health').expect(200));
+};
+
+const createResetToken = async ({ email }) =>
+    findLinkToken(await succeed(forum.env, 'reset-link', email));
+
+const resetPassword = (token) =>
+    forum.visitor.post('/auth/password-reset/confirm').send({ token, password: NEW_PASSWORD });
+
+const changeMember = ({ id }, change) => editor.patch(`/members/${id}`).send(change).expect(200);
+
+const deleteAccount = (member) =>
+    member.delete('/account').send({ password: member.password }).expect(204);
+
+const spawnRestored = async (file) => {
+    const storage = await createStorage();
+    await succeed(storage.env, 'restore', file);
+    return spawnForum({ storage });
+};
+
+beforeAll(async () => {
+    forum = await spawnRestored(RELEASED_BACKUP);
+    editor = await signInToReleased(forum, 'editor@example.org');
+}, 180_000);
+
+afterAll(() => forum.dispose());
+
+test('a restore lets nobody back in, whichever of the two forums is the older', async () => {
+    const add = () => forum.addMember();
+    const [signedOut, reset, suspended, deleted, demoted, staying] = await Promise.all(
+        Array.from({ length: 6 }, add)
+    );
+    await changeMember(demoted, { role: 'editor' });
+    const token = await createResetToken(reset);
+    const earlier = await backUp('earlier.tar.gz');
+
+    await forum.visitor.post('/auth/logout').send({ refreshToken: signedOut.refreshToken });
+    await resetPassword(token).expect(204);
+    await changeMember(suspended, { suspended: true });
+    await changeMember(demoted, { role: 'member' });
+    await deleteAccount(deleted);
+    const { body: renewed } = await refresh(forum, (await refresh(forum, staying)).body);
+    const [newcomer, passerBy] = [await add(), await add()];
+    const later = await backUp('later.tar.gz');
+    await deleteAccount(passerBy);
+
+    const expectNobodyBack = async (target) => {
+        await refresh(target, signedOut).expect(401);
+        await refresh(target, reset).expect(401);
+        await logIn(target, reset).expect(401);
+        await logIn(target, { ...reset, password: NEW_PASSWORD }).expect(200);
+        await logIn(target, suspended).expect(403);
+        await logIn(target, deleted).expect(401);
+        expect((await logIn(target, demoted).expect(200)).body.user.role).toBe('member');
+        await refresh(target, staying).expect(401);
+        await refresh(target, renewed).expect(200);
+    };
+
+    await replaceWith(earlier);
+    await expectNobodyBack(forum);
+    await resetPassword(token).expect(400);
+    await logIn(forum, newcomer).expect(401);
+
+    await replaceWith(later);
+    await refresh(forum, newcomer).expect(200);
+    await logIn(forum, passerBy).expect(401);
+
+    const rehearsal = await spawnRestored(earlier);
+    try {
+        await replaceWith(later, rehearsal);
+        await expectNobodyBack(rehearsal);
+    } finally {
+        await rehearsal.dispose();
+    }
+}, 300_000);
+
+test('a released backup replaces a forum that has newer tables', async () => {
+    const member = await signInToReleased(forum, 'member@example.org');
+    await deleteAccount(member);
+    await replaceWith(RELEASED_BACKUP);
+
+    await logIn(forum, member).expect(401);
+    editor = await signInToReleased(forum, editor.email);
+    const answers = readReleased('answers')[editor.email];
+    expect((await editor.get('/news')).body).toMatchObject(answers['/news']);
+    const { items } = await readHistory(editor);
+    expect(items).toHaveLength(9);
+    expect(items[0]).toMatchObject({ text: 'Where are you?', senderId: null });
+    await forum.restart();
+    await refresh(forum, readReleased('phone').secureStore).expect(200);
+}, 180_000);
