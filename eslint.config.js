@@ -98,6 +98,13 @@ export default [
             ...react.configs.recommended.rules,
             ...react.configs['jsx-runtime'].rules,
             ...reactHooks.configs.recommended.rules,
+            'no-restricted-properties': [
+                'error',
+                {
+                    property: 'absoluteFillObject',
+                    message: 'Only the web has it. Use absoluteFill.',
+                },
+            ],
             'react/prop-types': 'off',
             'react-native/no-color-literals': 'error',
             'react-native/no-inline-styles': 'error',

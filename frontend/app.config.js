@@ -43,12 +43,9 @@ const FIREBASE_PLUGINS = [
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
     withoutCloudMessaging,
-    // Firebase needs frameworks, in which it and the maps can't use a prebuilt React Native.
-    [
-        'expo-build-properties',
-        { ios: { useFrameworks: 'static', buildReactNativeFromSource: true } },
-    ],
 ];
+// Firebase needs frameworks, in which it and the maps can't use a prebuilt React Native.
+const FIREBASE_IOS_BUILD = { useFrameworks: 'static', buildReactNativeFromSource: true };
 
 module.exports = {
     name,
@@ -63,14 +60,13 @@ module.exports = {
         bundleIdentifier: APP_ID,
         buildNumber: String(buildNumber),
         googleServicesFile: iosFirebaseFile,
-        config: { googleMapsApiKey: GOOGLE_MAPS_IOS_KEY, usesNonExemptEncryption: false },
+        config: { usesNonExemptEncryption: false },
         infoPlist: { ...permissionTexts, CFBundleAllowMixedLocalizations: true },
     },
     android: {
         package: APP_ID,
         versionCode: buildNumber,
         googleServicesFile: androidFirebaseFile,
-        config: { googleMaps: { apiKey: GOOGLE_MAPS_ANDROID_KEY } },
         adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
         permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
         blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -85,10 +81,22 @@ module.exports = {
         ],
         ['expo-notifications', { icon: './assets/mark.png', color: NAVY }],
         ['expo-secure-store', { faceIDPermission: false }],
-        'expo-av',
+        ['expo-audio', { enableBackgroundPlayback: false }],
         'expo-image-picker',
         'expo-video',
+        [
+            'react-native-maps',
+            {
+                androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
+                iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+            },
+        ],
         ...(hasCrashReports ? FIREBASE_PLUGINS : []),
+        [
+            'expo-build-properties',
+            // Built with Xcode 27, an app with no scene life cycle ends at launch.
+            { ios: { enableSceneSupport: true, ...(hasCrashReports && FIREBASE_IOS_BUILD) } },
+        ],
     ],
     extra: {
         hasCrashReports,

@@ -38,6 +38,7 @@ const phoneProject = (platform) => ({
         `/node_modules/(?!${UNBUILT.join('|')})`,
         '/react-native-reanimated/plugin/',
     ],
+    resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/phoneMocks.js'],
 });

@@ -98,7 +98,7 @@ test('a build with no keys has its permissions explained in both languages, and 
 
     expect(listPlugins(config).join()).not.toMatch(/firebase/);
     const linked = await listLinkedLibraries();
-    expect(linked).toContain('react-native-compressor');
+    expect(linked).toContain('react-native-maps');
     expect(linked.join()).not.toMatch(/firebase/);
     expect(config.extra).toMatchObject({
         hasCrashReports: false,

@@ -1,8 +1,8 @@
+import { compress, probe } from '@bsky.app/video-compressor';
 import { render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { BackHandler } from 'react-native';
-import { Video } from 'react-native-compressor';
 
 import { MB } from '../../common/limits';
 import AttachButton from '../src/components/chat/attachments/AttachButton';
@@ -20,9 +20,6 @@ import { control, press, settle, type } from './support/steps';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
-jest.mock('react-native-compressor', () => ({
-    Video: { compress: jest.fn(), cancelCompression: jest.fn() },
-}));
 jest.mock('../src/services/device/mediaPicker', () => ({
     PICKER_SOURCES: ['library', 'camera'],
     findBlockedSources: jest.fn(),
@@ -66,11 +63,10 @@ const getSent = () => onSend.mock.calls.map(([sent]) => [sent.attachment.file.na
 /** Makes compression wait. Gives its `onProgress`, and `finish(size)`. */
 const stallCompression = () => {
     const job = {};
-    Video.compress.mockImplementation((_, { getCancellationId }, onProgress) => {
-        getCancellationId('job');
+    compress.mockImplementation((_uri, _options, { onProgress }) => {
         return new Promise((resolve) => {
             job.onProgress = onProgress;
-            job.finish = (size) => resolve(save('compressed.mp4', size).uri);
+            job.finish = (size) => resolve(save('compressed.mp4', size));
         });
     });
     return job;
@@ -82,6 +78,7 @@ beforeEach(() => {
     onSend.mockResolvedValue();
     findBlockedSources.mockResolvedValue([]);
     getThumbnailAsync.mockResolvedValue(POSTER);
+    probe.mockResolvedValue({ codec: 'hevc', duration: 20 });
     compressPicture.mockImplementation(async (file) => ({ kind: 'image', file }));
 });
 
@@ -120,7 +117,7 @@ test('a preview outlives the app, with its captions and its order', async () => 
     const second = await showScreen(Room, { stored: endApp(store) });
     await settle(() => job.finish(12 * MB));
     disk.delete('file:///clip.mov');
-    Video.compress.mockImplementation(async (uri) => uri);
+    probe.mockResolvedValue({ codec: 'avc1', duration: 60 });
     const third = await showScreen(Room, { stored: endApp(second) });
     await press('Send');
     expect(getSent()).toEqual([
@@ -163,15 +160,27 @@ test('a video over 60 s is refused without being compressed', async () => {
     await pick(video(60.5));
     expect(screen.getByText('A video can be at most 60 seconds long.')).toBeOnTheScreen();
     expect(control('Send')).toBeDisabled();
-    expect(Video.compress).not.toHaveBeenCalled();
+    expect(compress).not.toHaveBeenCalled();
 });
 
 test('where the encoder fails, the original goes if it is within the limit', async () => {
-    Video.compress.mockRejectedValue(new Error('Compression Failed'));
+    compress.mockRejectedValue(new Error('Compression Failed'));
     await pick(video(10, 50 * MB), video(10, 50 * MB + 1));
     await press('Send');
     expect(getSent()).toEqual([['clip.mov', null]]);
     expect(screen.getByText('A video can be at most 50 MB.')).toBeOnTheScreen();
+});
+
+test('a light H.264 video goes as it is, and so does one that would lose its sound', async () => {
+    probe.mockResolvedValueOnce({ codec: 'avc', duration: 10 });
+    compress.mockImplementation(async () => ({ ...save('silent.mp4', MB), audioDropped: true }));
+    await pick(video(10, 2 * MB), video(10, 2 * MB));
+    await press('Send');
+    expect(getSent().map(([name]) => name)).toEqual(['clip.mov', 'clip.mov']);
+    expect(compress.mock.calls.map(([, options]) => options)).toEqual([
+        { codec: 'h264', maxSize: 1280, targetBitrate: expect.any(Number) },
+    ]);
+    expect(disk.has('file:///silent.mp4')).toBe(false);
 });
 
 test('a video with no readable frame is refused', async () => {
@@ -187,7 +196,7 @@ test('a send that waits can be cancelled, and closing stops the encoder', async 
     await press('Send');
     await press('Cancel');
     await press('Close');
-    expect(Video.cancelCompression).toHaveBeenCalledWith('job');
+    expect(compress.mock.lastCall[2].signal.aborted).toBe(true);
     expect(onSend).not.toHaveBeenCalled();
 });
 

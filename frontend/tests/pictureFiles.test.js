@@ -185,7 +185,7 @@ describe('saving', () => {
         await saveMedia({ url, fileName: 'example.jpg' });
         putFile('ImagePicker/picked.jpg');
         putFile('DocumentPicker/picked.pdf');
-        putFile(Platform.select({ ios: 'AV/take.m4a', android: 'Audio/take.m4a' }));
+        putFile(Platform.select({ ios: 'ExpoAudio/take.m4a', android: 'Audio/take.m4a' }));
         await eraseCachedMedia();
         expect(disk.size).toBe(0);
         expect(Image.clearDiskCache).toHaveBeenCalled();

@@ -1,4 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+    getRecordingPermissionsAsync,
+    requestRecordingPermissionsAsync,
+    setAudioModeAsync,
+} from 'expo-audio';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { WAVEFORM } from '../../common/limits';
@@ -9,7 +14,7 @@ import { FILE_DRAFTS } from '../src/store/fileDrafts';
 import { selectNotice } from '../src/store/noticeSlice';
 import { Failure } from '../src/utils/failures';
 
-import { Audio, GRANTED, opened, resetAudio } from './support/fakeAudio';
+import { GRANTED, hardware, opened, resetAudio } from './support/fakeAudio';
 import { disk, File, listKept } from './support/fakeFileSystem';
 import { endApp, showScreen } from './support/renderScreen';
 import { control, press, settle } from './support/steps';
@@ -34,12 +39,8 @@ const touch = (handler, { x = 0, y = 0 } = {}) => {
     const nativeEvent = { pageX: START.pageX + x, pageY: START.pageY + y };
     return settle(() => microphone().props[`onResponder${handler}`]({ nativeEvent }));
 };
-const hear = (seconds, metering = -20) =>
-    settle(() =>
-        opened.recordings
-            .at(-1)
-            .report({ isRecording: true, durationMillis: seconds * 1000, metering })
-    );
+const tell = (status) => act(() => opened.recordings.at(-1).tell(status));
+const hear = (seconds, metering = -20) => tell({ durationMillis: seconds * 1000, metering });
 const holdFor = async (seconds) => {
     await touch('Grant');
     await hear(seconds);
@@ -56,8 +57,8 @@ const leaveAndReturn = async () => {
 };
 const getSentDurations = () => onSend.mock.calls.map(([sent]) => sent.attachment.file.durationSec);
 const expectMicrophoneFree = () => {
-    expect(opened.recordings.filter(({ isOpen }) => isOpen)).toEqual([]);
-    expect(Audio.setAudioModeAsync.mock.lastCall[0].allowsRecordingIOS).toBe(false);
+    expect(opened.recordings.filter(({ isReleased }) => !isReleased)).toEqual([]);
+    expect(setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(false);
 };
 
 beforeEach(() => {
@@ -75,8 +76,8 @@ test('a hold records AAC, and letting go sends it with its duration and waveform
     await show();
     await touch('Grant');
     await hear(5, 0);
-    // A quarter of full scale, as each platform's meter states it.
-    await hear(9.949, 20 * (Platform.OS === 'android' ? Math.log : Math.log10)(0.25));
+    // A quarter of full scale.
+    await hear(9.949, 20 * Math.log10(0.25));
     expect(screen.getByText('0:09')).toBeOnTheScreen();
     await touch('Release');
 
@@ -84,7 +85,11 @@ test('a hold records AAC, and letting go sends it with its duration and waveform
     expect(attachment.file).toMatchObject({ mimeType: 'audio/mp4', size: 80_000, durationSec: 10 });
     const half = WAVEFORM.bars / 2;
     expect(attachment.waveform).toEqual([...Array(half).fill(100), ...Array(half).fill(50)]);
-    expect(opened.recordings[0].options[Platform.OS].extension).toBe('.m4a');
+    expect(opened.recordings[0].options).toMatchObject({
+        extension: '.m4a',
+        outputFormat: Platform.select({ ios: 'aac ', android: 'mpeg4' }),
+        isMeteringEnabled: true,
+    });
     expectMicrophoneFree();
 });
 
@@ -113,13 +118,13 @@ test('a slide up locks, and the take can be heard before it is sent', async () =
     await hear(4);
     await press('Stop and listen');
     await press('Play');
-    expect(opened.sounds[0].source).toEqual({ uri: opened.recordings[0].getURI() });
+    expect(opened.sounds[0].source).toEqual({ uri: opened.recordings[0].file.uri });
     expect(onSend).not.toHaveBeenCalled();
 
     await touch('Grant');
     await touch('Release');
     expect(getSentDurations()).toEqual([4]);
-    expect(opened.sounds[0].unloadAsync).toHaveBeenCalled();
+    expect(opened.sounds[0].isReleased).toBe(true);
 });
 
 test('a screen reader starts and sends with no holding', async () => {
@@ -135,7 +140,6 @@ test('a screen reader starts and sends with no holding', async () => {
 test('a 50 ms tap sends nothing, and the next recording works', async () => {
     await show();
     await holdFor(0.05);
-    opened.recordings[0].stopError = new Error('no valid audio data has been received');
     await touch('Release');
     expect(screen.getByText('Hold to record, release to send.')).toBeOnTheScreen();
 
@@ -146,15 +150,15 @@ test('a 50 ms tap sends nothing, and the next recording works', async () => {
 
 test('a release during the permission prompt sends nothing, and the next recording works', async () => {
     let answer;
-    Audio.getPermissionsAsync.mockResolvedValue(UNDECIDED);
-    Audio.requestPermissionsAsync.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    getRecordingPermissionsAsync.mockResolvedValue(UNDECIDED);
+    requestRecordingPermissionsAsync.mockReturnValue(new Promise((resolve) => (answer = resolve)));
     await show();
     await touch('Grant');
     await moveApp('inactive');
     await touch('Release');
     expect(control('Record voice')).toBeEnabled();
 
-    Audio.getPermissionsAsync.mockResolvedValue(GRANTED);
+    getRecordingPermissionsAsync.mockResolvedValue(GRANTED);
     await settle(() => answer(GRANTED));
     expect(opened.recordings).toEqual([]);
     await moveApp('active');
@@ -168,7 +172,8 @@ test('a release during the permission prompt sends nothing, and the next recordi
 test.each([
     ['it reaches 5 minutes', () => hear(299.7), 300],
     ['the app goes to the background', () => moveApp('background'), 20],
-    ['a call takes the microphone', () => settle(() => opened.recordings[0].report({})), 20],
+    ['a call takes the microphone', () => tell({ isRecording: false }), 20],
+    ['the recorder fails', () => settle(() => opened.recordings[0].report({ hasError: true })), 20],
     ['the system takes the touch', () => touch('Terminate'), 20],
     ['the screen is left', leaveAndReturn, 20],
 ])('the take stops and is kept when %s', async (_, interrupt, seconds) => {
@@ -190,7 +195,7 @@ test.each([
     const first = await show();
     await holdFor(20);
     await moveApp('background');
-    disk.delete(opened.recordings[0].getURI());
+    disk.delete(opened.recordings[0].file.uri);
 
     const second = await show({ stored: endApp(first) });
     await press('Play');
@@ -233,20 +238,18 @@ test('a kept take goes once another tab has sent it, but outlasts an ended sign-
 
 test('a take that cannot be queued is kept, with the reason', async () => {
     onSend.mockRejectedValueOnce(new Failure({ code: 'device_full' }));
-    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(() => {
-        throw new Error('No space left on device');
-    });
+    jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left on device'));
     const store = await show();
     await holdFor(6);
     await touch('Release');
     expect(selectNotice(store.getState())).toMatch(/no room left/);
     expect(screen.getByText('0:06')).toBeOnTheScreen();
-    expect([...disk.keys()]).toEqual([opened.recordings[0].getURI()]);
+    expect([...disk.keys()]).toEqual([opened.recordings[0].file.uri]);
 });
 
 test('a denial disables the microphone and says why, until the settings allow it', async () => {
-    Audio.getPermissionsAsync.mockResolvedValue(UNDECIDED);
-    Audio.requestPermissionsAsync.mockResolvedValue(DENIED);
+    getRecordingPermissionsAsync.mockResolvedValue(UNDECIDED);
+    requestRecordingPermissionsAsync.mockResolvedValue(DENIED);
     await show();
     await touch('Grant');
     await touch('Release');
@@ -256,15 +259,17 @@ test('a denial disables the microphone and says why, until the settings allow it
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     fireEvent.press(control('Open settings'));
     expect(openSettings).toHaveBeenCalled();
-    Audio.getPermissionsAsync.mockResolvedValue(GRANTED);
+    getRecordingPermissionsAsync.mockResolvedValue(GRANTED);
     await moveApp('active');
     expect(control('Record voice')).toBeEnabled();
     expect(screen.queryByText(WHY_DENIED)).toBeNull();
 });
 
 test('a prompt that was not answered for good is shown again', async () => {
-    Audio.getPermissionsAsync.mockResolvedValue(UNDECIDED);
-    Audio.requestPermissionsAsync.mockResolvedValueOnce(UNDECIDED).mockResolvedValueOnce(GRANTED);
+    getRecordingPermissionsAsync.mockResolvedValue(UNDECIDED);
+    requestRecordingPermissionsAsync
+        .mockResolvedValueOnce(UNDECIDED)
+        .mockResolvedValueOnce(GRANTED);
     await show();
     await touch('Grant');
     await touch('Release');
@@ -276,23 +281,26 @@ test('a prompt that was not answered for good is shown again', async () => {
 });
 
 test('an earlier denial disables it from the start, and a touch asks again only on Android', async () => {
-    Audio.getPermissionsAsync.mockResolvedValue(DENIED);
+    getRecordingPermissionsAsync.mockResolvedValue(DENIED);
     await show();
     expect(control('Record voice')).toBeDisabled();
     await touch('Grant');
     await touch('Release');
     expect(screen.getByText(WHY_DENIED)).toBeOnTheScreen();
-    expect(Audio.requestPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+    expect(requestRecordingPermissionsAsync).toHaveBeenCalledTimes(
+        Platform.OS === 'android' ? 1 : 0
+    );
 });
 
 test('a microphone that fails to open says so and can be tried again', async () => {
-    Audio.Recording.createAsync.mockRejectedValueOnce(new Error('Session activation failed'));
+    hardware.isTaken = true;
     await show();
     await touch('Grant');
     await touch('Release');
     expect(screen.getByText(/Another app may be using it/)).toBeOnTheScreen();
     expectMicrophoneFree();
 
+    hardware.isTaken = false;
     await holdFor(2);
     await touch('Release');
     expect(getSentDurations()).toEqual([2]);

@@ -10,7 +10,7 @@ import { isOnServer } from '../utils/mediaUrls';
 const FIRST_LOAD = { attempt: 0, hasFailed: false };
 
 /**
- * The `source` of a Media URL or a local `uri`, for expo-image, expo-av and expo-video. Call
+ * The `source` of a Media URL or a local `uri`, for expo-image, expo-audio and expo-video. Call
  * `onError` when it fails to load: a new `source` with a fresh token follows once, and then
  * `hasFailed`, until `retry` or the next connection. `onLoad` earns that second try again.
  */

@@ -1,54 +1,120 @@
-// Stands in for expo-av's native half.
+// Stands in for expo-audio. As on a phone, a released recorder or player throws when it is used.
+import { EventEmitter } from 'node:events';
+
 import { putFile } from './fakeFileSystem';
 
-const { RecordingOptionsPresets } = jest.requireActual('expo-av/src/Audio/RecordingConstants');
-
-export const { InterruptionModeAndroid, InterruptionModeIOS } =
-    jest.requireActual('expo-av/src/Audio.types');
+export const { RecordingPresets } = jest.requireActual('expo-audio/src/RecordingConstants');
 
 export const GRANTED = { granted: true, canAskAgain: true };
 
-/** What has been opened, oldest first. Each has the `report` by which native code sends a status. */
+/** What has been opened, oldest first. */
 export const opened = { recordings: [], sounds: [] };
 
-const createRecording = async (options, report) => {
-    if (opened.recordings.some(({ isOpen }) => isOpen)) {
-        throw new Error('Only one Recording object can be prepared at a given time.');
+/** Set `isTaken` for a microphone that another app holds, and `isSlow` for sounds that wait to load. */
+export const hardware = {};
+
+export const getRecordingPermissionsAsync = jest.fn();
+export const requestRecordingPermissionsAsync = jest.fn();
+export const setAudioModeAsync = jest.fn();
+
+class SharedObject {
+    events = new EventEmitter();
+    isReleased = false;
+
+    addListener(event, listener) {
+        this.events.on(event, listener);
+        return { remove: () => this.events.off(event, listener) };
     }
-    const { uri } = putFile(`take-${opened.recordings.length}.m4a`, { size: 80_000 });
-    const recording = {
-        options,
-        report,
-        isOpen: true,
-        getURI: () => uri,
-        setOnRecordingStatusUpdate: (next) => (recording.report = next),
-        stopAndUnloadAsync: async () => {
-            recording.isOpen = false;
-            if (recording.stopError) throw recording.stopError;
-        },
-    };
-    opened.recordings.push(recording);
-    return { recording };
-};
+    release() {
+        this.isReleased = true;
+    }
+    use() {
+        if (this.isReleased) throw new Error('Cannot use shared object that was already released');
+    }
+}
 
-const createSound = async (source, initial, report) => {
-    const commands = ['play', 'pause', 'setPosition', 'setRate', 'unload'];
-    const sound = Object.fromEntries(commands.map((name) => [`${name}Async`, jest.fn()]));
-    opened.sounds.push(Object.assign(sound, { source, initial, report }));
-    return { sound };
-};
+class AudioRecorder extends SharedObject {
+    isRecording = false;
+    reading = { durationMillis: 0, metering: -160 };
+    onRead = () => {};
 
-export const Audio = { RecordingOptionsPresets };
+    constructor(options) {
+        super();
+        this.options = options;
+        this.file = putFile(`take-${opened.recordings.length}.m4a`, { size: 80_000 });
+        opened.recordings.push(this);
+    }
+    get uri() {
+        this.use();
+        return this.file.uri;
+    }
+    async prepareToRecordAsync() {
+        this.isPrepared = true;
+    }
+    record() {
+        if (!setAudioModeAsync.mock.lastCall[0].allowsRecording) throw new Error('Not allowed');
+        this.isRecording = this.isPrepared && !hardware.isTaken;
+    }
+    getStatus() {
+        this.use();
+        this.onRead();
+        return { isRecording: this.isRecording, ...this.reading };
+    }
+    async stop() {
+        this.use();
+        this.isRecording = false;
+        this.report({ isFinished: true });
+    }
+    report(status) {
+        this.events.emit('recordingStatusUpdate', status);
+    }
+    /** Changes what the recorder tells, and waits until the app has asked. */
+    tell({ isRecording = true, ...reading }) {
+        Object.assign(this, { isRecording, reading });
+        return new Promise((resolve) => (this.onRead = resolve));
+    }
+}
+
+export const AudioModule = { AudioRecorder };
+
+class AudioPlayer extends SharedObject {
+    isLoaded = false;
+    playing = false;
+    currentTime = 0;
+
+    play = jest.fn(() => this.change({ playing: true }));
+    pause = jest.fn(() => this.change({ playing: false }));
+    seekTo = jest.fn(async (currentTime) => this.change({ currentTime }));
+    setPlaybackRate = jest.fn(() => this.use());
+    remove = jest.fn(() => this.use());
+
+    /** The status follows a moment after the change. */
+    change(state) {
+        this.use();
+        Object.assign(this, state);
+        Promise.resolve().then(() => this.report());
+    }
+    report(status) {
+        const { isLoaded, playing, currentTime } = this;
+        const usual = { isBuffering: !isLoaded, didJustFinish: false, error: null };
+        const whole = { isLoaded, playing, currentTime, ...usual, ...status };
+        this.events.emit('playbackStatusUpdate', whole);
+    }
+}
+
+export const createAudioPlayer = (source) => {
+    const player = Object.assign(new AudioPlayer(), { source });
+    opened.sounds.push(player);
+    player.change({ isLoaded: !hardware.isSlow });
+    return player;
+};
 
 export const resetAudio = () => {
     Object.assign(opened, { recordings: [], sounds: [] });
-    Object.assign(Audio, {
-        getPermissionsAsync: jest.fn(async () => GRANTED),
-        requestPermissionsAsync: jest.fn(async () => GRANTED),
-        setAudioModeAsync: jest.fn(async () => {}),
-        Recording: { createAsync: jest.fn(createRecording) },
-        Sound: { createAsync: jest.fn(createSound) },
-    });
+    Object.assign(hardware, { isTaken: false, isSlow: false });
+    getRecordingPermissionsAsync.mockReset().mockResolvedValue(GRANTED);
+    requestRecordingPermissionsAsync.mockReset().mockResolvedValue(GRANTED);
+    setAudioModeAsync.mockReset().mockResolvedValue();
 };
 
 resetAudio();

@@ -41,12 +41,14 @@ export class File extends Entry {
         const bytes = disk.get(this.uri);
         return { size: bytes.length, readBytes: (count) => bytes.subarray(0, count), close() {} };
     }
-    copy(target) {
+    // Later than the call, as on a phone, so that a missing `await` shows.
+    async copy(target) {
+        await null;
         if (!this.exists || target.exists) throw new Error('Unable to copy');
         disk.set(target.uri, disk.get(this.uri));
     }
-    move(target) {
-        this.copy(target);
+    async move(target) {
+        await this.copy(target);
         this.delete();
         this.uri = target.uri;
     }

@@ -3,6 +3,7 @@ import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { expectFitForPhone } from './nativeRules';
 
@@ -35,7 +36,8 @@ jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
     startActivity: async () => ({}),
 }));
 
-jest.mock('expo-av', () => require('./fakeAudio'));
+jest.mock('@bsky.app/video-compressor', () => ({ probe: jest.fn(), compress: jest.fn() }));
+jest.mock('expo-audio', () => require('./fakeAudio'));
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
@@ -63,6 +65,10 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
     };
     return { __esModule: true, default: Icon };
 });
+
+// The preset claims version 1000, and libraries choose their code by it.
+const { major, minor, patch } = ReactNativeVersion;
+Platform.constants.reactNativeVersion = { major, minor, patch };
 
 // A screen's first render compiles its modules.
 configure({ asyncUtilTimeout: 60_000 });

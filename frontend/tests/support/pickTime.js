@@ -6,17 +6,13 @@ import { Platform } from 'react-native';
 export const pickTime = async (label, time) => {
     const open = jest
         .spyOn(DateTimePickerAndroid, 'open')
-        .mockImplementation(({ value, onChange }) =>
-            time
-                ? onChange({ type: 'set' }, new Date(time))
-                : onChange({ type: 'dismissed' }, value)
-        );
+        .mockImplementation(({ onValueChange }) => time && onValueChange({}, new Date(time)));
     const toggle = () => act(async () => fireEvent.press(screen.getByLabelText(label)));
     await toggle();
     open.mockRestore();
     if (Platform.OS === 'android') return;
 
     const wheels = screen.UNSAFE_getByType(DateTimePicker);
-    if (time) await act(async () => wheels.props.onChange({ type: 'set' }, new Date(time)));
+    if (time) await act(async () => wheels.props.onValueChange({}, new Date(time)));
     await toggle();
 };

@@ -21,7 +21,7 @@ const openAndroidDialog = (mode, value, onSet) =>
         mode,
         value,
         is24Hour: true,
-        onChange: ({ type }, chosen) => type === 'set' && onSet(chosen),
+        onValueChange: (_, chosen) => onSet(chosen),
     });
 
 /** Android asks for the date, then the time, in dialogs. iOS unfolds its wheels in place. */
@@ -64,7 +64,7 @@ const DateTimeInput = ({ label, value, isInvalid, onChange }) => {
                     themeVariant="light"
                     locale={WHEEL_LOCALES[i18n.language]}
                     value={new Date(value)}
-                    onChange={(_, date) => choose(date)}
+                    onValueChange={(_, date) => choose(date)}
                     style={styles.wheels}
                 />
             ) : null}

@@ -22,7 +22,7 @@ export const keepFile = async (accountId, { uri, ...details }) => {
     const kept = { ...details, id: createRandomId() + (/\.\w{1,8}$/.exec(uri)?.[0] ?? '') };
     try {
         getFolder(accountId).create({ intermediates: true, idempotent: true });
-        original.copy(getCopy(accountId, kept));
+        await original.copy(getCopy(accountId, kept));
     } catch {
         remove(getCopy(accountId, kept));
         throw new Failure({ code: 'device_full' });

@@ -1,9 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-// Where Expo's modules leave what a member picked, and what they recorded on iOS and on Android.
+// Where Expo's modules leave what a member picked.
 const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'VideoThumbnails'];
-const RECORDED_FOLDERS = ['AV', 'Audio'];
+// And what they recorded: on iOS, on Android, and on iOS in releases that used expo-av.
+const RECORDED_FOLDERS = ['ExpoAudio', 'Audio', 'AV'];
 
 const getDownloads = () => new Directory(Paths.cache, 'downloads');
 

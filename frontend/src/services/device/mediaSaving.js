@@ -43,9 +43,9 @@ export const fetchNamedCopy = async ({ url, fileName }) => {
     folder.create({ intermediates: true, idempotent: true });
     if (part.exists) part.delete();
     const atHand = isOnServer(url) ? await findCachedPicture(url) : new File(url);
-    if (atHand) atHand.copy(part);
+    if (atHand) await atHand.copy(part);
     else await download(url, part);
-    part.move(named);
+    await part.move(named);
     return named;
 };
 

@@ -1,10 +1,12 @@
+import { compress, probe } from '@bsky.app/video-compressor';
 import { File } from 'expo-file-system';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
 import { POSTER_QUALITY, VIDEO_EDGE_PX } from '../../constants/video';
 import { Failure } from '../../utils/failures';
+import { chooseVideoBitrate } from '../../utils/videoBitrate';
 
-const PROGRESS_STEP_PERCENT = 2;
+import { dropScratchFile } from './scratchFiles';
 
 /** The video with its upright size and duration, and its poster. */
 export const inspectVideo = async (file) => {
@@ -20,17 +22,22 @@ export const inspectVideo = async (file) => {
     };
 };
 
-/** H.264 and AAC, or the original where the phone's encoder fails. */
-export const compressVideo = async (file, { onProgress, signal }) => {
-    // Its native half loads with it, and most visits send no video.
-    const { Video } = require('react-native-compressor');
-    const options = {
-        maxSize: VIDEO_EDGE_PX,
-        progressDivider: PROGRESS_STEP_PERCENT,
-        getCancellationId: (id) =>
-            signal.addEventListener('abort', () => Video.cancelCompression(id)),
-    };
-    const uri = await Video.compress(file.uri, options, onProgress).catch(() => file.uri);
-    if (uri === file.uri) return file;
-    return { ...file, uri, name: 'video.mp4', mimeType: 'video/mp4', size: new File(uri).size };
+const encode = async (file, { onProgress, signal }) => {
+    const { codec, duration } = await probe(file.uri);
+    // Android says "avc" and iOS "avc1".
+    const isH264 = codec.startsWith('avc');
+    const targetBitrate = chooseVideoBitrate({ isH264, size: file.size, durationSec: duration });
+    if (!targetBitrate) return file;
+
+    const options = { codec: 'h264', maxSize: VIDEO_EDGE_PX, targetBitrate };
+    const { uri, size, audioDropped } = await compress(file.uri, options, { onProgress, signal });
+    // Android carries over no sound but AAC.
+    if (audioDropped) {
+        dropScratchFile({ uri });
+        return file;
+    }
+    return { ...file, uri, size, name: 'video.mp4', mimeType: 'video/mp4' };
 };
+
+/** H.264 and AAC, or the original where the phone's encoder fails or would lose the sound. */
+export const compressVideo = (file, options) => encode(file, options).catch(() => file);

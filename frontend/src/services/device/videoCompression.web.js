@@ -1,11 +1,11 @@
 import { POSTER_QUALITY, VIDEO_EDGE_PX } from '../../constants/video';
 import { Failure } from '../../utils/failures';
 import { withTimeLimit } from '../../utils/timeLimit';
+import { chooseVideoBitrate } from '../../utils/videoBitrate';
 
 import { toLocalFile } from './localFiles.web';
 import { drawToFile } from './pictureRedrawing.web';
 
-const BITS_PER_SECOND = 2_000_000;
 const POSTER_SEC = 0.1;
 const FRAME_LIMIT_MS = 2000;
 const PLAYER_LIMIT_MS = 10_000;
@@ -90,8 +90,8 @@ const encode = async (file, { onProgress, signal }) => {
     const bunny = await import('mediabunny');
     const input = openInput(bunny, file);
     const isH264 = (await (await input.getPrimaryVideoTrack()).getCodec()) === 'avc';
-    const bitrate = (file.size * 8) / file.durationSec;
-    if (isH264 && bitrate <= BITS_PER_SECOND) return file;
+    const bitrate = chooseVideoBitrate({ ...file, isH264 });
+    if (!bitrate) return file;
 
     const output = new bunny.Output({
         format: new bunny.Mp4OutputFormat(),
@@ -105,9 +105,7 @@ const encode = async (file, { onProgress, signal }) => {
         video: {
             codec: 'avc',
             width: 2 * Math.round((file.width * getScale(file)) / 2),
-            quality: new bunny.Quality({
-                bitrate: Math.round(Math.min(BITS_PER_SECOND, bitrate * 2)),
-            }),
+            quality: new bunny.Quality({ bitrate }),
         },
         // Where the browser has no AAC encoder, the sound goes as it is and the server converts it.
         audio: (await bunny.canEncodeAudio('aac')) ? { codec: 'aac' } : {},

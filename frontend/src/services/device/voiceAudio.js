@@ -1,4 +1,11 @@
-import { Audio, InterruptionModeAndroid, InterruptionModeIOS } from 'expo-av';
+import {
+    AudioModule,
+    createAudioPlayer,
+    getRecordingPermissionsAsync,
+    RecordingPresets,
+    requestRecordingPermissionsAsync,
+    setAudioModeAsync,
+} from 'expo-audio';
 import { File } from 'expo-file-system';
 import { AppState, Platform } from 'react-native';
 
@@ -7,24 +14,24 @@ import { Failure } from '../../utils/failures';
 import { watchForeground } from './foreground';
 
 const STATUS_INTERVAL_MS = 100;
-const SPEECH = { sampleRate: 44_100, numberOfChannels: 1, bitRate: 64_000 };
 
-// Android's meter takes a natural logarithm where a decibel takes a common one.
-const METER_UNITS_PER_DECADE = Platform.OS === 'android' ? 20 * Math.LN10 : 20;
+// The recorder takes its platform's options flat.
+const SPEECH = {
+    ...RecordingPresets.HIGH_QUALITY[Platform.OS],
+    extension: '.m4a',
+    sampleRate: 44_100,
+    numberOfChannels: 1,
+    bitRate: 64_000,
+    isMeteringEnabled: true,
+};
 
-// While recording is allowed, an iPhone plays through its earpiece.
-const setAudioMode = ({ isRecording }) =>
-    Audio.setAudioModeAsync({
-        allowsRecordingIOS: isRecording,
-        playsInSilentModeIOS: true,
-        interruptionModeIOS: InterruptionModeIOS.DoNotMix,
-        interruptionModeAndroid: InterruptionModeAndroid.DoNotMix,
-    });
+const setAudioMode = ({ allowsRecording }) =>
+    setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
 
 /** Tells why the microphone can't be used (a failure's code), or null once it can. No prompt. */
 export const watchMicrophoneBlock = (onChange) => {
     const check = async () => {
-        const { granted, canAskAgain } = await Audio.getPermissionsAsync();
+        const { granted, canAskAgain } = await getRecordingPermissionsAsync();
         if (granted) onChange(null);
         else if (!canAskAgain) onChange('microphone_denied');
     };
@@ -34,7 +41,7 @@ export const watchMicrophoneBlock = (onChange) => {
 
 /** Android reports a prompt that was only closed as a final denial. After a real one it shows nothing. */
 export const askDespiteBlock = () => {
-    if (Platform.OS === 'android') Audio.requestPermissionsAsync();
+    if (Platform.OS === 'android') requestRecordingPermissionsAsync();
 };
 
 const returnToFront = () =>
@@ -44,8 +51,8 @@ const returnToFront = () =>
     });
 
 const obtainPermission = async () => {
-    if ((await Audio.getPermissionsAsync()).granted) return;
-    const { granted, canAskAgain } = await Audio.requestPermissionsAsync();
+    if ((await getRecordingPermissionsAsync()).granted) return;
+    const { granted, canAskAgain } = await requestRecordingPermissionsAsync();
     if (!granted)
         throw new Failure({ code: canAskAgain ? 'microphone_not_allowed' : 'microphone_denied' });
     // The answer comes while the prompt still covers the app, and iOS records only in front.
@@ -58,78 +65,103 @@ const obtainPermission = async () => {
  */
 export const openRecorder = async ({ onReading, onInterrupted }) => {
     await obtainPermission();
-    let hasBegun = false;
-    const report = ({ isRecording, durationMillis, metering }) => {
-        if (isRecording) {
-            const amplitude = 10 ** (metering / METER_UNITS_PER_DECADE);
-            onReading({ seconds: durationMillis / 1000, amplitude });
-        } else if (hasBegun) onInterrupted();
-        hasBegun = isRecording;
+    let recorder;
+    const freeMicrophone = () => {
+        recorder?.release();
+        return setAudioMode({ allowsRecording: false });
     };
+    try {
+        await setAudioMode({ allowsRecording: true });
+        recorder = new AudioModule.AudioRecorder(SPEECH);
+        await recorder.prepareToRecordAsync();
+        recorder.record();
+        // An iPhone refuses without an error, during a call for one.
+        if (!recorder.isRecording) throw new Error('The recording did not start');
+    } catch {
+        await freeMicrophone();
+        throw new Failure({ code: 'microphone_busy' });
+    }
 
-    const { android, ios } = Audio.RecordingOptionsPresets.HIGH_QUALITY;
-    const { recording } = await setAudioMode({ isRecording: true })
-        .then(() =>
-            Audio.Recording.createAsync(
-                {
-                    isMeteringEnabled: true,
-                    android: { ...android, ...SPEECH },
-                    ios: { ...ios, ...SPEECH },
-                },
-                report,
-                STATUS_INTERVAL_MS
-            )
-        )
-        .catch(async () => {
-            await setAudioMode({ isRecording: false });
-            throw new Failure({ code: 'microphone_busy' });
-        });
+    // A pause by the system sends no event, and a fault on Android only an event.
+    const faults = recorder.addListener('recordingStatusUpdate', onInterrupted);
+    const meter = setInterval(() => {
+        const { isRecording, durationMillis, metering } = recorder.getStatus();
+        if (!isRecording) return onInterrupted();
+        onReading({ seconds: durationMillis / 1000, amplitude: 10 ** (metering / 20) });
+    }, STATUS_INTERVAL_MS);
 
     return {
         stop: async () => {
-            recording.setOnRecordingStatusUpdate(null);
-            await recording
-                .stopAndUnloadAsync()
-                .finally(() => setAudioMode({ isRecording: false }));
-            const uri = recording.getURI();
+            clearInterval(meter);
+            faults.remove();
+            const { uri } = recorder;
+            await recorder.stop().finally(freeMicrophone);
             return { uri, name: 'voice.m4a', mimeType: 'audio/mp4', size: new File(uri).size };
         },
     };
 };
 
+const whenLoaded = (player) =>
+    new Promise((resolve) => {
+        player.addListener('playbackStatusUpdate', ({ isLoaded }) => isLoaded && resolve(player));
+        if (player.isLoaded) resolve(player);
+    });
+
+// With no tolerance given, an iPhone may land anywhere.
+const seekExactly = (player, seconds) => player.seekTo(seconds, 0, 0);
+
+const freePlayer = (player) => {
+    // On Android only a pause lets other apps' sound go on. On iOS it ends the audio session a
+    // moment later, and with it the recording or video that this player makes way for.
+    if (Platform.OS === 'android') player.pause();
+    player.remove();
+    player.release();
+};
+
 /** Starts playing. `onStatus` gets `{ positionSec, isPlaying, isWaiting, hasEnded }`. */
 export const openSound = (source, { positionSec, rate, onStatus, onError }) => {
-    const report = (status) => {
-        if (status.error) onError();
-        if (!status.isLoaded) return;
-        const isWaiting = status.shouldPlay && status.isBuffering && !status.isPlaying;
+    let shouldPlay = true;
+    let hasStarted = false;
+    const report = ({ error, currentTime, playing, isBuffering, didJustFinish }) => {
+        if (error) return onError();
+        // Until then the player stands still at 0:00.
+        if (!hasStarted) return;
+        const isWaiting = shouldPlay && isBuffering;
         onStatus({
-            positionSec: status.positionMillis / 1000,
-            isPlaying: status.isPlaying || isWaiting,
+            positionSec: currentTime,
+            isPlaying: shouldPlay && (playing || isWaiting),
             isWaiting,
-            hasEnded: status.didJustFinish,
+            hasEnded: didJustFinish,
         });
     };
-    const start = {
-        shouldPlay: true,
-        positionMillis: Math.round(positionSec * 1000),
-        rate,
-        shouldCorrectPitch: true,
-        progressUpdateIntervalMillis: STATUS_INTERVAL_MS,
-    };
-    // Downloading first would drop the source's headers.
-    const loading = setAudioMode({ isRecording: false }).then(() =>
-        Audio.Sound.createAsync(source, start, report, false)
-    );
-    loading.catch(onError);
 
-    // A command that a later one overtakes is rejected; real faults arrive as a status.
-    const command = (run) => void loading.then(({ sound }) => run(sound)).catch(() => {});
+    const created = setAudioMode({ allowsRecording: false }).then(() => {
+        const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+        player.addListener('playbackStatusUpdate', report);
+        return player;
+    });
+    const started = created.then(whenLoaded).then(async (player) => {
+        player.setPlaybackRate(rate);
+        if (positionSec > 0) await seekExactly(player, positionSec);
+        if (shouldPlay) player.play();
+        hasStarted = true;
+        return player;
+    });
+    started.catch(onError);
+
+    const command = (run) => void started.then(run, () => {}).catch(onError);
+    const setPlaying = (isWanted) => {
+        shouldPlay = isWanted;
+        if (hasStarted) command((player) => (isWanted ? player.play() : player.pause()));
+    };
     return {
-        play: () => command((sound) => sound.playAsync()),
-        pause: () => command((sound) => sound.pauseAsync()),
-        seek: (seconds) => command((sound) => sound.setPositionAsync(Math.round(seconds * 1000))),
-        setRate: (newRate) => command((sound) => sound.setRateAsync(newRate, true)),
-        close: () => command((sound) => sound.unloadAsync()),
+        play: () => setPlaying(true),
+        pause: () => setPlaying(false),
+        seek: (seconds) => command((player) => seekExactly(player, seconds)),
+        setRate: (newRate) => command((player) => player.setPlaybackRate(newRate)),
+        close: () => {
+            shouldPlay = false;
+            created.then(freePlayer, () => {});
+        },
     };
 };

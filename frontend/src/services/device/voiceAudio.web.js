@@ -1,4 +1,4 @@
-// expo-av's web side has no level meter, and prompts when it is merely asked about permission.
+// expo-audio's web side prompts when it is merely asked about permission.
 import { Failure } from '../../utils/failures';
 
 import { toLocalFile } from './localFiles.web';

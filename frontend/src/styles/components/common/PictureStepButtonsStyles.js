@@ -4,7 +4,7 @@ import { colors, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     row: {
-        ...StyleSheet.absoluteFillObject,
+        ...StyleSheet.absoluteFill,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',

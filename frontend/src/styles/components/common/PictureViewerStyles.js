@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    viewer: StyleSheet.absoluteFillObject,
+    viewer: StyleSheet.absoluteFill,
     backdrop: { backgroundColor: colors.black },
     stage: { flex: 1, zIndex: 0 },
     page: {
@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
         touchAction: 'pan-y pinch-zoom',
     },
     controls: {
-        ...StyleSheet.absoluteFillObject,
+        ...StyleSheet.absoluteFill,
         pointerEvents: 'box-none',
     },
     bar: {

@@ -4,7 +4,7 @@ import { colors, radii } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     veil: {
-        ...StyleSheet.absoluteFillObject,
+        ...StyleSheet.absoluteFill,
         alignItems: 'center',
         justifyContent: 'center',
         backgroundColor: colors.scrim,

@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../../../constants/theme';
 export const styles = StyleSheet.create({
     tray: { flex: 1 },
     dropZone: {
-        ...StyleSheet.absoluteFillObject,
+        ...StyleSheet.absoluteFill,
         margin: spacing.sm,
         alignItems: 'center',
         justifyContent: 'center',

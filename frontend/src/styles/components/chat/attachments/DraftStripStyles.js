@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.primary,
     },
     shown: { borderColor: colors.onPrimary },
-    picture: StyleSheet.absoluteFillObject,
+    picture: StyleSheet.absoluteFill,
     badge: {
         position: 'absolute',
         bottom: 2,

@@ -32,7 +32,7 @@ export const styles = StyleSheet.create({
         overflow: 'hidden',
         backgroundColor: colors.border,
     },
-    cover: { ...StyleSheet.absoluteFillObject, ...centred },
+    cover: { ...StyleSheet.absoluteFill, ...centred },
     // Away from the middle, where a member taps to open or play it.
     corner: { position: 'absolute', top: spacing.sm, end: spacing.sm },
     disc: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radii.pill },

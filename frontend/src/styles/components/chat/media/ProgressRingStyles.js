@@ -4,7 +4,7 @@ export const RING_RADIUS = 18;
 
 export const styles = StyleSheet.create({
     ring: {
-        ...StyleSheet.absoluteFillObject,
+        ...StyleSheet.absoluteFill,
         alignItems: 'center',
         justifyContent: 'center',
         pointerEvents: 'none',

@@ -4,7 +4,7 @@ import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/them
 
 export const styles = StyleSheet.create({
     bar: {
-        ...StyleSheet.absoluteFillObject,
+        ...StyleSheet.absoluteFill,
         flexDirection: 'row',
         alignItems: 'center',
         paddingEnd: TOUCH_TARGET + spacing.sm,
