@@ -1,8 +1,9 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
+
+import splitLines from 'split2';
 
 import { getPatientDatabase } from '../../config/database.js';
 import { hasEmbeddedDatabase, listMedia, MEDIA } from '../../config/dataFolder.js';
@@ -51,8 +52,9 @@ const checkPair = ({ isInUse, outgoing }) => {
 async function* readBatches(file) {
     let batch = [];
     let size = 0;
-    const input = createReadStream(file).compose(createGunzip());
-    for await (const line of createInterface({ input })) {
+    // Not node:readline, which in Node 24 also ends a line at a U+2028 in a member's text.
+    const lines = createReadStream(file).compose(createGunzip()).compose(splitLines());
+    for await (const line of lines) {
         batch.push(line);
         size += line.length;
         if (size < BATCH_CHARACTERS) continue;
