@@ -7,6 +7,7 @@ import AppNotices from './components/common/AppNotices';
 import CrashGuard from './components/common/CrashGuard';
 import PlatformRoot from './components/common/PlatformRoot';
 import BehindOverlays from './components/ui/BehindOverlays';
+import TapGuard from './components/ui/TapGuard';
 import { paperTheme } from './constants/theme';
 import './locales/i18n';
 import ForumNavigation from './navigation/ForumNavigation';
@@ -33,14 +34,16 @@ const App = () => {
         <Provider store={store}>
             <PlatformRoot style={styles.window}>
                 <SafeAreaProvider>
-                    <PaperProvider theme={paperTheme}>
-                        <BehindOverlays style={styles.column}>
-                            <CrashGuard>
-                                <ForumNavigation initialState={start.navigationState} />
-                            </CrashGuard>
-                            <AppNotices />
-                        </BehindOverlays>
-                    </PaperProvider>
+                    <TapGuard>
+                        <PaperProvider theme={paperTheme}>
+                            <BehindOverlays style={styles.column}>
+                                <CrashGuard>
+                                    <ForumNavigation initialState={start.navigationState} />
+                                </CrashGuard>
+                                <AppNotices />
+                            </BehindOverlays>
+                        </PaperProvider>
+                    </TapGuard>
                 </SafeAreaProvider>
             </PlatformRoot>
         </Provider>
