@@ -9,37 +9,30 @@ import { deviceKey, readValue, removeValue, writeValue } from './keyValueStore';
 const PICKER_OWNER_KEY = deviceKey('pickerOwner');
 const MEDIA_TYPES = { image: 'images', video: 'videos' };
 
-const SOURCES = {
-    library: {
-        check: () => ImagePicker.getMediaLibraryPermissionsAsync(),
-        ask: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
-        open: (options, limit) =>
-            ImagePicker.launchImageLibraryAsync({
-                ...options,
-                allowsMultipleSelection: limit > 1,
-                selectionLimit: limit,
-                orderedSelection: true,
-                // An iPhone cannot pass on unconverted a video that it keeps in iCloud.
-                videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
-            }),
-    },
-    camera: {
-        check: () => ImagePicker.getCameraPermissionsAsync(),
-        ask: () => ImagePicker.requestCameraPermissionsAsync(),
-        open: (options) =>
-            ImagePicker.launchCameraAsync({
-                ...options,
-                videoMaxDuration: MEDIA_LIMITS.video.seconds,
-            }),
-    },
+// The system's library picker hands over only what is chosen, so it needs no permission.
+const OPENERS = {
+    library: (options, limit) =>
+        ImagePicker.launchImageLibraryAsync({
+            ...options,
+            allowsMultipleSelection: limit > 1,
+            selectionLimit: limit,
+            orderedSelection: true,
+            // An iPhone cannot pass on unconverted a video that it keeps in iCloud.
+            videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+        }),
+    camera: (options) =>
+        ImagePicker.launchCameraAsync({
+            ...options,
+            videoMaxDuration: MEDIA_LIMITS.video.seconds,
+        }),
 };
 
-export const PICKER_SOURCES = Object.keys(SOURCES);
+export const PICKER_SOURCES = Object.keys(OPENERS);
 
 /** The sources that only the system's settings can allow again. */
 export const findBlockedSources = async () => {
-    const answers = await Promise.all(PICKER_SOURCES.map((source) => SOURCES[source].check()));
-    return PICKER_SOURCES.filter((_, at) => !answers[at].granted && !answers[at].canAskAgain);
+    const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+    return granted || canAskAgain ? [] : ['camera'];
 };
 
 const toPicked = ({ type, uri, fileName, mimeType, width, height, duration }) => {
@@ -59,13 +52,14 @@ const toPicked = ({ type, uri, fileName, mimeType, width, height, duration }) =>
 
 /** Gives `[{ kind, file }]` as picked: none if cancelled, and at times more than `limit`. */
 export const pickMedia = async ({ source, kinds, limit, owner }) => {
-    const { ask, open } = SOURCES[source];
-    if (!(await ask()).granted) throw new Failure({ code: `${source}_denied` });
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+        throw new Failure({ code: 'camera_denied' });
+    }
     try {
         await writeValue(PICKER_OWNER_KEY, owner).catch(() => {});
         // At full quality the picker copies the original, so a GIF keeps its frames.
         const options = { mediaTypes: kinds.map((kind) => MEDIA_TYPES[kind]), quality: 1 };
-        const { assets } = await open(options, limit);
+        const { assets } = await OPENERS[source](options, limit);
         return (assets ?? []).map(toPicked);
     } catch {
         throw new Failure({ code: `${source}_failed` });
