@@ -91,6 +91,7 @@ export default [
             globals: {
                 ...reactNative.environments['react-native'].globals,
                 ErrorUtils: 'readonly',
+                HermesInternal: 'readonly',
             },
         },
         settings: { react: { version: 'detect' } },

@@ -164,6 +164,28 @@ describe('a crash', () => {
         expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('TypeError'), true);
     });
 
+    test('in a promise that nothing handles is reported by a store build', async () => {
+        Constants.expoConfig.extra.hasCrashReports = true;
+        const enablePromiseRejectionTracker = jest.fn();
+        const original = ErrorUtils.getGlobalHandler();
+        Object.assign(global, {
+            __DEV__: false,
+            HermesInternal: { enablePromiseRejectionTracker },
+        });
+        await startCrashReports();
+        Object.assign(global, { __DEV__: true, HermesInternal: undefined });
+        ErrorUtils.setGlobalHandler(original);
+
+        const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+        expect(allRejections).toBe(true);
+        [error, 'call me on 0501234567', undefined].forEach((reason, id) =>
+            onUnhandled(id, reason)
+        );
+        const reports = recordError.mock.calls.map(([, report]) => report);
+        expect(reports.map(({ message }) => message)).toEqual(['TypeError', 'Error', 'Error']);
+        expect(reports.map(({ stack }) => stack).join()).not.toMatch(/0501234567/);
+    });
+
     test('shows a friendly screen that restarts the app', () => {
         const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
         const Broken = () => {

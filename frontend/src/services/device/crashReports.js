@@ -19,9 +19,16 @@ const withCrashlytics = async (work) => {
 
 /** Crashlytics takes over uncaught errors when it loads, so this steps in ahead of it. */
 export const startCrashReports = () =>
-    withCrashlytics(() => {
+    withCrashlytics((record) => {
         const report = ErrorUtils.getGlobalHandler();
         ErrorUtils.setGlobalHandler((error, isFatal) => report(anonymise(error), isFatal));
+        // Crashlytics watches a Promise polyfill that Hermes does not use. In development this
+        // tracker is React Native's, which shows the error on screen.
+        if (__DEV__) return;
+        HermesInternal.enablePromiseRejectionTracker({
+            allRejections: true,
+            onUnhandled: (_id, reason) => record(anonymise(reason)),
+        });
     });
 
 export const reportCrash = (error) => withCrashlytics((record) => record(anonymise(error)));
