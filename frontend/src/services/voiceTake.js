@@ -52,7 +52,7 @@ export const beginVoiceTake = ({ onProgress, onMustEnd, onFailure }) => {
     const close = async () => {
         stopWatching();
         letScreenSleep();
-        // Android refuses to stop a take that has no sound in it yet.
+        // Stopping fails if the permission was withdrawn meanwhile.
         const file = await (await opening)?.stop().catch(() => null);
         if (seconds < SHORTEST_SEC) {
             if (file) dropScratchFile(file);

@@ -10,7 +10,6 @@ import { toMediaSource } from './mediaSources';
 export const SAVING = { icon: 'share-variant-outline', labelKey: 'pictures.saveOrShare' };
 
 const LONGEST_NAME_BYTES = 240;
-const SHEET_OPENING_MS = 1000;
 
 // Android's paths are URIs, in which brackets are not allowed either.
 const UNSAFE = /[/\\:*?<>|[\]^\p{Cc}]|^\.+$/gu;
@@ -49,14 +48,7 @@ export const fetchNamedCopy = async ({ url, fileName }) => {
     return named;
 };
 
-/** Ends once the sheet is open: iOS never answers if the member picks an app and then backs out. */
-export const shareCopy = ({ uri }) =>
-    new Promise((resolve, reject) => {
-        const timer = setTimeout(resolve, SHEET_OPENING_MS);
-        shareAsync(uri)
-            .then(resolve, reject)
-            .finally(() => clearTimeout(timer));
-    });
+export const shareCopy = ({ uri }) => shareAsync(uri);
 
 /** Opens the share sheet, which also saves to the photo library or to files. */
 export const saveMedia = async (media) => shareCopy(await fetchNamedCopy(media));
