@@ -37,6 +37,14 @@ const withoutCloudMessaging = (config) =>
         return mod;
     });
 
+// A library that allows backups would otherwise stop the manifest merger.
+const withOurBackupRule = (config) =>
+    withAndroidManifest(config, (mod) => {
+        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+        application.$['tools:replace'] = 'android:allowBackup';
+        return mod;
+    });
+
 // Firebase's plugins fail without both of its files.
 const hasCrashReports = Boolean(androidFirebaseFile && iosFirebaseFile);
 const FIREBASE_PLUGINS = [
@@ -84,6 +92,7 @@ module.exports = {
         ['expo-audio', { enableBackgroundPlayback: false }],
         'expo-image-picker',
         'expo-video',
+        withOurBackupRule,
         [
             'react-native-maps',
             {

@@ -79,7 +79,13 @@ test('a build with no keys has its permissions explained in both languages, and 
             'android.permission.SCHEDULE_EXACT_ALARM',
         ])
     );
-    expect(permissions.join()).not.toMatch(/LOCATION|CONTACTS|SYSTEM_ALERT/);
+    expect(permissions.join()).not.toMatch(/LOCATION|CONTACTS|SYSTEM_ALERT|FOREGROUND_SERVICE/);
+    expect(infoPlist.UIBackgroundModes ?? []).toEqual([]);
+    expect(infoPlist.UIApplicationSceneManifest).toBeDefined();
+    expect(manifest.application[0].$).toMatchObject({
+        'android:allowBackup': 'false',
+        'tools:replace': 'android:allowBackup',
+    });
 
     expect(infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(
         'youthforum'
