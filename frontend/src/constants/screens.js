@@ -15,6 +15,7 @@ export const SCREENS = {
     newPassword: 'NewPassword',
     confirmEmail: 'ConfirmEmail',
     communityRules: 'CommunityRules',
+    privacy: 'Privacy',
 
     newsList: 'NewsList',
     newsItem: 'NewsItem',

@@ -21,6 +21,7 @@ import VisitorNavigator from './VisitorNavigator';
 
 const NewPasswordScreen = lazyScreen(() => import('../screens/auth/NewPasswordScreen'));
 const ConfirmEmailScreen = lazyScreen(() => import('../screens/auth/ConfirmEmailScreen'));
+const PrivacyScreen = lazyScreen(() => import('../screens/auth/PrivacyScreen'));
 
 const THEME = {
     ...DefaultTheme,
@@ -80,6 +81,11 @@ const ForumNavigation = ({ initialState }) => {
                     name={SCREENS.confirmEmail}
                     component={ConfirmEmailScreen}
                     options={{ title: t('auth.confirmEmailTitle') }}
+                />
+                <Stack.Screen
+                    name={SCREENS.privacy}
+                    component={PrivacyScreen}
+                    options={{ title: t('more.privacy') }}
                 />
             </Stack.Navigator>
         </NavigationContainer>

@@ -17,6 +17,7 @@ const LINKING = {
             [SCREENS.homeTabs]: HOME_LINKS,
             [SCREENS.newPassword]: 'reset-password',
             [SCREENS.confirmEmail]: 'confirm-email',
+            [SCREENS.privacy]: 'privacy',
         },
     },
 };

@@ -6,6 +6,7 @@ export default {
     settings: 'Settings',
     blockedMembers: 'Blocked members',
     communityRules: 'Community rules',
+    privacy: 'Privacy notice',
     claimEditor: 'Become the editor',
     memberList: 'Members',
     openReports: 'Reports',
@@ -34,6 +35,8 @@ export default {
     },
     deleteAccountHelp:
         'This removes your profile, reminders and saved messages, and can’t be undone. Your messages stay in the chat under the name “Former member”.',
+    onlyEditor:
+        'You are the only editor. Without you, nobody can publish or deal with reports until someone enters the server’s set-up code. Appoint another editor first, in More → Members.',
     deleteForGood: 'Delete my account',
     claimEditorHelp:
         'This forum has no editor yet. If you run it, enter the set-up code that the server printed when it started.',

@@ -44,6 +44,7 @@ const MoreMenuScreen = ({ navigation }) => {
                     {link('savedMessages', 'bookmark-outline')}
                     {link('settings', 'cog-outline')}
                     {link('communityRules', 'shield-check-outline')}
+                    {link('privacy', 'lock-outline')}
                 </Panel>
                 {isEditor && (
                     <>
