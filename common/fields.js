@@ -17,6 +17,7 @@ import {
     optional,
     paragraphs,
     phone,
+    plainLine,
     refuse,
     shape,
     uuid,
@@ -34,7 +35,8 @@ import {
 
 const MINUTES_IN_A_YEAR = 366 * 24 * 60;
 
-const displayName = line(TEXT_LIMITS.displayName);
+const displayName = plainLine(TEXT_LIMITS.displayName);
+const setupCode = line({ max: 200 });
 
 const timeZone = chain(opaque, (value) => {
     try {
@@ -50,12 +52,14 @@ export const REGISTRATION_FIELDS = {
     email,
     phone: optional(phone),
     password: newPassword,
+    language: withDefault(oneOf(LANGUAGES), 'system'),
+    setupCode: optional(setupCode),
 };
 export const CREDENTIAL_FIELDS = { email, password: knownPassword };
 export const RESET_REQUEST_FIELDS = { email };
 export const NEW_PASSWORD_FIELDS = { token: opaque, password: newPassword };
 export const ACCOUNT_DELETION_FIELDS = { password: knownPassword };
-export const EDITOR_CLAIM_FIELDS = { code: line({ max: 200 }) };
+export const EDITOR_CLAIM_FIELDS = { code: setupCode };
 export const PROFILE_FIELDS = {
     displayName,
     phone: optional(phone),

@@ -2,7 +2,7 @@
 // A problem is `{ code, ...values }`, which the app translates.
 import { getNow } from './clock.js';
 import { PHONE_DIGITS, TEXT_LIMITS } from './limits.js';
-import { countCharacters, isBlank, toWesternDigits } from './text.js';
+import { countCharacters, dropDirectionOverrides, isBlank, toWesternDigits } from './text.js';
 
 const UNSTORABLE = /[\0\p{Cs}]/u;
 const DIRECTION_MARKS = /\p{Cf}/gu;
@@ -53,6 +53,10 @@ export const line = (limits) =>
         (value) => accept(value.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ')),
         paragraphs(limits)
     );
+
+/** A line that reads in the order in which it is stored. */
+export const plainLine = (limits) =>
+    chain(string, (value) => accept(dropDirectionOverrides(value)), line(limits));
 
 /** Nothing, or an empty text, becomes null. */
 export const optional = (rule) => (input) =>

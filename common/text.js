@@ -1,4 +1,5 @@
 const INVISIBLE = /[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\p{M}\u2800]/gu;
+const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const FIRST_LETTER = /\p{L}/u;
 const NUMBER_GROUPS = /\+\d|\d,? -?\d/;
@@ -9,6 +10,9 @@ export const countCharacters = (text) => [...text].length;
 export const clipText = (text, max) => [...text].slice(0, max).join('');
 
 export const isBlank = (text) => text.replace(INVISIBLE, '') === '';
+
+/** An override would let "photo<override>gpj.exe" read as "photoexe.jpg". */
+export const dropDirectionOverrides = (text) => text.replace(DIRECTION_OVERRIDES, '');
 
 // Both Arabic digit blocks start at a multiple of 16.
 export const toWesternDigits = (text) =>

@@ -53,6 +53,8 @@ export const eraseAccount = async (req, res) => {
     await asMember(id, (db) => deleteMember(db, id));
 
     disconnectMember(id);
+    // To all, since who had blocked them is no longer known.
+    announceToAll(RECEIVED_EVENTS.blocksChanged, {});
     await announceRoomChanges();
     announceToEditors(RECEIVED_EVENTS.reportsChanged, {});
     if (role === 'editor' && (await offerSetupCode())) {

@@ -4,8 +4,9 @@ import {
     deleteBlock,
     insertBlock,
     listBlocks,
+    listFormerSeqs,
     personExists,
-    selectBlocks,
+    selectAllBlocked,
 } from '../models/blocks.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
@@ -22,10 +23,11 @@ const changeBlocks = async (req, res, change) => {
 // GET /blocks
 // Member, their own
 export const showBlocked = (req, res) =>
-    showOwnList(req, res, selectBlocks, async (db) => {
+    showOwnList(req, res, selectAllBlocked, async (db) => {
         const rows = await listBlocks(db, req.input);
         const page = toPage(rows, req.input.limit, ({ blockedAt, id }) => [blockedAt, id]);
-        return { ...page, items: page.items.map(({ blockedAt, ...person }) => person) };
+        const items = page.items.map(({ blockedAt, ...person }) => person);
+        return { ...page, items, formerSeqs: await listFormerSeqs(db) };
     });
 
 // PUT /blocks/:memberId

@@ -12,7 +12,7 @@ export const showForum = async (_req, res) => {
     res.json({
         rules,
         contact,
-        registrationOpen: registrationOpen || needsEditor,
+        registrationOpen,
         mailEnabled: settings.smtpUrl !== null,
         needsEditor,
         mapsKey: settings.mapsKey,

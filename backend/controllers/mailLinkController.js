@@ -8,6 +8,7 @@ import { announceToMember, disconnectMember } from '../services/announcer.js';
 import { explainTakenEmail, refuseTakenEmail } from '../services/emailOwnership.js';
 import { deliverMail } from '../services/mailer.js';
 import {
+    checkMailLink,
     CONFIRM_EMAIL,
     createMailLink,
     redeemMailLink,
@@ -29,6 +30,13 @@ export const requestPasswordReset = async (req, res) => {
         if (!settings.smtpUrl) await delivery;
     }
     res.status(202).json({});
+};
+
+// POST /auth/password-reset/check
+// Whoever holds the link
+export const checkResetLink = async (req, res) => {
+    await checkMailLink(RESET_PASSWORD, req.input.token);
+    res.status(204).end();
 };
 
 // POST /auth/password-reset/confirm

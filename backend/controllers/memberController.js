@@ -1,6 +1,6 @@
 import { asMember } from '../config/database.js';
 import { changeMembership, findUser, listUsers } from '../models/members.js';
-import { disconnectMember } from '../services/announcer.js';
+import { announceRoomChanges, disconnectMember } from '../services/announcer.js';
 import { announceMembership } from '../services/editors.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
@@ -29,5 +29,6 @@ export const editMembership = async (req, res) => {
 
     announceMembership(user);
     if (user.suspended) disconnectMember(id);
+    await announceRoomChanges();
     res.json(user);
 };

@@ -1,7 +1,8 @@
 import { getDatabase } from '../config/database.js';
 import { clearSignInCookies, readRefreshCookie, setSignInCookies } from '../middleware/cookies.js';
 import { findForum } from '../models/forum.js';
-import { findCredentials, insertMember } from '../models/members.js';
+import { findCredentials, hasLeft, insertMember } from '../models/members.js';
+import { registerEditor } from '../services/editors.js';
 import { explainTakenEmail } from '../services/emailOwnership.js';
 import { checkPassword, hashPassword } from '../services/passwords.js';
 import { beginSignIn, endSignIn, renewSignIn } from '../services/signIns.js';
@@ -21,21 +22,21 @@ const handOver = (req, res, tokens) => {
 };
 
 // POST /auth/register
-// Anyone, while registration is open
+// Anyone, while registration is open, or with the set-up code
 export const createAccount = async (req, res) => {
-    const { password, ...profile } = req.input;
-    const { registrationOpen, needsEditor } = await findForum(getDatabase());
-    // With no editor left, nobody could open it again.
-    if (!registrationOpen && !needsEditor) {
+    const { password, setupCode, ...profile } = req.input;
+    const { registrationOpen } = await findForum(getDatabase());
+    if (!registrationOpen && !setupCode) {
         throw new Refusal('forbidden', 'Registration is paused.', {
             reason: 'registration_closed',
         });
     }
 
     const passwordHash = await hashPassword(password);
-    const user = await insertMember(getDatabase(), { ...profile, passwordHash }).catch(
-        explainTakenEmail
-    );
+    const details = { ...profile, passwordHash };
+    const user = await (
+        setupCode ? registerEditor(details, setupCode) : insertMember(getDatabase(), details)
+    ).catch(explainTakenEmail);
     const tokens = await beginSignIn({ ...user, passwordHash });
     res.status(201).json({ ...handOver(req, res, tokens), user });
 };
@@ -50,10 +51,22 @@ export const signIn = async (req, res) => {
     res.json({ ...handOver(req, res, tokens), user });
 };
 
+const explainDeletion = (memberId) => async (error) => {
+    const isGone =
+        error.code === 'unauthenticated' && memberId && (await hasLeft(getDatabase(), memberId));
+    if (!isGone) throw error;
+    throw new Refusal('unauthenticated', 'This account has been deleted.', {
+        reason: 'account_deleted',
+    });
+};
+
 // POST /auth/refresh
 // Whoever holds a refresh token
 export const renewTokens = async (req, res) => {
-    res.json(handOver(req, res, await renewSignIn(readRefreshToken(req))));
+    const tokens = await renewSignIn(readRefreshToken(req)).catch(
+        explainDeletion(req.input.memberId)
+    );
+    res.json(handOver(req, res, tokens));
 };
 
 // POST /auth/logout

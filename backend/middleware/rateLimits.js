@@ -69,7 +69,12 @@ export const forgiveSignInGuesses = (email, req) => {
 
 export const limitPasswordGuesses = createGuessLimiter({ limit: 10, by: byMember });
 
-export const limitSetupCodeGuesses = createLimiter({ minutes: 15, limit: 20, by: byAddress });
+export const limitSetupCodeGuesses = createLimiter({
+    minutes: 15,
+    limit: 20,
+    by: byAddress,
+    skip: ({ input }) => !input.code && !input.setupCode,
+});
 
 export const limitEmailChanges = createLimiter({
     minutes: 60,

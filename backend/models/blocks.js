@@ -1,10 +1,27 @@
+import { sql } from 'kysely';
+
 import { fetchNewestFirst } from './newestFirst.js';
 
-export const selectBlocks = (db) =>
+const selectBlocks = (db) =>
     db
         .selectFrom('blocks')
         .innerJoin('people', 'people.id', 'blocks.blockedId')
-        .select(['id', 'displayName', 'avatarUrl', 'blockedAt']);
+        .select(['id', 'displayName', 'avatarUrl', 'isEditor', 'blockedAt']);
+
+/** Both the people and the former members' messages. */
+export const selectAllBlocked = (db) => sql`(
+    SELECT person::text FROM ${selectBlocks(db)} AS person
+    UNION ALL SELECT seqs::text FROM former_blocks
+)`;
+
+/** The messages whose senders deleted their accounts while the member had them blocked. */
+export const listFormerSeqs = async (db) => {
+    const row = await db
+        .selectFrom('formerBlocks')
+        .select(sql`to_json(seqs)`.as('seqs'))
+        .executeTakeFirst();
+    return row?.seqs ?? [];
+};
 
 /** The people whom the member has blocked, latest first. */
 export const listBlocks = (db, page) =>

@@ -6,13 +6,17 @@ export const insertMailLink = (db, { hours, ...link }) =>
         .values({ ...link, expiresAt: sql`now() + make_interval(hours => ${hours})` })
         .execute();
 
+const isGoodLink = ({ tokenHash, purpose }) =>
+    sql`token_hash = ${tokenHash} AND purpose = ${purpose} AND expires_at > now()`;
+
+export const findMailLink = (db, link) =>
+    db.selectFrom('mailLinks').select('memberId').where(isGoodLink(link)).executeTakeFirst();
+
 /** Deletes a link that is still good, and gives it: a link works once. */
-export const takeMailLink = (db, { tokenHash, purpose }) =>
+export const takeMailLink = (db, link) =>
     db
         .deleteFrom('mailLinks')
-        .where('tokenHash', '=', tokenHash)
-        .where('purpose', '=', purpose)
-        .where('expiresAt', '>', sql`now()`)
+        .where(isGoodLink(link))
         .returning(['memberId', 'newEmail'])
         .executeTakeFirst();
 

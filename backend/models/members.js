@@ -9,7 +9,7 @@ const USER_COLUMNS = [
     'id',
     'email',
     'phone',
-    'displayName',
+    sql`without_overrides(display_name)`.as('displayName'),
     'avatarUrl',
     'bio',
     'role',
@@ -49,6 +49,15 @@ export const updateMember = (db, id, changes) =>
 
 export const deleteMember = (db, id) => db.deleteFrom('members').where('id', '=', id).execute();
 
+/** Not true of a member whom a restored backup merely lacks: a deletion leaves its log entry. */
+export const hasLeft = async (db, id) => {
+    const { rows } = await sql`
+        SELECT FROM room_log WHERE event = 'person.updated' AND subject_id = ${id}
+            AND NOT EXISTS (SELECT FROM members WHERE id = ${id})
+    `.execute(db);
+    return rows.length > 0;
+};
+
 export const changeMembership = (db, id, { role = null, suspended = null }) =>
     sql`SELECT change_membership(${id}, ${role}, ${suspended})`.execute(db);
 
@@ -61,10 +70,11 @@ const matches = (q) => {
     )`;
 };
 
-export const listUsers = (db, { id, q, ...page }) =>
+export const listUsers = (db, { id, q, role, ...page }) =>
     fetchNewestFirst(
         selectUsers(db)
             .$if(id !== null, (query) => query.where('id', '=', id))
+            .$if(role !== null, (query) => query.where('role', '=', role))
             .$if(q !== null, (query) => query.where(matches(q))),
         ['createdAt', 'id'],
         page

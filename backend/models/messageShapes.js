@@ -4,7 +4,14 @@ import { quoteMessage } from '../../common/messageWords.js';
 const toInstant = (time) => (time ? new Date(time).toISOString() : null);
 
 export const toPerson = (row) =>
-    row ? { id: row.id, displayName: row.display_name, avatarUrl: row.avatar_url } : null;
+    row
+        ? {
+              id: row.id,
+              displayName: row.display_name,
+              avatarUrl: row.avatar_url,
+              isEditor: row.is_editor,
+          }
+        : null;
 
 /** A message as the whole room gets it. */
 export const toMessage = ({ original, sender, media, createdAt, deletedAt, ...rest }) => ({

@@ -39,7 +39,7 @@ export const listMessages = async (db, query) => {
                     WHERE seq > room.last_read_seq AND deleted_at IS NULL AND (
                         sender_id <> current_member_id()
                         AND sender_id NOT IN (SELECT blocked_id FROM blocks)
-                    ) IS NOT FALSE
+                    ) IS NOT FALSE AND seq NOT IN (SELECT unnest(seqs) FROM former_blocks)
                     ORDER BY seq DESC LIMIT ${MOST_UNREAD}
                 ) AS unread
             ) AS unread_count,

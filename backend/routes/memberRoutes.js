@@ -2,7 +2,8 @@ import { Router } from 'express';
 
 import { MEMBERSHIP_FIELDS } from '../../common/fields.js';
 import { PAGE_SIZES, TEXT_LIMITS } from '../../common/limits.js';
-import { instant, line, optional, uuid } from '../../common/rules.js';
+import { instant, line, oneOf, optional, uuid } from '../../common/rules.js';
+import { ROLES } from '../../common/vocabulary.js';
 import { editMembership, listMembers } from '../controllers/memberController.js';
 import { requireEditor } from '../middleware/access.js';
 import { validateBody, validateIds, validateQuery } from '../middleware/inputs.js';
@@ -11,6 +12,7 @@ import { pageFields } from '../utils/paging.js';
 const LIST_FIELDS = {
     ...pageFields(PAGE_SIZES.standard, [instant, uuid]),
     id: optional(uuid),
+    role: optional(oneOf(ROLES)),
     q: optional(line(TEXT_LIMITS.search)),
 };
 

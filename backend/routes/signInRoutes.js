@@ -6,8 +6,9 @@ import {
     REGISTRATION_FIELDS,
     RESET_REQUEST_FIELDS,
 } from '../../common/fields.js';
-import { opaque, optional } from '../../common/rules.js';
+import { opaque, optional, uuid } from '../../common/rules.js';
 import {
+    checkResetLink,
     confirmEmailChange,
     confirmPasswordReset,
     requestEmailChange,
@@ -22,17 +23,25 @@ import {
     limitPasswordGuesses,
     limitRegistrations,
     limitResetMails,
+    limitSetupCodeGuesses,
     limitSignInGuesses,
 } from '../middleware/rateLimits.js';
 
 const router = Router();
 const credentials = validateBody(CREDENTIAL_FIELDS);
-const refreshToken = validateBody({ refreshToken: optional(opaque) });
+const refreshToken = optional(opaque);
+const linkToken = validateBody({ token: opaque });
 
-router.post('/register', validateBody(REGISTRATION_FIELDS), limitRegistrations, createAccount);
+router.post(
+    '/register',
+    validateBody(REGISTRATION_FIELDS),
+    limitRegistrations,
+    limitSetupCodeGuesses,
+    createAccount
+);
 router.post('/login', credentials, limitSignInGuesses, signIn);
-router.post('/refresh', refreshToken, renewTokens);
-router.post('/logout', refreshToken, signOut);
+router.post('/refresh', validateBody({ refreshToken, memberId: optional(uuid) }), renewTokens);
+router.post('/logout', validateBody({ refreshToken }), signOut);
 
 router.post(
     '/password-reset',
@@ -41,6 +50,7 @@ router.post(
     limitResetMails,
     requestPasswordReset
 );
+router.post('/password-reset/check', linkToken, limitLinkRequests, checkResetLink);
 router.post(
     '/password-reset/confirm',
     validateBody(NEW_PASSWORD_FIELDS),
@@ -56,11 +66,6 @@ router.post(
     limitEmailChanges,
     requestEmailChange
 );
-router.post(
-    '/email-change/confirm',
-    validateBody({ token: opaque }),
-    limitLinkRequests,
-    confirmEmailChange
-);
+router.post('/email-change/confirm', linkToken, limitLinkRequests, confirmEmailChange);
 
 export default router;

@@ -6,11 +6,12 @@ import { asServer } from '../config/database.js';
 import { log } from '../config/log.js';
 import { settings } from '../config/settings.js';
 import { lockForum, updateForum } from '../models/forum.js';
-import { updateMember } from '../models/members.js';
+import { insertMember, updateMember } from '../models/members.js';
 import Refusal from '../utils/Refusal.js';
 
 import {
     announceRoleChange,
+    announceRoomChanges,
     announceToAll,
     announceToEditors,
     announceToMember,
@@ -53,25 +54,35 @@ export const announceMembership = ({ id, role }) => {
     announceToEditors(RECEIVED_EVENTS.reportsChanged, {});
 };
 
-const appoint = async (memberId, checkForum) => {
+const EDITOR = { role: 'editor', suspended: false };
+
+const promote = (memberId) => (db) => updateMember(db, memberId, EDITOR);
+
+const appoint = async (saveEditor, checkForum) => {
     const user = await asServer(async (db) => {
         checkForum(await lockForum(db));
         await updateForum(db, { setupCode: null });
-        return updateMember(db, memberId, { role: 'editor', suspended: false });
+        return saveEditor(db);
     });
     announceMembership(user);
     announceToAll(RECEIVED_EVENTS.forumChanged, {});
+    await announceRoomChanges();
     return user;
 };
 
 /** For whoever runs the host, who needs no code. Also lifts a suspension. */
-export const appointEditor = (memberId) => appoint(memberId, () => {});
+export const appointEditor = (memberId) => appoint(promote(memberId), () => {});
 
-export const redeemSetupCode = (memberId, code) =>
-    appoint(memberId, ({ needsEditor, setupCode }) => {
+const appointByCode = (saveEditor, code) =>
+    appoint(saveEditor, ({ needsEditor, setupCode }) => {
         const expected = needsEditor && (settings.editorSetupCode ?? setupCode);
         if (expected && timingSafeEqual(fingerprint(code), fingerprint(expected))) return;
         throw new Refusal('forbidden', 'That set-up code is wrong or has been used.', {
             reason: 'wrong_setup_code',
         });
     });
+
+export const redeemSetupCode = (memberId, code) => appointByCode(promote(memberId), code);
+
+export const registerEditor = (details, code) =>
+    appointByCode((db) => insertMember(db, { ...details, ...EDITOR }), code);

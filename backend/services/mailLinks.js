@@ -1,10 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { asServer } from '../config/database.js';
+import { asServer, getDatabase } from '../config/database.js';
 import { settings } from '../config/settings.js';
 import {
     deleteExpiredMailLinks,
     deleteMailLinks,
+    findMailLink,
     insertMailLink,
     takeMailLink,
 } from '../models/mailLinks.js';
@@ -38,14 +39,19 @@ export const createMailLink = async (purpose, memberId, newEmail = null) => {
     return `${settings.publicUrl}/app/${purpose}?token=${token}`;
 };
 
+const refuseLink = () =>
+    new Refusal('invalid', 'This link has expired or has been used.', { reason: 'link_expired' });
+
+/** Refuses a link that would not work, and leaves a good one unspent. */
+export const checkMailLink = async (purpose, token) => {
+    const link = await findMailLink(getDatabase(), { tokenHash: hashToken(token), purpose });
+    if (!link) throw refuseLink();
+};
+
 /** Spends a link, and with it every other link of its member. Gives `{ memberId, newEmail }`. */
 export const redeemMailLink = async (db, purpose, token) => {
     const link = await takeMailLink(db, { tokenHash: hashToken(token), purpose });
-    if (!link) {
-        throw new Refusal('invalid', 'This link has expired or has been used.', {
-            reason: 'link_expired',
-        });
-    }
+    if (!link) throw refuseLink();
     await deleteMailLinks(db, { memberId: link.memberId });
     return link;
 };

@@ -15,6 +15,7 @@ import MoreMenuScreen from '../src/screens/more/MoreMenuScreen';
 import MyProfileScreen from '../src/screens/more/MyProfileScreen';
 import SettingsScreen from '../src/screens/more/SettingsScreen';
 import {
+    checkResetLink,
     patchAccount,
     postCredentials,
     postRegistration,
@@ -57,6 +58,8 @@ test.each([
     ['نبذة', MyProfileScreen],
     ['لغة النظام', SettingsScreen],
 ])('the screen with %s renders in Arabic', async (text, Screen) => {
+    checkResetLink.mockResolvedValue('');
+    fetchMembers.mockResolvedValue({ items: [EDITOR], nextCursor: null });
     renderScreen(Screen, { account: EDITOR, language: 'ar', params: { token: 'example' } });
     expect(await screen.findByText(text)).toBeOnTheScreen();
 });

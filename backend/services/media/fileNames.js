@@ -1,16 +1,20 @@
 import { extname } from 'node:path';
 
-import { clipText, countCharacters, isBlank } from '../../../common/text.js';
+import {
+    clipText,
+    countCharacters,
+    dropDirectionOverrides,
+    isBlank,
+} from '../../../common/text.js';
 
 const MAX_LENGTH = 200;
 const MAX_EXTENSION_LENGTH = 16;
 
-// The direction overrides would let "photo<override>gpj.exe" read as "photoexe.jpg".
-const UNWANTED = /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069]/gu;
+const UNWANTED = /[\p{Cc}\p{Cs}\u2028\u2029]/gu;
 
 /** The name as its owner knows it, less what could mislead a reader or break a header. */
 export const cleanFileName = (given) => {
-    const name = given.replace(UNWANTED, '').replace(/[/\\]/g, '_').trim();
+    const name = dropDirectionOverrides(given).replace(UNWANTED, '').replace(/[/\\]/g, '_').trim();
     if (isBlank(name)) return 'file';
     if (countCharacters(name) <= MAX_LENGTH) return name;
 

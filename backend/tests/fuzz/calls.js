@@ -28,9 +28,10 @@ export const CALLS = {
         },
     }),
     'POST /auth/login': () => ({ body: { ...CREDENTIALS, cookie: false } }),
-    'POST /auth/refresh': () => ({ body: TOKEN }),
+    'POST /auth/refresh': ({ memberId }) => ({ body: { ...TOKEN, memberId } }),
     'POST /auth/logout': () => ({ body: TOKEN }),
     'POST /auth/password-reset': () => ({ body: { email: CREDENTIALS.email } }),
+    'POST /auth/password-reset/check': () => ({ body: { token: 'a' } }),
     'POST /auth/password-reset/confirm': () => ({ body: { token: 'a', password: PASSWORD } }),
     'POST /auth/email-change': () => ({ body: CREDENTIALS }),
     'POST /auth/email-change/confirm': () => ({ body: { token: 'a' } }),
@@ -48,7 +49,9 @@ export const CALLS = {
     'DELETE /account': () => ({ body: { password: PASSWORD } }),
     'POST /account/claim-editor': () => ({ body: { code: 'a' } }),
     'PUT /device-token': () => ({ body: { token: 'a', platform: 'ios' } }),
-    'GET /members': ({ memberId }) => ({ query: { ...PAGE, id: memberId, q: 'a' } }),
+    'GET /members': ({ memberId }) => ({
+        query: { ...PAGE, id: memberId, q: 'a', role: 'member' },
+    }),
     'PATCH /members/:id': ({ memberId }) => ({
         params: { id: memberId },
         body: { role: 'member', suspended: false },

@@ -52,7 +52,9 @@ test.each([
                 const member = await signInToReleased(forum, email);
                 for (const [url, answer] of Object.entries(answers)) {
                     const { body } = await member.get(url).expect(200);
-                    expect({ [url]: body }).toMatchObject({ [url]: answer });
+                    // The upgrade spends a rev on the one editor, so that devices learn of the badge.
+                    const upgraded = answer.rev ? { ...answer, rev: answer.rev + 1 } : answer;
+                    expect({ [url]: body }).toMatchObject({ [url]: upgraded });
                 }
             }
             const editor = await signInToReleased(forum, 'editor@example.org');

@@ -124,7 +124,12 @@ describe('catching up', () => {
             await sender.patch('/account').send({ displayName }).expect(200);
         }
 
-        const person = { id: sender.id, displayName: 'Example twice', avatarUrl: null };
+        const person = {
+            id: sender.id,
+            displayName: 'Example twice',
+            avatarUrl: null,
+            isEditor: false,
+        };
         expect(await reader.reachRev(rev + 5)).toEqual({ id: sender.id, person, rev: rev + 5 });
         expect(await readChanges(rev)).toMatchObject({
             items: [

@@ -164,7 +164,7 @@ describe('blocks', () => {
 
         await blocker.hear('blocks.changed');
         expect(await readBlocks(blocker)).toEqual([
-            { id: sender.id, displayName: 'Example sender', avatarUrl: null },
+            { id: sender.id, displayName: 'Example sender', avatarUrl: null, isEditor: false },
         ]);
         expect(await readBlocks(sender)).toEqual([]);
         expect((await readHistory(blocker)).unreadCount).toBe(0);

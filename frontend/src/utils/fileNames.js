@@ -1,5 +1,6 @@
-// A direction override would show "photo\u202Egpj.exe" as "photoexe.jpg".
-const UNSEEN = /[\p{Cc}\u061C\u200B\u200E\u200F\u2028-\u202E\u2060-\u2069\uFEFF]/gu;
+import { dropDirectionOverrides } from '../../../common/text';
+
+const UNSEEN = /[\p{Cc}\u061C\u200B\u200E\u200F\u2028\u2029\u2060-\u2065\uFEFF]/gu;
 const EXTENSION = /(?!^)\.([a-z\d]{1,12})[. ]*$/i;
 
 const ICONS = Object.entries({
@@ -14,7 +15,7 @@ const ICONS = Object.entries({
     'file-document-outline': 'epub md txt',
 });
 
-export const displayFileName = (name) => name.replace(UNSEEN, '').trim();
+export const displayFileName = (name) => dropDirectionOverrides(name).replace(UNSEEN, '').trim();
 
 /** In lower case and without its dot; empty if the name has none. */
 export const getExtension = (name) =>

@@ -1,7 +1,7 @@
 import { find } from 'linkifyjs';
 
 import { findMatches } from '../../../common/folding';
-import { findTextDirection } from '../../../common/text';
+import { dropDirectionOverrides, findTextDirection } from '../../../common/text';
 
 import { findPhoneNumbers } from './phoneNumbers';
 import { cutAt } from './textRanges';
@@ -24,9 +24,13 @@ const addPhoneNumbers = (links, text) => {
 };
 
 /** Cuts a text into `{ href?, isPhoneNumber, pieces }`, and those into `{ text, isMatch }`. */
-export const splitIntoParts = (text, { query, hasLinks }) => {
+export const splitIntoParts = (written, { query, hasLinks }) => {
+    const plain = dropDirectionOverrides(written);
+    const links = hasLinks ? findLinks(plain) : [];
+    // An override in or before a link would show another address than the one that opens.
+    const text = links.length > 0 ? plain : written;
     const matches = query ? findMatches(text, query) : [];
-    const ranges = addPhoneNumbers(hasLinks ? findLinks(text) : [], text);
+    const ranges = addPhoneNumbers(links, text);
     return cutAt(ranges, 0, text.length).map((part) => ({
         href: part.range?.href,
         isPhoneNumber: Boolean(part.range && !part.range.href),

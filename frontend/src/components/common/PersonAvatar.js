@@ -20,7 +20,11 @@ const PersonAvatar = ({ person, size = 32, style }) => {
                     {initial}
                 </AppText>
             ) : (
-                <Glyph name="account" size={size * 0.6} color={colors.primary} />
+                <Glyph
+                    name={person ? 'account' : 'account-off-outline'}
+                    size={size * 0.6}
+                    color={colors.primary}
+                />
             )}
             {person?.avatarUrl && (
                 <Picture media={{ url: person.avatarUrl }} style={StyleSheet.absoluteFill} />

@@ -12,6 +12,8 @@ export default {
     register: 'Register',
     createAccount: 'Create account',
     acceptsRules: 'By joining you accept the community rules.',
+    mayBeRegistered: 'If you registered before, or an earlier try got through, just sign in.',
+    goToSignIn: 'Go to sign-in',
     forgot: 'Forgot password',
     sendLink: 'Send the link',
     checkMail: 'Check your inbox',
@@ -30,6 +32,11 @@ export default {
     passwordChanged: 'Password changed',
     passwordChangedHelp: 'Every device was signed out. Sign in with your new password.',
     linkFailed: 'This link doesn’t work',
+    linkFailedHelp:
+        'This link has expired or was already used. If you set a password with it, sign in with that one. If not, ask for a new link under “Forgot password”.',
+    answerLost: 'Your earlier try seems to have worked',
+    answerLostHelp:
+        'The connection dropped before it was confirmed. Sign in with the new password that you entered then. If that fails, use “Forgot password”.',
     confirmEmailTitle: 'Change email',
     confirmEmailQuestion: 'Use this address?',
     confirmEmailHelp: 'From now on you will sign in with the address that received this link.',

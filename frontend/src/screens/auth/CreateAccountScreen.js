@@ -9,24 +9,36 @@ import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import AppText from '../../components/ui/AppText';
 import Callout from '../../components/ui/Callout';
+import CalloutButton from '../../components/ui/CalloutButton';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import { SCREENS } from '../../constants/screens';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useFreshForum } from '../../hooks/useFreshForum';
-import { createAccount } from '../../store/accountLifecycle';
+import { useLostAnswer } from '../../hooks/useLostAnswer';
+import { createAccount, signIn } from '../../store/accountLifecycle';
 import { selectForum } from '../../store/forumSlice';
+import { selectLanguageChoice } from '../../store/preferencesSlice';
 
 const CreateAccountScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     // A pause that has ended must not keep the button off.
     useFreshForum();
-    const { registrationOpen } = useSelector(selectForum);
+    const { registrationOpen, needsEditor } = useSelector(selectForum);
+    const takesCode = !registrationOpen && needsEditor;
+    const language = useSelector(selectLanguageChoice);
+
+    const register = ({ setupCode, ...details }) =>
+        dispatch(createAccount({ ...details, language, setupCode: takesCode ? setupCode : null }));
+    const signInInstead = (refusal, { email, password }) =>
+        dispatch(signIn({ email, password })).catch((failure) => {
+            throw failure.code === 'bad_credentials' ? refusal : failure;
+        });
     const form = useCheckedForm({
         fields: REGISTRATION_FIELDS,
-        defaultValues: { displayName: '', email: '', phone: '', password: '' },
-        onSubmit: (details) => dispatch(createAccount(details)),
+        defaultValues: { displayName: '', email: '', phone: '', password: '', setupCode: '' },
+        onSubmit: useLostAnswer(register, signInInstead),
     });
 
     return (
@@ -50,6 +62,14 @@ const CreateAccountScreen = ({ navigation }) => {
                     label={t('auth.email')}
                     leadsTo="phone"
                 />
+                {form.formState.errors.email?.type === 'email_taken' && (
+                    <Callout text={t('auth.mayBeRegistered')}>
+                        <CalloutButton
+                            label={t('auth.goToSignIn')}
+                            onPress={() => navigation.popTo(SCREENS.signIn)}
+                        />
+                    </Callout>
+                )}
                 <FormField
                     form={form}
                     name="phone"
@@ -59,6 +79,16 @@ const CreateAccountScreen = ({ navigation }) => {
                     leadsTo="password"
                 />
                 <NewPasswordField form={form} label={t('auth.password')} />
+                {takesCode && (
+                    <FormField
+                        form={form}
+                        name="setupCode"
+                        kind="code"
+                        label={t('more.setUpCode')}
+                        hint={t('more.claimEditorHelp')}
+                        submitsForm
+                    />
+                )}
                 <View>
                     <AppText variant="small" tone="muted" isCentred>
                         {t('auth.acceptsRules')}
@@ -69,11 +99,17 @@ const CreateAccountScreen = ({ navigation }) => {
                         label={t('more.communityRules')}
                         onPress={() => navigation.navigate(SCREENS.communityRules)}
                     />
+                    <PillButton
+                        look="plain"
+                        icon="lock-outline"
+                        label={t('more.privacy')}
+                        onPress={() => navigation.navigate(SCREENS.privacy)}
+                    />
                 </View>
                 <SubmitButton
                     form={form}
                     label={t('auth.createAccount')}
-                    disabled={!registrationOpen}
+                    disabled={!registrationOpen && !takesCode}
                 />
             </Panel>
         </ScrollPage>

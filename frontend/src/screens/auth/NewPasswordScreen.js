@@ -1,35 +1,47 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NEW_PASSWORD_FIELDS } from '../../../../common/fields';
 import BlankSlate from '../../components/common/BlankSlate';
 import LeaveLinkButton from '../../components/common/LeaveLinkButton';
+import ListStandIn from '../../components/common/ListStandIn';
 import NewPasswordField from '../../components/common/NewPasswordField';
 import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { setNewPassword } from '../../services/api/accountService';
+import { useLostAnswer } from '../../hooks/useLostAnswer';
+import { checkResetLink, setNewPassword } from '../../services/api/accountService';
 
-const NewPasswordScreen = ({ route }) => {
+const ENDING_ICONS = {
+    passwordChanged: 'lock-check-outline',
+    answerLost: 'lock-check-outline',
+    linkFailed: 'link-variant-off',
+};
+
+const Ending = ({ name }) => {
     const { t } = useTranslation();
-    const token = route.params?.token;
+    return (
+        <BlankSlate
+            icon={ENDING_ICONS[name]}
+            title={t(`auth.${name}`)}
+            help={t(`auth.${name}Help`)}
+        >
+            <LeaveLinkButton />
+        </BlankSlate>
+    );
+};
+
+const NewPasswordForm = ({ token }) => {
+    const { t } = useTranslation();
+    const [ending, setEnding] = useState('passwordChanged');
     const form = useCheckedForm({
         fields: NEW_PASSWORD_FIELDS,
         defaultValues: { token, password: '' },
-        onSubmit: setNewPassword,
+        onSubmit: useLostAnswer(setNewPassword, () => setEnding('answerLost')),
     });
 
-    if (!token || form.isDone) {
-        return (
-            <BlankSlate
-                icon={token ? 'lock-check-outline' : 'link-variant-off'}
-                title={t(token ? 'auth.passwordChanged' : 'auth.linkFailed')}
-                help={t(token ? 'auth.passwordChangedHelp' : 'failures.link_expired')}
-            >
-                <LeaveLinkButton />
-            </BlankSlate>
-        );
-    }
+    if (form.isDone) return <Ending name={ending} />;
     return (
         <ScrollPage>
             <Panel isPadded>
@@ -40,5 +52,26 @@ const NewPasswordScreen = ({ route }) => {
         </ScrollPage>
     );
 };
+
+// The link is tried first, so that nobody thinks up a password for nothing.
+const LinkCheck = ({ token }) => {
+    const [check, setCheck] = useState(null);
+    useEffect(() => {
+        if (check) return;
+        checkResetLink({ token }).then(
+            () => setCheck({}),
+            (failure) => setCheck({ failure })
+        );
+    }, [check, token]);
+
+    const failure = check?.failure;
+    if (failure?.code === 'invalid') return <Ending name="linkFailed" />;
+    if (check && !failure) return <NewPasswordForm token={token} />;
+    return <ListStandIn isLoading={!check} failure={failure} onRetry={() => setCheck(null)} />;
+};
+
+const NewPasswordScreen = ({ route: { params } }) => (
+    <LinkCheck key={params?.token} token={params?.token} />
+);
 
 export default NewPasswordScreen;

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import ListStandIn from '../../components/common/ListStandIn';
 import PersonAvatar from '../../components/common/PersonAvatar';
-import AppText from '../../components/ui/AppText';
+import PersonName from '../../components/common/PersonName';
 import CardGap from '../../components/ui/CardGap';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
@@ -13,7 +13,6 @@ import { selectRoomFailure } from '../../store/room/roomSelectors';
 import { selectBlocked } from '../../store/safety/blockSelectors';
 import { retryNow } from '../../store/serverJob';
 import { styles } from '../../styles/screens/more/BlockedMembersScreenStyles';
-import { isolate } from '../../utils/bidi';
 
 const BlockedMembersScreen = () => {
     const { t } = useTranslation();
@@ -25,9 +24,7 @@ const BlockedMembersScreen = () => {
     const renderPerson = ({ item: person }) => (
         <Panel style={styles.person}>
             <PersonAvatar person={person} size={44} />
-            <AppText variant="strong" style={styles.name}>
-                {isolate(person.displayName)}
-            </AppText>
+            <PersonName person={person} variant="strong" style={styles.name} />
             <PillButton
                 look="plain"
                 label={t('safety.unblock')}

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { ACCOUNT_DELETION_FIELDS } from '../../../../common/fields';
 import FormField from '../../components/common/FormField';
+import ListStandIn from '../../components/common/ListStandIn';
 import ScrollPage from '../../components/common/ScrollPage';
 import SubmitButton from '../../components/common/SubmitButton';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { usePagedList } from '../../hooks/usePagedList';
+import { fetchMembers } from '../../services/api/organiserService';
 import { deleteAccount } from '../../store/accountLifecycle';
+import { selectIsEditor } from '../../store/accountSlice';
 import { blamePassword } from '../../utils/failures';
 
-const DeleteAccountScreen = () => {
+const DeletionForm = ({ isOnlyEditor }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const form = useCheckedForm({
@@ -22,6 +26,7 @@ const DeleteAccountScreen = () => {
     return (
         <ScrollPage>
             <Panel isPadded>
+                {isOnlyEditor && <Callout look="error" text={t('more.onlyEditor')} />}
                 <Callout look="warning" text={t('more.deleteAccountHelp')} />
                 <FormField form={form} name="password" kind="password" label={t('auth.password')} />
                 <SubmitButton form={form} look="danger" label={t('more.deleteForGood')} />
@@ -29,5 +34,17 @@ const DeleteAccountScreen = () => {
         </ScrollPage>
     );
 };
+
+const fetchEditors = () => fetchMembers({ role: 'editor' });
+
+const EditorDeletion = () => {
+    const { items, isLoading, failure, reload } = usePagedList(fetchEditors);
+    if (isLoading || failure)
+        return <ListStandIn isLoading={isLoading} failure={failure} onRetry={reload} />;
+    return <DeletionForm isOnlyEditor={items.filter(({ suspended }) => !suspended).length === 1} />;
+};
+
+const DeleteAccountScreen = () =>
+    useSelector(selectIsEditor) ? <EditorDeletion /> : <DeletionForm />;
 
 export default DeleteAccountScreen;

@@ -8,6 +8,7 @@ export const postRegistration = (details) => requestSignIn('/auth/register', det
 export const postCredentials = (credentials) => requestSignIn('/auth/login', credentials);
 
 export const requestResetLink = postAsVisitor('/auth/password-reset');
+export const checkResetLink = postAsVisitor('/auth/password-reset/check');
 export const setNewPassword = postAsVisitor('/auth/password-reset/confirm');
 export const requestEmailChange = (details) => api.post('/auth/email-change', details);
 export const confirmEmailChange = postAsVisitor('/auth/email-change/confirm');

@@ -19,8 +19,8 @@ export const fetchPages = async (url, params, count = Infinity) => {
 export const fetchChangedList = async (url, known, onFirstOfMany) => {
     const first = await api.get(url, { known: known ?? 'none', limit: PAGE_SIZES.max });
     if (!first) return null;
-    const { items, nextCursor: cursor, version } = first;
-    if (!cursor) return { items, version };
-    onFirstOfMany?.(items);
-    return { items: [...items, ...(await fetchPages(url, { cursor })).items], version };
+    const { nextCursor: cursor, ...list } = first;
+    if (!cursor) return list;
+    onFirstOfMany?.(list.items);
+    return { ...list, items: [...list.items, ...(await fetchPages(url, { cursor })).items] };
 };

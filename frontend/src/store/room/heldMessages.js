@@ -54,3 +54,10 @@ export const listUrlsOfOthers = (held, kept) => {
 };
 
 export const eraseQuote = (quote, deletedAt) => ({ ...quote, text: null, deletedAt });
+
+export const pickPerson = ({ id, displayName, avatarUrl, isEditor }) => ({
+    id,
+    displayName,
+    avatarUrl,
+    isEditor,
+});

@@ -1,6 +1,6 @@
 import { putReadMark } from '../../services/api/roomService';
 import { selectAccountId } from '../accountSlice';
-import { selectBlockedById } from '../safety/blockSelectors';
+import { isFromBlocked, selectBlockedById } from '../safety/blockSelectors';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
@@ -12,8 +12,8 @@ const SHARING_PAUSE_MS = 1000;
 
 export const isUnreadBeyondTail = ({ lastReadSeq, tailStart }) => lastReadSeq + 1 < tailStart;
 
-const canBeUnread = ({ senderId, deletedAt }, accountId, blocked) =>
-    !deletedAt && senderId !== accountId && !blocked[senderId];
+const canBeUnread = (message, accountId, blocked) =>
+    !message.deletedAt && message.senderId !== accountId && !isFromBlocked(blocked, message);
 
 export const countUnread = (room, accountId, blocked) => {
     if (room.lastReadSeq === null) return 0;

@@ -2,8 +2,9 @@
 // changes. It is built again only when one of those changes, so lists can skip the others.
 import { quoteMessage } from '../../../../common/messageWords';
 import { isSameList } from '../memoizing';
+import { isFromBlocked } from '../safety/blockSelectors';
 
-import { eraseQuote, toHeldMessage } from './heldMessages';
+import { eraseQuote, pickPerson, toHeldMessage } from './heldMessages';
 import { findPendingRemoval, withPendingChanges } from './pendingChanges';
 import { findById, findQuote } from './roomTables';
 
@@ -30,33 +31,36 @@ const findSender = ({ room, account }, id) => {
     return known ? known.person : id === account?.id ? account : null;
 };
 
-const describeSender = (context, id) => {
-    const sender = findSender(context, id);
+const describeSender = (context, message) => {
+    const sender = findSender(context, message.senderId);
     return {
-        sender: sender && { id, displayName: sender.displayName, avatarUrl: sender.avatarUrl },
-        senderId: sender && id,
-        isBlocked: Boolean(sender && context.blocked[id]),
+        sender: sender && pickPerson(sender),
+        senderId: sender && sender.id,
+        isBlocked: isFromBlocked(context.blocked, message),
     };
 };
 
-const listSenderParts = (context, id) => [findSender(context, id), Boolean(context.blocked[id])];
+const listSenderParts = (context, message) => [
+    findSender(context, message.senderId),
+    isFromBlocked(context.blocked, message),
+];
 
 export const toQuote = (context, id) => {
     const source = id && (findQuote(context.room, id) ?? findById(context.room, id));
     if (!source) return null;
     const removal = findPendingRemoval(context.changes[id] ?? NONE);
     const build = () => {
-        const quote = { ...quoteMessage(source), ...describeSender(context, source.senderId) };
+        const quote = { ...quoteMessage(source), ...describeSender(context, source) };
         return removal ? eraseQuote(quote, removal.queuedAt) : quote;
     };
-    return reuseQuote(source, [removal, ...listSenderParts(context, source.senderId)], build);
+    return reuseQuote(source, [removal, ...listSenderParts(context, source)], build);
 };
 
 const assemble = (context, { revs: _, myOptionIds, ...message }, replyTo) => {
     const isOwn = message.senderId === context.account?.id;
     return {
         ...message,
-        ...describeSender(context, message.senderId),
+        ...describeSender(context, message),
         key: isOwn ? message.clientId : message.id,
         isOwn,
         poll: message.poll && { ...message.poll, myOptionIds },
@@ -70,7 +74,7 @@ export const toRow = (context, message) => {
     const savedAt = context.room.savedAt[message.id] ?? null;
     const changes = context.changes[message.id] ?? NONE;
     const replyTo = toQuote(context, message.replyToId);
-    const senderParts = listSenderParts(context, message.senderId);
+    const senderParts = listSenderParts(context, message);
     return reuseRow(message, [savedAt, replyTo, ...senderParts, ...changes], () => ({
         ...assemble(context, withPendingChanges({ ...message, savedAt }, changes), replyTo),
         localStatus: 'sent',

@@ -1,6 +1,15 @@
 // Everything that the device learns about the room is one of these updates. Each can be applied
 // twice, and the revs settle which of two accounts of the same thing is the newer.
-import { eraseMessage, eraseQuote, pickParts, reviseParts, toHeldMessage } from './heldMessages';
+import { shallowEqual } from 'react-redux';
+
+import {
+    eraseMessage,
+    eraseQuote,
+    pickParts,
+    pickPerson,
+    reviseParts,
+    toHeldMessage,
+} from './heldMessages';
 import { findById, findEndOfRun, findQuote, putMessage, putQuote } from './roomTables';
 
 export const createEmptyRoom = () => ({
@@ -30,12 +39,9 @@ export const createEmptyRoom = () => ({
     trimmedUrls: [],
 });
 
-const isSamePerson = (one, other) =>
-    one?.displayName === other?.displayName && one?.avatarUrl === other?.avatarUrl;
-
 const person = (room, { id, person: latest, rev }) => {
     const known = room.people[id];
-    if (known && (!known.person || rev < known.rev || isSamePerson(known.person, latest))) return;
+    if (known && (!known.person || rev < known.rev || shallowEqual(known.person, latest))) return;
     room.people[id] = { person: latest, rev };
 };
 
@@ -95,8 +101,8 @@ const changes = (room, { items, people, rev, more }) => {
         if (isWanted) message(room, { message: item, asOf: rev });
         else if (item.deletedAt) removal(room, item);
     }
-    for (const { id, displayName, avatarUrl, former } of people) {
-        person(room, { id, person: former ? null : { id, displayName, avatarUrl }, rev });
+    for (const latest of people) {
+        person(room, { id: latest.id, person: latest.former ? null : pickPerson(latest), rev });
     }
     // A message is listed at its last change, so an early one may be still to come.
     if (!more) room.rev = Math.max(room.rev, rev);

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { SAFETY_EVENTS } from '../room/outbox/outboxItems';
 import { selectSafetyItems } from '../room/outbox/outboxSlice';
 
-import { applyBlock, selectBlockList } from './safetySlice';
+import { applyBlock, selectBlockList, selectFormerSeqs } from './safetySlice';
 
 /** The server's list with the unsent blocks and unblocks on top. Null while there is neither. */
 export const selectBlocked = createSelector([selectBlockList, selectSafetyItems], (people, items) =>
@@ -12,6 +12,13 @@ export const selectBlocked = createSelector([selectBlockList, selectSafetyItems]
         .reduce((changed, { payload }) => applyBlock(changed, payload), people)
 );
 
-export const selectBlockedById = createSelector(selectBlocked, (people) =>
-    Object.fromEntries((people ?? []).map((person) => [person.id, person]))
+/** For `isFromBlocked`. A former member has no id, so each of their messages is here by its seq. */
+export const selectBlockedById = createSelector(
+    [selectBlocked, selectFormerSeqs],
+    (people, formerSeqs) =>
+        Object.fromEntries(
+            [...(people ?? []).map(({ id }) => id), ...formerSeqs].map((key) => [key, true])
+        )
 );
+
+export const isFromBlocked = (blocked, { senderId, seq }) => senderId in blocked || seq in blocked;

@@ -5,7 +5,7 @@ import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
 import { loadBlocks } from './blockThunks';
-import { reportsCounted, safetySlice, selectBlockList } from './safetySlice';
+import { reportsCounted, safetySlice, selectBlockList, selectFormerSeqs } from './safetySlice';
 
 const followBlocks = (store) =>
     startServerJob(store, () => store.dispatch(loadBlocks()), [RECEIVED_EVENTS.blocksChanged]).stop;
@@ -23,6 +23,9 @@ const followReports = (store) => {
 
 export const safetyFeature = {
     slices: [safetySlice],
-    stored: [{ name: 'blocked', select: selectBlockList, isCache: true }],
+    stored: [
+        { name: 'blocked', select: selectBlockList, isCache: true },
+        { name: 'formerSeqs', select: selectFormerSeqs, isCache: true },
+    ],
     tasks: [followBlocks, followReports],
 };

@@ -11,16 +11,19 @@ export const applyBlock = (people, { person, blocked }) => [
 export const safetySlice = createSlice({
     name: 'safety',
     // `blocked` is the server's list, or null until the device has it, and `blocksVersion` the
-    // server's name for it. `reportsVersion` counts changes to reports.
+    // server's name for it. `formerSeqs` are the messages of blocked members who have left.
+    // `reportsVersion` counts changes to reports.
     initialState: {
         blocked: null,
+        formerSeqs: [],
         blocksVersion: null,
         deliveredBlockCount: 0,
         openReportCount: 0,
         reportsVersion: 0,
     },
     reducers: {
-        blocksLoaded: (state, { payload: { items, version } }) => {
+        blocksLoaded: (state, { payload: { items, formerSeqs = [], version } }) => {
+            state.formerSeqs = formerSeqs;
             state.blocked = items;
             state.blocksVersion = version;
         },
@@ -37,9 +40,11 @@ export const safetySlice = createSlice({
     extraReducers: (builder) =>
         builder.addCase(accountOpened, (state, { payload }) => {
             state.blocked = payload.stored.blocked ?? null;
+            state.formerSeqs = payload.stored.formerSeqs ?? [];
         }),
     selectors: {
         selectBlockList: (state) => state.blocked,
+        selectFormerSeqs: (state) => state.formerSeqs,
         selectBlocksVersion: (state) => state.blocksVersion,
         selectDeliveredBlockCount: (state) => state.deliveredBlockCount,
         selectOpenReportCount: (state) => state.openReportCount,
@@ -52,6 +57,7 @@ export const {
     selectBlockList,
     selectBlocksVersion,
     selectDeliveredBlockCount,
+    selectFormerSeqs,
     selectOpenReportCount,
     selectReportsVersion,
 } = safetySlice.selectors;

@@ -6,6 +6,7 @@ import { useDates } from '../../../hooks/useDates';
 import { styles } from '../../../styles/components/chat/actions/ReportCardStyles';
 import { isolate } from '../../../utils/bidi';
 import PersonAvatar from '../../common/PersonAvatar';
+import PersonName from '../../common/PersonName';
 import AppText from '../../ui/AppText';
 import Callout from '../../ui/Callout';
 import GlyphButton from '../../ui/GlyphButton';
@@ -29,9 +30,7 @@ const KeptCopy = ({ message, senderEmail, onShowMember }) => {
             >
                 <PersonAvatar person={sender} size={32} />
                 <View style={styles.name}>
-                    <AppText variant="label">
-                        {isolate(sender?.displayName ?? t('common.formerMember'))}
-                    </AppText>
+                    <PersonName person={sender} />
                     {senderEmail && (
                         <AppText selectable variant="small" tone="muted" direction="ltr">
                             {senderEmail}

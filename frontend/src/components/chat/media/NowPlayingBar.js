@@ -8,10 +8,9 @@ import { keepScreenAwake } from '../../../services/device/screenWake';
 import { stopVoice } from '../../../services/voicePlayback';
 import { styles } from '../../../styles/components/chat/media/NowPlayingBarStyles';
 import { formatClock, formatDuration } from '../../../utils/mediaFormats';
-import { getSenderName } from '../../../utils/roomLayout';
+import PersonName from '../../common/PersonName';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/GlyphButton';
-import WrittenText from '../../ui/WrittenText';
 
 /** Keeps a voice note's controls in reach wherever its `row` is. Without that row, it stops. */
 const NowPlayingBar = ({ note, row }) => {
@@ -31,14 +30,7 @@ const NowPlayingBar = ({ note, row }) => {
                 label={t(isPlaying ? 'attachments.voice.pause' : 'attachments.voice.resume')}
                 onPress={toggle}
             />
-            <View style={styles.sender}>
-                <WrittenText
-                    text={getSenderName(t, row)}
-                    variant="label"
-                    numberOfLines={1}
-                    style={styles.name}
-                />
-            </View>
+            <PersonName person={row.sender} style={styles.sender} />
             <AppText variant="caption" tone="muted" direction="ltr" style={styles.clock}>
                 {`${formatClock(positionSec)} / ${formatDuration(note.durationSec)}`}
             </AppText>

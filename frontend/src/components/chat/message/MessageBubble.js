@@ -8,10 +8,10 @@ import {
 } from '../../../styles/components/chat/message/MessageBubbleStyles';
 import { fitMediaBox } from '../../../utils/mediaFormats';
 import { getShownMedia } from '../../../utils/shownMedia';
+import PersonName from '../../common/PersonName';
 
 import MessageContent from './MessageContent';
 import MessageStamp from './MessageStamp';
-import SenderName from './SenderName';
 
 const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handlers }) => {
     const { isOwn, deletedAt } = row;
@@ -34,7 +34,7 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
                 { maxWidth: contentWidth + frame },
             ]}
         >
-            {opensRun && !isOwn && <SenderName message={row} tone="primary" style={inset} />}
+            {opensRun && !isOwn && <PersonName person={row.sender} tone="primary" style={inset} />}
             <MessageContent
                 row={row}
                 isOnNavy={isOnNavy}

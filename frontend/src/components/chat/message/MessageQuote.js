@@ -4,11 +4,10 @@ import { colors } from '../../../constants/theme';
 import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
 import { summariseQuote } from '../../../utils/quoteSummary';
+import PersonName from '../../common/PersonName';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
-
-import SenderName from './SenderName';
 
 /** A message in brief. `quote` has the shape of a `replyTo`; `title` replaces the sender's name. */
 const MessageQuote = ({ quote, title, isOnNavy, style }) => {
@@ -22,7 +21,7 @@ const MessageQuote = ({ quote, title, isOnNavy, style }) => {
                 </AppText>
             ) : (
                 !quote.isBlocked && (
-                    <SenderName message={quote} tone={isOnNavy ? 'inverse' : 'primary'} />
+                    <PersonName person={quote.sender} tone={isOnNavy ? 'inverse' : 'primary'} />
                 )
             )}
             <View style={styles.line}>

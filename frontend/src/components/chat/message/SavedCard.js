@@ -7,6 +7,7 @@ import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { AVATAR_SIZE } from '../../../styles/components/chat/message/MessageRowStyles';
 import { styles } from '../../../styles/components/chat/message/SavedCardStyles';
 import PersonAvatar from '../../common/PersonAvatar';
+import PersonName from '../../common/PersonName';
 import SwipeToRemove from '../../common/SwipeToRemove';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/GlyphButton';
@@ -14,7 +15,6 @@ import Tappable from '../../ui/Tappable';
 import { BlockedFold } from '../list/RoomMarkers';
 
 import MessageContent from './MessageContent';
-import SenderName from './SenderName';
 
 const SavedCard = ({ row, contentWidth, handlers }) => {
     const { t } = useRowTranslation();
@@ -36,7 +36,7 @@ const SavedCard = ({ row, contentWidth, handlers }) => {
                     <View style={styles.byline}>
                         <PersonAvatar person={row.sender} size={AVATAR_SIZE} />
                         <View style={styles.names}>
-                            <SenderName message={row} />
+                            <PersonName person={row.sender} />
                             <AppText variant="caption" tone="muted">
                                 {dates.dayAndTime(row.createdAt)}
                             </AppText>

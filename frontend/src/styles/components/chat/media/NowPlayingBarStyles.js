@@ -17,7 +17,6 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.surface,
         boxShadow: SOFT_SHADOW,
     },
-    sender: { flex: 1, flexDirection: 'row' },
-    name: { flexShrink: 1 },
+    sender: { flex: 1 },
     clock: { fontVariant: ['tabular-nums'] },
 });

@@ -25,7 +25,6 @@ export const styles = StyleSheet.create({
     ownOpener: { borderTopEndRadius: radii.xs },
     pictured: { paddingHorizontal: PICTURE_PADDING, paddingTop: PICTURE_PADDING },
     inset: { paddingHorizontal: BUBBLE_PADDING - PICTURE_PADDING },
-    name: { alignSelf: 'flex-start', maxWidth: '100%' },
     emoji: { fontSize: 40, lineHeight: 52 },
     foldButton: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
     removedLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
