@@ -21,6 +21,8 @@ const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
     const { vote } = useRoomActions();
     const { poll } = row;
     const isClosed = usePollClosed(poll);
+    // A tap on a search result shows it in the chat, also on the option that matched.
+    const takesVotes = row.id && !isClosed && !highlight;
     const quietTone = isOnNavy ? 'inverseMuted' : 'muted';
     const rule = poll.multiple ? 'chat.poll.chooseAny' : 'chat.poll.chooseOne';
     const state = isClosed ? 'chat.poll.closed' : rule;
@@ -42,7 +44,11 @@ const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
             <AppText variant="caption" tone={quietTone}>
                 {t(row.hasPendingVote ? 'chat.poll.votePending' : state)}
             </AppText>
-            <View role={poll.multiple ? 'group' : 'radiogroup'} aria-label={poll.question}>
+            <View
+                role={poll.multiple ? 'group' : 'radiogroup'}
+                aria-label={poll.question}
+                style={highlight ? styles.found : null}
+            >
                 {poll.options.map((option) => (
                     <PollChoice
                         key={option.id}
@@ -51,9 +57,7 @@ const PollBallot = ({ row, isOnNavy, highlight, width, onLongPress }) => {
                         highlight={highlight}
                         isPending={row.hasPendingVote}
                         isOnNavy={isOnNavy}
-                        onVote={
-                            row.id && !isClosed ? () => vote(row.id, toggle(poll, option.id)) : null
-                        }
+                        onVote={takesVotes ? () => vote(row.id, toggle(poll, option.id)) : null}
                         onLongPress={onLongPress}
                     />
                 ))}

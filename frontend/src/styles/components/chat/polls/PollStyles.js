@@ -6,6 +6,7 @@ export const POLL_WIDTH = 340;
 
 export const styles = StyleSheet.create({
     ballot: { maxWidth: '100%', gap: 2 },
+    found: { pointerEvents: 'none' },
     choice: {
         minHeight: TOUCH_TARGET,
         flexDirection: 'row',
