@@ -94,6 +94,21 @@ export const addPictures = (name, files) => async (dispatch, getState) => {
     return refusals.filter(Boolean);
 };
 
+const takeOut = (key, dispatch, getState) => {
+    const picture = selectDraftPicture(getState(), key);
+    uploads.get(key)?.request.abort();
+    dispatch(pictureRemoved(key));
+    return picture;
+};
+
+// A copy that stays behind is swept up at the next start.
+const discardCopy = (accountId, picture) =>
+    picture?.kept && discardKeptFile(accountId, picture.kept).catch(() => {});
+
+export const removePicture = (key) => (dispatch, getState) => {
+    discardCopy(selectAccountId(getState()), takeOut(key, dispatch, getState));
+};
+
 const findPlace = (state, key) =>
     Object.entries(selectNewsDrafts(state))
         .map(([name, { id, pictures }]) => ({
@@ -114,18 +129,15 @@ const putBack = (picture, { name, id, at }, dispatch, getState) => {
     return true;
 };
 
-/** Offers Undo, and ends when that offer does. */
-export const removePicture = (key) => async (dispatch, getState) => {
+/** Ends when the offer to undo does. */
+export const removePictureWithUndo = (key) => async (dispatch, getState) => {
     const accountId = selectAccountId(getState());
-    const picture = selectDraftPicture(getState(), key);
     const place = findPlace(getState(), key);
-    uploads.get(key)?.request.abort();
-    dispatch(pictureRemoved(key));
+    const picture = takeOut(key, dispatch, getState);
     // One that is still being compressed has nothing to put back.
     if (!picture?.kept && !picture?.media) return;
 
     const isUndone = await dispatch(offerUndo(i18n.t('common.undoable.picture')));
     if (isUndone && putBack(picture, place, dispatch, getState)) return;
-    // A copy that stays behind is swept up at the next start.
-    if (picture.kept) await discardKeptFile(accountId, picture.kept).catch(() => {});
+    await discardCopy(accountId, picture);
 };
