@@ -4,6 +4,7 @@ import { RECEIVED_EVENTS } from '../../common/events.js';
 import { findScheduleProblems } from '../../common/gatherings.js';
 import { asMember } from '../config/database.js';
 import {
+    deleteGathering,
     findGathering,
     findNextGathering,
     insertGathering,
@@ -69,7 +70,12 @@ export const editGathering = async (req, res) => {
 
         const wasCancelled = before.status === 'cancelled';
         const cancelled = (status ?? before.status) === 'cancelled';
-        if (wasCancelled && !cancelled) throw Refusal.invalid({ status: { code: 'malformed' } });
+        if (wasCancelled && !cancelled) {
+            throw new Refusal('invalid', 'A cancellation cannot be undone.', {
+                fields: { status: { code: 'malformed' } },
+                current: before,
+            });
+        }
         await updateGathering(db, id, { ...changes, cancelled });
         return {
             gathering: await findGathering(db, id),
@@ -80,4 +86,13 @@ export const editGathering = async (req, res) => {
     if (isNewlyCancelled) announceToAll(RECEIVED_EVENTS.gatheringCancelled, gathering);
     announceToAll(RECEIVED_EVENTS.gatheringChanged, { id });
     res.json(gathering);
+};
+
+// DELETE /gatherings/:id
+// Editor
+export const removeGathering = async (req, res) => {
+    const { id } = req.params;
+    if (!(await asMember(req.member.id, (db) => deleteGathering(db, id)))) throw Refusal.notFound();
+    announceToAll(RECEIVED_EVENTS.gatheringChanged, { id });
+    res.status(204).end();
 };

@@ -1,4 +1,5 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
+import { toReminderTitle } from '../../common/gatherings.js';
 import { asMember } from '../config/database.js';
 import { findGathering } from '../models/gatherings.js';
 import {
@@ -17,13 +18,14 @@ import { showOwnList } from './ownLists.js';
 const announceChange = (member) =>
     announceToMember(member.id, RECEIVED_EVENTS.remindersChanged, {});
 
-const checkGathering = async (db, { gatheringId, leadMinutes }) => {
-    if (gatheringId === null && leadMinutes !== null) {
-        throw Refusal.invalid({ gatheringId: { code: 'required' } });
+const findLinkedGathering = async (db, { gatheringId, leadMinutes }) => {
+    if (gatheringId === null) {
+        if (leadMinutes !== null) throw Refusal.invalid({ gatheringId: { code: 'required' } });
+        return null;
     }
-    if (gatheringId !== null && !(await findGathering(db, gatheringId))) {
-        throw Refusal.invalid({ gatheringId: { code: 'malformed' } });
-    }
+    const gathering = await findGathering(db, gatheringId);
+    if (!gathering) throw Refusal.invalid({ gatheringId: { code: 'malformed' } });
+    return gathering;
 };
 
 // GET /reminders
@@ -39,8 +41,10 @@ export const showReminders = (req, res) =>
 export const saveReminder = async (req, res) => {
     const { id } = req.params;
     const reminder = await asMember(req.member.id, async (db) => {
-        await checkGathering(db, req.input);
-        await putReminder(db, id, req.input);
+        const gathering = await findLinkedGathering(db, req.input);
+        const title = req.input.title ?? (gathering && toReminderTitle(gathering));
+        if (!title) throw Refusal.invalid({ title: { code: 'required' } });
+        await putReminder(db, id, { ...req.input, title });
         return findReminder(db, id);
     });
     if (!reminder) throw new Refusal('conflict', 'That reminder was deleted.');

@@ -69,3 +69,9 @@ export const insertGathering = async (db, { coverUrl, ...values }) => {
     if (row && coverUrl) await updateGathering(db, row.id, { coverUrl });
     return Boolean(row);
 };
+
+/** Says whether it was there. Its coverage and every member's reminders of it go too. */
+export const deleteGathering = async (db, id) =>
+    Boolean(
+        await db.deleteFrom('gatherings').where('id', '=', id).returning('id').executeTakeFirst()
+    );

@@ -12,6 +12,7 @@ import {
 import {
     createGathering,
     editGathering,
+    removeGathering,
     showGathering,
     showGatherings,
     showNextGathering,
@@ -40,6 +41,7 @@ router.get('/:id/photos', validateIds('id'), validateQuery(PAGE_FIELDS), showCov
 
 router.post('/', requireEditor, validateNew, createGathering);
 router.patch('/:id', requireEditor, validateIds('id'), validateChanges, editGathering);
+router.delete('/:id', requireEditor, validateIds('id'), removeGathering);
 router.post('/:id/photos', requireEditor, validateIds('id'), validatePhoto, addCoveragePhoto);
 router.delete(
     '/:id/photos/:photoId',

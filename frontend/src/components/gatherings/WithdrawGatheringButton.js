@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { useNotices } from '../../hooks/useNotices';
+import { cancelGathering, deleteGathering } from '../../store/gatherings/gatheringThunks';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import PillButton from '../ui/PillButton';
+
+const WAYS = { cancel: cancelGathering, delete: deleteGathering };
+
+/** Asks first. `way` is 'cancel', which members are told of, or 'delete', for a mistake. */
+const WithdrawGatheringButton = ({ id, way, onDone }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const { notifyFailure } = useNotices();
+    const [isAsking, setAsking] = useState(false);
+    const [isBusy, setBusy] = useState(false);
+
+    const withdraw = async () => {
+        setBusy(true);
+        await dispatch(WAYS[way](id)).then(onDone, notifyFailure);
+        setBusy(false);
+    };
+
+    return (
+        <>
+            <PillButton
+                look="plainDanger"
+                label={t(`gatherings.${way}.button`)}
+                isBusy={isBusy}
+                onPress={() => setAsking(true)}
+            />
+            {isAsking && (
+                <ConfirmDialog
+                    title={t(`gatherings.${way}.question`)}
+                    text={t(`gatherings.${way}.warning`)}
+                    confirmLabel={t(`gatherings.${way}.confirm`)}
+                    cancelLabel={t('gatherings.keep')}
+                    isDestructive
+                    onConfirm={withdraw}
+                    onClose={() => setAsking(false)}
+                />
+            )}
+        </>
+    );
+};
+
+export default WithdrawGatheringButton;
