@@ -193,3 +193,26 @@ test('changes made offline in two tabs outlive a restart and an ended sign-in', 
     await deleteButton(otherDevice, 'From this tab').click();
     await expect(deleteButton(page, 'From this tab')).toBeHidden();
 });
+
+test('a reminder that its gathering’s move overtakes fires at once, under the new title', async ({
+    forum,
+    openApp,
+}) => {
+    const editor = await forum.addEditor();
+    const { id } = await announce(editor, 'Open debate', daysAhead(2));
+    const page = await openApp({
+        as: await forum.addMember(),
+        path: '/app/gathering',
+        ...NOTIFYING,
+    });
+    await button(page, 'Remind me').click();
+    await button(page, '1 hour').click();
+    await expect(deleteButton(page, 'Open debate')).toBeVisible();
+
+    const changes = { title: 'Early debate', startsAt: toIso(Date.now() + HOUR / 2) };
+    await editor.patch(`/gatherings/${id}`).send(changes).expect(200);
+    await expect.poll(() => getNotified(page)).toEqual(['Early debate']);
+    await page.reload();
+    await expect(deleteButton(page, 'Early debate')).toBeVisible();
+    expect(await getNotified(page)).toEqual([]);
+});

@@ -5,6 +5,7 @@ import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { setClockOffset } from '../../common/clock';
 import RemindMeSheet from '../src/components/reminders/RemindMeSheet';
 import i18n from '../src/locales/i18n';
 import ReminderFormScreen from '../src/screens/reminders/ReminderFormScreen';
@@ -257,4 +258,37 @@ test('a new device shows the first page at once, and keeps the whole list until 
     store.dispatch(retryNow());
     await waitFor(() => expect(fetchReminders).toHaveBeenLastCalledWith('both', null));
     expect(selectReminders(store.getState())).toHaveLength(2);
+});
+
+test('a reminder that its gathering’s move has overtaken fires at once, and only once', async () => {
+    allow();
+    const linked = { ...CALL, gatheringId: GATHERING.id, leadMinutes: 24 * 60 };
+    const store = await start([linked]);
+    await expectScheduled([linked.fireAt]);
+
+    for (const fireAt of [fromNow(-2 * HOUR), fromNow(-3 * HOUR)]) {
+        fetchReminders.mockResolvedValue({ items: [{ ...linked, fireAt }], version: fireAt });
+        store.dispatch(retryNow());
+        await waitFor(() => expect(selectReminders(store.getState())).toMatchObject([{ fireAt }]));
+    }
+    await expectScheduled([]);
+    expect(system.shown).toMatchObject([{ title: 'Call', body: expect.stringMatching(/^Starts/) }]);
+});
+
+test('an unsent reminder of a gathering that was deleted is dropped', async () => {
+    const before = await start();
+    await before.dispatch(addReminder({ title: 'Gone', fireAt: CALL.fireAt, gatheringId: 'gone' }));
+    stopTasks();
+    const fields = { gatheringId: { code: 'malformed' } };
+    putReminder.mockRejectedValueOnce(new Failure({ code: 'invalid', fields }));
+    expect(selectReminders((await start([])).getState())).toEqual([]);
+});
+
+test('on a phone that turns out to be an hour fast, notifications are set again by its clock', async () => {
+    allow();
+    await start([CALL]);
+    await expectScheduled([CALL.fireAt]);
+    setClockOffset(-HOUR);
+    await expectScheduled([fromNow(DAY + HOUR)]);
+    setClockOffset(0);
 });

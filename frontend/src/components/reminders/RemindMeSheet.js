@@ -5,10 +5,8 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { REMINDER_FIELDS } from '../../../../common/fields';
-import { getLeadTime } from '../../../../common/gatherings';
-import { TEXT_LIMITS } from '../../../../common/limits';
+import { getLeadTime, toReminderTitle } from '../../../../common/gatherings';
 import { chain, instant, laterThanNow } from '../../../../common/rules';
-import { clipText } from '../../../../common/text';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useDates } from '../../hooks/useDates';
 import { addGatheringReminder } from '../../store/reminders/reminderThunks';
@@ -25,7 +23,7 @@ const SUGGESTED_LEAD_MINUTES = 30;
 const FIELDS = { fireAt: chain(instant, laterThanNow) };
 
 const toReminder = ({ id, title, startsAt }, fireAt) => ({
-    title: clipText(title, TEXT_LIMITS.reminderTitle.max),
+    title: toReminderTitle({ title }),
     fireAt,
     gatheringId: id,
     // With a lead time it moves with the gathering. Over a year ahead, it keeps its own time.

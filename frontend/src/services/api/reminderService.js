@@ -3,5 +3,9 @@ import { fetchChangedList } from './pages';
 
 export const fetchReminders = (known, onFirstOfMany) =>
     fetchChangedList('/reminders', known, onFirstOfMany);
-export const putReminder = ({ id, ...reminder }) => api.put(`/reminders/${id}`, reminder);
+
+/** The server names a gathering's reminder: the title may have changed while this was unsent. */
+export const putReminder = ({ id, title, ...reminder }) =>
+    api.put(`/reminders/${id}`, reminder.gatheringId ? reminder : { title, ...reminder });
+
 export const destroyReminder = (id) => api.delete(`/reminders/${id}`);

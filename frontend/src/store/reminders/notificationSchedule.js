@@ -27,7 +27,7 @@ import {
 const MOST_SCHEDULED = 64;
 const LATE_DELIVERY_MS = 3_600_000;
 
-const toNotification = ({ reminder, time }) => {
+export const toNotification = ({ reminder, time }) => {
     const startsAt = getGatheringStart(reminder);
     const { id, title, note, gatheringCancelled } = reminder;
     return {

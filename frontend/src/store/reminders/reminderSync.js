@@ -6,6 +6,7 @@ import { selectAccountId } from '../accountSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
+import { fireOvertakenReminders } from './overtakenReminders';
 import { getRecordPrefix, readRecords, removeRecord, writeRecord } from './reminderRecords';
 import {
     firstPageArrived,
@@ -27,7 +28,8 @@ const sendChange = async ({ kind, id, reminder }) => {
         await (kind === 'deleted' ? destroyReminder(id) : putReminder(reminder));
         return true;
     } catch (failure) {
-        if (failure.code === 'invalid') return false;
+        // Of a gathering that was deleted, the reminders go too.
+        if (failure.code === 'invalid') return Boolean(failure.fields?.gatheringId);
         // A conflict: it was deleted on another device.
         if (failure.code === 'conflict') return true;
         throw failure;
@@ -35,7 +37,7 @@ const sendChange = async ({ kind, id, reminder }) => {
 };
 
 // Changes are forgotten only once the list that holds them is kept. Sending one twice is harmless.
-const exchange = async (accountId, isOpen, showFirstPage) => {
+const exchange = async (accountId, { isOpen, showFirstPage, onReplaced }) => {
     const { synced, version, added, deleted } = await readRecords(accountId);
     const isDeleted = ({ id }) => deleted.some((record) => record.id === id);
     const done = added.filter(isDeleted);
@@ -50,6 +52,7 @@ const exchange = async (accountId, isOpen, showFirstPage) => {
             reminders: list.items,
             version: list.version,
         });
+        onReplaced([...added.map(({ reminder }) => reminder), ...(synced ?? [])], list.items);
     }
     for (const change of done) await removeRecord(accountId, change);
 };
@@ -59,11 +62,16 @@ export const keepRemindersSynced = (store) => {
     const prefix = getRecordPrefix(accountId);
     const mirror = () => store.dispatch(mirrorRecords(accountId));
     let isOpen = true;
-    const showFirstPage = (reminders) => isOpen && store.dispatch(firstPageArrived(reminders));
+    const listener = {
+        isOpen: () => isOpen,
+        showFirstPage: (reminders) => isOpen && store.dispatch(firstPageArrived(reminders)),
+        // Only the tab that replaces the stored list sees the difference, so each fires once.
+        onReplaced: (...lists) => isOpen && store.dispatch(fireOvertakenReminders(...lists)),
+    };
 
     const sync = async () => {
         try {
-            await withTabLock(prefix, () => exchange(accountId, () => isOpen, showFirstPage));
+            await withTabLock(prefix, () => exchange(accountId, listener));
         } catch (failure) {
             if (isOpen) store.dispatch(syncFailed(failure));
             throw failure;
