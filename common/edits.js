@@ -2,13 +2,18 @@
 // stand, and in `expected` what those fields held before.
 
 /** Compares as JSON does, so that a Date equals its text. */
-const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
-/** The edit that gives `original` these `values`, or null if it has them. */
-export const toEdit = (values, original) => {
+/**
+ * The edit that gives `original` these `values`, or null if it has them. `original` may be newer
+ * than what the editor started from, so `began` holds the fields as they were then.
+ */
+export const toEdit = (values, original, began) => {
     const fields = Object.keys(values).filter((field) => !isSame(values[field], original[field]));
     const pickFrom = (source) => Object.fromEntries(fields.map((field) => [field, source[field]]));
-    return fields.length > 0 ? { ...pickFrom(values), expected: pickFrom(original) } : null;
+    return fields.length > 0
+        ? { ...pickFrom(values), expected: pickFrom({ ...original, ...began }) }
+        : null;
 };
 
 /** The fields in which an edit would overwrite what somebody else has made `current`. */

@@ -153,18 +153,25 @@ test('a draft from before another editor’s save shows their text, and replaces
     const drafts = { [`gathering:${GATHERING.id}`]: { value } };
     const onSaved = jest.fn();
     server.patchGathering.mockResolvedValue(GATHERING);
-    await showScreen(() => <GatheringForm gathering={GATHERING} onSaved={onSaved} />, {
+    await showScreen(() => <GatheringForm gathering={GATHERING} onClose={onSaved} />, {
         account: EDITOR,
         stored: { drafts },
     });
     expect(screen.getByText(/Another editor saved the following/)).toBeOnTheScreen();
     expect(screen.getByText(GATHERING.topic)).toBeOnTheScreen();
 
+    const refusal = { code: 'conflict', reason: 'changed_meanwhile', current: GATHERING };
+    server.patchGathering.mockRejectedValueOnce(new Failure(refusal));
+    await press('Save');
+    expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+    expect(server.patchGathering.mock.lastCall[1].expected).toEqual(value.expected);
+
     await press('Save');
     await waitFor(() => expect(onSaved).toHaveBeenCalled());
     expect(server.patchGathering).toHaveBeenLastCalledWith(GATHERING.id, {
         topic: 'My topic',
         expected: { topic: GATHERING.topic },
+        status: 'upcoming',
     });
 });
 

@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useDispatch, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import { checkFields } from '../../../common/rules';
-import { draftDiscarded, selectDraft } from '../store/draftsSlice';
+import { selectDraft } from '../store/draftsSlice';
 
 import { useFormDraft } from './useFormDraft';
+import { useSubmission } from './useSubmission';
 
 const toErrors = (problems) =>
     Object.fromEntries(
@@ -15,17 +16,19 @@ const toErrors = (problems) =>
 /**
  * A react-hook-form form that is checked by the shared `fields`, then by `findProblems(values)`.
  * `onSubmit` gets the cleaned values; what it throws shows beside its field, or as `failure`.
- * With a `draftName`, what is typed outlives the screen and a restart until it is submitted.
+ * With a `draftName`, what is typed outlives the screen and a restart until it is submitted, and
+ * `onSubmit` also gets `began`, for `toEdit`: what the changed fields held when typing began, or
+ * the other editor's version once a save has been refused with it.
  */
 export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName, onSubmit }) => {
     const store = useStore();
-    const dispatch = useDispatch();
     const [failure, setFailure] = useState(null);
     const [isDone, setDone] = useState(false);
-    const draft = selectDraft(store.getState(), draftName);
-    const { expected: _, ...typed } = draft ?? {};
-    const [isResumed, setResumed] = useState(Boolean(draft));
+    const [refusedWith, setRefusedWith] = useState(null);
     const isBusy = useRef(false);
+    const getDraft = () => selectDraft(store.getState(), draftName);
+    const { expected: _, ...typed } = getDraft() ?? {};
+    const [isResumed, setResumed] = useState(Boolean(getDraft()));
 
     const form = useForm({
         defaultValues: { ...defaultValues, ...typed },
@@ -40,31 +43,36 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
     const startOver = () => {
         form.reset(defaultValues);
         setResumed(false);
+        setRefusedWith(null);
+        setFailure(null);
     };
 
-    const send = async (values) => {
-        try {
-            await onSubmit(values);
-            if (draftName) dispatch(draftDiscarded(draftName));
+    const { isFollowing, start } = useSubmission(draftName, {
+        onSent: () => {
             setResumed(false);
+            setRefusedWith(null);
             setDone(true);
-        } catch (error) {
+        },
+        onFailed: (error) => {
+            if (error.current) setRefusedWith(error.current);
             const errors = Object.entries(toErrors(error.fields ?? {}));
             const shown = errors.filter(([name]) => name in defaultValues);
             shown.forEach(([name, fieldError]) => form.setError(name, fieldError));
-            if (shown.length === 0) setFailure(error);
-        }
-    };
+            if (shown.length === 0 && error.code !== 'cancelled') setFailure(error);
+        },
+    });
+
+    const send = (values) =>
+        start(async () => onSubmit(values, { ...getDraft()?.expected, ...refusedWith }));
 
     const submit = async () => {
-        if (isBusy.current) return;
+        if (isBusy.current || isFollowing) return;
         isBusy.current = true;
         setFailure(null);
         await form.handleSubmit(send)();
         isBusy.current = false;
     };
 
-    const { isSubmitting } = form.formState;
     return {
         ...form,
         draftName,
@@ -74,6 +82,6 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
         failure,
         isDone,
         isResumed,
-        isSubmitting,
+        isSubmitting: form.formState.isSubmitting || isFollowing,
     };
 };

@@ -2,7 +2,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { addPictures, removePicture, uploadPicture } from '../store/news/draftPictures';
 import {
-    getDraftName,
     pictureMoved,
     selectNewsDraft,
     selectPictureUploads,
@@ -18,18 +17,17 @@ const getStatus = ({ kept, media }, upload) => {
 };
 
 /**
- * The pictures of a new item, or of the `original` being edited, and what can be done to them.
+ * The pictures of the draft `name`, which may edit `original`, and what can be done to them.
  * Each has a `status`, and its upload's `progress` or `failure`.
  */
-export const useDraftPictures = (original) => {
+export const useDraftPictures = (name, original) => {
     const dispatch = useDispatch();
-    const name = getDraftName(original?.id);
     const draft = useSelector((state) => selectNewsDraft(state, name));
     const uploads = useSelector(selectPictureUploads);
 
     // Opening an item is no draft yet: its first change is.
     const change = (action) => {
-        dispatch(startNewsDraft(original));
+        dispatch(startNewsDraft(name, original));
         return dispatch(action);
     };
 

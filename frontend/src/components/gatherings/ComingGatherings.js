@@ -11,6 +11,7 @@ import SectionTitle from '../ui/SectionTitle';
 import EditGatheringButton from './EditGatheringButton';
 import GatheringHeading from './GatheringHeading';
 import NextGatheringCard from './NextGatheringCard';
+import WithdrawGatheringButton from './WithdrawGatheringButton';
 
 /** The next session, those that were called off and, for editors to change, the later ones. */
 const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
@@ -32,6 +33,7 @@ const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
             {cancelled.map((gathering) => (
                 <Panel key={gathering.id} isPadded>
                     <GatheringHeading gathering={gathering} />
+                    {isEditor && <WithdrawGatheringButton id={gathering.id} way="delete" />}
                 </Panel>
             ))}
             {isEditor && later.length > 0 && <SectionTitle text={t('gatherings.later')} />}

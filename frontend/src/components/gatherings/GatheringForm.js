@@ -1,45 +1,28 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { coordinates, formatCoordinates } from '../../../../common/coordinates';
-import { GATHERING_FIELDS } from '../../../../common/fields';
-import { findScheduleProblems } from '../../../../common/gatherings';
 import { TEXT_LIMITS } from '../../../../common/limits';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useDates } from '../../hooks/useDates';
-import { createRandomId } from '../../services/device/randomId';
-import { announceGathering, editGathering } from '../../store/gatherings/gatheringThunks';
+import { useGatheringForm } from '../../hooks/useGatheringForm';
+import { useLatest } from '../../hooks/useLatest';
 import ClashNote from '../common/ClashNote';
-import DateTimeField from '../common/DateTimeField';
 import FormField from '../common/FormField';
 import ResumedDraftNote from '../common/ResumedDraftNote';
 import SubmitButton from '../common/SubmitButton';
+import Callout from '../ui/Callout';
+import CalloutButton from '../ui/CalloutButton';
+import ConfirmDialog from '../ui/ConfirmDialog';
 import Panel from '../ui/Panel';
 
 import LocationField from './LocationField';
-
-const USUAL_LENGTH_MS = 2 * 3_600_000;
-
-const { lat, lng, ...TYPED_FIELDS } = GATHERING_FIELDS;
-const FIELDS = { ...TYPED_FIELDS, location: coordinates };
-const BLANK = { title: '', topic: '', startsAt: null, endsAt: null, placeName: '', location: '' };
-
-const toFormValues = ({ title, topic, startsAt, endsAt, placeName, ...place }) => ({
-    title,
-    topic,
-    startsAt,
-    endsAt,
-    placeName,
-    location: formatCoordinates(place),
-});
+import ScheduleFields from './ScheduleFields';
 
 /** Changes `gathering`, or announces a new one without it. */
-const GatheringForm = ({ gathering, onSaved }) => {
+const GatheringForm = ({ gathering, isDeleted, onClose }) => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
     const dates = useDates();
-    const [newId] = useState(createRandomId);
+    const { form, announced, pastStart, confirmPastStart, dropPastStart } =
+        useGatheringForm(gathering);
     const labels = {
         title: t('gatherings.title'),
         topic: t('gatherings.topic'),
@@ -49,32 +32,29 @@ const GatheringForm = ({ gathering, onSaved }) => {
         location: t('gatherings.location'),
     };
 
-    const form = useCheckedForm({
-        fields: FIELDS,
-        findProblems: findScheduleProblems,
-        defaultValues: gathering ? toFormValues(gathering) : BLANK,
-        draftName: `gathering:${gathering?.id ?? 'new'}`,
-        onSubmit: async ({ location, ...typed }) => {
-            const values = { ...typed, ...location };
-            await dispatch(
-                gathering ? editGathering(gathering, values) : announceGathering(newId, values)
-            );
-            onSaved();
-        },
-    });
+    const close = useLatest(onClose);
+    useEffect(() => {
+        if (form.isDone) close();
+    }, [form.isDone, close]);
 
-    // As in a calendar, moving the start keeps the length.
-    const moveEnd = (startsAt, previous) => {
-        const start = Date.parse(startsAt);
-        if (Number.isNaN(start)) return;
-        const length = Date.parse(form.getValues('endsAt')) - Date.parse(previous);
-        const end = new Date(start + (length > 0 ? length : USUAL_LENGTH_MS));
-        form.setValue('endsAt', end.toISOString(), { shouldValidate: form.formState.isSubmitted });
+    const isCancelled = (gathering ?? announced)?.status === 'cancelled';
+    const discard = () => {
+        form.startOver();
+        if (gathering) onClose();
     };
+    const renderNote = (note) => (
+        <Callout look="warning" text={t(`gatherings.form.${note}`)}>
+            <CalloutButton label={t('common.discard')} onPress={discard} />
+        </Callout>
+    );
 
     return (
         <Panel isPadded>
-            <ResumedDraftNote form={form} />
+            {announced && !isCancelled && !form.isSubmitting && !form.isDone ? (
+                renderNote('announced')
+            ) : (
+                <ResumedDraftNote form={form} />
+            )}
             <FormField
                 form={form}
                 name="title"
@@ -88,8 +68,7 @@ const GatheringForm = ({ gathering, onSaved }) => {
                 max={TEXT_LIMITS.gatheringTopic.max}
                 multiline
             />
-            <DateTimeField form={form} name="startsAt" label={labels.startsAt} onChange={moveEnd} />
-            <DateTimeField form={form} name="endsAt" label={labels.endsAt} />
+            <ScheduleFields form={form} labels={labels} />
             <FormField
                 form={form}
                 name="placeName"
@@ -102,11 +81,25 @@ const GatheringForm = ({ gathering, onSaved }) => {
                 labels={labels}
                 formats={{ startsAt: dates.dayAndTime, endsAt: dates.dayAndTime }}
             />
-            <SubmitButton
-                form={form}
-                label={t(gathering ? 'common.save' : 'gatherings.announce')}
-                disabled={form.isDone}
-            />
+            {isDeleted || isCancelled ? (
+                renderNote(isDeleted ? 'deleted' : 'cancelled')
+            ) : (
+                <SubmitButton
+                    form={form}
+                    label={t(gathering ? 'common.save' : 'gatherings.announce')}
+                    disabled={form.isDone}
+                />
+            )}
+            {pastStart && (
+                <ConfirmDialog
+                    title={t('gatherings.pastStart.question')}
+                    text={t('gatherings.pastStart.warning', { when: dates.dayAndTime(pastStart) })}
+                    confirmLabel={t('gatherings.pastStart.confirm')}
+                    cancelLabel={t('gatherings.pastStart.change')}
+                    onConfirm={confirmPastStart}
+                    onClose={dropPastStart}
+                />
+            )}
         </Panel>
     );
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNotices } from '../../hooks/useNotices';
+import { useNow } from '../../hooks/useNow';
 import { openInMaps } from '../../services/device/mapsApp';
 import { styles } from '../../styles/components/gatherings/NextGatheringCardStyles';
 import RemindMeSheet from '../reminders/RemindMeSheet';
@@ -19,6 +20,7 @@ const NextGatheringCard = ({ gathering, onReminderSet }) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
     const [isChoosingLead, setChoosingLead] = useState(false);
+    const isToCome = useNow() < Date.parse(gathering.startsAt);
 
     return (
         <Panel isPadded>
@@ -41,14 +43,16 @@ const NextGatheringCard = ({ gathering, onReminderSet }) => {
                     }
                     style={styles.button}
                 />
-                <PillButton
-                    icon="bell-outline"
-                    label={t('gatherings.remindMe')}
-                    onPress={() => setChoosingLead(true)}
-                    style={styles.button}
-                />
+                {isToCome && (
+                    <PillButton
+                        icon="bell-outline"
+                        label={t('gatherings.remindMe')}
+                        onPress={() => setChoosingLead(true)}
+                        style={styles.button}
+                    />
+                )}
             </View>
-            {isChoosingLead && (
+            {isChoosingLead && isToCome && (
                 <RemindMeSheet
                     gathering={gathering}
                     onSet={onReminderSet}

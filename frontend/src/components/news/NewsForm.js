@@ -8,9 +8,9 @@ import { TEXT_LIMITS } from '../../../../common/limits';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useDraftPictures } from '../../hooks/useDraftPictures';
 import { useNotices } from '../../hooks/useNotices';
-import { getDraftName } from '../../store/news/newsDraftsSlice';
 import { publishNewsDraft } from '../../store/news/publishing';
 import { styles } from '../../styles/components/news/NewsFormStyles';
+import { describeProblem } from '../../utils/failures';
 import ClashNote from '../common/ClashNote';
 import FormField from '../common/FormField';
 import ScrollPage from '../common/ScrollPage';
@@ -20,15 +20,16 @@ import PillButton from '../ui/PillButton';
 
 import NewsDeletionDialog from './NewsDeletionDialog';
 import NewsDraftNote from './NewsDraftNote';
+import PictureClashNote from './PictureClashNote';
 import PicturesField from './PicturesField';
 
 /** Writes a new item, or changes `original`. All of it is a draft on the device until it is sent. */
-const NewsForm = ({ original, onDiscard }) => {
+const NewsForm = ({ name, original, onDiscard }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { notify } = useNotices();
-    const draft = useDraftPictures(original);
+    const draft = useDraftPictures(name, original);
     const [isDeleting, setDeleting] = useState(false);
 
     // Their URLs are not known until they are uploaded, but their number is.
@@ -36,15 +37,15 @@ const NewsForm = ({ original, onDiscard }) => {
     const form = useCheckedForm({
         fields: { ...NEWS_FIELDS, imageUrls: checkPictures },
         defaultValues: { title: original?.title ?? '', body: original?.body ?? '' },
-        draftName: getDraftName(original?.id),
-        onSubmit: async ({ title, body }) => {
-            await dispatch(publishNewsDraft({ title, body }, original));
+        draftName: name,
+        onSubmit: async ({ title, body }, began) => {
+            await dispatch(publishNewsDraft({ name, text: { title, body }, original, began }));
             notify(t(original ? 'common.saved' : 'news.published'));
         },
     });
     const { isDone, isSubmitting: isBusy } = form;
 
-    const lacksPictures = form.formState.isSubmitted && !isBusy && checkPictures().problem;
+    const problem = form.formState.isSubmitted && !isBusy && checkPictures().problem;
 
     useEffect(() => {
         if (isDone) navigation.goBack();
@@ -53,7 +54,7 @@ const NewsForm = ({ original, onDiscard }) => {
     if (isDone) return null;
     return (
         <ScrollPage>
-            <NewsDraftNote original={original} isBusy={isBusy} onDiscard={onDiscard} />
+            <NewsDraftNote name={name} original={original} isBusy={isBusy} onDiscard={onDiscard} />
             <Panel isPadded>
                 <FormField
                     form={form}
@@ -62,7 +63,6 @@ const NewsForm = ({ original, onDiscard }) => {
                     max={TEXT_LIMITS.newsTitle.max}
                     readOnly={isBusy}
                     leadsTo="body"
-
                     style={styles.title}
                 />
                 <FormField
@@ -76,11 +76,17 @@ const NewsForm = ({ original, onDiscard }) => {
                 />
                 <PicturesField
                     draft={draft}
-                    error={lacksPictures && t('news.needsPicture')}
+                    error={
+                        problem &&
+                        (draft.pictures.length > 0
+                            ? describeProblem(t, problem)
+                            : t('news.needsPicture'))
+                    }
                     isLocked={isBusy}
                 />
             </Panel>
             <ClashNote form={form} labels={{ title: t('news.title'), body: t('news.body') }} />
+            {original && !isBusy && <PictureClashNote item={original} />}
             <SubmitButton form={form} label={t(original ? 'news.saveChanges' : 'news.publish')} />
             {original && (
                 <PillButton

@@ -46,6 +46,7 @@ export default {
     needs_other_editor:
         'This report is about your own message, so another editor must deal with it.',
     link_expired: 'This link has expired or was already used. Ask for a new one.',
+    draftUnsent: 'That wasn’t saved, and your draft is kept. {{why}}',
     changed_meanwhile:
         'Not saved yet: another editor changed the same part. Check their version, then save again.',
     poll_closed: 'This poll has closed.',

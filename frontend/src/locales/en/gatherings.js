@@ -38,10 +38,31 @@ export default {
     locationHint: 'Latitude, then longitude. You can copy them from a maps app.',
     placePin: 'Tap the map to place the pin',
     announce: 'Announce',
-    cancel: 'Cancel gathering',
-    cancelQuestion: 'Cancel this gathering?',
-    cancelWarning:
-        'Members with the app open are told now. The rest hear only when they next open it, and until then their reminders go off as usual. This can’t be undone.',
-    cancelConfirm: 'Cancel it',
+    form: {
+        announced:
+            'This is already announced. Announcing it again updates the same gathering; discard it to write another.',
+        cancelled: 'This gathering has been cancelled, so changes to it can’t be saved.',
+        deleted: 'This gathering has been deleted, so changes to it can’t be saved.',
+    },
+    pastStart: {
+        question: 'This time has passed',
+        warning: 'The start is {{when}}. Is that what you meant?',
+        confirm: 'Save anyway',
+        change: 'Change it',
+    },
+    cancel: {
+        button: 'Cancel gathering',
+        question: 'Cancel this gathering?',
+        warning:
+            'Members with the app open are told now. The rest hear only when they next open it, and until then their reminders go off as usual. This can’t be undone.',
+        confirm: 'Cancel it',
+    },
+    delete: {
+        button: 'Delete gathering',
+        question: 'Delete this gathering?',
+        warning:
+            'It is removed for everyone, with its photos and members’ reminders of it. Nobody is told, so delete only a mistake. This can’t be undone.',
+        confirm: 'Delete',
+    },
     keep: 'Keep it',
 };

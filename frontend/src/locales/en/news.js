@@ -56,9 +56,19 @@ export default {
         restored: 'This is the draft that you left.',
         published: 'This is already published. Publishing it again updates the same news item.',
         changed:
-            'This news item was changed after you began. If you changed its title, body or pictures too, saving replaces them with yours.',
-        deleted: 'This news item has been deleted. Saving publishes it again, with new pictures.',
+            'This news item was changed after you began. If that touches what you changed, it shows beside the Save button.',
+        deleted:
+            'This news item was deleted, with its pictures. What you wrote is kept as a new draft.',
+        sending: 'Publishing… You can leave this page, and will be told when it’s done.',
     },
+    orphan: {
+        named: '“{{title}}” was deleted while you were editing it.',
+        unnamed: 'A news item was deleted while you were editing it.',
+        open: 'Open as a new draft',
+    },
+    pictureClash:
+        'Another editor saved these pictures after you began. Saving replaces them with yours.',
+    mergePictures: 'Keep their changes too',
     discardDraft: 'Discard draft',
     discardQuestion: 'Discard this draft?',
     discardWarning: 'What you haven’t published will be lost.',

@@ -1,11 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { getGatheringStatus } from '../../../../common/gatherings';
 import ListStandIn from '../../components/common/ListStandIn';
 import ScrollPage from '../../components/common/ScrollPage';
-import CancelGatheringButton from '../../components/gatherings/CancelGatheringButton';
 import GatheringForm from '../../components/gatherings/GatheringForm';
+import WithdrawGatheringButton from '../../components/gatherings/WithdrawGatheringButton';
+import { SCREENS } from '../../constants/screens';
 import {
     selectGathering,
     selectListing,
@@ -19,10 +21,16 @@ const GatheringEditorScreen = ({ navigation, route }) => {
     const listing = useSelector(selectListing);
     const failure = useSelector(selectListingFailure);
 
+    // The gathering as it was last seen: if another editor deletes it, what is being typed stays.
+    const [lastSeen, setLastSeen] = useState(gathering);
+    if (gathering && gathering !== lastSeen) setLastSeen(gathering);
+    const original = lastSeen?.id === id ? lastSeen : undefined;
+
     // The editor may have left while the server was answering.
     const leave = () => navigation.isFocused() && navigation.goBack();
+    const showList = () => navigation.isFocused() && navigation.popTo(SCREENS.gatherings);
 
-    if (id && !gathering) {
+    if (id && !original) {
         return (
             <ListStandIn
                 isLoading={!listing && !failure}
@@ -34,10 +42,16 @@ const GatheringEditorScreen = ({ navigation, route }) => {
     }
     return (
         <ScrollPage>
-            <GatheringForm key={id} gathering={gathering} onSaved={leave} />
+            <GatheringForm
+                key={id}
+                gathering={original}
+                isDeleted={Boolean(id) && !gathering}
+                onClose={leave}
+            />
             {gathering && getGatheringStatus(gathering) === 'upcoming' && (
-                <CancelGatheringButton id={id} onCancelled={leave} />
+                <WithdrawGatheringButton id={id} way="cancel" onDone={leave} />
             )}
+            {gathering && <WithdrawGatheringButton id={id} way="delete" onDone={showList} />}
         </ScrollPage>
     );
 };

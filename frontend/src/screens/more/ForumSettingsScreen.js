@@ -30,10 +30,10 @@ const ForumSettings = () => {
         fields: { rules: FORUM_FIELDS.rules, contact: FORUM_FIELDS.contact },
         defaultValues: { rules, contact },
         draftName: 'forum',
-        onSubmit: async (typed) => {
+        onSubmit: async (typed, began) => {
             // Unchanged, they stay the built-in rules, which each member reads in their language.
             const values = isBuiltIn(typed.rules) ? { ...typed, rules: null } : typed;
-            const edit = toEdit(values, { rules, contact });
+            const edit = toEdit(values, { rules, contact }, began);
             if (edit) await dispatch(saveForum(edit));
             if (values.rules === null) form.setValue('rules', null);
             notify(t('common.saved'));

@@ -11,6 +11,7 @@ import TabHeading from '../../components/common/TabHeading';
 import NewsCard from '../../components/news/NewsCard';
 import NewsListFoot from '../../components/news/NewsListFoot';
 import NoNews from '../../components/news/NoNews';
+import OrphanedDrafts from '../../components/news/OrphanedDrafts';
 import AddButton from '../../components/ui/AddButton';
 import PillButton from '../../components/ui/PillButton';
 import { SCREENS } from '../../constants/screens';
@@ -80,6 +81,7 @@ const NewsListScreen = ({ navigation }) => {
                     onScroll={onScroll}
                     scrollEventThrottle={50}
                     onEndReached={older.hasOlder ? older.load : undefined}
+                    ListHeaderComponent={isEditor ? <OrphanedDrafts style={styles.offer} /> : null}
                     ListEmptyComponent={NoNews}
                     ListFooterComponent={
                         older.hasOlder ? (

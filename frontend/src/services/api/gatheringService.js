@@ -8,6 +8,7 @@ export const fetchGatherings = (params, count) => fetchPages('/gatherings', para
 export const fetchGathering = (id) => api.get(`/gatherings/${id}`);
 export const postGathering = (gathering) => api.post('/gatherings', gathering);
 export const patchGathering = (id, changes) => api.patch(`/gatherings/${id}`, changes);
+export const destroyGathering = (id) => api.delete(`/gatherings/${id}`);
 
 /** In the order that they were added. */
 export const fetchCoveragePhotos = async (id) =>

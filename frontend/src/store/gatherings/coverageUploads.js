@@ -41,6 +41,8 @@ export const uploadCoverage = (store) => {
             if (signal.aborted) return;
             // The file goes last, so another tab has added this photo.
             if (code === 'media_gone') return photos.drop(photo.id);
+            // The gathering was deleted.
+            if (code === 'not_found') return photos.drop(photo.id);
             if (reason === 'media_gone' && photo.url) return photos.note({ ...photo, url: null });
             photos.note({ ...photo, url, failure: { code, reason, kind, maxMb } });
         }

@@ -2,6 +2,7 @@ import { getNow } from '../../../../common/clock';
 import { toEdit } from '../../../../common/edits';
 import {
     destroyCoveragePhoto,
+    destroyGathering,
     fetchCancellations,
     fetchCoveragePhotos,
     fetchGathering,
@@ -12,9 +13,12 @@ import {
 import { forgetCachedMedia } from '../../services/device/mediaCache';
 import { passOnCurrent } from '../../utils/failures';
 import { getMediaUrls } from '../../utils/mediaUrls';
+import { draftDiscarded } from '../draftsSlice';
+import { flushStoredState } from '../persistence';
 
 import {
     coverageLoaded,
+    gatheringRemoved,
     gatheringSaved,
     isPast,
     listingFailed,
@@ -65,18 +69,48 @@ export const refreshGatherings = () => (dispatch) => dispatch(loadGatherings()).
 
 export const loadOlderGatherings = () => loadGatherings(PAST_PAGE_SIZE);
 
-export const changeGathering = (id, changes) => async (dispatch) => {
+/** `id` is that of the gathering being edited; a new one has none. */
+export const getGatheringDraftName = (id) => `gathering:${id ?? 'new'}`;
+
+const forgetGathering = (id) => (dispatch, getState) => {
+    forgetCachedMedia(selectCoverage(getState(), id)?.photos.flatMap(getMediaUrls) ?? []);
+    dispatch(gatheringRemoved(id));
+};
+
+const forgetIfDeleted = (id, dispatch) => (failure) => {
+    if (failure.code === 'not_found') dispatch(forgetGathering(id));
+    throw failure;
+};
+
+const changeGathering = (id, changes) => async (dispatch) => {
     const take = (gathering) => dispatch(gatheringSaved(gathering));
-    await patchGathering(id, changes).then(take, passOnCurrent(take));
+    await patchGathering(id, changes)
+        .then(take, passOnCurrent(take))
+        .catch(forgetIfDeleted(id, dispatch));
 };
 
-export const editGathering = (original, values) => async (dispatch) => {
-    const edit = toEdit(values, original);
-    if (edit) await dispatch(changeGathering(original.id, edit));
+/** With the status, the server refuses it if the gathering has been cancelled meanwhile. */
+export const editGathering = (original, values, began) => async (dispatch) => {
+    const edit = toEdit(values, original, began);
+    if (edit) await dispatch(changeGathering(original.id, { ...edit, status: 'upcoming' }));
 };
 
-/** The device makes the id, so that trying again after a lost answer announces nothing twice. */
+export const cancelGathering = (id) => async (dispatch) => {
+    await dispatch(changeGathering(id, { status: 'cancelled' }));
+    dispatch(draftDiscarded(getGatheringDraftName(id)));
+};
+
+export const deleteGathering = (id) => async (dispatch) => {
+    await destroyGathering(id).catch((failure) => {
+        if (failure.code !== 'not_found') throw failure;
+    });
+    dispatch(forgetGathering(id));
+    dispatch(draftDiscarded(getGatheringDraftName(id)));
+};
+
+/** The draft's id is on disk first, so that trying again after a lost answer announces nothing twice. */
 export const announceGathering = (id, values) => async (dispatch) => {
+    await flushStoredState();
     const saved = await postGathering({ id, ...values });
     dispatch(gatheringSaved(saved));
     // It differs if it is from an earlier try.
@@ -84,7 +118,10 @@ export const announceGathering = (id, values) => async (dispatch) => {
 };
 
 export const loadCoverage = (id) => async (dispatch, getState) => {
-    const [gathering, photos] = await Promise.all([fetchGathering(id), fetchCoveragePhotos(id)]);
+    const [gathering, photos] = await Promise.all([
+        fetchGathering(id),
+        fetchCoveragePhotos(id),
+    ]).catch(forgetIfDeleted(id, dispatch));
     const isGone = ({ url }) => !photos.some((photo) => photo.url === url);
     forgetCachedMedia(
         selectCoverage(getState(), id)?.photos.filter(isGone).flatMap(getMediaUrls) ?? []

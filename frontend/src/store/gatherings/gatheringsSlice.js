@@ -6,7 +6,8 @@ const CACHED_PAST_COUNT = 100;
 const CACHED_COVERAGE_COUNT = 5;
 const CACHED_PHOTO_COUNT = 200;
 
-const withItem = (items, item) => [item, ...items.filter(({ id }) => id !== item.id)];
+const without = (items, id) => items.filter((item) => item.id !== id);
+const withItem = (items, item) => [item, ...without(items, item.id)];
 
 export const gatheringsSlice = createSlice({
     name: 'gatherings',
@@ -28,6 +29,10 @@ export const gatheringsSlice = createSlice({
         gatheringSaved: ({ listing }, { payload }) => {
             if (listing) listing.items = withItem(listing.items, payload);
         },
+        gatheringRemoved: (state, { payload: id }) => {
+            if (state.listing) state.listing.items = without(state.listing.items, id);
+            state.coverages = without(state.coverages, id);
+        },
         coverageLoaded: (state, { payload }) => {
             state.coverages = withItem(state.coverages, payload);
         },
@@ -47,7 +52,7 @@ export const gatheringsSlice = createSlice({
     },
 });
 
-export const { listingLoaded, listingFailed, gatheringSaved, coverageLoaded } =
+export const { listingLoaded, listingFailed, gatheringSaved, gatheringRemoved, coverageLoaded } =
     gatheringsSlice.actions;
 export const { selectListing, selectListingFailure, selectCoverage, selectGathering } =
     gatheringsSlice.selectors;

@@ -1,13 +1,18 @@
 // The pictures of the news items being written, by draft name; their text is in the drafts slice.
 // A draft is `{ id, pictures }`, where `id` is the item's from before its first publishing.
-// That of a published item adds the item's `updatedAt` as it was when the draft began.
+// That of a published item adds the item's `updatedAt` and `imageUrls` as they were when the draft
+// began, or `isOrphan` once the item has been deleted.
 // A picture is `{ key, kept?, media? }`: the copy on this device, and the upload once it is made.
 import { createSlice } from '@reduxjs/toolkit';
 
+import { isSame } from '../../../../common/edits';
 import { accountOpened } from '../accountActions';
 
 /** `id` is that of the item being edited; a new one has none. */
 export const getDraftName = (id) => `news:${id ?? 'new'}`;
+
+/** The id of the item that the draft of this name edits, if it is one of those. */
+export const getEditedId = (name) => name !== getDraftName() && /^news:(.+)/.exec(name)?.[1];
 
 const findPicture = (state, key) =>
     Object.values(state.drafts)
@@ -16,6 +21,21 @@ const findPicture = (state, key) =>
 
 // A picture that is still being compressed has nothing yet that could be stored.
 const isStorable = ({ kept, media }) => Boolean(kept || media);
+
+// Those that came with the item, unlike those added on this device.
+const isPublished = ({ kept, media }) => Boolean(media && !kept);
+
+// A draft that lacks `imageUrls` can only tell whether the item has changed at all.
+const getFirstUrls = (draft, item) =>
+    draft.imageUrls ?? (draft.updatedAt === item.updatedAt ? item.imageUrls : ['unknown']);
+
+/** What a draft does to its item's pictures, as an edit. It is empty if they are as they began. */
+export const toPictureEdit = (draft, item) => {
+    if (!draft) return {};
+    const imageUrls = draft.pictures.map(({ key, media }) => media?.url ?? key);
+    const first = getFirstUrls(draft, item);
+    return isSame(imageUrls, first) ? {} : { imageUrls, expected: { imageUrls: first } };
+};
 
 export const newsDraftsSlice = createSlice({
     name: 'newsDrafts',
@@ -35,6 +55,27 @@ export const newsDraftsSlice = createSlice({
         },
         newsDraftDropped: (state, { payload: name }) => {
             delete state.drafts[name];
+        },
+        // The item's own pictures were deleted with it.
+        newsDraftOrphaned: ({ drafts }, { payload: id }) => {
+            const name = getDraftName(id);
+            const pictures = drafts[name]?.pictures.filter((each) => !isPublished(each)) ?? [];
+            drafts[name] = { id, pictures, isOrphan: true };
+        },
+        // Takes over what another editor added and removed, and keeps this draft's order.
+        picturesMerged: ({ drafts }, { payload: item }) => {
+            const draft = drafts[getDraftName(item.id)];
+            const known = [
+                ...getFirstUrls(draft, item),
+                ...draft.pictures.map(({ media }) => media?.url),
+            ];
+            draft.pictures = [
+                ...draft.pictures.filter(
+                    (each) => !isPublished(each) || item.imageUrls.includes(each.key)
+                ),
+                ...toDraftPictures(item).filter(({ key }) => !known.includes(key)),
+            ];
+            Object.assign(draft, { updatedAt: item.updatedAt, imageUrls: item.imageUrls });
         },
         picturesAdded: (state, { payload: { name, keys } }) => {
             state.drafts[name].pictures.push(...keys.map((key) => ({ key })));
@@ -65,6 +106,10 @@ export const newsDraftsSlice = createSlice({
     selectors: {
         selectNewsDrafts: (state) => state.drafts,
         selectNewsDraft: (state, name) => state.drafts[name],
+        selectOrphanIds: (state) =>
+            Object.values(state.drafts)
+                .filter(({ isOrphan }) => isOrphan)
+                .map(({ id }) => id),
         selectDraftPicture: findPicture,
         selectPictureUploads: (state) => state.uploads,
     },
@@ -85,6 +130,8 @@ export const {
     newsDraftStarted,
     newsDraftsReplaced,
     newsDraftDropped,
+    newsDraftOrphaned,
+    picturesMerged,
     picturesAdded,
     pictureChanged,
     pictureMoved,
@@ -92,5 +139,10 @@ export const {
     pictureUploadChanged,
 } = newsDraftsSlice.actions;
 
-export const { selectNewsDrafts, selectNewsDraft, selectDraftPicture, selectPictureUploads } =
-    newsDraftsSlice.selectors;
+export const {
+    selectNewsDrafts,
+    selectNewsDraft,
+    selectOrphanIds,
+    selectDraftPicture,
+    selectPictureUploads,
+} = newsDraftsSlice.selectors;

@@ -12,7 +12,7 @@ import {
     toStoredDrafts,
 } from './newsDraftsSlice';
 import { newsSlice, selectKnownNews, toNewsCache } from './newsSlice';
-import { loadNewsItem, refreshNews } from './newsThunks';
+import { loadEditedNews, loadNewsItem, refreshNews } from './newsThunks';
 
 // What a failed read misses is caught up on with the next connection.
 const keepNewsFresh = ({ dispatch }) => {
@@ -20,6 +20,7 @@ const keepNewsFresh = ({ dispatch }) => {
     refresh();
     return stopAll([
         onServerEvent('connect', refresh),
+        onServerEvent('connect', () => dispatch(loadEditedNews())),
         onServerEvent(RECEIVED_EVENTS.newsChanged, ({ id }) =>
             dispatch(loadNewsItem(id)).catch(() => {})
         ),

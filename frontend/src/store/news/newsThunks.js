@@ -3,7 +3,10 @@ import { PAGE_SIZES } from '../../../../common/limits';
 import { destroyNewsItem, fetchNews, fetchNewsItem } from '../../services/api/newsService';
 import { Failure } from '../../utils/failures';
 import { createTurns } from '../../utils/turns';
+import { draftsSlice, selectDraft } from '../draftsSlice';
 
+import { getEditedId, selectNewsDrafts } from './newsDraftsSlice';
+import { forgetNewsItems } from './newsRemoval';
 import {
     getRank,
     getReach,
@@ -17,6 +20,7 @@ import {
     selectKnownNews,
     selectListedNews,
     selectNewsCursor,
+    selectNewsItem,
 } from './newsSlice';
 
 // One read at a time, so that a slow answer never undoes a newer one.
@@ -43,7 +47,7 @@ export const refreshNews = () => (dispatch, getState) =>
         const gone = known.filter(
             (item) => getRank(item) >= getReach(page) && !present.has(item.id)
         );
-        dispatch(newsItemsRemoved(gone.map(({ id }) => id)));
+        dispatch(forgetNewsItems(gone.map(({ id }) => id)));
         dispatch(newsRefreshed({ page, at: getNowAsIso() }));
     });
 
@@ -63,11 +67,22 @@ export const loadNewsItem = (id) => (dispatch) =>
     inTurn(async () => {
         const item = await fetchNewsItem(id).catch((failure) => {
             if (!['not_found', 'invalid'].includes(failure.code)) throw failure;
-            dispatch(newsItemsRemoved([id]));
+            dispatch(forgetNewsItems([id]));
             throw new Failure({ code: 'not_found' });
         });
         dispatch(newsItemLoaded(item));
     });
+
+/** Finds out whether items that are being edited, and lie beyond the list, have been deleted. */
+export const loadEditedNews = () => (dispatch, getState) => {
+    const state = getState();
+    const typed = Object.keys(draftsSlice.selectSlice(state)).filter((name) =>
+        selectDraft(state, name)
+    );
+    const ids = new Set([...typed, ...Object.keys(selectNewsDrafts(state))].map(getEditedId));
+    const unlisted = [...ids].filter((id) => id && !selectNewsItem(state, id));
+    return Promise.allSettled(unlisted.map((id) => dispatch(loadNewsItem(id))));
+};
 
 export const deleteNewsItem = (id) => async (dispatch) => {
     await destroyNewsItem(id).catch((failure) => {

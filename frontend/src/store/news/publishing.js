@@ -7,22 +7,24 @@ import { flushStoredState } from '../persistence';
 
 import { finishCompressing, removePicture, uploadPicture } from './draftPictures';
 import {
-    getDraftName,
     newsDraftDropped,
     newsDraftStarted,
     pictureChanged,
     selectNewsDraft,
     selectPictureUploads,
     toDraftPictures,
+    toPictureEdit,
 } from './newsDraftsSlice';
+import { forgetNewsItems } from './newsRemoval';
 import { newsItemLoaded, selectNewsItem } from './newsSlice';
 
-/** Does nothing if the draft of this item, or of a new one, is there already. */
-export const startNewsDraft = (item) =>
+/** Does nothing if the draft is there already. `item` is the one that it edits, if any. */
+export const startNewsDraft = (name, item) =>
     newsDraftStarted({
-        name: getDraftName(item?.id),
+        name,
         id: item?.id ?? createRandomId(),
         updatedAt: item?.updatedAt,
+        imageUrls: item?.imageUrls,
         pictures: toDraftPictures(item),
     });
 
@@ -34,8 +36,8 @@ export const discardNewsDraft = (name) => (dispatch, getState) => {
     flushStoredState();
 };
 
-const patchChanges = (item, content, original) => {
-    const edit = toEdit(content, original);
+const patchChanges = (item, content, began) => {
+    const edit = toEdit(content, item, began);
     return edit ? patchNewsItem(item.id, edit) : item;
 };
 
@@ -52,20 +54,21 @@ const uploadAll = async (name, dispatch, getState) => {
     throw new Failure(failure ?? { code: 'unreachable' });
 };
 
-const send = async ({ name, text, original }, dispatch, getState) => {
-    const findPublished = () => original && selectNewsItem(getState(), original.id);
-    // With no draft of the pictures, they go on following what other editors do to them.
-    if (findPublished() && !selectNewsDraft(getState(), name)) {
-        return patchChanges(findPublished(), text, original);
-    }
-    dispatch(startNewsDraft(original));
+const sendChanges = async ({ name, text, original, began }, dispatch, getState) => {
+    const { expected } = toPictureEdit(selectNewsDraft(getState(), name), original);
+    // Pictures that this editor left as they were go on following what others do to them.
+    const pictures = expected && { imageUrls: await uploadAll(name, dispatch, getState) };
+    return patchChanges(original, { ...text, ...pictures }, { ...expected, ...began });
+};
+
+const sendNew = async ({ name, text }, dispatch, getState) => {
+    dispatch(startNewsDraft(name));
     const content = { ...text, imageUrls: await uploadAll(name, dispatch, getState) };
-    if (findPublished()) return patchChanges(findPublished(), content, original);
 
     // The id is on disk first. If an answer was lost, the server gives that try's item again.
     await flushStoredState();
     const item = await postNewsItem({ id: selectNewsDraft(getState(), name).id, ...content });
-    return patchChanges(item, content, item);
+    return patchChanges(item, content);
 };
 
 // The server drops an upload that nothing holds after a while, and a picture that was edited out.
@@ -79,15 +82,19 @@ const forgetLostUploads = (name, dispatch, getState) => {
     return doubtful.every(({ kept }) => kept);
 };
 
-/** Publishes a new item, or saves the changes to `original`, the item as the form shows it. */
-export const publishNewsDraft = (text, original) => async (dispatch, getState) => {
-    const name = getDraftName(original?.id);
+/**
+ * Publishes the draft `name` with its `text` as a new item, or saves it as changes to `original`,
+ * the item as the form shows it. `began` is what `toEdit` takes.
+ */
+export const publishNewsDraft = (draft) => async (dispatch, getState) => {
+    const { name, original } = draft;
     const attempt = () =>
-        send({ name, text, original }, dispatch, getState).catch(
+        (original ? sendChanges : sendNew)(draft, dispatch, getState).catch(
             passOnCurrent((current) => dispatch(newsItemLoaded(current)))
         );
 
     const item = await attempt().catch((failure) => {
+        if (original && failure.code === 'not_found') dispatch(forgetNewsItems([original.id]));
         const canSendAgain =
             failure.reason === 'media_gone' && forgetLostUploads(name, dispatch, getState);
         if (!canSendAgain) throw failure;

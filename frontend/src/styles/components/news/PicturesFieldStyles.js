@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     cell: { width: '20%' },
     addCell: { padding: spacing.xs },
     addSquare: { aspectRatio: 1 },
+    theirs: { aspectRatio: 1, borderRadius: radii.sm },
     invitation: {
         alignItems: 'center',
         justifyContent: 'center',

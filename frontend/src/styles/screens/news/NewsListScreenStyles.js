@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md },
     clearOfButton: { paddingBottom: ADD_BUTTON_CLEARANCE - spacing.md },
+    offer: { marginBottom: spacing.md },
     foot: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
     latest: {
         position: 'absolute',
