@@ -77,6 +77,7 @@ export const CALLS = {
         params: { id: gatheringId },
         body: { ...describeGathering(), status: 'cancelled' },
     }),
+    'DELETE /gatherings/:id': () => ({ params: { id: randomUUID() } }),
     'GET /gatherings/:id/photos': ({ gatheringId }) => ({
         params: { id: gatheringId },
         query: PAGE,
