@@ -268,9 +268,11 @@ describe('attachments', () => {
         });
     });
 
-    test('fail at once when the day’s allowance is used', async () => {
-        const reason = 'upload_allowance';
-        uploadAttachment.mockRejectedValue(refusal('rate_limited', { reason, retryAfterMs: 1e7 }));
+    test.each([
+        ['the day’s allowance is used', 'rate_limited', 'upload_allowance'],
+        ['the server has no room', 'unavailable', 'disk_full'],
+    ])('fail at once when %s', async (_, code, reason) => {
+        uploadAttachment.mockRejectedValue(refusal(code, { reason, retryAfterMs: 1e7 }));
         await attach('photo.jpg');
         expect(getRows()[1]).toMatchObject({ localStatus: 'failed', failure: { reason } });
     });
