@@ -13,11 +13,11 @@ const toEvent = ({ rev, event, id, subject }) => {
         return [event, { id, person: toPerson(subject), rev }];
     }
     const message = toMessage(subject);
-    const { deletedAt, poll, reactions } = message;
+    const { deletedAt, poll } = message;
     if (event === RECEIVED_EVENTS.messageCreated) return [event, { ...message, rev }];
     if (deletedAt) return [RECEIVED_EVENTS.messageDeleted, { id, deletedAt, rev }];
     if (event === RECEIVED_EVENTS.pollUpdated) return [event, { messageId: id, poll, rev }];
-    return [event, { id, reactions, rev }];
+    return [event, { ...message, rev }];
 };
 
 /**

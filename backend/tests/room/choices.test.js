@@ -142,7 +142,13 @@ describe('reactions', () => {
             { emoji: '👍', count: 1 },
             { emoji: '❤️', count: 1 },
         ]);
-        expect(await first.reachRev(rev + 3)).toEqual({ id, reactions, rev: rev + 3 });
+        expect(await first.reachRev(rev + 3)).toMatchObject({
+            id,
+            reactions,
+            rev: rev + 3,
+            text: 'React to this',
+        });
+        expect(await first.reachRev(rev + 3)).not.toHaveProperty('myReaction');
         expect(await readLatest(second)).toMatchObject({ reactions, myReaction: '❤️' });
         await second.hear('choice.changed', ({ myReaction }) => myReaction === '❤️');
 

@@ -6,10 +6,10 @@ export const SETUP_CODE = 'TEST-SETUP-CODE';
 
 export const TEST_ENV = { PORT: '0', RATE_LIMITS: 'off', EDITOR_SETUP_CODE: SETUP_CODE };
 
-/** `{ get, post, put, patch, delete }`: supertest requests, with the access token if one is given. */
+/** `{ get, post, … }`: supertest requests, with the access token if one is given. */
 export const createClient = (url, accessToken) => {
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-    const methods = ['get', 'post', 'put', 'patch', 'delete'];
+    const methods = ['get', 'head', 'options', 'post', 'put', 'patch', 'delete'];
     return Object.fromEntries(
         methods.map((method) => [method, (path) => supertest(url)[method](path).set(headers)])
     );
