@@ -24,11 +24,14 @@ const STAGES = {
         runNode([tool('eslint/bin/eslint.js'), '--max-warnings', '0', '.']);
         runNode([tool('prettier/bin/prettier.cjs'), '--check', '.']);
     },
-    server: () =>
-        runNode(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', ...JEST]),
+    server: () => {
+        runNode(['scripts/installFfmpeg.js']);
+        runNode(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', ...JEST]);
+    },
     app: () => runNode(JEST, { cwd: FRONTEND }),
     browser: () => {
         runNode(['scripts/installBrowser.js']);
+        runNode(['scripts/installFfmpeg.js']);
         runNode([BUILD]);
         runNode([...FOR_SHORT_LIVES, ...PLAYWRIGHT]);
     },
