@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 
-import { addPictures, removePicture, uploadPicture } from '../store/news/draftPictures';
+import { addPictures, removePictureWithUndo, uploadPicture } from '../store/news/draftPictures';
 import {
     pictureMoved,
     selectNewsDraft,
@@ -40,7 +40,7 @@ export const useDraftPictures = (name, original) => {
         })),
         add: (files) => change(addPictures(name, files)),
         move: (from, to) => change(pictureMoved({ name, from, to })),
-        remove: (key) => change(removePicture(key)),
+        remove: (key) => change(removePictureWithUndo(key)),
         retry: (key) => dispatch(uploadPicture(key)),
     };
 };
