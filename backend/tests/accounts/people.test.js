@@ -60,6 +60,14 @@ test('messages stay blocked after their senders leave, for the blocker alone', a
     await editor.hear('blocks.changed');
 });
 
+test('two who blocked each other can be deleted at once, as a restore does', async () => {
+    const [one, other] = [await forum.addMember(), await forum.addMember()];
+    await one.put(`/blocks/${other.id}`).expect(204);
+    await other.put(`/blocks/${one.id}`).expect(204);
+    const deletion = getDatabase().deleteFrom('members').where('id', 'in', [one.id, other.id]);
+    expect(await deletion.returning('id').execute()).toHaveLength(2);
+});
+
 test('a refused refresh says whether the account was deleted', async () => {
     const member = await forum.addMember();
     await member.patch('/account').send({ displayName: 'Example renamed' }).expect(200);
