@@ -6,7 +6,10 @@ test('a newcomer registers, and becomes the editor with the set-up code', async 
     forum,
     openApp,
 }) => {
-    const page = await openApp();
+    const page = await openApp({ path: '/app/privacy' });
+    await expect(page.getByRole('heading', { name: 'Deleting your account' })).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Open the forum').click();
     await expect(button(page, 'Sign in')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Forgot password').click();
@@ -26,6 +29,11 @@ test('a newcomer registers, and becomes the editor with the set-up code', async 
 
     await field(page, 'Display name').fill('Example member');
     await field(page, 'Password').fill('a long password');
+    await page.route('**/auth/register', (route) => route.fetch().then(() => route.abort()), {
+        times: 1,
+    });
+    await button(page, 'Create account').click();
+    await expect(page.getByText('Can’t reach the server.')).toBeVisible();
     await button(page, 'Create account').click();
     await openTab(page, 'More');
     await button(page, 'Become the editor').click();
@@ -120,8 +128,6 @@ testWithMail('a forgotten password is replaced by mail', async ({ forum, inbox, 
     await signInAs(signedIn, { email, password: 'another long password' });
 
     await page.goto(await inbox.readLink(email));
-    await field(page, 'New password').fill('a third long password');
-    await button(page, 'Save').click();
     await expect(page.getByText(/was already used/)).toBeVisible();
 });
 
@@ -154,8 +160,11 @@ testWithMail('a member edits, then leaves', async ({ forum, inbox, openApp }) =>
 
     await button(page, 'Delete account').click();
     await field(page, 'Password').fill(member.password);
+    await page.route('**/account', (route) => route.fetch().then(() => route.abort()), {
+        times: 1,
+    });
     await button(page, 'Delete my account').click();
-    await expect(button(page, 'Sign in')).toBeVisible();
+    await expect(page.getByText('Your account has been deleted.')).toBeVisible();
     await expect
         .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
         .not.toContain(member.id);

@@ -24,6 +24,7 @@ import { flushStoredState, keepStored } from './persistence';
 import { stopAll } from './watching';
 
 const SIGNED_IN_KEY = deviceKey('signedIn');
+const DELETED = 'account_deleted';
 const STORED = collectFromFeatures('stored');
 
 let stopTasks = null;
@@ -55,14 +56,15 @@ const eraseAccount = async ({ accountId, keepsUnsent }) => {
     ]);
 };
 
-/** With a `reason` the server ended the sign-in, and unsent work waits for the member's return. */
+/** With a `reason` the server ended the sign-in, and unsent work waits for any return. */
 const closeAccount =
     (reason = null) =>
     (dispatch, getState) => {
         const accountId = selectAccountId(getState());
         const flushed = flushStoredState();
         dispatch(leaveAccount(reason));
-        erasing = flushed.then(() => eraseAccount({ accountId, keepsUnsent: reason !== null }));
+        const keepsUnsent = reason !== null && reason !== DELETED;
+        erasing = flushed.then(() => eraseAccount({ accountId, keepsUnsent }));
         return erasing;
     };
 
@@ -113,7 +115,7 @@ export const deleteAccount = (proof) => async (dispatch, getState) => {
         // The socket can hear of the deletion before this answer arrives.
         if (failure.code !== 'cancelled') throw failure;
     });
-    dispatch(leaveAccount(null));
+    dispatch(leaveAccount(DELETED));
     erasing = eraseAccount({ accountId, keepsUnsent: false });
     await erasing;
 };

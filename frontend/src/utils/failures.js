@@ -14,9 +14,10 @@ export const isTransient = (failure) => TRANSIENT_CODES.includes(failure.code);
 export const describeProblem = (t, { code, ...values }) =>
     t([`problems.${code}`, 'problems.malformed'], values);
 
-export const describeFailure = (t, { code, reason, kind, maxMb, maxSeconds }) =>
-    t([`failures.${reason}`, `failures.${code}`, 'failures.internal'], {
+export const describeFailure = (t, { code, reason, kind, maxMb, maxSeconds, retryAfterMs }) =>
+    t([`failures.${reason}`, `failures.${retryAfterMs ? 'wait' : code}`, 'failures.internal'], {
         context: kind,
+        count: retryAfterMs && Math.ceil(retryAfterMs / 60_000),
         maxMb,
         maxSeconds,
         maxMinutes: maxSeconds / 60,

@@ -50,7 +50,10 @@ const requestTokens = (url, getBody) =>
 
 const refresh = async (owner) => {
     try {
-        const { accessToken } = await requestTokens('/auth/refresh', getRefreshProof);
+        const { accessToken } = await requestTokens('/auth/refresh', async () => ({
+            ...(await getRefreshProof()),
+            memberId: owner.accountId,
+        }));
         const access = readAccess(accessToken);
         // Another tab may have signed somebody else in.
         if (access.accountId !== owner.accountId) throw new Failure({ code: 'unauthenticated' });
@@ -58,7 +61,7 @@ const refresh = async (owner) => {
     } catch (error) {
         if (!(error instanceof Failure) || isTransient(error)) throw error;
         const code = error.code === 'suspended' ? error.code : 'unauthenticated';
-        if (owner === signIn) owner.onEnded(code);
+        if (owner === signIn) owner.onEnded(error.reason ?? code);
         throw new Failure({ code });
     } finally {
         owner.refreshing = null;
@@ -82,7 +85,7 @@ export const recoverSignIn = async () => {
     }
 };
 
-/** `onEnded` gets `unauthenticated` or `suspended` when the server refuses a refresh. */
+/** `onEnded` gets `unauthenticated`, `suspended` or `account_deleted` when the server refuses a refresh. */
 export const holdSignIn = ({ accountId, accessToken, onEnded }) => {
     signIn = { accountId, onEnded, access: accessToken && readAccess(accessToken) };
 };
