@@ -24,7 +24,6 @@ export default {
     too_long: 'This is too long to send.',
     too_long_video: 'A video can be at most {{maxSeconds}} seconds long.',
     too_long_voice: 'A voice message can be at most {{maxMinutes}} minutes long.',
-    library_denied: 'Access to your photos is off. Allow it in the device’s settings.',
     camera_denied: 'Access to the camera is off. Allow it in the device’s settings.',
     library_failed: 'Couldn’t open that from your library. Try again.',
     camera_failed: 'Couldn’t use the camera. Try again.',
