@@ -1,6 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from './clipboard.web';
 
 export const LINK_SHARING = { icon: 'link-variant', labelKey: 'news.copyLink' };
 
 export const shareLink = async ({ url }) =>
-    (await setStringAsync(url)) ? 'news.linkCopied' : 'failures.internal';
+    (await copyText(url)) ? 'news.linkCopied' : 'chat.copyFailed';
