@@ -1,13 +1,12 @@
-import { POSTER_QUALITY, VIDEO_EDGE_PX } from '../../constants/video';
+import { VIDEO_EDGE_PX } from '../../constants/video';
 import { Failure } from '../../utils/failures';
 import { withTimeLimit } from '../../utils/timeLimit';
 import { chooseVideoBitrate } from '../../utils/videoBitrate';
 
 import { toLocalFile } from './localFiles.web';
-import { drawToFile } from './pictureRedrawing.web';
+import { drawPoster } from './videoPoster.web';
 
 const POSTER_SEC = 0.1;
-const FRAME_LIMIT_MS = 2000;
 const PLAYER_LIMIT_MS = 10_000;
 // Time enough to fetch the library over a poor connection.
 const SILENCE_LIMIT_MS = 30_000;
@@ -28,31 +27,18 @@ const seek = (video, seconds) => {
     return nextEvent(video, 'seeked');
 };
 
-// Safari draws black until it has presented a frame, which `seeked` does not promise.
-const presentFrame = async (video) => {
-    const presented = new Promise((resolve) => video.requestVideoFrameCallback?.(resolve));
-    video.play().catch(() => {});
-    // A tab in the background presents nothing, though it has the frame.
-    await withTimeLimit(presented, FRAME_LIMIT_MS).catch(() => {});
-};
-
 const readByPlaying = async (video, file) => {
     await nextEvent(video, 'loadedmetadata');
     // A browser's own recordings state no duration until their end has been seen.
     if (video.duration === Infinity) await seek(video, Number.MAX_SAFE_INTEGER);
     await seek(video, POSTER_SEC);
-    await presentFrame(video);
 
     const size = { width: video.videoWidth, height: video.videoHeight };
     const scale = getScale(size);
-    const poster = await drawToFile(
-        video,
-        { width: Math.round(size.width * scale), height: Math.round(size.height * scale) },
-        { format: 'jpeg', quality: POSTER_QUALITY }
-    );
+    const [width, height] = [size.width, size.height].map((edge) => Math.round(edge * scale));
     return {
         file: { ...file, ...size, durationSec: video.duration },
-        poster: { ...poster, name: 'poster.jpg' },
+        poster: await drawPoster(video, { width, height }),
     };
 };
 
