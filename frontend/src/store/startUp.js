@@ -2,17 +2,28 @@ import { sendUnsentSignOut } from '../services/api/signInKeeper';
 import { keepClockSet } from '../services/clockKeeping';
 import { deviceKey, readValue } from '../services/device/keyValueStore';
 import { watchNetwork } from '../services/device/networkStatus';
+import { protectStorage } from '../services/device/storageProtection';
 
 import { followSignInOfOtherTabs, resumeAccount } from './accountLifecycle';
 import { networkChanged } from './connectionSlice';
 import { forumLoaded, forumSlice } from './forumSlice';
 import { flushWhenLeaving, keepStored } from './persistence';
 import { preferencesRestored, preferencesSlice } from './preferencesSlice';
+import { selectHasUnsentWork } from './unsentWork';
+import { watchState } from './watching';
 
 const DEVICE_SLICES = [
     [preferencesSlice, preferencesRestored],
     [forumSlice, forumLoaded],
 ];
+
+const protectUnsentWork = (store) => {
+    let stop = null;
+    watchState(store, selectHasUnsentWork, (hasUnsentWork) => {
+        stop?.();
+        stop = hasUnsentWork ? protectStorage() : null;
+    });
+};
 
 /** Brings a new store to life from what the device kept. Only a lost sign-in waits for the network. */
 export const startStore = async (store) => {
@@ -23,6 +34,7 @@ export const startStore = async (store) => {
         keepStored(store, key, { select: slice.selectSlice, changedInOtherTab: restored });
     }
     flushWhenLeaving();
+    protectUnsentWork(store);
     watchNetwork((hasNetwork) => {
         store.dispatch(networkChanged(hasNetwork));
         if (hasNetwork) sendUnsentSignOut();
