@@ -46,5 +46,7 @@ export const installFakeGoogleMaps = () => {
         },
         importLibrary: async () => maps,
     };
-    Object.assign(window, { google: { maps }, fakeMaps: drawn });
+    // Google's script fills in the object that its loader has made.
+    const google = { maps: Object.assign(window.google?.maps ?? {}, maps) };
+    Object.assign(window, { google, fakeMaps: drawn });
 };

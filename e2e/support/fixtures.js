@@ -8,7 +8,7 @@ import { signInAs } from './steps.js';
 const NETWORK_NOTE =
     /^(Failed to load resource|WebSocket connection to|Failed to update a ServiceWorker)/;
 
-const watchForFaults = (context, forum, faults) => {
+const watchForFaults = (context, origins, faults) => {
     context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
     context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOTE.test(message.text())) {
@@ -24,7 +24,7 @@ const watchForFaults = (context, forum, faults) => {
     });
     context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol.startsWith('http') && origin !== forum.url)
+        if (protocol.startsWith('http') && !origins.includes(origin))
             faults.push(`Another host: ${request.url()}`);
     });
 };
@@ -43,14 +43,18 @@ export const test = base.extend({
     /**
      * `openApp({ as, path, ...contextOptions })` gives a page in a browser of its own, signed in
      * `as` a member if one is given. The test fails on a console error or a request to another host.
+     * `standIns` holds, by origin, the route handlers that answer in place of such hosts.
      */
     openApp: async ({ browser, forum }, use) => {
         const faults = [];
         const contexts = [];
-        await use(async ({ as: member, path = '/', prepare, ...options } = {}) => {
+        await use(async ({ as: member, path = '/', prepare, standIns = {}, ...options } = {}) => {
             const context = await browser.newContext({ baseURL: forum.url, ...options });
             contexts.push(context);
-            watchForFaults(context, forum, faults);
+            watchForFaults(context, [forum.url, ...Object.keys(standIns)], faults);
+            for (const [origin, answer] of Object.entries(standIns)) {
+                await context.route(`${origin}/**`, answer);
+            }
             // Most tests do without the service worker, which would fetch every screen.
             if (options.serviceWorkers !== 'allow') {
                 await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
