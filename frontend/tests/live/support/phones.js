@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { layCable } from './cable';
+import { layCable } from '../../../../backend/tests/support/cable';
+
 import { createHardware, replaceDeviceModules } from './deviceModules';
 
 const PATIENCE_MS = 60_000;

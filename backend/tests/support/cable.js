@@ -6,8 +6,10 @@ export const layCable = async (serverUrl) => {
     const { hostname, port } = new URL(serverUrl);
     const ends = new Set();
     const deafEnds = new WeakSet();
+    let isBroken = false;
 
     const relay = createServer((phone) => {
+        if (isBroken) return phone.destroy();
         const server = connect(port, hostname);
         phone.pipe(server);
         server.on('data', (bytes) => deafEnds.has(phone) || phone.write(bytes));
@@ -30,6 +32,12 @@ export const layCable = async (serverUrl) => {
         /** On the connections that are open now, the server hears and the phone does not. */
         loseAnswers: () => ends.forEach((end) => deafEnds.add(end)),
         cut,
+        /** Cuts it, and drops every new connection until it is mended. */
+        breakLink: () => {
+            isBroken = true;
+            cut();
+        },
+        mendLink: () => void (isBroken = false),
         unplug: () => {
             relay.close();
             cut();
