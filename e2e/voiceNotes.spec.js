@@ -143,8 +143,12 @@ test('a microphone that cannot be used is disabled, and says why', async ({ foru
     await denied.context().grantPermissions(['microphone']);
     await expect(microphone(denied)).toBeEnabled();
 
-    // This is what a browser withholds on plain HTTP.
-    const prepare = (page) => page.addInitScript(() => delete Navigator.prototype.mediaDevices);
+    // This is how a browser behaves on plain HTTP.
+    const prepare = (page) =>
+        page.addInitScript(() => {
+            delete Navigator.prototype.mediaDevices;
+            Object.defineProperty(window, 'isSecureContext', { value: false });
+        });
     const insecure = await openApp({ as: member, path: CHAT, hasTouch: true, prepare });
     await expect(microphone(insecure)).toBeDisabled();
     await microphone(insecure).tap({ force: true });
