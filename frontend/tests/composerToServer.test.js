@@ -7,28 +7,37 @@ import { spawnForum } from '../../backend/tests/support/spawnForum';
 
 import { press, settle, type } from './support/steps';
 
+// A phone's HTTP is native, so here axios goes through Node's.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+
 let forum;
 let friend;
+let app;
 
+// The app reads the server's address as it loads, and a first load compiles all of it.
 beforeAll(async () => {
     forum = await spawnForum();
     friend = await seatMember(forum, { displayName: 'Example friend' });
-});
+    jest.doMock('../src/services/device/serverAddress', () => ({ SERVER_URL: forum.url }));
+    app = {
+        ...require('../src/store/accountLifecycle'),
+        ...require('../src/store/appStore'),
+        ...require('../src/store/startUp'),
+        ...require('./support/renderScreen'),
+        GeneralRoomScreen: require('../src/screens/chat/GeneralRoomScreen').default,
+    };
+}, 300_000);
 afterAll(async () => {
     friend.socket.close();
     await forum.dispose();
 });
 
-// The app reads the server's address as it loads.
 const openChat = async ({ email, password }) => {
-    jest.doMock('../src/services/device/serverAddress', () => ({ SERVER_URL: forum.url }));
-    const { signIn, signOut } = require('../src/store/accountLifecycle');
-    const store = require('../src/store/appStore').createAppStore();
-    await require('../src/store/startUp').startStore(store);
-    await store.dispatch(signIn({ email, password }));
-    const screenUnderTest = require('../src/screens/chat/GeneralRoomScreen').default;
-    await require('./support/renderScreen').showScreen(screenUnderTest, { store });
-    return () => act(() => store.dispatch(signOut()));
+    const store = app.createAppStore();
+    await app.startStore(store);
+    await store.dispatch(app.signIn({ email, password }));
+    await app.showScreen(app.GeneralRoomScreen, { store });
+    return () => act(() => store.dispatch(app.signOut()));
 };
 
 test('a text written offline waits, reaches another member once, and is answered', async () => {
