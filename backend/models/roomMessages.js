@@ -5,6 +5,10 @@ import { MOST_UNREAD } from '../../common/limits.js';
 import { toOwnMessage } from './messageShapes.js';
 import { selectMatchingSeqs } from './roomSearch.js';
 
+// The unread are counted among this many of the newest messages, so that the cost has a bound and
+// the planner has only the log's own order to walk.
+const UNREAD_WINDOW = 5 * MOST_UNREAD;
+
 // With `=` the planner may walk the whole log in order and filter. `= ANY` keeps the column in the
 // sort order, which only that filter's own index provides.
 const selectFilteredSeqs = ({ type, senderId, after, before, oldestFirst, limit }) => {
@@ -35,12 +39,15 @@ export const listMessages = async (db, query) => {
         SELECT room.rev, room.epoch, room.last_read_seq,
             (
                 SELECT count(*) FROM (
-                    SELECT FROM messages
-                    WHERE seq > room.last_read_seq AND deleted_at IS NULL AND (
+                    SELECT FROM (
+                        SELECT seq, sender_id, deleted_at FROM messages WHERE seq > room.last_read_seq
+                        ORDER BY seq DESC LIMIT ${UNREAD_WINDOW}
+                    ) AS newest
+                    WHERE deleted_at IS NULL AND (
                         sender_id <> current_member_id()
                         AND sender_id NOT IN (SELECT blocked_id FROM blocks)
                     ) IS NOT FALSE AND seq NOT IN (SELECT unnest(seqs) FROM former_blocks)
-                    ORDER BY seq DESC LIMIT ${MOST_UNREAD}
+                    LIMIT ${MOST_UNREAD}
                 ) AS unread
             ) AS unread_count,
             (
