@@ -4,6 +4,7 @@ import express from 'express';
 
 import { getNow, SERVER_TIME_HEADER } from '../common/clock.js';
 
+import { describeUploads } from './controllers/uploadController.js';
 import { allowDevelopmentOrigin, setSecurityHeaders } from './middleware/browserPolicy.js';
 import { refuseUnknownPath, sendRefusal } from './middleware/refusals.js';
 import { logRequests } from './middleware/requestLog.js';
@@ -33,6 +34,7 @@ export const createApp = (settings) =>
         .use(waitForTurn)
         .use(logRequests)
         .use(setSecurityHeaders(settings))
+        .options('/uploads', describeUploads)
         .use(allowDevelopmentOrigin)
         .use(compression({ filter: isWorthCompressing }))
         .use(forbidCaching)

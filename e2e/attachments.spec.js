@@ -1,8 +1,11 @@
 import fs from 'node:fs/promises';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { seatMember } from '../backend/tests/support/devices.js';
 import { drawPicture } from '../backend/tests/support/uploads.js';
+import { waitUntil } from '../backend/tests/support/waitUntil.js';
+import { lockFile } from '../backend/utils/lockFile.js';
 import { MB, PICTURE_EDGE_PX } from '../common/limits.js';
 
 import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
@@ -81,6 +84,8 @@ test('videos show a poster, play on demand, and offer a download if they cannot'
     openApp,
 }) => {
     const { own, other, reader } = await openForTwo({ forum, openApp });
+    // Keeps the server from making its copies until the last step.
+    const copying = await waitUntil(() => lockFile(join(forum.dataDir, 'videos.lock')));
     const videos = ['prores.mov', '61-seconds.webm', '4-seconds.webm'].map(findVideo);
     const preview = await attach(own, LIBRARY, videos);
     const fetched = [];
@@ -129,6 +134,13 @@ test('videos show a poster, play on demand, and offer a download if they cannot'
     await expect(text(other, 'This video can’t be played here.')).toBeVisible();
     const saved = await downloadBy(other, button(other, 'Download'));
     expect(saved.bytes.includes('ftyp')).toBe(true);
+
+    await test.step("the server's copy takes its place, and plays", async () => {
+        await copying.close();
+        await expect(rows(other).first().locator('img[src*="/media/"]')).toBeAttached();
+        await button(other, 'Play video, 0:02').click();
+        await expect.poll(() => player.evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+    });
 });
 
 test('files keep their names and bytes, and are pasted, dropped, refused and cancelled', async ({

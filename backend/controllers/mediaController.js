@@ -1,6 +1,7 @@
 import { asMember } from '../config/database.js';
 import { receiveParts } from '../middleware/multipart.js';
 import { findMedia } from '../models/media.js';
+import { storeFinishedUpload } from '../services/media/finishedUploads.js';
 import { inWorkFolder } from '../services/media/incomingFolder.js';
 import { removeStoredLocation } from '../services/media/locations.js';
 import { getMediaFolder } from '../services/media/mediaFolder.js';
@@ -26,11 +27,11 @@ const watchClient = (res) => {
 // Member
 export const uploadMedia = async (req, res) => {
     const { kind } = req.input;
-    // Nobody could learn the URL of what is converted for a client that has left.
     const turn = { memberId: req.member.id, signal: watchClient(res) };
-    const media = await inWorkFolder(async (folder) =>
-        storeUpload(turn, kind, folder, await receiveParts(req, res, kind, folder))
-    );
+    const media = await inWorkFolder(async (folder) => {
+        const parts = await receiveParts(req, res, kind, folder);
+        return (parts.uploadId ? storeFinishedUpload : storeUpload)(turn, kind, folder, parts);
+    });
     res.status(201).json(media);
 };
 

@@ -1,10 +1,10 @@
 import multer from 'multer';
 
 import { MB, MEDIA_LIMITS, WAVEFORM } from '../../common/limits.js';
-import { accept, checkFields, line, optional, refuse } from '../../common/rules.js';
+import { accept, checkFields, line, optional, refuse, uuid } from '../../common/rules.js';
 import { spendAllowance } from '../services/media/allowance.js';
 import { withDiskRoom } from '../services/media/diskReserve.js';
-import { refuseMedia, refuseOversize } from '../services/media/mediaRefusals.js';
+import { checkFileSize, refuseOversize } from '../services/media/mediaRefusals.js';
 import Refusal from '../utils/Refusal.js';
 
 const FILE_PARTS = [
@@ -25,9 +25,9 @@ const scaleBars = (bars) => {
     return bars.map((bar) => Math.round((bar / tallest) * WAVEFORM.peak));
 };
 
-const waveform = (text) => {
+const waveform = (input) => {
     try {
-        const bars = JSON.parse(text);
+        const bars = typeof input === 'string' ? JSON.parse(input) : input;
         const isValid = bars.length <= MAX_BARS && bars.every(isBar);
         return isValid ? accept(scaleBars(bars)) : refuse('malformed');
     } catch {
@@ -35,8 +35,12 @@ const waveform = (text) => {
     }
 };
 
-// React Native percent-encodes the name of a file part, so the app sends the real one beside it.
-const TEXT_PARTS = { waveform: optional(waveform), fileName: optional(line({ max: 1000 })) };
+const TEXT_PARTS = {
+    uploadId: optional(uuid),
+    waveform: optional(waveform),
+    // React Native percent-encodes the name of a file part, so the app sends the real one beside it.
+    fileName: optional(line({ max: 1000 })),
+};
 
 /**
  * Closing a connection that is still being written to resets it, and the refusal is lost. Kept
@@ -83,23 +87,20 @@ const readParts = async (req, res, kind, folder) => {
 
     const [file] = req.files?.file ?? [];
     const [poster] = req.files?.poster ?? [];
-    if (!file) throw Refusal.invalid({ file: { code: 'required' } });
-    if (file.size === 0) {
-        throw refuseMedia({
-            code: 'unsupported',
-            reason: 'empty_file',
-            message: 'The file is empty.',
-        });
-    }
+    if (file) checkFileSize(kind, file.size);
     if (poster?.size > MEDIA_LIMITS.image.bytes) throw refuseOversize('image');
 
-    const { values, problems } = checkFields(TEXT_PARTS, req.body);
+    const { values, problems } = checkFields(TEXT_PARTS, req.body ?? {});
     if (problems) throw Refusal.invalid(problems);
+    if (!file && !values.uploadId) throw Refusal.invalid({ file: { code: 'required' } });
+    if (file && values.uploadId) throw Refusal.invalid({ uploadId: { code: 'malformed' } });
     return { ...values, file, poster };
 };
 
-/** Writes the request's files into `folder`. Gives `{ file, poster, waveform, fileName }`. */
+/** Writes the request's files into `folder`. Gives `file`, `poster` and the text parts. */
 export const receiveParts = (req, res, kind, folder) => {
+    if (!req.is('multipart')) return readParts(req, res, kind, folder);
+
     const bytes = measureBody(req, kind);
     return withDiskRoom(bytes, async () => {
         const correctAllowance = await spendAllowance(req.member.id, bytes);

@@ -1,10 +1,13 @@
 import { sql } from 'kysely';
 
-/** Gives the new row in the API's Media shape. */
+/** The API's Media shape, or null if the caller may not read it. */
+export const describeMedia = async (db, url) =>
+    (await sql`SELECT describe_media(${url}) AS media`.execute(db)).rows[0].media;
+
+/** Gives the new row in that shape. */
 export const insertMedia = async (db, values) => {
     await db.insertInto('media').values(values).execute();
-    const { rows } = await sql`SELECT describe_media(${values.url}) AS media`.execute(db);
-    return rows[0].media;
+    return describeMedia(db, values.url);
 };
 
 /** The row that has this URL as its own or as its preview's. */
@@ -32,3 +35,19 @@ export const condemnExpiredMedia = async (db, limit) => {
 };
 
 export const deleteMedia = (db, urls) => db.deleteFrom('media').where('url', 'in', urls).execute();
+
+/** A held video that may not play everywhere. The newest is first, so that a backlog delays none. */
+export const findVideoToCopy = async (db, maxFailures) => {
+    const { rows } = await sql`
+        SELECT url, uploader_id, copy_failures FROM media
+        WHERE kind = 'video' AND plays_everywhere IS NULL AND expires_at IS NULL
+            AND coalesce(copy_failures, 0) < ${maxFailures}
+        ORDER BY copy_failures NULLS FIRST,
+            (SELECT max(created_at) FROM messages WHERE media_url = url) DESC
+        LIMIT 1
+    `.execute(db);
+    return rows[0];
+};
+
+export const replaceVideo = (db, originalUrl, copyUrl) =>
+    sql`SELECT replace_video(${originalUrl}, ${copyUrl})`.execute(db);

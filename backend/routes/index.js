@@ -13,6 +13,7 @@ import reportRoutes from './reportRoutes.js';
 import roomRoutes from './roomRoutes.js';
 import savedMessageRoutes from './savedMessageRoutes.js';
 import signInRoutes from './signInRoutes.js';
+import uploadRoutes from './uploadRoutes.js';
 
 const router = Router();
 
@@ -22,6 +23,7 @@ router.use('/account', accountRoutes);
 router.use('/members', memberRoutes);
 router.use('/device-token', deviceTokenRoutes);
 
+router.use('/uploads', uploadRoutes);
 router.use('/media', mediaRoutes);
 router.use('/news', newsRoutes);
 router.use('/gatherings', gatheringRoutes);

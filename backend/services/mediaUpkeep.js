@@ -5,6 +5,9 @@ import { repeat } from '../utils/repeat.js';
 import { startConverters } from './media/converters.js';
 import { prepareIncomingFolder, removeStaleWork } from './media/incomingFolder.js';
 import { createMediaFolder, removeFile } from './media/mediaFolder.js';
+import { openResumableUploads } from './media/resumableUploads.js';
+import { removeExpiredUploads } from './media/uploadsFolder.js';
+import { keepCopyingVideos } from './media/videoCopies.js';
 
 // Triggers let go of media, on any server and unseen by this code, so it looks often.
 const SWEEP_EVERY_MS = 1000;
@@ -26,15 +29,18 @@ const sweep = async () => {
     );
 };
 
-/** Readies the folders and workers, and removes files that nothing holds. Gives a stop function. */
+/** Readies the folders and workers, and starts the chores on media. Gives a stop function. */
 export const startMediaUpkeep = async () => {
     await createMediaFolder();
     await prepareIncomingFolder();
+    await openResumableUploads();
     const stopConverters = startConverters();
     const stopping = new AbortController();
     const chores = [
         repeat(stopping.signal, SWEEP_EVERY_MS, sweep),
         repeat(stopping.signal, TIDY_EVERY_MS, removeStaleWork),
+        repeat(stopping.signal, TIDY_EVERY_MS, removeExpiredUploads),
+        keepCopyingVideos(stopping.signal),
     ];
 
     return async () => {

@@ -82,6 +82,36 @@ test('the first message to read is neither the member’s own nor a removed one'
     expect([1, 2].map((seq) => selectFirstToRead(store.getState(), seq))).toEqual([1, 4]);
 });
 
+test.each(['an event', 'the catch-up'])('a video follows its copy by %s', async (way) => {
+    const toVideo = (name, rev) => {
+        const media = { url: `/media/${name}`, previewUrl: `/media/${name}.webp` };
+        return serverMessage(1, { type: 'video', media, mediaUrl: media.url, rev });
+    };
+    const [original, copy] = [toVideo('original', 1), toVideo('copy', 2)];
+    await connect(serverPage([original]));
+
+    if (way === 'an event') {
+        await hear('message.updated', copy);
+    } else {
+        service.fetchChanges.mockResolvedValue({
+            epoch: 'example',
+            rev: 2,
+            items: [copy],
+            people: [],
+        });
+        await connect(serverPage([], { rev: 2 }));
+    }
+    expect(forgetCachedMedia).toHaveBeenLastCalledWith(
+        expect.arrayContaining([original.media.previewUrl])
+    );
+    await hear('message.created', original);
+
+    expect(getRows()[0]).toMatchObject({
+        media: copy.media,
+        mediaUrl: copy.mediaUrl,
+    });
+});
+
 describe('a picture leaves the device with its message', () => {
     const withPicture = (seq) => ({ type: 'image', media: { url: `/media/${seq}` } });
     beforeEach(() => connect(serverPage(serverMessages(1, 202, withPicture))));

@@ -29,3 +29,14 @@ export const refuseMedia = ({ code, message, ...details }) =>
 
 export const refuseOversize = (kind) =>
     refuseMedia(findBrokenMediaLimit(kind, { bytes: Infinity }));
+
+export const checkFileSize = (kind, bytes) => {
+    if (bytes === 0) {
+        throw refuseMedia({
+            code: 'unsupported',
+            reason: 'empty_file',
+            message: 'The file is empty.',
+        });
+    }
+    if (findBrokenMediaLimit(kind, { bytes })) throw refuseOversize(kind);
+};

@@ -16,8 +16,9 @@ const convertPoster = (turn, poster, { previewTarget }) =>
 const PREPARERS = {
     image: (turn, paths) => convert(turn, 'image', paths),
     video: async (turn, paths, { poster }) => ({
-        ...(await convert(turn, 'video', paths)),
+        // First, so that a poster that is refused wastes no work.
         ...(await convertPoster(turn, poster, paths)),
+        ...(await convert(turn, 'video', paths)),
     }),
     voice: async (turn, paths, { waveform }) => ({
         ...(await convert(turn, 'voice', paths)),

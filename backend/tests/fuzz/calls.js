@@ -57,7 +57,14 @@ export const CALLS = {
         body: { role: 'member', suspended: false },
     }),
 
-    'POST /media': () => ({ query: { kind: 'file' }, body: { file: 'a' } }),
+    'POST /uploads': () => ({}),
+    'HEAD /uploads/:id': () => ({ params: { id: randomUUID() } }),
+    'PATCH /uploads/:id': () => ({ params: { id: randomUUID() } }),
+    'DELETE /uploads/:id': () => ({ params: { id: randomUUID() } }),
+    'POST /media': () => ({
+        query: { kind: 'file' },
+        body: { uploadId: randomUUID(), fileName: 'a', waveform: [1] },
+    }),
     'GET /media/:name': ({ url }) => ({ params: { name: url.split('/').pop() } }),
 
     'GET /news': () => ({ query: PAGE }),

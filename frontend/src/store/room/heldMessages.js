@@ -3,7 +3,9 @@
 // some of the parts, in any order.
 import { getMediaUrls } from '../../utils/mediaUrls';
 
-const PARTS = ['poll', 'reactions', 'myOptionIds', 'myReaction'];
+// These change when the server replaces a video with a copy.
+const MEDIA_PARTS = ['media', 'mediaUrl', 'mediaDurationSec', 'fileSize'];
+const PARTS = ['poll', 'reactions', 'myOptionIds', 'myReaction', ...MEDIA_PARTS];
 
 const ERASED = {
     text: null,
@@ -20,9 +22,11 @@ const ERASED = {
 };
 
 /** The changeable parts of a message, event or acknowledgement; those it lacks are undefined. */
-export const pickParts = ({ poll, reactions, myReaction, myOptionIds = poll?.myOptionIds }) => {
+export const pickParts = (source) => {
+    const { poll, reactions, myReaction, myOptionIds = poll?.myOptionIds } = source;
     const { myOptionIds: _, ...totals } = poll ?? {};
-    return { poll: poll ? totals : undefined, reactions, myOptionIds, myReaction };
+    const media = Object.fromEntries(MEDIA_PARTS.map((part) => [part, source[part]]));
+    return { ...media, poll: poll ? totals : undefined, reactions, myOptionIds, myReaction };
 };
 
 export const toHeldMessage = (message) => {

@@ -11,10 +11,12 @@ import { listBroughtMessages } from './roomUpdates';
 // What has changed since each unanswered request was made.
 const journals = new Set();
 
-const listErasedUrls = (room, removals) =>
-    removals
-        .flatMap(({ id, deletedAt }) => (deletedAt && findById(room, id)?.media) || [])
-        .flatMap(getMediaUrls);
+// A message's media goes with its removal, or when a video's copy takes its place.
+const listErasedUrls = (room, accounts) =>
+    accounts.flatMap(({ id, deletedAt, media }) => {
+        const held = (deletedAt || media) && findById(room, id)?.media;
+        return held && (deletedAt || held.url !== media.url) ? getMediaUrls(held) : [];
+    });
 
 const listDroppedUrls = (room, updates) =>
     updates.flatMap(({ kind, items }) =>
@@ -26,7 +28,7 @@ export const applyUpdates = ({ dispatch, getState }, updates) => {
     const brought = listBroughtMessages(updates);
     const room = selectRoom(state);
     const erasedUrls = [
-        ...listErasedUrls(room, [...updates, ...brought]),
+        ...listErasedUrls(room, [...updates.map((update) => update.source ?? update), ...brought]),
         ...listDroppedUrls(room, updates),
     ];
     const deliveredIds = brought

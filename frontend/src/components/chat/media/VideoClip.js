@@ -43,15 +43,22 @@ const Unplayable = ({ url, onRetry }) => {
 // Otherwise the bubble would take a slow drag along the timeline for a long press.
 const leaveToPlayer = (event) => void event.stopPropagation();
 
-const Playing = ({ url }) => {
+const Playing = ({ url, onStop }) => {
     const { t } = useRowTranslation();
-    const { source, attempt, hasFailed, onError, onLoad, retry } = useMediaSource(url);
+    // The server may replace a video with a copy. The original plays on for as long as it can.
+    const [playedUrl, setPlayedUrl] = useState(url);
+    const isReplaced = playedUrl !== url;
+    const { source, attempt, hasFailed, onError, onLoad, retry } = useMediaSource(playedUrl);
     const reachedSec = useRef(0);
     const [startSec, setStartSec] = useState(0);
     const [, setFullScreen] = useContext(FullScreenContext);
 
     // A player that is replaced or removed leaves full screen without saying so.
     useEffect(() => () => setFullScreen(false), [attempt, hasFailed, setFullScreen]);
+
+    useEffect(() => {
+        if (hasFailed && isReplaced) onStop();
+    }, [hasFailed, isReplaced, onStop]);
 
     if (hasFailed) return <Unplayable url={url} onRetry={retry} />;
     return (
@@ -69,7 +76,8 @@ const Playing = ({ url }) => {
                 }}
                 onError={() => {
                     setStartSec(reachedSec.current);
-                    onError();
+                    if (isReplaced) setPlayedUrl(url);
+                    else onError();
                 }}
             />
         </View>
@@ -97,7 +105,7 @@ const VideoClip = ({ media, fit, onLongPress, style, children }) => {
                 />
             )}
             {isPlaying ? (
-                <Playing url={media.url} />
+                <Playing url={media.url} onStop={stop} />
             ) : (
                 <>
                     <Tappable
