@@ -19,6 +19,8 @@ const raiseShield = (tap) => {
     for (const type of ['mousedown', 'touchend']) {
         shield.addEventListener(type, (event) => event.preventDefault());
     }
+    // After a touch, React Native Web would ignore the next mouse press as that touch's echo.
+    shield.addEventListener('touchstart', (event) => event.stopPropagation(), { passive: true });
     shield.addEventListener('wheel', lower, { passive: true });
     document.body.append(shield);
     // The time runs from when the first tap's result is drawn, which takes a slow phone a while.
