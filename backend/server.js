@@ -1,6 +1,6 @@
 import { log } from './config/log.js';
 import { loadSettings } from './config/settings.js';
-import { startForum } from './forum.js';
+import { startForum } from './lifecycle/supervisor.js';
 import { exitWithError } from './utils/exitWithError.js';
 
 const stopRequested = new Promise((resolve) => {

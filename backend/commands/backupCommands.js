@@ -6,7 +6,7 @@ import { prepareDataDir } from '../config/dataFolder.js';
 import { listMigrations } from '../config/migrate.js';
 import { pauseServer } from '../control/caller.js';
 import { findRunningServers } from '../control/registry.js';
-import { openForRestore } from '../openForum.js';
+import { openStorageForRestore } from '../lifecycle/storage.js';
 import { packFolder, unpackFile } from '../services/backup/archive.js';
 import { importForum, refuseToReplace } from '../services/backup/importForum.js';
 import { getWorkFolder } from '../services/backup/layout.js';
@@ -89,7 +89,7 @@ export const restore = async (settings, file, { replace }) => {
             throw new OperatorError(`${file} is from a newer release. Update Youth Forum first.`);
         }
         await whilePaused(servers, async () => {
-            const { close } = await openForRestore(settings);
+            const { close } = await openStorageForRestore(settings);
             await importForum(folder, manifest, { replace, report: printProgress }).finally(close);
         });
         console.log(`Restored the forum of ${manifest.createdAt} (${summarise(manifest)}).`);

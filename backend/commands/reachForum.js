@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { hasForum } from '../config/dataFolder.js';
 import { callServer } from '../control/caller.js';
 import { findRunningServers } from '../control/registry.js';
-import { openForum } from '../openForum.js';
+import { openStorage } from '../lifecycle/storage.js';
 import { HOST_OPERATIONS } from '../services/hostOperations.js';
 import OperatorError from '../utils/OperatorError.js';
 
@@ -29,6 +29,6 @@ export const runOperation = async (settings, name, input, report) => {
     const [server] = await findRunningServers(settings.dataDir);
     if (server) return callServer(server, name, input, report);
 
-    const { close } = await openForum(settings, { mustExist: true });
+    const { close } = await openStorage(settings, { mustExist: true });
     return HOST_OPERATIONS[name](input, report).finally(close);
 };

@@ -13,20 +13,25 @@ import CrashGuard from '../src/components/common/CrashGuard';
 import '../src/locales/i18n';
 import { reportCrash, startCrashReports } from '../src/services/device/crashReports';
 import { watchForeground } from '../src/services/device/foreground';
-import { nudge } from '../src/services/device/haptics';
-import { accountKey, cacheKey, readValue, writeValue } from '../src/services/device/keyValueStore';
+import { nudge } from '../src/services/device/interaction/haptics';
 import {
     applyLayoutDirection,
     takeStateBeforeReload,
-} from '../src/services/device/layoutDirection';
+} from '../src/services/device/interaction/layoutDirection';
+import { convertScrollOffset } from '../src/services/device/interaction/sideScrolling';
 import { watchNetwork } from '../src/services/device/networkStatus';
+import { keepScreenAwake } from '../src/services/device/screenWake';
+import {
+    accountKey,
+    cacheKey,
+    readValue,
+    writeValue,
+} from '../src/services/device/storage/keyValueStore';
 import {
     forgetRefreshToken,
     getRefreshProof,
     keepRefreshToken,
-} from '../src/services/device/refreshTokenVault';
-import { keepScreenAwake } from '../src/services/device/screenWake';
-import { convertScrollOffset } from '../src/services/device/sideScrolling';
+} from '../src/services/device/storage/refreshTokenVault';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));

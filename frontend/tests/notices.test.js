@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import AppNotices from '../src/components/common/AppNotices';
-import BehindOverlays from '../src/components/ui/BehindOverlays';
-import ConfirmDialog from '../src/components/ui/ConfirmDialog';
+import BehindOverlays from '../src/components/ui/overlays/BehindOverlays';
+import ConfirmDialog from '../src/components/ui/overlays/ConfirmDialog';
 import { noticeShown, offerUndo } from '../src/store/noticeSlice';
 
 import { renderScreen } from './support/renderScreen';

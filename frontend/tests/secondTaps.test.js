@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import GlyphButton from '../src/components/ui/GlyphButton';
+import GlyphButton from '../src/components/ui/buttons/GlyphButton';
 import TapGuard from '../src/components/ui/TapGuard';
 
 import { renderScreen } from './support/renderScreen';

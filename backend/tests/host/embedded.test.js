@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { getDatabase } from '../../config/database.js';
 import { tidyDatabase } from '../../config/embedded/housekeeping.js';
 import { readSettings } from '../../config/settings.js';
-import { openForum } from '../../openForum.js';
+import { openStorage } from '../../lifecycle/storage.js';
 import { draftMessage, seatMember, readHistory } from '../support/devices.js';
 import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
@@ -87,7 +87,7 @@ describe('a server on the embedded database', () => {
 
 test('housekeeping keeps a table that is rewritten from growing', async () => {
     const storage = await createStorage(null);
-    const { close } = await openForum(readSettings(storage.env));
+    const { close } = await openStorage(readSettings(storage.env));
     const run = (text) => sql.raw(text).execute(getDatabase());
     const rewrite = async () => {
         await run('UPDATE churn SET number = number + 1');

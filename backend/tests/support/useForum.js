@@ -1,5 +1,5 @@
 import { readSettings } from '../../config/settings.js';
-import { startForum } from '../../forum.js';
+import { startForum } from '../../lifecycle/supervisor.js';
 import { appointEditor } from '../../services/editors.js';
 
 import { createClient, registerMember, TEST_ENV } from './clients.js';

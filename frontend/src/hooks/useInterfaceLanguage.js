@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { LANGUAGE_DIRECTIONS } from '../../../common/vocabulary';
 import i18n from '../locales/i18n';
-import { applyLayoutDirection } from '../services/device/layoutDirection';
+import { applyLayoutDirection } from '../services/device/interaction/layoutDirection';
 import { flushStoredState } from '../store/persistence';
 import { selectLanguageChoice } from '../store/preferencesSlice';
 

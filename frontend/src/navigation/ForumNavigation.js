@@ -11,7 +11,7 @@ import { SCREENS } from '../constants/screens';
 import { colors } from '../constants/theme';
 import { useDirection } from '../hooks/useDirection';
 import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
-import { selectAccountId } from '../store/accountSlice';
+import { selectAccountId } from '../store/account/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
 import HomeTabsNavigator from './HomeTabsNavigator';

@@ -8,7 +8,7 @@ import FocusBoundary from '../components/common/FocusBoundary';
 import Glyph from '../components/ui/Glyph';
 import { TABS } from '../constants/screens';
 import { colors } from '../constants/theme';
-import { TAB_BACK_BEHAVIOUR } from '../services/device/backButton';
+import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SCREENS } from '../constants/screens';
-import { selectIsEditor } from '../store/accountSlice';
+import { selectIsEditor } from '../store/account/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
 import { lazyScreen } from './lazyScreen';

@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
-import PushedHeading from '../components/common/PushedHeading';
+import StackHeading from '../components/common/StackHeading';
 import { styles } from '../styles/navigation/FeatureStackStyles';
 
 export const Stack = createStackNavigator();
@@ -8,7 +8,7 @@ export const Stack = createStackNavigator();
 /** Props for every Stack.Navigator. */
 export const STACK_PROPS = {
     screenOptions: {
-        header: (props) => <PushedHeading {...props} />,
+        header: (props) => <StackHeading {...props} />,
         headerMode: 'screen',
         cardStyle: styles.card,
     },

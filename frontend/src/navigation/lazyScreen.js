@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import ListStandIn from '../components/common/ListStandIn';
+import ListPlaceholder from '../components/lists/ListPlaceholder';
 import { restartApp } from '../services/device/restart';
 import { selectConnectionStatus } from '../store/connectionSlice';
 
@@ -14,11 +14,11 @@ const ScreenLoader = ({ load, onLoad }) => {
     const [attempt, setAttempt] = useState(0);
     useEffect(() => void load().then(onLoad, setError), [attempt, load, onLoad, status]);
 
-    if (!error) return <ListStandIn isLoading />;
+    if (!error) return <ListPlaceholder isLoading />;
     if (error.name !== 'AsyncRequireError') throw error;
     // A server that answers but lacks the file has a newer version of the app.
     const retry = status === 'connected' ? restartApp : () => setAttempt(attempt + 1);
-    return <ListStandIn failure={UNREACHABLE} onRetry={retry} />;
+    return <ListPlaceholder failure={UNREACHABLE} onRetry={retry} />;
 };
 
 /**

@@ -2,7 +2,7 @@ import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 
 import { SCREENS } from '../constants/screens';
-import { redirectHistory } from '../services/device/backButton';
+import { redirectHistory } from '../services/device/interaction/backButton';
 
 import { HOME_LINKS } from './HomeTabsNavigator';
 import { NEWS_LINKS } from './NewsNavigator';

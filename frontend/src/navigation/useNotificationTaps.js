@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { SCREENS, TABS } from '../constants/screens';
-import { watchNotificationTaps } from '../services/device/notifications';
+import { watchNotificationTaps } from '../services/device/notifications/notifications';
 import { CANCELLATION_PREFIX } from '../store/gatherings/pushTask';
 
 /** A tap on a cancellation opens the gatherings, and one on a reminder opens the reminders. */

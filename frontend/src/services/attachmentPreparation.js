@@ -1,8 +1,8 @@
 import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
-import { dropScratchFile } from './device/scratchFiles';
-import { compressVideo, inspectVideo } from './device/videoCompression';
+import { dropScratchFile } from './device/files/scratchFiles';
+import { compressVideo, inspectVideo } from './device/media/videoCompression';
 import { compressPicture } from './pictureCompression';
 
 // Runs one job at a time. A cancelled job frees the lane at once: its encoder may never answer.

@@ -2,7 +2,7 @@ import { setClockOffset, watchClock } from '../../../common/clock';
 
 import { callAsVisitor } from './api/transport';
 import { watchForeground } from './device/foreground';
-import { deviceKey, readValue, writeValue } from './device/keyValueStore';
+import { deviceKey, readValue, writeValue } from './device/storage/keyValueStore';
 
 const OFFSET_KEY = deviceKey('clockOffset');
 

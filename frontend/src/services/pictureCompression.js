@@ -1,8 +1,8 @@
 import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
-import { readFirstBytes } from './device/localFiles';
-import { redrawPicture } from './device/pictureRedrawing';
+import { readFirstBytes } from './device/files/localFiles';
+import { redrawPicture } from './device/media/pictureRedrawing';
 
 const HEADER_BYTES = 24;
 const QUALITY = 0.85;

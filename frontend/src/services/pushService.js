@@ -4,9 +4,9 @@
 import { RECEIVED_EVENTS } from '../../../common/events';
 
 import { fetchCancellations } from './api/gatheringService';
-import { accountKey, deviceKey, readValue, writeValue } from './device/keyValueStore';
-import { withTabLock } from './device/otherTabs';
 import { createRandomId } from './device/randomId';
+import { accountKey, deviceKey, readValue, writeValue } from './device/storage/keyValueStore';
+import { withTabLock } from './device/storage/otherTabs';
 import { onServerEvent } from './forumSocket';
 
 const TOKEN_KEY = deviceKey('pushToken');

@@ -1,12 +1,12 @@
 // The one voice player. It lives outside the rows, so a note plays on when its row scrolls away.
 // A note is `{ key, url, durationSec }`, where `url` is a Media URL or a local file's `uri`.
 import { Failure } from '../utils/failures';
-import { isOnServer } from '../utils/mediaUrls';
+import { isOnServer } from '../utils/media/mediaUrls';
 
 import { getAccessToken, peekAccessToken } from './api/signInKeeper';
-import { toMediaSource } from './device/mediaSources';
-import { openSound } from './device/voiceAudio';
-import { takeSoundTurn } from './soundTurns';
+import { takeAudioFocus } from './audioFocus';
+import { toMediaSource } from './device/media/mediaSources';
+import { openSound } from './device/media/voiceAudio';
 
 const RATES = [1, 1.5, 2];
 const SILENCE = { note: null, isPlaying: false, isWaiting: false };
@@ -79,7 +79,7 @@ const load = (note, onFailure, attempt = 0) => {
 };
 
 export const playVoice = (note, onFailure) => {
-    takeSoundTurn(stopVoice);
+    takeAudioFocus(stopVoice);
     if (!isLoaded(note)) return load(note, onFailure);
     sound.play();
     update({ isPlaying: true });

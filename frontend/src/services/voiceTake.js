@@ -1,12 +1,12 @@
 import { MEDIA_LIMITS } from '../../../common/limits';
 import { Failure } from '../utils/failures';
-import { buildWaveform } from '../utils/waveform';
+import { buildWaveform } from '../utils/media/waveform';
 
+import { takeAudioFocus } from './audioFocus';
+import { dropScratchFile } from './device/files/scratchFiles';
 import { watchForeground } from './device/foreground';
-import { dropScratchFile } from './device/scratchFiles';
+import { openRecorder } from './device/media/voiceAudio';
 import { keepScreenAwake } from './device/screenWake';
-import { openRecorder } from './device/voiceAudio';
-import { takeSoundTurn } from './soundTurns';
 
 const SHORTEST_SEC = 0.6;
 // Stopping takes a moment, and the result must still round to the limit.
@@ -37,7 +37,7 @@ export const beginVoiceTake = ({ onProgress, onMustEnd, onFailure }) => {
         else if (!isInFront) interrupt();
     };
 
-    takeSoundTurn(interrupt);
+    takeAudioFocus(interrupt);
     const letScreenSleep = keepScreenAwake('recording');
     const stopWatching = watchForeground((isNowInFront) => {
         isInFront = isNowInFront;

@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
-import { accountClosed } from './accountActions';
-import { accountSlice } from './accountSlice';
+import { accountClosed } from './account/accountActions';
+import { accountSlice } from './account/accountSlice';
 import { connectionSlice } from './connectionSlice';
 import { collectFromFeatures } from './features';
 import { forumSlice } from './forumSlice';

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountClosed } from './accountActions';
+import { accountClosed } from './account/accountActions';
 
 export const connectionSlice = createSlice({
     name: 'connection',

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { getDeviceTime } from '../../../common/clock';
 
-import { accountOpened } from './accountActions';
+import { accountOpened } from './account/accountActions';
 
 const stamp = (name, value) => ({ payload: { name, value, changedAt: getDeviceTime() } });
 

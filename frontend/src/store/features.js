@@ -7,8 +7,8 @@
 //   erase    `({ accountId, keepsUnsent }) => promise`: removes what it keeps elsewhere on the device
 import { isEmpty } from '../utils/isEmpty';
 
-import { selectUnsentProfile } from './accountSlice';
-import { keepAccountFresh } from './accountThunks';
+import { selectUnsentProfile } from './account/accountSlice';
+import { keepAccountFresh } from './account/accountThunks';
 import { keepConnected } from './connectionTask';
 import { draftsChangedElsewhere, draftsSlice } from './draftsSlice';
 import { gatheringsFeature } from './gatherings/gatheringsFeature';

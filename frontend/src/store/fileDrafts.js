@@ -1,9 +1,9 @@
-import { discardKeptFile, keepFile, openKeptFile } from '../services/device/keptFiles';
-import { isStillThere } from '../services/device/localFiles';
+import { isStillThere } from '../services/device/files/localFiles';
+import { discardKeptFile, keepFile, openKeptFile } from '../services/device/storage/keptFiles';
 import { Failure } from '../utils/failures';
 import { createTurns } from '../utils/turns';
 
-import { selectAccountId } from './accountSlice';
+import { selectAccountId } from './account/accountSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
 import { flushStoredState } from './persistence';
 import { watchState } from './watching';

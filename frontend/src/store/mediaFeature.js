@@ -1,8 +1,12 @@
-import { discardKeptFile, eraseKeptFiles, listKeptFiles } from '../services/device/keptFiles';
-import { accountKey, readValues } from '../services/device/keyValueStore';
-import { eraseCachedMedia } from '../services/device/mediaCache';
+import { eraseCachedMedia } from '../services/device/media/mediaCache';
+import {
+    discardKeptFile,
+    eraseKeptFiles,
+    listKeptFiles,
+} from '../services/device/storage/keptFiles';
+import { accountKey, readValues } from '../services/device/storage/keyValueStore';
 
-import { selectAccountId } from './accountSlice';
+import { selectAccountId } from './account/accountSlice';
 
 // Time for another tab to store the record of a file that it has just copied.
 const SWEEP_DELAY_MS = 60_000;

@@ -1,6 +1,6 @@
 import { watchForeground } from '../services/device/foreground';
-import { writeValue } from '../services/device/keyValueStore';
-import { watchOtherTabs } from '../services/device/otherTabs';
+import { writeValue } from '../services/device/storage/keyValueStore';
+import { watchOtherTabs } from '../services/device/storage/otherTabs';
 
 import { stopAll, watchState } from './watching';
 

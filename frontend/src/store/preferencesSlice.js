@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { accountClosed, accountOpened, accountUpdated } from './accountActions';
+import { accountClosed, accountOpened, accountUpdated } from './account/accountActions';
 
 export const preferencesSlice = createSlice({
     name: 'preferences',

@@ -1,10 +1,10 @@
 import { sendUnsentSignOut } from '../services/api/signInKeeper';
 import { keepClockSet } from '../services/clockKeeping';
-import { deviceKey, readValue } from '../services/device/keyValueStore';
 import { watchNetwork } from '../services/device/networkStatus';
-import { protectStorage } from '../services/device/storageProtection';
+import { deviceKey, readValue } from '../services/device/storage/keyValueStore';
+import { protectStorage } from '../services/device/storage/storageProtection';
 
-import { followSignInOfOtherTabs, resumeAccount } from './accountLifecycle';
+import { followSignInOfOtherTabs, resumeAccount } from './account/accountLifecycle';
 import { networkChanged } from './connectionSlice';
 import { forumLoaded, forumSlice } from './forumSlice';
 import { flushWhenLeaving, keepStored } from './persistence';

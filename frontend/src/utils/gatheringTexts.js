@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { isolate } from './bidi';
 import { createDateFormats } from './dateFormats';
+import { isolate } from './text/bidi';
 
 /** When the gathering that a reminder follows begins, or null. */
 export const getGatheringStart = ({ fireAt, leadMinutes }) =>

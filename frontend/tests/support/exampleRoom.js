@@ -1,4 +1,4 @@
-import { toHeldMessage } from '../../src/store/room/heldMessages';
+import { toMessageRecord } from '../../src/store/room/messageRecords';
 
 import { MEMBER } from './renderScreen';
 
@@ -26,7 +26,7 @@ export const exampleRoom = (contents, overrides) => ({
     rev: contents.length,
     tailStart: 1,
     messages: contents.map((content, index) =>
-        toHeldMessage({
+        toMessageRecord({
             id: `m${index + 1}`,
             clientId: `c${index + 1}`,
             seq: index + 1,

@@ -7,7 +7,7 @@ import PlatformRoot from '../../src/components/common/PlatformRoot';
 import { paperTheme } from '../../src/constants/theme';
 import i18n from '../../src/locales/i18n';
 import { Stack, STACK_PROPS } from '../../src/navigation/featureStack';
-import { accountOpened } from '../../src/store/accountActions';
+import { accountOpened } from '../../src/store/account/accountActions';
 import { createAppStore } from '../../src/store/appStore';
 
 import { settle } from './steps';

@@ -5,8 +5,8 @@ import { useSelector } from 'react-redux';
 import { useHasOverlay } from '../../hooks/useOverlayStack';
 import { watchForNewVersion } from '../../services/device/appUpdates';
 import { selectNotice } from '../../store/noticeSlice';
-import NoticeBar from '../ui/NoticeBar';
-import ShownNotice from '../ui/ShownNotice';
+import NoticeBar from '../ui/overlays/NoticeBar';
+import ShownNotice from '../ui/overlays/ShownNotice';
 
 const AppNotices = () => {
     const { t } = useTranslation();

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { reportCrash } from '../../services/device/crashReports';
 import { restartApp } from '../../services/device/restart';
-import PillButton from '../ui/PillButton';
-
-import BlankSlate from './BlankSlate';
+import BlankSlate from '../lists/BlankSlate';
+import PillButton from '../ui/buttons/PillButton';
 
 const CrashGuard = ({ children }) => {
     const { t } = useTranslation();

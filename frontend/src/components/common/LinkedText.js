@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { useNotices } from '../../hooks/useNotices';
-import { getLinkProps } from '../../services/device/outsideLinks';
+import { getLinkProps } from '../../services/device/sharing/outsideLinks';
 import { styles } from '../../styles/components/common/LinkedTextStyles';
-import { splitIntoParts } from '../../utils/textParts';
+import { splitIntoParts } from '../../utils/text/textParts';
 import PhoneNumber from '../ui/PhoneNumber';
 import WrittenText from '../ui/WrittenText';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { splitByDirection } from '../../utils/textParts';
+import { splitByDirection } from '../../utils/text/textParts';
 
 import LinkedText from './LinkedText';
 

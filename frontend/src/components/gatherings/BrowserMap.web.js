@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import i18n from '../../locales/i18n';
 import { styles } from '../../styles/components/gatherings/PinMapStyles';
-import LabelledField from '../ui/LabelledField';
+import LabelledField from '../ui/inputs/LabelledField';
 
 const STREET_ZOOM = 15;
 const WORLD = { center: { lat: 20, lng: 20 }, zoom: 2 };

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectIsEditor } from '../../store/accountSlice';
+import { selectIsEditor } from '../../store/account/accountSlice';
 import { styles } from '../../styles/components/gatherings/ComingGatheringsStyles';
-import BlankSlate from '../common/BlankSlate';
+import BlankSlate from '../lists/BlankSlate';
 import Panel from '../ui/Panel';
 import SectionTitle from '../ui/SectionTitle';
 

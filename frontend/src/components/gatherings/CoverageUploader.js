@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCoverageUploads } from '../../hooks/useCoverageUploads';
-import { usePickerActions } from '../../hooks/usePickerActions';
+import { useCoverageUploads } from '../../hooks/gatherings/useCoverageUploads';
+import { usePickerActions } from '../../hooks/media/usePickerActions';
 import { styles } from '../../styles/components/gatherings/CoverageUploaderStyles';
 import { describeFailure } from '../../utils/failures';
-import ActionSheet from '../ui/ActionSheet';
+import PillButton from '../ui/buttons/PillButton';
 import Callout from '../ui/Callout';
-import PillButton from '../ui/PillButton';
+import ActionSheet from '../ui/overlays/ActionSheet';
 
 const MOST_AT_ONCE = 30;
 

@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { colors } from '../../constants/theme';
 import { useNotices } from '../../hooks/useNotices';
-import { selectIsEditor } from '../../store/accountSlice';
+import { selectIsEditor } from '../../store/account/accountSlice';
 import { removeCoveragePhoto } from '../../store/gatherings/gatheringThunks';
-import PictureViewer from '../common/PictureViewer';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import GlyphButton from '../ui/GlyphButton';
+import PictureViewer from '../pictures/PictureViewer';
+import GlyphButton from '../ui/buttons/GlyphButton';
+import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 
 /** The full-screen viewer, in which an editor can also remove a photo. */
 const CoverageViewer = ({ photos, startIndex, onClose }) => {

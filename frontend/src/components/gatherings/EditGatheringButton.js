@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SCREENS } from '../../constants/screens';
-import { selectIsEditor } from '../../store/accountSlice';
+import { selectIsEditor } from '../../store/account/accountSlice';
 import { styles } from '../../styles/components/gatherings/EditGatheringButtonStyles';
-import { isolate } from '../../utils/bidi';
-import GlyphButton from '../ui/GlyphButton';
+import { isolate } from '../../utils/text/bidi';
+import GlyphButton from '../ui/buttons/GlyphButton';
 
 const EditGatheringButton = ({ gathering: { id, title } }) => {
     const { t } = useTranslation();

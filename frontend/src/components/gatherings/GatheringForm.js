@@ -2,16 +2,16 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TEXT_LIMITS } from '../../../../common/limits';
+import { useGatheringForm } from '../../hooks/gatherings/useGatheringForm';
 import { useDates } from '../../hooks/useDates';
-import { useGatheringForm } from '../../hooks/useGatheringForm';
 import { useLatest } from '../../hooks/useLatest';
-import ClashNote from '../common/ClashNote';
-import FormField from '../common/FormField';
-import ResumedDraftNote from '../common/ResumedDraftNote';
-import SubmitButton from '../common/SubmitButton';
+import EditConflictNote from '../forms/EditConflictNote';
+import FormField from '../forms/FormField';
+import ResumedDraftNote from '../forms/ResumedDraftNote';
+import SubmitButton from '../forms/SubmitButton';
+import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';
-import CalloutButton from '../ui/CalloutButton';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 import Panel from '../ui/Panel';
 
 import LocationField from './LocationField';
@@ -76,7 +76,7 @@ const GatheringForm = ({ gathering, isDeleted, onClose }) => {
                 max={TEXT_LIMITS.placeName.max}
             />
             <LocationField form={form} />
-            <ClashNote
+            <EditConflictNote
                 form={form}
                 labels={labels}
                 formats={{ startsAt: dates.dayAndTime, endsAt: dates.dayAndTime }}

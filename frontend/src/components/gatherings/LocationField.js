@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { coordinates, formatCoordinates } from '../../../../common/coordinates';
 import { useSettledValue } from '../../hooks/useSettledValue';
 import { selectListing } from '../../store/gatherings/gatheringsSlice';
-import FormField from '../common/FormField';
+import FormField from '../forms/FormField';
 
 import PinMap from './PinMap';
 

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { useNotices } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
-import { openInMaps } from '../../services/device/mapsApp';
+import { openInMaps } from '../../services/device/sharing/mapsApp';
 import { styles } from '../../styles/components/gatherings/NextGatheringCardStyles';
 import RemindMeSheet from '../reminders/RemindMeSheet';
+import PillButton from '../ui/buttons/PillButton';
 import Panel from '../ui/Panel';
-import PillButton from '../ui/PillButton';
 import WrittenText from '../ui/WrittenText';
 
 import EditGatheringButton from './EditGatheringButton';

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useDates } from '../../hooks/useDates';
 import { styles } from '../../styles/components/gatherings/PastGatheringCardStyles';
-import Picture from '../common/Picture';
+import Picture from '../pictures/Picture';
+import Tappable from '../ui/buttons/Tappable';
 import Glyph from '../ui/Glyph';
 import Panel from '../ui/Panel';
-import Tappable from '../ui/Tappable';
 import WrittenText from '../ui/WrittenText';
 
 import FactLine from './FactLine';

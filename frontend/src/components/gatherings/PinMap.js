@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { styles } from '../../styles/components/gatherings/PinMapStyles';
-import LabelledField from '../ui/LabelledField';
+import LabelledField from '../ui/inputs/LabelledField';
 
 const STREET_SPAN = 0.01;
 const WORLD = { latitude: 20, longitude: 20, latitudeDelta: 120, longitudeDelta: 120 };

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import DateTimeField from '../common/DateTimeField';
+import DateTimeField from '../forms/DateTimeField';
 
 const USUAL_LENGTH_MS = 2 * 3_600_000;
 

@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import { useNotices } from '../../hooks/useNotices';
 import { cancelGathering, deleteGathering } from '../../store/gatherings/gatheringThunks';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import PillButton from '../ui/PillButton';
+import PillButton from '../ui/buttons/PillButton';
+import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 
 const WAYS = { cancel: cancelGathering, delete: deleteGathering };
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { styles } from '../../styles/components/news/PicturesFieldStyles';
 import { describeFailure } from '../../utils/failures';
+import CalloutButton from '../ui/buttons/CalloutButton';
+import GlyphButton from '../ui/buttons/GlyphButton';
+import PillButton from '../ui/buttons/PillButton';
 import Callout from '../ui/Callout';
-import CalloutButton from '../ui/CalloutButton';
-import GlyphButton from '../ui/GlyphButton';
-import PillButton from '../ui/PillButton';
 
 import DraftPicture from './DraftPicture';
 import PictureTag from './PictureTag';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { useKeptFile } from '../../hooks/useKeptFile';
+import { useKeptFile } from '../../hooks/media/useKeptFile';
 import { styles } from '../../styles/components/news/DraftPictureStyles';
-import Picture from '../common/Picture';
+import Picture from '../pictures/Picture';
 import Glyph from '../ui/Glyph';
 import Spinner from '../ui/Spinner';
 

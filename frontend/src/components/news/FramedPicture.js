@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { styles } from '../../styles/components/news/NewsGalleryStyles';
-import { fitInside, isLongPicture, MOST_ENLARGEMENT } from '../../utils/pictureSizes';
-import Picture from '../common/Picture';
-import PictureSurface from '../common/PictureSurface';
+import { fitInside, isLongPicture, MOST_ENLARGEMENT } from '../../utils/media/pictureSizes';
+import Picture from '../pictures/Picture';
+import PictureSurface from '../pictures/PictureSurface';
 
 // A sliver of blur at each side looks like a mistake, so such a picture is cropped instead.
 const NEARLY_SAME_SHAPE = 1.15;

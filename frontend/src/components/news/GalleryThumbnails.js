@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
-import { convertScrollOffset } from '../../services/device/sideScrolling';
+import { convertScrollOffset } from '../../services/device/interaction/sideScrolling';
 import {
     STRIP_PADDING,
     styles,
     THUMBNAIL_SIZE,
 } from '../../styles/components/news/NewsGalleryStyles';
-import Picture from '../common/Picture';
+import Picture from '../pictures/Picture';
 
 import Thumbnail from './Thumbnail';
 

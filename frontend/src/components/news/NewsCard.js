@@ -7,9 +7,9 @@ import { clipText } from '../../../../common/text';
 import { getNewsPath, SCREENS } from '../../constants/screens';
 import { useDates } from '../../hooks/useDates';
 import { styles } from '../../styles/components/news/NewsCardStyles';
-import Picture from '../common/Picture';
+import Picture from '../pictures/Picture';
+import Tappable from '../ui/buttons/Tappable';
 import Panel from '../ui/Panel';
-import Tappable from '../ui/Tappable';
 import WrittenText from '../ui/WrittenText';
 
 import NewsDate from './NewsDate';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findTextDirection } from '../../../../common/text';
 import { useDates } from '../../hooks/useDates';
-import { isolate } from '../../utils/bidi';
+import { isolate } from '../../utils/text/bidi';
 import AppText from '../ui/AppText';
 
 /** When an item was published, on the same side as its title. */

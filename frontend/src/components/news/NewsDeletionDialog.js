@@ -7,7 +7,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { getDraftName } from '../../store/news/newsDraftsSlice';
 import { deleteNewsItem } from '../../store/news/newsThunks';
 import { discardNewsDraft } from '../../store/news/publishing';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 
 const NewsDeletionDialog = ({ id, onClose }) => {
     const { t } = useTranslation();

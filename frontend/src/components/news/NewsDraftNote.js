@@ -5,9 +5,9 @@ import { useSelector, useStore } from 'react-redux';
 import { selectDraft } from '../../store/draftsSlice';
 import { selectNewsDraft } from '../../store/news/newsDraftsSlice';
 import { selectNewsItem } from '../../store/news/newsSlice';
+import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';
-import CalloutButton from '../ui/CalloutButton';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 
 const hasDraft = (state, name, original) => {
     const { title, body } = selectDraft(state, name) ?? {};

@@ -5,18 +5,18 @@ import { useDispatch } from 'react-redux';
 
 import { NEWS_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useDraftPictures } from '../../hooks/useDraftPictures';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useDraftPictures } from '../../hooks/news/useDraftPictures';
 import { useNotices } from '../../hooks/useNotices';
 import { publishNewsDraft } from '../../store/news/publishing';
 import { styles } from '../../styles/components/news/NewsFormStyles';
 import { describeProblem } from '../../utils/failures';
-import ClashNote from '../common/ClashNote';
-import FormField from '../common/FormField';
 import ScrollPage from '../common/ScrollPage';
-import SubmitButton from '../common/SubmitButton';
+import EditConflictNote from '../forms/EditConflictNote';
+import FormField from '../forms/FormField';
+import SubmitButton from '../forms/SubmitButton';
+import PillButton from '../ui/buttons/PillButton';
 import Panel from '../ui/Panel';
-import PillButton from '../ui/PillButton';
 
 import NewsDeletionDialog from './NewsDeletionDialog';
 import NewsDraftNote from './NewsDraftNote';
@@ -85,7 +85,10 @@ const NewsForm = ({ name, original, onDiscard }) => {
                     isLocked={isBusy}
                 />
             </Panel>
-            <ClashNote form={form} labels={{ title: t('news.title'), body: t('news.body') }} />
+            <EditConflictNote
+                form={form}
+                labels={{ title: t('news.title'), body: t('news.body') }}
+            />
             {original && !isBusy && <PictureClashNote item={original} />}
             <SubmitButton form={form} label={t(original ? 'news.saveChanges' : 'news.publish')} />
             {original && (

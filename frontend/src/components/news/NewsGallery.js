@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH } from '../../constants/theme';
-import { useAfterSwipe } from '../../hooks/useAfterSwipe';
+import { useAfterSwipe } from '../../hooks/news/useAfterSwipe';
 import { useDirection } from '../../hooks/useDirection';
 import { useIsWide } from '../../hooks/useIsWide';
-import { convertScrollOffset, PAGE_STOP } from '../../services/device/sideScrolling';
+import { convertScrollOffset, PAGE_STOP } from '../../services/device/interaction/sideScrolling';
 import { styles } from '../../styles/components/news/NewsGalleryStyles';
-import PictureStepButtons from '../common/PictureStepButtons';
-import PictureViewer from '../common/PictureViewer';
-import Tappable from '../ui/Tappable';
+import PictureStepButtons from '../pictures/PictureStepButtons';
+import PictureViewer from '../pictures/PictureViewer';
+import Tappable from '../ui/buttons/Tappable';
 
 import FramedPicture from './FramedPicture';
 import GalleryThumbnails from './GalleryThumbnails';

@@ -6,10 +6,10 @@ import { useSelector } from 'react-redux';
 import { getNewsPath, SCREENS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
 import { useNotices } from '../../hooks/useNotices';
-import { LINK_SHARING, shareLink } from '../../services/device/linkSharing';
 import { SERVER_URL } from '../../services/device/serverAddress';
-import { selectIsEditor } from '../../store/accountSlice';
-import GlyphButton from '../ui/GlyphButton';
+import { LINK_SHARING, shareLink } from '../../services/device/sharing/linkSharing';
+import { selectIsEditor } from '../../store/account/accountSlice';
+import GlyphButton from '../ui/buttons/GlyphButton';
 
 import NewsDeletionDialog from './NewsDeletionDialog';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { styles } from '../../styles/screens/news/NewsListScreenStyles';
 import { describeFailure } from '../../utils/failures';
 import AppText from '../ui/AppText';
-import PillButton from '../ui/PillButton';
+import PillButton from '../ui/buttons/PillButton';
 import Spinner from '../ui/Spinner';
 
 /** Stands where the older news is about to appear. */

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { SCREENS, TABS } from '../../constants/screens';
-import { selectIsEditor } from '../../store/accountSlice';
+import { selectIsEditor } from '../../store/account/accountSlice';
 import { selectForum } from '../../store/forumSlice';
 import { selectNewsFailure, selectNewsUpdatedAt } from '../../store/news/newsSlice';
 import { refreshNews } from '../../store/news/newsThunks';
-import ListStandIn from '../common/ListStandIn';
-import PillButton from '../ui/PillButton';
+import ListPlaceholder from '../lists/ListPlaceholder';
+import PillButton from '../ui/buttons/PillButton';
 
 /** The list before it has loaded, or with nothing in it. */
 const NoNews = () => {
@@ -22,7 +22,7 @@ const NoNews = () => {
     const reader = needsEditor ? 'firstMember' : 'member';
 
     return (
-        <ListStandIn
+        <ListPlaceholder
             isLoading={!hasLoaded && !failure}
             failure={hasLoaded ? null : failure}
             // The store holds the new failure, which then shows here.
@@ -43,7 +43,7 @@ const NoNews = () => {
                     }
                 />
             )}
-        </ListStandIn>
+        </ListPlaceholder>
     );
 };
 

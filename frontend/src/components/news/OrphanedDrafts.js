@@ -5,9 +5,9 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { SCREENS } from '../../constants/screens';
 import { selectDraft } from '../../store/draftsSlice';
 import { getDraftName, selectOrphanIds } from '../../store/news/newsDraftsSlice';
-import { isolate } from '../../utils/bidi';
+import { isolate } from '../../utils/text/bidi';
+import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';
-import CalloutButton from '../ui/CalloutButton';
 
 const Offer = ({ id, style }) => {
     const { t } = useTranslation();

@@ -10,9 +10,9 @@ import {
     toPictureEdit,
 } from '../../store/news/newsDraftsSlice';
 import { styles as field } from '../../styles/components/news/PicturesFieldStyles';
-import Picture from '../common/Picture';
+import Picture from '../pictures/Picture';
+import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';
-import CalloutButton from '../ui/CalloutButton';
 
 /** Shows the pictures that another editor has saved in `item`, if the draft would replace them. */
 const PictureClashNote = ({ item }) => {

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 
 import { NEWS_PICTURES } from '../../../../common/limits';
 import { colors } from '../../constants/theme';
-import { usePickerActions } from '../../hooks/usePickerActions';
+import { usePickerActions } from '../../hooks/media/usePickerActions';
 import { styles } from '../../styles/components/news/PicturesFieldStyles';
-import { isolate } from '../../utils/bidi';
 import { describeFailure } from '../../utils/failures';
-import ActionSheet from '../ui/ActionSheet';
+import { isolate } from '../../utils/text/bidi';
 import AppText from '../ui/AppText';
+import Tappable from '../ui/buttons/Tappable';
 import Callout from '../ui/Callout';
 import Glyph from '../ui/Glyph';
-import LabelledField from '../ui/LabelledField';
-import Tappable from '../ui/Tappable';
+import LabelledField from '../ui/inputs/LabelledField';
+import ActionSheet from '../ui/overlays/ActionSheet';
 
 import ChosenPicture from './ChosenPicture';
 import DraftPicture from './DraftPicture';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/news/ThumbnailStyles';
-import Tappable from '../ui/Tappable';
+import Tappable from '../ui/buttons/Tappable';
 
 /** One square of a `radiogroup` of pictures, ringed when it is chosen. */
 const Thumbnail = ({ label, isChosen, onPress, style, children }) => (

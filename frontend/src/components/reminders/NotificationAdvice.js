@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useNotices } from '../../hooks/useNotices';
-import { NOTIFIES_WHILE_CLOSED } from '../../services/device/notifications';
+import { NOTIFIES_WHILE_CLOSED } from '../../services/device/notifications/notifications';
 import {
     openAlarmSettings,
     openNotificationSettings,
-} from '../../services/device/notificationSettings';
+} from '../../services/device/notifications/notificationSettings';
 import { notificationsToggled, selectNotificationsEnabled } from '../../store/preferencesSlice';
 import { askForNotifications, dismissAlarmTip } from '../../store/reminders/notificationThunks';
 import {
@@ -16,8 +16,8 @@ import {
 } from '../../store/reminders/remindersSlice';
 import { styles } from '../../styles/components/reminders/NotificationAdviceStyles';
 import AppText from '../ui/AppText';
+import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';
-import CalloutButton from '../ui/CalloutButton';
 
 /** What stands between the member and their notifications, and how to clear it. */
 const NotificationAdvice = () => {

@@ -6,11 +6,11 @@ import { useDates } from '../../hooks/useDates';
 import { useNotices } from '../../hooks/useNotices';
 import { deleteReminder, restoreReminder } from '../../store/reminders/reminderThunks';
 import { styles } from '../../styles/components/reminders/ReminderCardStyles';
-import { isolate } from '../../utils/bidi';
 import { describeStart, getGatheringStart } from '../../utils/gatheringTexts';
-import SwipeToRemove from '../common/SwipeToRemove';
+import { isolate } from '../../utils/text/bidi';
 import CancelledTag from '../gatherings/CancelledTag';
 import FactLine from '../gatherings/FactLine';
+import SwipeToRemove from '../lists/SwipeToRemove';
 import AppText from '../ui/AppText';
 import WrittenText from '../ui/WrittenText';
 

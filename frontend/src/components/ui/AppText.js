@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
-import { getTextFlow } from '../../services/device/textFlow';
+import { getTextFlow } from '../../services/device/interaction/textFlow';
 import { styles, tones } from '../../styles/components/ui/AppTextStyles';
 
 /** `direction` is the interface's unless given. */

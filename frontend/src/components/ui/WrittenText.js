@@ -1,6 +1,6 @@
 import { findTextDirection } from '../../../../common/text';
-import { findPhoneNumbers } from '../../utils/phoneNumbers';
-import { cutAt } from '../../utils/textRanges';
+import { findPhoneNumbers } from '../../utils/text/phoneNumbers';
+import { cutAt } from '../../utils/text/textRanges';
 
 import AppText from './AppText';
 import PhoneNumber from './PhoneNumber';

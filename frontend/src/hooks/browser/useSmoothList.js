@@ -10,7 +10,7 @@ import { useCallback, useLayoutEffect, useReducer, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { shallowEqual } from 'react-redux';
 
-import { fillScreen, topUp } from '../../utils/rowBatches';
+import { fillScreen, topUp } from '../../utils/chat/rowBatches';
 import { useLatest } from '../useLatest';
 
 const setPixels = (element, property, pixels) => {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import BlankSlate from '../../components/common/BlankSlate';
-import LeaveLinkButton from '../../components/common/LeaveLinkButton';
-import SubmitButton from '../../components/common/SubmitButton';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import LeaveLinkButton from '../../components/accounts/LeaveLinkButton';
+import SubmitButton from '../../components/forms/SubmitButton';
+import BlankSlate from '../../components/lists/BlankSlate';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { confirmEmailChange } from '../../services/api/accountService';
 
 // It waits for a tap, so that a mail scanner that opens the link changes nothing.

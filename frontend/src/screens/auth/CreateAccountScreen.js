@@ -3,20 +3,20 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { REGISTRATION_FIELDS } from '../../../../common/fields';
-import FormField from '../../components/common/FormField';
-import NewPasswordField from '../../components/common/NewPasswordField';
 import ScrollPage from '../../components/common/ScrollPage';
-import SubmitButton from '../../components/common/SubmitButton';
+import FormField from '../../components/forms/FormField';
+import NewPasswordField from '../../components/forms/NewPasswordField';
+import SubmitButton from '../../components/forms/SubmitButton';
 import AppText from '../../components/ui/AppText';
+import CalloutButton from '../../components/ui/buttons/CalloutButton';
+import PillButton from '../../components/ui/buttons/PillButton';
 import Callout from '../../components/ui/Callout';
-import CalloutButton from '../../components/ui/CalloutButton';
 import Panel from '../../components/ui/Panel';
-import PillButton from '../../components/ui/PillButton';
 import { SCREENS } from '../../constants/screens';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useLostAnswer } from '../../hooks/forms/useLostAnswer';
 import { useFreshForum } from '../../hooks/useFreshForum';
-import { useLostAnswer } from '../../hooks/useLostAnswer';
-import { createAccount, signIn } from '../../store/accountLifecycle';
+import { createAccount, signIn } from '../../store/account/accountLifecycle';
 import { selectForum } from '../../store/forumSlice';
 import { selectLanguageChoice } from '../../store/preferencesSlice';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { RESET_REQUEST_FIELDS } from '../../../../common/fields';
-import FormField from '../../components/common/FormField';
-import MailedLinkForm from '../../components/common/MailedLinkForm';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import FormField from '../../components/forms/FormField';
+import MailedLinkForm from '../../components/forms/MailedLinkForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { requestResetLink } from '../../services/api/accountService';
 
 const ForgotPasswordScreen = () => {

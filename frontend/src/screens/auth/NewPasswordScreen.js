@@ -2,15 +2,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NEW_PASSWORD_FIELDS } from '../../../../common/fields';
-import BlankSlate from '../../components/common/BlankSlate';
-import LeaveLinkButton from '../../components/common/LeaveLinkButton';
-import ListStandIn from '../../components/common/ListStandIn';
-import NewPasswordField from '../../components/common/NewPasswordField';
+import LeaveLinkButton from '../../components/accounts/LeaveLinkButton';
 import ScrollPage from '../../components/common/ScrollPage';
-import SubmitButton from '../../components/common/SubmitButton';
+import NewPasswordField from '../../components/forms/NewPasswordField';
+import SubmitButton from '../../components/forms/SubmitButton';
+import BlankSlate from '../../components/lists/BlankSlate';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import Panel from '../../components/ui/Panel';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useLostAnswer } from '../../hooks/useLostAnswer';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useLostAnswer } from '../../hooks/forms/useLostAnswer';
 import { checkResetLink, setNewPassword } from '../../services/api/accountService';
 
 const ENDING_ICONS = {
@@ -67,7 +67,7 @@ const LinkCheck = ({ token }) => {
     const failure = check?.failure;
     if (failure?.code === 'invalid') return <Ending name="linkFailed" />;
     if (check && !failure) return <NewPasswordForm token={token} />;
-    return <ListStandIn isLoading={!check} failure={failure} onRetry={() => setCheck(null)} />;
+    return <ListPlaceholder isLoading={!check} failure={failure} onRetry={() => setCheck(null)} />;
 };
 
 const NewPasswordScreen = ({ route: { params } }) => (

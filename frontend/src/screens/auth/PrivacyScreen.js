@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import LanguageSwitch from '../../components/accounts/LanguageSwitch';
+import LeaveLinkButton from '../../components/accounts/LeaveLinkButton';
 import ForumContact from '../../components/common/ForumContact';
-import LanguageSwitch from '../../components/common/LanguageSwitch';
-import LeaveLinkButton from '../../components/common/LeaveLinkButton';
 import ScrollPage from '../../components/common/ScrollPage';
 import AppText from '../../components/ui/AppText';
 import Panel from '../../components/ui/Panel';
 import { useFreshForum } from '../../hooks/useFreshForum';
 import ar from '../../locales/ar/privacy';
 import en from '../../locales/en/privacy';
-import { selectAccountId } from '../../store/accountSlice';
+import { selectAccountId } from '../../store/account/accountSlice';
 import { styles } from '../../styles/screens/auth/PrivacyScreenStyles';
 
 // Not among the interface's texts, so that only those who open it download it.

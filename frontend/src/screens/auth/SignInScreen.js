@@ -6,22 +6,22 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { CREDENTIAL_FIELDS } from '../../../../common/fields';
 import mark from '../../../assets/welcome-mark.png';
-import CredentialFields from '../../components/common/CredentialFields';
+import LanguageSwitch from '../../components/accounts/LanguageSwitch';
 import ForumContact from '../../components/common/ForumContact';
-import LanguageSwitch from '../../components/common/LanguageSwitch';
 import LightStatusBar from '../../components/common/LightStatusBar';
 import ScrollPage from '../../components/common/ScrollPage';
-import SubmitButton from '../../components/common/SubmitButton';
+import CredentialFields from '../../components/forms/CredentialFields';
+import SubmitButton from '../../components/forms/SubmitButton';
 import AppText from '../../components/ui/AppText';
+import PillButton from '../../components/ui/buttons/PillButton';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
-import PillButton from '../../components/ui/PillButton';
 import { SCREENS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useFreshForum } from '../../hooks/useFreshForum';
-import { signIn } from '../../store/accountLifecycle';
-import { selectClosedBecause } from '../../store/accountSlice';
+import { signIn } from '../../store/account/accountLifecycle';
+import { selectClosedBecause } from '../../store/account/accountSlice';
 import { styles } from '../../styles/screens/auth/SignInScreenStyles';
 
 const PresentContact = () => {

@@ -12,15 +12,15 @@ import RoomList from '../../components/chat/list/RoomList';
 import UnreadBar from '../../components/chat/list/UnreadBar';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import ListStandIn from '../../components/common/ListStandIn';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import AboveKeyboard from '../../components/ui/AboveKeyboard';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS } from '../../constants/screens';
+import { useReadMark } from '../../hooks/chat/useReadMark';
+import { useRoomDraft } from '../../hooks/chat/useRoomDraft';
+import { useRoomView } from '../../hooks/chat/useRoomView';
+import { useSpokenArrivals } from '../../hooks/chat/useSpokenArrivals';
 import { useNotices } from '../../hooks/useNotices';
-import { useReadMark } from '../../hooks/useReadMark';
-import { useRoomDraft } from '../../hooks/useRoomDraft';
-import { useRoomView } from '../../hooks/useRoomView';
-import { useSpokenArrivals } from '../../hooks/useSpokenArrivals';
 import { selectHasNetwork } from '../../store/connectionSlice';
 import { selectUnreadCount } from '../../store/room/roomSelectors';
 import { styles } from '../../styles/screens/chat/GeneralRoomScreenStyles';
@@ -29,7 +29,7 @@ const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
     const { t } = useTranslation();
     return (
         <ScrollView contentContainerStyle={styles.empty} keyboardShouldPersistTaps="handled">
-            <ListStandIn
+            <ListPlaceholder
                 isLoading={isLoading}
                 failure={failure}
                 onRetry={reload}
@@ -76,7 +76,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     const commands = useMemo(() => {
         const showSent = (sent) => {
             if (sent === 'reply' && selectUnreadCount(store.getState()) > 0) {
-                moves.endNarrowing();
+                moves.clearCriteria();
                 if (!moves.isAtLatest()) notify(t('chat.replyIsAtEnd'));
             } else if (sent) {
                 clearDivider();

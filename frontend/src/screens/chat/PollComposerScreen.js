@@ -5,15 +5,15 @@ import { POLL_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import { chain, instant, laterThanNow, optional } from '../../../../common/rules';
 import PollOptionFields from '../../components/chat/polls/PollOptionFields';
-import DateTimeField from '../../components/common/DateTimeField';
-import FormField from '../../components/common/FormField';
 import ScrollPage from '../../components/common/ScrollPage';
-import SubmitButton from '../../components/common/SubmitButton';
+import DateTimeField from '../../components/forms/DateTimeField';
+import FormField from '../../components/forms/FormField';
+import SubmitButton from '../../components/forms/SubmitButton';
+import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
-import SwitchRow from '../../components/ui/SwitchRow';
 import { SCREENS } from '../../constants/screens';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useRoomDraft } from '../../hooks/useRoomDraft';
+import { useRoomDraft } from '../../hooks/chat/useRoomDraft';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 
 const FIELDS = {
     ...POLL_FIELDS,

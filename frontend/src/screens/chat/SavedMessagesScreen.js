@@ -7,11 +7,11 @@ import FilterChips from '../../components/chat/list/FilterChips';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import SavedCard from '../../components/chat/message/SavedCard';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import ListStandIn from '../../components/common/ListStandIn';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import CardGap from '../../components/ui/CardGap';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS, TABS } from '../../constants/screens';
-import { useSavedRows } from '../../hooks/useSavedRows';
+import { useSavedRows } from '../../hooks/chat/useSavedRows';
 import { getContentWidth } from '../../styles/components/chat/message/SavedCardStyles';
 import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
 
@@ -53,7 +53,7 @@ const SavedMessagesScreen = ({ navigation }) => {
                     onEndReached={loadMore}
                     ListFooterComponent={
                         (rows.length === 0 || isLoading || failure) && (
-                            <ListStandIn
+                            <ListPlaceholder
                                 isLoading={isLoading}
                                 failure={failure}
                                 onRetry={reload}

@@ -4,17 +4,17 @@ import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import ListStandIn from '../../components/common/ListStandIn';
-import Picture from '../../components/common/Picture';
 import CoverageUploader from '../../components/gatherings/CoverageUploader';
 import CoverageViewer from '../../components/gatherings/CoverageViewer';
 import EditGatheringButton from '../../components/gatherings/EditGatheringButton';
 import GatheringHeading from '../../components/gatherings/GatheringHeading';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
+import Picture from '../../components/pictures/Picture';
+import Tappable from '../../components/ui/buttons/Tappable';
 import Panel from '../../components/ui/Panel';
-import Tappable from '../../components/ui/Tappable';
 import WrittenText from '../../components/ui/WrittenText';
-import { useCoverage } from '../../hooks/useCoverage';
-import { selectIsEditor } from '../../store/accountSlice';
+import { useCoverage } from '../../hooks/gatherings/useCoverage';
+import { selectIsEditor } from '../../store/account/accountSlice';
 import { selectGathering } from '../../store/gatherings/gatheringsSlice';
 import { COLUMN_COUNT, styles } from '../../styles/screens/gatherings/CoverageScreenStyles';
 
@@ -57,7 +57,7 @@ const CoverageScreen = ({ route }) => {
                     )
                 }
                 ListEmptyComponent={
-                    <ListStandIn
+                    <ListPlaceholder
                         isLoading={!coverage && !failure}
                         failure={coverage ? null : failure}
                         onRetry={reload}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { getGatheringStatus } from '../../../../common/gatherings';
-import ListStandIn from '../../components/common/ListStandIn';
 import ScrollPage from '../../components/common/ScrollPage';
 import GatheringForm from '../../components/gatherings/GatheringForm';
 import WithdrawGatheringButton from '../../components/gatherings/WithdrawGatheringButton';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import { SCREENS } from '../../constants/screens';
 import {
     selectGathering,
@@ -32,7 +32,7 @@ const GatheringEditorScreen = ({ navigation, route }) => {
 
     if (id && !original) {
         return (
-            <ListStandIn
+            <ListPlaceholder
                 isLoading={!listing && !failure}
                 failure={failure}
                 icon="calendar-blank-outline"

@@ -2,22 +2,22 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import BlankSlate from '../../components/common/BlankSlate';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import ListStandIn from '../../components/common/ListStandIn';
-import RefreshableList from '../../components/common/RefreshableList';
-import RefreshButton from '../../components/common/RefreshButton';
 import TabHeading from '../../components/common/TabHeading';
 import ComingGatherings from '../../components/gatherings/ComingGatherings';
 import PastGatheringCard from '../../components/gatherings/PastGatheringCard';
-import AddButton from '../../components/ui/AddButton';
+import BlankSlate from '../../components/lists/BlankSlate';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
+import RefreshableList from '../../components/lists/RefreshableList';
+import RefreshButton from '../../components/lists/RefreshButton';
+import AddButton from '../../components/ui/buttons/AddButton';
+import PillButton from '../../components/ui/buttons/PillButton';
 import CardGap from '../../components/ui/CardGap';
-import PillButton from '../../components/ui/PillButton';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS, TABS } from '../../constants/screens';
 import { useNow } from '../../hooks/useNow';
 import { useRefresh } from '../../hooks/useRefresh';
-import { selectIsEditor } from '../../store/accountSlice';
+import { selectIsEditor } from '../../store/account/accountSlice';
 import { selectListing, selectListingFailure } from '../../store/gatherings/gatheringsSlice';
 import {
     loadGatherings,
@@ -94,7 +94,7 @@ const GatheringsScreen = ({ navigation }) => {
                     }
                 />
             ) : (
-                <ListStandIn
+                <ListPlaceholder
                     isLoading={!failure}
                     failure={failure}
                     onRetry={() => dispatch(refreshGatherings())}

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import ListStandIn from '../../components/common/ListStandIn';
-import PersonAvatar from '../../components/common/PersonAvatar';
-import PersonName from '../../components/common/PersonName';
+import PersonAvatar from '../../components/accounts/PersonAvatar';
+import PersonName from '../../components/accounts/PersonName';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
+import PillButton from '../../components/ui/buttons/PillButton';
 import CardGap from '../../components/ui/CardGap';
 import Panel from '../../components/ui/Panel';
-import PillButton from '../../components/ui/PillButton';
-import { useBlocking } from '../../hooks/useBlocking';
+import { useBlocking } from '../../hooks/chat/useBlocking';
 import { selectRoomFailure } from '../../store/room/roomSelectors';
 import { selectBlocked } from '../../store/safety/blockSelectors';
 import { retryNow } from '../../store/serverJob';
@@ -41,7 +41,7 @@ const BlockedMembersScreen = () => {
             contentContainerStyle={styles.list}
             ItemSeparatorComponent={CardGap}
             ListEmptyComponent={
-                <ListStandIn
+                <ListPlaceholder
                     isLoading={!blocked && !failure}
                     failure={failure}
                     onRetry={() => dispatch(retryNow())}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { CREDENTIAL_FIELDS } from '../../../../common/fields';
-import CredentialFields from '../../components/common/CredentialFields';
-import MailedLinkForm from '../../components/common/MailedLinkForm';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import CredentialFields from '../../components/forms/CredentialFields';
+import MailedLinkForm from '../../components/forms/MailedLinkForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { requestEmailChange } from '../../services/api/accountService';
 import { blamePassword } from '../../utils/failures';
 

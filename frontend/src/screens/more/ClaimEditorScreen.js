@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { EDITOR_CLAIM_FIELDS } from '../../../../common/fields';
-import FormField from '../../components/common/FormField';
 import ScrollPage from '../../components/common/ScrollPage';
-import SubmitButton from '../../components/common/SubmitButton';
+import FormField from '../../components/forms/FormField';
+import SubmitButton from '../../components/forms/SubmitButton';
 import AppText from '../../components/ui/AppText';
 import Panel from '../../components/ui/Panel';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNotices } from '../../hooks/useNotices';
-import { claimEditorRole } from '../../store/accountThunks';
+import { claimEditorRole } from '../../store/account/accountThunks';
 
 const ClaimEditorScreen = ({ navigation }) => {
     const { t } = useTranslation();

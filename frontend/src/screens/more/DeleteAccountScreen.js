@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ACCOUNT_DELETION_FIELDS } from '../../../../common/fields';
-import FormField from '../../components/common/FormField';
-import ListStandIn from '../../components/common/ListStandIn';
 import ScrollPage from '../../components/common/ScrollPage';
-import SubmitButton from '../../components/common/SubmitButton';
+import FormField from '../../components/forms/FormField';
+import SubmitButton from '../../components/forms/SubmitButton';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { usePagedList } from '../../hooks/usePagedList';
 import { fetchMembers } from '../../services/api/organiserService';
-import { deleteAccount } from '../../store/accountLifecycle';
-import { selectIsEditor } from '../../store/accountSlice';
+import { deleteAccount } from '../../store/account/accountLifecycle';
+import { selectIsEditor } from '../../store/account/accountSlice';
 import { blamePassword } from '../../utils/failures';
 
 const DeletionForm = ({ isOnlyEditor }) => {
@@ -40,7 +40,7 @@ const fetchEditors = () => fetchMembers({ role: 'editor' });
 const EditorDeletion = () => {
     const { items, isLoading, failure, reload } = usePagedList(fetchEditors);
     if (isLoading || failure)
-        return <ListStandIn isLoading={isLoading} failure={failure} onRetry={reload} />;
+        return <ListPlaceholder isLoading={isLoading} failure={failure} onRetry={reload} />;
     return <DeletionForm isOnlyEditor={items.filter(({ suspended }) => !suspended).length === 1} />;
 };
 

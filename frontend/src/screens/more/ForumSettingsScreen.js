@@ -5,16 +5,16 @@ import { useDispatch, useSelector } from 'react-redux';
 import { toEdit } from '../../../../common/edits';
 import { FORUM_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
-import ClashNote from '../../components/common/ClashNote';
-import FormField from '../../components/common/FormField';
-import ResumedDraftNote from '../../components/common/ResumedDraftNote';
+import ForumDetailsLoader from '../../components/common/ForumDetailsLoader';
 import ScrollPage from '../../components/common/ScrollPage';
-import SubmitButton from '../../components/common/SubmitButton';
-import WhenForumKnown from '../../components/common/WhenForumKnown';
+import EditConflictNote from '../../components/forms/EditConflictNote';
+import FormField from '../../components/forms/FormField';
+import ResumedDraftNote from '../../components/forms/ResumedDraftNote';
+import SubmitButton from '../../components/forms/SubmitButton';
+import PillButton from '../../components/ui/buttons/PillButton';
+import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
-import PillButton from '../../components/ui/PillButton';
-import SwitchRow from '../../components/ui/SwitchRow';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNotices } from '../../hooks/useNotices';
 import { saveForum, selectForum } from '../../store/forumSlice';
 import { styles } from '../../styles/screens/more/ForumSettingsScreenStyles';
@@ -79,7 +79,7 @@ const ForumSettings = () => {
                         onPress={() => form.setValue('rules', t('more.builtInRules'))}
                     />
                 )}
-                <ClashNote
+                <EditConflictNote
                     form={form}
                     labels={{ contact: t('more.contact'), rules: t('more.communityRules') }}
                 />
@@ -90,9 +90,9 @@ const ForumSettings = () => {
 };
 
 const ForumSettingsScreen = () => (
-    <WhenForumKnown>
+    <ForumDetailsLoader>
         <ForumSettings />
-    </WhenForumKnown>
+    </ForumDetailsLoader>
 );
 
 export default ForumSettingsScreen;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { TEXT_LIMITS } from '../../../../common/limits';
-import ListStandIn from '../../components/common/ListStandIn';
-import MemberCard from '../../components/common/MemberCard';
+import MemberCard from '../../components/accounts/MemberCard';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
+import PillButton from '../../components/ui/buttons/PillButton';
 import CardGap from '../../components/ui/CardGap';
-import OutlinedInput from '../../components/ui/OutlinedInput';
-import PillButton from '../../components/ui/PillButton';
+import OutlinedInput from '../../components/ui/inputs/OutlinedInput';
 import { useNotices } from '../../hooks/useNotices';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useSettledValue } from '../../hooks/useSettledValue';
@@ -56,7 +56,7 @@ const MemberListScreen = ({ navigation, route }) => {
                 keyboardShouldPersistTaps="handled"
                 onEndReached={members.loadMore}
                 ListEmptyComponent={
-                    <ListStandIn
+                    <ListPlaceholder
                         isLoading={members.isLoading}
                         failure={members.failure}
                         onRetry={members.reload}

@@ -3,20 +3,20 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { PROFILE_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
-import AvatarEditor from '../../components/common/AvatarEditor';
-import FormField from '../../components/common/FormField';
-import ResumedDraftNote from '../../components/common/ResumedDraftNote';
+import AvatarEditor from '../../components/accounts/AvatarEditor';
+import SignOutRow from '../../components/accounts/SignOutRow';
 import ScrollPage from '../../components/common/ScrollPage';
-import SignOutRow from '../../components/common/SignOutRow';
-import SubmitButton from '../../components/common/SubmitButton';
-import MenuRow from '../../components/ui/MenuRow';
+import FormField from '../../components/forms/FormField';
+import ResumedDraftNote from '../../components/forms/ResumedDraftNote';
+import SubmitButton from '../../components/forms/SubmitButton';
+import MenuRow from '../../components/ui/buttons/MenuRow';
 import Panel from '../../components/ui/Panel';
 import { SCREENS } from '../../constants/screens';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNotices } from '../../hooks/useNotices';
-import { selectAccount } from '../../store/accountSlice';
-import { saveProfile } from '../../store/accountThunks';
-import { isolate } from '../../utils/bidi';
+import { selectAccount } from '../../store/account/accountSlice';
+import { saveProfile } from '../../store/account/accountThunks';
+import { isolate } from '../../utils/text/bidi';
 
 const { displayName, phone, bio } = PROFILE_FIELDS;
 

@@ -4,11 +4,11 @@ import { FlatList } from 'react-native';
 
 import ReportCard from '../../components/chat/actions/ReportCard';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
-import ListStandIn from '../../components/common/ListStandIn';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import CardGap from '../../components/ui/CardGap';
-import ConfirmDialog from '../../components/ui/ConfirmDialog';
+import ConfirmDialog from '../../components/ui/overlays/ConfirmDialog';
 import { SCREENS } from '../../constants/screens';
-import { useOpenReports } from '../../hooks/useOpenReports';
+import { useOpenReports } from '../../hooks/chat/useOpenReports';
 import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
 
 const OpenReportsScreen = ({ navigation }) => {
@@ -34,7 +34,7 @@ const OpenReportsScreen = ({ navigation }) => {
                 ItemSeparatorComponent={CardGap}
                 onEndReached={loadMore}
                 ListEmptyComponent={
-                    <ListStandIn
+                    <ListPlaceholder
                         isLoading={isLoading}
                         failure={failure}
                         onRetry={reload}

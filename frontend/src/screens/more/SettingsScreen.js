@@ -3,12 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { LANGUAGES } from '../../../../common/vocabulary';
 import ScrollPage from '../../components/common/ScrollPage';
-import ChoiceRow from '../../components/ui/ChoiceRow';
+import MenuRow from '../../components/ui/buttons/MenuRow';
 import Glyph from '../../components/ui/Glyph';
-import MenuRow from '../../components/ui/MenuRow';
+import ChoiceRow from '../../components/ui/inputs/ChoiceRow';
+import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
 import SectionTitle from '../../components/ui/SectionTitle';
-import SwitchRow from '../../components/ui/SwitchRow';
 import { SCREENS } from '../../constants/screens';
 import {
     languageChosen,

@@ -4,8 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import NewsForm from '../../components/news/NewsForm';
-import NewsItemStandIn from '../../components/news/NewsItemStandIn';
-import { useNewsItem } from '../../hooks/useNewsItem';
+import NewsItemPlaceholder from '../../components/news/NewsItemPlaceholder';
+import { useNewsItem } from '../../hooks/news/useNewsItem';
 import { getDraftName, selectOrphanIds } from '../../store/news/newsDraftsSlice';
 import { discardNewsDraft } from '../../store/news/publishing';
 
@@ -28,7 +28,7 @@ const NewsEditorScreen = ({ route }) => {
         setDiscardCount(discardCount + 1);
     };
 
-    if (id && !item && !wasOrphaned) return <NewsItemStandIn {...loading} />;
+    if (id && !item && !wasOrphaned) return <NewsItemPlaceholder {...loading} />;
     return (
         <>
             <ConnectionStrip note={t('news.draftIsKept')} />

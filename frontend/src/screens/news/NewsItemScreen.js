@@ -7,9 +7,9 @@ import Passages from '../../components/common/Passages';
 import NewsDate from '../../components/news/NewsDate';
 import NewsGallery from '../../components/news/NewsGallery';
 import NewsItemActions from '../../components/news/NewsItemActions';
-import NewsItemStandIn from '../../components/news/NewsItemStandIn';
+import NewsItemPlaceholder from '../../components/news/NewsItemPlaceholder';
 import WrittenText from '../../components/ui/WrittenText';
-import { useNewsItem } from '../../hooks/useNewsItem';
+import { useNewsItem } from '../../hooks/news/useNewsItem';
 import { selectNewsUpdatedAt } from '../../store/news/newsSlice';
 import { styles } from '../../styles/screens/news/NewsItemScreenStyles';
 
@@ -21,7 +21,7 @@ const NewsItemScreen = ({ navigation, route }) => {
         navigation.setOptions({ headerRight: () => item && <NewsItemActions item={item} /> });
     }, [item, navigation]);
 
-    if (!item) return <NewsItemStandIn {...loading} />;
+    if (!item) return <NewsItemPlaceholder {...loading} />;
     return (
         <View style={styles.screen}>
             <ConnectionStrip updatedAt={updatedAt} />

@@ -4,11 +4,11 @@ import { SectionList, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import ListStandIn from '../../components/common/ListStandIn';
 import TabHeading from '../../components/common/TabHeading';
+import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import NotificationAdvice from '../../components/reminders/NotificationAdvice';
 import ReminderCard from '../../components/reminders/ReminderCard';
-import AddButton from '../../components/ui/AddButton';
+import AddButton from '../../components/ui/buttons/AddButton';
 import CardGap from '../../components/ui/CardGap';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS } from '../../constants/screens';
@@ -57,7 +57,7 @@ const ReminderListScreen = ({ navigation }) => {
                 ListHeaderComponent={sections[0]?.day ? <NotificationAdvice /> : null}
                 ListFooterComponent={
                     (sections.length === 0 || isPartial) && (
-                        <ListStandIn
+                        <ListPlaceholder
                             isLoading={!hasSynced && !failure}
                             failure={hasSynced ? null : failure}
                             onRetry={() => dispatch(retryNow())}

@@ -1,5 +1,5 @@
 import { Failure } from '../../utils/failures';
-import { appendFile } from '../device/localFiles';
+import { appendFile } from '../device/files/localFiles';
 
 import { callAsMember } from './memberCalls';
 

@@ -2,15 +2,15 @@ import { jwtDecode } from 'jwt-decode';
 
 import { getDeviceTime } from '../../../../common/clock';
 import { Failure, isTransient } from '../../utils/failures';
-import { deviceKey, readValue, removeValue, writeValue } from '../device/keyValueStore';
-import { withTabLock } from '../device/otherTabs';
+import { deviceKey, readValue, removeValue, writeValue } from '../device/storage/keyValueStore';
+import { withTabLock } from '../device/storage/otherTabs';
 import {
     forgetRefreshToken,
     getRefreshProof,
     keepRefreshToken,
     TOKEN_DELIVERY,
-} from '../device/refreshTokenVault';
-import { hasSignInMark, removeSignInMark } from '../device/signInMark';
+} from '../device/storage/refreshTokenVault';
+import { hasSignInMark, removeSignInMark } from '../device/storage/signInMark';
 
 import { callAsVisitor } from './transport';
 

@@ -1,6 +1,6 @@
 import { POSTER_QUALITY } from '../../constants/video';
 
-import { drawOnCanvas, encodeCanvas } from './pictureRedrawing.web';
+import { drawOnCanvas, encodeCanvas } from './media/pictureRedrawing.web';
 
 const MOST_TRIES = 20;
 const FRAME_WAIT_MS = 250;

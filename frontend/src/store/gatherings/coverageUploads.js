@@ -3,7 +3,7 @@
 import { postCoveragePhoto } from '../../services/api/gatheringService';
 import { uploadAttachment } from '../../services/api/mediaService';
 import { dropPrepared } from '../../services/attachmentPreparation';
-import { withTabLock } from '../../services/device/otherTabs';
+import { withTabLock } from '../../services/device/storage/otherTabs';
 import { onServerEvent } from '../../services/forumSocket';
 import { compressPicture } from '../../services/pictureCompression';
 import { coalesce } from '../../utils/coalesce';

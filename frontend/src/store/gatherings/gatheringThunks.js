@@ -10,9 +10,9 @@ import {
     patchGathering,
     postGathering,
 } from '../../services/api/gatheringService';
-import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { passOnCurrent } from '../../utils/failures';
-import { getMediaUrls } from '../../utils/mediaUrls';
+import { getMediaUrls } from '../../utils/media/mediaUrls';
 import { draftDiscarded } from '../draftsSlice';
 import { flushStoredState } from '../persistence';
 

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountOpened } from '../accountActions';
+import { accountOpened } from '../account/accountActions';
 
 const CACHED_PAST_COUNT = 100;
 const CACHED_COVERAGE_COUNT = 5;

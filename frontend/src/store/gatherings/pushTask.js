@@ -2,7 +2,7 @@ import i18n from '../../locales/i18n';
 import { putDeviceToken } from '../../services/api/deviceTokenService';
 import { createLocalPushService } from '../../services/pushService';
 import { describeCancellation, describeFullTime } from '../../utils/gatheringTexts';
-import { selectAccountId } from '../accountSlice';
+import { selectAccountId } from '../account/accountSlice';
 import { notifyNow } from '../reminders/notificationThunks';
 import { startServerJob } from '../serverJob';
 import { stopAll } from '../watching';

@@ -1,11 +1,11 @@
 import { NEWS_PICTURES } from '../../../../common/limits';
 import i18n from '../../locales/i18n';
 import { uploadAttachment } from '../../services/api/mediaService';
-import { discardKeptFile, keepFile, openKeptFile } from '../../services/device/keptFiles';
 import { createRandomId } from '../../services/device/randomId';
+import { discardKeptFile, keepFile, openKeptFile } from '../../services/device/storage/keptFiles';
 import { compressPicture } from '../../services/pictureCompression';
 import { createTurns } from '../../utils/turns';
-import { selectAccountId } from '../accountSlice';
+import { selectAccountId } from '../account/accountSlice';
 import { selectHasNetwork } from '../connectionSlice';
 import { offerUndo } from '../noticeSlice';
 import { flushStoredState } from '../persistence';

@@ -6,7 +6,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { isSame } from '../../../../common/edits';
-import { accountOpened } from '../accountActions';
+import { accountOpened } from '../account/accountActions';
 
 /** `id` is that of the item being edited; a new one has none. */
 export const getDraftName = (id) => `news:${id ?? 'new'}`;

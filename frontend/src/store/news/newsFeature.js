@@ -1,7 +1,7 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
-import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { onServerEvent } from '../../services/forumSocket';
-import { getMediaUrls } from '../../utils/mediaUrls';
+import { getMediaUrls } from '../../utils/media/mediaUrls';
 import { stopAll, watchState } from '../watching';
 
 import { cancelUploads, resumeUploads } from './draftPictures';

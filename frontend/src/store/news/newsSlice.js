@@ -1,6 +1,6 @@
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { accountOpened } from '../accountActions';
+import { accountOpened } from '../account/accountActions';
 
 const CACHED_ITEMS = 40;
 

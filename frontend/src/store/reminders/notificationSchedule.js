@@ -5,7 +5,7 @@ import { watchForeground } from '../../services/device/foreground';
 import {
     nameNotificationChannel,
     replaceScheduledNotifications,
-} from '../../services/device/notifications';
+} from '../../services/device/notifications/notifications';
 import { coalesce } from '../../utils/coalesce';
 import { describeCancellation, describeStart, getGatheringStart } from '../../utils/gatheringTexts';
 import { stopAll, watchState } from '../watching';

@@ -1,11 +1,11 @@
 import i18n from '../../locales/i18n';
-import { deviceKey, readValue, writeValue } from '../../services/device/keyValueStore';
 import {
     getNotificationPermission,
     requestNotificationPermission,
     showNotification,
-} from '../../services/device/notifications';
-import { mayDelayAlarms } from '../../services/device/notificationSettings';
+} from '../../services/device/notifications/notifications';
+import { mayDelayAlarms } from '../../services/device/notifications/notificationSettings';
+import { deviceKey, readValue, writeValue } from '../../services/device/storage/keyValueStore';
 import { noticeShown } from '../noticeSlice';
 import { selectNotificationsEnabled } from '../preferencesSlice';
 

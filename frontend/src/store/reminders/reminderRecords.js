@@ -8,7 +8,7 @@ import {
     readValues,
     removeValue,
     writeValue,
-} from '../../services/device/keyValueStore';
+} from '../../services/device/storage/keyValueStore';
 
 export const getRecordPrefix = (accountId) => accountKey(accountId, 'reminders:');
 

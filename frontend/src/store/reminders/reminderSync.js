@@ -1,8 +1,8 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { destroyReminder, fetchReminders, putReminder } from '../../services/api/reminderService';
-import { watchOtherTabs, withTabLock } from '../../services/device/otherTabs';
+import { watchOtherTabs, withTabLock } from '../../services/device/storage/otherTabs';
 import { onServerEvent } from '../../services/forumSocket';
-import { selectAccountId } from '../accountSlice';
+import { selectAccountId } from '../account/accountSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 

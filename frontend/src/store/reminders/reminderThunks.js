@@ -1,6 +1,6 @@
 import { createRandomId } from '../../services/device/randomId';
 import { Failure } from '../../utils/failures';
-import { selectAccountId } from '../accountSlice';
+import { selectAccountId } from '../account/accountSlice';
 
 import { askForNotifications } from './notificationThunks';
 import { readRecords, writeRecord } from './reminderRecords';

@@ -1,4 +1,4 @@
-import { dismissShownNotifications } from '../../services/device/notifications';
+import { dismissShownNotifications } from '../../services/device/notifications/notifications';
 
 import { keepNotificationsScheduled } from './notificationSchedule';
 import { removeRecord } from './reminderRecords';

@@ -3,7 +3,7 @@ import { RECEIVED_EVENTS } from '../../../../common/events';
 import { onServerEvent } from '../../services/forumSocket';
 import { stopAll } from '../watching';
 
-import { applyUpdates, asNews } from './roomFeed';
+import { applyUpdates, recordAsLive } from './roomFeed';
 import { selectIsCaughtUp } from './roomSlice';
 
 const BURST_MS = 30;
@@ -43,7 +43,7 @@ export const followLiveEvents = (store) => {
 
     const flush = () => {
         timer = waiting.length > 0 ? setTimeout(flush, BURST_MS) : null;
-        if (timer !== null) applyUpdates(store, asNews(waiting.splice(0)));
+        if (timer !== null) applyUpdates(store, recordAsLive(waiting.splice(0)));
     };
 
     return stopAll([

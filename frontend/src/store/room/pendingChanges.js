@@ -2,7 +2,7 @@
 // the member's choice as the server knows it, so it stops counting the moment that it arrives.
 import { SENT_EVENTS } from '../../../../common/events';
 
-import { eraseMessage } from './heldMessages';
+import { eraseMessage } from './messageRecords';
 
 const withVote = (message, { optionIds }) => {
     const { poll, myOptionIds } = message;

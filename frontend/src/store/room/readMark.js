@@ -1,5 +1,5 @@
 import { putReadMark } from '../../services/api/roomService';
-import { selectAccountId } from '../accountSlice';
+import { selectAccountId } from '../account/accountSlice';
 import { isFromBlocked, selectBlockedById } from '../safety/blockSelectors';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';

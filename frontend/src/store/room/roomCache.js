@@ -1,6 +1,6 @@
 import { quoteMessage } from '../../../../common/messageWords';
 
-import { listUrlsOfOthers } from './heldMessages';
+import { listUrlsOfOthers } from './messageRecords';
 import {
     findById,
     findQuote,

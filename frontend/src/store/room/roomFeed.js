@@ -1,9 +1,9 @@
 // The one way by which updates reach the store.
-import { forgetCachedMedia } from '../../services/device/mediaCache';
-import { getMediaUrls } from '../../utils/mediaUrls';
-import { selectAccountId } from '../accountSlice';
+import { forgetCachedMedia } from '../../services/device/media/mediaCache';
+import { getMediaUrls } from '../../utils/media/mediaUrls';
+import { selectAccountId } from '../account/accountSlice';
 
-import { listUrlsOfOthers } from './heldMessages';
+import { listUrlsOfOthers } from './messageRecords';
 import { roomUpdated, selectRoom } from './roomSlice';
 import { findById, listMessages } from './roomTables';
 import { listBroughtMessages } from './roomUpdates';
@@ -40,7 +40,7 @@ export const applyUpdates = ({ dispatch, getState }, updates) => {
 };
 
 /** Marks updates as news: what has happened in the room, as opposed to how a part of it stood. */
-export const asNews = (updates) => {
+export const recordAsLive = (updates) => {
     for (const journal of journals) journal.push(...updates);
     return updates;
 };

@@ -16,7 +16,7 @@ const contains = (row, wanted) => {
  * A chip and a search as `matches(row)` for the device and `params` for the server, with a `key`
  * that names them. Null when they narrow nothing.
  */
-export const createNarrowing = (filter, query = '') => {
+export const createCriteria = (filter, query = '') => {
     const typed = clipText(query.replace(/\p{Cc}/gu, ' ').trim(), TEXT_LIMITS.search.max);
     const wanted = foldText(typed).trim();
     if (filter === 'all' && !wanted) return null;

@@ -4,7 +4,7 @@ import { quoteMessage } from '../../../../common/messageWords';
 import { isSameList } from '../memoizing';
 import { isFromBlocked } from '../safety/blockSelectors';
 
-import { eraseQuote, pickPerson, toHeldMessage } from './heldMessages';
+import { eraseQuote, pickPerson, toMessageRecord } from './messageRecords';
 import { findPendingRemoval, withPendingChanges } from './pendingChanges';
 import { findById, findQuote } from './roomTables';
 
@@ -119,7 +119,7 @@ const draftPoll = ({ options, ...poll }) => ({
 });
 
 const draftMessage = ({ payload, queuedAt, attachment }, senderId) =>
-    toHeldMessage({
+    toMessageRecord({
         ...payload,
         id: null,
         seq: null,

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectAccount, selectAccountId } from '../accountSlice';
+import { selectAccount, selectAccountId } from '../account/accountSlice';
 import { selectConnectionStatus } from '../connectionSlice';
 import { keepingLast, keepingLastList } from '../memoizing';
 import { selectBlockedById } from '../safety/blockSelectors';
@@ -38,7 +38,7 @@ const selectUnsentRows = createSelector(
 
 const isSameRange = (one, other) => one?.from === other?.from && one?.to === other?.to;
 
-const narrow = (rows, narrowing) => (narrowing ? rows.filter(narrowing.matches) : rows);
+const keepMatches = (rows, criteria) => (criteria ? rows.filter(criteria.matches) : rows);
 
 /** Selectors for one view of the room: its `range`, and its `rows`, oldest first. */
 export const createViewSelectors = (view) => {
@@ -53,7 +53,7 @@ export const createViewSelectors = (view) => {
             const toRows = (bucket) => toBucketRows(context, bucket);
             const rows = range ? listMessages(context.room, range.from, range.to, toRows) : [];
             const isWindow = range ? range.to !== undefined : view.aroundSeq !== null;
-            return narrow(isWindow ? rows : rows.concat(unsent), view.narrowing);
+            return keepMatches(isWindow ? rows : rows.concat(unsent), view.criteria);
         },
         keepingLastList
     );
@@ -68,7 +68,7 @@ const toSavedEntry = (context, id) => {
 };
 
 /** A selector of the saved rows, latest saved first. One that `isLacking` has yet to be fetched. */
-export const createSavedSelector = (narrowing) =>
+export const createSavedSelector = (criteria) =>
     createSelector(
         selectContext,
         (context) => {
@@ -77,7 +77,7 @@ export const createSavedSelector = (narrowing) =>
                 .map((id) => toSavedEntry(context, id))
                 .filter(({ savedAt }) => savedAt)
                 .sort(byLatestSave);
-            return narrow(entries, narrowing);
+            return keepMatches(entries, criteria);
         },
         keepingLastList
     );

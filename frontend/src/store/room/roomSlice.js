@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountOpened } from '../accountActions';
+import { accountOpened } from '../account/accountActions';
 
 import { restoreRoom } from './roomCache';
 import { applyUpdate, createEmptyRoom } from './roomUpdates';

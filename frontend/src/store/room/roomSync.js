@@ -1,7 +1,7 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchChanges, fetchMessages } from '../../services/api/roomService';
 import { watchForeground } from '../../services/device/foreground';
-import { forgetCachedMedia } from '../../services/device/mediaCache';
+import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { onServerEvent } from '../../services/forumSocket';
 import { selectIsConnected } from '../connectionSlice';
 import { loadBlocks } from '../safety/blockThunks';
@@ -11,7 +11,7 @@ import { stopAll, watchState } from '../watching';
 
 import { followLiveEvents } from './liveEvents';
 import { isUnreadBeyondTail } from './readMark';
-import { applyUpdates, askAndApply, asNews, ignoreAwaitedAnswers } from './roomFeed';
+import { applyUpdates, askAndApply, recordAsLive, ignoreAwaitedAnswers } from './roomFeed';
 import { caughtUp, fellBehind, selectRoom, syncFailed } from './roomSlice';
 import { followSaves } from './savedSync';
 
@@ -49,7 +49,7 @@ const applyChanges = async (store, { epoch, rev }) => {
     const changes = await askAndApply(
         store,
         () => fetchChanges(rev),
-        (answer) => (answer.epoch === epoch ? asNews([{ ...answer, kind: 'changes' }]) : [])
+        (answer) => (answer.epoch === epoch ? recordAsLive([{ ...answer, kind: 'changes' }]) : [])
     );
     if (changes.epoch !== epoch) return false;
     return !changes.more || applyChanges(store, changes);

@@ -8,8 +8,8 @@ import {
     pickParts,
     pickPerson,
     reviseParts,
-    toHeldMessage,
-} from './heldMessages';
+    toMessageRecord,
+} from './messageRecords';
 import { findById, findEndOfRun, findQuote, putMessage, putQuote } from './roomTables';
 
 export const createEmptyRoom = () => ({
@@ -28,9 +28,9 @@ export const createEmptyRoom = () => ({
     // The server's name for exactly these saves, until they change here.
     savedVersion: null,
     lastSeq: 0,
-    // From this seq on, no message is missing. `floors` says the same of each filter's matches.
+    // From this seq on, no message is missing. `filterStarts` says the same of each filter's matches.
     tailStart: null,
-    floors: {},
+    filterStarts: {},
     lastReadSeq: null,
     sharedReadSeq: 0,
     // The server's count up to a seq, for when the unread messages reach back past the tail.
@@ -66,7 +66,7 @@ const noteQuote = (room, replyTo, rev) => {
 const message = (room, { message: latest, asOf = latest.rev }) => {
     const held = findById(room, latest.id);
     if (held) reviseParts(held, pickParts(latest), latest.rev);
-    else putMessage(room, toHeldMessage(latest));
+    else putMessage(room, toMessageRecord(latest));
     if (latest.deletedAt) removal(room, latest);
     if (latest.replyTo) noteQuote(room, latest.replyTo, asOf);
     noteSender(room, latest, asOf);
@@ -77,13 +77,13 @@ const parts = (room, { id, rev, source }) => {
     if (held) reviseParts(held, pickParts(source), rev);
 };
 
-/** With a `floorKey`, the page continues that filter's matches back from its floor. */
-const page = (room, { items, rev, nextCursor, floorKey }) => {
+/** With a `criteriaKey`, the page continues that filter's matches back from its floor. */
+const page = (room, { items, rev, nextCursor, criteriaKey }) => {
     for (const item of items) message(room, { message: item, asOf: rev });
     room.tailStart = findEndOfRun(room, room.tailStart, -1);
-    if (!floorKey) return;
+    if (!criteriaKey) return;
     const floor = nextCursor ? items.at(-1).seq : 1;
-    room.floors[floorKey] = Math.min(floor, room.floors[floorKey] ?? floor);
+    room.filterStarts[criteriaKey] = Math.min(floor, room.filterStarts[criteriaKey] ?? floor);
 };
 
 const freshStart = (room, latest) => {

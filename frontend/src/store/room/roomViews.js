@@ -1,4 +1,4 @@
-// A view is `{ narrowing, aroundSeq }`: the live tail, its matches, or a window on the past.
+// A view is `{ criteria, aroundSeq }`: the live tail, its matches, or a window on the past.
 // All three are ranges of the one table of messages, so they have no state of their own.
 import { PAGE_SIZES } from '../../../../common/limits';
 import { fetchMessages } from '../../services/api/roomService';
@@ -20,10 +20,10 @@ const findWindow = (room, seq) => {
 };
 
 /** The seqs `{ from, to }` between which a view lacks nothing, or null until it is loaded. */
-export const findRange = (room, { narrowing, aroundSeq }) => {
-    const { tailStart, floors } = room;
+export const findRange = (room, { criteria, aroundSeq }) => {
+    const { tailStart, filterStarts } = room;
     if (tailStart === null) return null;
-    if (narrowing) return { from: Math.min(tailStart, floors[narrowing.key] ?? tailStart) };
+    if (criteria) return { from: Math.min(tailStart, filterStarts[criteria.key] ?? tailStart) };
     return aroundSeq === null || aroundSeq >= tailStart
         ? { from: tailStart }
         : findWindow(room, aroundSeq);
@@ -43,11 +43,11 @@ export const loadPage = (view, side) => async (dispatch, getState) => {
     if (!bound) return;
     await askAndApply(
         { dispatch, getState },
-        () => fetchMessages({ ...view.narrowing?.params, ...bound }),
+        () => fetchMessages({ ...view.criteria?.params, ...bound }),
         (page) => {
             // The catch-up that follows a restore starts the room afresh.
             if (page.epoch !== room.epoch) throw new Failure({ code: 'unavailable' });
-            return [{ ...page, kind: 'page', floorKey: view.narrowing?.key }];
+            return [{ ...page, kind: 'page', criteriaKey: view.criteria?.key }];
         }
     );
 };

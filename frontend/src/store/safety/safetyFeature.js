@@ -1,6 +1,6 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchOpenReports } from '../../services/api/safetyService';
-import { selectIsEditor } from '../accountSlice';
+import { selectIsEditor } from '../account/accountSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 

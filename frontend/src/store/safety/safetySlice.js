@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountOpened } from '../accountActions';
+import { accountOpened } from '../account/accountActions';
 
 /** The list of people after a block or an unblock. */
 export const applyBlock = (people, { person, blocked }) => [

@@ -40,7 +40,7 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
         })
     );
     replace(
-        'services/device/keptFiles',
+        'services/device/storage/keptFiles',
         whileAlive({
             keepFile: (_, { blob, ...details }) => {
                 const id = randomUUID();
@@ -53,10 +53,10 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
             eraseKeptFiles: () => files.clear(),
         })
     );
-    replace('services/device/localFiles', {
+    replace('services/device/files/localFiles', {
         appendFile: (form, field, { blob, name }) => form.append(field, blob, name),
     });
-    replace('services/device/mediaCache', {
+    replace('services/device/media/mediaCache', {
         forgetCachedMedia: (urls) => forgottenUrls.push(...urls),
         eraseCachedMedia: () => {},
     });

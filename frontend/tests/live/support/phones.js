@@ -5,7 +5,7 @@ import { layCable } from '../../../../backend/tests/support/cable';
 import { createHardware, replaceDeviceModules } from './deviceModules';
 
 const PATIENCE_MS = 60_000;
-const TAIL = { narrowing: null, aroundSeq: null };
+const TAIL = { criteria: null, aroundSeq: null };
 
 /** Waits until `check` no longer throws. */
 export const eventually = async (check) => {
@@ -35,8 +35,8 @@ const loadApp = (hardware, run) => {
     return {
         ...require('../../../src/store/appStore'),
         ...require('../../../src/store/startUp'),
-        ...require('../../../src/store/accountLifecycle'),
-        ...require('../../../src/store/accountSlice'),
+        ...require('../../../src/store/account/accountLifecycle'),
+        ...require('../../../src/store/account/accountSlice'),
         ...require('../../../src/store/room/outbox/outboxTask'),
         ...require('../../../src/store/room/readMark'),
         ...require('../../../src/store/room/roomFilters'),
@@ -69,7 +69,7 @@ export const switchOnPhone = async (forum, hardware) => {
         act: (name, ...args) => run.store.dispatch(run.app[name](...args)),
         read: (name, ...args) => run.app[name](run.store.getState(), ...args),
         getView: ({ filter = 'all', query, aroundSeq = null }) => ({
-            narrowing: run.app.createNarrowing(filter, query),
+            criteria: run.app.createCriteria(filter, query),
             aroundSeq,
         }),
         getRows: (view = TAIL) =>

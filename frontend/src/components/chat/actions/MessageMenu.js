@@ -3,12 +3,12 @@ import { useSelector } from 'react-redux';
 
 import { quoteMessage } from '../../../../../common/messageWords';
 import { isPollClosed } from '../../../../../common/polls';
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { useNotices } from '../../../hooks/useNotices';
-import { useRoomActions } from '../../../hooks/useRoomActions';
-import { copyText } from '../../../services/device/clipboard';
-import { selectIsEditor } from '../../../store/accountSlice';
+import { copyText } from '../../../services/device/sharing/clipboard';
+import { selectIsEditor } from '../../../store/account/accountSlice';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
-import ActionSheet from '../../ui/ActionSheet';
+import ActionSheet from '../../ui/overlays/ActionSheet';
 import MessageQuote from '../message/MessageQuote';
 
 import ReactionPicker from './ReactionPicker';

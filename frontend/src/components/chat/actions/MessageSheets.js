@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useBlocking } from '../../../hooks/useBlocking';
-import { useRoomActions } from '../../../hooks/useRoomActions';
+import { useBlocking } from '../../../hooks/chat/useBlocking';
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { selectRowById } from '../../../store/room/roomSelectors';
-import { isolate } from '../../../utils/bidi';
-import ConfirmDialog from '../../ui/ConfirmDialog';
+import { isolate } from '../../../utils/text/bidi';
+import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 
 import MessageMenu from './MessageMenu';
 import ReportSheet from './ReportSheet';

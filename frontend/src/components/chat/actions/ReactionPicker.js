@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { REACTIONS } from '../../../../../common/vocabulary';
 import { styles } from '../../../styles/components/chat/message/ReactionStyles';
 import AppText from '../../ui/AppText';
-import Tappable from '../../ui/Tappable';
+import Tappable from '../../ui/buttons/Tappable';
 
 /** Picking the `chosen` reaction again gives null. */
 const ReactionPicker = ({ chosen, onPick }) => {

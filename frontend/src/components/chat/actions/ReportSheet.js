@@ -8,19 +8,19 @@ import { REPORT_FIELDS } from '../../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { quoteMessage } from '../../../../../common/messageWords';
 import { REPORT_REASONS } from '../../../../../common/vocabulary';
-import { useCheckedForm } from '../../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../../hooks/forms/useCheckedForm';
 import { useNotices } from '../../../hooks/useNotices';
 import { selectIsConnected } from '../../../store/connectionSlice';
 import { queueReport } from '../../../store/room/outbox/outboxTask';
 import { styles } from '../../../styles/components/chat/actions/ReportSheetStyles';
-import FormField from '../../common/FormField';
-import SubmitButton from '../../common/SubmitButton';
+import FormField from '../../forms/FormField';
+import SubmitButton from '../../forms/SubmitButton';
 import AppText from '../../ui/AppText';
-import BottomSheet from '../../ui/BottomSheet';
+import PillButton from '../../ui/buttons/PillButton';
 import Callout from '../../ui/Callout';
-import ChoiceRow from '../../ui/ChoiceRow';
-import ConfirmDialog from '../../ui/ConfirmDialog';
-import PillButton from '../../ui/PillButton';
+import ChoiceRow from '../../ui/inputs/ChoiceRow';
+import BottomSheet from '../../ui/overlays/BottomSheet';
+import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 import MessageQuote from '../message/MessageQuote';
 
 /** Open while it is mounted. */

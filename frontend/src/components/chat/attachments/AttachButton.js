@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { MB, MEDIA_LIMITS } from '../../../../../common/limits';
-import { MOST_AT_ONCE } from '../../../hooks/useAttachmentDrafts';
+import { MOST_AT_ONCE } from '../../../hooks/media/useAttachmentDrafts';
+import { usePickerActions } from '../../../hooks/media/usePickerActions';
 import { useNotices } from '../../../hooks/useNotices';
-import { usePickerActions } from '../../../hooks/usePickerActions';
-import { pickDocuments } from '../../../services/device/documentPicker';
-import ActionSheet from '../../ui/ActionSheet';
-import GlyphButton from '../../ui/GlyphButton';
+import { pickDocuments } from '../../../services/device/files/documentPicker';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import ActionSheet from '../../ui/overlays/ActionSheet';
 
 import { AddAttachmentsContext } from './AttachmentTray';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
-import { useAttachmentDrafts } from '../../../hooks/useAttachmentDrafts';
-import { watchDroppedFiles } from '../../../services/device/droppedFiles';
+import { useAttachmentDrafts } from '../../../hooks/media/useAttachmentDrafts';
+import { watchDroppedFiles } from '../../../services/device/files/droppedFiles';
 import { styles } from '../../../styles/components/chat/attachments/AttachmentTrayStyles';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { findTextDirection } from '../../../../../common/text';
 import { colors } from '../../../constants/theme';
 import { useDirection } from '../../../hooks/useDirection';
-import { isTouchFirst } from '../../../services/device/pointer';
-import { getInputFlow } from '../../../services/device/textFlow';
+import { isTouchFirst } from '../../../services/device/interaction/pointer';
+import { getInputFlow } from '../../../services/device/interaction/textFlow';
 import { styles } from '../../../styles/components/chat/attachments/CaptionBarStyles';
 import AppText from '../../ui/AppText';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import Tappable from '../../ui/Tappable';
 import ComposerInput from '../composer/ComposerInput';
 
 /** The shown draft's caption, and the button that sends all `count` of them. */

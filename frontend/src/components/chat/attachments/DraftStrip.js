@@ -3,10 +3,10 @@ import { ScrollView, View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
 import { styles } from '../../../styles/components/chat/attachments/DraftStripStyles';
-import { getFileIcon } from '../../../utils/fileNames';
-import Picture from '../../common/Picture';
+import { getFileIcon } from '../../../utils/media/fileNames';
+import Picture from '../../pictures/Picture';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import Tappable from '../../ui/Tappable';
 
 import { getDraftPicture } from './DraftStage';
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { TextInput } from 'react-native';
 
-import { isTouchFirst } from '../../../services/device/pointer';
+import { isTouchFirst } from '../../../services/device/interaction/pointer';
 
 // Safari ends a composition before the Enter that confirms it arrives, and marks that key so.
 const COMPOSING_KEY_CODE = 229;

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useRoomActions } from '../../../hooks/useRoomActions';
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { selectFailedCount } from '../../../store/room/outbox/outboxSlice';
 import { styles } from '../../../styles/components/chat/composer/FailedMessagesBarStyles';
 import AppText from '../../ui/AppText';
-import PillButton from '../../ui/PillButton';
+import PillButton from '../../ui/buttons/PillButton';
 
 /** One tap for all that an outage left unsent. A lone message has its own Retry. */
 const FailedMessagesBar = () => {

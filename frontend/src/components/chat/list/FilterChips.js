@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { ROOM_FILTERS } from '../../../store/room/roomFilters';
 import { styles } from '../../../styles/components/chat/list/RoomHeadingStyles';
-import ChoicePill from '../../ui/ChoicePill';
+import ChoicePill from '../../ui/inputs/ChoicePill';
 
 const FilterChips = ({ filter, onChange }) => {
     const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 import { colors } from '../../../constants/theme';
 import { selectUnreadCount } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/list/RoomListStyles';
-import { describeUnread } from '../../../utils/unreadWords';
-import GlyphButton from '../../ui/GlyphButton';
-import PillButton from '../../ui/PillButton';
+import { describeUnread } from '../../../utils/chat/unreadLabel';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import PillButton from '../../ui/buttons/PillButton';
 
 /** Leads down to the latest message, or first back to the place that a jump left. */
 const LatestButton = ({ countsUnread, leadsBack, onPress }) => {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectHasNetwork } from '../../../store/connectionSlice';
 import { styles } from '../../../styles/components/chat/list/RoomListStyles';
-import PillButton from '../../ui/PillButton';
+import PillButton from '../../ui/buttons/PillButton';
 import Spinner from '../../ui/Spinner';
 
 /** Shows that a further page is loading, or offers to ask for it again. */

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { colors } from '../../../constants/theme';
-import { takeBackButton } from '../../../services/device/backButton';
+import { takeBackButton } from '../../../services/device/interaction/backButton';
 import { styles } from '../../../styles/components/chat/list/RoomHeadingStyles';
 import TabHeading from '../../common/TabHeading';
-import GlyphButton from '../../ui/GlyphButton';
-import OutlinedInput from '../../ui/OutlinedInput';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import OutlinedInput from '../../ui/inputs/OutlinedInput';
 
 import FilterChips from './FilterChips';
 

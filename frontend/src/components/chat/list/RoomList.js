@@ -19,7 +19,7 @@ import {
     foldBlocked,
     opensDay,
     opensRun,
-} from '../../../utils/roomLayout';
+} from '../../../utils/chat/roomLayout';
 import { FullScreenContext } from '../media/MessageMediaHost';
 import MessageRow from '../message/MessageRow';
 

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { selectUnreadCount } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/list/RoomListStyles';
-import { describeUnread } from '../../../utils/unreadWords';
-import PillButton from '../../ui/PillButton';
+import { describeUnread } from '../../../utils/chat/unreadLabel';
+import PillButton from '../../ui/buttons/PillButton';
 
 /** Counts the unread messages that a filter hides or a jump left above, and leads to the first. */
 const UnreadBar = ({ isAbove, onPress }) => {

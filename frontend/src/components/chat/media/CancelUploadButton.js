@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useRoomActions } from '../../../hooks/useRoomActions';
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { selectUploadProgress } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/media/MessageMediaStyles';
-import GlyphButton from '../../ui/GlyphButton';
+import GlyphButton from '../../ui/buttons/GlyphButton';
 
 import ProgressRing from './ProgressRing';
 

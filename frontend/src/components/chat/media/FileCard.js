@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 
-import { useFileAction } from '../../../hooks/useFileAction';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
-import { openFile } from '../../../services/device/fileOpening';
-import { SAVING, saveMedia } from '../../../services/device/mediaSaving';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
+import { useFileAction } from '../../../hooks/media/useFileAction';
+import { openFile } from '../../../services/device/files/fileOpening';
+import { SAVING, saveMedia } from '../../../services/device/media/mediaSaving';
 import { styles } from '../../../styles/components/chat/media/FileCardStyles';
 import { getInks } from '../../../styles/components/chat/media/MessageMediaStyles';
-import { displayFileName, getFileIcon } from '../../../utils/fileNames';
-import { describeFile } from '../../../utils/mediaFormats';
+import { displayFileName, getFileIcon } from '../../../utils/media/fileNames';
+import { describeFile } from '../../../utils/media/mediaFormats';
 import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import GlyphButton from '../../ui/GlyphButton';
-import Tappable from '../../ui/Tappable';
 
 import ProgressRing from './ProgressRing';
 

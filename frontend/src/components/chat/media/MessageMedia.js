@@ -2,12 +2,12 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { getInks, styles } from '../../../styles/components/chat/media/MessageMediaStyles';
-import { fitMediaBox } from '../../../utils/mediaFormats';
-import { getShownMedia } from '../../../utils/shownMedia';
-import Picture from '../../common/Picture';
-import Tappable from '../../ui/Tappable';
+import { fitMediaBox } from '../../../utils/media/mediaFormats';
+import { getShownMedia } from '../../../utils/media/shownMedia';
+import Picture from '../../pictures/Picture';
+import Tappable from '../../ui/buttons/Tappable';
 
 import CancelUploadButton from './CancelUploadButton';
 import FileCard from './FileCard';

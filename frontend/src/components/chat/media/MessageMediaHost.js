@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { useLoadedNote } from '../../../hooks/useVoicePlayback';
-import { silenceSound } from '../../../services/soundTurns';
+import { useLoadedNote } from '../../../hooks/media/useVoicePlayback';
+import { silenceSound } from '../../../services/audioFocus';
 import { styles } from '../../../styles/components/chat/media/MessageMediaStyles';
-import { getShownMedia } from '../../../utils/shownMedia';
-import PictureViewer from '../../common/PictureViewer';
+import { getShownMedia } from '../../../utils/media/shownMedia';
+import PictureViewer from '../../pictures/PictureViewer';
 
 import NowPlayingBar from './NowPlayingBar';
 

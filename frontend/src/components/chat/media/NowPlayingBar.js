@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
-import { useVoicePlayback } from '../../../hooks/useVoicePlayback';
+import { useVoicePlayback } from '../../../hooks/media/useVoicePlayback';
 import { keepScreenAwake } from '../../../services/device/screenWake';
 import { stopVoice } from '../../../services/voicePlayback';
 import { styles } from '../../../styles/components/chat/media/NowPlayingBarStyles';
-import { formatClock, formatDuration } from '../../../utils/mediaFormats';
-import PersonName from '../../common/PersonName';
+import { formatClock, formatDuration } from '../../../utils/media/mediaFormats';
+import PersonName from '../../accounts/PersonName';
 import AppText from '../../ui/AppText';
-import GlyphButton from '../../ui/GlyphButton';
+import GlyphButton from '../../ui/buttons/GlyphButton';
 
 /** Keeps a voice note's controls in reach wherever its `row` is. Without that row, it stops. */
 const NowPlayingBar = ({ note, row }) => {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { WAVEFORM } from '../../../../../common/limits';
-import { getSliderProps } from '../../../services/device/sliderProps';
+import { getSliderProps } from '../../../services/device/interaction/sliderProps';
 import { styles } from '../../../styles/components/chat/media/SeekBarStyles';
 import { countBars } from '../../../styles/components/chat/media/WaveformBarsStyles';
-import { formatClock, formatDuration } from '../../../utils/mediaFormats';
-import { fitBars } from '../../../utils/waveform';
+import { formatClock, formatDuration } from '../../../utils/media/mediaFormats';
+import { fitBars } from '../../../utils/media/waveform';
 
 import SeekDrag from './SeekDrag';
 import WaveformBars from './WaveformBars';

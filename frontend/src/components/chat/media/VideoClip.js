@@ -3,21 +3,21 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { colors } from '../../../constants/theme';
-import { useFileAction } from '../../../hooks/useFileAction';
-import { useMediaSource } from '../../../hooks/useMediaSource';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
-import { SAVING, saveMedia } from '../../../services/device/mediaSaving';
-import { takeSoundTurn } from '../../../services/soundTurns';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
+import { useFileAction } from '../../../hooks/media/useFileAction';
+import { useMediaSource } from '../../../hooks/media/useMediaSource';
+import { takeAudioFocus } from '../../../services/audioFocus';
+import { SAVING, saveMedia } from '../../../services/device/media/mediaSaving';
 import { selectConnectionStatus } from '../../../store/connectionSlice';
 import { styles as shared } from '../../../styles/components/chat/media/MessageMediaStyles';
 import { styles } from '../../../styles/components/chat/media/VideoClipStyles';
-import { formatDuration } from '../../../utils/mediaFormats';
-import { isOnServer } from '../../../utils/mediaUrls';
-import Picture from '../../common/Picture';
+import { formatDuration } from '../../../utils/media/mediaFormats';
+import { isOnServer } from '../../../utils/media/mediaUrls';
+import Picture from '../../pictures/Picture';
 import AppText from '../../ui/AppText';
+import PillButton from '../../ui/buttons/PillButton';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import PillButton from '../../ui/PillButton';
-import Tappable from '../../ui/Tappable';
 
 import { FullScreenContext } from './MessageMediaHost';
 import VideoSurface from './VideoSurface';
@@ -91,7 +91,7 @@ const VideoClip = ({ media, fit, onLongPress, style, children }) => {
     const stop = useCallback(() => setPlaying(false), []);
     const duration = formatDuration(media.durationSec ?? 0);
     const play = () => {
-        takeSoundTurn(stop);
+        takeAudioFocus(stop);
         setPlaying(true);
     };
 

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
+import { useVoicePlayback } from '../../../hooks/media/useVoicePlayback';
 import { useDirection } from '../../../hooks/useDirection';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
-import { useVoicePlayback } from '../../../hooks/useVoicePlayback';
 import { getInks } from '../../../styles/components/chat/media/MessageMediaStyles';
 import { getSeekWidth, styles } from '../../../styles/components/chat/media/VoicePlayerStyles';
-import { formatClock, formatDuration } from '../../../utils/mediaFormats';
+import { formatClock, formatDuration } from '../../../utils/media/mediaFormats';
 import AppText from '../../ui/AppText';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import Tappable from '../../ui/Tappable';
 
 import ProgressRing from './ProgressRing';
 import SeekBar from './SeekBar';

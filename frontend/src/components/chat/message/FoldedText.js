@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
-import { findOpening, squeezeBlankLines } from '../../../utils/excerpt';
+import { findOpening, squeezeBlankLines } from '../../../utils/text/excerpt';
 import Passages from '../../common/Passages';
 import AppText from '../../ui/AppText';
-import Tappable from '../../ui/Tappable';
+import Tappable from '../../ui/buttons/Tappable';
 
 const FoldButton = ({ isOpen, isOnNavy, style, onPress }) => (
     <Tappable aria-expanded={isOpen} onPress={onPress} style={[styles.foldButton, style]}>

@@ -6,9 +6,9 @@ import {
     PICTURE_PADDING,
     styles,
 } from '../../../styles/components/chat/message/MessageBubbleStyles';
-import { fitMediaBox } from '../../../utils/mediaFormats';
-import { getShownMedia } from '../../../utils/shownMedia';
-import PersonName from '../../common/PersonName';
+import { fitMediaBox } from '../../../utils/media/mediaFormats';
+import { getShownMedia } from '../../../utils/media/shownMedia';
+import PersonName from '../../accounts/PersonName';
 
 import MessageContent from './MessageContent';
 import MessageStamp from './MessageStamp';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
-import { excerptMatch } from '../../../utils/excerpt';
-import { isJustEmoji } from '../../../utils/roomLayout';
+import { isJustEmoji } from '../../../utils/chat/roomLayout';
+import { excerptMatch } from '../../../utils/text/excerpt';
 import AppText from '../../ui/AppText';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import Tappable from '../../ui/Tappable';
 import MessageMedia from '../media/MessageMedia';
 import PollBallot from '../polls/PollBallot';
 

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Pressable } from 'react-native';
 
 import { getDeviceTime } from '../../../../../common/clock';
-import { isTouchFirst } from '../../../services/device/pointer';
+import { isTouchFirst } from '../../../services/device/interaction/pointer';
 import { browserStyles, styles } from '../../../styles/components/chat/message/MessagePressStyles';
 
 const LONG_PRESS_MS = 450;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
-import { summariseQuote } from '../../../utils/quoteSummary';
-import PersonName from '../../common/PersonName';
+import { summariseQuote } from '../../../utils/chat/quoteSummary';
+import PersonName from '../../accounts/PersonName';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';

@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { AVATAR_SIZE, styles } from '../../../styles/components/chat/message/MessageRowStyles';
-import PersonAvatar from '../../common/PersonAvatar';
+import PersonAvatar from '../../accounts/PersonAvatar';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import GlyphButton from '../../ui/GlyphButton';
 import SwipeTrack from '../../ui/SwipeTrack';
-import Tappable from '../../ui/Tappable';
 import { BlockedFold, DayPill, UnreadDivider } from '../list/RoomMarkers';
 
 import JumpGlow from './JumpGlow';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { useDates } from '../../../hooks/useDates';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { useRoomActions } from '../../../hooks/useRoomActions';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/ReactionStyles';
 import AppText from '../../ui/AppText';
-import Tappable from '../../ui/Tappable';
+import Tappable from '../../ui/buttons/Tappable';
 
 /** The counts beneath a bubble. Tapping one joins it, or takes one's own reaction back. */
 const ReactionTally = ({ row, style }) => {

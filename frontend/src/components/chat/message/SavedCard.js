@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { useDates } from '../../../hooks/useDates';
-import { useRoomActions } from '../../../hooks/useRoomActions';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { AVATAR_SIZE } from '../../../styles/components/chat/message/MessageRowStyles';
 import { styles } from '../../../styles/components/chat/message/SavedCardStyles';
-import PersonAvatar from '../../common/PersonAvatar';
-import PersonName from '../../common/PersonName';
-import SwipeToRemove from '../../common/SwipeToRemove';
+import PersonAvatar from '../../accounts/PersonAvatar';
+import PersonName from '../../accounts/PersonName';
+import SwipeToRemove from '../../lists/SwipeToRemove';
 import AppText from '../../ui/AppText';
-import GlyphButton from '../../ui/GlyphButton';
-import Tappable from '../../ui/Tappable';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import Tappable from '../../ui/buttons/Tappable';
 import { BlockedFold } from '../list/RoomMarkers';
 
 import MessageContent from './MessageContent';

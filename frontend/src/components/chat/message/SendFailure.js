@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRoomActions } from '../../../hooks/useRoomActions';
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { styles } from '../../../styles/components/chat/message/MessageRowStyles';
 import { describeFailure } from '../../../utils/failures';
 import AppText from '../../ui/AppText';
-import PillButton from '../../ui/PillButton';
+import PillButton from '../../ui/buttons/PillButton';
 
 const SendFailure = ({ row: { clientId, failure } }) => {
     const { t } = useTranslation();

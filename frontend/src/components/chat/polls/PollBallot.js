@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { usePollClosed } from '../../../hooks/chat/usePollClosed';
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { useDates } from '../../../hooks/useDates';
-import { usePollClosed } from '../../../hooks/usePollClosed';
-import { useRoomActions } from '../../../hooks/useRoomActions';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { POLL_WIDTH, styles } from '../../../styles/components/chat/polls/PollStyles';
 import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';

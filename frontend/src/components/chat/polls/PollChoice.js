@@ -2,12 +2,12 @@ import { Pressable, View } from 'react-native';
 
 import { getVotePercentage } from '../../../../../common/polls';
 import { colors } from '../../../constants/theme';
-import { useRowTranslation } from '../../../hooks/useRowTranslation';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { styles } from '../../../styles/components/chat/polls/PollStyles';
 import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
+import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import Tappable from '../../ui/Tappable';
 
 const ICONS = {
     radio: ['circle-outline', 'check-circle'],

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { POLL_OPTIONS, TEXT_LIMITS } from '../../../../../common/limits';
 import { countCharacters } from '../../../../../common/text';
 import { describeProblem } from '../../../utils/failures';
-import GlyphButton from '../../ui/GlyphButton';
-import LabelledField from '../../ui/LabelledField';
-import OutlinedInput from '../../ui/OutlinedInput';
-import PillButton from '../../ui/PillButton';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import PillButton from '../../ui/buttons/PillButton';
+import LabelledField from '../../ui/inputs/LabelledField';
+import OutlinedInput from '../../ui/inputs/OutlinedInput';
 
 const { max } = TEXT_LIMITS.pollOption;
 const TALLY_FROM = max - 20;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
 import { countBars } from '../../../styles/components/chat/media/WaveformBarsStyles';
-import { toLoudness } from '../../../utils/waveform';
+import { toLoudness } from '../../../utils/media/waveform';
 import WaveformBars from '../media/WaveformBars';
 
 /** The last moments of a recording, the newest at the right. */

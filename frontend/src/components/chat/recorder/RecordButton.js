@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
 import { styles } from '../../../styles/components/chat/recorder/RecordButtonStyles';
-import { toLoudness } from '../../../utils/waveform';
+import { toLoudness } from '../../../utils/media/waveform';
 import Glyph from '../../ui/Glyph';
 
 import HoldTarget from './HoldTarget';

@@ -3,7 +3,7 @@ import { Linking, View } from 'react-native';
 
 import { styles } from '../../../styles/components/chat/recorder/RecorderTooltipStyles';
 import AppText from '../../ui/AppText';
-import Tappable from '../../ui/Tappable';
+import Tappable from '../../ui/buttons/Tappable';
 
 // After these the member need only press again.
 const HINTS = {

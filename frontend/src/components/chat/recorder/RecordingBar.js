@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
-import { CANCEL_DISTANCE } from '../../../hooks/useHoldGesture';
+import { CANCEL_DISTANCE } from '../../../hooks/media/useHoldGesture';
 import { styles } from '../../../styles/components/chat/recorder/RecordingBarStyles';
-import { formatClock } from '../../../utils/mediaFormats';
+import { formatClock } from '../../../utils/media/mediaFormats';
 import AppText from '../../ui/AppText';
+import GlyphButton from '../../ui/buttons/GlyphButton';
 import Glyph from '../../ui/Glyph';
-import GlyphButton from '../../ui/GlyphButton';
 import VoicePlayer from '../media/VoicePlayer';
 
 import LiveLevel from './LiveLevel';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHoldGesture } from '../../../hooks/useHoldGesture';
-import { useVoiceRecording } from '../../../hooks/useVoiceRecording';
-import { askDespiteBlock, watchMicrophoneBlock } from '../../../services/device/voiceAudio';
+import { useHoldGesture } from '../../../hooks/media/useHoldGesture';
+import { useVoiceRecording } from '../../../hooks/media/useVoiceRecording';
+import { askDespiteBlock, watchMicrophoneBlock } from '../../../services/device/media/voiceAudio';
 import { allowSecondTap } from '../../../services/secondTaps';
 
 import RecordButton from './RecordButton';

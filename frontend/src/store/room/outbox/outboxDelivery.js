@@ -3,7 +3,7 @@ import { SENT_EVENTS } from '../../../../../common/events';
 import { uploadAttachment } from '../../../services/api/mediaService';
 import { fetchMessages } from '../../../services/api/roomService';
 import { destroyBlock, postReport, putBlock } from '../../../services/api/safetyService';
-import { withTabLock } from '../../../services/device/otherTabs';
+import { withTabLock } from '../../../services/device/storage/otherTabs';
 import { sendToServer } from '../../../services/forumSocket';
 import { Failure } from '../../../utils/failures';
 import { blockDelivered } from '../../safety/safetySlice';

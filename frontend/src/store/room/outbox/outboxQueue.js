@@ -1,7 +1,7 @@
 import { getDeviceTime, getNowAsIso } from '../../../../../common/clock';
 import { createRandomId } from '../../../services/device/randomId';
 import { Failure } from '../../../utils/failures';
-import { selectAccountId } from '../../accountSlice';
+import { selectAccountId } from '../../account/accountSlice';
 import { dropFileDrafts } from '../../fileDrafts';
 import { stopAll, watchState } from '../../watching';
 import { selectRoom } from '../roomSlice';

@@ -1,12 +1,16 @@
-import { discardKeptFile, keepFile, openKeptFile } from '../../../services/device/keptFiles';
+import {
+    discardKeptFile,
+    keepFile,
+    openKeptFile,
+} from '../../../services/device/storage/keptFiles';
 import {
     accountKey,
     readValue,
     readValues,
     removeValue,
     writeValue,
-} from '../../../services/device/keyValueStore';
-import { watchOtherTabs } from '../../../services/device/otherTabs';
+} from '../../../services/device/storage/keyValueStore';
+import { watchOtherTabs } from '../../../services/device/storage/otherTabs';
 import { Failure } from '../../../utils/failures';
 
 /** One account's outbox on the device. With a key for each item, tabs cannot undo each other. */

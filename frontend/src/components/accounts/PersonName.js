@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { useRowTranslation } from '../../hooks/chat/useRowTranslation';
+import { styles } from '../../styles/components/accounts/PersonNameStyles';
+import AppText from '../ui/AppText';
+import Glyph from '../ui/Glyph';
+import WrittenText from '../ui/WrittenText';
+
+// Its filled ground is what a name, being only text, cannot have.
+const Badge = ({ icon, text, color, style }) => (
+    <View testID="badge" style={[styles.badge, style]}>
+        <Glyph name={icon} size={13} color={color} />
+        <AppText variant="caption" style={{ color }}>
+            {text}
+        </AppText>
+    </View>
+);
+
+/**
+ * A Person's name, with an editor's badge; `person` is null for a former member. It sits at the
+ * layout's start, but is cut short at its own end, whichever way it runs.
+ */
+const PersonName = ({ person, style, ...text }) => {
+    const { t } = useRowTranslation();
+    return (
+        <View style={[styles.line, style]}>
+            {person ? (
+                <WrittenText
+                    text={person.displayName}
+                    variant="label"
+                    numberOfLines={1}
+                    style={styles.name}
+                    {...text}
+                />
+            ) : (
+                <Badge
+                    icon="account-off-outline"
+                    text={t('common.formerMember')}
+                    color={colors.textMuted}
+                    style={styles.former}
+                />
+            )}
+            {person?.isEditor && (
+                <Badge
+                    icon="shield-check"
+                    text={t('more.roles.editor')}
+                    color={colors.text}
+                    style={styles.editor}
+                />
+            )}
+        </View>
+    );
+};
+
+export default PersonName;

@@ -1,0 +1,16 @@
+import { useSelector } from 'react-redux';
+
+import { useFreshForum } from '../../hooks/useFreshForum';
+import { selectIsForumKnown } from '../../store/forumSlice';
+import ListPlaceholder from '../lists/ListPlaceholder';
+
+const ForumLoader = () => {
+    const { failure, reload } = useFreshForum();
+    return <ListPlaceholder isLoading={!failure} failure={failure} onRetry={reload} />;
+};
+
+/** Holds `children` back until the device has the forum's details, and not just their defaults. */
+const ForumDetailsLoader = ({ children }) =>
+    useSelector(selectIsForumKnown) ? children : <ForumLoader />;
+
+export default ForumDetailsLoader;

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SCREENS } from '../../constants/screens';
+import ListPlaceholder from '../lists/ListPlaceholder';
+import PillButton from '../ui/buttons/PillButton';
+
+/** What shows while `useNewsItem` has no item. */
+const NewsItemPlaceholder = ({ isGone, failure, reload }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <ListPlaceholder
+            isLoading={!isGone && !failure}
+            failure={isGone ? null : failure}
+            onRetry={reload}
+            icon="newspaper-remove"
+            title={t('news.gone')}
+            help={t('news.goneHelp')}
+        >
+            <PillButton
+                look="outlined"
+                label={t('news.seeAll')}
+                onPress={() => navigation.popTo(SCREENS.newsList)}
+            />
+        </ListPlaceholder>
+    );
+};
+
+export default NewsItemPlaceholder;

@@ -1,0 +1,81 @@
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { getNow } from '../../../../common/clock';
+import { coordinates, formatCoordinates } from '../../../../common/coordinates';
+import { GATHERING_FIELDS } from '../../../../common/fields';
+import { findScheduleProblems } from '../../../../common/gatherings';
+import { optional, uuid } from '../../../../common/rules';
+import { createRandomId } from '../../services/device/randomId';
+import { selectGathering } from '../../store/gatherings/gatheringsSlice';
+import {
+    announceGathering,
+    editGathering,
+    getGatheringDraftName,
+} from '../../store/gatherings/gatheringThunks';
+import { Failure } from '../../utils/failures';
+import { useCheckedForm } from '../forms/useCheckedForm';
+
+const { lat, lng, ...TYPED_FIELDS } = GATHERING_FIELDS;
+
+// Nobody types `newId`. As a field it is part of the draft, and so outlives a restart.
+const FIELDS = { ...TYPED_FIELDS, location: coordinates, newId: optional(uuid) };
+const BLANK = { title: '', topic: '', startsAt: null, endsAt: null, placeName: '', location: '' };
+
+const toFormValues = ({ title, topic, startsAt, endsAt, placeName, ...place }) => ({
+    title,
+    topic,
+    startsAt,
+    endsAt,
+    placeName,
+    location: formatCoordinates(place),
+});
+
+/**
+ * The form that changes `gathering`, or announces a new one without it. `announced` is the new one
+ * if an earlier try arrived. A start that has passed is held in `pastStart` until it is confirmed.
+ */
+export const useGatheringForm = (gathering) => {
+    const dispatch = useDispatch();
+    const [pastStart, setPastStart] = useState(null);
+    const confirmedStart = useRef(null);
+
+    const isAgreed = (startsAt) =>
+        Date.parse(startsAt) > getNow() ||
+        [gathering?.startsAt, confirmedStart.current].includes(startsAt);
+
+    const form = useCheckedForm({
+        fields: FIELDS,
+        findProblems: findScheduleProblems,
+        defaultValues: gathering ? toFormValues(gathering) : BLANK,
+        draftName: getGatheringDraftName(gathering?.id),
+        onSubmit: async ({ location, newId, ...typed }, began) => {
+            if (!isAgreed(typed.startsAt)) {
+                setPastStart(typed.startsAt);
+                throw new Failure({ code: 'cancelled' });
+            }
+            const values = { ...typed, ...location };
+            if (gathering) {
+                const place = coordinates(began.location).value;
+                return dispatch(editGathering(gathering, values, { ...place, ...began }));
+            }
+            const id = newId ?? createRandomId();
+            form.setValue('newId', id);
+            return dispatch(announceGathering(id, values));
+        },
+    });
+
+    const newId = useWatch({ control: form.control, name: 'newId' });
+
+    return {
+        form,
+        announced: useSelector((state) => selectGathering(state, newId)),
+        pastStart,
+        dropPastStart: () => setPastStart(null),
+        confirmPastStart: () => {
+            confirmedStart.current = pastStart;
+            form.submit();
+        },
+    };
+};

@@ -1,0 +1,139 @@
+import { VIDEO_EDGE_PX } from '../../../constants/video';
+import { Failure } from '../../../utils/failures';
+import { chooseVideoBitrate } from '../../../utils/media/videoBitrate';
+import { withTimeLimit } from '../../../utils/timeLimit';
+import { toLocalFile } from '../files/localFiles.web';
+import { drawPoster } from '../videoPoster.web';
+
+const POSTER_SEC = 0.1;
+const PLAYER_LIMIT_MS = 10_000;
+// Time enough to fetch the library over a poor connection.
+const SILENCE_LIMIT_MS = 30_000;
+
+const getScale = ({ width, height }) => Math.min(VIDEO_EDGE_PX / Math.max(width, height), 1);
+
+const openInput = ({ Input, BlobSource, ALL_FORMATS }, { blob }) =>
+    new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
+
+const nextEvent = (video, event) =>
+    new Promise((resolve, reject) => {
+        video.addEventListener(event, resolve, { once: true });
+        video.onerror = reject;
+    });
+
+const seek = (video, seconds) => {
+    video.currentTime = seconds;
+    return nextEvent(video, 'seeked');
+};
+
+const readByPlaying = async (video, file) => {
+    await nextEvent(video, 'loadedmetadata');
+    // A browser's own recordings state no duration until their end has been seen.
+    if (video.duration === Infinity) await seek(video, Number.MAX_SAFE_INTEGER);
+    await seek(video, POSTER_SEC);
+
+    const size = { width: video.videoWidth, height: video.videoHeight };
+    const scale = getScale(size);
+    const [width, height] = [size.width, size.height].map((edge) => Math.round(edge * scale));
+    return {
+        file: { ...file, ...size, durationSec: video.duration },
+        poster: await drawPoster(video, { width, height }),
+    };
+};
+
+const inspectByPlaying = (file) => {
+    const video = Object.assign(document.createElement('video'), {
+        muted: true,
+        playsInline: true,
+        preload: 'auto',
+        src: file.uri,
+    });
+    // An iPhone loads nothing unasked.
+    video.load();
+    return withTimeLimit(readByPlaying(video, file), PLAYER_LIMIT_MS).finally(() => {
+        video.removeAttribute('src');
+        video.load();
+    });
+};
+
+// Other members' devices may well play what this browser cannot, so it goes without a poster.
+const inspectContainer = async (file) => {
+    const input = openInput(await import('mediabunny'), file);
+    const track = await input.getPrimaryVideoTrack();
+    const size = { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() };
+    return { file: { ...file, ...size, durationSec: await input.computeDuration() } };
+};
+
+export const inspectVideo = (file) =>
+    inspectByPlaying(file)
+        .catch(() => withTimeLimit(inspectContainer(file), SILENCE_LIMIT_MS))
+        .catch(() => {
+            throw new Failure({ code: 'unsupported' });
+        });
+
+const encode = async (file, { onProgress, signal }) => {
+    const bunny = await import('mediabunny');
+    const input = openInput(bunny, file);
+    const isH264 = (await (await input.getPrimaryVideoTrack()).getCodec()) === 'avc';
+    const bitrate = chooseVideoBitrate({ ...file, isH264 });
+    if (!bitrate) return file;
+
+    const output = new bunny.Output({
+        format: new bunny.Mp4OutputFormat(),
+        target: new bunny.BufferTarget(),
+    });
+    const conversion = await bunny.Conversion.init({
+        input,
+        output,
+        tracks: 'primary',
+        showWarnings: false,
+        video: {
+            codec: 'avc',
+            width: 2 * Math.round((file.width * getScale(file)) / 2),
+            quality: new bunny.Quality({ bitrate }),
+        },
+        // Where the browser has no AAC encoder, the sound goes as it is and the server converts it.
+        audio: (await bunny.canEncodeAudio('aac')) ? { codec: 'aac' } : {},
+    });
+    const losesTrack = conversion.discardedTracks.some(
+        ({ reason }) => reason !== 'discarded_by_user'
+    );
+    if (losesTrack || signal.aborted) return file;
+
+    conversion.onProgress = (progress) => onProgress(progress);
+    signal.addEventListener('abort', () => conversion.cancel());
+    await conversion.execute();
+    const blob = new Blob([output.target.buffer], { type: 'video/mp4' });
+    return { ...file, ...toLocalFile(blob, 'video.mp4') };
+};
+
+/** H.264 where the browser can encode it. Otherwise, or if its encoder stalls, the original. */
+export const compressVideo = (file, { onProgress, signal }) =>
+    new Promise((resolve) => {
+        if (!window.VideoEncoder) return resolve(file);
+
+        const encoding = new AbortController();
+        let timer;
+        const finish = (result) => {
+            clearTimeout(timer);
+            resolve(result);
+        };
+        const giveUp = () => {
+            encoding.abort();
+            finish(file);
+        };
+        const awaitProgress = () => {
+            clearTimeout(timer);
+            timer = setTimeout(giveUp, SILENCE_LIMIT_MS);
+        };
+        const report = (progress) => {
+            awaitProgress();
+            onProgress(progress);
+        };
+
+        signal.addEventListener('abort', giveUp);
+        awaitProgress();
+        encode(file, { onProgress: report, signal: encoding.signal }).then(finish, () =>
+            finish(file)
+        );
+    });

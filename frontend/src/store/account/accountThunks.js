@@ -1,0 +1,66 @@
+import { RECEIVED_EVENTS } from '../../../../common/events';
+import { fetchAccount, patchAccount, postEditorClaim } from '../../services/api/accountService';
+import { isTransient } from '../../utils/failures';
+import { loadForum } from '../forumSlice';
+import { selectUnsentLanguage } from '../preferencesSlice';
+import { startServerJob } from '../serverJob';
+import { stopAll, watchState } from '../watching';
+
+import { accountUpdated } from './accountActions';
+import {
+    profileDelivered,
+    profileQueued,
+    selectAccount,
+    selectUnsentProfile,
+} from './accountSlice';
+
+/** Sends these changes along with any that are waiting. */
+export const sendProfile = (changes) => async (dispatch, getState) => {
+    const unsent = selectUnsentProfile(getState());
+    const account = await patchAccount({ ...unsent, ...changes });
+    if (unsent === selectUnsentProfile(getState())) dispatch(profileDelivered());
+    dispatch(accountUpdated(account));
+};
+
+/** Gives false if the server is out of reach, and the changes wait on the device. */
+export const saveProfile = (values) => async (dispatch, getState) => {
+    const account = selectAccount(getState());
+    const changes = Object.fromEntries(
+        Object.entries(values).filter(([name, value]) => value !== account[name])
+    );
+    try {
+        await dispatch(sendProfile(changes));
+        return true;
+    } catch (failure) {
+        if (!isTransient(failure) || selectAccount(getState())?.id !== account.id) throw failure;
+        dispatch(profileQueued(changes));
+        return false;
+    }
+};
+
+export const claimEditorRole = (claim) => async (dispatch) => {
+    dispatch(accountUpdated(await postEditorClaim(claim)));
+    // If this fails, `keepAccountFresh` catches up.
+    dispatch(loadForum()).catch(() => {});
+};
+
+export const keepAccountFresh = (store) => {
+    const { dispatch, getState } = store;
+    const syncAccount = async () => {
+        const language = selectUnsentLanguage(getState()) ?? undefined;
+        if (language || selectUnsentProfile(getState())) await dispatch(sendProfile({ language }));
+        else dispatch(accountUpdated(await fetchAccount()));
+    };
+    const account = startServerJob(store, syncAccount, [RECEIVED_EVENTS.accountChanged]);
+    const forum = startServerJob(store, () => dispatch(loadForum()), [
+        RECEIVED_EVENTS.forumChanged,
+    ]);
+
+    return stopAll([
+        account.stop,
+        forum.stop,
+        ...[selectUnsentLanguage, selectUnsentProfile].map((select) =>
+            watchState(store, select, (unsent) => unsent && account.request())
+        ),
+    ]);
+};

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, fontSizes, radii } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    outline: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderWidth: 1,
+        borderColor: colors.outline,
+        borderRadius: radii.sm,
+        backgroundColor: colors.surface,
+    },
+    reversed: { flexDirection: 'row-reverse' },
+    focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+    invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: 48,
+        paddingHorizontal: 12,
+        fontSize: fontSizes.md,
+        color: colors.text,
+        // The outline around the whole field shows focus.
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+    wrapping: { paddingVertical: 12, lineHeight: 24, textAlignVertical: 'top' },
+    multiline: { minHeight: 104 },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, COLUMN_WIDTH, radii, spacing } from '../../../../constants/theme';
+
+const HEADER_HEIGHT = 56;
+
+export const styles = StyleSheet.create({
+    layer: {
+        position: 'absolute',
+        start: 0,
+        end: 0,
+        alignItems: 'center',
+        paddingTop: HEADER_HEIGHT,
+        paddingHorizontal: spacing.sm,
+        pointerEvents: 'box-none',
+    },
+    bar: {
+        width: '100%',
+        maxWidth: COLUMN_WIDTH - 2 * spacing.sm,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingStart: spacing.md,
+        borderRadius: radii.md,
+        // Sets it apart from the black of a viewer.
+        borderWidth: 1,
+        borderColor: colors.textMuted,
+        backgroundColor: colors.text,
+        boxShadow: '0 3px 8px rgba(17, 24, 39, 0.3)',
+    },
+    text: { flex: 1, marginVertical: spacing.sm },
+    action: { paddingHorizontal: spacing.md, borderColor: colors.transparent },
+});

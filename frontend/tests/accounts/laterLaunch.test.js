@@ -1,0 +1,92 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, I18nManager } from 'react-native';
+
+import i18n from '../../src/locales/i18n';
+import { callAsVisitor } from '../../src/services/api/transport';
+import { cacheKey, deviceKey, writeValue } from '../../src/services/device/storage/keyValueStore';
+import { Failure } from '../../src/utils/failures';
+import { GATHERING, storeGatherings } from '../support/exampleGathering';
+import { asStoredNews, makeMedia, makeNewsItem } from '../support/exampleNews';
+import { examplePoll, exampleRoom } from '../support/exampleRoom';
+import { EDITOR } from '../support/renderScreen';
+import { launchApp, openLink, signOut } from '../support/wholeApp';
+
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapsKey: {} } } }));
+jest.mock('react-native-maps', () => ({}));
+jest.mock('../../src/services/api/transport');
+jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
+
+const media = { ...makeMedia('a'), durationSec: 10, fileName: 'Minutes.pdf', fileSize: 2000 };
+const CACHES = {
+    ...asStoredNews([makeNewsItem(1, { images: [makeMedia(1), makeMedia(2)] })]),
+    ...storeGatherings(GATHERING),
+    room: exampleRoom(
+        [
+            ...['image', 'video', 'voice', 'file'].map((type) => ({ type, media })),
+            examplePoll([1, 2]),
+            { text: 'See you there' },
+        ],
+        { savedAt: { m4: '2027-01-01T12:00:00.000Z' } }
+    ),
+};
+
+// Each link, with a text (or its key) that only its screen's body has.
+const LINKS = {
+    'news/item-1': 'Example text',
+    'news-editor': 'news.publish',
+    gathering: 'gatherings.remindMe',
+    [`gathering/${GATHERING.id}`]: 'gatherings.addPhotos',
+    'gathering/editor': 'gatherings.announce',
+    chat: 'See you there',
+    'chat/poll': 'chat.poll.addOption',
+    reminders: 'common.offlineHelp',
+    'reminders/new': 'reminders.repeat',
+    more: 'more.forEditors',
+    profile: 'more.bio',
+    'profile/email': 'auth.newEmail',
+    'profile/delete': 'more.deleteForGood',
+    saved: 'Minutes.pdf',
+    rules: 'Example rules',
+    'become-editor': 'more.setUpCode',
+    members: 'common.offlineHelp',
+    reports: 'common.offlineHelp',
+    forum: 'more.registrationOpen',
+    'settings/blocked': 'common.offlineHelp',
+    settings: 'more.languages.system',
+};
+
+beforeAll(() => {
+    callAsVisitor.mockRejectedValue(new Failure({ code: 'unreachable' }));
+    NetInfo.addEventListener.mockImplementation((listener) => listener({ isConnected: false }));
+    I18nManager.isRTL = true;
+});
+
+beforeEach(async () => {
+    await writeValue(deviceKey('signedIn'), { ...EDITOR, language: 'ar' });
+    await writeValue(deviceKey('forum'), { rules: 'Example rules' });
+    for (const [name, value] of Object.entries(CACHES)) {
+        await writeValue(cacheKey(EDITOR.id, name), value);
+    }
+    launchApp();
+    await screen.findByText('Item 1');
+});
+
+test.each(Object.entries(LINKS))('with no network, in Arabic, %s opens', (path, text) =>
+    openLink(path, i18n.t(text))
+);
+
+test('a sheet hides its screen from screen readers, until Back closes it', async () => {
+    await openLink('chat', 'See you there');
+    const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
+    await act(async () => fireEvent.press(screen.getByLabelText(i18n.t('attachments.attach'))));
+    expect(screen.getByText(i18n.t('pictures.fromLibrary'))).toBeOnTheScreen();
+    expect(screen.queryByText('See you there')).toBeNull();
+    await act(async () => listenForBack.mock.lastCall[1]());
+    expect(screen.getByText('See you there')).toBeOnTheScreen();
+});
+
+test('the store starts once, however often Android mounts the app, and signs out offline', async () => {
+    expect(NetInfo.addEventListener).toHaveBeenCalledTimes(1);
+    await signOut();
+});

@@ -1,0 +1,222 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import GatheringForm from '../../src/components/gatherings/GatheringForm';
+import CoverageScreen from '../../src/screens/gatherings/CoverageScreen';
+import GatheringEditorScreen from '../../src/screens/gatherings/GatheringEditorScreen';
+import GatheringsScreen from '../../src/screens/gatherings/GatheringsScreen';
+import { putDeviceToken } from '../../src/services/api/deviceTokenService';
+import * as server from '../../src/services/api/gatheringService';
+import { onServerEvent } from '../../src/services/forumSocket';
+import { selectListing } from '../../src/store/gatherings/gatheringsSlice';
+import { loadGatherings, loadOlderGatherings } from '../../src/store/gatherings/gatheringThunks';
+import { listenForPush } from '../../src/store/gatherings/pushTask';
+import { selectNotice } from '../../src/store/noticeSlice';
+import { permissionRead } from '../../src/store/reminders/remindersSlice';
+import { Failure } from '../../src/utils/failures';
+import { DAY, fromNow, GATHERING, HOUR, storeGatherings } from '../support/exampleGathering';
+import { resetSystem, system } from '../support/fakeNotifications';
+import { pickTime } from '../support/pickTime';
+import { createOpenStore, EDITOR, showScreen } from '../support/renderScreen';
+import { press, type } from '../support/steps';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapsKey: {} } } }));
+jest.mock('react-native-maps', () => ({
+    __esModule: true,
+    default: 'MapView',
+    Marker: 'Marker',
+    PROVIDER_GOOGLE: 'google',
+}));
+jest.mock('../../src/services/api/deviceTokenService');
+jest.mock('../../src/services/api/gatheringService');
+jest.mock('../../src/services/forumSocket');
+
+const UNREACHABLE = new Failure({ code: 'unreachable' });
+const stored = storeGatherings(GATHERING);
+
+const setMapsKey = (hasKey) =>
+    Object.assign(Constants.expoConfig.extra.hasMapsKey, { [Platform.OS]: hasKey });
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    resetSystem();
+    setMapsKey(false);
+    server.fetchGatherings.mockRejectedValue(UNREACHABLE);
+});
+
+test('the marker sits at the coordinates of the earliest gathering that has not ended', async () => {
+    setMapsKey(true);
+    const later = {
+        ...GATHERING,
+        id: 'later',
+        lat: 1,
+        startsAt: fromNow(9 * DAY),
+        endsAt: fromNow(10 * DAY),
+    };
+    const ended = {
+        ...GATHERING,
+        id: 'ended',
+        lat: 2,
+        startsAt: fromNow(-DAY),
+        endsAt: fromNow(-HOUR),
+    };
+    await showScreen(GatheringsScreen, { stored: storeGatherings(later, GATHERING, ended) });
+
+    const place = { latitude: 30.0444, longitude: 31.2357 };
+    expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual(place);
+    expect(screen.UNSAFE_getByType('MapView').props).toMatchObject({
+        provider: 'google',
+        initialRegion: place,
+    });
+    expect(screen.getByText('No photos')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Edit|New gathering/)).toBeNull();
+});
+
+test('with no Maps key the card shows the coordinates, and still opens a maps app', async () => {
+    const store = await showScreen(GatheringsScreen, { stored });
+    expect(screen.UNSAFE_queryByType('MapView')).toBeNull();
+    expect(screen.getByText('30.0444, 31.2357')).toBeOnTheScreen();
+
+    openURL.mockRejectedValue(new Error('No activity found'));
+    await press('Open in maps');
+    expect(openURL).toHaveBeenCalledWith(
+        Platform.select({
+            ios: 'https://maps.apple.com/?ll=30.0444,31.2357&q=Hall%20%28B%29',
+            android: 'geo:30.0444,31.2357?q=30.0444,31.2357(Hall%20%28B%29)',
+        })
+    );
+    expect(selectNotice(store.getState())).toBe('No app on this device can open a map.');
+});
+
+test('a list that could not be loaded can be tried again', async () => {
+    await showScreen(GatheringsScreen, { language: 'ar' });
+    server.fetchGatherings.mockResolvedValue({ items: [], nextCursor: null });
+    server.fetchCancellations.mockResolvedValue([]);
+    await press('حاول مجددًا');
+    expect(screen.getByText('لم يُعلَن عن لقاء قادم')).toBeOnTheScreen();
+    expect(screen.getByText('لا توجد تغطية بعد')).toBeOnTheScreen();
+});
+
+test('a refresh that overtakes the request for older gatherings brings them too', async () => {
+    const past = Array.from({ length: 50 }, (_, id) => ({ ...GATHERING, id, status: 'past' }));
+    server.fetchCancellations.mockResolvedValueOnce([]).mockResolvedValueOnce([]);
+    server.fetchGatherings.mockImplementation(async ({ status }, count) => ({
+        items: status === 'past' ? past.slice(0, count) : [],
+    }));
+    const { dispatch, getState } = createOpenStore({
+        stored: storeGatherings(...past.slice(0, 20)),
+    });
+    await Promise.all([dispatch(loadOlderGatherings()), dispatch(loadGatherings())]);
+    expect(selectListing(getState()).items).toEqual(past.slice(0, 40));
+});
+
+test('an editor places the pin, and trying again after a lost answer announces nothing twice', async () => {
+    setMapsKey(true);
+    const navigation = { isFocused: () => true, goBack: jest.fn() };
+    await showScreen((props) => <GatheringEditorScreen {...props} navigation={navigation} />, {
+        account: EDITOR,
+    });
+    type('Title', 'Weekly meting');
+    type('Topic', 'Volunteering');
+    type('Place name', 'Hall (B)');
+    await pickTime('Starts', GATHERING.startsAt);
+    await pickTime('Ends');
+    const coordinate = { latitude: 30.04440001, longitude: 31.2357 };
+    await act(async () =>
+        screen.UNSAFE_getByType('MapView').props.onPress({ nativeEvent: { coordinate } })
+    );
+    await waitFor(() => expect(screen.UNSAFE_getByType('Marker').props.draggable).toBe(true));
+
+    server.postGathering.mockRejectedValueOnce(UNREACHABLE);
+    await press('Announce');
+    const [[first]] = server.postGathering.mock.calls;
+    expect(GATHERING).toMatchObject({ ...first, id: GATHERING.id, title: GATHERING.title });
+
+    server.postGathering.mockResolvedValue(first);
+    server.patchGathering.mockResolvedValue(GATHERING);
+    type('Title', 'Weekly meeting');
+    await press('Announce');
+    expect(server.postGathering.mock.lastCall[0].id).toBe(first.id);
+    expect(server.patchGathering).toHaveBeenCalledWith(
+        first.id,
+        expect.objectContaining({ title: 'Weekly meeting' })
+    );
+    expect(navigation.goBack).toHaveBeenCalledTimes(1);
+});
+
+test('a draft from before another editor’s save shows their text, and replaces only what it changed', async () => {
+    const value = { topic: 'My topic', expected: { topic: 'The first topic' } };
+    const drafts = { [`gathering:${GATHERING.id}`]: { value } };
+    const onSaved = jest.fn();
+    server.patchGathering.mockResolvedValue(GATHERING);
+    await showScreen(() => <GatheringForm gathering={GATHERING} onClose={onSaved} />, {
+        account: EDITOR,
+        stored: { drafts },
+    });
+    expect(screen.getByText(/Another editor saved the following/)).toBeOnTheScreen();
+    expect(screen.getByText(GATHERING.topic)).toBeOnTheScreen();
+
+    const refusal = { code: 'conflict', reason: 'changed_meanwhile', current: GATHERING };
+    server.patchGathering.mockRejectedValueOnce(new Failure(refusal));
+    await press('Save');
+    expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+    expect(server.patchGathering.mock.lastCall[1].expected).toEqual(value.expected);
+
+    await press('Save');
+    await waitFor(() => expect(onSaved).toHaveBeenCalled());
+    expect(server.patchGathering).toHaveBeenLastCalledWith(GATHERING.id, {
+        topic: 'My topic',
+        expected: { topic: GATHERING.topic },
+        status: 'upcoming',
+    });
+});
+
+test('coverage shows a grid of photos', async () => {
+    server.fetchGathering.mockResolvedValue(GATHERING);
+    server.fetchCoveragePhotos.mockResolvedValue(
+        ['a', 'b'].map((id) => ({ id, url: `/media/${id}.jpg`, width: 4, height: 3 }))
+    );
+    await showScreen(CoverageScreen, {
+        account: EDITOR,
+        language: 'ar',
+        params: { id: GATHERING.id },
+    });
+    expect(screen.getByLabelText('الصورة 2 من 2')).toBeOnTheScreen();
+    expect(screen.getByText('إضافة صور')).toBeOnTheScreen();
+});
+
+test('the device registers one token, and gets one notice of each cancellation', async () => {
+    const listeners = [];
+    onServerEvent.mockImplementation((...listener) => listeners.push(listener) && (() => {}));
+    const emit = (event, payload) =>
+        Promise.all(listeners.filter(([name]) => name === event).map(([, hear]) => hear(payload)));
+    const [old, missed, live] = ['Old', 'Missed', 'Live'].map((id) => ({
+        ...GATHERING,
+        id,
+        title: id,
+    }));
+    const store = createOpenStore();
+    store.dispatch(permissionRead('granted'));
+    putDeviceToken.mockRejectedValueOnce(UNREACHABLE).mockResolvedValue();
+    const stop = listenForPush(store);
+
+    server.fetchCancellations.mockResolvedValueOnce([old]).mockResolvedValue([old, missed]);
+    await emit('connect');
+    await emit('connect');
+    await emit('connect');
+    await emit('gathering.cancelled', missed);
+    await emit('gathering.cancelled', live);
+
+    await waitFor(() =>
+        expect(system.shown).toMatchObject([
+            { title: expect.stringContaining('Missed') },
+            { title: expect.stringContaining('Live') },
+        ])
+    );
+    const [[token]] = putDeviceToken.mock.calls;
+    expect(putDeviceToken.mock.calls).toEqual([[token], [token]]);
+    stop();
+});

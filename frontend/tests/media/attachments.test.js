@@ -1,0 +1,262 @@
+import { compress, probe } from '@bsky.app/video-compressor';
+import { render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { BackHandler } from 'react-native';
+
+import { MB } from '../../../common/limits';
+import AttachButton from '../../src/components/chat/attachments/AttachButton';
+import AttachmentTray from '../../src/components/chat/attachments/AttachmentTray';
+import CaptionBar from '../../src/components/chat/attachments/CaptionBar';
+import { findBlockedSources, pickMedia } from '../../src/services/device/media/mediaPicker';
+import { compressPicture } from '../../src/services/pictureCompression';
+import { dropFileDrafts, FILE_DRAFTS } from '../../src/store/fileDrafts';
+import { selectNotice } from '../../src/store/noticeSlice';
+import { Failure } from '../../src/utils/failures';
+import { disk, listKept } from '../support/fakeFileSystem';
+import { endApp, renderScreen, showScreen } from '../support/renderScreen';
+import { control, press, settle, type } from '../support/steps';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
+jest.mock('../../src/services/device/media/mediaPicker', () => ({
+    PICKER_SOURCES: ['library', 'camera'],
+    findBlockedSources: jest.fn(),
+    pickMedia: jest.fn(),
+    takeInterruptedPick: async () => [],
+}));
+jest.mock('../../src/services/pictureCompression', () => ({ compressPicture: jest.fn() }));
+
+const POSTER = { uri: 'file:///poster.jpg', width: 1080, height: 1920 };
+const COMPRESSED = 'file:///compressed.mp4';
+
+const onSend = jest.fn();
+const Room = () => (
+    <AttachmentTray onSend={onSend}>
+        <AttachButton />
+    </AttachmentTray>
+);
+
+const save = (name, size, details) => {
+    disk.set(`file:///${name}`, { length: size });
+    return { uri: `file:///${name}`, name, size, ...details };
+};
+const photo = (name) => ({ kind: 'image', file: save(name, MB) });
+const video = (durationSec, size = 90 * MB) => ({
+    kind: 'video',
+    file: save('clip.mov', size, { durationSec }),
+});
+
+const choose = async (source) => {
+    const store = renderScreen(Room);
+    await press('Attach');
+    await press(source);
+    return store;
+};
+const pick = (...picked) => {
+    pickMedia.mockResolvedValue(picked);
+    return choose('Choose from library');
+};
+const getSent = () => onSend.mock.calls.map(([sent]) => [sent.attachment.file.name, sent.caption]);
+
+/** Makes compression wait. Gives its `onProgress`, and `finish(size)`. */
+const stallCompression = () => {
+    const job = {};
+    compress.mockImplementation((_uri, _options, { onProgress }) => {
+        return new Promise((resolve) => {
+            job.onProgress = onProgress;
+            job.finish = (size) => resolve(save('compressed.mp4', size));
+        });
+    });
+    return job;
+};
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    disk.clear();
+    onSend.mockResolvedValue();
+    findBlockedSources.mockResolvedValue([]);
+    getThumbnailAsync.mockResolvedValue(POSTER);
+    probe.mockResolvedValue({ codec: 'hevc', duration: 20 });
+    compressPicture.mockImplementation(async (file) => ({ kind: 'image', file }));
+});
+
+test('several items go in order with their own captions, once the video is compressed', async () => {
+    const job = stallCompression();
+    await pick(video(60.4), photo('park.jpg'));
+    await settle(() => job.onProgress(0.4));
+    expect(screen.getByText('Compressing… 40%')).toBeOnTheScreen();
+    await press('Item 2 of 2');
+    type('Caption', '  In the park ');
+    await press('Send');
+    expect(onSend).not.toHaveBeenCalled();
+
+    await settle(() => job.finish(12 * MB));
+    expect(getSent()).toEqual([
+        ['video.mp4', null],
+        ['park.jpg', 'In the park'],
+    ]);
+    expect(onSend.mock.calls[0][0].attachment).toMatchObject({
+        file: { uri: COMPRESSED, size: 12 * MB, width: 1080, height: 1920 },
+        poster: POSTER,
+    });
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+    expect([...disk.keys()]).toEqual(['file:///clip.mov', 'file:///park.jpg']);
+});
+
+test('a preview outlives the app, with its captions and its order', async () => {
+    const job = stallCompression();
+    const store = await pick(video(20), photo('park.jpg'), photo('removed.jpg'));
+    type('Caption', 'Our trip');
+    await press('Item 3 of 3');
+    await press(/^Remove/);
+
+    // The large video is not copied yet, and the picker's own copy serves.
+    disk.delete('file:///park.jpg');
+    const second = await showScreen(Room, { stored: endApp(store) });
+    await settle(() => job.finish(12 * MB));
+    disk.delete('file:///clip.mov');
+    probe.mockResolvedValue({ codec: 'avc1', duration: 60 });
+    const third = await showScreen(Room, { stored: endApp(second) });
+    await press('Send');
+    expect(getSent()).toEqual([
+        ['video.mp4', 'Our trip'],
+        ['park.jpg', null],
+    ]);
+    expect(listKept()).toEqual([]);
+
+    await showScreen(Room, { stored: endApp(third) });
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+});
+
+test('a preview that comes back is sent under the id of its draft', async () => {
+    const stored = endApp(await pick(photo('park.jpg')));
+    await showScreen(Room, { stored });
+    await press('Send');
+    const [{ id }] = stored.drafts[FILE_DRAFTS.attachments].value;
+    expect(onSend.mock.lastCall[0].clientId).toBe(id);
+});
+
+test('a preview that is dropped while its file is being opened does not come back', async () => {
+    const stored = endApp(await pick(photo('park.jpg')));
+    const [{ id }] = stored.drafts[FILE_DRAFTS.attachments].value;
+    const opening = renderScreen(Room, { stored });
+    await settle(() => dropFileDrafts(opening, [id]));
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+});
+
+test('a video that the system has cleared away comes back as its caption', async () => {
+    stallCompression();
+    const store = await pick(video(20));
+    type('Caption', 'Our trip');
+    disk.clear();
+    await showScreen(Room, { stored: endApp(store) });
+    expect(screen.getByText(/no longer there/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Our trip');
+});
+
+test('a video over 60 s is refused without being compressed', async () => {
+    await pick(video(60.5));
+    expect(screen.getByText('A video can be at most 60 seconds long.')).toBeOnTheScreen();
+    expect(control('Send')).toBeDisabled();
+    expect(compress).not.toHaveBeenCalled();
+});
+
+test('where the encoder fails, the original goes if it is within the limit', async () => {
+    compress.mockRejectedValue(new Error('Compression Failed'));
+    await pick(video(10, 50 * MB), video(10, 50 * MB + 1));
+    await press('Send');
+    expect(getSent()).toEqual([['clip.mov', null]]);
+    expect(screen.getByText('A video can be at most 50 MB.')).toBeOnTheScreen();
+});
+
+test('a light H.264 video goes as it is, and so does one that would lose its sound', async () => {
+    probe.mockResolvedValueOnce({ codec: 'avc', duration: 10 });
+    compress.mockImplementation(async () => ({ ...save('silent.mp4', MB), audioDropped: true }));
+    await pick(video(10, 2 * MB), video(10, 2 * MB));
+    await press('Send');
+    expect(getSent().map(([name]) => name)).toEqual(['clip.mov', 'clip.mov']);
+    expect(compress.mock.calls.map(([, options]) => options)).toEqual([
+        { codec: 'h264', maxSize: 1280, targetBitrate: expect.any(Number) },
+    ]);
+    expect(disk.has('file:///silent.mp4')).toBe(false);
+});
+
+test('a video with no readable frame is refused', async () => {
+    getThumbnailAsync.mockRejectedValue(new Error('Cannot Open'));
+    await pick(video(10));
+    expect(screen.getByText(/damaged/)).toBeOnTheScreen();
+    expect(control('Send')).toBeDisabled();
+});
+
+test('a send that waits can be cancelled, and closing stops the encoder', async () => {
+    stallCompression();
+    await pick(video(10));
+    await press('Send');
+    await press('Cancel');
+    await press('Close');
+    expect(compress.mock.lastCall[2].signal.aborted).toBe(true);
+    expect(onSend).not.toHaveBeenCalled();
+});
+
+test('a caption is lost neither to the back button nor to a failed send', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await pick(photo('park.jpg'));
+    type('Caption', 'Keep me');
+    await settle(listen.mock.lastCall[1]);
+    await press('Keep editing');
+
+    onSend.mockRejectedValueOnce(new Failure({ code: 'device_full' }));
+    await press('Send');
+    expect(screen.getByText(/no room left/)).toBeOnTheScreen();
+    await press('Send');
+    expect(getSent().at(-1)).toEqual(['park.jpg', 'Keep me']);
+});
+
+test('the caption’s field keeps what is typed before its draft has heard of it', () => {
+    const bar = (draft) => <CaptionBar draft={draft} count={1} onChange={() => {}} />;
+    render(bar({ id: 'a', caption: '' }));
+    type('Caption', 'Hello');
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Hello');
+    screen.update(bar({ id: 'b', caption: 'Another' }));
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Another');
+});
+
+test('a caption over the limit is refused beside the field', async () => {
+    await pick(photo('park.jpg'));
+    type('Caption', 'a'.repeat(4001));
+    await press('Send');
+    expect(screen.getByText('At most 4000 characters')).toBeOnTheScreen();
+    expect(onSend).not.toHaveBeenCalled();
+});
+
+test('files up to 20 MB go under their own names; larger and empty ones stay', async () => {
+    const assets = [save('big.zip', 20 * MB + 1), save('empty.txt', 0), save('محضر.pdf', 20 * MB)];
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+    await choose(/^File/);
+    await press('Send');
+    expect(getSent()).toEqual([['محضر.pdf', null]]);
+    expect(screen.getByText('A file can be at most 20 MB.')).toBeOnTheScreen();
+    expect(control('Send')).toBeDisabled();
+});
+
+test('a cancelled file picker does nothing, and a failing one says so', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    const store = await choose(/^File/);
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+    expect(selectNotice(store.getState())).toBeFalsy();
+
+    getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'));
+    await press('Attach');
+    await press(/^File/);
+    expect(selectNotice(store.getState())).toMatch(/Something went wrong/);
+});
+
+test('a denied camera is disabled, with the reason', async () => {
+    findBlockedSources.mockResolvedValue(['camera']);
+    renderScreen(Room);
+    await press('Attach');
+    expect(control('Record a video')).toBeDisabled();
+    expect(control('Record a video')).toHaveTextContent(/Access to the camera is off/);
+    expect(control('Choose from library')).toBeEnabled();
+});

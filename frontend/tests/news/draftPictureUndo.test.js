@@ -1,0 +1,56 @@
+import { networkChanged } from '../../src/store/connectionSlice';
+import { addPictures, removePictureWithUndo } from '../../src/store/news/draftPictures';
+import {
+    newsDraftDropped,
+    newsDraftStarted,
+    selectNewsDraft,
+} from '../../src/store/news/newsDraftsSlice';
+import { discardNewsDraft } from '../../src/store/news/publishing';
+import { noticeDismissed, selectNotice, undoPressed } from '../../src/store/noticeSlice';
+import { disk, listKept, putFile } from '../support/fakeFileSystem';
+import { createOpenStore, EDITOR } from '../support/renderScreen';
+
+jest.mock('../../src/services/pictureCompression', () => ({
+    compressPicture: async (file) => ({ kind: 'image', file }),
+}));
+
+const name = 'news:new';
+
+const openDraft = async () => {
+    disk.clear();
+    const store = createOpenStore({ account: EDITOR });
+    store.dispatch(networkChanged(false));
+    store.dispatch(newsDraftStarted({ name, id: 'first', pictures: [] }));
+    await store.dispatch(addPictures(name, [putFile('a'), putFile('b')]));
+    return store;
+};
+
+test.each([
+    ['Undo puts it back in its place', [undoPressed()], ['a', 'b']],
+    ['its copy goes with the notice', [noticeDismissed()], ['b']],
+    [
+        'Undo adds nothing to a later draft',
+        [
+            newsDraftDropped(name),
+            newsDraftStarted({ name, id: 'later', pictures: [] }),
+            undoPressed(),
+        ],
+        [],
+    ],
+])('a draft’s cover is removed: %s', async (_, actions, names) => {
+    const { dispatch, getState } = await openDraft();
+    const getPictures = () => selectNewsDraft(getState(), name).pictures;
+
+    const removal = dispatch(removePictureWithUndo(getPictures()[0].key));
+    expect(listKept()).toHaveLength(2);
+    actions.forEach((action) => dispatch(action));
+    await removal;
+    expect(getPictures().map(({ kept }) => kept.name)).toEqual(names);
+    expect(listKept()).toHaveLength(names.includes('a') ? 2 : 1);
+});
+
+test('a draft that is published or discarded offers no Undo for its pictures', async () => {
+    const { dispatch, getState } = await openDraft();
+    dispatch(discardNewsDraft(name));
+    expect([selectNotice(getState()), listKept()]).toEqual([null, []]);
+});
