@@ -2,6 +2,7 @@
 // do is in the database, so a restart only begins the current copy again.
 import { join } from 'node:path';
 
+import { RECEIVED_EVENTS } from '../../../common/events.js';
 import { MEDIA_LIMITS } from '../../../common/limits.js';
 import { getDatabase } from '../../config/database.js';
 import { log } from '../../config/log.js';
@@ -9,7 +10,7 @@ import { settings } from '../../config/settings.js';
 import { findVideoToCopy, replaceVideo, updateMedia } from '../../models/media.js';
 import { lockFile } from '../../utils/lockFile.js';
 import { repeat } from '../../utils/repeat.js';
-import { announceRoomChanges } from '../announcer.js';
+import { announceRoomChanges, announceToEditors } from '../announcer.js';
 
 import { withDiskRoom } from './diskReserve.js';
 import { copyVideo, hasFfmpeg, playsEverywhere, probeVideo } from './ffmpeg.js';
@@ -36,6 +37,8 @@ const examine = async (video, signal) => {
     }
     const copy = await makeCopy(video, description, signal);
     await replaceVideo(getDatabase(), video.url, copy.url);
+    // An open report may show it too.
+    announceToEditors(RECEIVED_EVENTS.reportsChanged, {});
     await announceRoomChanges();
 };
 

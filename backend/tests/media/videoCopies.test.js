@@ -86,10 +86,13 @@ test('every message and report that holds a WebM follows, and the copy goes with
             .send({ messageId: messages[1].id, reason: 'spam' })
             .expect(201);
         await sender.act('message.delete', { messageId: messages[1].id });
+        await editor.hear('reports.changed');
+        editor.heard.length = 0;
         return messages;
     });
 
     const { media } = await hearCopy(kept);
+    await editor.hear('reports.changed');
     await sender.act('message.delete', { messageId: kept.id });
 
     const [report] = (await editor.get('/reports')).body.items;
