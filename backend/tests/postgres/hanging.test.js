@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
 import path from 'node:path';
 
 import pg from 'pg';
 
+import { layCable } from '../support/cable.js';
 import { draftMessage, readHistory, seatMember } from '../support/devices.js';
 import { startPostgres } from '../support/postgresCluster.js';
 import { runCli } from '../support/runCli.js';
@@ -15,35 +14,16 @@ const TIMEOUT_SEC = 2;
 
 let cluster;
 let storage;
-let relay;
+let cable;
 let forum;
 let admin;
-
-/** Passes connections on to the cluster. Those that are open at `silence()` stay open, and mute. */
-const startRelay = async (port) => {
-    const sockets = [];
-    const server = createServer((near) => {
-        const far = connect(port, '127.0.0.1');
-        near.pipe(far).pipe(near);
-        for (const socket of [near, far]) sockets.push(socket.on('error', () => {}));
-    }).listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    return {
-        port: server.address().port,
-        silence: () => sockets.forEach((socket) => socket.unpipe()),
-        close: () => {
-            sockets.forEach((socket) => socket.destroy());
-            server.close();
-        },
-    };
-};
 
 beforeAll(async () => {
     cluster = await startPostgres();
     storage = await createStorage(cluster.url);
     const url = new URL(storage.env.DATABASE_URL);
-    relay = await startRelay(url.port);
-    url.port = relay.port;
+    cable = await layCable(url);
+    url.port = new URL(cable.url).port;
     const env = { DATABASE_URL: url.href, DATABASE_TIMEOUT_SEC: String(TIMEOUT_SEC) };
     forum = await spawnForum({ sharing: storage, env });
     admin = new pg.Client(storage.env.DATABASE_URL);
@@ -53,7 +33,7 @@ beforeAll(async () => {
 afterAll(async () => {
     await admin.end();
     await forum.dispose();
-    relay.close();
+    cable.unplug();
     await storage.dispose();
     await cluster.dispose();
 });
@@ -86,7 +66,7 @@ test('a backup waits for longer than that', async () => {
 });
 
 test('connections that fall silent are given up, and the server still stops', async () => {
-    await expectRecovery(relay.silence);
-    relay.silence();
+    await expectRecovery(cable.silence);
+    cable.silence();
     expect(await forum.stop()).toBe(0);
 });
