@@ -18,6 +18,10 @@ const OPTIONS = {
     serveClient: false,
     maxHttpBufferSize: 256 * 1024,
     connectTimeout: 15_000,
+    // A device leaves a silent link after both together. Most of that is the wait for an answer,
+    // which on a slow link queues behind an upload's bytes.
+    pingInterval: 5000,
+    pingTimeout: 12_000,
 };
 
 /** Serves the live room beside the HTTP API. Gives the function that stops it. */
