@@ -1,7 +1,9 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
+import { createLines } from '../utils/lines.js';
 import OperatorError from '../utils/OperatorError.js';
+import Refusal from '../utils/Refusal.js';
 
 import { startHousekeeping } from './embedded/housekeeping.js';
 import { claimEmbeddedDatabase } from './embedded/index.js';
@@ -11,7 +13,13 @@ import { createPool, createPostgresPools } from './pools.js';
 // Counts and positions stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+// Far more than all of a member's devices ask when they start together.
+const MOST_WAITING_PER_MEMBER = 100;
+const MEMBER_SHARE_OF_POOL = 1 / 4;
+
 let pool;
+let memberLines;
+let mostWaiting;
 let database;
 let patientDatabase;
 
@@ -33,6 +41,8 @@ export const openDatabase = async (settings, migration) => {
     const embedded = settings.databaseUrl ? null : await claimEmbeddedDatabase(settings.dataDir);
     const pools = embedded ? [createPool(embedded.poolOptions)] : createPostgresPools(settings);
     [pool] = pools;
+    memberLines = createLines(Math.ceil(pool.options.max * MEMBER_SHARE_OF_POOL));
+    mostWaiting = settings.rateLimits ? MOST_WAITING_PER_MEMBER : Infinity;
     database = createDatabase(pool);
     patientDatabase = createDatabase(pools.at(-1));
 
@@ -65,12 +75,26 @@ export const getPatientDatabase = () => patientDatabase;
 /** Runs `work(db)` in a transaction with the server's own rights. */
 export const asServer = (work) => database.transaction().execute(work);
 
-/** Runs `work(db)` in a transaction that the policies and grants of one member confine. */
-export const asMember = (memberId, work) =>
-    asServer(async (db) => {
-        await sql`
-            SELECT set_config('role', 'forum_member', true),
-                set_config('forum.member_id', ${memberId}, true)
-        `.execute(db);
-        return work(db);
-    });
+const confineTo = (db, memberId) =>
+    sql`
+        SELECT set_config('role', 'forum_member', true),
+            set_config('forum.member_id', ${memberId}, true)
+    `.execute(db);
+
+/**
+ * Runs `work(db)` in a transaction that the policies and grants of one member confine. A member's
+ * transactions wait in a line of their own, so that however many there are, others' pass between.
+ */
+export const asMember = async (memberId, work) => {
+    if (memberLines.countJobs(memberId) >= mostWaiting) {
+        throw new Refusal('rate_limited', 'Too many at once. Wait a moment.', {
+            retryAfterMs: 1000,
+        });
+    }
+    return memberLines.run(memberId, () =>
+        asServer(async (db) => {
+            await confineTo(db, memberId);
+            return work(db);
+        })
+    );
+};

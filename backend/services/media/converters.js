@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import Tinypool from 'tinypool';
 
 import { log } from '../../config/log.js';
+import { createLines } from '../../utils/lines.js';
 import Refusal from '../../utils/Refusal.js';
 
 import { refuseMedia } from './mediaRefusals.js';
@@ -17,20 +18,10 @@ const TIMEOUT_MS = 120_000;
 // Jobs wait here and not in the pool, so that waiting does not count towards their timeout. A member
 // has only a few in the shared line at once, so one with many holds nobody else up for long.
 const sharedLine = pLimit(WORKERS);
-const memberLines = new Map();
+const memberLines = createLines(WORKERS);
 let pool;
 
-const takeTurn = async (memberId, work) => {
-    const line = memberLines.get(memberId) ?? { limit: pLimit(WORKERS), jobs: 0 };
-    memberLines.set(memberId, line);
-    line.jobs += 1;
-    try {
-        return await line.limit(sharedLine, work);
-    } finally {
-        line.jobs -= 1;
-        if (line.jobs === 0) memberLines.delete(memberId);
-    }
-};
+const takeTurn = (memberId, work) => memberLines.run(memberId, () => sharedLine(work));
 
 const refuseForNow = () =>
     new Refusal('unavailable', 'That file could not be processed. Try again.');
