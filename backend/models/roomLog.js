@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 import { toOwnMessage, toPerson } from './messageShapes.js';
 
+const MOST_SHARED_MESSAGES = 1000;
+
 export const findRoomState = (db) =>
     db.selectFrom('roomState').select(['rev', 'epoch']).executeTakeFirstOrThrow();
 
@@ -20,37 +22,35 @@ export const readRoomLog = async (db, since, limit) => {
 const toChangedPerson = ({ id, person }) =>
     toPerson(person) ?? { id, displayName: null, avatarUrl: null, former: true };
 
+// The messages that devices last caught up on, by rev. A crowd that comes back asks for the same
+// ones, and building them is most of the cost. Whatever changes a message, its sender or its original
+// spends a rev, so they hold for just as long as the room stays at `position`.
+let shared = { position: null, messages: new Map() };
+
+const hasOwnPart = (own) => Object.values(own).some((value) => value !== null);
+
 /** One statement, so that the changes and the `rev` come from one snapshot. */
 export const listChanges = async (db, { since, limit }) => {
+    if (shared.messages.size > MOST_SHARED_MESSAGES) shared = { ...shared, messages: new Map() };
+    const known = shared;
     const { rows } = await sql`
-        SELECT rev, epoch, (
-            SELECT coalesce(json_agg(changed ORDER BY rev), '[]') FROM (
-                SELECT rev, id,
-                    (SELECT to_json(people) FROM people WHERE people.id = oldest.id) AS person,
-                    (
-                        SELECT json_build_object('body', body, 'own', own) FROM message_details
-                        WHERE message_details.id = oldest.id
-                    ) AS message
-                FROM (
-                    (SELECT rev, id FROM messages WHERE rev > ${since} ORDER BY rev LIMIT ${limit + 1})
-                    UNION ALL (
-                        SELECT rev, subject_id FROM room_log
-                        WHERE event = 'person.updated' AND rev > ${since}
-                        ORDER BY rev LIMIT ${limit + 1}
-                    )
-                    ORDER BY rev LIMIT ${limit + 1}
-                ) AS oldest
-            ) AS changed
-        ) AS changes
-        FROM (SELECT rev, epoch FROM room_state LIMIT 1) AS room
+        SELECT read_room_changes(
+            ${since}, ${limit + 1}, ${known.position}, ${[...known.messages.keys()]}
+        ) AS room
     `.execute(db);
+    const { rev, epoch, position, changes } = rows[0].room;
+    if (shared.position !== position) shared = { position, messages: new Map() };
 
-    const [{ rev, epoch, changes }] = rows;
+    const toItem = ({ rev: key, body, own }) => {
+        const message = body ? { body, plain: toOwnMessage({ body }) } : known.messages.get(key);
+        shared.messages.set(key, message);
+        return hasOwnPart(own) ? toOwnMessage({ body: message.body, own }) : message.plain;
+    };
     const page = changes.slice(0, limit);
     const more = changes.length > limit;
-    const people = new Map(page.filter(({ message }) => !message).map((row) => [row.id, row]));
+    const people = new Map(page.filter(({ own }) => !own).map((row) => [row.id, row]));
     return {
-        items: page.filter(({ message }) => message).map(({ message }) => toOwnMessage(message)),
+        items: page.filter(({ own }) => own).map(toItem),
         people: [...people.values()].map(toChangedPerson),
         rev: more ? page.at(-1).rev : rev,
         epoch,

@@ -14,6 +14,7 @@ import roomRoutes from './roomRoutes.js';
 import savedMessageRoutes from './savedMessageRoutes.js';
 import signInRoutes from './signInRoutes.js';
 import uploadRoutes from './uploadRoutes.js';
+import versionRoutes from './versionRoutes.js';
 
 const router = Router();
 
@@ -22,6 +23,7 @@ router.use('/auth', signInRoutes);
 router.use('/account', accountRoutes);
 router.use('/members', memberRoutes);
 router.use('/device-token', deviceTokenRoutes);
+router.use('/versions', versionRoutes);
 
 router.use('/uploads', uploadRoutes);
 router.use('/media', mediaRoutes);

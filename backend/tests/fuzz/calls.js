@@ -36,6 +36,7 @@ export const CALLS = {
     'POST /auth/email-change': () => ({ body: CREDENTIALS }),
     'POST /auth/email-change/confirm': () => ({ body: { token: 'a' } }),
 
+    'GET /versions': () => ({}),
     'GET /account': () => ({}),
     'PATCH /account': ({ url }) => ({
         body: {
