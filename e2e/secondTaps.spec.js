@@ -59,6 +59,21 @@ test('a double tap is one action, and a deletion can be undone', async ({ forum,
     await expect(page.getByRole('tooltip')).toBeHidden();
     await expect(park).toBeChecked();
 
+    await button(page, 'Search').tap();
+    await field(page, 'Search').fill('Hello');
+    await page.evaluate(() =>
+        document.getElementById('root').addEventListener(
+            'click',
+            ({ isTrusted }) => {
+                window.taps = (window.taps ?? 0) + isTrusted;
+            },
+            true
+        )
+    );
+    await tapTwice(page, page.getByTestId('match'));
+    await expect(park).toBeChecked();
+    expect(await page.evaluate(() => window.taps)).toBe(1);
+
     const preview = await attach(page, 'Choose from library', await makePhotos(4));
     await tapTwice(page, button(preview, 'Send'));
     await expect(rows(page).getByRole('img', { name: 'Sent' })).toHaveCount(6);

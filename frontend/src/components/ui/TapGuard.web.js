@@ -5,7 +5,13 @@ import { getShieldStyle } from '../../styles/components/ui/TapGuardStyles';
 
 // Text, fields and the picture viewer are left out, so a double tap still selects and zooms.
 const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem'];
-const CONTROLS = ['a', 'button', ...ROLES.map((role) => `[role=${role}]`)].join();
+// `data-tappable` marks what takes a tap but can have no role, since it holds other controls.
+const CONTROLS = [
+    'a',
+    'button',
+    '[data-tappable]',
+    ...ROLES.map((role) => `[role=${role}]`),
+].join();
 
 const toTouch = ({ clientX, clientY, timeStamp }) => ({ x: clientX, y: clientY, at: timeStamp });
 

@@ -34,6 +34,7 @@ const MessagePress = ({ onPress, onLongPress, style, children }) => {
 
     return (
         <div
+            data-tappable={onPress && ''}
             onContextMenuCapture={openMenu}
             onTouchStart={() => (touchedAt.current = getDeviceTime())}
             onTouchEnd={endTouch}
