@@ -16,7 +16,7 @@ const offer = (store) => {
     return answer;
 };
 
-test('an offer to undo is taken by its button, and lapses with time or another notice', async () => {
+test('an offer to undo is taken by its button, and lapses with time or another offer', async () => {
     const store = renderScreen(AppNotices);
     const taken = offer(store);
     act(() => jest.advanceTimersByTime(9000));
@@ -29,6 +29,16 @@ test('an offer to undo is taken by its button, and lapses with time or another n
     act(() => jest.advanceTimersByTime(10_000));
     expect([await replaced, await lapsed]).toEqual([false, false]);
     expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+test('an offer to undo comes back after a notice that covered it', async () => {
+    const store = renderScreen(AppNotices);
+    const taken = offer(store);
+    act(() => void store.dispatch(noticeShown('Copied')));
+    expect(screen.getByText('Copied')).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(5000));
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+    expect(await taken).toBe(true);
 });
 
 test('a screen reader finds a notice while a dialog hides the screen', () => {

@@ -4,32 +4,39 @@ import { watchState } from './watching';
 
 export const noticeSlice = createSlice({
     name: 'notice',
-    // `undone` is the last notice whose Undo was pressed.
-    initialState: { shown: null, undone: null },
+    // A `plain` notice covers an `offer` to undo, which then comes back. `undone` is the last offer
+    // whose Undo was pressed.
+    initialState: { plain: null, offer: null, undone: null },
     reducers: {
-        noticeShown: (_, { payload: text }) => ({ shown: { text }, undone: null }),
-        undoOffered: (_, { payload: text }) => ({ shown: { text, hasUndo: true }, undone: null }),
-        noticeDismissed: () => ({ shown: null, undone: null }),
-        undoPressed: ({ shown }) => ({ shown: null, undone: shown }),
+        noticeShown: (state, { payload: text }) => ({ ...state, plain: { text } }),
+        undoOffered: (_, { payload: text }) => ({
+            plain: null,
+            offer: { text, hasUndo: true },
+            undone: null,
+        }),
+        noticeDismissed: (state) => ({ ...state, [state.plain ? 'plain' : 'offer']: null }),
+        undoPressed: (state) => ({ ...state, offer: null, undone: state.offer }),
     },
     selectors: {
-        selectShownNotice: (state) => state.shown,
-        selectNotice: (state) => state.shown?.text ?? null,
-        selectUndoneNotice: (state) => state.undone,
+        selectShownNotice: ({ plain, offer }) => plain ?? offer,
+        selectNotice: ({ plain, offer }) => (plain ?? offer)?.text ?? null,
+        selectOffer: (state) => state.offer,
+        selectUndoneOffer: (state) => state.undone,
     },
 });
 
 export const { noticeShown, noticeDismissed, undoPressed } = noticeSlice.actions;
 export const { selectShownNotice, selectNotice } = noticeSlice.selectors;
+const { selectOffer, selectUndoneOffer } = noticeSlice.selectors;
 
-/** Shows `text` beside Undo. Resolves when the notice goes, to whether that was pressed. */
+/** Shows `text` beside Undo. Resolves when the offer ends, to whether that was pressed. */
 export const offerUndo =
     (text) =>
     (dispatch, getState, { subscribe }) =>
         new Promise((resolve) => {
             dispatch(noticeSlice.actions.undoOffered(text));
-            const stop = watchState({ getState, subscribe }, selectShownNotice, (_, offer) => {
+            const stop = watchState({ getState, subscribe }, selectOffer, (_, offer) => {
                 stop();
-                resolve(noticeSlice.selectors.selectUndoneNotice(getState()) === offer);
+                resolve(selectUndoneOffer(getState()) === offer);
             });
         });
