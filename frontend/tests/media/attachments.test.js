@@ -213,6 +213,28 @@ test('a caption is lost neither to the back button nor to a failed send', async 
     expect(getSent().at(-1)).toEqual(['park.jpg', 'Keep me']);
 });
 
+test('Undo puts a removed item back with its caption, and one that is left goes unsent', async () => {
+    await pick(photo('park.jpg'), photo('hall.jpg'), photo('gate.jpg'));
+    type('Caption', 'Keep me');
+    await press('Remove this item');
+    await press('Undo');
+    await press('Item 3 of 3');
+    await press('Remove this item');
+    await press('Send');
+    expect(getSent()).toEqual([
+        ['park.jpg', 'Keep me'],
+        ['hall.jpg', null],
+    ]);
+});
+
+test('a removed item’s copy goes when the offer to undo ends', async () => {
+    await pick(photo('park.jpg'), photo('hall.jpg'));
+    await press('Remove this item');
+    expect(listKept()).toHaveLength(2);
+    await press('Hide notice');
+    expect(listKept()).toHaveLength(1);
+});
+
 test('the caption’s field keeps what is typed before its draft has heard of it', () => {
     const bar = (draft) => <CaptionBar draft={draft} count={1} onChange={() => {}} />;
     render(bar({ id: 'a', caption: '' }));

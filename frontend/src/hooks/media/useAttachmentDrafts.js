@@ -11,6 +11,8 @@ import { useFileDrafts } from './useFileDrafts';
 
 export const MOST_AT_ONCE = 20;
 
+const listShown = (drafts) => drafts.filter(({ isSetAside }) => !isSetAside);
+
 const release = (draft) => {
     draft.preparation?.abort();
     dropPrepared(draft);
@@ -22,7 +24,7 @@ const release = (draft) => {
  */
 export const useAttachmentDrafts = (onSend) => {
     const { t } = useTranslation();
-    const { notify } = useNotices();
+    const { notify, notifyWithUndo } = useNotices();
     const stored = useFileDrafts(FILE_DRAFTS.attachments);
     const [drafts, setDrafts] = useState([]);
     const [isSending, setSending] = useState(false);
@@ -53,7 +55,21 @@ export const useAttachmentDrafts = (onSend) => {
 
     useEffect(() => stored.watchDrops(remove), [remove, stored]);
 
-    const removeAll = () => latest.current.forEach(({ id }) => remove(id));
+    const removeAll = () => listShown(latest.current).forEach(({ id }) => remove(id));
+
+    const edit = (id, changes) => {
+        change(id, changes);
+        const { kind, file } = latest.current.find((draft) => draft.id === id) ?? {};
+        if (file) stored.note({ id, kind, file, ...changes });
+    };
+
+    const removeWithUndo = (id) => {
+        edit(id, { isSetAside: true });
+        notifyWithUndo(t('common.undoable.attachment'), {
+            onUndo: () => edit(id, { isSetAside: false }),
+            onLapse: () => remove(id),
+        });
+    };
 
     const prepare = useCallback(
         ({ id, kind, file, caption, kept }) => {
@@ -80,7 +96,7 @@ export const useAttachmentDrafts = (onSend) => {
 
     const add = useCallback(
         (picked) => {
-            const room = Math.max(MOST_AT_ONCE - latest.current.length, 0);
+            const room = Math.max(MOST_AT_ONCE - listShown(latest.current).length, 0);
             if (picked.length > room) notify(t('pictures.someLeftOut', { limit: room }));
             const items = picked
                 .slice(0, room)
@@ -103,7 +119,7 @@ export const useAttachmentDrafts = (onSend) => {
         setSending(true);
         // What `onSend` gave for the item before this one.
         let previous;
-        for (const { id, prepared } of latest.current) {
+        for (const { id, prepared } of listShown(latest.current)) {
             await prepared;
             if (sendRequest.current !== request) return;
             const { attachment, caption } = latest.current.find((draft) => draft.id === id) ?? {};
@@ -130,7 +146,8 @@ export const useAttachmentDrafts = (onSend) => {
             }
         };
         const restore = async () => {
-            for (const item of stored.list()) {
+            for (const { id, isSetAside } of stored.list()) if (isSetAside) stored.drop(id);
+            for (const item of listShown(stored.list())) {
                 const draft = await reopen(item);
                 if (!isMounted || !stored.find(item.id)) continue;
                 replaceAll([...latest.current, draft.failure ? draft : prepare(draft)]);
@@ -144,10 +161,14 @@ export const useAttachmentDrafts = (onSend) => {
         };
     }, [prepare, replaceAll, stored]);
 
-    const setCaption = (id, caption) => {
-        change(id, { caption });
-        const { kind, file } = latest.current.find((draft) => draft.id === id) ?? {};
-        if (file) stored.note({ id, kind, file, caption });
+    return {
+        drafts: listShown(drafts),
+        isSending,
+        add,
+        setCaption: (id, caption) => edit(id, { caption }),
+        removeWithUndo,
+        removeAll,
+        send,
+        stopSending,
     };
-    return { drafts, isSending, add, setCaption, remove, removeAll, send, stopSending };
 };

@@ -41,6 +41,7 @@ export default {
         reminder: 'حُذف التذكير',
         save: 'أُزيلت الرسالة من محفوظاتك',
         picture: 'أُزيلت الصورة',
+        attachment: 'أُزيل المرفق',
         message: 'أُلغي إرسال الرسالة',
     },
     hideNotice: 'إخفاء التنبيه',

@@ -41,6 +41,7 @@ export default {
         reminder: 'Reminder deleted',
         save: 'Removed from your saved messages',
         picture: 'Picture removed',
+        attachment: 'Attachment removed',
         message: 'Message discarded',
     },
     hideNotice: 'Hide notice',

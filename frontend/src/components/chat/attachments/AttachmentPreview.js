@@ -28,21 +28,31 @@ const isPreparing = ({ attachment, failure }) => !attachment && !failure;
 const isSendable = ({ attachment, failure }) => attachment || !failure;
 
 /** Full screen while it is mounted. It takes what useAttachmentDrafts gives. */
-const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, ...sending }) => {
+const AttachmentPreview = ({
+    drafts,
+    isSending,
+    setCaption,
+    removeWithUndo,
+    removeAll,
+    ...sending
+}) => {
     const { t } = useTranslation();
     const { top, bottom } = useSafeAreaInsets();
     const [shownId, show] = useState(null);
-    const [question, setQuestion] = useState(null);
+    const [isAsking, setAsking] = useState(false);
     const shown = drafts.find(({ id }) => id === shownId) ?? drafts[0];
     const captionProblem = checkCaption(shown.caption).problem;
     const hasSeveral = drafts.length > 1;
 
-    const discardWith = (discard, isWorthAsking) => {
+    const close = () => {
         sending.stopSending();
-        if (isWorthAsking) setQuestion({ discard });
-        else discard();
+        if (hasSeveral || hasCaption(shown)) setAsking(true);
+        else removeAll();
     };
-    const close = () => discardWith(removeAll, hasSeveral || hasCaption(shown));
+    const removeShown = () => {
+        sending.stopSending();
+        removeWithUndo(shown.id);
+    };
     const send = () => {
         const faulty = drafts.find(({ caption }) => checkCaption(caption).problem);
         if (faulty) show(faulty.id);
@@ -53,7 +63,7 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
     const isBusy = drafts.some(isPreparing);
     useEffect(() => (isBusy ? askBeforeClosing() : undefined), [isBusy]);
     useEffect(() => {
-        if (!question) return takeBackButton(close);
+        if (!isAsking) return takeBackButton(close);
     });
 
     const position = { position: drafts.indexOf(shown) + 1, total: drafts.length };
@@ -85,9 +95,7 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
                                 icon="trash-can-outline"
                                 label={t('attachments.preview.remove')}
                                 color={colors.onPrimary}
-                                onPress={() =>
-                                    discardWith(() => remove(shown.id), hasCaption(shown))
-                                }
+                                onPress={removeShown}
                             />
                         )}
                     </View>
@@ -119,15 +127,15 @@ const AttachmentPreview = ({ drafts, isSending, setCaption, remove, removeAll, .
                     </View>
                 </View>
             </View>
-            {question && (
+            {isAsking && (
                 <ConfirmDialog
                     isDestructive
                     title={t('attachments.preview.discardTitle')}
                     text={t('attachments.preview.discardText')}
                     confirmLabel={t('common.discard')}
                     cancelLabel={t('common.keepEditing')}
-                    onConfirm={question.discard}
-                    onClose={() => setQuestion(null)}
+                    onConfirm={removeAll}
+                    onClose={() => setAsking(false)}
                 />
             )}
         </OverlayHost>
