@@ -40,11 +40,16 @@ export const showReminders = (req, res) =>
 // Member, for their own
 export const saveReminder = async (req, res) => {
     const { id } = req.params;
+    const { gatheringCancelled, ...values } = req.input;
     const reminder = await asMember(req.member.id, async (db) => {
-        const gathering = await findLinkedGathering(db, req.input);
-        const title = req.input.title ?? (gathering && toReminderTitle(gathering));
+        const gathering = await findLinkedGathering(db, values);
+        const title = values.title ?? (gathering && toReminderTitle(gathering));
         if (!title) throw Refusal.invalid({ title: { code: 'required' } });
-        await putReminder(db, id, { ...req.input, title });
+        await putReminder(db, id, {
+            ...values,
+            title,
+            gatheringDeleted: gatheringCancelled && !gathering,
+        });
         return findReminder(db, id);
     });
     if (!reminder) throw new Refusal('conflict', 'That reminder was deleted.');

@@ -12,6 +12,7 @@ const TOMBSTONE = {
     timeZone: null,
     gatheringId: null,
     leadMinutes: null,
+    gatheringDeleted: false,
 };
 
 export const selectReminders = (db) =>
@@ -20,15 +21,15 @@ export const selectReminders = (db) =>
         .leftJoin('gatherings', 'gatherings.id', 'gatheringId')
         .select(['reminders.id', 'memberId as userId', 'reminders.title', 'note', 'createdAt'])
         .select(['fireAt', 'repeat', 'timeZone', 'gatheringId', 'leadMinutes'])
-        .select(['startsAt', 'cancelled'])
+        .select(['startsAt', 'cancelled', 'gatheringDeleted'])
         .where('deleted', '=', false);
 
-const toReminder = ({ startsAt, cancelled, ...row }) => ({
+const toReminder = ({ startsAt, cancelled, gatheringDeleted, ...row }) => ({
     ...row,
     fireAt: row.leadMinutes === null ? row.fireAt : getLeadTime(startsAt, row.leadMinutes),
     // Each device names a reminder's notifications after the reminder.
     localNotificationId: row.id,
-    gatheringCancelled: Boolean(cancelled),
+    gatheringCancelled: cancelled ?? gatheringDeleted,
 });
 
 export const listReminders = async (db, page) => {

@@ -278,13 +278,18 @@ test('a reminder that its gathering’s move has overtaken fires at once, and on
     expect(system.shown).toMatchObject([{ title: 'Call', body: expect.stringMatching(/^Starts/) }]);
 });
 
-test('an unsent reminder of a gathering that was deleted is dropped', async () => {
+test('an unsent reminder of a gathering that was deleted is kept as cancelled', async () => {
     const before = await start();
     await before.dispatch(addReminder({ title: 'Gone', fireAt: CALL.fireAt, gatheringId: 'gone' }));
     stopTasks();
     const fields = { gatheringId: { code: 'malformed' } };
     putReminder.mockRejectedValueOnce(new Failure({ code: 'invalid', fields }));
-    expect(selectReminders((await start([])).getState())).toEqual([]);
+    await start([]);
+    expect(putReminder.mock.lastCall[0]).toMatchObject({
+        title: 'Gone',
+        gatheringId: null,
+        gatheringCancelled: true,
+    });
 });
 
 test('on a phone that turns out to be an hour fast, notifications are set again by its clock', async () => {

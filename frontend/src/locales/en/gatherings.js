@@ -61,7 +61,7 @@ export default {
         button: 'Delete gathering',
         question: 'Delete this gathering?',
         warning:
-            'It is removed for everyone, with its photos and members’ reminders of it. Nobody is told, so delete only a mistake. This can’t be undone.',
+            'It is removed for everyone, with its photos, and members’ reminders of it are marked “Cancelled”. Nobody is told, so delete only a mistake. This can’t be undone.',
         confirm: 'Delete',
     },
     keep: 'Keep it',

@@ -16,6 +16,8 @@ import {
 } from './remindersSlice';
 import { mirrorRecords } from './reminderThunks';
 
+const OF_DELETED_GATHERING = { gatheringId: null, leadMinutes: null, gatheringCancelled: true };
+
 // As one text, which stays the same until the unsent changes differ.
 const selectUnsentIds = (state) => {
     const { added = [], deleted = [] } = selectReminderRecords(state) ?? {};
@@ -28,8 +30,9 @@ const sendChange = async ({ kind, id, reminder }) => {
         await (kind === 'deleted' ? destroyReminder(id) : putReminder(reminder));
         return true;
     } catch (failure) {
-        // Of a gathering that was deleted, the reminders go too.
-        if (failure.code === 'invalid') return Boolean(failure.fields?.gatheringId);
+        if (failure.fields?.gatheringId && reminder.gatheringId)
+            return sendChange({ kind, id, reminder: { ...reminder, ...OF_DELETED_GATHERING } });
+        if (failure.code === 'invalid') return false;
         // A conflict: it was deleted on another device.
         if (failure.code === 'conflict') return true;
         throw failure;
