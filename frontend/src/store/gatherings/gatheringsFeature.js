@@ -5,6 +5,7 @@ import { uploadCoverage } from './coverageUploads';
 import { gatheringsSlice, trimForCache } from './gatheringsSlice';
 import { loadGatherings } from './gatheringThunks';
 import { listenForPush } from './pushTask';
+import { dropWithdrawnDrafts } from './withdrawnDrafts';
 
 const keepGatheringsFresh = (store) =>
     startServerJob(store, () => store.dispatch(loadGatherings()), [
@@ -21,5 +22,5 @@ export const gatheringsFeature = {
             isCache: true,
         },
     ],
-    tasks: [keepGatheringsFresh, listenForPush, uploadCoverage],
+    tasks: [keepGatheringsFresh, listenForPush, uploadCoverage, dropWithdrawnDrafts],
 };
