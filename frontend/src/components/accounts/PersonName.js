@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useRowTranslation } from '../../hooks/chat/useRowTranslation';
 import { styles } from '../../styles/components/accounts/PersonNameStyles';
+import { isolate } from '../../utils/text/bidi';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import WrittenText from '../ui/WrittenText';
@@ -19,21 +20,25 @@ const Badge = ({ icon, text, color, style }) => (
 
 /**
  * A Person's name, with an editor's badge; `person` is null for a former member. It sits at the
- * layout's start, but is cut short at its own end, whichever way it runs.
+ * layout's start, but is cut short at its own end, whichever way it runs. `phrase` is the key of a text
+ * that ends with the name, such as "Replying to {{name}}".
  */
-const PersonName = ({ person, style, ...text }) => {
+const PersonName = ({ person, phrase, style, ...text }) => {
     const { t } = useRowTranslation();
+    const name = person?.displayName;
+    const words = phrase ? t(phrase, { name: name ? isolate(name) : '' }) : name;
     return (
         <View style={[styles.line, style]}>
-            {person ? (
+            {words && (
                 <WrittenText
-                    text={person.displayName}
+                    text={words}
                     variant="label"
                     numberOfLines={1}
                     style={styles.name}
                     {...text}
                 />
-            ) : (
+            )}
+            {!person && (
                 <Badge
                     icon="account-off-outline"
                     text={t('common.formerMember')}

@@ -29,7 +29,7 @@ export default {
 
     noReports: 'لا توجد بلاغات مفتوحة',
     noReportsHelp: 'تظهر هنا الرسائل التي يبلّغ عنها الأعضاء.',
-    reportedBy: 'بلاغ من {{name}} · {{when}}',
+    reportedBy: 'بلاغ من {{name}}',
     reportedAt: 'وقت البلاغ: {{when}}',
     showMember: 'عرض {{name}} في قائمة الأعضاء',
     alreadyRemoved: 'حُذفت هذه الرسالة من الدردشة، ولا يرى هذه النسخة إلا المحرّرون.',

@@ -30,7 +30,7 @@ export default {
 
     noReports: 'No open reports',
     noReportsHelp: 'Messages that members report appear here.',
-    reportedBy: 'Reported by {{name}} · {{when}}',
+    reportedBy: 'Reported by {{name}}',
     reportedAt: 'Reported: {{when}}',
     showMember: 'Find {{name}} in Members',
     alreadyRemoved: 'Already removed from the chat. Only editors see this copy.',

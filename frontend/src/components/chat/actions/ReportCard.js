@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useDates } from '../../../hooks/useDates';
 import { styles } from '../../../styles/components/chat/actions/ReportCardStyles';
-import { isolate } from '../../../utils/text/bidi';
 import PersonAvatar from '../../accounts/PersonAvatar';
 import PersonName from '../../accounts/PersonName';
 import AppText from '../../ui/AppText';
@@ -75,11 +74,16 @@ const ReportCard = ({ report, onAsk, onShowMember }) => {
                 <AppText role="heading" variant="strong" tone="error">
                     {t(`safety.reasons.${report.reason}`)}
                 </AppText>
+                {reporter && (
+                    <PersonName
+                        person={reporter}
+                        phrase="safety.reportedBy"
+                        variant="small"
+                        tone="muted"
+                    />
+                )}
                 <AppText variant="small" tone="muted">
-                    {t(reporter ? 'safety.reportedBy' : 'safety.reportedAt', {
-                        name: reporter && isolate(reporter.displayName),
-                        when: dayAndTime(report.createdAt),
-                    })}
+                    {t('safety.reportedAt', { when: dayAndTime(report.createdAt) })}
                 </AppText>
                 {note && <FoldedText text={note} hasLinks={false} style={styles.note} />}
             </View>

@@ -11,9 +11,7 @@ import { useNotices } from '../../../hooks/useNotices';
 import { getInputFlow } from '../../../services/device/interaction/textFlow';
 import { selectDraftText, selectRepliedQuote } from '../../../store/room/roomDraft';
 import { styles } from '../../../styles/components/chat/composer/RoomComposerStyles';
-import { getSenderName } from '../../../utils/chat/roomLayout';
 import { describeProblem } from '../../../utils/failures';
-import { isolate } from '../../../utils/text/bidi';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import LabelledField from '../../ui/inputs/LabelledField';
 import AttachButton from '../attachments/AttachButton';
@@ -31,11 +29,7 @@ const ReplyBar = ({ quote, onCancel }) => {
     const { t } = useTranslation();
     return (
         <View style={styles.replyBar}>
-            <MessageQuote
-                quote={quote}
-                title={t('chat.replyingTo', { name: isolate(getSenderName(t, quote)) })}
-                style={styles.quote}
-            />
+            <MessageQuote quote={quote} phrase="chat.replyingTo" style={styles.quote} />
             <GlyphButton icon="close" label={t('chat.cancelReply')} onPress={onCancel} />
         </View>
     );

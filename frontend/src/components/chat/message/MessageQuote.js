@@ -5,24 +5,21 @@ import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
 import { summariseQuote } from '../../../utils/chat/quoteSummary';
 import PersonName from '../../accounts/PersonName';
-import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
 
-/** A message in brief. `quote` has the shape of a `replyTo`; `title` replaces the sender's name. */
-const MessageQuote = ({ quote, title, isOnNavy, style }) => {
+/** A message in brief. `quote` has the shape of a `replyTo`; `phrase` is PersonName's. */
+const MessageQuote = ({ quote, phrase, isOnNavy, style }) => {
     const { t } = useRowTranslation();
     const { icon, words } = summariseQuote(t, quote);
     return (
         <View style={[styles.quote, isOnNavy && styles.onNavy, style]}>
-            {title ? (
-                <AppText variant="label" tone="primary" numberOfLines={1}>
-                    {title}
-                </AppText>
-            ) : (
-                !quote.isBlocked && (
-                    <PersonName person={quote.sender} tone={isOnNavy ? 'inverse' : 'primary'} />
-                )
+            {!quote.isBlocked && (
+                <PersonName
+                    person={quote.sender}
+                    phrase={phrase}
+                    tone={isOnNavy ? 'inverse' : 'primary'}
+                />
             )}
             <View style={styles.line}>
                 {icon && (
