@@ -3,13 +3,22 @@ import { screen, within } from '@testing-library/react-native';
 import PersonName from '../../src/components/accounts/PersonName';
 import arabicNotice from '../../src/locales/ar/privacy';
 import englishNotice from '../../src/locales/en/privacy';
+import ConfirmEmailScreen from '../../src/screens/auth/ConfirmEmailScreen';
 import CreateAccountScreen from '../../src/screens/auth/CreateAccountScreen';
 import NewPasswordScreen from '../../src/screens/auth/NewPasswordScreen';
 import SignInScreen from '../../src/screens/auth/SignInScreen';
 import DeleteAccountScreen from '../../src/screens/more/DeleteAccountScreen';
-import { checkResetLink, setNewPassword } from '../../src/services/api/accountService';
+import {
+    checkResetLink,
+    confirmEmailChange,
+    fetchAccount,
+    postEditorClaim,
+    setNewPassword,
+} from '../../src/services/api/accountService';
 import { fetchForum, fetchMembers } from '../../src/services/api/organiserService';
 import { createAccount, signIn } from '../../src/store/account/accountLifecycle';
+import { selectIsEditor } from '../../src/store/account/accountSlice';
+import { claimEditorRole } from '../../src/store/account/accountThunks';
 import { preferencesRestored } from '../../src/store/preferencesSlice';
 import { Failure } from '../../src/utils/failures';
 import { splitIntoParts } from '../../src/utils/text/textParts';
@@ -109,6 +118,29 @@ test('a link that was spent by a try with no answer is not called expired', asyn
 });
 
 test.each([
+    [USED, /email seems to have changed/],
+    [TAKEN, /Use this address/],
+])('confirming an email again after a lost answer: %j', async (refusal, words) => {
+    confirmEmailChange
+        .mockRejectedValueOnce(new Failure(LOST))
+        .mockRejectedValue(new Failure(refusal));
+    await showScreen(ConfirmEmailScreen, { params: { token: 'good' } });
+    await press('Confirm');
+    await press('Confirm');
+    expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test('a set-up code whose answer was lost counts if the account says so', async () => {
+    const store = createOpenStore();
+    const claim = () => store.dispatch(claimEditorRole({ code: 'ABCD' }));
+    postEditorClaim.mockRejectedValue(new Failure(LOST));
+    fetchAccount.mockResolvedValueOnce(MEMBER).mockResolvedValue({ ...MEMBER, role: 'editor' });
+    await expect(claim()).rejects.toMatchObject(LOST);
+    await claim();
+    expect(selectIsEditor(store.getState())).toBe(true);
+});
+
+test.each([
     [true, 1],
     [false, 0],
 ])(
@@ -133,6 +165,13 @@ test.each([
     ));
     expect(screen.getAllByText(words)).toHaveLength(2);
     expect(within(screen.getByTestId('badge')).getByText(words)).toBeOnTheScreen();
+});
+
+test('a name inside a phrase keeps its badge', async () => {
+    const person = { displayName: 'Example', isEditor: true };
+    await showScreen(() => <PersonName person={person} phrase="chat.replyingTo" />);
+    expect(screen.getByText(/^Replying to .Example/)).toBeOnTheScreen();
+    expect(within(screen.getByTestId('badge')).getByText('Editor')).toBeOnTheScreen();
 });
 
 test('a link shows the address that it opens', () => {

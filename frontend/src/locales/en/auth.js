@@ -43,5 +43,8 @@ export default {
     confirm: 'Confirm',
     emailChanged: 'Email changed',
     emailChangedHelp: 'Use your new address the next time you sign in.',
+    emailAnswerLost: 'Your email seems to have changed',
+    emailAnswerLostHelp:
+        'The connection dropped before your earlier try was confirmed. Sign in with your new address. If that fails, use the old one and ask for a new link.',
     openForum: 'Open the forum',
 };

@@ -39,7 +39,13 @@ export const saveProfile = (values) => async (dispatch, getState) => {
 };
 
 export const claimEditorRole = (claim) => async (dispatch) => {
-    dispatch(accountUpdated(await postEditorClaim(claim)));
+    // A try whose answer was lost has spent the code, so the account has the last word.
+    const account = await postEditorClaim(claim).catch(async (failure) => {
+        const current = await fetchAccount().catch(() => null);
+        if (current?.role !== 'editor') throw failure;
+        return current;
+    });
+    dispatch(accountUpdated(account));
     // If this fails, `keepAccountFresh` catches up.
     dispatch(loadForum()).catch(() => {});
 };
