@@ -18,3 +18,4 @@ END $$;
 
 CREATE TRIGGER unlink_reminders BEFORE DELETE ON gatherings
     FOR EACH ROW EXECUTE FUNCTION unlink_reminders();
+REVOKE EXECUTE ON FUNCTION retitle_reminders, unlink_reminders FROM PUBLIC;
