@@ -18,13 +18,7 @@ const UNBUILT = [
 ];
 
 const babelFor = (platform) => ({
-    '\\.[cm]?[jt]sx?$': [
-        'babel-jest',
-        {
-            configFile: path.join(__dirname, 'babel.config.js'),
-            caller: { name: 'metro', bundler: 'metro', platform },
-        },
-    ],
+    '\\.[cm]?[jt]sx?$': [require.resolve('./tests/support/jest/sharedTransform'), { platform }],
 });
 
 const phoneProject = (platform) => ({
@@ -40,7 +34,10 @@ const phoneProject = (platform) => ({
     ],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneMocks.js'],
+    setupFilesAfterEnv: [
+        '<rootDir>/tests/support/jest/platformReads.js',
+        '<rootDir>/tests/support/phoneMocks.js',
+    ],
 });
 
 // The app's store and services in plain Node, against the real server.

@@ -7,6 +7,8 @@ import { expectFitForPhone } from './nativeRules';
 
 /** Loading App starts its store, so whatever the device keeps must be in place by now. */
 export const launchApp = () => {
+    // The libraries have platform branches too, so the whole app always runs as both.
+    globalThis.hasReadPlatform = true;
     const App = require('../../src/App').default;
     render(<App />);
 };
