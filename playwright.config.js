@@ -2,17 +2,22 @@ import { defineConfig } from '@playwright/test';
 
 import { BROWSER_OPTIONS } from './scripts/browser.js';
 
+// A page lives for seconds: too short to repay optimising its code.
+const FOR_SHORT_LIVES = ['--js-flags=--no-turbofan --no-maglev --min-semi-space-size=32'];
+
 export default defineConfig({
     testDir: 'e2e',
     testMatch: '**/*.spec.js',
     globalSetup: './e2e/support/prepare.js',
+    // Plain modules, which need none of Playwright's Babel.
+    build: { external: ['**/backend/**', '**/common/**', '**/scripts/**'] },
     fullyParallel: true,
     forbidOnly: true,
     timeout: 120_000,
     expect: { timeout: 15_000 },
     reporter: 'list',
     use: {
-        launchOptions: BROWSER_OPTIONS,
+        launchOptions: { ...BROWSER_OPTIONS, args: [...BROWSER_OPTIONS.args, ...FOR_SHORT_LIVES] },
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Africa/Cairo',

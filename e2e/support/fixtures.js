@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { spawnForum } from '../../backend/tests/support/spawnForum.js';
 
-import { signInAs } from './steps.js';
+import { serveInWorker } from './serveInWorker.js';
 
 // The browser's own notes on refusals and lost connections, which the app handles.
 const NETWORK_NOTE =
@@ -29,13 +29,19 @@ const watchForFaults = (context, origins, faults) => {
     });
 };
 
+// The app finds its account from the cookies. accounts.spec.js signs in through the form.
+const signInByCookie = async (context, { email, password }) => {
+    const data = { email, password, cookie: true };
+    await expect(await context.request.post('/auth/login', { data })).toBeOK();
+};
+
 export const test = base.extend({
     /** The server's settings: `test.use({ settings })`. */
     settings: [{}, { option: true }],
 
     /** A new forum for each test. */
     forum: async ({ settings }, use) => {
-        const forum = await spawnForum({ env: settings });
+        const forum = await spawnForum({ env: settings, serve: serveInWorker });
         await use(forum);
         await forum.dispose();
     },
@@ -59,10 +65,11 @@ export const test = base.extend({
             if (options.serviceWorkers !== 'allow') {
                 await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
             }
+            if (member) await signInByCookie(context, member);
             const page = await context.newPage();
             await prepare?.(page);
             await page.goto(path);
-            if (member) await signInAs(page, member);
+            if (member) await expect(page.getByRole('tablist')).toBeVisible();
             return page;
         });
         const seen = [...faults];

@@ -9,8 +9,16 @@ import { createStorage } from './testData.js';
  * - `storage`: `{ env, dispose }` of a forum that is there already
  * - `sharing`: another spawned forum, whose database and folder this server then shares
  * - `nodeArgs`: arguments for Node itself, by default those of this process
+ * - `serve`: what runs the server in place of `runServer`
  */
-export const spawnForum = async ({ env = {}, clusterUrl, storage, sharing, nodeArgs } = {}) => {
+export const spawnForum = async ({
+    env = {},
+    clusterUrl,
+    storage,
+    sharing,
+    nodeArgs,
+    serve = runServer,
+} = {}) => {
     if (!sharing) storage ??= await createStorage(clusterUrl);
     const settings = { ...TEST_ENV, ...sharing?.env, PORT: '0', ...storage?.env, ...env };
     let server;
@@ -29,7 +37,7 @@ export const spawnForum = async ({ env = {}, clusterUrl, storage, sharing, nodeA
         restart: async () => {
             await server?.end('SIGTERM');
             const onOutput = (text) => (forum.output += text);
-            server = await runServer(settings, { nodeArgs, onOutput });
+            server = await serve(settings, { nodeArgs, onOutput });
             settings.PORT = new URL(server.url).port;
             Object.assign(forum, { url: server.url, pid: server.pid });
             forum.visitor = createClient(server.url);

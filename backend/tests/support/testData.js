@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -44,6 +44,12 @@ export const getSnapshot = async () => {
     return snapshot;
 };
 
+// template0 and template1 are two thirds of the files, and only CREATE DATABASE reads them.
+const TEMPLATE = /base[\\/][14]$/;
+
+const copySnapshot = (snapshot, folder) =>
+    cpSync(snapshot, folder, { recursive: true, filter: (file) => !TEMPLATE.test(file) });
+
 const runOnCluster = async (clusterUrl, statement) => {
     const client = new pg.Client({ connectionString: clusterUrl });
     await client.connect();
@@ -68,7 +74,7 @@ const dropDatabase = async (clusterUrl, name) => {
 export const createStorage = async (clusterUrl = process.env.TEST_DATABASE_URL) => {
     const dataDir = await createTempDir();
     if (!clusterUrl) {
-        await cp(await getSnapshot(), path.join(dataDir, 'database'), { recursive: true });
+        copySnapshot(await getSnapshot(), path.join(dataDir, 'database'));
         return { env: { DATA_DIR: dataDir }, dispose: () => removeDir(dataDir) };
     }
 
