@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, I18nManager } from 'react-native';
 
 import i18n from '../../src/locales/i18n';
@@ -40,21 +40,25 @@ const LINKS = {
     'gathering/editor': 'gatherings.announce',
     chat: 'See you there',
     'chat/poll': 'chat.poll.addOption',
-    reminders: 'common.offlineHelp',
     'reminders/new': 'reminders.repeat',
     more: 'more.forEditors',
     profile: 'more.bio',
     'profile/email': 'auth.newEmail',
-    'profile/delete': 'more.deleteForGood',
     saved: 'Minutes.pdf',
     rules: 'Example rules',
     'become-editor': 'more.setUpCode',
-    members: 'common.offlineHelp',
-    reports: 'common.offlineHelp',
     forum: 'more.registrationOpen',
-    'settings/blocked': 'common.offlineHelp',
     settings: 'more.languages.system',
 };
+
+// These have nothing stored to show, so they all say the same. Each link has its title and screen.
+const OFFLINE_LINKS = [
+    ['reminders', 'common.tabs.reminders', 'reminders/ReminderListScreen'],
+    ['members', 'more.memberList', 'more/MemberListScreen'],
+    ['reports', 'more.openReports', 'more/OpenReportsScreen'],
+    ['settings/blocked', 'more.blockedMembers', 'more/BlockedMembersScreen'],
+    ['profile/delete', 'more.deleteAccount', 'more/DeleteAccountScreen'],
+];
 
 beforeAll(() => {
     callAsVisitor.mockRejectedValue(new Failure({ code: 'unreachable' }));
@@ -75,6 +79,13 @@ beforeEach(async () => {
 test.each(Object.entries(LINKS))('with no network, in Arabic, %s opens', (path, text) =>
     openLink(path, i18n.t(text))
 );
+
+test.each(OFFLINE_LINKS)('with no network, in Arabic, %s says so', async (path, title, file) => {
+    await openLink(path, i18n.t('common.offlineHelp'));
+    expect(screen.getByRole('heading', { name: i18n.t(title) })).toBeOnTheScreen();
+    const body = screen.UNSAFE_getByType(require(`../../src/screens/${file}`).default);
+    expect(within(body).getByText(i18n.t('common.offlineHelp'))).toBeOnTheScreen();
+});
 
 test('a sheet hides its screen from screen readers, until Back closes it', async () => {
     await openLink('chat', 'See you there');
