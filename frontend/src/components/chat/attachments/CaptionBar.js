@@ -26,7 +26,7 @@ const CaptionBar = ({ draft, count, onChange, onSend }) => {
     // A frame late, so that the overlay first notes where to return the focus when it closes.
     useEffect(() => {
         if (isTouchFirst()) return;
-        const frame = requestAnimationFrame(() => input.current.focus());
+        const frame = requestAnimationFrame(() => input.current?.focus());
         return () => cancelAnimationFrame(frame);
     }, []);
 
