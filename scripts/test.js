@@ -1,50 +1,100 @@
-// `npm test` runs every stage; `npm test -- server app` runs only those.
+// `npm test` runs every stage, side by side; `npm test -- server app` runs only those.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
 import { FRONTEND, MODULES, ROOT } from './paths.js';
 import { runNode } from './run.js';
 
-const WORKERS = Math.min(os.availableParallelism(), 4);
+const NAMES = ['lint', 'server', 'app', 'browser'];
+const chosen = process.argv.length > 2 ? [...new Set(process.argv.slice(2))] : NAMES;
+if (!chosen.every((name) => NAMES.includes(name))) {
+    console.error(`The stages are: ${NAMES.join(', ')}.`);
+    process.exit(2);
+}
+
+const isAlone = chosen.length === 1;
+const CORES = Math.min(os.availableParallelism(), 4);
+// Each worker compiles its tools anew, so stages that share the cores start fewer.
+const JEST_WORKERS = isAlone ? CORES : Math.ceil(CORES / 2);
+
 const tool = (file) => path.join(MODULES, file);
-const BUILD = path.join(ROOT, 'scripts/buildWeb.js');
-// The tests' workers and servers inherit these. Optimising the database's WebAssembly would double
-// the CPU time of so short a life, and a larger young heap spares many collections.
+// Workers and servers inherit these. Optimising the database's WebAssembly would double the CPU
+// time of so short a life, and a larger young heap spares many collections.
 const FOR_SHORT_LIVES = ['--liftoff-only', '--min-semi-space-size=32', '--max-semi-space-size=32'];
-const JEST = [...FOR_SHORT_LIVES, tool('jest/bin/jest.js'), `--maxWorkers=${WORKERS}`];
-const PLAYWRIGHT = [tool('@playwright/test/cli.js'), 'test', `--workers=${Math.min(WORKERS, 3)}`];
+const JEST = [tool('jest/bin/jest.js'), `--maxWorkers=${JEST_WORKERS}`];
 
-// Made in the time that the earlier stages leave idle. If it fails, the browser stage shows why.
-const startBuild = () => once(spawn(process.execPath, [BUILD], { stdio: 'ignore' }), 'exit');
-
+// Each stage is given `node(args, options)`, which rejects if that program fails.
 const STAGES = {
-    lint: () => {
-        runNode([tool('eslint/bin/eslint.js'), '--max-warnings', '0', '.']);
-        runNode([tool('prettier/bin/prettier.cjs'), '--check', '.']);
+    lint: async (node) => {
+        await node([tool('eslint/bin/eslint.js'), '--max-warnings', '0', '.']);
+        await node([tool('prettier/bin/prettier.cjs'), '--check', '--cache', '.']);
     },
-    server: () => {
-        runNode(['scripts/installFfmpeg.js']);
-        runNode(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', ...JEST]);
+    server: (node) =>
+        node(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', ...JEST]),
+    // See frontend/tests/support/jest/platformReads.js.
+    app: async (node) => {
+        const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'youth-forum-'));
+        const list = path.join(folder, 'platform-tests');
+        try {
+            const env = { ...process.env, PLATFORM_TESTS_LIST: list };
+            await node([...JEST, '--ignoreProjects=android'], { cwd: FRONTEND, env });
+            const files = fs.readFileSync(list, 'utf8').trim().split('\n');
+            await node([...JEST, '--selectProjects=android', '--runTestsByPath', ...files], {
+                cwd: FRONTEND,
+            });
+        } finally {
+            fs.rmSync(folder, { recursive: true });
+        }
     },
-    app: () => runNode(JEST, { cwd: FRONTEND }),
-    browser: () => {
-        runNode(['scripts/installBrowser.js']);
-        runNode(['scripts/installFfmpeg.js']);
-        runNode([BUILD]);
-        runNode([...FOR_SHORT_LIVES, ...PLAYWRIGHT]);
+    browser: async (node) => {
+        await node(['scripts/buildWeb.js']);
+        await node([tool('@playwright/test/cli.js'), 'test', '--workers=3']);
     },
 };
 
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);
-if (!chosen.every((name) => Object.hasOwn(STAGES, name))) {
-    console.error(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
-    process.exit(2);
-}
-const earlyBuild = chosen.indexOf('browser') > 0 && startBuild();
-for (const name of chosen) {
-    console.log(`\n── ${name} ──`);
-    if (name === 'browser') await earlyBuild;
-    STAGES[name]();
-}
+const formatTimeSince = (start) => {
+    const seconds = Math.round((performance.now() - start) / 1000);
+    return `${Math.floor(seconds / 60)} min ${String(seconds % 60).padStart(2)} s`;
+};
+
+// Beside others, a stage's output is held back until it ends.
+const runStage = async (name) => {
+    const start = performance.now();
+    const output = [];
+    const node = async (args, options) => {
+        const stdio = isAlone ? 'inherit' : ['ignore', 'pipe', 'pipe'];
+        const child = spawn(process.execPath, [...FOR_SHORT_LIVES, ...args], {
+            cwd: ROOT,
+            stdio,
+            ...options,
+        });
+        child.stdout?.on('data', (chunk) => output.push(chunk));
+        child.stderr?.on('data', (chunk) => output.push(chunk));
+        const [code, signal] = await once(child, 'close');
+        if (code !== 0) throw new Error(`exit ${code ?? signal}`);
+    };
+
+    const outcome = await STAGES[name](node).then(
+        () => 'passed',
+        (error) => {
+            process.exitCode = 1;
+            return `FAILED (${error.message})`;
+        }
+    );
+    if (!isAlone) console.log(`\n── ${name} ──\n${Buffer.concat(output)}`);
+    return `${name.padEnd(8)} ${formatTimeSince(start).padStart(11)}  ${outcome}`;
+};
+
+// Before the stages, since apt allows one installation at a time.
+if (chosen.includes('browser')) runNode(['scripts/installBrowser.js']);
+if (chosen.includes('browser') || chosen.includes('server')) runNode(['scripts/installFfmpeg.js']);
+
+// The server converts media at the lowest priority, where busier stages would starve it.
+if (!isAlone) os.setPriority(os.constants.priority.PRIORITY_LOW);
+
+if (!isAlone) console.log(`Running ${chosen.join(', ')}. Each reports when it ends.`);
+const results = await Promise.all(chosen.map(runStage));
+console.log(`\n${results.join('\n')}\n${'in all'.padEnd(8)} ${formatTimeSince(0).padStart(11)}`);
