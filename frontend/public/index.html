@@ -28,6 +28,24 @@
             #root:empty {
                 background: #1e3a8a url('/icon-192.png') center / 96px no-repeat;
             }
+            /* A spinner until the app shows. It needs no script, and turns while one is read. */
+            #root:empty::after {
+                content: '';
+                position: fixed;
+                top: calc(50% + 72px);
+                left: calc(50% - 17px);
+                width: 28px;
+                height: 28px;
+                border: 3px solid #ffffff40;
+                border-top-color: #fff;
+                border-radius: 50%;
+                animation: turn 1s linear infinite;
+            }
+            @keyframes turn {
+                to {
+                    transform: rotate(1turn);
+                }
+            }
         </style>
     </head>
     <body>

@@ -10,14 +10,14 @@ import BehindOverlays from './components/ui/overlays/BehindOverlays';
 import TapGuard from './components/ui/TapGuard';
 import { paperTheme } from './constants/theme';
 import './locales/i18n';
-import ForumNavigation from './navigation/ForumNavigation';
+import ForumNavigation, { loadMemberStore } from './navigation/ForumNavigation';
 import { takeStateBeforeReload } from './services/device/interaction/layoutDirection';
 import { createAppStore } from './store/appStore';
 import { startStore } from './store/startUp';
 import { styles } from './styles/AppStyles';
 
 // Android mounts App anew whenever it recreates the activity, and uploads must outlive that.
-const store = createAppStore();
+const store = createAppStore(loadMemberStore);
 const storeStarted = startStore(store);
 
 const App = () => {

@@ -1,4 +1,5 @@
-import { MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know this theme as MD3LightTheme, and would bundle all of Paper.
+import { DefaultTheme } from 'react-native-paper';
 
 export const colors = {
     primary: '#1E3A8A',
@@ -35,7 +36,7 @@ export const SOFT_SHADOW = '0 1px 4px rgba(17, 24, 39, 0.1)';
 
 // Every role is set, or Paper's lavender shows through.
 export const paperTheme = {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     colors: {
         primary: colors.primary,
         onPrimary: colors.onPrimary,

@@ -1,7 +1,7 @@
-// Hermes has no Intl.PluralRules, and Arabic has six plural forms.
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+
+import '../services/device/interaction/pluralRules';
 
 import ar from './ar';
 import en from './en';

@@ -14,14 +14,16 @@ import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
 import { selectAccountId } from '../store/account/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
-import HomeTabsNavigator from './HomeTabsNavigator';
 import { lazyScreen } from './lazyScreen';
 import { useForumLinks } from './useForumLinks';
 import VisitorNavigator from './VisitorNavigator';
 
+const MemberApp = lazyScreen(() => import('./memberApp'));
 const NewPasswordScreen = lazyScreen(() => import('../screens/auth/NewPasswordScreen'));
 const ConfirmEmailScreen = lazyScreen(() => import('../screens/auth/ConfirmEmailScreen'));
 const PrivacyScreen = lazyScreen(() => import('../screens/auth/PrivacyScreen'));
+
+export const loadMemberStore = async () => (await MemberApp.load()).memberStore;
 
 const THEME = {
     ...DefaultTheme,
@@ -62,7 +64,7 @@ const ForumNavigation = ({ initialState }) => {
                     <Stack.Screen
                         name={SCREENS.homeTabs}
                         navigationKey={accountId}
-                        component={HomeTabsNavigator}
+                        component={MemberApp}
                         options={HEADLESS}
                     />
                 ) : (

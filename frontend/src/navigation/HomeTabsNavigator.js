@@ -8,16 +8,17 @@ import FocusBoundary from '../components/common/FocusBoundary';
 import Glyph from '../components/ui/Glyph';
 import { TABS } from '../constants/screens';
 import { colors } from '../constants/theme';
+import { HasTabBar } from '../hooks/useHasTabBar';
 import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
 
-import ChatNavigator, { CHAT_LINKS } from './ChatNavigator';
-import GatheringNavigator, { GATHERING_LINKS } from './GatheringNavigator';
-import MoreNavigator, { MORE_LINKS } from './MoreNavigator';
-import NewsNavigator, { NEWS_LINKS } from './NewsNavigator';
-import RemindersNavigator, { REMINDER_LINKS } from './RemindersNavigator';
+import ChatNavigator from './ChatNavigator';
+import GatheringNavigator from './GatheringNavigator';
+import MoreNavigator from './MoreNavigator';
+import NewsNavigator from './NewsNavigator';
+import RemindersNavigator from './RemindersNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator();
@@ -25,36 +26,20 @@ const Tab = createBottomTabNavigator();
 const LARGEST_BADGE = 99;
 
 const HOME_TABS = [
-    {
-        id: 'news',
-        stack: NewsNavigator,
-        links: NEWS_LINKS,
-        icons: ['newspaper-variant', 'newspaper-variant-outline'],
-    },
+    { id: 'news', stack: NewsNavigator, icons: ['newspaper-variant', 'newspaper-variant-outline'] },
     {
         id: 'gathering',
         stack: GatheringNavigator,
-        links: GATHERING_LINKS,
         icons: ['account-group', 'account-group-outline'],
     },
-    { id: 'chat', stack: ChatNavigator, links: CHAT_LINKS, icons: ['chat', 'chat-outline'] },
-    {
-        id: 'reminders',
-        stack: RemindersNavigator,
-        links: REMINDER_LINKS,
-        icons: ['bell', 'bell-outline'],
-    },
+    { id: 'chat', stack: ChatNavigator, icons: ['chat', 'chat-outline'] },
+    { id: 'reminders', stack: RemindersNavigator, icons: ['bell', 'bell-outline'] },
     {
         id: 'more',
         stack: MoreNavigator,
-        links: MORE_LINKS,
         icons: ['dots-horizontal-circle', 'dots-horizontal-circle-outline'],
     },
 ];
-
-export const HOME_LINKS = {
-    screens: Object.fromEntries(HOME_TABS.map(({ id, links }) => [TABS[id], links])),
-};
 
 const HomeTabsNavigator = ({ navigation }) => {
     useNotificationTaps(navigation);
@@ -84,7 +69,11 @@ const HomeTabsNavigator = ({ navigation }) => {
     return (
         <Tab.Navigator
             backBehavior={TAB_BACK_BEHAVIOUR}
-            screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+            screenLayout={({ children }) => (
+                <HasTabBar value={true}>
+                    <FocusBoundary>{children}</FocusBoundary>
+                </HasTabBar>
+            )}
             screenListeners={({ route }) => ({ focus: () => setInChat(route.name === TABS.chat) })}
             screenOptions={{
                 headerShown: false,

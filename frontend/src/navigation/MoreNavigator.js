@@ -5,71 +5,33 @@ import { SCREENS } from '../constants/screens';
 import { selectIsEditor } from '../store/account/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
-import { lazyScreen } from './lazyScreen';
-
-const MoreMenuScreen = lazyScreen(() => import('../screens/more/MoreMenuScreen'));
 
 // Each has its title at `more.<id>`.
 const PAGES = [
-    { id: 'myProfile', path: 'profile', load: () => import('../screens/more/MyProfileScreen') },
-    {
-        id: 'changeEmail',
-        path: 'profile/email',
-        load: () => import('../screens/more/ChangeEmailScreen'),
-    },
-    {
-        id: 'deleteAccount',
-        path: 'profile/delete',
-        load: () => import('../screens/more/DeleteAccountScreen'),
-    },
-    {
-        id: 'savedMessages',
-        path: 'saved',
-        load: () => import('../screens/chat/SavedMessagesScreen'),
-    },
-    { id: 'settings', path: 'settings', load: () => import('../screens/more/SettingsScreen') },
-    {
-        id: 'blockedMembers',
-        path: 'settings/blocked',
-        load: () => import('../screens/more/BlockedMembersScreen'),
-    },
-    {
-        id: 'communityRules',
-        path: 'rules',
-        load: () => import('../screens/more/CommunityRulesScreen'),
-    },
-    {
-        id: 'claimEditor',
-        path: 'become-editor',
-        load: () => import('../screens/more/ClaimEditorScreen'),
-    },
+    { id: 'myProfile', load: () => require('../screens/more/MyProfileScreen').default },
+    { id: 'changeEmail', load: () => require('../screens/more/ChangeEmailScreen').default },
+    { id: 'deleteAccount', load: () => require('../screens/more/DeleteAccountScreen').default },
+    { id: 'savedMessages', load: () => require('../screens/chat/SavedMessagesScreen').default },
+    { id: 'settings', load: () => require('../screens/more/SettingsScreen').default },
+    { id: 'blockedMembers', load: () => require('../screens/more/BlockedMembersScreen').default },
+    { id: 'communityRules', load: () => require('../screens/more/CommunityRulesScreen').default },
+    { id: 'claimEditor', load: () => require('../screens/more/ClaimEditorScreen').default },
     {
         id: 'memberList',
-        path: 'members',
         forEditors: true,
-        load: () => import('../screens/more/MemberListScreen'),
+        load: () => require('../screens/more/MemberListScreen').default,
     },
     {
         id: 'openReports',
-        path: 'reports',
         forEditors: true,
-        load: () => import('../screens/more/OpenReportsScreen'),
+        load: () => require('../screens/more/OpenReportsScreen').default,
     },
     {
         id: 'forumSettings',
-        path: 'forum',
         forEditors: true,
-        load: () => import('../screens/more/ForumSettingsScreen'),
+        load: () => require('../screens/more/ForumSettingsScreen').default,
     },
-].map(({ load, ...page }) => ({ ...page, component: lazyScreen(load) }));
-
-export const MORE_LINKS = {
-    initialRouteName: SCREENS.moreMenu,
-    screens: {
-        [SCREENS.moreMenu]: 'more',
-        ...Object.fromEntries(PAGES.map(({ id, path }) => [SCREENS[id], path])),
-    },
-};
+];
 
 const MoreNavigator = () => {
     const { t } = useTranslation();
@@ -78,14 +40,14 @@ const MoreNavigator = () => {
         <Stack.Navigator {...STACK_PROPS}>
             <Stack.Screen
                 name={SCREENS.moreMenu}
-                component={MoreMenuScreen}
+                getComponent={() => require('../screens/more/MoreMenuScreen').default}
                 options={{ title: t('common.tabs.more'), headerShown: false }}
             />
-            {PAGES.filter(({ forEditors }) => isEditor || !forEditors).map(({ id, component }) => (
+            {PAGES.filter(({ forEditors }) => isEditor || !forEditors).map(({ id, load }) => (
                 <Stack.Screen
                     key={id}
                     name={SCREENS[id]}
-                    component={component}
+                    getComponent={load}
                     options={{ title: t(`more.${id}`) }}
                 />
             ))}

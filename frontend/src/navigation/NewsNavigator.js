@@ -5,20 +5,6 @@ import { SCREENS } from '../constants/screens';
 import { selectIsEditor } from '../store/account/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
-import { lazyScreen } from './lazyScreen';
-
-const NewsListScreen = lazyScreen(() => import('../screens/news/NewsListScreen'));
-const NewsItemScreen = lazyScreen(() => import('../screens/news/NewsItemScreen'));
-const NewsEditorScreen = lazyScreen(() => import('../screens/news/NewsEditorScreen'));
-
-export const NEWS_LINKS = {
-    initialRouteName: SCREENS.newsList,
-    screens: {
-        [SCREENS.newsList]: 'news',
-        [SCREENS.newsItem]: 'news/:id',
-        [SCREENS.newsEditor]: 'news-editor/:id?',
-    },
-};
 
 // A link to another item opens a screen of its own.
 const getItemId = ({ params }) => params?.id;
@@ -30,19 +16,19 @@ const NewsNavigator = () => {
         <Stack.Navigator {...STACK_PROPS}>
             <Stack.Screen
                 name={SCREENS.newsList}
-                component={NewsListScreen}
+                getComponent={() => require('../screens/news/NewsListScreen').default}
                 options={{ title: t('common.tabs.news'), headerShown: false }}
             />
             <Stack.Screen
                 name={SCREENS.newsItem}
-                component={NewsItemScreen}
+                getComponent={() => require('../screens/news/NewsItemScreen').default}
                 getId={getItemId}
                 options={{ title: t('common.tabs.news') }}
             />
             {isEditor && (
                 <Stack.Screen
                     name={SCREENS.newsEditor}
-                    component={NewsEditorScreen}
+                    getComponent={() => require('../screens/news/NewsEditorScreen').default}
                     getId={getItemId}
                     options={({ route }) => ({
                         title: t(route.params?.id ? 'news.edit' : 'news.add'),

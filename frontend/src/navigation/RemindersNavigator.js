@@ -3,15 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { SCREENS } from '../constants/screens';
 
 import { Stack, STACK_PROPS } from './featureStack';
-import { lazyScreen } from './lazyScreen';
-
-const ReminderListScreen = lazyScreen(() => import('../screens/reminders/ReminderListScreen'));
-const ReminderFormScreen = lazyScreen(() => import('../screens/reminders/ReminderFormScreen'));
-
-export const REMINDER_LINKS = {
-    initialRouteName: SCREENS.reminderList,
-    screens: { [SCREENS.reminderList]: 'reminders', [SCREENS.reminderForm]: 'reminders/new' },
-};
 
 const RemindersNavigator = () => {
     const { t } = useTranslation();
@@ -19,12 +10,12 @@ const RemindersNavigator = () => {
         <Stack.Navigator {...STACK_PROPS}>
             <Stack.Screen
                 name={SCREENS.reminderList}
-                component={ReminderListScreen}
+                getComponent={() => require('../screens/reminders/ReminderListScreen').default}
                 options={{ title: t('common.tabs.reminders'), headerShown: false }}
             />
             <Stack.Screen
                 name={SCREENS.reminderForm}
-                component={ReminderFormScreen}
+                getComponent={() => require('../screens/reminders/ReminderFormScreen').default}
                 options={{ title: t('reminders.newTitle') }}
             />
         </Stack.Navigator>

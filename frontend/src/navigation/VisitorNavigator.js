@@ -3,23 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { SCREENS } from '../constants/screens';
 import { useFreshForum } from '../hooks/useFreshForum';
 import SignInScreen from '../screens/auth/SignInScreen';
+import CommunityRulesScreen from '../screens/more/CommunityRulesScreen';
 
 import { Stack, STACK_PROPS } from './featureStack';
 import { lazyScreen } from './lazyScreen';
 
 const CreateAccountScreen = lazyScreen(() => import('../screens/auth/CreateAccountScreen'));
 const ForgotPasswordScreen = lazyScreen(() => import('../screens/auth/ForgotPasswordScreen'));
-const CommunityRulesScreen = lazyScreen(() => import('../screens/more/CommunityRulesScreen'));
-
-export const VISITOR_LINKS = {
-    initialRouteName: SCREENS.signIn,
-    screens: {
-        [SCREENS.signIn]: 'sign-in',
-        [SCREENS.createAccount]: 'register',
-        [SCREENS.forgotPassword]: 'forgot-password',
-        [SCREENS.communityRules]: 'register/rules',
-    },
-};
 
 const VisitorNavigator = () => {
     const { t } = useTranslation();

@@ -22,7 +22,7 @@ const ScreenLoader = ({ load, onLoad }) => {
 };
 
 /**
- * A screen that the web loads when it is first opened, or on `preload()`. With React's `lazy`,
+ * A screen that the web loads when it is first opened, or on `load()`. With React's `lazy`,
  * Suspense would hold its spinner for 300 ms, however soon the code came.
  */
 export const lazyScreen = (importScreen) => {
@@ -37,7 +37,6 @@ export const lazyScreen = (importScreen) => {
             <ScreenLoader load={load} onLoad={setLoaded} />
         );
     };
-    // Opening the screen is what reports a failure.
-    LazyScreen.preload = () => void load().catch(() => {});
+    LazyScreen.load = load;
     return LazyScreen;
 };

@@ -4,9 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { SCREENS } from '../constants/screens';
 import { redirectHistory } from '../services/device/interaction/backButton';
 
-import { HOME_LINKS } from './HomeTabsNavigator';
-import { NEWS_LINKS } from './NewsNavigator';
-import { VISITOR_LINKS } from './VisitorNavigator';
+import { HOME_LINKS, NEWS_LINKS, VISITOR_LINKS } from './screenPaths';
 
 const LINKING = {
     prefixes: ['youthforum://'],

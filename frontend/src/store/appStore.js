@@ -1,9 +1,9 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createDynamicMiddleware } from '@reduxjs/toolkit';
 
 import { accountClosed } from './account/accountActions';
 import { accountSlice } from './account/accountSlice';
 import { connectionSlice } from './connectionSlice';
-import { collectFromFeatures } from './features';
+import { draftsSlice } from './draftsSlice';
 import { forumSlice } from './forumSlice';
 import { noticeSlice } from './noticeSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -11,11 +11,18 @@ import { preferencesSlice } from './preferencesSlice';
 const combined = combineSlices(
     accountSlice,
     connectionSlice,
+    draftsSlice,
     forumSlice,
     noticeSlice,
-    preferencesSlice,
-    ...collectFromFeatures('slices')
+    preferencesSlice
 );
+const laterMiddleware = createDynamicMiddleware();
+
+/** For code that loads later. The state of its slices is there from the next action on. */
+export const extendStore = ({ slices, middleware }) => {
+    slices.forEach((slice) => combined.inject(slice));
+    laterMiddleware.addMiddleware(...middleware);
+};
 
 const keepDeviceState = ({ connection, forum, preferences }) => ({
     connection,
@@ -26,7 +33,9 @@ const keepDeviceState = ({ connection, forum, preferences }) => ({
 const reducer = (state, action) =>
     combined(accountClosed.match(action) ? keepDeviceState(state) : state, action);
 
-export const createAppStore = () => {
+/** `loadMemberStore` gives a promise of `memberStore.js`, which a visitor does without. */
+export const createAppStore = (loadMemberStore) => {
+    const subscribe = (listener) => store.subscribe(listener);
     const store = configureStore({
         reducer,
         // Both checks walk the whole state on each action, which a long chat makes too slow.
@@ -34,8 +43,8 @@ export const createAppStore = () => {
             getDefaults({
                 immutableCheck: false,
                 serializableCheck: false,
-                thunk: { extraArgument: { subscribe: (listener) => store.subscribe(listener) } },
-            }),
+                thunk: { extraArgument: { subscribe, loadMemberStore } },
+            }).concat(laterMiddleware.middleware),
     });
     return store;
 };

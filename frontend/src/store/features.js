@@ -5,6 +5,7 @@
 //   unsent   `{ name, selectCount }`: unsent work that it keeps on the device in some other way
 //   tasks    `(store) => stop`: run while the account is open
 //   erase    `({ accountId, keepsUnsent }) => promise`: removes what it keeps elsewhere on the device
+// It may also list `middleware` for the store.
 import { isEmpty } from '../utils/isEmpty';
 
 import { selectUnsentProfile } from './account/accountSlice';
@@ -22,7 +23,6 @@ const selectUnfinishedDrafts = (state) =>
     Object.values(draftsSlice.selectSlice(state)).filter(({ value }) => !isEmpty(value));
 
 const baseFeature = {
-    slices: [draftsSlice],
     stored: [
         {
             name: 'drafts',

@@ -2,28 +2,17 @@ import { sendUnsentSignOut } from '../services/api/signInKeeper';
 import { keepClockSet } from '../services/clockKeeping';
 import { watchNetwork } from '../services/device/networkStatus';
 import { deviceKey, readValue } from '../services/device/storage/keyValueStore';
-import { protectStorage } from '../services/device/storage/storageProtection';
 
 import { followSignInOfOtherTabs, resumeAccount } from './account/accountLifecycle';
 import { networkChanged } from './connectionSlice';
 import { forumLoaded, forumSlice } from './forumSlice';
 import { flushWhenLeaving, keepStored } from './persistence';
 import { preferencesRestored, preferencesSlice } from './preferencesSlice';
-import { selectHasUnsentWork } from './unsentWork';
-import { watchState } from './watching';
 
 const DEVICE_SLICES = [
     [preferencesSlice, preferencesRestored],
     [forumSlice, forumLoaded],
 ];
-
-const protectUnsentWork = (store) => {
-    let stop = null;
-    watchState(store, selectHasUnsentWork, (hasUnsentWork) => {
-        stop?.();
-        stop = hasUnsentWork ? protectStorage() : null;
-    });
-};
 
 /** Brings a new store to life from what the device kept. Only a lost sign-in waits for the network. */
 export const startStore = async (store) => {
@@ -34,7 +23,6 @@ export const startStore = async (store) => {
         keepStored(store, key, { select: slice.selectSlice, changedInOtherTab: restored });
     }
     flushWhenLeaving();
-    protectUnsentWork(store);
     watchNetwork((hasNetwork) => {
         store.dispatch(networkChanged(hasNetwork));
         if (hasNetwork) sendUnsentSignOut();

@@ -16,7 +16,7 @@ import {
     setNewPassword,
 } from '../../src/services/api/accountService';
 import { fetchForum, fetchMembers } from '../../src/services/api/organiserService';
-import { createAccount, signIn } from '../../src/store/account/accountLifecycle';
+import { createAccount, expectSignIn, signIn } from '../../src/store/account/accountLifecycle';
 import { selectIsEditor } from '../../src/store/account/accountSlice';
 import { claimEditorRole } from '../../src/store/account/accountThunks';
 import { preferencesRestored } from '../../src/store/preferencesSlice';
@@ -42,6 +42,7 @@ beforeEach(() => {
     fetchForum.mockResolvedValue({ rules: null, registrationOpen: true });
     createAccount.mockImplementation(succeed);
     signIn.mockImplementation(succeed);
+    expectSignIn.mockImplementation(succeed);
 });
 
 const typeCredentials = () => {

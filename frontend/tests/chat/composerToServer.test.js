@@ -20,7 +20,6 @@ beforeAll(async () => {
     jest.doMock('../../src/services/device/serverAddress', () => ({ SERVER_URL: forum.url }));
     app = {
         ...require('../../src/store/account/accountLifecycle'),
-        ...require('../../src/store/appStore'),
         ...require('../../src/store/startUp'),
         ...require('../support/renderScreen'),
         GeneralRoomScreen: require('../../src/screens/chat/GeneralRoomScreen').default,
@@ -32,7 +31,7 @@ afterAll(async () => {
 });
 
 const openChat = async ({ email, password }) => {
-    const store = app.createAppStore();
+    const store = app.createOpenStore({ account: null });
     await app.startStore(store);
     await store.dispatch(app.signIn({ email, password }));
     await app.showScreen(app.GeneralRoomScreen, { store });

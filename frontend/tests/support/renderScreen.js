@@ -9,6 +9,7 @@ import i18n from '../../src/locales/i18n';
 import { Stack, STACK_PROPS } from '../../src/navigation/featureStack';
 import { accountOpened } from '../../src/store/account/accountActions';
 import { createAppStore } from '../../src/store/appStore';
+import * as memberStore from '../../src/store/memberStore';
 
 import { settle } from './steps';
 
@@ -28,7 +29,7 @@ export const EDITOR = { ...MEMBER, displayName: 'Example editor', role: 'editor'
 
 /** A store with `account` open and `stored` as what the device kept. No task runs. */
 export const createOpenStore = ({ account = MEMBER, stored = {} } = {}) => {
-    const store = createAppStore();
+    const store = createAppStore(async () => memberStore);
     if (account) store.dispatch(accountOpened({ account, stored }));
     return store;
 };

@@ -1,15 +1,14 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
+import { useHasTabBar } from '../../hooks/useHasTabBar';
 import { styles } from '../../styles/components/common/ScrollPageStyles';
 import KeyboardScroll from '../ui/KeyboardScroll';
 
 /** A padded, scrolling screen body that stays clear of the keyboard and the phone's own buttons. */
 const ScrollPage = (props) => {
     const { bottom } = useSafeAreaInsets();
-    const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+    const hasTabBar = useHasTabBar();
 
     return (
         <KeyboardScroll

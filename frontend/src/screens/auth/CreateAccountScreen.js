@@ -14,6 +14,7 @@ import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
 import { SCREENS } from '../../constants/screens';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
 import { useLostAnswer } from '../../hooks/forms/useLostAnswer';
 import { useFreshForum } from '../../hooks/useFreshForum';
 import { createAccount, signIn } from '../../store/account/accountLifecycle';
@@ -40,6 +41,7 @@ const CreateAccountScreen = ({ navigation }) => {
         defaultValues: { displayName: '', email: '', phone: '', password: '', setupCode: '' },
         onSubmit: useLostAnswer(register, signInInstead),
     });
+    useExpectedSignIn(form);
 
     return (
         <ScrollPage>

@@ -19,6 +19,7 @@ import Panel from '../../components/ui/Panel';
 import { SCREENS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
 import { useFreshForum } from '../../hooks/useFreshForum';
 import { signIn } from '../../store/account/accountLifecycle';
 import { selectClosedBecause } from '../../store/account/accountSlice';
@@ -39,6 +40,7 @@ const SignInScreen = ({ navigation }) => {
         defaultValues: { email: '', password: '' },
         onSubmit: (credentials) => dispatch(signIn(credentials)),
     });
+    useExpectedSignIn(form);
     const isSuspended = (form.failure?.code ?? closedBecause) === 'suspended';
     const advice = isSuspended && <PresentContact />;
 

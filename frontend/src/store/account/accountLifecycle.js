@@ -20,7 +20,7 @@ import {
     writeValue,
 } from '../../services/device/storage/keyValueStore';
 import { watchOtherTabs } from '../../services/device/storage/otherTabs';
-import { collectFromFeatures } from '../features';
+import { Failure, isTransient } from '../../utils/failures';
 import { flushStoredState, keepStored } from '../persistence';
 import { stopAll } from '../watching';
 
@@ -29,8 +29,10 @@ import { selectAccount, selectAccountId } from './accountSlice';
 
 const SIGNED_IN_KEY = deviceKey('signedIn');
 const DELETED = 'account_deleted';
-const STORED = collectFromFeatures('stored');
 
+const RETRY_LOADING_MS = 2000;
+
+let features = null;
 let stopTasks = null;
 let erasing = null;
 
@@ -39,9 +41,31 @@ const getKey = (accountId, { name, isCache }) => (isCache ? cacheKey : accountKe
 const readStored = async (accountId) =>
     Object.fromEntries(
         await Promise.all(
-            STORED.map(async (part) => [part.name, await readValue(getKey(accountId, part))])
+            features.stored.map(async (part) => [
+                part.name,
+                await readValue(getKey(accountId, part)),
+            ])
         )
     );
+
+const loadFeatures =
+    () =>
+    async (dispatch, getState, { loadMemberStore }) => {
+        features = await loadMemberStore().catch((error) => {
+            throw error.name === 'AsyncRequireError' ? new Failure({ code: 'unreachable' }) : error;
+        });
+    };
+
+/** Signing in is what reports a failure. */
+export const expectSignIn = () => (dispatch) => void dispatch(loadFeatures()).catch(() => {});
+
+// With no form to report a failure in, the page goes on showing that it is loading.
+const waitForFeatures = () => (dispatch) =>
+    dispatch(loadFeatures()).catch(async (failure) => {
+        if (!isTransient(failure)) throw failure;
+        await new Promise((resolve) => setTimeout(resolve, RETRY_LOADING_MS));
+        return dispatch(waitForFeatures());
+    });
 
 const leaveAccount = (reason) => (dispatch) => {
     stopTasks?.();
@@ -56,7 +80,7 @@ const eraseAccount = async ({ accountId, keepsUnsent }) => {
     await Promise.allSettled([
         removeValues(cacheKey(accountId)),
         keepsUnsent || removeValues(accountKey(accountId)),
-        ...collectFromFeatures('erase').map((erase) => erase({ accountId, keepsUnsent })),
+        ...features.erasers.map((erase) => erase({ accountId, keepsUnsent })),
     ]);
 };
 
@@ -75,6 +99,7 @@ const closeAccount =
 const openAccount =
     (account, accessToken) =>
     async (dispatch, getState, { subscribe }) => {
+        await dispatch(waitForFeatures());
         await erasing;
         const stored = await readStored(account.id);
         if (stopTasks) dispatch(leaveAccount(null));
@@ -88,14 +113,15 @@ const openAccount =
         const store = { dispatch, getState, subscribe };
         stopTasks = stopAll([
             keepStored(store, SIGNED_IN_KEY, { select: selectAccount }),
-            ...STORED.map((part) => keepStored(store, getKey(account.id, part), part)),
-            ...collectFromFeatures('tasks').map((start) => start(store)),
+            ...features.stored.map((part) => keepStored(store, getKey(account.id, part), part)),
+            ...features.tasks.map((start) => start(store)),
         ]);
     };
 
 const enter =
     ({ user, accessToken }) =>
     async (dispatch) => {
+        await dispatch(loadFeatures());
         await erasing;
         await writeValue(SIGNED_IN_KEY, user);
         await dispatch(openAccount(user, accessToken));

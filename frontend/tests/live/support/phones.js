@@ -44,6 +44,7 @@ const loadApp = (hardware, run) => {
         ...require('../../../src/store/room/roomViews'),
         ...require('../../../src/store/noticeSlice'),
         ...require('../../../src/store/safety/blockSelectors'),
+        memberStore: require('../../../src/store/memberStore'),
         flushStoredState: require('../../../src/store/persistence').flushStoredState,
     };
 };
@@ -100,7 +101,7 @@ export const switchOnPhone = async (forum, hardware) => {
                 onChange(hardware.hasNetwork);
             };
             started.app = loadApp(hardware, started);
-            started.store = started.app.createAppStore();
+            started.store = started.app.createAppStore(async () => started.app.memberStore);
             run = started;
             await run.app.startStore(run.store);
         },

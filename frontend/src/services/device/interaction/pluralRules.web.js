@@ -1,0 +1,1 @@
+// Browsers have Intl.PluralRules.

@@ -1,0 +1,13 @@
+// The features, as the account's life cycle takes them. Loading this adds them to the store.
+import { extendStore } from './appStore';
+import { collectFromFeatures } from './features';
+import { protectUnsentWork } from './unsentWork';
+
+extendStore({
+    slices: collectFromFeatures('slices'),
+    middleware: collectFromFeatures('middleware'),
+});
+
+export const stored = collectFromFeatures('stored');
+export const tasks = [...collectFromFeatures('tasks'), protectUnsentWork];
+export const erasers = collectFromFeatures('erase');
