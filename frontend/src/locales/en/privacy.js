@@ -9,10 +9,11 @@ export default [
     {
         title: 'What the server keeps',
         paragraphs: [
-            'Your account: display name, email, language, role and when you joined, with your phone number, photo and bio if you add them. Your password is kept only in a scrambled form that cannot be read back.',
+            'Your account: display name, email, language, role, when you joined, whether you are suspended, and when your email, password, role or suspension last changed. Also your phone number, photo and bio if you add them. Your password is kept only in a scrambled form that cannot be read back.',
             'What you send and do: messages, photos, videos, voice notes, files, polls, votes, reactions, saved messages, reminders and their time zone, blocks, reports, how far you have read, and how much you upload each day.',
             'For each sign-in: when it was last used, the kind of device, and a random code for notifications.',
             'The location is removed from photos and videos in the usual formats. Other files are kept as you sent them, with any details inside them.',
+            'A video that some devices can’t play is replaced by a copy that the server makes itself. An upload that you don’t finish or don’t send is kept for about a day, and then removed.',
         ],
     },
     {
@@ -42,7 +43,7 @@ export default [
     {
         title: 'On your device',
         paragraphs: [
-            'The app keeps your sign-in, your drafts and a copy of recent content, so that it works offline. Signing out removes them. In a browser, cookies are used only to keep you signed in.',
+            'The app keeps your sign-in, your drafts and a copy of recent content, so that it works offline. Signing out removes them. In a browser, the forum’s cookies are used only to keep you signed in and to let you open pictures and files. One of them says only that you are signed in.',
         ],
     },
     {
@@ -50,7 +51,7 @@ export default [
         paragraphs: [
             'Sign in, in the app or on this website, and open More → Profile → Delete account. If you can’t sign in, use “Forgot password” or contact the organisers.',
             'This at once removes your profile and photo, contact details, reminders, saved messages, blocks and sign-ins. Until then they are kept.',
-            'Your messages and their attachments stay, under “Former member”, so first delete any that you don’t want to leave. Your votes and reactions stay in the totals. Your open reports, and anything you published as an editor, stay without your name.',
+            'Your messages and their attachments stay, under “Former member”, so first delete any that you don’t want to leave. They stay hidden from anyone who had blocked you. Your votes and reactions stay in the totals. Your open reports, and anything you published as an editor, stay without your name.',
             'You can correct your details in More → Profile. For a copy of your data or any question, ask the organisers. If you are under 18, read this with a parent or guardian.',
         ],
     },
