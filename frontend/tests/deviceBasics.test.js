@@ -56,10 +56,10 @@ test('a full store drops the caches and keeps unsent work', async () => {
     expect(await readValue(accountKey('a', 'second'))).toBe('unsent too');
 });
 
-test('the refresh token lives in the secure store alone', async () => {
+test('the refresh token lives in the secure store alone, and waits for no shared thread', async () => {
     const vault = new Map();
-    SecureStore.setItemAsync.mockImplementation(async (key, value) => vault.set(key, value));
-    SecureStore.getItemAsync.mockImplementation(async (key) => vault.get(key) ?? null);
+    SecureStore.setItem.mockImplementation((key, value) => vault.set(key, value));
+    SecureStore.getItem.mockImplementation((key) => vault.get(key) ?? null);
     SecureStore.deleteItemAsync.mockImplementation(async (key) => vault.delete(key));
 
     await keepRefreshToken('example-token');
@@ -70,7 +70,9 @@ test('the refresh token lives in the secure store alone', async () => {
 });
 
 test('a token that the keystore can no longer read counts as none', async () => {
-    SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+    SecureStore.getItem.mockImplementationOnce(() => {
+        throw new Error('Could not decrypt the value');
+    });
     expect(await getRefreshProof()).toEqual({ refreshToken: null });
 });
 

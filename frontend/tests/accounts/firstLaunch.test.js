@@ -57,6 +57,6 @@ test('a fresh install opens on Sign in, and registering leads to the empty news'
     await screen.findByRole('heading', { name: 'News' });
     await act(async () => server.emit('connect'));
     expect(await screen.findByText('No news yet')).toBeOnTheScreen();
-    expect(SecureStore.setItemAsync.mock.lastCall[1]).toBe('example-token');
+    expect(SecureStore.setItem.mock.lastCall[1]).toBe('example-token');
     await signOut();
 });

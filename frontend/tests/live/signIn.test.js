@@ -7,8 +7,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('../../src/services/device/serverAddress', () => ({ SERVER_URL: mockDevice.url }));
 jest.mock('expo-secure-store', () => ({
-    getItemAsync: async () => mockDevice.refreshToken,
-    setItemAsync: async (_, token) => (mockDevice.refreshToken = token),
+    getItem: () => mockDevice.refreshToken,
+    setItem: (_, token) => (mockDevice.refreshToken = token),
     deleteItemAsync: async () => (mockDevice.refreshToken = null),
 }));
 

@@ -32,13 +32,11 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
             multiRemove: (keys) => keys.forEach((key) => values.delete(key)),
         })
     );
-    jest.doMock('expo-secure-store', () =>
-        whileAlive({
-            getItemAsync: (key) => secrets.get(key) ?? null,
-            setItemAsync: (key, value) => secrets.set(key, value),
-            deleteItemAsync: (key) => secrets.delete(key),
-        })
-    );
+    jest.doMock('expo-secure-store', () => ({
+        getItem: (key) => secrets.get(key) ?? null,
+        setItem: (key, value) => void (run.isKilled || secrets.set(key, value)),
+        ...whileAlive({ deleteItemAsync: (key) => secrets.delete(key) }),
+    }));
     replace(
         'services/device/storage/keptFiles',
         whileAlive({

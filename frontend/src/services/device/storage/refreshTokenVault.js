@@ -7,11 +7,17 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 export const TOKEN_DELIVERY = {};
 
-// Android's keystore can lose its key for good. The member must then be able to sign in again.
-export const getRefreshProof = async () => ({
-    refreshToken: await SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null),
-});
+// It reads and writes synchronously. On Android the other calls queue on the one thread that Expo's
+// modules share, which the video compressor holds for as long as it works.
+export const getRefreshProof = async () => {
+    try {
+        return { refreshToken: SecureStore.getItem(KEY, OPTIONS) };
+    } catch {
+        // Android's keystore can lose its key for good, and the member must then sign in again.
+        return { refreshToken: null };
+    }
+};
 
-export const keepRefreshToken = (token) => SecureStore.setItemAsync(KEY, token, OPTIONS);
+export const keepRefreshToken = async (token) => SecureStore.setItem(KEY, token, OPTIONS);
 
 export const forgetRefreshToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
