@@ -22,6 +22,7 @@ const ANSWERS = {
         accessToken: `header.${claims.toString('base64url')}.signature`,
         refreshToken: 'example-token',
     },
+    '/auth/password-reset/check': {},
     '/news': { items: [], nextCursor: null },
 };
 
