@@ -11,6 +11,8 @@ const UNBUILT = [
     '@reduxjs',
     'standard-navigation',
     'immer',
+    'p-limit',
+    'yocto-queue',
     'react-redux',
     'react-error-boundary',
     'thumbhash',
@@ -47,7 +49,7 @@ const liveProject = {
     roots: ['<rootDir>/frontend/tests'],
     testMatch: ['**/live/*.test.js'],
     transform: babelFor('ios'),
-    transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+    transformIgnorePatterns: ['/node_modules/(?!expo/|p-limit/|yocto-queue/)'],
 };
 
 module.exports = {

@@ -4,46 +4,36 @@ import { toOwnMessage } from '../models/messageShapes.js';
 import { announceToMember } from '../services/announcer.js';
 import { writeToRoom } from '../services/room/writer.js';
 
+const write = async (member, action, input) => ({
+    message: toOwnMessage(await writeToRoom(member, action, input)),
+});
+
 // message.send
 // Member
-export const postMessage = async (member, input) => ({
-    message: toOwnMessage(await writeToRoom(member, 'send', input)),
-});
+export const postMessage = (member, input) => write(member, 'send', input);
 
 // message.delete
 // Its sender, or an editor
-export const withdrawMessage = (member, input) => writeToRoom(member, 'remove', input);
-
-const choose = async (member, action, input, choice) => {
-    const { changed, ...totals } = await writeToRoom(member, action, input);
-    const { messageId } = input;
-    if (changed) {
-        announceToMember(member.id, RECEIVED_EVENTS.choiceChanged, {
-            messageId,
-            ...choice,
-            ...totals,
-        });
-    }
-    return totals;
-};
+export const withdrawMessage = (member, input) => write(member, 'remove', input);
 
 // poll.vote
 // Member, until the poll closes
 export const castVote = async (member, input) => {
-    const choice = { myOptionIds: input.optionIds };
-    const { poll, rev } = await choose(member, 'vote', input, choice);
-    return { poll: { ...poll, ...choice }, rev };
+    const { message } = await write(member, 'vote', input);
+    return { message, poll: message.poll, rev: message.rev };
 };
 
 // message.react
 // Member
-export const setReaction = (member, input) =>
-    choose(member, 'react', input, { myReaction: input.emoji });
+export const setReaction = async (member, input) => {
+    const { message } = await write(member, 'react', input);
+    return { message, reactions: message.reactions, rev: message.rev };
+};
 
 // message.save
-// Member
+// Member. Unsaving an unknown message is accepted, and gives none.
 export const setSaved = async (member, input) => {
-    const { changed } = await writeToRoom(member, 'save', input);
-    if (changed) announceToMember(member.id, RECEIVED_EVENTS.savedChanged, input);
-    return {};
+    const { saveChanged, ...details } = await writeToRoom(member, 'save', input);
+    if (saveChanged) announceToMember(member.id, RECEIVED_EVENTS.savedChanged, input);
+    return details.body ? { message: toOwnMessage(details) } : {};
 };

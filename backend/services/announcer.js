@@ -17,6 +17,10 @@ export const announceToAll = (event, payload) => io?.emit(event, payload);
 export const announceToMember = (memberId, event, payload) =>
     io?.to(getMemberChannel(memberId)).emit(event, payload);
 
+/** For what each server announces by itself, having read it from the room's log. */
+export const announceToMemberHere = (memberId, event, payload) =>
+    io?.local.to(getMemberChannel(memberId)).emit(event, payload);
+
 export const announceToEditors = (event, payload) => io?.to(EDITORS_CHANNEL).emit(event, payload);
 
 export const disconnectSignIn = (signInId) =>

@@ -1,23 +1,37 @@
 import { RECEIVED_EVENTS } from '../../../common/events.js';
 import { getDatabase } from '../../config/database.js';
 import { log } from '../../config/log.js';
-import { toMessage, toPerson } from '../../models/messageShapes.js';
+import { toMessage, toOwnMessage, toPerson } from '../../models/messageShapes.js';
 import { findRoomState, readRoomLog } from '../../models/roomLog.js';
 import { createBatchQueue } from '../../utils/batchQueue.js';
+import { announceToMemberHere } from '../announcer.js';
 
 const ENTRIES_PER_READ = 100;
 
 // The subject is as it stands now, so a vote or reaction may already have lost its message.
-const toEvent = ({ rev, event, id, subject }) => {
+const toRoomEvent = ({ rev, event, id, subject }) => {
     if (event === RECEIVED_EVENTS.personUpdated) {
         return [event, { id, person: toPerson(subject), rev }];
     }
-    const message = toMessage(subject);
+    const message = { ...toMessage(subject), rev };
     const { deletedAt, poll } = message;
-    if (event === RECEIVED_EVENTS.messageCreated) return [event, { ...message, rev }];
-    if (deletedAt) return [RECEIVED_EVENTS.messageDeleted, { id, deletedAt, rev }];
-    if (event === RECEIVED_EVENTS.pollUpdated) return [event, { messageId: id, poll, rev }];
-    return [event, { ...message, rev }];
+    if (event === RECEIVED_EVENTS.messageCreated) return [event, message];
+    if (deletedAt) return [RECEIVED_EVENTS.messageDeleted, { id, deletedAt, rev, message }];
+    if (event === RECEIVED_EVENTS.pollUpdated)
+        return [event, { messageId: id, poll, rev, message }];
+    return [event, message];
+};
+
+// It leaves ahead of the room's event, so no device hears the totals without its member's choice.
+const announceChoice = ({ rev, event, id, subject, chooser }) => {
+    const message = { ...toOwnMessage({ body: subject, own: chooser.own }), rev };
+    const { myReaction, reactions } = message;
+    const choice =
+        event === RECEIVED_EVENTS.pollUpdated
+            ? { myOptionIds: message.poll.myOptionIds, poll: subject.poll }
+            : { myReaction, reactions };
+    const payload = { messageId: id, rev, ...choice, message };
+    announceToMemberHere(chooser.id, RECEIVED_EVENTS.choiceChanged, payload);
 };
 
 /**
@@ -32,7 +46,8 @@ export const openFeed = async (emit) => {
         for (const entry of entries) {
             if (entry.rev !== rev + 1) continue;
             rev = entry.rev;
-            events.push(toEvent(entry));
+            if (entry.chooser) announceChoice(entry);
+            events.push(toRoomEvent(entry));
         }
         emit(events);
     };

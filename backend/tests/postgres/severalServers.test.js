@@ -68,6 +68,24 @@ test('members on either server see one room in one order', async () => {
     expect(outline(western)).toEqual(outline(eastern));
 });
 
+test('a device on the other server hears its member’s choice just before the totals', async () => {
+    const { id: messageId, poll } = await eastern.send(draftPoll());
+    const otherDevice = await connectDevice(east.url, western);
+    for (const round of countFrom(0, 10)) {
+        const optionIds = [poll.options[round % 3].id];
+        const { rev } = await western.act('poll.vote', { messageId, optionIds });
+        await otherDevice.reachRev(rev);
+        expect(otherDevice.heard.slice(-2)).toMatchObject([
+            { event: 'choice.changed', payload: { rev, myOptionIds: optionIds } },
+            { event: 'poll.updated', payload: { rev } },
+        ]);
+    }
+    expect(eastern.heard).not.toContainEqual({
+        event: 'choice.changed',
+        payload: expect.objectContaining({ messageId }),
+    });
+});
+
 test('files, and events for one member, cross to the other server', async () => {
     const { url } = await uploadFile(eastern, 'minutes.txt');
     const { id: messageId } = await eastern.send({ type: 'file', mediaUrl: url });

@@ -39,6 +39,7 @@ describe('polls', () => {
         expect(await first.reachRev(rev + 2)).toEqual({
             messageId: id,
             rev: rev + 2,
+            message: expect.objectContaining({ id, rev: rev + 2, sender: expect.anything() }),
             poll: {
                 messageId: id,
                 question: 'Where shall we meet?',
@@ -163,6 +164,24 @@ describe('reactions', () => {
         await first.act('message.delete', { messageId });
         expect((await react('👍')).error.reason).toBe('message_removed');
     });
+});
+
+test('every acknowledgement, and a choice’s own event, has the whole message', async () => {
+    const { id: messageId, toIds } = await openPoll();
+    const changes = [
+        ['message.save', {}],
+        ['poll.vote', { optionIds: toIds('A') }],
+        ['message.react', { emoji: '👍' }],
+        ['message.save', { saved: false }],
+        ['message.delete', {}],
+    ];
+    for (const [event, change] of changes) {
+        const { message } = await first.act(event, { messageId, ...change });
+        expect(message).toEqual(await readLatest(first));
+        if (!('optionIds' in change || 'emoji' in change)) continue;
+        const choice = await first.hear('choice.changed', ({ rev }) => rev === message.rev);
+        expect(choice.message).toEqual(message);
+    }
 });
 
 describe('saving', () => {

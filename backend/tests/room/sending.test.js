@@ -197,6 +197,7 @@ describe('removing', () => {
             id: second.id,
             deletedAt: expect.stringMatching(/Z$/),
             rev: second.rev + 2,
+            message: expect.objectContaining({ id: second.id, text: null, rev: second.rev + 2 }),
         });
     });
 

@@ -19,7 +19,7 @@ import { Failure } from '../../src/utils/failures';
 import { examplePoll, exampleRoom, NEIGHBOUR } from '../support/exampleRoom';
 import { server } from '../support/fakeForumSocket';
 import { createOpenStore, EDITOR, renderScreen } from '../support/renderScreen';
-import { serverMessage, serverMessages } from '../support/serverMessages';
+import { removedMessage, serverMessage, serverMessages } from '../support/serverMessages';
 
 jest.mock('../../src/services/api/safetyService');
 jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
@@ -126,7 +126,7 @@ test('the report sheet quotes its message, and warns when that is removed meanwh
     expect(screen.getByText('Unkind words')).toBeOnTheScreen();
     expect(screen.queryByText(/no copy/)).toBeNull();
 
-    const removal = { kind: 'removal', id: 'm1', deletedAt: REMOVED_AT, rev: 2 };
+    const removal = { kind: 'message', message: removedMessage(1, { id: 'm1', rev: 2 }) };
     act(() => applyUpdates(store, [removal]));
     await settle();
     expect(screen.getByText(/the editors will get no copy/)).toBeOnTheScreen();

@@ -15,7 +15,7 @@ import { examplePoll } from '../support/exampleRoom';
 import { disk, listKept, Paths, putFile } from '../support/fakeFileSystem';
 import { createAwaited, reachServer, sendToServer } from '../support/fakeForumSocket';
 import { createOpenStore, MEMBER } from '../support/renderScreen';
-import { serverMessage, serverPage } from '../support/serverMessages';
+import { removedMessage, serverMessage, serverPage } from '../support/serverMessages';
 
 jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
 jest.mock('../../src/services/api/mediaService');
@@ -238,6 +238,8 @@ describe('attachments', () => {
         });
 
         test('are removed as soon as they arrive, and Undo sends a new message', async () => {
+            const removed = removedMessage(message.seq, { sender: MEMBER, rev: message.rev + 1 });
+            sendToServer.mockResolvedValueOnce({ message: removed });
             await pass();
             expect(fetchMessages).not.toHaveBeenCalled();
             acknowledgement.resolve({ message });

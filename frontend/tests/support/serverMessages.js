@@ -20,6 +20,10 @@ export const serverMessage = (seq, { sender = NEIGHBOUR, ...content } = {}) => (
     ...content,
 });
 
+/** That message once it is removed. */
+export const removedMessage = (seq, overrides) =>
+    serverMessage(seq, { text: null, deletedAt: '2027-01-02T12:00:00.000Z', ...overrides });
+
 /** A page with `items`, which are given oldest first. */
 export const serverPage = (items, overrides) => ({
     items: [...items].reverse(),

@@ -10,7 +10,7 @@ import { useSettledValue } from '../useSettledValue';
 
 const WANTED_MATCHES = 30;
 
-// One request at a time for each side of a view. A view that is left takes its outcome with it.
+// One request at a time for each side of a view. An outcome counts only for the view that asked.
 const usePaging = (view) => {
     const dispatch = useDispatch();
     const requests = useRef(new WeakMap());

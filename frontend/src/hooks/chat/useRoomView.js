@@ -84,18 +84,18 @@ export const useRoomView = () => {
                 place = { seq, isAtLatest, aroundSeq };
             },
             returnToPlace: () => change(goTo(place)),
-            giveUpWindow: () =>
+            leaveWindow: () =>
                 change(goTo(place.aroundSeq === shown.current.aroundSeq ? undefined : place)),
             returnToOrigin: () => change({ ...goTo(shown.current.origin), origin: null }),
         };
     }, []);
 
-    // A part of the past that cannot be fetched gives way to what the device holds.
+    // If a window cannot be fetched, the view returns to the loaded messages.
     const windowFailure = aroundSeq !== null && room.rows.length === 0 && room.failure;
     useEffect(() => {
         if (!windowFailure) return;
         notifyFailure(windowFailure);
-        moves.giveUpWindow();
+        moves.leaveWindow();
     }, [moves, notifyFailure, windowFailure]);
 
     return { ...view, ...room, key: `${criteria} ${aroundSeq}`, query, isNarrowed, moves };

@@ -23,7 +23,7 @@ export const useSavedRows = (filter) => {
     const [extent, setExtent] = useState({});
     const count = extent.filter === filter ? extent.count : PAGE_SIZES.messages;
 
-    // As one text, which stays the same until other messages are lacking.
+    // Joined into a string, so that the effect runs again only when the ids change.
     const lackingIds = entries
         .slice(0, count)
         .flatMap(({ id, isLacking }) => (isLacking ? id : []))
@@ -37,7 +37,7 @@ export const useSavedRows = (filter) => {
 
     const isWhole = hasList && !lackingIds;
     const failure = isWhole ? null : (roomFailure ?? pageFailure);
-    // While the next page cannot be had, all that the device holds is shown.
+    // While the next page cannot be fetched, every loaded message is shown.
     const rows = useMemo(
         () => (failure ? entries : entries.slice(0, count)).filter(({ isLacking }) => !isLacking),
         [count, entries, failure]

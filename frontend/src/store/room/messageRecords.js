@@ -1,63 +1,60 @@
-// The store's form of a message. Its sender, quote and saving are kept elsewhere, by id.
-// Each part that can change has its own rev, since pages, acknowledgements and events each bring
-// some of the parts, in any order.
+// The store's forms of a message and of a quote. docs/architecture.md lists their fields.
 import { getMediaUrls } from '../../utils/media/mediaUrls';
 
-// These change when the server replaces a video with a copy.
-const MEDIA_PARTS = ['media', 'mediaUrl', 'mediaDurationSec', 'fileSize'];
-const PARTS = ['poll', 'reactions', 'myOptionIds', 'myReaction', ...MEDIA_PARTS];
+/** The revs of a record that any message from the server replaces. */
+export const OLDEST_REVS = { message: 0, choices: 0 };
 
-const ERASED = {
-    text: null,
-    mediaUrl: null,
-    mediaDurationSec: null,
-    fileName: null,
-    fileSize: null,
-    media: null,
-    poll: null,
-    replyToId: null,
-    reactions: [],
-    myOptionIds: [],
-    myReaction: null,
+const NO_CHOICES = { myOptionIds: [], myReaction: null };
+
+const pickShared = (message) => {
+    const { rev: _r, sender: _s, replyTo: _q, saved: _is, savedAt: _at, ...rest } = message;
+    const { myReaction: _emoji, poll, ...content } = rest;
+    const { myOptionIds: _ids, ...totals } = poll ?? {};
+    return { ...content, poll: poll ? totals : null };
 };
 
-/** The changeable parts of a message, event or acknowledgement; those it lacks are undefined. */
-export const pickParts = (source) => {
-    const { poll, reactions, myReaction, myOptionIds = poll?.myOptionIds } = source;
-    const { myOptionIds: _, ...totals } = poll ?? {};
-    const media = Object.fromEntries(MEDIA_PARTS.map((part) => [part, source[part]]));
-    return { ...media, poll: poll ? totals : undefined, reactions, myOptionIds, myReaction };
-};
-
-export const toMessageRecord = (message) => {
-    const { rev, sender: _sender, replyTo: _quote, saved: _is, savedAt: _at, ...content } = message;
-    const { poll = null, myOptionIds = [], myReaction = null } = pickParts(message);
-    const revs = Object.fromEntries(PARTS.map((part) => [part, rev]));
-    return { ...content, poll, myOptionIds, myReaction, revs };
-};
-
-/** Changes a draft. What is not newer is left alone, so the message keeps its identity. */
-export const reviseParts = (message, parts, rev) => {
-    if (message.deletedAt) return;
-    for (const part of PARTS) {
-        if (parts[part] === undefined || rev <= message.revs[part]) continue;
-        message[part] = parts[part];
-        message.revs[part] = rev;
-    }
-};
-
-export const eraseMessage = (message, deletedAt) => ({ ...message, ...ERASED, deletedAt });
+const pickChoices = ({ poll, myReaction = null }) => ({
+    myOptionIds: poll?.myOptionIds ?? [],
+    myReaction,
+});
 
 /**
- * The media URLs of the `held` messages that are not `kept`. A removal names no URL, so a message's
- * pictures must leave the device when it does.
+ * The record once the server's `message` is known: the same object if that brings nothing newer.
+ * The member's choices have a rev of their own, because events for the whole room lack them.
  */
-export const listUrlsOfOthers = (held, kept) => {
-    const keptIds = new Set(kept.map(({ id }) => id));
-    return held.flatMap(({ id, media }) => (media && !keptIds.has(id) ? getMediaUrls(media) : []));
+export const reviseRecord = (record, message) => {
+    const { rev } = message;
+    const revs = record?.revs ?? OLDEST_REVS;
+    const isNewer = !record || rev > revs.message;
+    const hasNewerChoices = message.myReaction !== undefined && rev > revs.choices;
+    if (record?.deletedAt || !(isNewer || hasNewerChoices)) return record;
+    return {
+        ...NO_CHOICES,
+        ...record,
+        ...(isNewer && pickShared(message)),
+        ...((hasNewerChoices || message.deletedAt) && pickChoices(message)),
+        revs: {
+            message: isNewer ? rev : revs.message,
+            choices: hasNewerChoices ? rev : revs.choices,
+        },
+    };
 };
 
-export const eraseQuote = (quote, deletedAt) => ({ ...quote, text: null, deletedAt });
+export const toMessageRecord = (message) => ({
+    ...reviseRecord(undefined, message),
+    ...pickChoices(message),
+});
+
+/**
+ * The media URLs of those `messages` that are not `kept`. A removal names no URL, so a message's
+ * pictures must leave the device when it does.
+ */
+export const listUrlsOfOthers = (messages, kept) => {
+    const keptIds = new Set(kept.map(({ id }) => id));
+    return messages.flatMap(({ id, media }) =>
+        media && !keptIds.has(id) ? getMediaUrls(media) : []
+    );
+};
 
 export const pickPerson = ({ id, displayName, avatarUrl, isEditor }) => ({
     id,

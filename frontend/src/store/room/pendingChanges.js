@@ -2,7 +2,19 @@
 // the member's choice as the server knows it, so it stops counting the moment that it arrives.
 import { SENT_EVENTS } from '../../../../common/events';
 
-import { eraseMessage } from './messageRecords';
+const ERASED = {
+    text: null,
+    mediaUrl: null,
+    mediaDurationSec: null,
+    fileName: null,
+    fileSize: null,
+    media: null,
+    poll: null,
+    replyToId: null,
+    reactions: [],
+    myOptionIds: [],
+    myReaction: null,
+};
 
 const withVote = (message, { optionIds }) => {
     const { poll, myOptionIds } = message;
@@ -37,8 +49,11 @@ const PREVIEWS = {
         ...message,
         savedAt: saved ? (message.savedAt ?? queuedAt) : null,
     }),
-    [SENT_EVENTS.deleteMessage]: (message, _, queuedAt) =>
-        eraseMessage(message, message.deletedAt ?? queuedAt),
+    [SENT_EVENTS.deleteMessage]: (message, _, queuedAt) => ({
+        ...message,
+        ...ERASED,
+        deletedAt: message.deletedAt ?? queuedAt,
+    }),
 };
 
 export const changesMessage = ({ event }) => event in PREVIEWS;
@@ -48,6 +63,3 @@ export const withPendingChanges = (message, items) =>
         (changed, { event, payload, queuedAt }) => PREVIEWS[event](changed, payload, queuedAt),
         message
     );
-
-export const findPendingRemoval = (items) =>
-    items.find(({ event }) => event === SENT_EVENTS.deleteMessage);

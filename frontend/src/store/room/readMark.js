@@ -39,8 +39,8 @@ export const selectFirstUnread = (state) =>
 /** Whether the unread messages start in a part of the room that has not been fetched. */
 export const selectLacksFirstUnread = (state) => {
     const room = selectRoom(state);
-    const isHeld = findBySeq(room, room.lastReadSeq + 1);
-    return isUnreadBeyondTail(room) && room.unread.count > 0 && !isHeld;
+    const isLoaded = findBySeq(room, room.lastReadSeq + 1);
+    return isUnreadBeyondTail(room) && room.unread.count > 0 && !isLoaded;
 };
 
 export const markRead = (seq) => (dispatch, getState) => {
@@ -49,7 +49,7 @@ export const markRead = (seq) => (dispatch, getState) => {
     }
 };
 
-// Until it has caught up, the device may hold a mark from before the room was restored.
+// Until it has caught up, the device may have a mark from before the room was restored.
 const selectUnsharedMark = (state) => {
     const { lastReadSeq, sharedReadSeq } = selectRoom(state);
     return selectIsCaughtUp(state) && lastReadSeq > sharedReadSeq ? lastReadSeq : null;

@@ -1,6 +1,6 @@
 import { quoteMessage } from '../../../../common/messageWords';
 
-import { listUrlsOfOthers } from './messageRecords';
+import { listUrlsOfOthers, OLDEST_REVS } from './messageRecords';
 import {
     findById,
     findQuote,
@@ -30,14 +30,14 @@ const pick = (source, keys) =>
     Object.fromEntries(keys.filter((key) => source[key]).map((key) => [key, source[key]]));
 
 // Too many to store are fetched again at the next start.
-const trimSaves = ({ savedAt, savedKinds, savedVersion }, heldIds) => {
+const trimSaves = ({ savedAt, savedKinds, savedVersion }, cachedIds) => {
     const allIds = Object.keys(savedAt);
     return allIds.length > MAX_SAVES
-        ? { savedAt: pick(savedAt, heldIds) }
+        ? { savedAt: pick(savedAt, cachedIds) }
         : { savedAt, savedKinds: pick(savedKinds, allIds), savedVersion };
 };
 
-const quoteHeld = (room, id) => {
+const findOrMakeQuote = (room, id) => {
     const message = findById(room, id);
     return findQuote(room, id) ?? (message && quoteMessage(message));
 };
@@ -57,7 +57,7 @@ export const trimRoom = ({ room, unreadCount, answeredIds }) => {
         ...messages.flatMap(({ replyToId }) => replyToId ?? []),
         ...answeredIds,
     ]);
-    const quotes = [...quotedIds].flatMap((id) => quoteHeld(room, id) ?? []);
+    const quotes = [...quotedIds].flatMap((id) => findOrMakeQuote(room, id) ?? []);
     const senderIds = [...messages, ...quotes].map(({ senderId }) => senderId);
     const ids = messages.map(({ id }) => id);
     return {
@@ -75,8 +75,9 @@ export const trimRoom = ({ room, unreadCount, answeredIds }) => {
     };
 };
 
+/** Whatever the server says from now on is at least as new as the cache, so its revs are reset. */
 export const restoreRoom = (room, { messages, quotes, ...rest }) => {
     Object.assign(room, rest);
-    for (const message of messages) putMessage(room, message);
-    for (const quote of quotes) putQuote(room, quote);
+    for (const message of messages) putMessage(room, { ...message, revs: OLDEST_REVS });
+    for (const quote of quotes) putQuote(room, { ...quote, rev: 0 });
 };

@@ -6,16 +6,16 @@ import { selectAccountId } from '../account/accountSlice';
 import { listUrlsOfOthers } from './messageRecords';
 import { roomUpdated, selectRoom } from './roomSlice';
 import { findById, listMessages } from './roomTables';
-import { listBroughtMessages } from './roomUpdates';
+import { listUpdatedMessages } from './roomUpdates';
 
-// What has changed since each unanswered request was made.
+// For each unanswered request, the updates that have been applied since it was made.
 const journals = new Set();
 
 // A message's media goes with its removal, or when a video's copy takes its place.
-const listErasedUrls = (room, accounts) =>
-    accounts.flatMap(({ id, deletedAt, media }) => {
-        const held = (deletedAt || media) && findById(room, id)?.media;
-        return held && (deletedAt || held.url !== media.url) ? getMediaUrls(held) : [];
+const listReplacedUrls = (before, after, messages) =>
+    messages.flatMap(({ id }) => {
+        const media = findById(before, id)?.media;
+        return media && media.url !== findById(after, id)?.media?.url ? getMediaUrls(media) : [];
     });
 
 const listDroppedUrls = (room, updates) =>
@@ -25,32 +25,32 @@ const listDroppedUrls = (room, updates) =>
 
 export const applyUpdates = ({ dispatch, getState }, updates) => {
     const state = getState();
-    const brought = listBroughtMessages(updates);
-    const room = selectRoom(state);
-    const erasedUrls = [
-        ...listErasedUrls(room, [...updates.map((update) => update.source ?? update), ...brought]),
-        ...listDroppedUrls(room, updates),
-    ];
-    const deliveredIds = brought
+    const before = selectRoom(state);
+    const messages = listUpdatedMessages(updates);
+    const deliveredIds = messages
         .filter(({ senderId }) => senderId === selectAccountId(state))
         .map(({ clientId }) => clientId);
 
     dispatch(roomUpdated({ updates, deliveredIds }));
-    if (erasedUrls.length > 0) forgetCachedMedia(erasedUrls);
+    const staleUrls = [
+        ...listReplacedUrls(before, selectRoom(getState()), messages),
+        ...listDroppedUrls(before, updates),
+    ];
+    if (staleUrls.length > 0) forgetCachedMedia(staleUrls);
 };
 
-/** Marks updates as news: what has happened in the room, as opposed to how a part of it stood. */
-export const recordAsLive = (updates) => {
+/** Has these updates applied again after each answer that is now awaited. Gives them back. */
+export const replayOnAnswers = (updates) => {
     for (const journal of journals) journal.push(...updates);
     return updates;
 };
 
-/** Answers that are on their way describe a room that the device no longer holds. */
+/** For when the room starts afresh: the awaited answers describe the one that was dropped. */
 export const ignoreAwaitedAnswers = () => journals.clear();
 
 /**
- * Makes a request and applies `toUpdates(answer)`. An answer can be older than news that overtook
- * it, which found nothing to change at the time, so that news is applied again on top.
+ * Makes a request and applies `toUpdates(answer)`. An event can overtake the answer, and is ignored
+ * if its message is not loaded yet, so such events are applied again after the answer.
  */
 export const askAndApply = async (store, ask, toUpdates) => {
     const journal = [];

@@ -4,8 +4,8 @@ import { quoteMessage } from '../../../../common/messageWords';
 import { isSameList } from '../memoizing';
 import { isFromBlocked } from '../safety/blockSelectors';
 
-import { eraseQuote, pickPerson, toMessageRecord } from './messageRecords';
-import { findPendingRemoval, withPendingChanges } from './pendingChanges';
+import { pickPerson, toMessageRecord } from './messageRecords';
+import { withPendingChanges } from './pendingChanges';
 import { findById, findQuote } from './roomTables';
 
 const NONE = [];
@@ -48,12 +48,11 @@ const listSenderParts = (context, message) => [
 export const toQuote = (context, id) => {
     const source = id && (findQuote(context.room, id) ?? findById(context.room, id));
     if (!source) return null;
-    const removal = findPendingRemoval(context.changes[id] ?? NONE);
-    const build = () => {
-        const quote = { ...quoteMessage(source), ...describeSender(context, source) };
-        return removal ? eraseQuote(quote, removal.queuedAt) : quote;
-    };
-    return reuseQuote(source, [removal, ...listSenderParts(context, source)], build);
+    const changes = context.changes[id] ?? NONE;
+    return reuseQuote(source, [...listSenderParts(context, source), ...changes], () => ({
+        ...quoteMessage(withPendingChanges({ reactions: NONE, ...source }, changes)),
+        ...describeSender(context, source),
+    }));
 };
 
 const assemble = (context, { revs: _, myOptionIds, ...message }, replyTo) => {

@@ -11,7 +11,7 @@ import { stopAll, watchState } from '../watching';
 
 import { followLiveEvents } from './liveEvents';
 import { isUnreadBeyondTail } from './readMark';
-import { applyUpdates, askAndApply, recordAsLive, ignoreAwaitedAnswers } from './roomFeed';
+import { applyUpdates, askAndApply, replayOnAnswers, ignoreAwaitedAnswers } from './roomFeed';
 import { caughtUp, fellBehind, selectRoom, syncFailed } from './roomSlice';
 import { followSaves } from './savedSync';
 
@@ -49,13 +49,14 @@ const applyChanges = async (store, { epoch, rev }) => {
     const changes = await askAndApply(
         store,
         () => fetchChanges(rev),
-        (answer) => (answer.epoch === epoch ? recordAsLive([{ ...answer, kind: 'changes' }]) : [])
+        (answer) =>
+            answer.epoch === epoch ? replayOnAnswers([{ ...answer, kind: 'changes' }]) : []
     );
     if (changes.epoch !== epoch) return false;
     return !changes.more || applyChanges(store, changes);
 };
 
-/** Gives false where what the device holds cannot be brought up to date. */
+/** Gives false where the loaded messages cannot be brought up to date. */
 const catchUp = async (store) => {
     const getRoom = () => selectRoom(store.getState());
     if (getRoom().rev === null) return false;
@@ -76,7 +77,7 @@ const selectRevPastGap = (state) => {
 export const keepRoomInStep = (store) => {
     const getRoom = () => selectRoom(store.getState());
     const saved = followSaves(store);
-    // A catch-up speaks only for the connection that it began on. The next one starts its own.
+    // A catch-up does not count if the socket reconnected meanwhile: events may have been missed.
     let isOnSameConnection = false;
     const sync = startServerJob(store, async () => {
         isOnSameConnection = selectIsConnected(store.getState());

@@ -28,7 +28,7 @@ export const findQuote = ({ quotes }, id) => quotes[bucketOfId(id)]?.[id];
 export const putQuote = (room, quote) => put(room.quotes, bucketOfId(quote.id), quote.id, quote);
 
 /**
- * The messages held from one seq to another, oldest first: whole-number keys come in order.
+ * The loaded messages from one seq to another, oldest first: whole-number keys come in order.
  * `readBucket` can give something else with a `seq` for each message of a bucket.
  */
 export const listMessages = ({ messages }, from, to = Infinity, readBucket = Object.values) => {
@@ -37,13 +37,13 @@ export const listMessages = ({ messages }, from, to = Infinity, readBucket = Obj
     const listed = [];
     for (const [number, bucket] of Object.entries(messages)) {
         if (number < first || number > last) continue;
-        const held = readBucket(bucket);
-        listed.push(...(number > first && number < last ? held : held.filter(isWanted)));
+        const entries = readBucket(bucket);
+        listed.push(...(number > first && number < last ? entries : entries.filter(isWanted)));
     }
     return listed;
 };
 
-/** How far the messages held reach from `seq` with no hole, going back (-1) or forward (1). */
+/** The last seq of the unbroken run of loaded messages from `seq`, going back (-1) or forward (1). */
 export const findEndOfRun = (room, seq, step) => {
     let end = seq;
     while (findBySeq(room, end + step)) end += step;

@@ -1,31 +1,26 @@
 // Everything that the device learns about the room is one of these updates. Each can be applied
-// twice, and the revs settle which of two accounts of the same thing is the newer.
+// twice and in any order: of two versions of a message, quote or person, the higher rev is kept.
 import { shallowEqual } from 'react-redux';
 
-import {
-    eraseMessage,
-    eraseQuote,
-    pickParts,
-    pickPerson,
-    reviseParts,
-    toMessageRecord,
-} from './messageRecords';
+import { quoteMessage } from '../../../../common/messageWords';
+
+import { pickPerson, reviseRecord } from './messageRecords';
 import { findById, findEndOfRun, findQuote, putMessage, putQuote } from './roomTables';
 
 export const createEmptyRoom = () => ({
     epoch: null,
-    // Every message held is up to date as of `rev`. A higher `heardRev` means a gap.
+    // Every loaded message is up to date as of `rev`. A higher `heardRev` means a gap.
     rev: null,
     heardRev: 0,
     messages: {},
     seqs: {},
     quotes: {},
     people: {},
-    // Every save, held or not. `savedKinds` has what a filter asks of those that the server listed.
+    // Every save, loaded or not. `savedKinds` lets a filter match those that are not loaded.
     savedAt: {},
     savedKinds: {},
     hasSavedList: false,
-    // The server's name for exactly these saves, until they change here.
+    // The server's version of this list of saves. Null once the list has changed on the device.
     savedVersion: null,
     lastSeq: 0,
     // From this seq on, no message is missing. `filterStarts` says the same of each filter's matches.
@@ -35,7 +30,7 @@ export const createEmptyRoom = () => ({
     sharedReadSeq: 0,
     // The server's count up to a seq, for when the unread messages reach back past the tail.
     unread: { count: 0, upToSeq: 0 },
-    // The media of messages that the last run held but did not store.
+    // The media of messages that the app's last run loaded but did not cache.
     trimmedUrls: [],
 });
 
@@ -48,42 +43,35 @@ const person = (room, { id, person: latest, rev }) => {
 const noteSender = (room, { sender }, rev) =>
     sender && person(room, { id: sender.id, person: sender, rev });
 
-const removal = (room, { id, deletedAt }) => {
-    const held = findById(room, id);
-    if (held && !held.deletedAt) putMessage(room, eraseMessage(held, deletedAt));
-    const quote = findQuote(room, id);
-    if (quote && !quote.deletedAt) putQuote(room, eraseQuote(quote, deletedAt));
+const reviseQuote = (room, { sender: _, ...quote }, rev) => {
+    const known = findQuote(room, quote.id);
+    if (!known || (!known.deletedAt && rev > known.rev)) putQuote(room, { ...quote, rev });
 };
 
-const noteQuote = (room, replyTo, rev) => {
-    const { sender: _, ...quote } = replyTo;
-    noteSender(room, replyTo, rev);
-    if (!findQuote(room, quote.id)) putQuote(room, quote);
-    if (quote.deletedAt) removal(room, quote);
-};
+/**
+ * The one way in which a message is added or changed. One from before the tail is added only if it
+ * `isRequested`. `asOf` is the room's rev when it was read, which dates its sender and its quote.
+ */
+const message = (room, { message: latest, asOf = latest.rev, isRequested }) => {
+    if (findQuote(room, latest.id)) reviseQuote(room, quoteMessage(latest), asOf);
+    const record = findById(room, latest.id);
+    if (!record && !isRequested && latest.seq < room.tailStart) return;
 
-/** `asOf` is the room's rev when the message was read, which dates its sender's name. */
-const message = (room, { message: latest, asOf = latest.rev }) => {
-    const held = findById(room, latest.id);
-    if (held) reviseParts(held, pickParts(latest), latest.rev);
-    else putMessage(room, toMessageRecord(latest));
-    if (latest.deletedAt) removal(room, latest);
-    if (latest.replyTo) noteQuote(room, latest.replyTo, asOf);
+    const revised = reviseRecord(record, latest);
+    if (revised !== record) putMessage(room, revised);
     noteSender(room, latest, asOf);
+    if (!latest.replyTo) return;
+    reviseQuote(room, latest.replyTo, asOf);
+    noteSender(room, latest.replyTo, asOf);
 };
 
-const parts = (room, { id, rev, source }) => {
-    const held = findById(room, id);
-    if (held) reviseParts(held, pickParts(source), rev);
-};
-
-/** With a `criteriaKey`, the page continues that filter's matches back from its floor. */
+/** With a `criteriaKey`, the page has that filter's next older matches. */
 const page = (room, { items, rev, nextCursor, criteriaKey }) => {
-    for (const item of items) message(room, { message: item, asOf: rev });
+    for (const item of items) message(room, { message: item, asOf: rev, isRequested: true });
     room.tailStart = findEndOfRun(room, room.tailStart, -1);
     if (!criteriaKey) return;
-    const floor = nextCursor ? items.at(-1).seq : 1;
-    room.filterStarts[criteriaKey] = Math.min(floor, room.filterStarts[criteriaKey] ?? floor);
+    const start = nextCursor ? items.at(-1).seq : 1;
+    room.filterStarts[criteriaKey] = Math.min(start, room.filterStarts[criteriaKey] ?? start);
 };
 
 const freshStart = (room, latest) => {
@@ -96,11 +84,7 @@ const freshStart = (room, latest) => {
 };
 
 const changes = (room, { items, people, rev, more }) => {
-    for (const item of items) {
-        const isWanted = item.seq >= room.tailStart || findById(room, item.id);
-        if (isWanted) message(room, { message: item, asOf: rev });
-        else if (item.deletedAt) removal(room, item);
-    }
+    for (const item of items) message(room, { message: item, asOf: rev });
     for (const latest of people) {
         person(room, { id: latest.id, person: latest.former ? null : pickPerson(latest), rev });
     }
@@ -144,10 +128,8 @@ const APPLIERS = {
     heard,
     message,
     page,
-    parts,
     person,
     read,
-    removal,
     saved,
     savedMarks,
     unread,
@@ -158,6 +140,6 @@ export const applyUpdate = (room, update) => {
     if (room.rev !== null || update.kind === 'freshStart') APPLIERS[update.kind](room, update);
 };
 
-/** The whole messages that these updates bring. */
-export const listBroughtMessages = (updates) =>
+/** The whole messages that these updates carry. */
+export const listUpdatedMessages = (updates) =>
     updates.flatMap((update) => update.message ?? update.items ?? []);

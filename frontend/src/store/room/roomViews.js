@@ -8,7 +8,7 @@ import { askAndApply } from './roomFeed';
 import { selectRoom } from './roomSlice';
 import { findBySeq, findEndOfRun } from './roomTables';
 
-// A window opens once this many messages are held on each side of its own.
+// A window opens once this many messages are loaded on each side of its own.
 const WINDOW_MARGIN = 10;
 
 const findWindow = (room, seq) => {

@@ -1,5 +1,7 @@
 // Saves are private and so not in the room's log. The device knows of them all by their marks, but
 // fetches only the latest messages, for reading offline, and those that a screen asks for.
+import pLimit from 'p-limit';
+
 import { PAGE_SIZES } from '../../../../common/limits';
 import { fetchSavedMarks, fetchSavedMessages } from '../../services/api/roomService';
 import { startServerJob } from '../serverJob';
@@ -20,22 +22,21 @@ const fetchPage = (store, ids) =>
             ids.map((id) => {
                 const message = items.find((item) => item.id === id);
                 return message
-                    ? { kind: 'message', message }
+                    ? { kind: 'message', message, isRequested: true }
                     : { kind: 'saved', id, savedAt: null };
             })
     );
 
-let lastLoad = null;
+const oneAtATime = pLimit(1);
 
 /** Fetches a page of those of `ids` that the device lacks. Loads take turns, so none comes twice. */
 export const loadSavedMessages = (ids) => (dispatch, getState) => {
     const store = { dispatch, getState };
-    lastLoad = Promise.allSettled([lastLoad]).then(async () => {
+    return oneAtATime(async () => {
         const lacking = listLacking(store, ids).slice(0, PAGE_SIZES.messages);
         if (lacking.length > 0) await fetchPage(store, lacking);
         return lacking.length;
     });
-    return lastLoad;
 };
 
 const refreshMarks = async (store) => {
@@ -48,15 +49,15 @@ const refreshMarks = async (store) => {
     );
 };
 
-const holdLatest = async (store) => {
+const loadLatest = async (store) => {
     const latest = listSavedIds(selectRoom(store.getState())).slice(0, MAX_MESSAGES);
-    if ((await store.dispatch(loadSavedMessages(latest))) > 0) await holdLatest(store);
+    if ((await store.dispatch(loadSavedMessages(latest))) > 0) await loadLatest(store);
 };
 
 /** Gives `{ request, stop }`. */
 export const followSaves = (store) => {
     const marks = startServerJob(store, () => refreshMarks(store));
-    const latest = startServerJob(store, () => holdLatest(store));
+    const latest = startServerJob(store, () => loadLatest(store));
     const selectSavedAt = (state) => selectRoom(state).savedAt;
     return {
         request: marks.request,

@@ -1,4 +1,3 @@
-import { getNowAsIso } from '../../../../../common/clock';
 import { SENT_EVENTS } from '../../../../../common/events';
 import { uploadAttachment } from '../../../services/api/mediaService';
 import { fetchMessages } from '../../../services/api/roomService';
@@ -8,7 +7,7 @@ import { sendToServer } from '../../../services/forumSocket';
 import { Failure } from '../../../utils/failures';
 import { blockDelivered } from '../../safety/safetySlice';
 import { watchState } from '../../watching';
-import { toPartsUpdate, toSavedUpdate } from '../liveEvents';
+import { toAcknowledgedUpdate } from '../liveEvents';
 import { askAndApply } from '../roomFeed';
 
 import { getLane, SAFETY_EVENTS, WITHDRAWAL } from './outboxItems';
@@ -16,26 +15,11 @@ import { selectUploadProgress, uploadProgressed } from './outboxSlice';
 
 const PROGRESS_STEPS = 50;
 
-const toChoiceUpdate = (answer, { messageId }) => toPartsUpdate(messageId, answer);
-
-const TO_UPDATE = {
-    [SENT_EVENTS.sendMessage]: ({ message }) => ({ kind: 'message', message }),
-    [SENT_EVENTS.votePoll]: toChoiceUpdate,
-    [SENT_EVENTS.reactToMessage]: (answer, payload) =>
-        toChoiceUpdate({ ...answer, myReaction: payload.emoji }, payload),
-    [SENT_EVENTS.saveMessage]: (_, payload) => toSavedUpdate(payload),
-    [SENT_EVENTS.deleteMessage]: (_, { messageId }) => ({
-        kind: 'removal',
-        id: messageId,
-        deletedAt: getNowAsIso(),
-    }),
-};
-
 const emit = (store, { event, payload }) =>
     askAndApply(
         store,
         () => sendToServer(event, payload),
-        (answer) => [TO_UPDATE[event](answer, payload)]
+        (answer) => [toAcknowledgedUpdate({ event, payload }, answer)]
     );
 
 const upload = async (store, queue, { id, attachment }) => {
