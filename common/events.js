@@ -1,6 +1,9 @@
 export const SENT_EVENTS = {
     sendMessage: 'message.send',
     votePoll: 'poll.vote',
+    closePoll: 'poll.close',
+    editMessage: 'message.edit',
+    pinMessage: 'message.pin',
     deleteMessage: 'message.delete',
     saveMessage: 'message.save',
     reactToMessage: 'message.react',

@@ -1,5 +1,5 @@
 // The fields of each input, for the app's forms and the server alike.
-import { NEWS_PICTURES, POLL_OPTIONS, TEXT_LIMITS } from './limits.js';
+import { MOST_MENTIONS, NEWS_PICTURES, POLL_OPTIONS, TEXT_LIMITS } from './limits.js';
 import {
     accept,
     boolean,
@@ -109,23 +109,37 @@ export const POLL_FIELDS = {
 };
 
 const messageText = paragraphs(TEXT_LIMITS.message);
+const mentionIds = listOf(uuid, { max: MOST_MENTIONS, dropsRepeats: true });
 const ANY_MESSAGE_FIELDS = {
     clientId: uuid,
     type: oneOf(MESSAGE_TYPES),
     replyToId: optional(uuid),
+    mentionIds: withDefault(mentionIds, []),
 };
 
 export const getMessageFields = (type) => {
     if (type === 'text') return { ...ANY_MESSAGE_FIELDS, text: messageText };
     if (type === 'poll') return { ...ANY_MESSAGE_FIELDS, poll: shape(POLL_FIELDS) };
-    return { ...ANY_MESSAGE_FIELDS, text: optional(messageText), mediaUrl: opaque };
+    return {
+        ...ANY_MESSAGE_FIELDS,
+        text: optional(messageText),
+        mediaUrl: opaque,
+        albumId: optional(uuid),
+    };
 };
 
 export const VOTE_FIELDS = {
     messageId: uuid,
     optionIds: listOf(opaque, { max: POLL_OPTIONS.max }),
 };
-export const REMOVAL_FIELDS = { messageId: uuid };
+export const MESSAGE_ID_FIELDS = { messageId: uuid };
+// Only a caption may be left empty. Without `mentionIds`, the mentions stay as they are.
+export const EDIT_FIELDS = {
+    messageId: uuid,
+    text: optional(messageText),
+    mentionIds: optional(mentionIds),
+};
+export const PIN_FIELDS = { messageId: uuid, pinned: boolean };
 export const SAVE_FIELDS = { messageId: uuid, saved: withDefault(boolean, true) };
 export const REACTION_FIELDS = { messageId: uuid, emoji: optional(oneOf(REACTIONS)) };
 export const REPORT_FIELDS = {

@@ -3,6 +3,7 @@ import { foldText } from '../../common/folding.js';
 import { asMember } from '../config/database.js';
 import { listChanges } from '../models/roomLog.js';
 import { advanceReadMark, listMessages } from '../models/roomMessages.js';
+import { listWriters } from '../models/roomWriters.js';
 import { listSavedMarks, listSavedMessages, selectSaves } from '../models/savedMessages.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
@@ -12,6 +13,8 @@ import { showOwnList } from './ownLists.js';
 const readFilter = ({ input, member }) => ({
     type: input.type,
     senderId: input.mine === 'true' ? member.id : null,
+    pinned: input.pinned === 'true',
+    toMe: input.toMe === 'true',
 });
 
 // A cursor is a bound of one kind or the other, so paging goes on in the direction that it began.
@@ -48,6 +51,16 @@ export const moveReadMark = async (req, res) => {
     const mark = await asMember(req.member.id, (db) => advanceReadMark(db, req.input.seq));
     if (mark) announceToMember(req.member.id, RECEIVED_EVENTS.readChanged, mark);
     res.status(204).end();
+};
+
+// GET /people
+// Member
+export const showWriters = async (req, res) => {
+    const { q, ...page } = req.input;
+    const folded = foldText(q ?? '').trim();
+    const rows = await asMember(req.member.id, (db) => listWriters(db, folded, page));
+    const { items, nextCursor } = toPage(rows, page.limit, ({ lastSeq, id }) => [lastSeq, id]);
+    res.json({ items: items.map(({ lastSeq, ...person }) => person), nextCursor });
 };
 
 // GET /saved-messages

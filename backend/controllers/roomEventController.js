@@ -16,6 +16,18 @@ export const postMessage = (member, input) => write(member, 'send', input);
 // Its sender, or an editor
 export const withdrawMessage = (member, input) => write(member, 'remove', input);
 
+// message.edit
+// Its sender, for 48 hours
+export const editMessage = (member, input) => write(member, 'edit', input);
+
+// message.pin
+// Editor
+export const setPinned = (member, input) => write(member, 'pin', input);
+
+// poll.close
+// Its sender, or an editor
+export const closePoll = (member, input) => write(member, 'closePoll', input);
+
 // poll.vote
 // Member, until the poll closes
 export const castVote = async (member, input) => {

@@ -14,7 +14,7 @@ export const toPerson = (row) =>
         : null;
 
 /** A message as the whole room gets it. */
-export const toMessage = ({ original, sender, media, createdAt, deletedAt, ...rest }) => ({
+export const toMessage = ({ original, sender, media, ...rest }) => ({
     ...rest,
     senderId: sender?.id ?? null,
     sender: toPerson(sender),
@@ -25,8 +25,10 @@ export const toMessage = ({ original, sender, media, createdAt, deletedAt, ...re
     fileSize: media?.fileSize ?? null,
     replyToId: original?.id ?? null,
     replyTo: original ? quoteMessage(toMessage(original)) : null,
-    createdAt: toInstant(createdAt),
-    deletedAt: toInstant(deletedAt),
+    createdAt: toInstant(rest.createdAt),
+    editedAt: toInstant(rest.editedAt),
+    pinnedAt: toInstant(rest.pinnedAt),
+    deletedAt: toInstant(rest.deletedAt),
 });
 
 /** A message as one member gets it, with their own save, reaction and vote. */

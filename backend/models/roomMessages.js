@@ -9,6 +9,9 @@ import { selectMatchingSeqs } from './roomSearch.js';
 // the planner has only the log's own order to walk.
 const UNREAD_WINDOW = 5 * MOST_UNREAD;
 
+const IS_NOT_BLOCKED = sql`(sender_id NOT IN (SELECT blocked_id FROM blocks)) IS NOT FALSE
+    AND seq NOT IN (SELECT unnest(seqs) FROM former_blocks)`;
+
 // With `=` the planner may walk the whole log in order and filter. `= ANY` keeps the column in the
 // sort order, which only that filter's own index provides.
 const selectFilteredSeqs = ({ type, senderId, after, before, oldestFirst, limit }) => {
@@ -29,12 +32,39 @@ const selectFilteredSeqs = ({ type, senderId, after, before, oldestFirst, limit 
     )`;
 };
 
+// Few messages are pinned or meant for one member, so these are read in order and then filtered.
+// Each OFFSET 0 keeps the planner from starting at the other end, with the whole log.
+const selectMarkedSeqs = (query) => {
+    const { pinned, toMe, type, senderId, folded, after, before, oldestFirst, limit } = query;
+    const marked = toMe ? sql`message_addressees` : sql`messages WHERE pinned_at IS NOT NULL`;
+    const order = sql.raw(oldestFirst ? 'seq ASC' : 'seq DESC');
+    const conditions = [
+        sql`seq = marked.seq`,
+        pinned && sql`pinned_at IS NOT NULL`,
+        toMe && IS_NOT_BLOCKED,
+        type && sql`type = ${type}`,
+        senderId && sql`sender_id = ${senderId}`,
+        folded !== null && sql`strpos(search_text, nullif(${folded}, '')) > 0`,
+    ];
+    return sql`ARRAY(
+        SELECT seq FROM (SELECT seq FROM ${marked} ORDER BY ${order} OFFSET 0) AS marked
+        WHERE seq > ${after} AND seq < ${before} AND EXISTS (
+            SELECT FROM messages WHERE ${sql.join(conditions.filter(Boolean), sql` AND `)} OFFSET 0
+        )
+        ORDER BY ${order} LIMIT ${limit}
+    )`;
+};
+
+const selectSeqs = (query) => {
+    if (query.pinned || query.toMe) return selectMarkedSeqs(query);
+    return query.folded === null ? selectFilteredSeqs(query) : selectMatchingSeqs(query);
+};
+
 /**
  * Up to `limit` messages with a seq between `after` and `before`, from the newest or the oldest
  * end. One statement, so that they and the room's `rev` come from one snapshot.
  */
 export const listMessages = async (db, query) => {
-    const seqs = query.folded === null ? selectFilteredSeqs(query) : selectMatchingSeqs(query);
     const { rows } = await sql`
         SELECT room.rev, room.epoch, room.last_read_seq,
             (
@@ -43,10 +73,8 @@ export const listMessages = async (db, query) => {
                         SELECT seq, sender_id, deleted_at FROM messages WHERE seq > room.last_read_seq
                         ORDER BY seq DESC LIMIT ${UNREAD_WINDOW}
                     ) AS newest
-                    WHERE deleted_at IS NULL AND (
-                        sender_id <> current_member_id()
-                        AND sender_id NOT IN (SELECT blocked_id FROM blocks)
-                    ) IS NOT FALSE AND seq NOT IN (SELECT unnest(seqs) FROM former_blocks)
+                    WHERE deleted_at IS NULL AND sender_id IS DISTINCT FROM current_member_id()
+                        AND ${IS_NOT_BLOCKED}
                     LIMIT ${MOST_UNREAD}
                 ) AS unread
             ) AS unread_count,
@@ -55,7 +83,7 @@ export const listMessages = async (db, query) => {
                     SELECT json_build_object('body', body, 'own', own) FROM message_details
                     WHERE seq = page.seq
                 ) ORDER BY place), '[]')
-                FROM unnest(${seqs}) WITH ORDINALITY AS page (seq, place)
+                FROM unnest(${selectSeqs(query)}) WITH ORDINALITY AS page (seq, place)
             ) AS messages
         FROM (
             SELECT rev, epoch, coalesce((SELECT seq FROM read_marks), seq) AS last_read_seq
@@ -80,14 +108,13 @@ export const advanceReadMark = (db, seq) => {
 /** The database erases the content; removing it again changes nothing. */
 export const removeMessage = (db, id) => sql`SELECT apply_removal(${id})`.execute(db);
 
-/** The names of these uploads, by URL. */
-export const findFileNames = async (db, urls) => {
-    const rows = await db
-        .selectFrom('media')
-        .select(['url', 'fileName'])
-        .where('url', 'in', urls)
-        .execute();
-    return new Map(rows.map(({ url, fileName }) => [url, fileName]));
+/** The file names of these uploads by URL, and of these messages by id. */
+export const findFileNames = async (db, urls, messageIds) => {
+    const { rows } = await sql`
+        SELECT url AS key, file_name FROM media WHERE url = ANY (${urls})
+        UNION ALL SELECT id::text, media ->> 'fileName' FROM messages WHERE id = ANY (${messageIds})
+    `.execute(db);
+    return new Map(rows.map(({ key, fileName }) => [key, fileName]));
 };
 
 /** Says whether more messages are waiting for the search index. */

@@ -26,15 +26,19 @@ const commaSeparatedIds = chain(
     listOf(uuid, { max: PAGE_SIZES.max, dropsRepeats: true })
 );
 
+const flag = optional(oneOf(['true', 'false']));
+
 const FILTER_FIELDS = {
     type: optional(oneOf(MESSAGE_TYPES)),
-    mine: optional(oneOf(['true', 'false'])),
+    mine: flag,
 };
 
 export const HISTORY_QUERY = {
     ...FILTER_FIELDS,
     ...pageFields(PAGE_SIZES.messages, [oneOf(['before', 'after']), position]),
     q: optional(searchText),
+    pinned: flag,
+    toMe: flag,
     before: optional(positionInQuery),
     after: optional(positionInQuery),
 };
@@ -48,6 +52,11 @@ export const SAVED_QUERY = {
     ...FILTER_FIELDS,
     ...pageFields(PAGE_SIZES.messages, [position, uuid]),
     ids: optional(commaSeparatedIds),
+};
+
+export const PEOPLE_QUERY = {
+    ...pageFields(PAGE_SIZES.standard, [position, uuid]),
+    q: optional(searchText),
 };
 
 export const READ_MARK_FIELDS = { seq: position };

@@ -1,15 +1,20 @@
 import { SENT_EVENTS } from '../../common/events.js';
 import {
+    EDIT_FIELDS,
     getMessageFields,
+    MESSAGE_ID_FIELDS,
+    PIN_FIELDS,
     REACTION_FIELDS,
-    REMOVAL_FIELDS,
     SAVE_FIELDS,
     VOTE_FIELDS,
 } from '../../common/fields.js';
 import { checkFields } from '../../common/rules.js';
 import {
     castVote,
+    closePoll,
+    editMessage,
     postMessage,
+    setPinned,
     setReaction,
     setSaved,
     withdrawMessage,
@@ -20,7 +25,10 @@ import { toRefusal } from '../utils/toRefusal.js';
 const HANDLERS = new Map([
     [SENT_EVENTS.sendMessage, [(payload) => getMessageFields(payload?.type), postMessage]],
     [SENT_EVENTS.votePoll, [() => VOTE_FIELDS, castVote]],
-    [SENT_EVENTS.deleteMessage, [() => REMOVAL_FIELDS, withdrawMessage]],
+    [SENT_EVENTS.closePoll, [() => MESSAGE_ID_FIELDS, closePoll]],
+    [SENT_EVENTS.editMessage, [() => EDIT_FIELDS, editMessage]],
+    [SENT_EVENTS.pinMessage, [() => PIN_FIELDS, setPinned]],
+    [SENT_EVENTS.deleteMessage, [() => MESSAGE_ID_FIELDS, withdrawMessage]],
     [SENT_EVENTS.saveMessage, [() => SAVE_FIELDS, setSaved]],
     [SENT_EVENTS.reactToMessage, [() => REACTION_FIELDS, setReaction]],
 ]);

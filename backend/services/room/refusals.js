@@ -1,3 +1,4 @@
+import { EDIT_HOURS, MOST_PINS } from '../../../common/limits.js';
 import Refusal from '../../utils/Refusal.js';
 import { refuseSuspended, refuseVisitor } from '../signIns.js';
 
@@ -11,6 +12,20 @@ const REFUSALS = {
     single_choice: () => Refusal.invalid({ optionIds: { code: 'too_many_items', count: 1 } }),
     not_a_poll: () => Refusal.invalid({ messageId: { code: 'malformed' } }),
     not_own_message: () => new Refusal('forbidden', 'Only its sender or an editor may remove it.'),
+    not_editable: () => Refusal.invalid({ messageId: { code: 'malformed' } }),
+    text_required: () => Refusal.invalid({ text: { code: 'required' } }),
+    not_own_album: () => Refusal.invalid({ albumId: { code: 'malformed' } }),
+    not_own_words: () => new Refusal('forbidden', 'Only its sender may edit it.'),
+    not_own_poll: () => new Refusal('forbidden', 'Only its sender or an editor may close it.'),
+    not_an_editor: () => new Refusal('forbidden', 'Only an editor may pin or unpin.'),
+    edit_expired: () =>
+        new Refusal('conflict', `A message can be edited for ${EDIT_HOURS} hours.`, {
+            reason: 'edit_expired',
+        }),
+    too_many_pins: () =>
+        new Refusal('conflict', `${MOST_PINS} messages are pinned already.`, {
+            reason: 'too_many_pins',
+        }),
     poll_closed: () => new Refusal('conflict', 'The poll has closed.', { reason: 'poll_closed' }),
     message_removed: () =>
         new Refusal('conflict', 'The message was removed.', { reason: 'message_removed' }),

@@ -15,10 +15,14 @@ const MAX_WAITING_CHANGES = 10_000;
 
 // Done for the batch and not on arrival, where waiting for a file's name would reorder messages.
 const addSearchTexts = async (changes) => {
+    // A new attachment is known by its upload, and an edited one by its message.
     const urls = changes.map(({ mediaUrl }) => mediaUrl).filter(Boolean);
-    const fileNames = urls.length > 0 ? await findFileNames(getDatabase(), urls) : new Map();
+    const ids = changes.filter(({ action }) => action === 'edit').map(({ messageId }) => messageId);
+    const hasFiles = urls.length + ids.length > 0;
+    const fileNames = hasFiles ? await findFileNames(getDatabase(), urls, ids) : new Map();
     return changes.map((change) => {
-        const fileName = fileNames.get(change.mediaUrl);
+        const isEdit = change.action === 'edit';
+        const fileName = fileNames.get(isEdit ? change.messageId : change.mediaUrl);
         return { ...change, searchText: getSearchableText({ ...change, fileName }) || null };
     });
 };

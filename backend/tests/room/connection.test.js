@@ -129,6 +129,9 @@ test('malformed events, with or without an acknowledgement, are refused and brea
         optionIds: mostly(fc.array(mostly(fc.constant(poll.options[0].id)), { maxLength: 2 })),
         emoji: mostly(fc.constantFrom(...REACTIONS)),
         saved: mostly(fc.boolean()),
+        pinned: mostly(fc.boolean()),
+        albumId: mostly(fc.uuid()),
+        mentionIds: mostly(fc.array(mostly(fc.uuid()), { maxLength: 2 })),
         poll: mostly(
             fc.record({
                 question: words,
@@ -154,7 +157,7 @@ test('malformed events, with or without an acknowledgement, are refused and brea
         })
     );
     const outcomes = new Set(answers.map(({ ok, error }) => (ok ? 'ok' : error.code)));
-    expect([...outcomes].sort()).toEqual(['invalid', 'not_found', 'ok']);
+    expect([...outcomes].sort()).toEqual(['conflict', 'forbidden', 'invalid', 'not_found', 'ok']);
 
     const { rev } = await member.send('The end');
     await member.reachRev(rev);

@@ -60,6 +60,13 @@ test.each([
     "INSERT INTO messages (client_id, type, text, seq) VALUES (gen_random_uuid(), 'text', 'x', 99)",
     "UPDATE messages SET text = 'Other words'",
     'UPDATE messages SET poll = NULL',
+    'UPDATE messages SET pinned_at = now()',
+    'UPDATE messages SET edited_at = NULL',
+    "UPDATE messages SET mention_ids = '{}'",
+    'UPDATE messages SET album_id = NULL',
+    'INSERT INTO message_addressees SELECT sender_id, seq FROM messages',
+    'SELECT address_message(messages) FROM messages',
+    'SELECT find_chooser(1)',
     "UPDATE messages SET reactions = '[]'",
     'DELETE FROM messages',
     'UPDATE room_state SET rev = 0',
@@ -116,6 +123,27 @@ test("the database itself keeps a poll's rules", async () => {
     await expect(run('voter', `UPDATE poll_votes SET option_ids = '{${ids}}'`)).rejects.toThrow(
         'single_choice'
     );
+});
+
+test.each([
+    ['edits', 'not_own_words', ['voter', 'editor', 'nobody'], ['sender']],
+    ['pins', 'not_an_editor', ['voter', 'sender', 'nobody'], ['editor']],
+    ['closes', 'not_own_poll', ['voter', 'nobody'], ['sender', 'editor']],
+])('the database itself decides who %s', async (change, refusal, refused, allowed) => {
+    const statement = {
+        edits: `SELECT apply_edit('${text.id}', '{"text": "Other words"}')`,
+        pins: `SELECT apply_pin('${text.id}', true)`,
+        closes: `SELECT apply_poll_closing('${poll.id}')`,
+    }[change];
+    for (const name of refused) await expect(run(name, statement)).rejects.toThrow(refusal);
+    for (const name of allowed) await run(name, statement);
+});
+
+test('only its addressee reads that a message is for them', async () => {
+    await members.sender.send({ text: 'For you', mentionIds: [members.voter.id] });
+    expect(await read('voter', 'SELECT * FROM message_addressees')).toHaveLength(1);
+    expect(await read('editor', 'SELECT * FROM message_addressees')).toEqual([]);
+    expect(await read('nobody', 'SELECT * FROM room_writers')).toEqual([]);
 });
 
 test('only the sender or an editor removes a message, and it is erased and logged', async () => {
