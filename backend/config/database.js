@@ -61,6 +61,13 @@ export const openDatabase = async (settings, migration) => {
     }
 };
 
+/** Opens the embedded database that was copied into `dataDir`. Gives `{ db, close }`. */
+export const openEmbeddedCopy = async (dataDir) => {
+    const { poolOptions, release } = await claimEmbeddedDatabase(dataDir);
+    const ownPool = createPool(poolOptions);
+    return { db: createDatabase(ownPool), close: () => ownPool.end().finally(release) };
+};
+
 export const getPool = () => pool;
 
 /**

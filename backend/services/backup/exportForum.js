@@ -4,7 +4,6 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 
-import { getPatientDatabase } from '../../config/database.js';
 import { listMedia, MEDIA } from '../../config/dataFolder.js';
 import { SECRET_FILE } from '../../config/secret.js';
 import { settings } from '../../config/settings.js';
@@ -17,6 +16,7 @@ import {
 } from '../../models/wholeTables.js';
 
 import { FORMAT, getTableFile, getWorkFolder, MANIFEST, TABLES } from './layout.js';
+import { readSnapshot } from './snapshot.js';
 
 // A hard link copies nothing, and keeps a file that a member deletes while the backup runs.
 const linkMedia = async (folder) => {
@@ -77,12 +77,14 @@ export const exportForum = async (report) => {
     await mkdir(path.join(folder, TABLES), { recursive: true });
     await mkdir(path.join(folder, MEDIA));
 
-    // Before and after: the snapshot may name files that arrive just ahead of it.
+    // Before the snapshot, so that few are left to link at its instant, and again after it, since a
+    // file arrives just after its row.
     await linkMedia(folder);
-    const { files, ...contents } = await getPatientDatabase()
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .execute((db) => exportTables(db, folder, report));
+    const reader = {
+        onTaken: () => linkMedia(folder),
+        read: (db) => exportTables(db, folder, report),
+    };
+    const { files, ...contents } = await readSnapshot(folder, reader, report);
     await linkMedia(folder);
     const missingFiles = await keepOnlyMedia(folder, files);
 
