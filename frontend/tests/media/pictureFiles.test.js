@@ -170,6 +170,16 @@ describe('saving', () => {
         expect(disk.size).toBe(0);
     });
 
+    test('a download that ends just as it is cancelled shares nothing', async () => {
+        serve();
+        const transfer = { signal: { aborted: true }, onProgress: () => {} };
+        await expect(saveMedia({ url, fileName: 'a.jpg' }, transfer)).rejects.toEqual(
+            withCode('cancelled')
+        );
+        expect(File.downloadFileAsync.mock.lastCall[2]).toMatchObject(transfer);
+        expect(shareAsync).not.toHaveBeenCalled();
+    });
+
     test('a sheet that fails says so', async () => {
         serve();
         shareAsync.mockRejectedValueOnce(new Error('Failed to share the file'));

@@ -1,16 +1,22 @@
-import { useState } from 'react';
+import { useSyncExternalStore } from 'react';
 
+import {
+    cancelDownload,
+    getDownloadProgress,
+    runDownload,
+    watchDownloads,
+} from '../../services/downloads';
 import { useNotices } from '../useNotices';
 
 /** Runs one download at a time for a `{ url, fileName }`, and shows why it failed. */
 export const useFileAction = (media) => {
     const { notifyFailure } = useNotices();
-    const [isBusy, setBusy] = useState(false);
-    const run = async (action) => {
-        if (isBusy) return;
-        setBusy(true);
-        await action(media).catch(notifyFailure);
-        setBusy(false);
+    const progress = useSyncExternalStore(watchDownloads, () => getDownloadProgress(media.url));
+    return {
+        progress,
+        isBusy: progress !== null,
+        run: (action) =>
+            runDownload(media.url, (transfer) => action(media, transfer)).catch(notifyFailure),
+        cancel: () => cancelDownload(media.url),
     };
-    return { isBusy, run };
 };

@@ -23,6 +23,7 @@ export default {
     too_large_file: 'A file can be at most {{maxMb}} MB.',
     too_long: 'This is too long to send.',
     too_long_video: 'A video can be at most {{maxSeconds}} seconds long.',
+    untrimmable: 'This kind of video can’t be trimmed here. Shorten it in another app.',
     too_long_voice: 'A voice message can be at most {{maxMinutes}} minutes long.',
     camera_denied: 'Access to the camera is off. Allow it in the device’s settings.',
     library_failed: 'Couldn’t open that from your library. Try again.',

@@ -10,17 +10,16 @@ import { displayFileName, getFileIcon } from '../../../utils/media/fileNames';
 import { describeFile } from '../../../utils/media/mediaFormats';
 import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
-import GlyphButton from '../../ui/buttons/GlyphButton';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 
-import ProgressRing from './ProgressRing';
+import TransferButton from './TransferButton';
 
 /** `children` take the place of the save button. */
 const FileCard = ({ media, isOwn, highlight, onLongPress, style, children }) => {
     const { t } = useRowTranslation();
     const name = displayFileName(media.fileName);
-    const { isBusy, run } = useFileAction({ url: media.url, fileName: name });
+    const { isBusy, progress, run, cancel } = useFileAction({ url: media.url, fileName: name });
     const details = describeFile(t, name, media.fileSize);
     const inks = getInks(isOwn);
 
@@ -35,7 +34,6 @@ const FileCard = ({ media, isOwn, highlight, onLongPress, style, children }) => 
             >
                 <View style={[styles.icon, { backgroundColor: inks.strong }]}>
                     <Glyph name={getFileIcon(name)} color={inks.onStrong} />
-                    {isBusy && <ProgressRing color={inks.onStrong} />}
                 </View>
                 <View style={styles.texts}>
                     <LinkedText
@@ -48,17 +46,21 @@ const FileCard = ({ media, isOwn, highlight, onLongPress, style, children }) => 
                         style={styles.name}
                     />
                     <AppText variant="caption" style={{ color: inks.muted }}>
-                        {details}
+                        {isBusy
+                            ? t('attachments.downloaded', { percent: Math.round(progress * 100) })
+                            : details}
                     </AppText>
                 </View>
             </Tappable>
             {children || (
-                <GlyphButton
-                    icon={SAVING.icon}
+                <TransferButton
+                    icon={isBusy ? 'close' : SAVING.icon}
                     size={22}
+                    progress={progress}
+                    progressLabel={t('attachments.downloading')}
                     color={inks.strong}
-                    label={t(SAVING.labelKey)}
-                    onPress={() => run(saveMedia)}
+                    label={t(isBusy ? 'attachments.cancelDownload' : SAVING.labelKey)}
+                    onPress={isBusy ? cancel : () => run(saveMedia)}
                     onLongPress={onLongPress}
                 />
             )}

@@ -20,22 +20,44 @@ import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 
 import { FullScreenContext } from './MessageMediaHost';
+import TransferButton from './TransferButton';
 import VideoSurface from './VideoSurface';
+
+const toSaved = (url) => ({ url, fileName: `youth-forum-${url.split('/').pop()}` });
+
+/** Nothing, unless the video is being saved. */
+const Saving = ({ url }) => {
+    const { t } = useRowTranslation();
+    const { isBusy, progress, cancel } = useFileAction(toSaved(url));
+    return (
+        isBusy && (
+            <TransferButton
+                icon="close"
+                label={t('attachments.cancelDownload')}
+                progress={progress}
+                progressLabel={t('attachments.downloading')}
+                color={colors.onPrimary}
+                onPress={cancel}
+                style={[shared.corner, styles.saving]}
+            />
+        )
+    );
+};
 
 // Players don't tell a lost connection from a format that they lack, but the socket does.
 const Unplayable = ({ url, onRetry }) => {
     const { t } = useRowTranslation();
     const isCutOff = useSelector(selectConnectionStatus) !== 'connected' && isOnServer(url);
-    const { isBusy, run } = useFileAction({ url, fileName: `youth-forum-${url.split('/').pop()}` });
+    const { isBusy, run } = useFileAction(toSaved(url));
     const action = isCutOff
         ? { label: t('common.tryAgain'), onPress: onRetry }
-        : { label: t(SAVING.labelKey), icon: SAVING.icon, isBusy, onPress: () => run(saveMedia) };
+        : { label: t(SAVING.labelKey), icon: SAVING.icon, onPress: () => run(saveMedia) };
     return (
         <View style={[shared.cover, styles.problem]}>
             <AppText role="alert" variant="small" tone="inverse" isCentred>
                 {t(isCutOff ? 'common.unreachable' : 'attachments.video.unplayable')}
             </AppText>
-            {isOnServer(url) && <PillButton look="onNavy" {...action} />}
+            {isOnServer(url) && !isBusy && <PillButton look="onNavy" {...action} />}
         </View>
     );
 };
@@ -127,6 +149,7 @@ const VideoClip = ({ media, fit, onLongPress, style, children }) => {
                     {children}
                 </>
             )}
+            <Saving url={media.url} />
         </View>
     );
 };

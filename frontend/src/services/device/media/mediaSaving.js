@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { Failure } from '../../../utils/failures';
 import { isOnServer, toStatusFailure } from '../../../utils/media/mediaUrls';
 import { withAccessToken } from '../../api/signInKeeper';
 
@@ -22,17 +23,21 @@ const toSafeName = (name) => {
     return join();
 };
 
-const download = (url, target) =>
+const download = (url, target, transfer) =>
     withAccessToken((token) => {
         const { uri, headers } = toMediaSource(url, { token });
-        return File.downloadFileAsync(uri, target, { headers, idempotent: true }).catch((error) => {
+        const options = { ...transfer, headers, idempotent: true };
+        return File.downloadFileAsync(uri, target, options).catch((error) => {
             // Both platforms tell the status only in the message.
             throw toStatusFailure(/status:? (\d{3})/.exec(error.message)?.[1]);
         });
     });
 
-/** A copy of a Media URL or local `uri` under its own name, as an expo-file-system File. */
-export const fetchNamedCopy = async ({ url, fileName }) => {
+/**
+ * A copy of a Media URL or local `uri` under its own name, as an expo-file-system File. `transfer`
+ * has a download's `signal` and `onProgress`.
+ */
+export const fetchNamedCopy = async ({ url, fileName }, transfer) => {
     const folder = getDownloadFolder(isOnServer(url) ? url : url.split('/').pop());
     const named = new File(folder, toSafeName(fileName));
     if (named.exists) return named;
@@ -43,7 +48,8 @@ export const fetchNamedCopy = async ({ url, fileName }) => {
     if (part.exists) part.delete();
     const atHand = isOnServer(url) ? await findCachedPicture(url) : new File(url);
     if (atHand) await atHand.copy(part);
-    else await download(url, part);
+    else await download(url, part, transfer);
+    if (transfer?.signal.aborted) throw new Failure({ code: 'cancelled' });
     await part.move(named);
     return named;
 };
@@ -51,4 +57,5 @@ export const fetchNamedCopy = async ({ url, fileName }) => {
 export const shareCopy = ({ uri }) => shareAsync(uri);
 
 /** Opens the share sheet, which also saves to the photo library or to files. */
-export const saveMedia = async (media) => shareCopy(await fetchNamedCopy(media));
+export const saveMedia = async (media, transfer) =>
+    shareCopy(await fetchNamedCopy(media, transfer));

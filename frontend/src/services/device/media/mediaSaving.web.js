@@ -8,11 +8,24 @@ export const SAVING = { icon: 'download-outline', labelKey: 'pictures.download' 
 
 const DOWNLOAD_START_MS = 60_000;
 
-const fetchBlob = (url) =>
+const readBody = async ({ body, headers }, onProgress) => {
+    const totalBytes = Number(headers.get('Content-Length'));
+    const reader = body.getReader();
+    const pieces = [];
+    let bytesWritten = 0;
+    for (let piece; (piece = (await reader.read()).value);) {
+        pieces.push(piece);
+        bytesWritten += piece.length;
+        onProgress?.({ bytesWritten, totalBytes });
+    }
+    return new Blob(pieces);
+};
+
+const fetchBlob = (url, { signal, onProgress }) =>
     withAccessToken(async (token) => {
         const headers = { Authorization: `Bearer ${token}` };
-        const answer = await fetch(SERVER_URL + url, { headers }).catch(() => null);
-        const blob = answer?.ok && (await answer.blob().catch(() => null));
+        const answer = await fetch(SERVER_URL + url, { headers, signal }).catch(() => null);
+        const blob = answer?.ok && (await readBody(answer, onProgress).catch(() => null));
         if (!blob) throw toStatusFailure(answer?.status);
         return blob;
     });
@@ -20,10 +33,11 @@ const fetchBlob = (url) =>
 const startDownload = (href, fileName) =>
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
 
-export const saveMedia = async ({ url, fileName }) => {
+/** `transfer` has a download's `signal` and `onProgress`. */
+export const saveMedia = async ({ url, fileName }, transfer = {}) => {
     if (!isOnServer(url)) return startDownload(url, fileName);
 
-    const blob = (await (await findCachedPicture(url))?.blob()) ?? (await fetchBlob(url));
+    const blob = (await (await findCachedPicture(url))?.blob()) ?? (await fetchBlob(url, transfer));
     // With no type of its own, the copy can never run as a page of this origin.
     const href = URL.createObjectURL(new Blob([blob], { type: 'application/octet-stream' }));
     startDownload(href, fileName);

@@ -19,5 +19,6 @@ export const styles = StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.scrim,
     },
+    saving: { backgroundColor: colors.scrim },
     problem: { gap: spacing.sm, padding: spacing.sm, backgroundColor: colors.text },
 });
