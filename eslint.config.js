@@ -114,7 +114,13 @@ export default [
     {
         files: ['frontend/src/**'],
         ignores: BROWSER_CODE,
-        languageOptions: { globals: { AbortController: 'readonly', TextEncoder: 'readonly' } },
+        languageOptions: {
+            globals: {
+                AbortController: 'readonly',
+                TextEncoder: 'readonly',
+                WritableStream: 'readonly',
+            },
+        },
         rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator'] },
     },
     {

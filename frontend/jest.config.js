@@ -11,6 +11,7 @@ const UNBUILT = [
     '@reduxjs',
     'standard-navigation',
     'immer',
+    'mediabunny',
     'p-limit',
     'yocto-queue',
     'react-redux',

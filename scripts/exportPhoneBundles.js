@@ -7,8 +7,7 @@ import { listFiles } from './freshness.js';
 import { FRONTEND } from './paths.js';
 import { EXPO_CLI, EXPO_ENV, runNode } from './run.js';
 
-const WEB_ONLY =
-    /\.web\.js$|node_modules\/(react-native-web|idb-keyval|workbox-|mediabunny|@vis\.gl)/;
+const WEB_ONLY = /\.web\.js$|node_modules\/(react-native-web|idb-keyval|workbox-|@vis\.gl)/;
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'youth-forum-bundles-'));
 process.on('exit', () => fs.rmSync(folder, { recursive: true }));

@@ -25,6 +25,32 @@ export class Directory extends Entry {
     }
 }
 
+export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r' };
+
+class FileHandle {
+    offset = 0;
+
+    constructor(uri, mode) {
+        Object.assign(this, { uri, mode });
+    }
+    get size() {
+        return disk.get(this.uri).length;
+    }
+    readBytes(count) {
+        const bytes = new Uint8Array(disk.get(this.uri).subarray(this.offset, this.offset + count));
+        this.offset += bytes.length;
+        return bytes;
+    }
+    writeBytes(bytes) {
+        if (this.mode === FileMode.ReadOnly) throw new Error('Cannot write');
+        const old = disk.get(this.uri);
+        const end = this.offset + bytes.length;
+        disk.set(this.uri, Buffer.concat([old.subarray(0, this.offset), bytes, old.subarray(end)]));
+        this.offset = end;
+    }
+    close() {}
+}
+
 export class File extends Entry {
     static downloadFileAsync = jest.fn();
 
@@ -37,9 +63,13 @@ export class File extends Entry {
     get size() {
         return disk.get(this.uri)?.length ?? 0;
     }
-    open() {
-        const bytes = disk.get(this.uri);
-        return { size: bytes.length, readBytes: (count) => bytes.subarray(0, count), close() {} };
+    create() {
+        if (this.exists) throw new Error('Unable to create');
+        disk.set(this.uri, Buffer.alloc(0));
+    }
+    open(mode = FileMode.ReadWrite) {
+        if (!this.exists) throw new Error('Unable to open');
+        return new FileHandle(this.uri, mode);
     }
     // Later than the call, as on a phone, so that a missing `await` shows.
     async copy(target) {
