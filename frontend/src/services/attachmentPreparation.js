@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
@@ -5,42 +7,36 @@ import { dropScratchFile } from './device/files/scratchFiles';
 import { compressVideo, inspectVideo } from './device/media/videoCompression';
 import { compressPicture } from './pictureCompression';
 
-// Runs one job at a time. A cancelled job frees the lane at once: its encoder may never answer.
-const createLane = () => {
-    let last = Promise.resolve();
-    return (signal, work) => {
-        const run = (resolve, reject) => {
-            const cancel = () => reject(new Failure({ code: 'cancelled' }));
-            if (signal.aborted) return cancel();
-            signal.addEventListener('abort', cancel);
-            work().then(resolve, reject);
-        };
-        const result = last.then(() => new Promise(run));
-        last = result.catch(() => {});
-        return result;
-    };
-};
+// Each job takes much memory. With two limiters, no picture or refusal waits for a video.
+const quickJobs = pLimit(1);
+const videoJobs = pLimit(1);
 
-// Each job takes much memory. With two lanes, no picture or refusal waits for a video.
-const inQuickLane = createLane();
-const inSlowLane = createLane();
+// A cancelled job ends its turn at once: its encoder may never answer.
+const runInTurn = (limit, signal, work) =>
+    limit(
+        () =>
+            new Promise((resolve, reject) => {
+                const cancel = () => reject(new Failure({ code: 'cancelled' }));
+                if (signal.aborted) return cancel();
+                signal.addEventListener('abort', cancel);
+                work().then(resolve, reject);
+            })
+    );
 
 const enforceLimit = (kind, measures) => {
     const brokenLimit = findBrokenMediaLimit(kind, measures);
     if (brokenLimit) throw new Failure(brokenLimit);
 };
 
-const preparePicture = (file, { signal }) => inQuickLane(signal, () => compressPicture(file));
+const preparePicture = (file, { signal }) =>
+    runInTurn(quickJobs, signal, () => compressPicture(file));
 
-const prepareVideo = async (picked, { onPoster, onProgress, signal }) => {
-    const { file: original, poster } = await inQuickLane(signal, () => inspectVideo(picked));
-    if (poster) onPoster(poster);
+const checkVideo = async (picked, { onPoster, signal }) => {
+    const { file, poster } = await runInTurn(quickJobs, signal, () => inspectVideo(picked));
+    if (poster) onPoster?.(poster);
     // Compressing takes long and would not make it any shorter.
-    enforceLimit('video', { seconds: original.durationSec });
-
-    const file = await inSlowLane(signal, () => compressVideo(original, { onProgress, signal }));
-    enforceLimit('video', { bytes: file.size });
-    return { kind: 'video', file, ...(poster && { poster }) };
+    enforceLimit('video', { seconds: file.durationSec });
+    return { kind: 'video', file, poster, needsPreparing: true };
 };
 
 const prepareFile = (file) => {
@@ -48,19 +44,38 @@ const prepareFile = (file) => {
     return { kind: 'file', file };
 };
 
-const PREPARERS = { image: preparePicture, video: prepareVideo, file: prepareFile };
+const PREPARERS = { image: preparePicture, video: checkVideo, file: prepareFile };
 
 /**
- * Turns what was picked into an attachment that is compressed and within the limits, or throws a
- * Failure. A video reports its poster early, and its progress from 0 to 1.
+ * The quick part of preparing, for the preview. It gives an attachment, or throws a Failure. A video
+ * reports its poster even if it is refused, and still `needsPreparing`.
  */
-export const prepareAttachment = async ({ kind, file }, options) => {
+export const checkAttachment = async ({ kind, file }, options) => {
     if (file.size === 0) throw new Failure({ code: 'unsupported', reason: 'empty_file' });
     return PREPARERS[kind](file, options);
 };
 
+/**
+ * Turns what was picked into an attachment that is compressed and within the limits, or throws a
+ * Failure. A video reports its progress from 0 to 1.
+ */
+export const prepareAttachment = async (picked, { onProgress, signal }) => {
+    const { needsPreparing, ...checked } = await checkAttachment(picked, { signal });
+    if (!needsPreparing) return checked;
+    const file = await runInTurn(videoJobs, signal, () =>
+        compressVideo(checked.file, { onProgress, signal })
+    );
+    try {
+        enforceLimit('video', { bytes: file.size });
+    } catch (failure) {
+        dropPrepared({ file: picked.file, attachment: { ...checked, file } });
+        throw failure;
+    }
+    return { ...checked, file };
+};
+
 /** Frees what preparing made. What was picked may be the member's only copy, and is left alone. */
-export const dropPrepared = ({ file: picked, poster, attachment }) =>
+export const dropPrepared = ({ file: picked, attachment, poster = attachment?.poster }) =>
     [poster, attachment?.file]
         .filter((made) => made && made.uri !== picked.uri)
         .forEach(dropScratchFile);

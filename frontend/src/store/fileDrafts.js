@@ -1,10 +1,12 @@
+import pLimit from 'p-limit';
+
 import { isStillThere } from '../services/device/files/localFiles';
-import { discardKeptFile, keepFile, openKeptFile } from '../services/device/storage/keptFiles';
+import { keepFile, openKeptFile } from '../services/device/storage/keptFiles';
 import { Failure } from '../utils/failures';
-import { createTurns } from '../utils/turns';
 
 import { selectAccountId } from './account/accountSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
+import { releaseFiles } from './fileRelease';
 import { flushStoredState } from './persistence';
 import { watchState } from './watching';
 
@@ -17,7 +19,7 @@ export const FILE_DRAFTS = {
 const NONE = [];
 
 // A copy takes much memory in a browser, and a drop must not overtake it.
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 export const selectFileDrafts = (state, name) => selectDraft(state, name) ?? NONE;
 
@@ -39,16 +41,13 @@ export const openFileDrafts = ({ dispatch, getState, subscribe }, name) => {
         store(old ? list().map((each) => (each === old ? item : each)) : [...list(), item]);
     };
 
-    // A copy that stays behind is swept up at the next start.
-    const discard = (kept) => discardKeptFile(accountId, kept).catch(() => {});
-
     /** Notes an item with a copy of its file. Throws a Failure. */
     const keep = (item) =>
         inTurn(async () => {
             if (!isOpen()) return;
             const kept = await keepFile(accountId, item.file);
             note({ ...item, kept });
-            await (isOpen() ? flushStoredState() : discard(kept));
+            await (isOpen() ? flushStoredState() : releaseFiles(accountId, [kept]));
         });
 
     /** Gives the item's local file. Before it is copied, that is the one that was picked. */
@@ -64,7 +63,7 @@ export const openFileDrafts = ({ dispatch, getState, subscribe }, name) => {
             if (!item) return;
             store(list().filter((each) => each !== item));
             await flushStoredState();
-            if (item.kept) await discard(item.kept);
+            await releaseFiles(accountId, [item.kept]);
         });
 
     /** Tells the id of each item that goes, as when another tab sends it, until this is stopped. */

@@ -8,5 +8,19 @@ export const watchState = (store, select, onChange) => {
     });
 };
 
+/** A thunk that resolves once `isReached()` is true. */
+export const waitForState =
+    (isReached) =>
+    (_dispatch, _getState, { subscribe }) =>
+        new Promise((resolve) => {
+            const check = () => {
+                if (!isReached()) return;
+                stop();
+                resolve();
+            };
+            const stop = subscribe(check);
+            check();
+        });
+
 /** One function that calls all of these. */
 export const stopAll = (stops) => () => stops.forEach((stop) => stop());

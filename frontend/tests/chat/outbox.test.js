@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { uploadAttachment } from '../../src/services/api/mediaService';
 import { fetchMessages } from '../../src/services/api/roomService';
+import { uploadAttachment } from '../../src/services/api/uploadService';
 import { watchForeground } from '../../src/services/device/foreground';
 import { createRandomId } from '../../src/services/device/randomId';
 import { networkChanged, socketChanged } from '../../src/store/connectionSlice';
@@ -18,7 +18,7 @@ import { createOpenStore, MEMBER } from '../support/renderScreen';
 import { removedMessage, serverMessage, serverPage } from '../support/serverMessages';
 
 jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
-jest.mock('../../src/services/api/mediaService');
+jest.mock('../../src/services/api/uploadService');
 jest.mock('../../src/services/api/roomService');
 jest.mock('../../src/services/device/foreground');
 
@@ -86,10 +86,38 @@ describe('retries', () => {
                 expect([call.mock.calls.length, ...listOwn()]).toEqual([index + 1, 'A pending']);
                 await pass(1);
             }
-            await pass(600_000);
             expect([call.mock.calls.length, ...listOwn()]).toEqual([4, 'A failed']);
         }
     );
+
+    test('once spent in an outage, the message still goes first when the server is back', async () => {
+        await run(socketChanged('unreachable'));
+        await write('A');
+        await pass(600_000);
+        await write('B');
+        expect(listOwn()).toEqual(['A failed', 'B pending']);
+        await run(outbox.retryMessage(getRows()[1].clientId));
+        await pass(600_000);
+        expect(listOwn()).toEqual(['A failed', 'B failed']);
+
+        await startApp();
+        expect(listOwn()).toEqual(['A sent', 'B sent']);
+    });
+
+    test('are earned back by an upload that advances, and only by that', async () => {
+        let offset = 0;
+        uploadAttachment.mockImplementation(async (_, { onOffset, onCreated }) => {
+            onCreated('first');
+            onOffset(Math.min(++offset, 20));
+            throw refusal('unreachable');
+        });
+        await attach('photo.jpg');
+        await pass(19 * 2000 + 39_999);
+        expect(listOwn()).toEqual(['photo.jpg pending']);
+        await pass(1);
+        expect(listOwn()).toEqual(['photo.jpg failed']);
+        expect(uploadAttachment.mock.lastCall[1].uploadId).toBe('first');
+    });
 
     test('are not spent with no network, however long', async () => {
         await run(networkChanged(false));
@@ -165,6 +193,38 @@ describe('attachments', () => {
         upload.resolve({ url: '/media/slow.jpg' });
         await pass();
         expect(listOwn()).toEqual(['A sent', 'slow.jpg sent', 'quick.jpg sent']);
+    });
+
+    describe('written with no connection', () => {
+        let upload;
+        beforeEach(async () => {
+            upload = createAwaited();
+            uploadAttachment.mockReturnValueOnce(upload);
+            await run(socketChanged('connecting'));
+            await attach('photo.jpg');
+            await write('A');
+            await write('B');
+            await pass(60_000);
+            await run(socketChanged('connected'));
+        });
+
+        test('go before the texts that follow them', async () => {
+            upload.resolve({ url: '/media/photo.jpg' });
+            await pass();
+            expect(listTried()).toEqual(['photo.jpg', 'A', 'B']);
+        });
+
+        test('hold those up for 30 s at most', async () => {
+            await pass(29_999);
+            expect(listTried()).toEqual([]);
+            await pass(1);
+            expect(listTried()).toEqual(['A', 'B']);
+        });
+
+        test('hold up no text that is written while connected', async () => {
+            await write('C');
+            expect(listTried()).toEqual(['A', 'B', 'C']);
+        });
     });
 
     test('still upload after the cache is cleared and the documents folder moves', async () => {
@@ -292,6 +352,27 @@ test('a message that arrives by history before its acknowledgement is one bubble
     acknowledgement.resolve({ message });
     await pass();
     expect(getRows()).toBe(rows);
+});
+
+test('an amended text goes as amended, and is edited if the first wording had left', async () => {
+    const acknowledgement = createAwaited();
+    sendToServer.mockReturnValueOnce(acknowledgement);
+    await write('A');
+    await write('B');
+    for (const { clientId, text } of getRows().slice(1)) {
+        await run(outbox.amendMessage(clientId, { text: `${text}2` }));
+    }
+    expect(listOwn()).toEqual(['A2 pending', 'B2 pending']);
+
+    const message = toOwn(sendToServer.mock.calls[0][1]);
+    const second = { ...message, clientId: getRows()[2].clientId, text: 'B2' };
+    fetchMessages.mockResolvedValue({ items: [second, message] });
+    acknowledgement.resolve({ message });
+    await pass();
+    expect(sendToServer.mock.calls.slice(1)).toMatchObject([
+        ['message.send', { text: 'B2' }],
+        ['message.edit', { messageId: message.id, text: 'A2' }],
+    ]);
 });
 
 test('a full device refuses a new message clearly, and keeps the queue', async () => {

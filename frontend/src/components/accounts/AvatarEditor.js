@@ -6,11 +6,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { colors } from '../../constants/theme';
 import { usePickerActions } from '../../hooks/media/usePickerActions';
 import { useNotices } from '../../hooks/useNotices';
-import { uploadAttachment } from '../../services/api/mediaService';
-import { forgetCachedMedia } from '../../services/device/media/mediaCache';
-import { compressPicture } from '../../services/pictureCompression';
 import { selectAccount } from '../../store/account/accountSlice';
-import { sendProfile } from '../../store/account/accountThunks';
+import { replaceAvatar } from '../../store/account/avatarThunks';
+import { selectIsAvatarQueued } from '../../store/room/outbox/outboxSlice';
+import { queueAvatar } from '../../store/room/outbox/outboxTask';
 import { AVATAR_SIZE, styles } from '../../styles/components/accounts/AvatarEditorStyles';
 import AppText from '../ui/AppText';
 import Tappable from '../ui/buttons/Tappable';
@@ -23,19 +22,17 @@ import PersonAvatar from './PersonAvatar';
 const AvatarEditor = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const { notify, notifyFailure } = useNotices();
+    const { notifyFailure } = useNotices();
     const account = useSelector(selectAccount);
     const [isChoosing, setChoosing] = useState(false);
     const [isSaving, setSaving] = useState(false);
-    const oldUrl = account?.avatarUrl;
+    const isBusy = useSelector(selectIsAvatarQueued) || isSaving;
 
     const replaceWith = async (file) => {
         setSaving(true);
         try {
-            const avatarUrl = file && (await uploadAttachment(await compressPicture(file))).url;
-            await dispatch(sendProfile({ avatarUrl }));
-            if (oldUrl) forgetCachedMedia([oldUrl]);
-            notify(t('more.photoChanged'));
+            await dispatch(queueAvatar(file));
+            if (!file) await dispatch(replaceAvatar(null));
         } catch (failure) {
             notifyFailure(failure);
         }
@@ -46,7 +43,7 @@ const AvatarEditor = () => {
         name: 'avatar',
         onPicked: ([{ file }]) => replaceWith(file),
     });
-    const removal = oldUrl && {
+    const removal = account?.avatarUrl && {
         icon: 'trash-can-outline',
         label: t('more.removePhoto'),
         isDestructive: true,
@@ -57,14 +54,14 @@ const AvatarEditor = () => {
         <>
             <Tappable
                 aria-label={t('more.changePhoto')}
-                aria-busy={isSaving}
+                aria-busy={isBusy}
                 onPress={() => setChoosing(!isSaving)}
                 style={styles.editor}
             >
                 <View>
                     <PersonAvatar person={account} size={AVATAR_SIZE} />
                     <View style={styles.badge}>
-                        {isSaving ? (
+                        {isBusy ? (
                             <Spinner color={colors.onPrimary} />
                         ) : (
                             <Glyph name="camera" size={16} color={colors.onPrimary} />

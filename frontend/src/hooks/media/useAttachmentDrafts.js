@@ -2,7 +2,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findBrokenMediaLimit } from '../../../../common/limits';
-import { dropPrepared, prepareAttachment } from '../../services/attachmentPreparation';
+import { checkAttachment, dropPrepared } from '../../services/attachmentPreparation';
+import { askBeforeClosing } from '../../services/device/closingGuard';
 import { createRandomId } from '../../services/device/randomId';
 import { FILE_DRAFTS } from '../../store/fileDrafts';
 import { useNotices } from '../useNotices';
@@ -11,7 +12,10 @@ import { useFileDrafts } from './useFileDrafts';
 
 export const MOST_AT_ONCE = 20;
 
-const listShown = (drafts) => drafts.filter(({ isSetAside }) => !isSetAside);
+const listShown = (drafts) =>
+    drafts.filter(({ isSetAside, isSending }) => !isSetAside && !isSending);
+
+export const isSendable = ({ attachment, failure }) => Boolean(attachment) || !failure;
 
 const release = (draft) => {
     draft.preparation?.abort();
@@ -20,16 +24,15 @@ const release = (draft) => {
 
 /**
  * What was picked and is not yet sent, also before a restart. A draft is `{ id, kind, file,
- * caption }`, and as it is prepared gains `poster`, `progress`, and at last `attachment` or `failure`.
+ * caption }`, and gains `poster`, `isKept` once it is copied, and `attachment` or `failure` once it
+ * is checked. The outbox compresses a video, and prepares a picture that is sent before its check ends.
  */
 export const useAttachmentDrafts = (onSend) => {
     const { t } = useTranslation();
     const { notify, notifyWithUndo } = useNotices();
     const stored = useFileDrafts(FILE_DRAFTS.attachments);
     const [drafts, setDrafts] = useState([]);
-    const [isSending, setSending] = useState(false);
     const latest = useRef(drafts);
-    const sendRequest = useRef(null);
 
     const replaceAll = useCallback((next) => {
         latest.current = next;
@@ -75,21 +78,24 @@ export const useAttachmentDrafts = (onSend) => {
         ({ id, kind, file, caption, kept }) => {
             const preparation = new AbortController();
             const { signal } = preparation;
-            // With no room for a copy the draft stays on screen, and Send tells of the full device.
-            const keep = (copied) => kept || stored.keep({ id, file: copied }).catch(() => {});
-            // An original can be far too large to copy, and then its compressed form is kept.
-            const isLarge = findBrokenMediaLimit(kind, { bytes: file.size });
-            if (!isLarge) keep(file);
+            // A file over the limit can never go. With no room for a copy, Send says so.
+            const needsCopy =
+                !kept && !(kind === 'file' && findBrokenMediaLimit(kind, { bytes: file.size }));
+            const copied =
+                needsCopy &&
+                stored.keep({ id, file }).then(
+                    () => change(id, { isKept: true }),
+                    () => {}
+                );
 
-            const onPoster = (poster) => change(id, { poster });
-            const onProgress = (progress) => change(id, { progress });
-            const prepared = prepareAttachment({ kind, file }, { signal, onPoster, onProgress })
-                .then((attachment) => {
-                    if (isLarge) keep(attachment.file);
-                    change(id, { attachment });
-                })
-                .catch((failure) => change(id, { failure }));
-            return { id, kind, file, caption, preparation, prepared };
+            const checked = checkAttachment(
+                { kind, file },
+                { signal, onPoster: (poster) => change(id, { poster }) }
+            ).then(
+                (attachment) => change(id, { attachment }),
+                (failure) => change(id, { failure })
+            );
+            return { id, kind, file, caption, preparation, copied, checked, isKept: !needsCopy };
         },
         [change, stored]
     );
@@ -107,33 +113,48 @@ export const useAttachmentDrafts = (onSend) => {
         [notify, prepare, replaceAll, stored, t]
     );
 
-    const stopSending = () => {
-        sendRequest.current = null;
-        setSending(false);
+    const toContent = ({
+        id,
+        kind,
+        file,
+        caption,
+        attachment = { kind, file, needsPreparing: true },
+    }) => {
+        // With the id of the draft's copy, the outbox makes no second one.
+        const keptId = attachment.file.uri === file.uri && stored.find(id)?.kept?.id;
+        return {
+            clientId: id,
+            attachment: keptId
+                ? { ...attachment, file: { ...attachment.file, id: keptId } }
+                : attachment,
+            caption: caption.trim() || null,
+        };
     };
 
-    // What is refused stays, with its reason and its caption.
+    // The drafts leave the preview at once. What is refused stays, with its reason and its caption.
     const send = async () => {
-        if (sendRequest.current) return;
-        const request = (sendRequest.current = {});
-        setSending(true);
+        const sendable = listShown(latest.current).filter(isSendable);
+        sendable.forEach(({ id }) => change(id, { isSending: true }));
         // What `onSend` gave for the item before this one.
         let previous;
-        for (const { id, prepared } of listShown(latest.current)) {
-            await prepared;
-            if (sendRequest.current !== request) return;
-            const { attachment, caption } = latest.current.find((draft) => draft.id === id) ?? {};
-            if (!attachment) continue;
-            const content = { clientId: id, attachment, caption: caption.trim() || null };
+        for (const { id, kind, copied, checked } of sendable) {
+            // A video that is too long must come back here, where it can be trimmed.
+            await Promise.all([copied, kind === 'video' && checked]);
+            const draft = latest.current.find((each) => each.id === id);
             try {
-                previous = await onSend(content, previous);
+                if (!draft || !isSendable(draft)) continue;
+                previous = await onSend(toContent(draft), previous);
                 remove(id);
             } catch (failure) {
                 change(id, { failure });
+            } finally {
+                change(id, { isSending: false });
             }
         }
-        if (sendRequest.current === request) stopSending();
     };
+
+    const isAnyUnkept = drafts.some(({ isKept, failure }) => !isKept && !failure);
+    useEffect(() => (isAnyUnkept ? askBeforeClosing() : undefined), [isAnyUnkept]);
 
     // An item whose file is gone comes back too, with the reason and its caption.
     useEffect(() => {
@@ -163,12 +184,10 @@ export const useAttachmentDrafts = (onSend) => {
 
     return {
         drafts: listShown(drafts),
-        isSending,
         add,
         setCaption: (id, caption) => edit(id, { caption }),
         removeWithUndo,
         removeAll,
         send,
-        stopSending,
     };
 };

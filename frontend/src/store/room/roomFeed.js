@@ -4,6 +4,8 @@ import { getMediaUrls } from '../../utils/media/mediaUrls';
 import { selectAccountId } from '../account/accountSlice';
 
 import { listUrlsOfOthers } from './messageRecords';
+import { selectItems } from './outbox/outboxSlice';
+import { eraseItem } from './outbox/outboxStorage';
 import { roomUpdated, selectRoom } from './roomSlice';
 import { findById, listMessages } from './roomTables';
 import { listUpdatedMessages } from './roomUpdates';
@@ -32,6 +34,9 @@ export const applyUpdates = ({ dispatch, getState }, updates) => {
         .map(({ clientId }) => clientId);
 
     dispatch(roomUpdated({ updates, deliveredIds }));
+    for (const item of selectItems(state)) {
+        if (deliveredIds.includes(item.id)) eraseItem(selectAccountId(state), item);
+    }
     const staleUrls = [
         ...listReplacedUrls(before, selectRoom(getState()), messages),
         ...listDroppedUrls(before, updates),

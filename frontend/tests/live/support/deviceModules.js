@@ -45,18 +45,24 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
                 files.set(id, blob);
                 return { ...details, id };
             },
-            openKeptFile: (_, kept) => ({ ...kept, uri: kept.id, blob: files.get(kept.id) }),
+            openKeptFile: (_, { id, ...details }) => ({ ...details, uri: id, blob: files.get(id) }),
             listKeptFiles: () => [],
             discardKeptFile: (_, { id }) => files.delete(id),
             eraseKeptFiles: () => files.clear(),
         })
     );
     replace('services/device/files/localFiles', {
+        readBytes: async ({ blob }, start, end) =>
+            Buffer.from(await blob.slice(start, end).arrayBuffer()),
         appendFile: (form, field, { blob, name }) => form.append(field, blob, name),
     });
     replace('services/device/media/mediaCache', {
         forgetCachedMedia: (urls) => forgottenUrls.push(...urls),
         eraseCachedMedia: () => {},
+    });
+    replace('services/attachmentPreparation', {
+        prepareAttachment: async ({ kind, file }) => ({ kind, file }),
+        dropPrepared: () => {},
     });
     replace('services/device/networkStatus', { watchNetwork: run.watchNetwork });
     replace('services/device/foreground', { watchForeground: () => () => {} });

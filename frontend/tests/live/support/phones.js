@@ -81,6 +81,7 @@ export const switchOnPhone = async (forum, hardware) => {
         flushCache: () => run.app.flushStoredState(),
 
         loseAnswers: () => run.cable.loseAnswers(),
+        countSentBytes: () => run.cable.bytes.up,
         cut: () => run.cable.cut(),
         setNetwork(hasNetwork) {
             hardware.hasNetwork = hasNetwork;
@@ -95,7 +96,7 @@ export const switchOnPhone = async (forum, hardware) => {
             run.onNetwork(false);
         },
         async start() {
-            const started = { cable: await layCable(forum.url), isKilled: false };
+            const started = { cable: await layCable(forum.url, hardware.link), isKilled: false };
             started.watchNetwork = (onChange) => {
                 started.onNetwork = onChange;
                 onChange(hardware.hasNetwork);

@@ -7,13 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { optional, paragraphs } from '../../../../../common/rules';
 import { colors } from '../../../constants/theme';
-import { askBeforeClosing } from '../../../services/device/closingGuard';
+import { isSendable } from '../../../hooks/media/useAttachmentDrafts';
 import { takeBackButton } from '../../../services/device/interaction/backButton';
 import { styles } from '../../../styles/components/chat/attachments/AttachmentPreviewStyles';
 import { describeProblem } from '../../../utils/failures';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/buttons/GlyphButton';
-import PillButton from '../../ui/buttons/PillButton';
 import Callout from '../../ui/Callout';
 import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 import OverlayHost from '../../ui/overlays/OverlayHost';
@@ -24,18 +23,9 @@ import DraftStrip from './DraftStrip';
 
 const checkCaption = optional(paragraphs(TEXT_LIMITS.message));
 const hasCaption = ({ caption }) => caption.trim() !== '';
-const isPreparing = ({ attachment, failure }) => !attachment && !failure;
-const isSendable = ({ attachment, failure }) => attachment || !failure;
 
 /** Full screen while it is mounted. It takes what useAttachmentDrafts gives. */
-const AttachmentPreview = ({
-    drafts,
-    isSending,
-    setCaption,
-    removeWithUndo,
-    removeAll,
-    ...sending
-}) => {
+const AttachmentPreview = ({ drafts, setCaption, removeWithUndo, removeAll, send: sendAll }) => {
     const { t } = useTranslation();
     const { top, bottom } = useSafeAreaInsets();
     const [shownId, show] = useState(null);
@@ -45,23 +35,15 @@ const AttachmentPreview = ({
     const hasSeveral = drafts.length > 1;
 
     const close = () => {
-        sending.stopSending();
         if (hasSeveral || hasCaption(shown)) setAsking(true);
         else removeAll();
-    };
-    const removeShown = () => {
-        sending.stopSending();
-        removeWithUndo(shown.id);
     };
     const send = () => {
         const faulty = drafts.find(({ caption }) => checkCaption(caption).problem);
         if (faulty) show(faulty.id);
-        else sending.send();
+        else sendAll();
     };
 
-    // A large video is stored only once it is compressed.
-    const isBusy = drafts.some(isPreparing);
-    useEffect(() => (isBusy ? askBeforeClosing() : undefined), [isBusy]);
     useEffect(() => {
         if (!isAsking) return takeBackButton(close);
     });
@@ -95,7 +77,7 @@ const AttachmentPreview = ({
                                 icon="trash-can-outline"
                                 label={t('attachments.preview.remove')}
                                 color={colors.onPrimary}
-                                onPress={removeShown}
+                                onPress={() => removeWithUndo(shown.id)}
                             />
                         )}
                     </View>
@@ -105,25 +87,12 @@ const AttachmentPreview = ({
                         {captionProblem && (
                             <Callout look="error" text={describeProblem(t, captionProblem)} />
                         )}
-                        {isSending && isBusy ? (
-                            <View style={styles.waiting}>
-                                <AppText role="status" tone="inverse" style={styles.title}>
-                                    {t('attachments.preview.sendsWhenReady')}
-                                </AppText>
-                                <PillButton
-                                    look="onNavy"
-                                    label={t('common.cancel')}
-                                    onPress={sending.stopSending}
-                                />
-                            </View>
-                        ) : (
-                            <CaptionBar
-                                draft={shown}
-                                count={drafts.filter(isSendable).length}
-                                onChange={(caption) => setCaption(shown.id, caption)}
-                                onSend={send}
-                            />
-                        )}
+                        <CaptionBar
+                            draft={shown}
+                            count={drafts.filter(isSendable).length}
+                            onChange={(caption) => setCaption(shown.id, caption)}
+                            onSend={send}
+                        />
                     </View>
                 </View>
             </View>

@@ -63,7 +63,7 @@ const Face = ({ draft }) => {
 /** One draft, large, with how its preparation stands. */
 const DraftStage = ({ draft }) => {
     const { t } = useTranslation();
-    const { attachment, failure, progress } = draft;
+    const { attachment, failure } = draft;
     return (
         <View style={styles.stage}>
             <Face draft={draft} />
@@ -74,11 +74,7 @@ const DraftStage = ({ draft }) => {
                 <View style={styles.progress}>
                     <Spinner color={colors.onPrimary} />
                     <AppText variant="label" tone="inverse">
-                        {progress
-                            ? t('attachments.preview.compressing', {
-                                  percent: Math.round(progress * 100),
-                              })
-                            : t('attachments.preview.preparing')}
+                        {t('attachments.preview.preparing')}
                     </AppText>
                 </View>
             )}

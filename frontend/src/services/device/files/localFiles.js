@@ -4,10 +4,12 @@ import { File } from 'expo-file-system';
 /** Whether a file that was picked before a restart can still be read. The system clears them. */
 export const isStillThere = ({ uri }) => new File(uri).exists;
 
-export const readFirstBytes = async ({ uri }, count) => {
+export const readBytes = async ({ uri }, start, end) => {
     const handle = new File(uri).open();
     try {
-        return handle.readBytes(Math.min(count, handle.size));
+        const count = Math.min(end, handle.size) - start;
+        handle.offset = start;
+        return handle.readBytes(count);
     } finally {
         handle.close();
     }

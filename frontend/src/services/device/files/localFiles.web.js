@@ -10,7 +10,7 @@ export const toLocalFile = (blob, name = blob.name) => ({
 // A blob ends with its page.
 export const isStillThere = () => false;
 
-export const readFirstBytes = async ({ blob }, count) =>
-    new Uint8Array(await blob.slice(0, count).arrayBuffer());
+export const readBytes = async ({ blob }, start, end) =>
+    new Uint8Array(await blob.slice(start, end).arrayBuffer());
 
 export const appendFile = (form, field, { blob, name }) => form.append(field, blob, name);

@@ -32,7 +32,8 @@ export const keepFile = async (accountId, { uri, ...details }) => {
 export const openKeptFile = async (accountId, { id, ...details }) => {
     const copy = getCopy(accountId, { id });
     if (!copy.exists) throw new Failure({ code: 'media_gone' });
-    return { ...details, uri: copy.uri };
+    // A resumable upload needs the exact size, which a picker may not have given.
+    return { ...details, uri: copy.uri, size: copy.size };
 };
 
 /** The ids of all that the account keeps. */

@@ -1,5 +1,6 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
+import { MEDIA_LIMITS } from '../../../../../common/limits';
 import { Failure } from '../../../utils/failures';
 import { createRandomId } from '../randomId';
 
@@ -28,10 +29,14 @@ const remove = async (key) => {
     await copies.delete(key);
 };
 
+// Bytes, since a stored File only points at the disk, and Safari's private windows refuse blobs.
+// An uncompressed video may not fit in memory, so it is stored as a blob that is not a File.
+const toStorable = async (blob) =>
+    blob.size > MEDIA_LIMITS.video.bytes ? blob.slice() : blob.arrayBuffer();
+
 export const keepFile = async (accountId, { uri, blob, ...details }) => {
     const id = createRandomId();
-    // Bytes, since a stored File only points at the disk, and Safari's private windows refuse blobs.
-    const bytes = await blob.arrayBuffer().catch(() => {
+    const bytes = await toStorable(blob).catch(() => {
         throw new Failure({ code: 'media_gone' });
     });
     try {

@@ -1,101 +1,88 @@
 import { SENT_EVENTS } from '../../../../../common/events';
-import { uploadAttachment } from '../../../services/api/mediaService';
+import { postCoveragePhoto } from '../../../services/api/gatheringService';
 import { fetchMessages } from '../../../services/api/roomService';
 import { destroyBlock, postReport, putBlock } from '../../../services/api/safetyService';
-import { withTabLock } from '../../../services/device/storage/otherTabs';
 import { sendToServer } from '../../../services/forumSocket';
 import { Failure } from '../../../utils/failures';
+import { replaceAvatar } from '../../account/avatarThunks';
+import { pictureChanged } from '../../news/newsDraftsSlice';
+import { flushStoredState } from '../../persistence';
 import { blockDelivered } from '../../safety/safetySlice';
-import { watchState } from '../../watching';
 import { toAcknowledgedUpdate } from '../liveEvents';
 import { askAndApply } from '../roomFeed';
 
-import { getLane, SAFETY_EVENTS, WITHDRAWAL } from './outboxItems';
-import { selectUploadProgress, uploadProgressed } from './outboxSlice';
+import {
+    CORRECTION,
+    PICTURE_EVENTS,
+    SAFETY_EVENTS,
+    WITHDRAWAL,
+    withoutUpload,
+} from './outboxItems';
+import { amendItem, findItem, removeItem } from './outboxRecords';
+import { uploadItem } from './outboxUploads';
 
-const PROGRESS_STEPS = 50;
-
-const emit = (store, { event, payload }) =>
+const emit = (store, item) =>
     askAndApply(
         store,
-        () => sendToServer(event, payload),
-        (answer) => [toAcknowledgedUpdate({ event, payload }, answer)]
+        () => sendToServer(item.event, item.payload),
+        (answer) => [toAcknowledgedUpdate(item, answer)]
     );
 
-const upload = async (store, queue, { id, attachment }) => {
-    const report = (progress) => {
-        if (progress !== selectUploadProgress(store.getState(), id)) {
-            store.dispatch(uploadProgressed({ id, progress }));
-        }
-    };
-    const cancellation = new AbortController();
-    const isWanted = () => Boolean(queue.find(id));
-    const stopWatching = watchState(store, isWanted, () => cancellation.abort());
-    try {
-        report(0);
-        const { url } = await uploadAttachment(await queue.shelf.openFiles(attachment), {
-            signal: cancellation.signal,
-            onProgress: (share) => report(Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS),
-        });
-        return url;
-    } finally {
-        stopWatching();
-        report(null);
-    }
-};
-
-const uploadAndEmit = async (store, queue, item) => {
-    const payload = { ...item.payload, mediaUrl: await upload(store, queue, item) };
-    await queue.amend(item.id, { payload });
-    if (!queue.find(item.id)) return;
-    await emit(store, { ...item, payload }).catch((failure) => {
-        // Gone so soon means that the server is in trouble. The next try uploads again.
-        throw failure.reason === 'media_gone' ? new Failure({ code: 'unavailable' }) : failure;
-    });
-};
-
-const sendBlock = async (store, queue, { id, payload }) => {
-    await (payload.blocked ? putBlock : destroyBlock)(payload.person.id);
-    if (queue.find(id)) store.dispatch(blockDelivered(payload));
+const fetchOwnMessage = async (clientId) => {
+    const { items } = await fetchMessages({ mine: true });
+    return items.find((message) => message.clientId === clientId && !message.deletedAt);
 };
 
 const withdraw = async (store, { payload }) => {
-    const { items } = await fetchMessages({ mine: true });
-    const message = items.find(({ clientId }) => clientId === payload.clientId);
-    if (!message || message.deletedAt) return;
+    const message = await fetchOwnMessage(payload.clientId);
+    if (!message) return;
     await emit(store, { event: SENT_EVENTS.deleteMessage, payload: { messageId: message.id } });
 };
 
-const send = async (store, queue, item) => {
-    if (item.event === WITHDRAWAL) return withdraw(store, item);
-    if (item.event === SAFETY_EVENTS.block) return sendBlock(store, queue, item);
-    if (item.event === SAFETY_EVENTS.report) return postReport(item.payload);
-    if (item.attachment && !item.payload.mediaUrl) return uploadAndEmit(store, queue, item);
-    return emit(store, item).catch((failure) => {
-        if (failure.reason !== 'media_gone') throw failure;
-        return uploadAndEmit(store, queue, item);
-    });
+const correct = async (store, { payload: { clientId, text, mentionIds } }) => {
+    const message = await fetchOwnMessage(clientId);
+    if (!message || message.text === text) return;
+    const payload = { messageId: message.id, text, mentionIds };
+    await emit(store, { event: SENT_EVENTS.editMessage, payload });
 };
 
-const sendInTurn = (store, queue, item) =>
-    withTabLock(`outbox:${getLane(item)}`, async () => {
-        // Another tab may have dealt with it while this one waited for the lock.
-        const stored = await queue.shelf.read(item.id);
-        if (!queue.find(item.id)) return;
-        if (stored && (stored.failure || stored.order !== item.order)) {
-            return queue.amend(item.id, stored);
-        }
-        if (stored) await send(store, queue, queue.find(item.id));
-        await queue.remove(item.id);
-    });
+// How each kind of item is delivered. An event that is not listed goes over the socket as it is.
+const DELIVERIES = {
+    [WITHDRAWAL]: withdraw,
+    [CORRECTION]: correct,
+    [SAFETY_EVENTS.report]: (_, { payload }) => postReport(payload),
+    [SAFETY_EVENTS.block]: async ({ dispatch }, { payload }) => {
+        await (payload.blocked ? putBlock : destroyBlock)(payload.person.id);
+        dispatch(blockDelivered(payload));
+    },
+    [PICTURE_EVENTS.coverage]: (_, { payload }) =>
+        postCoveragePhoto(payload.gatheringId, payload.mediaUrl),
+    [PICTURE_EVENTS.avatar]: ({ dispatch }, { payload }) =>
+        dispatch(replaceAvatar(payload.mediaUrl)),
+    // The draft keeps the compressed file, in case the server drops the upload before it is published.
+    [PICTURE_EVENTS.news]: ({ dispatch }, { id, attachment, media }) => {
+        dispatch(pictureChanged({ key: id, kept: attachment.file, media, needsPreparing: false }));
+        return flushStoredState();
+    },
+};
 
-/** One try at getting an item to the server and out of the queue. Throws a Failure. */
-export const deliver = async (store, queue, item) => {
-    // Waiting for the lock would put a new text behind its own render. If another tab sends it
-    // too, the server keeps one copy.
-    if (getLane(item) !== 'words' || !queue.isBrandNew(item.id)) {
-        return sendInTurn(store, queue, item);
+/** One try at getting an item to the server and out of the outbox. Throws a Failure. */
+export const deliverItem = async (outbox, { id }, signal) => {
+    const queued = findItem(outbox, id);
+    const needsUpload = queued?.attachment && !queued.payload.mediaUrl;
+    if (needsUpload) await uploadItem(outbox, queued, signal);
+
+    const item = findItem(outbox, id);
+    if (!item || signal.aborted) return;
+    try {
+        await (DELIVERIES[item.event] ?? emit)(outbox.store, item);
+    } catch (failure) {
+        if (failure.reason !== 'media_gone' || signal.aborted) throw failure;
+        await amendItem(outbox, id, withoutUpload(item));
+        // Uploading again at once would never end if the server loses every upload.
+        if (needsUpload) throw new Failure({ code: 'internal' });
+        return deliverItem(outbox, item, signal);
     }
-    await emit(store, item);
-    await queue.remove(item.id);
+    // If it was discarded meanwhile, Undo needs its files.
+    if (!signal.aborted) await removeItem(outbox, item);
 };

@@ -1,41 +1,42 @@
+// Decides which items are prepared or sent now, and what a failure means for an item.
 import { getDeviceTime } from '../../../../../common/clock';
 import { SENT_EVENTS } from '../../../../../common/events';
 import i18n from '../../../locales/i18n';
-import { watchForeground } from '../../../services/device/foreground';
 import { reachServer } from '../../../services/forumSocket';
 import { describeFailure, Failure, isTransient } from '../../../utils/failures';
 import { selectConnectionStatus, selectHasNetwork } from '../../connectionSlice';
 import { noticeShown } from '../../noticeSlice';
-import { stopAll, watchState } from '../../watching';
 
-import { deliver } from './outboxDelivery';
-import { getLane, isMessageItem, listNextItems, SAFETY_EVENTS } from './outboxItems';
-import { selectItems } from './outboxSlice';
-import { createRetryClock } from './retryClock';
+import { deliverItem } from './outboxDelivery';
+import {
+    getLane,
+    hasOnlyBacklogTexts,
+    hasRetryButton,
+    isOutage,
+    isRefused,
+    listNextItems,
+    PICTURE_EVENTS,
+    SAFETY_EVENTS,
+} from './outboxItems';
+import { amendItem, findItem, listItems, removeItem, withItemLock } from './outboxRecords';
+import { clearOutageFailures, prepareItem } from './outboxUploads';
 
 // These end the sign-in, and the item waits for the member's return.
 const SIGN_IN_CODES = ['unauthenticated', 'suspended'];
 
-const isPacing = ({ code, reason }) => code === 'rate_limited' && reason !== 'upload_allowance';
+// For these, `not_found` leaves nothing to do: the message, member or gathering is gone.
+const DONE_IF_NOT_FOUND = [SENT_EVENTS.deleteMessage, SAFETY_EVENTS.block, PICTURE_EVENTS.coverage];
 
-const mayPass = (failure) =>
-    SIGN_IN_CODES.includes(failure.code) ||
-    (isTransient(failure) && failure.reason !== 'upload_allowance');
+const toFailure = (error) => (error instanceof Failure ? error : new Failure({ code: 'internal' }));
 
-// Room will not come within the retries, and each would send the file again.
-const lacksRoom = (item, { reason }) => reason === 'disk_full' && isMessageItem(item);
+const isWorthRetrying = (item, failure) => {
+    if (failure.reason === 'upload_allowance') return false;
+    // The server's disk will not have room within the retries.
+    if (failure.reason === 'disk_full') return !hasRetryButton(item) && !item.attachment;
+    return SIGN_IN_CODES.includes(failure.code) || isTransient(failure);
+};
 
-const toStoredFailure = ({ code, reason, kind, maxMb, maxSeconds }) => ({
-    code,
-    reason,
-    kind,
-    maxMb,
-    maxSeconds,
-});
-
-// The message to remove, or the member to block, is gone already.
-const isAsWished = ({ event }, { code }) =>
-    code === 'not_found' && [SENT_EVENTS.deleteMessage, SAFETY_EVENTS.block].includes(event);
+const needsPreparing = ({ attachment }) => Boolean(attachment?.needsPreparing);
 
 // A report has no mark on the screen, so its notice must say what it is about.
 const describeRefusal = ({ event }, failure) => {
@@ -43,101 +44,112 @@ const describeRefusal = ({ event }, failure) => {
     return event === SAFETY_EVENTS.report ? i18n.t('safety.reportRefused', { why }) : why;
 };
 
-/** Sends the queue's items as the connection allows. Gives a function that stops. */
-export const startSender = (store, queue) => {
-    const clock = createRetryClock();
-    const busyLanes = new Set();
-    let isKnocking = false;
-    let isStopped = false;
-    let timer = null;
+const failItem = async (outbox, item, failure) => {
+    const { code, reason, kind, maxMb, maxSeconds } = failure;
+    if (code === 'not_found' && DONE_IF_NOT_FOUND.includes(item.event)) {
+        return removeItem(outbox, item);
+    }
+    if (hasRetryButton(item)) {
+        return amendItem(outbox, item.id, { failure: { code, reason, kind, maxMb, maxSeconds } });
+    }
+    await removeItem(outbox, item);
+    outbox.store.dispatch(noticeShown(describeRefusal(item, failure)));
+};
 
-    const listWaiting = () => selectItems(store.getState()).filter(({ failure }) => !failure);
+const spendRetry = async (outbox, id, failure) => {
+    const item = findItem(outbox, id);
+    if (!item || !selectHasNetwork(outbox.store.getState())) return;
+    if (outbox.schedule.spendRetry(id) || !hasRetryButton(item)) return;
+    if (!item.failure || !isOutage(failure)) await failItem(outbox, item, failure);
+};
 
-    const refuse = async (item, failure) => {
-        if (isMessageItem(item)) return queue.amend(item.id, { failure: toStoredFailure(failure) });
-        await queue.remove(item.id);
-        if (!isAsWished(item, failure)) store.dispatch(noticeShown(describeRefusal(item, failure)));
-    };
+const trySending = async (outbox, item, signal) => {
+    const { schedule } = outbox;
+    const isEarly = !schedule.isDue(item.id);
+    try {
+        await deliverItem(outbox, item, signal);
+        clearOutageFailures(outbox);
+    } catch (error) {
+        if (signal.aborted || !findItem(outbox, item.id)) return;
+        const failure = toFailure(error);
+        if (!isWorthRetrying(item, failure)) await failItem(outbox, item, failure);
+        else if (failure.code === 'rate_limited') {
+            schedule.postpone(item.id, failure.retryAfterMs ?? 1000);
+        } else if (!isEarly) await spendRetry(outbox, item.id, failure);
+    }
+};
 
-    // Only a message has a Retry button, so nothing else runs out of retries.
-    const spendRetry = async (item, failure) => {
-        if (!selectHasNetwork(store.getState())) return;
-        if (!clock.spendRetry(item) && isMessageItem(item)) await refuse(item, failure);
-    };
+const tryPreparing = (outbox, item, signal) =>
+    prepareItem(outbox, item, signal).catch(
+        (error) => signal.aborted || failItem(outbox, item, toFailure(error))
+    );
 
-    const tryItem = async (item) => {
-        const wasDue = clock.isDue(item);
-        clock.noteTry(item);
-        try {
-            await deliver(store, queue, item);
-        } catch (error) {
-            const failure = error instanceof Failure ? error : new Failure({ code: 'internal' });
-            if (!queue.find(item.id)) return;
-            if (isPacing(failure)) clock.pace(item, failure.retryAfterMs ?? 1000);
-            else if (!mayPass(failure) || lacksRoom(item, failure)) await refuse(item, failure);
-            else if (wasDue) await spendRetry(item, failure);
-        }
-    };
+const startJob = (outbox, { lane, item, work, skipsLock }) => {
+    const cancellation = new AbortController();
+    const run = (current) => isRefused(current) || work(outbox, current, cancellation.signal);
+    outbox.jobs.set(lane, { id: item.id, cancellation });
+    (skipsLock ? run(item) : withItemLock(outbox, lane, item.id, run))
+        // The device's storage could not be read.
+        .catch((error) => failItem(outbox, item, toFailure(error)))
+        .finally(() => {
+            outbox.jobs.delete(lane);
+            sendDueItems(outbox);
+        });
+};
 
-    const sendNext = () => {
-        for (const item of listNextItems(selectItems(store.getState()))) {
-            const lane = getLane(item);
-            if (busyLanes.has(lane) || !(clock.isDue(item) || clock.mayGoEarly(item))) continue;
-            busyLanes.add(lane);
-            tryItem(item).finally(() => {
-                busyLanes.delete(lane);
-                proceed();
-            });
-        }
-    };
+// One of each kind at a time, so that no picture waits for a video.
+const startPreparing = (outbox, items) => {
+    for (const item of items.filter(needsPreparing)) {
+        const lane = `preparing:${item.attachment.kind}`;
+        if (!outbox.jobs.has(lane)) startJob(outbox, { lane, item, work: tryPreparing });
+    }
+};
 
-    // With no connection, one try at making it counts for every item whose time has come.
-    const knock = async () => {
-        const due = listWaiting().filter(
-            (item) => clock.isDue(item) && !busyLanes.has(getLane(item))
-        );
-        if (isKnocking || due.length === 0) return;
-        isKnocking = true;
-        if (!(await reachServer()) && !isStopped) {
-            const failure = new Failure({ code: 'unreachable' });
-            await Promise.all(due.map((item) => spendRetry(item, failure)));
-        }
-        isKnocking = false;
-        proceed();
-    };
+const startSending = (outbox, nextItems, newId) => {
+    const { jobs, schedule } = outbox;
+    for (const item of nextItems) {
+        const lane = getLane(item);
+        if (jobs.has(lane) || needsPreparing(item)) continue;
+        if (!schedule.takeEarlyTry(item.id) && !schedule.isDue(item.id)) continue;
+        // Waiting for the lock would put a new text behind its own render. If another tab sends it
+        // too, the server keeps one copy.
+        const skipsLock = lane === 'texts' && item.id === newId;
+        startJob(outbox, { lane, item, work: trySending, skipsLock });
+    }
+};
 
-    const proceed = () => {
-        clearTimeout(timer);
-        if (isStopped) return;
-        const now = getDeviceTime();
-        const status = selectConnectionStatus(store.getState());
-        if (status === 'connected') sendNext();
-        else if (status === 'unreachable') knock();
-        else return;
+// With no connection, one try at making it counts as a try for every item that is due.
+const tryConnecting = async (outbox, items) => {
+    const isDue = (item) =>
+        outbox.schedule.isDue(item.id) && !needsPreparing(item) && !outbox.jobs.has(getLane(item));
+    const due = items.filter(isDue);
+    if (outbox.isConnecting || due.length === 0) return;
+    outbox.isConnecting = true;
+    if (!(await reachServer())) {
+        const failure = new Failure({ code: 'unreachable' });
+        await Promise.all(due.map(({ id }) => spendRetry(outbox, id, failure)));
+    }
+    outbox.isConnecting = false;
+    sendDueItems(outbox);
+};
 
-        const later = listWaiting()
-            .map(clock.getDueAt)
-            .filter((dueAt) => dueAt > now);
-        if (later.length > 0) timer = setTimeout(proceed, Math.min(...later) - now);
-    };
+/** Starts all that can start now, and runs again when a wait ends. `newId` was queued this instant. */
+export const sendDueItems = (outbox, newId) => {
+    clearTimeout(outbox.timer);
+    const { store, schedule } = outbox;
+    const now = getDeviceTime();
+    const items = listItems(outbox).filter((item) => !isRefused(item));
+    const times = items.map(({ id }) => schedule.getDueAt(id));
+    const status = selectConnectionStatus(store.getState());
 
-    // Time spent with no network, or frozen in the background, is not held against the server.
-    const startOver = () => {
-        clock.startOver();
-        proceed();
-    };
+    startPreparing(outbox, items);
+    if (status === 'connected') {
+        const textsWaitUntil = hasOnlyBacklogTexts(items) ? schedule.startBacklogWait() : 0;
+        times.push(textsWaitUntil);
+        startSending(outbox, listNextItems(items, textsWaitUntil > now), newId);
+    } else if (status === 'unreachable') tryConnecting(outbox, items);
+    else return;
 
-    return stopAll([
-        watchState(store, selectItems, proceed),
-        watchState(store, selectHasNetwork, startOver),
-        watchState(store, selectConnectionStatus, (status) => {
-            if (status === 'connected') clock.allowEarlyTries();
-            proceed();
-        }),
-        watchForeground((isInFront) => isInFront && startOver()),
-        () => {
-            isStopped = true;
-            clearTimeout(timer);
-        },
-    ]);
+    const later = times.filter((time) => time > now);
+    if (later.length > 0) outbox.timer = setTimeout(sendDueItems, Math.min(...later) - now, outbox);
 };

@@ -3,7 +3,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { keepingLastList } from '../../memoizing';
 import { roomUpdated } from '../roomSlice';
 
-import { byOrder, isSafetyItem } from './outboxItems';
+import { byOrder, isMessageItem, isSafetyItem, PICTURE_EVENTS } from './outboxItems';
 
 const drop = (state, ids) => {
     if (!state.items.some(({ id }) => ids.has(id))) return;
@@ -16,7 +16,7 @@ const drop = (state, ids) => {
 
 export const outboxSlice = createSlice({
     name: 'outbox',
-    // `attachments` are the items' kept files, opened for showing. Only `items` are stored.
+    // `attachments` are the messages' kept files, opened for showing. Only `items` are stored.
     initialState: { items: [], attachments: {}, progress: {} },
     reducers: {
         itemsStored: (state, { payload: { items, attachments } }) => {
@@ -38,7 +38,11 @@ export const outboxSlice = createSlice({
     selectors: {
         selectItems: (state) => state.items,
         selectItem: (state, id) => state.items.find((item) => item.id === id),
-        selectFailedCount: (state) => state.items.filter(({ failure }) => failure).length,
+        selectFailedCount: (state) =>
+            state.items.filter((item) => isMessageItem(item) && item.failure).length,
+        selectIsAvatarQueued: (state) =>
+            state.items.some(({ event }) => event === PICTURE_EVENTS.avatar),
+        selectProgressById: (state) => state.progress,
         selectLocalAttachments: (state) => state.attachments,
         selectUploadProgress: (state, id) => state.progress[id] ?? null,
     },
@@ -49,6 +53,8 @@ export const {
     selectItems,
     selectItem,
     selectFailedCount,
+    selectIsAvatarQueued,
+    selectProgressById,
     selectLocalAttachments,
     selectUploadProgress,
 } = outboxSlice.selectors;

@@ -8,5 +8,4 @@ export const styles = StyleSheet.create({
     heading: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
     title: { flex: 1, marginHorizontal: spacing.sm },
     foot: { gap: spacing.sm, padding: 12 },
-    waiting: { flexDirection: 'row', alignItems: 'center' },
 });
