@@ -24,6 +24,7 @@ const save = (picture, size, file) =>
 
 await save(sharp(mark), SIZE, 'assets/mark.png');
 await save(sharp(mark).trim(), 240, 'assets/welcome-mark.png');
+await save(sharp(mark).trim(), 192, 'public/splash-mark.png');
 await save(sharp(icon).removeAlpha(), SIZE, 'assets/icon.png');
 await save(sharp(icon), 192, 'public/icon-192.png');
 await save(sharp(icon), 512, 'public/icon-512.png');

@@ -17,6 +17,16 @@
             #root {
                 height: 100%;
             }
+            /* The splash's ground, until the app has set its theme's. */
+            html {
+                --splash: #1e3a8a;
+                background: var(--background, var(--splash));
+            }
+            @media (prefers-color-scheme: dark) {
+                html {
+                    --splash: #0b1120;
+                }
+            }
             body {
                 margin: 0;
                 overflow: hidden;
@@ -26,7 +36,7 @@
                 display: flex;
             }
             #root:empty {
-                background: #1e3a8a url('/icon-192.png') center / 96px no-repeat;
+                background: url('/splash-mark.png') center / 96px no-repeat;
             }
             /* A spinner until the app shows. It needs no script, and turns while one is read. */
             #root:empty::after {

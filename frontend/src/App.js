@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import AppNotices from './components/common/AppNotices';
 import CrashGuard from './components/common/CrashGuard';
 import PlatformRoot from './components/common/PlatformRoot';
+import ThemeRoot from './components/common/ThemeRoot';
 import BehindOverlays from './components/ui/overlays/BehindOverlays';
 import TapGuard from './components/ui/TapGuard';
 import { paperTheme } from './constants/theme';
@@ -21,31 +22,36 @@ const store = createAppStore(loadMemberStore);
 const storeStarted = startStore(store);
 
 const App = () => {
-    const [start, setStart] = useState(null);
+    const [isStarted, setStarted] = useState(false);
+    // Kept above ThemeRoot, which on Android mounts the navigation anew.
+    const placeRef = useRef(undefined);
 
     useEffect(() => {
-        Promise.all([takeStateBeforeReload(), storeStarted]).then(([navigationState]) =>
-            setStart({ navigationState })
-        );
+        Promise.all([takeStateBeforeReload(), storeStarted]).then(([navigationState]) => {
+            placeRef.current = navigationState;
+            setStarted(true);
+        });
     }, []);
 
-    if (!start) return null;
+    if (!isStarted) return null;
     return (
         <Provider store={store}>
-            <PlatformRoot style={styles.window}>
-                <SafeAreaProvider>
-                    <TapGuard>
-                        <PaperProvider theme={paperTheme}>
-                            <BehindOverlays style={styles.column}>
-                                <CrashGuard>
-                                    <ForumNavigation initialState={start.navigationState} />
-                                </CrashGuard>
-                                <AppNotices />
-                            </BehindOverlays>
-                        </PaperProvider>
-                    </TapGuard>
-                </SafeAreaProvider>
-            </PlatformRoot>
+            <ThemeRoot>
+                <PlatformRoot style={styles.window}>
+                    <SafeAreaProvider>
+                        <TapGuard>
+                            <PaperProvider theme={paperTheme}>
+                                <BehindOverlays style={styles.column}>
+                                    <CrashGuard>
+                                        <ForumNavigation placeRef={placeRef} />
+                                    </CrashGuard>
+                                    <AppNotices />
+                                </BehindOverlays>
+                            </PaperProvider>
+                        </TapGuard>
+                    </SafeAreaProvider>
+                </PlatformRoot>
+            </ThemeRoot>
         </Provider>
     );
 };

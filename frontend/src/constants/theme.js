@@ -1,29 +1,48 @@
 // Paper's Babel plugin does not know this theme as MD3LightTheme, and would bundle all of Paper.
 import { DefaultTheme } from 'react-native-paper';
 
+import palette from './palette.json';
+import { toThemedColor } from './themedColor';
+
+const mapPalette = (toColor) =>
+    Object.fromEntries(
+        Object.entries(palette).map(([name, shades]) => [name, toColor(name, shades)])
+    );
+
+/** Plain values, for a library that calculates with colours. `useScheme` tells which set is in use. */
+export const plainColors = {
+    light: mapPalette((_, { light }) => light),
+    dark: mapPalette((_, { dark }) => dark),
+};
+
+/**
+ * The palette's colours follow the theme by themselves, and are not strings on a phone. `primary`,
+ * `error` and `text` are inks: under white text, fill with `navy`, `danger` or `charcoal`.
+ */
 export const colors = {
-    primary: '#1E3A8A',
-    primarySoft: '#DBE6FE',
+    ...mapPalette(toThemedColor),
     secondary: '#3B82F6',
-    link: '#1D4ED8',
-    background: '#F3F4F6',
-    surface: '#FFFFFF',
-    text: '#111827',
-    textMuted: '#4B5563',
     onPrimary: '#FFFFFF',
-    onPrimaryMuted: '#C7D6FB',
-    onPrimaryWash: 'rgba(255, 255, 255, 0.16)',
-    border: '#E5E7EB',
-    outline: '#858D9A',
     success: '#10B981',
     warning: '#F59E0B',
-    warningSoft: '#FEF3C7',
-    error: '#B91C1C',
-    errorSoft: '#FEE2E2',
+    onWarning: '#111827',
+    danger: '#C62828',
+    charcoal: '#2B364D',
     scrim: 'rgba(0, 0, 0, 0.6)',
     black: '#000000',
     transparent: 'transparent',
 };
+
+export const PERSON_HUES = [
+    'rose',
+    'orange',
+    'olive',
+    'green',
+    'teal',
+    'blue',
+    'violet',
+    'fuchsia',
+];
 
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 20, xl: 30, xxl: 40 };
 export const radii = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, pill: 30 };
@@ -32,13 +51,17 @@ export const fontSizes = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, disp
 export const TOUCH_TARGET = 44;
 export const ADD_BUTTON_CLEARANCE = 88;
 export const COLUMN_WIDTH = 680;
+export const RAIL_WIDTH = 104;
 export const SOFT_SHADOW = '0 1px 4px rgba(17, 24, 39, 0.1)';
+
+/** A `boxShadow` that outlines a box without moving its content. */
+export const ring = (color) => [{ offsetX: 0, offsetY: 0, spreadDistance: 1, color }];
 
 // Every role is set, or Paper's lavender shows through.
 export const paperTheme = {
     ...DefaultTheme,
     colors: {
-        primary: colors.primary,
+        primary: colors.navy,
         onPrimary: colors.onPrimary,
         primaryContainer: colors.primarySoft,
         onPrimaryContainer: colors.primary,
@@ -47,10 +70,10 @@ export const paperTheme = {
         secondaryContainer: colors.primarySoft,
         onSecondaryContainer: colors.primary,
         tertiary: colors.success,
-        onTertiary: colors.text,
+        onTertiary: colors.onWarning,
         tertiaryContainer: colors.warningSoft,
         onTertiaryContainer: colors.text,
-        error: colors.error,
+        error: colors.danger,
         onError: colors.onPrimary,
         errorContainer: colors.errorSoft,
         onErrorContainer: colors.error,
@@ -64,7 +87,7 @@ export const paperTheme = {
         onSurfaceDisabled: colors.outline,
         outline: colors.outline,
         outlineVariant: colors.border,
-        inverseSurface: colors.text,
+        inverseSurface: colors.charcoal,
         inverseOnSurface: colors.onPrimary,
         inversePrimary: colors.onPrimaryMuted,
         shadow: colors.black,

@@ -4,13 +4,15 @@ import {
     useNavigationContainerRef,
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SCREENS } from '../constants/screens';
-import { colors } from '../constants/theme';
+import { colors, plainColors } from '../constants/theme';
 import { useDirection } from '../hooks/useDirection';
 import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
+import { useScheme } from '../hooks/useScheme';
 import { selectAccountId } from '../store/account/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
@@ -25,21 +27,22 @@ const PrivacyScreen = lazyScreen(() => import('../screens/auth/PrivacyScreen'));
 
 export const loadMemberStore = async () => (await MemberApp.load()).memberStore;
 
-const THEME = {
-    ...DefaultTheme,
-    colors: {
-        primary: colors.primary,
-        background: colors.background,
-        card: colors.surface,
-        text: colors.text,
-        border: colors.border,
-        notification: colors.error,
-    },
+const toNavigationTheme = (scheme) => {
+    const { primary, background, surface, text, border } = plainColors[scheme];
+    return {
+        ...DefaultTheme,
+        dark: scheme === 'dark',
+        colors: { primary, background, card: surface, text, border, notification: colors.danger },
+    };
 };
+const THEMES = { light: toNavigationTheme('light'), dark: toNavigationTheme('dark') };
 
 const HEADLESS = { headerShown: false };
 
-const ForumNavigation = ({ initialState }) => {
+/** Opens at the navigation state in `placeRef`, and keeps it there as it changes. */
+const ForumNavigation = ({ placeRef }) => {
+    const [initialState] = useState(() => placeRef.current);
+    const scheme = useScheme();
     const { t } = useTranslation();
     const accountId = useSelector(selectAccountId);
     const navigationRef = useNavigationContainerRef();
@@ -51,13 +54,14 @@ const ForumNavigation = ({ initialState }) => {
     return (
         <NavigationContainer
             ref={navigationRef}
-            theme={THEME}
+            theme={THEMES[scheme]}
             direction={useDirection()}
             linking={useForumLinks(Boolean(accountId))}
             initialState={initialState}
+            onStateChange={(state) => (placeRef.current = state)}
             documentTitle={{ formatter: formatTitle }}
         >
-            <StatusBar style="dark" />
+            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             {/* A link that needs a sign-in opens once the member has signed in. */}
             <Stack.Navigator {...STACK_PROPS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
                 {accountId ? (

@@ -4,12 +4,20 @@ import { accountClosed, accountOpened, accountUpdated } from './account/accountA
 
 export const preferencesSlice = createSlice({
     name: 'preferences',
-    initialState: { language: 'system', isLanguageUnsent: false, notificationsEnabled: true },
+    initialState: {
+        language: 'system',
+        isLanguageUnsent: false,
+        theme: 'system',
+        notificationsEnabled: true,
+    },
     reducers: {
         preferencesRestored: (state, { payload }) => ({ ...state, ...payload }),
         languageChosen: (state, { payload }) => {
             state.language = payload;
             state.isLanguageUnsent = true;
+        },
+        themeChosen: (state, { payload }) => {
+            state.theme = payload;
         },
         notificationsToggled: (state, { payload }) => {
             state.notificationsEnabled = payload;
@@ -30,11 +38,16 @@ export const preferencesSlice = createSlice({
     selectors: {
         selectLanguageChoice: (state) => state.language,
         selectUnsentLanguage: (state) => (state.isLanguageUnsent ? state.language : null),
+        selectThemeChoice: (state) => state.theme,
         selectNotificationsEnabled: (state) => state.notificationsEnabled,
     },
 });
 
-export const { preferencesRestored, languageChosen, notificationsToggled } =
+export const { preferencesRestored, languageChosen, themeChosen, notificationsToggled } =
     preferencesSlice.actions;
-export const { selectLanguageChoice, selectUnsentLanguage, selectNotificationsEnabled } =
-    preferencesSlice.selectors;
+export const {
+    selectLanguageChoice,
+    selectUnsentLanguage,
+    selectThemeChoice,
+    selectNotificationsEnabled,
+} = preferencesSlice.selectors;

@@ -58,8 +58,8 @@ test('a long picture opens at the width of the screen, and a swipe leaves it', a
 });
 
 test.each([
-    ['a black logo', 0, 0, colors.surface],
-    ['a white logo', 255, 0, colors.textMuted],
+    ['a black logo', 0, 0, colors.onPrimary],
+    ['a white logo', 255, 0, colors.charcoal],
     ['a photo', 0, 255, undefined],
 ])('the ground behind %s', (_, ink, alphaAround, ground) => {
     const pixels = Array.from({ length: 64 }, (__, at) =>

@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { getSizedStyles, styles } from '../../styles/components/accounts/PersonAvatarStyles';
+import {
+    getSizedStyles,
+    grounds,
+    styles,
+} from '../../styles/components/accounts/PersonAvatarStyles';
+import { getPersonHue } from '../../utils/personHue';
 import Picture from '../pictures/Picture';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
@@ -13,16 +18,19 @@ const PersonAvatar = ({ person, size = 32, style }) => {
     const initial = findInitial(person?.displayName);
     const sized = getSizedStyles(size);
     return (
-        <View aria-hidden style={[styles.circle, sized.circle, style]}>
+        <View
+            aria-hidden
+            style={[styles.circle, person && grounds[getPersonHue(person)], sized.circle, style]}
+        >
             {initial ? (
-                <AppText variant="label" tone="primary" allowFontScaling={false} style={sized.text}>
+                <AppText variant="label" tone="inverse" allowFontScaling={false} style={sized.text}>
                     {initial}
                 </AppText>
             ) : (
                 <Glyph
                     name={person ? 'account' : 'account-off-outline'}
                     size={size * 0.6}
-                    color={colors.primary}
+                    color={colors.onPrimary}
                 />
             )}
             {person?.avatarUrl && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useRowTranslation } from '../../hooks/chat/useRowTranslation';
 import { styles } from '../../styles/components/accounts/PersonNameStyles';
+import { getPersonHue } from '../../utils/personHue';
 import { isolate } from '../../utils/text/bidi';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
@@ -21,9 +22,9 @@ const Badge = ({ icon, text, color, style }) => (
 /**
  * A Person's name, with an editor's badge; `person` is null for a former member. It sits at the
  * layout's start, but is cut short at its own end, whichever way it runs. `phrase` is the key of a text
- * that ends with the name, such as "Replying to {{name}}".
+ * that ends with the name, such as "Replying to {{name}}". The `primary` tone is the person's own colour.
  */
-const PersonName = ({ person, phrase, style, ...text }) => {
+const PersonName = ({ person, phrase, tone, style, ...text }) => {
     const { t } = useRowTranslation();
     const name = person?.displayName;
     const words = phrase ? t(phrase, { name: name ? isolate(name) : '' }) : name;
@@ -33,6 +34,7 @@ const PersonName = ({ person, phrase, style, ...text }) => {
                 <WrittenText
                     text={words}
                     variant="label"
+                    tone={tone === 'primary' && person ? getPersonHue(person) : tone}
                     numberOfLines={1}
                     style={styles.name}
                     {...text}
@@ -50,7 +52,7 @@ const PersonName = ({ person, phrase, style, ...text }) => {
                 <Badge
                     icon="shield-check"
                     text={t('more.roles.editor')}
-                    color={colors.text}
+                    color={colors.onWarning}
                     style={styles.editor}
                 />
             )}

@@ -23,7 +23,7 @@ const ConnectionStrip = ({ note, updatedAt }) => {
         : note;
     return (
         <View role="status" aria-live="polite" style={styles.strip}>
-            <Glyph name={ICONS[status]} size={16} color={colors.text} />
+            <Glyph name={ICONS[status]} size={16} color={colors.onWarning} />
             <AppText variant="label" style={styles.text}>
                 {[t(`common.${status}`), detail].filter(Boolean).join(' · ')}
             </AppText>

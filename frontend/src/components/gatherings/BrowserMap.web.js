@@ -8,6 +8,7 @@ import {
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
+import { useScheme } from '../../hooks/useScheme';
 import i18n from '../../locales/i18n';
 import { styles } from '../../styles/components/gatherings/PinMapStyles';
 import LabelledField from '../ui/inputs/LabelledField';
@@ -52,6 +53,7 @@ const FramedMap = ({ pin, around = pin, label, fallback, onPlace }) => {
     const isLoaded = useApiIsLoaded();
     const isRefused = useSyncExternalStore(watchRefusal, () => isKeyRefused);
     const [isDrawn, setDrawn] = useState(false);
+    const scheme = useScheme();
 
     if (!isLoaded || isRefused) return fallback;
     return (
@@ -60,6 +62,7 @@ const FramedMap = ({ pin, around = pin, label, fallback, onPlace }) => {
                 <GoogleMap
                     defaultCenter={around ? { lat: around.lat, lng: around.lng } : WORLD.center}
                     defaultZoom={around ? STREET_ZOOM : WORLD.zoom}
+                    colorScheme={scheme.toUpperCase()}
                     disableDefaultUI
                     zoomControl={Boolean(onPlace)}
                     clickableIcons={false}

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
+import { useScheme } from '../../hooks/useScheme';
 import { styles } from '../../styles/components/gatherings/PinMapStyles';
 import LabelledField from '../ui/inputs/LabelledField';
 
@@ -17,6 +18,7 @@ const toRegion = ({ lat, lng }) => ({
 });
 
 const KeyedMap = ({ pin, around = pin, label, onPlace }) => {
+    const scheme = useScheme();
     const map = useRef(null);
     const [isReady, setReady] = useState(false);
     const { lat, lng } = pin ?? {};
@@ -43,6 +45,7 @@ const KeyedMap = ({ pin, around = pin, label, onPlace }) => {
                     ref={map}
                     provider={PROVIDER_GOOGLE}
                     initialRegion={around ? toRegion(around) : WORLD}
+                    userInterfaceStyle={scheme}
                     toolbarEnabled={false}
                     rotateEnabled={false}
                     pitchEnabled={false}

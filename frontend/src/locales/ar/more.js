@@ -49,6 +49,8 @@ export default {
     nowEditor: 'أصبحت محرّرًا',
     language: 'اللغة',
     languages: { system: 'لغة النظام', ar: 'العربية', en: 'English' },
+    theme: 'المظهر',
+    themes: { system: 'حسب الجهاز', light: 'فاتح', dark: 'داكن' },
     notifications: 'الإشعارات',
     notificationsHint: 'التذكيرات وإلغاء اللقاءات على هذا الجهاز',
     contact: 'للتواصل مع المنظّمين',

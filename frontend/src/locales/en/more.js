@@ -45,6 +45,8 @@ export default {
     nowEditor: 'You are now an editor',
     language: 'Language',
     languages: { system: 'System', ar: 'العربية', en: 'English' },
+    theme: 'Theme',
+    themes: { system: 'Match the device', light: 'Light', dark: 'Dark' },
     notifications: 'Notifications',
     notificationsHint: 'Reminders and cancelled gatherings, on this device',
     contact: 'Contact the organisers',

@@ -17,10 +17,11 @@ import PillButton from '../../components/ui/buttons/PillButton';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
 import { SCREENS } from '../../constants/screens';
-import { colors } from '../../constants/theme';
+import { plainColors } from '../../constants/theme';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
 import { useFreshForum } from '../../hooks/useFreshForum';
+import { useScheme } from '../../hooks/useScheme';
 import { signIn } from '../../store/account/accountLifecycle';
 import { selectClosedBecause } from '../../store/account/accountSlice';
 import { styles } from '../../styles/screens/auth/SignInScreenStyles';
@@ -34,6 +35,7 @@ const SignInScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const { top } = useSafeAreaInsets();
+    const { header, horizon } = plainColors[useScheme()];
     const closedBecause = useSelector(selectClosedBecause);
     const form = useCheckedForm({
         fields: CREDENTIAL_FIELDS,
@@ -45,10 +47,7 @@ const SignInScreen = ({ navigation }) => {
     const advice = isSuspended && <PresentContact />;
 
     return (
-        <LinearGradient
-            colors={[colors.primary, colors.secondary]}
-            style={[styles.screen, { paddingTop: top }]}
-        >
+        <LinearGradient colors={[header, horizon]} style={[styles.screen, { paddingTop: top }]}>
             <LightStatusBar />
             <ScrollPage>
                 <LanguageSwitch />

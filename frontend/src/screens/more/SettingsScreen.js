@@ -15,27 +15,52 @@ import {
     notificationsToggled,
     selectLanguageChoice,
     selectNotificationsEnabled,
+    selectThemeChoice,
+    themeChosen,
 } from '../../store/preferencesSlice';
+
+const THEMES = ['system', 'light', 'dark'];
+
+const Choices = ({ name, choices, chosen, onChoose }) => {
+    const { t } = useTranslation();
+    return (
+        <>
+            <SectionTitle text={t(`more.${name}`)} />
+            <Panel role="radiogroup" aria-label={t(`more.${name}`)}>
+                {choices.map((choice) => (
+                    <ChoiceRow
+                        key={choice}
+                        label={t(`more.${name}s.${choice}`)}
+                        isChosen={choice === chosen}
+                        onPress={() => onChoose(choice)}
+                    />
+                ))}
+            </Panel>
+        </>
+    );
+};
 
 const SettingsScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const choice = useSelector(selectLanguageChoice);
+    const language = useSelector(selectLanguageChoice);
+    const theme = useSelector(selectThemeChoice);
     const notificationsEnabled = useSelector(selectNotificationsEnabled);
 
     return (
         <ScrollPage>
-            <SectionTitle text={t('more.language')} />
-            <Panel role="radiogroup" aria-label={t('more.language')}>
-                {LANGUAGES.map((language) => (
-                    <ChoiceRow
-                        key={language}
-                        label={t(`more.languages.${language}`)}
-                        isChosen={language === choice}
-                        onPress={() => dispatch(languageChosen(language))}
-                    />
-                ))}
-            </Panel>
+            <Choices
+                name="language"
+                choices={LANGUAGES}
+                chosen={language}
+                onChoose={(choice) => dispatch(languageChosen(choice))}
+            />
+            <Choices
+                name="theme"
+                choices={THEMES}
+                chosen={theme}
+                onChoose={(choice) => dispatch(themeChosen(choice))}
+            />
             <Panel>
                 <SwitchRow
                     icon="bell-outline"

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors } from '../../constants/theme';
-
 export const styles = StyleSheet.create({
     // Without flex the web lets the page scroll instead of the screen.
-    card: { flex: 1, backgroundColor: colors.background },
+    card: { flex: 1 },
 });

@@ -14,5 +14,5 @@ export const findGround = ({ placeholder, fileName }) => {
     // The average is of the ink alone, without the clear parts.
     const { r, g, b, a } = thumbHashToAverageRGBA(toByteArray(placeholder));
     if (a === 1) return undefined;
-    return 0.3 * r + 0.59 * g + 0.11 * b > LIGHT_INK ? colors.textMuted : colors.surface;
+    return 0.3 * r + 0.59 * g + 0.11 * b > LIGHT_INK ? colors.charcoal : colors.onPrimary;
 };

@@ -60,7 +60,6 @@ const DateTimeInput = ({ label, value, isInvalid, onChange }) => {
                 <DateTimePicker
                     mode="datetime"
                     display="spinner"
-                    themeVariant="light"
                     locale={WHEEL_LOCALES[i18n.language]}
                     value={new Date(value)}
                     onValueChange={(_, date) => choose(date)}

@@ -17,6 +17,6 @@ export const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: colors.surface,
         borderRadius: radii.pill,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.navy,
     },
 });

@@ -1,15 +1,20 @@
 import { StyleSheet } from 'react-native';
 
-import { colors } from '../../../constants/theme';
+import { colors, PERSON_HUES, plainColors } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     circle: {
         alignItems: 'center',
         justifyContent: 'center',
         overflow: 'hidden',
-        backgroundColor: colors.primarySoft,
+        backgroundColor: colors.outline,
     },
 });
+
+// The deep shades in both themes, since the initial is white.
+export const grounds = StyleSheet.create(
+    Object.fromEntries(PERSON_HUES.map((hue) => [hue, { backgroundColor: plainColors.light[hue] }]))
+);
 
 export const getSizedStyles = (size) => ({
     circle: { width: size, height: size, borderRadius: size / 2 },

@@ -12,5 +12,5 @@ export const styles = StyleSheet.create({
         paddingVertical: spacing.xs,
         backgroundColor: colors.warning,
     },
-    text: { flexShrink: 1, fontSize: fontSizes.xs },
+    text: { flexShrink: 1, fontSize: fontSizes.xs, color: colors.onWarning },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    heading: { backgroundColor: colors.primary },
+    heading: { backgroundColor: colors.header },
     row: {
         minHeight: 56,
         flexDirection: 'row',

@@ -10,9 +10,9 @@ export const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.md,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.navy,
     },
-    cancelledBadge: { backgroundColor: colors.textMuted },
+    cancelledBadge: { backgroundColor: colors.charcoal },
     month: { marginTop: -spacing.xs, textTransform: 'uppercase' },
     titleRow: {
         alignSelf: 'stretch',

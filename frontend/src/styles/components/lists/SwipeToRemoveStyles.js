@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
         alignItems: 'flex-end',
         justifyContent: 'center',
         paddingHorizontal: spacing.lg,
-        backgroundColor: colors.error,
+        backgroundColor: colors.danger,
     },
     row: { flexDirection: 'row', alignItems: 'flex-start', backgroundColor: colors.surface },
     content: { flex: 1 },

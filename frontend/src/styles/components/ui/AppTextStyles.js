@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes } from '../../../constants/theme';
+import { colors, fontSizes, PERSON_HUES } from '../../../constants/theme';
 
 // Lines are tall enough for Arabic with its marks.
 export const styles = StyleSheet.create({
@@ -16,6 +16,14 @@ export const styles = StyleSheet.create({
     centred: { textAlign: 'center' },
 });
 
+// At small sizes Arabic letters look smaller and paler than Latin ones. The lines stay as tall.
+export const arabicStyles = StyleSheet.create({
+    label: { fontSize: fontSizes.sm + 1 },
+    small: { fontSize: fontSizes.sm + 1 },
+    caption: { fontSize: fontSizes.xs + 1 },
+    muted: { color: colors.textMutedArabic },
+});
+
 export const tones = StyleSheet.create({
     normal: { color: colors.text },
     muted: { color: colors.textMuted },
@@ -23,4 +31,5 @@ export const tones = StyleSheet.create({
     error: { color: colors.error },
     inverse: { color: colors.onPrimary },
     inverseMuted: { color: colors.onPrimaryMuted },
+    ...Object.fromEntries(PERSON_HUES.map((hue) => [hue, { color: colors[hue] }])),
 });

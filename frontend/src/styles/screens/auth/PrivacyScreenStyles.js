@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
         alignSelf: 'flex-end',
         padding: 2,
         borderRadius: radii.pill,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.navy,
     },
     section: { gap: spacing.sm, paddingBottom: spacing.xs },
 });

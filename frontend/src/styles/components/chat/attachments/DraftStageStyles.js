@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
         marginBottom: spacing.sm,
         padding: spacing.lg,
         borderRadius: radii.xl,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.navy,
     },
     refusal: { marginHorizontal: 12, marginTop: spacing.sm },
     progress: {
@@ -24,6 +24,6 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         paddingVertical: spacing.sm,
         borderRadius: radii.pill,
-        backgroundColor: colors.text,
+        backgroundColor: colors.charcoal,
     },
 });

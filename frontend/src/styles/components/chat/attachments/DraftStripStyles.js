@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: colors.black,
         borderRadius: radii.md,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.navy,
     },
     shown: { borderColor: colors.onPrimary },
     picture: StyleSheet.absoluteFill,
@@ -26,5 +26,5 @@ export const styles = StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.scrim,
     },
-    refused: { backgroundColor: colors.error },
+    refused: { backgroundColor: colors.danger },
 });

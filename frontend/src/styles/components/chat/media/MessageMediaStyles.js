@@ -5,14 +5,14 @@ import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/them
 const INKS = {
     onNavy: {
         strong: colors.onPrimary,
-        onStrong: colors.primary,
+        onStrong: colors.navy,
         muted: colors.onPrimaryMuted,
-        faint: colors.secondary,
+        faint: colors.onPrimaryFaint,
         wash: colors.onPrimaryWash,
     },
     onWhite: {
         strong: colors.primary,
-        onStrong: colors.onPrimary,
+        onStrong: colors.surface,
         muted: colors.textMuted,
         faint: colors.outline,
         wash: colors.primarySoft,

@@ -20,5 +20,5 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.scrim,
     },
     saving: { backgroundColor: colors.scrim },
-    problem: { gap: spacing.sm, padding: spacing.sm, backgroundColor: colors.text },
+    problem: { gap: spacing.sm, padding: spacing.sm, backgroundColor: colors.charcoal },
 });

@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    own: { borderColor: colors.primary, backgroundColor: colors.primary },
+    own: { borderColor: colors.navy, backgroundColor: colors.navy },
     removed: { backgroundColor: colors.transparent },
     opener: { borderTopStartRadius: radii.xs },
     ownOpener: { borderTopEndRadius: radii.xs },

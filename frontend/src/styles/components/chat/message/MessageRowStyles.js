@@ -60,5 +60,5 @@ export const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    glow: { ...StyleSheet.absoluteFill, backgroundColor: colors.onPrimaryMuted },
+    glow: { ...StyleSheet.absoluteFill, backgroundColor: colors.glow },
 });

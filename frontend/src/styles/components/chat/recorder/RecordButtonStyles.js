@@ -18,7 +18,7 @@ export const BROWSER_BUTTON_STYLE = {
 
 export const styles = StyleSheet.create({
     face: { ...circle, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-    disc: { ...circle, position: 'absolute', backgroundColor: colors.primary },
+    disc: { ...circle, position: 'absolute', backgroundColor: colors.navy },
     halo: { backgroundColor: colors.primarySoft },
     blocked: { backgroundColor: colors.border },
     lock: {

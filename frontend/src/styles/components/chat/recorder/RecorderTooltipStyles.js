@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
         marginBottom: 12,
         padding: 12,
         borderRadius: radii.md,
-        backgroundColor: colors.text,
+        backgroundColor: colors.charcoal,
         pointerEvents: 'box-none',
     },
     reason: { pointerEvents: 'none' },
@@ -24,7 +24,7 @@ export const styles = StyleSheet.create({
         end: (TOUCH_TARGET - ARROW) / 2,
         width: ARROW,
         height: ARROW,
-        backgroundColor: colors.text,
+        backgroundColor: colors.charcoal,
         transform: [{ rotate: '45deg' }],
     },
 });

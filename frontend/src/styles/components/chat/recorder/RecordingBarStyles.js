@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     field: { flex: 1, borderRadius: radii.xl, backgroundColor: colors.background },
     live: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingStart: spacing.md },
     timer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.error },
+    dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.danger },
     dotDimmed: { opacity: 0.3 },
     clock: { fontVariant: ['tabular-nums'] },
     level: { flex: 1, minWidth: spacing.lg, overflow: 'hidden' },

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
         start: TOUCH_TARGET - GRIP_WIDTH,
         end: TOUCH_TARGET - GRIP_WIDTH,
         borderRadius: radii.sm,
-        backgroundColor: colors.textMuted,
+        backgroundColor: colors.charcoal,
     },
     // Each lies outside the chosen part, so that they never cover one another.
     handle: { width: TOUCH_TARGET, height: 52 },
@@ -28,7 +28,7 @@ export const styles = StyleSheet.create({
         borderRadius: radii.xs,
         backgroundColor: colors.onPrimary,
     },
-    notch: { width: 3, height: 20, borderRadius: radii.xs, backgroundColor: colors.primary },
+    notch: { width: 3, height: 20, borderRadius: radii.xs, backgroundColor: colors.navy },
     chosen: { marginVertical: RAIL_INSET, backgroundColor: colors.secondary },
     played: { backgroundColor: colors.onPrimaryMuted },
     steppers: { justifyContent: 'space-between', padding: spacing.xs },

@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
         bottom: spacing.md,
         width: 56,
         height: 56,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.navy,
         boxShadow: '0 3px 8px rgba(17, 24, 39, 0.3)',
     },
 });

@@ -14,9 +14,9 @@ export const styles = StyleSheet.create({
         borderRadius: radii.pill,
     },
     label: { flexShrink: 1 },
-    filled: { backgroundColor: colors.primary },
+    filled: { backgroundColor: colors.navy },
     outlined: { borderWidth: 1.5, borderColor: colors.primary, backgroundColor: colors.surface },
-    danger: { backgroundColor: colors.error },
+    danger: { backgroundColor: colors.danger },
     onNavy: { borderWidth: 1.5, borderColor: colors.onPrimary },
 });
 

@@ -12,5 +12,5 @@ export const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+    chosen: { backgroundColor: colors.navy, borderColor: colors.navy },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes, radii } from '../../../../constants/theme';
+import { colors, fontSizes, radii, ring } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     outline: {
@@ -12,8 +12,8 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     reversed: { flexDirection: 'row-reverse' },
-    focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-    invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+    focused: { borderColor: colors.primary, boxShadow: ring(colors.primary) },
+    invalid: { borderColor: colors.error, boxShadow: ring(colors.error) },
     input: {
         flex: 1,
         minWidth: 0,

@@ -10,6 +10,6 @@ export const styles = StyleSheet.create({
         flexDirection: 'row',
         backgroundColor: colors.outline,
     },
-    trackOn: { justifyContent: 'flex-end', backgroundColor: colors.primary },
-    thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.surface },
+    trackOn: { justifyContent: 'flex-end', backgroundColor: colors.secondary },
+    thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
 });

@@ -23,8 +23,8 @@ export const styles = StyleSheet.create({
         borderRadius: radii.md,
         // Sets it apart from the black of a viewer.
         borderWidth: 1,
-        borderColor: colors.textMuted,
-        backgroundColor: colors.text,
+        borderColor: colors.outline,
+        backgroundColor: colors.charcoal,
         boxShadow: '0 3px 8px rgba(17, 24, 39, 0.3)',
     },
     text: { flex: 1, marginVertical: spacing.sm },
