@@ -7,6 +7,7 @@ export const SENT_EVENTS = {
     deleteMessage: 'message.delete',
     saveMessage: 'message.save',
     reactToMessage: 'message.react',
+    checkRoom: 'room.check',
 };
 
 export const RECEIVED_EVENTS = {

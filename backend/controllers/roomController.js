@@ -2,13 +2,17 @@ import { RECEIVED_EVENTS } from '../../common/events.js';
 import { foldText } from '../../common/folding.js';
 import { asMember } from '../config/database.js';
 import { listChanges } from '../models/roomLog.js';
-import { advanceReadMark, listMessages } from '../models/roomMessages.js';
+import { advanceReadMark, findStanding, listMessages } from '../models/roomMessages.js';
 import { listWriters } from '../models/roomWriters.js';
 import { listSavedMarks, listSavedMessages, selectSaves } from '../models/savedMessages.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
 
 import { showOwnList } from './ownLists.js';
+
+// A socket is not compressed, and on a slow link a long answer would hold up its heartbeat.
+const MOST_CHANGES_BY_SOCKET = 30;
+const MOST_BYTES_BY_SOCKET = 24_000;
 
 const readFilter = ({ input, member }) => ({
     type: input.type,
@@ -44,6 +48,18 @@ export const showHistory = async (req, res) => {
 export const showChanges = async (req, res) => {
     res.json(await asMember(req.member.id, (db) => listChanges(db, req.input)));
 };
+
+// room.check
+// Member
+export const checkRoom = (member, { since }) =>
+    asMember(member.id, async (db) => {
+        const standing = await findStanding(db);
+        const behind = standing.rev - since;
+        if (behind <= 0 || behind > MOST_CHANGES_BY_SOCKET) return { ...standing, changes: null };
+        const changes = await listChanges(db, { since, limit: MOST_CHANGES_BY_SOCKET });
+        const isShort = Buffer.byteLength(JSON.stringify(changes)) <= MOST_BYTES_BY_SOCKET;
+        return { ...standing, changes: isShort ? changes : null };
+    });
 
 // PUT /messages/read
 // Member

@@ -60,35 +60,41 @@ const selectSeqs = (query) => {
     return query.folded === null ? selectFilteredSeqs(query) : selectMatchingSeqs(query);
 };
 
+const STANDING = sql`
+    SELECT room.*, (
+        SELECT count(*) FROM (
+            SELECT FROM (
+                SELECT seq, sender_id, deleted_at FROM messages WHERE seq > room.last_read_seq
+                ORDER BY seq DESC LIMIT ${UNREAD_WINDOW}
+            ) AS newest
+            WHERE deleted_at IS NULL AND sender_id IS DISTINCT FROM current_member_id()
+                AND ${IS_NOT_BLOCKED}
+            LIMIT ${MOST_UNREAD}
+        ) AS unread
+    ) AS unread_count
+    FROM (
+        SELECT seq, rev, epoch, coalesce((SELECT seq FROM read_marks), seq) AS last_read_seq
+        FROM room_state LIMIT 1
+    ) AS room
+`;
+
+/** How far the room has come, and how far the member has read. */
+export const findStanding = async (db) => (await STANDING.execute(db)).rows[0];
+
 /**
  * Up to `limit` messages with a seq between `after` and `before`, from the newest or the oldest
  * end. One statement, so that they and the room's `rev` come from one snapshot.
  */
 export const listMessages = async (db, query) => {
     const { rows } = await sql`
-        SELECT room.rev, room.epoch, room.last_read_seq,
-            (
-                SELECT count(*) FROM (
-                    SELECT FROM (
-                        SELECT seq, sender_id, deleted_at FROM messages WHERE seq > room.last_read_seq
-                        ORDER BY seq DESC LIMIT ${UNREAD_WINDOW}
-                    ) AS newest
-                    WHERE deleted_at IS NULL AND sender_id IS DISTINCT FROM current_member_id()
-                        AND ${IS_NOT_BLOCKED}
-                    LIMIT ${MOST_UNREAD}
-                ) AS unread
-            ) AS unread_count,
-            (
-                SELECT coalesce(json_agg((
-                    SELECT json_build_object('body', body, 'own', own) FROM message_details
-                    WHERE seq = page.seq
-                ) ORDER BY place), '[]')
-                FROM unnest(${selectSeqs(query)}) WITH ORDINALITY AS page (seq, place)
-            ) AS messages
-        FROM (
-            SELECT rev, epoch, coalesce((SELECT seq FROM read_marks), seq) AS last_read_seq
-            FROM room_state LIMIT 1
-        ) AS room
+        SELECT rev, epoch, last_read_seq, unread_count, (
+            SELECT coalesce(json_agg((
+                SELECT json_build_object('body', body, 'own', own) FROM message_details
+                WHERE seq = page.seq
+            ) ORDER BY place), '[]')
+            FROM unnest(${selectSeqs(query)}) WITH ORDINALITY AS page (seq, place)
+        ) AS messages
+        FROM (${STANDING}) AS standing
     `.execute(db);
     const [{ messages, ...room }] = rows;
     return { ...room, messages: messages.map(toOwnMessage) };

@@ -8,7 +8,8 @@ import {
     SAVE_FIELDS,
     VOTE_FIELDS,
 } from '../../common/fields.js';
-import { checkFields } from '../../common/rules.js';
+import { checkFields, integerWithin } from '../../common/rules.js';
+import { checkRoom } from '../controllers/roomController.js';
 import {
     castVote,
     closePoll,
@@ -22,6 +23,8 @@ import {
 import Refusal from '../utils/Refusal.js';
 import { toRefusal } from '../utils/toRefusal.js';
 
+const CHECK_FIELDS = { since: integerWithin(0, Number.MAX_SAFE_INTEGER) };
+
 const HANDLERS = new Map([
     [SENT_EVENTS.sendMessage, [(payload) => getMessageFields(payload?.type), postMessage]],
     [SENT_EVENTS.votePoll, [() => VOTE_FIELDS, castVote]],
@@ -31,6 +34,7 @@ const HANDLERS = new Map([
     [SENT_EVENTS.deleteMessage, [() => MESSAGE_ID_FIELDS, withdrawMessage]],
     [SENT_EVENTS.saveMessage, [() => SAVE_FIELDS, setSaved]],
     [SENT_EVENTS.reactToMessage, [() => REACTION_FIELDS, setReaction]],
+    [SENT_EVENTS.checkRoom, [() => CHECK_FIELDS, checkRoom]],
 ]);
 
 const handle = (member, event, payload) => {
@@ -47,7 +51,8 @@ export const answerEvents = (socket, pace) =>
         const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
         const { member } = socket.data;
         try {
-            await pace(member.id);
+            // A read, which the member's line at the database paces.
+            if (event !== SENT_EVENTS.checkRoom) await pace(member.id);
             const added = await handle(member, event, args[0]);
             acknowledge?.({ ok: true, ...added });
         } catch (error) {

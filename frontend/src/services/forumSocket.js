@@ -64,20 +64,30 @@ export const reachServer = () =>
         socket.on('connect', finish).on('connect_error', finish);
     });
 
+const getAcknowledgement = async (emit) => {
+    const answer = socket.connected && (await emit());
+    if (!answer?.ok) throw new Failure(answer?.error ?? { code: 'unreachable' });
+    return answer;
+};
+
 /** Gives the acknowledgement, or throws a Failure. Nothing is buffered: that is the outbox's job. */
-export const sendToServer = async (event, payload) => {
-    const answer =
-        socket.connected &&
-        (await socket
+export const sendToServer = (event, payload) =>
+    getAcknowledgement(() =>
+        socket
             .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
             .emitWithAck(event, payload)
             .catch(() => {
                 // A silent link is a dead one, and waiting for the heartbeat to say so is slow.
                 if (socket.connected) socket.io.engine.close();
-            }));
-    if (!answer?.ok) throw new Failure(answer?.error ?? { code: 'unreachable' });
-    return answer;
-};
+            })
+    );
+
+/**
+ * The same for a read. It waits for as long as the connection lasts: a crowd that gave up on a busy
+ * server and connected again would only make it busier.
+ */
+export const askServer = (event, payload) =>
+    getAcknowledgement(() => socket.emitWithAck(event, payload).catch(() => null));
 
 // Socket.IO gives up when the server refuses or ends a connection. A new token either lets the
 // socket in again or shows that the sign-in has ended.

@@ -71,6 +71,11 @@ const answerLater = (call) => {
 beforeEach(() => {
     jest.useFakeTimers();
     service.fetchMessages.mockReset();
+    // The check says of the room what its latest page does.
+    service.checkRoom.mockReset().mockImplementation(async () => {
+        const { items, ...room } = await service.fetchMessages();
+        return { ...room, seq: items[0]?.seq ?? 0, changes: null };
+    });
     service.fetchChanges.mockReset();
     service.fetchSavedMarks.mockReset().mockResolvedValue(null);
     service.fetchSavedMessages.mockReset();
@@ -131,6 +136,26 @@ describe('a picture leaves the device with its message', () => {
         applyUpdates(store, [{ kind: 'freshStart', ...latest }]);
         expect(forgetCachedMedia).toHaveBeenLastCalledWith(['/media/1']);
     });
+});
+
+test('a device that missed little catches up by its socket alone', async () => {
+    await connect(serverPage([serverMessage(1)]));
+    const room = { epoch: 'example', rev: 3 };
+    const changes = { ...room, items: serverMessages(2, 3), people: [], more: false };
+    service.checkRoom.mockResolvedValue({
+        ...room,
+        seq: 3,
+        lastReadSeq: 1,
+        unreadCount: 2,
+        changes,
+    });
+    service.fetchMessages.mockClear();
+    await hear('connect');
+
+    expect(service.checkRoom.mock.calls).toEqual([[1]]);
+    expect([listSeqs(), selectUnreadCount(store.getState())]).toEqual([[1, 2, 3], 2]);
+    expect(service.fetchMessages).not.toHaveBeenCalled();
+    expect(service.fetchChanges).not.toHaveBeenCalled();
 });
 
 describe('races', () => {

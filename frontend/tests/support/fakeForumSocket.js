@@ -13,6 +13,7 @@ export const connectSocket = jest.fn();
 export const disconnectSocket = jest.fn();
 export const reachServer = jest.fn();
 export const sendToServer = jest.fn();
+export const askServer = jest.fn();
 
 /** A promise with its `resolve` and `reject`, for an answer that the test gives later. */
 export const createAwaited = () => {

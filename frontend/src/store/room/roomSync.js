@@ -1,5 +1,5 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
-import { fetchChanges, fetchMessages } from '../../services/api/roomService';
+import { checkRoom, fetchChanges, fetchMessages } from '../../services/api/roomService';
 import { watchForeground } from '../../services/device/foreground';
 import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { onServerEvent } from '../../services/forumSocket';
@@ -18,11 +18,11 @@ import { followSaves } from './savedSync';
 // Further behind than this, the latest page is quicker to fetch than the changes.
 const LONGEST_CATCH_UP = 2000;
 
-const toUnreadUpdate = ({ items, lastReadSeq, unreadCount }) => ({
+const toUnreadUpdate = ({ lastReadSeq, unreadCount }, upToSeq) => ({
     kind: 'unread',
     lastReadSeq,
     count: unreadCount,
-    upToSeq: items[0]?.seq ?? 0,
+    upToSeq,
 });
 
 // A new device shows no message before it knows whose to hide.
@@ -41,16 +41,18 @@ const startAfresh = (store) =>
         () => fetchFirstPage(store),
         (page) => {
             ignoreAwaitedAnswers();
-            return [{ ...page, kind: 'freshStart' }, toUnreadUpdate(page)];
+            return [{ ...page, kind: 'freshStart' }, toUnreadUpdate(page, page.items[0]?.seq ?? 0)];
         }
     );
+
+const toChangeUpdates = (changes, epoch) =>
+    changes?.epoch === epoch ? replayOnAnswers([{ ...changes, kind: 'changes' }]) : [];
 
 const applyChanges = async (store, { epoch, rev }) => {
     const changes = await askAndApply(
         store,
         () => fetchChanges(rev),
-        (answer) =>
-            answer.epoch === epoch ? replayOnAnswers([{ ...answer, kind: 'changes' }]) : []
+        (answer) => toChangeUpdates(answer, epoch)
     );
     if (changes.epoch !== epoch) return false;
     return !changes.more || applyChanges(store, changes);
@@ -59,13 +61,18 @@ const applyChanges = async (store, { epoch, rev }) => {
 /** Gives false where the loaded messages cannot be brought up to date. */
 const catchUp = async (store) => {
     const getRoom = () => selectRoom(store.getState());
-    if (getRoom().rev === null) return false;
+    const { rev, epoch } = getRoom();
+    if (rev === null) return false;
 
-    const latest = await fetchMessages({ limit: 1 });
+    const latest = await askAndApply(
+        store,
+        () => checkRoom(rev),
+        ({ changes }) => toChangeUpdates(changes, epoch)
+    );
     const behind = latest.rev - getRoom().rev;
     if (latest.epoch !== getRoom().epoch || behind > LONGEST_CATCH_UP) return false;
     if (behind > 0 && !(await applyChanges(store, getRoom()))) return false;
-    applyUpdates(store, [toUnreadUpdate(latest)]);
+    applyUpdates(store, [toUnreadUpdate(latest, latest.seq)]);
     return true;
 };
 
