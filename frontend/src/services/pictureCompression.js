@@ -1,7 +1,7 @@
 import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
-import { readBytes } from './device/files/localFiles';
+import { readRange } from './device/files/fileRanges';
 import { redrawPicture } from './device/media/pictureRedrawing';
 
 const HEADER_BYTES = 24;
@@ -30,7 +30,7 @@ const isTooVast = (header) => {
 };
 
 const shrink = async (file) => {
-    const header = await readBytes(file, 0, HEADER_BYTES);
+    const header = await readRange(file, 0, HEADER_BYTES);
     const type = recognise(header);
     if (header.length < HEADER_BYTES || (type === 'png' && isTooVast(header))) {
         throw new Failure({ code: 'unsupported' });

@@ -23,8 +23,6 @@ export default {
         remove: 'إزالة هذا المرفق',
         send: 'إرسال',
         preparing: 'جارٍ التجهيز…',
-        compressing: 'جارٍ الضغط… {{percent}}%',
-        sendsWhenReady: 'سيُرسل فور انتهاء تجهيزه.',
         discardTitle: 'هل تريد التجاهل دون إرسال؟',
         discardText: 'ستفقد ما أضفته هنا وأي تعليق كتبته.',
     },

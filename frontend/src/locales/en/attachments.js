@@ -23,8 +23,6 @@ export default {
         remove: 'Remove this item',
         send: 'Send',
         preparing: 'Preparing…',
-        compressing: 'Compressing… {{percent}}%',
-        sendsWhenReady: 'Sending as soon as it’s ready…',
         discardTitle: 'Discard without sending?',
         discardText: 'What you added here, and any caption, will be lost.',
     },

@@ -1,13 +1,15 @@
 import { Failure } from '../../utils/failures';
-import { appendFile, readBytes } from '../device/files/localFiles';
+import { readRange } from '../device/files/fileRanges';
+import { appendFile } from '../device/files/localFiles';
 import { SERVER_URL } from '../device/serverAddress';
 
 import { callAsMember } from './memberCalls';
 import { getAccessToken, withAccessToken } from './signInKeeper';
 
 const STALL_LIMIT_MS = 30_000;
-// One chunk is all that is in memory at a time, and all that a proxy that buffers requests can lose.
-const CHUNK_BYTES = 524_288;
+// One chunk is all that is in memory at a time, and all that a cut can waste: Chromium repeats a cut
+// request by itself, from its old offset.
+const CHUNK_BYTES = 262_144;
 const ENDPOINT = `${SERVER_URL}/uploads`;
 
 // On a phone, tus's own reader would load the whole file into a native Blob.
@@ -15,7 +17,7 @@ const fileReader = {
     openFile: async (file) => ({
         size: file.size,
         slice: async (start, end) => {
-            const bytes = await readBytes(file, start, end);
+            const bytes = await readRange(file, start, end);
             // tus reads a chunk's length from `size`.
             return { value: Object.assign(bytes, { size: bytes.length }), done: end >= file.size };
         },

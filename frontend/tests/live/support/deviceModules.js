@@ -51,9 +51,11 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
             eraseKeptFiles: () => files.clear(),
         })
     );
-    replace('services/device/files/localFiles', {
-        readBytes: async ({ blob }, start, end) =>
+    replace('services/device/files/fileRanges', {
+        readRange: async ({ blob }, start, end) =>
             Buffer.from(await blob.slice(start, end).arrayBuffer()),
+    });
+    replace('services/device/files/localFiles', {
         appendFile: (form, field, { blob, name }) => form.append(field, blob, name),
     });
     replace('services/device/media/mediaCache', {

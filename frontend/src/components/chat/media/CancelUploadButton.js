@@ -6,8 +6,8 @@ import { selectUploadProgress } from '../../../store/room/roomSelectors';
 
 import TransferButton from './TransferButton';
 
-/** A cross, ringed by the upload's progress once that has begun. */
-const CancelUploadButton = ({ clientId, color, backgroundColor, style }) => {
+/** A cross, ringed by the progress of preparing, and then of uploading. */
+const CancelUploadButton = ({ clientId, isPreparing, color, backgroundColor, style }) => {
     const { t } = useTranslation();
     const { discard } = useRoomActions();
     const progress = useSelector((state) => selectUploadProgress(state, clientId));
@@ -16,7 +16,9 @@ const CancelUploadButton = ({ clientId, color, backgroundColor, style }) => {
             icon="close"
             label={t('attachments.cancelUpload')}
             progress={progress}
-            progressLabel={t('attachments.uploading')}
+            progressLabel={t(
+                isPreparing ? 'attachments.preview.preparing' : 'attachments.uploading'
+            )}
             color={color}
             onPress={() => discard(clientId)}
             style={[{ backgroundColor }, style]}

@@ -65,6 +65,7 @@ const MessageMedia = ({ message, isOwn, maxWidth, highlight, onLongPress }) => {
             {message.localStatus === 'pending' && (
                 <CancelUploadButton
                     clientId={message.clientId}
+                    isPreparing={message.attachment?.needsPreparing}
                     style={isVisual && styles.corner}
                     color={isVisual ? colors.onPrimary : inks.strong}
                     backgroundColor={isVisual ? colors.scrim : inks.wash}

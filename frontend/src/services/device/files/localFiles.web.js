@@ -10,7 +10,4 @@ export const toLocalFile = (blob, name = blob.name) => ({
 // A blob ends with its page.
 export const isStillThere = () => false;
 
-export const readBytes = async ({ blob }, start, end) =>
-    new Uint8Array(await blob.slice(start, end).arrayBuffer());
-
 export const appendFile = (form, field, { blob, name }) => form.append(field, blob, name);

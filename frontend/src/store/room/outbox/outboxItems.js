@@ -45,12 +45,10 @@ export const isOutage = (failure) =>
 /** It is not tried again until the member asks. */
 export const isRefused = ({ failure }) => Boolean(failure) && !isOutage(failure);
 
-// A file goes whole, so it would include what the member trimmed away.
 export const canGoAsFile = ({ attachment, failure }) =>
     attachment?.kind === 'video' &&
     ['too_long', 'too_large', 'unsupported'].includes(failure?.code) &&
     attachment.file.size > 0 &&
-    !attachment.file.trim &&
     !findBrokenMediaLimit('file', { bytes: attachment.file.size });
 
 /** The changes that make an item upload its attachment afresh. */
