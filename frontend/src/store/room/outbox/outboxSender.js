@@ -90,7 +90,11 @@ const startJob = (outbox, { lane, item, work, skipsLock }) => {
     outbox.jobs.set(lane, { id: item.id, cancellation });
     (skipsLock ? run(item) : withItemLock(outbox, lane, item.id, run))
         // The device's storage could not be read.
-        .catch((error) => failItem(outbox, item, toFailure(error)))
+        .catch((error) =>
+            needsPreparing(item)
+                ? failItem(outbox, item, toFailure(error))
+                : spendRetry(outbox, item.id, toFailure(error))
+        )
         .finally(() => {
             outbox.jobs.delete(lane);
             sendDueItems(outbox);
