@@ -41,10 +41,10 @@ const isAtEnd = (list) =>
     list.options.scrollEndThreshold;
 
 /**
- * A browser's virtual list that mounts its rows in batches, well ahead of a scroll. It sizes the
+ * A browser's virtual list that mounts a row or two in a frame, well ahead of a scroll. It sizes the
  * `content` element and places the rows in it, once `list.measureElement` has been given them.
- * TanStack's own hook renders, lays out and paints whenever a row crosses the screen's edge, and a
- * slow processor then falls behind.
+ * TanStack's own hook mounts all the rows that a scroll has brought near, so that on a slow
+ * processor one long frame leads to a longer one.
  */
 export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
     const [, renderAgain] = useReducer((count) => count + 1, 0);

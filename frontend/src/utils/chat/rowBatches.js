@@ -2,10 +2,11 @@
 // that an arriving row is mounted at once. Its `mark` is the key and index of one row, by which it
 // moves when rows are prepended.
 
-// Rows beyond an edge of the screen. The browser scrolls through the fewest while more are mounted.
-const FEWEST_SPARE = 6;
-const RESTING_SPARE = 10;
-const LEADING_SPARE = 18;
+// Rows beyond an edge of the screen. The browser scrolls through them while more are mounted.
+const WANTED_SPARE = 8;
+const MOST_SPARE = 9;
+// A slow processor mounts about one row in a frame. It is given more only as it falls behind.
+const CATCH_UP_FRAMES = 4;
 
 const span = (startIndex, endIndex) => ({ startIndex, endIndex });
 const widen = (range, above, below = above) =>
@@ -36,21 +37,19 @@ export const fillScreen = (lastBatch, visible, rows) => {
     const least = widen(visible, 1);
     const isNear = batch && countRows(clip(batch.range, least)) > 0;
     if (!isNear) return { ...makeBatch(least, visible, rows), hasLeapt: true };
-    return makeBatch(clip(join(batch.range, least), widen(visible, RESTING_SPARE)), visible, rows);
+    return makeBatch(clip(join(batch.range, least), widen(visible, MOST_SPARE)), visible, rows);
 };
 
-/** The batch for the next frame, with more spare rows where they run short. Null if none do. */
+/** The batch for the next frame, with a row or two more on the shorter side. Null if it has enough. */
 export const topUp = ({ hasLeapt, ...batch }, visible, rows) => {
     // A dragged scroll bar leaps again in each frame, and would never reach the spare rows.
     if (hasLeapt) return batch;
 
     const above = visible.startIndex - batch.range.startIndex;
     const below = batch.range.endIndex - visible.endIndex;
-    if (Math.min(above, below) >= FEWEST_SPARE) return null;
-    const chooseSpare = (spare, opposite) => {
-        if (spare >= FEWEST_SPARE) return Math.min(spare, RESTING_SPARE);
-        return opposite < FEWEST_SPARE ? RESTING_SPARE : LEADING_SPARE;
-    };
-    const range = widen(visible, chooseSpare(above, below), chooseSpare(below, above));
-    return makeBatch(range, visible, rows);
+    const missing = WANTED_SPARE - Math.min(above, below);
+    if (missing <= 0) return null;
+    const count = Math.ceil(missing / CATCH_UP_FRAMES);
+    const range = above < below ? widen(batch.range, count, 0) : widen(batch.range, 0, count);
+    return makeBatch(clip(range, widen(visible, MOST_SPARE)), visible, rows);
 };

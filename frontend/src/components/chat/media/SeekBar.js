@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { WAVEFORM } from '../../../../../common/limits';
+import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { getSliderProps } from '../../../services/device/interaction/sliderProps';
 import { styles } from '../../../styles/components/chat/media/SeekBarStyles';
 import { countBars } from '../../../styles/components/chat/media/WaveformBarsStyles';
@@ -28,7 +28,7 @@ const SeekBar = ({
     onLongPress,
     children,
 }) => {
-    const { t } = useTranslation();
+    const { t } = useRowTranslation();
     const [width, setWidth] = useState(expectedWidth);
     const [draggedSec, setDraggedSec] = useState(null);
     const touchedX = useRef(null);
