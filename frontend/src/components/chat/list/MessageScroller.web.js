@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 
 import { spacing } from '../../../constants/theme';
 import { useElementSize } from '../../../hooks/browser/useElementSize';
@@ -48,6 +48,15 @@ const MessageScroller = ({
         scrollEndThreshold: END_SLACK,
         paddingEnd: spacing.sm,
     });
+
+    // The list follows only a new last row, and an arrival goes above the rows that are unsent.
+    const lastRows = useRef(rows);
+    useLayoutEffect(() => {
+        const before = lastRows.current;
+        lastRows.current = rows;
+        const hasSameEnd = !rows.at(-1).seq && rows.at(-1).key === before.at(-1).key;
+        if (follows && hasSameEnd && rows.length > before.length && wasAtEnd()) list.scrollToEnd();
+    }, [follows, list, rows, wasAtEnd]);
 
     useListTarget({ list, scroller, target, targetIndex });
     const keyProps = useListKeys({ list, scroller, inheritsFocus: target.isJump });
