@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { colors } from '../../../constants/theme';
+import { useIsKeyboardUp } from '../../../hooks/useIsKeyboardUp';
 import { takeBackButton } from '../../../services/device/interaction/backButton';
 import { styles } from '../../../styles/components/chat/list/RoomHeadingStyles';
 import TabHeading from '../../common/TabHeading';
@@ -39,6 +40,8 @@ const SearchField = ({ value, onChange, onClose }) => {
 
 const RoomHeading = ({ filter, search, moves, onOpenSaved }) => {
     const { t } = useTranslation();
+    // A search keeps the chips, since they narrow it.
+    const isComposing = useIsKeyboardUp() && search === null;
     const buttons = (
         <>
             <GlyphButton
@@ -70,7 +73,7 @@ const RoomHeading = ({ filter, search, moves, onOpenSaved }) => {
                 )
             }
         >
-            <FilterChips filter={filter} onChange={moves.setFilter} />
+            {!isComposing && <FilterChips filter={filter} onChange={moves.setFilter} />}
         </TabHeading>
     );
 };

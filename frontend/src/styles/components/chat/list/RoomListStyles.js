@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, SOFT_SHADOW, spacing } from '../../../../constants/theme';
+import { colors, radii, SOFT_SHADOW, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     progress: { alignSelf: 'center' },
@@ -12,16 +12,24 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.surface,
         boxShadow: SOFT_SHADOW,
     },
-    newMessages: {
+    count: {
         position: 'absolute',
-        bottom: 12,
-        alignSelf: 'center',
-        borderWidth: 2,
-        borderColor: colors.surface,
-        boxShadow: SOFT_SHADOW,
+        top: -12,
+        minWidth: 22,
+        paddingHorizontal: 6,
+        paddingVertical: 1,
+        borderRadius: 10,
+        overflow: 'hidden',
+        fontWeight: '700',
+        backgroundColor: colors.navy,
     },
     unreadBar: { borderRadius: 0, backgroundColor: colors.primarySoft },
     latest: {
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
         position: 'absolute',
         bottom: 12,
         end: 12,

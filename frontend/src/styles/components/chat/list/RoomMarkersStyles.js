@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
         paddingHorizontal: 12,
         paddingVertical: 3,
         borderRadius: radii.md,
-        backgroundColor: colors.border,
+        backgroundColor: colors.surface,
     },
     day: { fontWeight: '600' },
     divider: {

@@ -18,9 +18,9 @@ export const styles = StyleSheet.create({
     row: {
         paddingHorizontal: spacing.sm,
         paddingVertical: 1.5,
-        backgroundColor: colors.background,
+        backgroundColor: colors.room,
     },
-    runOpener: { paddingTop: 8.5 },
+    runOpener: { paddingTop: 6.5 },
     line: { flexDirection: 'row', alignItems: 'flex-start' },
     ownLine: { flexDirection: 'row-reverse' },
     avatar: { marginEnd: spacing.sm },
@@ -28,6 +28,8 @@ export const styles = StyleSheet.create({
     beside: {
         flex: 1,
         minWidth: TOUCH_TARGET,
+        // Its button is taller than a bubble of one line, and must not hold the rows apart.
+        marginVertical: -3,
         alignSelf: 'center',
         flexDirection: 'row',
         flexWrap: 'wrap',
