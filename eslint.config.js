@@ -139,4 +139,6 @@ export default [
     },
     { files: ['frontend/public/*.js'], languageOptions: { globals: globals.serviceworker } },
     { files: ['**/tests/**'], languageOptions: { globals: globals.jest } },
+    // Nothing imports these, so they are in no cycle, and the rule would walk the whole app for each.
+    { files: ['**/*.{test,spec}.js'], rules: { 'import/no-cycle': 'off' } },
 ];

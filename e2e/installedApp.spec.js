@@ -12,9 +12,8 @@ import { button, openTab, text, waitUntilKeptOffline } from './support/steps.js'
 const test = base.extend({
     settings: async ({ browserName: _browserName }, use) => {
         const folder = await createTempDir();
-        const filter = (file) => !/\.(br|gz)$|sw\.js$/.test(file);
+        const filter = (file) => !/\.(br|gz)$/.test(file);
         await fs.cp(path.join(FRONTEND, 'dist'), folder, { recursive: true, filter });
-        await writeServiceWorker(folder);
         await use({ WEB_DIR: folder });
         await removeDir(folder);
     },

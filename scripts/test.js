@@ -24,7 +24,11 @@ const tool = (file) => path.join(MODULES, file);
 // Workers and servers inherit these. Optimising the database's WebAssembly would double the CPU
 // time of so short a life, and a larger young heap spares many collections.
 const FOR_SHORT_LIVES = ['--liftoff-only', '--min-semi-space-size=32', '--max-semi-space-size=32'];
-const JEST = [tool('jest/bin/jest.js'), `--maxWorkers=${JEST_WORKERS}`];
+const JEST = [
+    tool('jest/bin/jest.js'),
+    `--maxWorkers=${JEST_WORKERS}`,
+    '--workerIdleMemoryLimit=1GB',
+];
 
 // Each stage is given `node(args, options)`, which rejects if that program fails.
 const STAGES = {

@@ -4,9 +4,8 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { Platform } from 'react-native';
-
 const FRONTEND = path.join(__dirname, '..');
+const PLATFORMS = ['ios', 'android'];
 const BUILD_FILES = ['app.config.js', 'react-native.config.js', 'package.json', 'assets'];
 
 // A copy, so that a developer's own settings and Firebase files play no part.
@@ -32,12 +31,12 @@ const runNode = (args, env) =>
 const askTool = async (tool, ...args) =>
     JSON.parse((await runNode([require.resolve(tool), ...args, '--json'])).stdout);
 
-const listLinkedLibraries = async () => {
+const listLinkedLibraries = async (platform) => {
     const { dependencies } = await askTool(
         'expo/bin/autolinking',
         'react-native-config',
         '--platform',
-        Platform.OS
+        platform
     );
     return Object.keys(dependencies);
 };
@@ -103,9 +102,10 @@ test('a build with no keys has its permissions explained in both languages, and 
     );
 
     expect(listPlugins(config).join()).not.toMatch(/firebase/);
-    const linked = await listLinkedLibraries();
-    expect(linked).toContain('react-native-maps');
-    expect(linked.join()).not.toMatch(/firebase/);
+    for (const linked of await Promise.all(PLATFORMS.map(listLinkedLibraries))) {
+        expect(linked).toContain('react-native-maps');
+        expect(linked.join()).not.toMatch(/firebase/);
+    }
     expect(config.extra).toMatchObject({
         hasCrashReports: false,
         hasMapsKey: { android: false, ios: false },
@@ -138,7 +138,9 @@ test('the Maps keys and the Firebase files reach the build', async () => {
         'ios.useFrameworks': 'static',
         'ios.buildReactNativeFromSource': 'true',
     });
-    expect(await listLinkedLibraries()).toContain('@react-native-firebase/crashlytics');
+    for (const linked of await Promise.all(PLATFORMS.map(listLinkedLibraries))) {
+        expect(linked).toContain('@react-native-firebase/crashlytics');
+    }
     expect(listPlugins(config)).toEqual(
         expect.arrayContaining(['@react-native-firebase/app', '@react-native-firebase/crashlytics'])
     );
@@ -148,9 +150,9 @@ test('the Maps keys and the Firebase files reach the build', async () => {
     });
 });
 
-test('a store build is refused unless it names an HTTPS server', async () => {
+test.each(PLATFORMS)('a store build for %s must name an HTTPS server', async (platform) => {
     const resolveAddress = `require(${JSON.stringify(path.join(FRONTEND, 'metro.config.js'))})
-        .resolver.resolveRequest({ dev: false, resolveRequest() {} }, './serverAddress', '${Platform.OS}')`;
+        .resolver.resolveRequest({ dev: false, resolveRequest() {} }, './serverAddress', '${platform}')`;
     const bundle = (url) => runNode(['--eval', resolveAddress], { EXPO_PUBLIC_SERVER_URL: url });
 
     await bundle('https://forum.example.org/');

@@ -20,7 +20,8 @@ const createCluster = async (folder) => {
     log.info('Preparing the embedded database. This takes a few seconds, once.');
     const draft = `${folder}.new`;
     await rm(draft, { recursive: true, force: true });
-    await promisify(execFile)(process.execPath, [CREATE_CLUSTER, draft]);
+    // Optimising the WebAssembly would cost more than so short a run gains by it.
+    await promisify(execFile)(process.execPath, ['--liftoff-only', CREATE_CLUSTER, draft]);
     await syncTree(draft);
     await rename(draft, folder);
     await syncPath(path.dirname(folder));

@@ -70,6 +70,9 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
 const { major, minor, patch } = ReactNativeVersion;
 Platform.constants.reactNativeVersion = { major, minor, patch };
 
+// React captures a stack for each element, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 15;
+
 // A screen's first render compiles its modules.
 configure({ asyncUtilTimeout: 60_000 });
 
