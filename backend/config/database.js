@@ -8,7 +8,7 @@ import Refusal from '../utils/Refusal.js';
 import { startHousekeeping } from './embedded/housekeeping.js';
 import { claimEmbeddedDatabase } from './embedded/index.js';
 import { migrate } from './migrate.js';
-import { createPool, createPostgresPools } from './pools.js';
+import { createPool, createPostgresPools, PREPARED } from './pools.js';
 
 // Counts and positions stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -84,7 +84,7 @@ export const asServer = (work) => database.transaction().execute(work);
 
 const confineTo = (db, memberId) =>
     sql`
-        SELECT set_config('role', 'forum_member', true),
+        SELECT ${PREPARED} set_config('role', 'forum_member', true),
             set_config('forum.member_id', ${memberId}, true)
     `.execute(db);
 

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { PREPARED } from '../config/pools.js';
+
 import { toOwnMessage, toPerson } from './messageShapes.js';
 
 const MOST_SHARED_MESSAGES = 1000;
@@ -34,7 +36,7 @@ export const listChanges = async (db, { since, limit }) => {
     if (shared.messages.size > MOST_SHARED_MESSAGES) shared = { ...shared, messages: new Map() };
     const known = shared;
     const { rows } = await sql`
-        SELECT read_room_changes(
+        SELECT ${PREPARED} read_room_changes(
             ${since}, ${limit + 1}, ${known.position}, ${[...known.messages.keys()]}
         ) AS room
     `.execute(db);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { MOST_UNREAD } from '../../common/limits.js';
+import { PREPARED } from '../config/pools.js';
 
 import { toOwnMessage } from './messageShapes.js';
 import { selectMatchingSeqs } from './roomSearch.js';
@@ -65,11 +66,11 @@ const STANDING = sql`
         SELECT count(*) FROM (
             SELECT FROM (
                 SELECT seq, sender_id, deleted_at FROM messages WHERE seq > room.last_read_seq
-                ORDER BY seq DESC LIMIT ${UNREAD_WINDOW}
+                ORDER BY seq DESC LIMIT ${sql.lit(UNREAD_WINDOW)}
             ) AS newest
             WHERE deleted_at IS NULL AND sender_id IS DISTINCT FROM current_member_id()
                 AND ${IS_NOT_BLOCKED}
-            LIMIT ${MOST_UNREAD}
+            LIMIT ${sql.lit(MOST_UNREAD)}
         ) AS unread
     ) AS unread_count
     FROM (
@@ -79,7 +80,7 @@ const STANDING = sql`
 `;
 
 /** How far the room has come, and how far the member has read. */
-export const findStanding = async (db) => (await STANDING.execute(db)).rows[0];
+export const findStanding = async (db) => (await sql`${PREPARED} ${STANDING}`.execute(db)).rows[0];
 
 /**
  * Up to `limit` messages with a seq between `after` and `before`, from the newest or the oldest

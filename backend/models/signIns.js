@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { PREPARED } from '../config/pools.js';
+
 export const SIGN_IN_DAYS = 90;
 
 const lapsedBefore = sql`now() - make_interval(days => ${SIGN_IN_DAYS})`;
@@ -19,6 +21,7 @@ export const findSignedInMember = (db, signInId) =>
         .selectFrom('signIns')
         .innerJoin('members', 'members.id', 'signIns.memberId')
         .select(['members.id', 'role', 'suspended'])
+        .modifyFront(PREPARED)
         .where('signIns.id', '=', signInId)
         .where('lastUsedAt', '>', lapsedBefore)
         .executeTakeFirst();
