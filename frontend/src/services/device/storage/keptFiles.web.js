@@ -30,9 +30,9 @@ const remove = async (key) => {
 };
 
 // Bytes, since a stored File only points at the disk, and Safari's private windows refuse blobs.
-// An uncompressed video may not fit in memory, so it is stored as a blob that is not a File.
-const toStorable = async (blob) =>
-    blob.size > MEDIA_LIMITS.video.bytes ? blob.slice() : blob.arrayBuffer();
+// An uncompressed video may not fit in memory, so it is streamed into a blob of its own.
+const toStorable = (blob) =>
+    blob.size > MEDIA_LIMITS.video.bytes ? new Response(blob.stream()).blob() : blob.arrayBuffer();
 
 export const keepFile = async (accountId, { uri, blob, ...details }) => {
     const id = createRandomId();
