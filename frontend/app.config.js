@@ -1,12 +1,18 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+const {
+    AndroidConfig,
+    withAndroidColors,
+    withAndroidColorsNight,
+    withAndroidManifest,
+} = require('expo/config-plugins');
 
 const english = require('./assets/system-texts/en.json');
 const { version } = require('./package.json');
+const palette = require('./src/constants/palette.json');
 
-const NAVY = '#1E3A8A';
+const NAVY = palette.navy.light;
 const { CFBundleDisplayName: name, ...permissionTexts } = english.ios;
 const {
     APP_ID = 'org.example.youthforum',
@@ -45,6 +51,23 @@ const withOurBackupRule = (config) =>
         return mod;
     });
 
+// Android writes a colour's opacity first.
+const toAndroidColor = (color) => `#${color.slice(7)}${color.slice(1, 7)}`;
+
+const addColors = (scheme) => (mod) => {
+    for (const [color, shades] of Object.entries(palette)) {
+        mod.modResults = AndroidConfig.Colors.assignColorValue(mod.modResults, {
+            name: `forum_${color}`,
+            value: toAndroidColor(shades[scheme]),
+        });
+    }
+    return mod;
+};
+
+// The day and night resources that src/constants/themedColor.js names.
+const withPalette = (config) =>
+    withAndroidColorsNight(withAndroidColors(config, addColors('light')), addColors('dark'));
+
 // Firebase's plugins fail without both of its files.
 const hasCrashReports = Boolean(androidFirebaseFile && iosFirebaseFile);
 const FIREBASE_PLUGINS = [
@@ -61,7 +84,7 @@ module.exports = {
     scheme: 'youthforum',
     version,
     orientation: 'portrait',
-    userInterfaceStyle: 'light',
+    userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     locales: { en: './assets/system-texts/en.json', ar: './assets/system-texts/ar.json' },
     ios: {
@@ -85,7 +108,12 @@ module.exports = {
     plugins: [
         [
             'expo-splash-screen',
-            { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY },
+            {
+                image: './assets/mark.png',
+                imageWidth: 200,
+                backgroundColor: NAVY,
+                dark: { image: './assets/mark.png', backgroundColor: palette.background.dark },
+            },
         ],
         ['expo-notifications', { icon: './assets/mark.png', color: NAVY }],
         ['expo-secure-store', { faceIDPermission: false }],
@@ -93,6 +121,7 @@ module.exports = {
         'expo-image-picker',
         'expo-video',
         withOurBackupRule,
+        withPalette,
         [
             'react-native-maps',
             {

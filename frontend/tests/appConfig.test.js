@@ -6,7 +6,13 @@ import { promisify } from 'node:util';
 
 const FRONTEND = path.join(__dirname, '..');
 const PLATFORMS = ['ios', 'android'];
-const BUILD_FILES = ['app.config.js', 'react-native.config.js', 'package.json', 'assets'];
+const BUILD_FILES = [
+    'app.config.js',
+    'react-native.config.js',
+    'package.json',
+    'assets',
+    'src/constants/palette.json',
+];
 
 // A copy, so that a developer's own settings and Firebase files play no part.
 let project;
@@ -49,6 +55,8 @@ const introspect = async () => {
         infoPlist: ios.infoPlist,
         manifest: android.manifest.manifest,
         strings: android.strings,
+        dayColors: android.colors.resources.color,
+        nightColors: android.colorsNight.resources.color,
     };
 };
 
@@ -59,7 +67,7 @@ const listNames = (entries) =>
 const listPlugins = (config) => config.plugins.map((plugin) => [plugin].flat()[0]);
 
 test('a build with no keys has its permissions explained in both languages, and no Firebase', async () => {
-    const { config, infoPlist, manifest, strings } = await introspect();
+    const { config, infoPlist, manifest, strings, dayColors, nightColors } = await introspect();
 
     const purposes = Object.keys(infoPlist).filter(
         (key) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork')
@@ -93,10 +101,12 @@ test('a build with no keys has its permissions explained in both languages, and 
         '"android:scheme":"youthforum"'
     );
     expect(manifest.application[0].$['android:supportsRtl']).toBe('true');
-    expect(infoPlist.UIUserInterfaceStyle).toBe('Light');
+    expect(dayColors).toContainEqual({ $: { name: 'forum_onPrimaryWash' }, _: '#29FFFFFF' });
+    expect(nightColors).toContainEqual({ $: { name: 'forum_surface' }, _: '#182238' });
+    expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
     expect(strings.resources.string).toContainEqual(
         expect.objectContaining({
-            _: 'light',
+            _: 'automatic',
             $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
         })
     );

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
+import { colors, radii, ring, spacing, TOUCH_TARGET } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     track: {
@@ -15,5 +15,5 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         borderRadius: radii.pill,
     },
-    chosen: { backgroundColor: colors.surface },
+    chosen: { backgroundColor: colors.surface, boxShadow: ring(colors.onPrimaryMuted) },
 });
