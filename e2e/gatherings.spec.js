@@ -81,10 +81,11 @@ test('an editor adds coverage photos, also after a failure and a reload, and del
     for (let week = 1; week <= 20; week += 1) {
         await announce(editor, `Week ${week}`, daysAhead(-7 * week));
     }
+    const { id } = await announce(editor, 'Workshop', daysAhead(-5));
     const page = await openApp({ as: editor, path });
-    // It shows only once the socket is connected, which would otherwise retry the failed photo.
+    // A change shows only once the socket is connected, which would otherwise retry the failed photo.
     await expect(text(page, 'Week 1')).toBeVisible();
-    await announce(editor, 'Writing workshop', daysAhead(-5));
+    await editor.patch(`/gatherings/${id}`).send({ title: 'Writing workshop' }).expect(200);
     await text(page, 'Writing workshop').click();
     await expect(text(page, 'No coverage yet')).toBeVisible();
 

@@ -6,7 +6,6 @@ import {
     listBlocks,
     listFormerSeqs,
     personExists,
-    selectAllBlocked,
 } from '../models/blocks.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
@@ -23,7 +22,7 @@ const changeBlocks = async (req, res, change) => {
 // GET /blocks
 // Member, their own
 export const showBlocked = (req, res) =>
-    showOwnList(req, res, selectAllBlocked, async (db) => {
+    showOwnList(req, res, 'blocks', async (db) => {
         const rows = await listBlocks(db, req.input);
         const page = toPage(rows, req.input.limit, ({ blockedAt, id }) => [blockedAt, id]);
         const items = page.items.map(({ blockedAt, ...person }) => person);

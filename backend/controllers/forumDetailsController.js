@@ -5,18 +5,22 @@ import { findForum, lockForumDetails, updateForum } from '../models/forum.js';
 import { announceToAll } from '../services/announcer.js';
 import { acceptEdit } from '../services/edits.js';
 
-// GET /forum
-// Anyone
-export const showForum = async (_req, res) => {
+export const describeForum = async () => {
     const { rules, contact, registrationOpen, needsEditor } = await findForum(getDatabase());
-    res.json({
+    return {
         rules,
         contact,
         registrationOpen,
         mailEnabled: settings.smtpUrl !== null,
         needsEditor,
         mapsKey: settings.mapsKey,
-    });
+    };
+};
+
+// GET /forum
+// Anyone
+export const showForum = async (_req, res) => {
+    res.json(await describeForum());
 };
 
 // PATCH /forum

@@ -1,16 +1,16 @@
 import { asMember } from '../config/database.js';
-import { findListVersion } from '../models/listVersions.js';
+import { findListVersions } from '../models/listVersions.js';
 
 /**
  * Answers with `read(db)`, a list that devices keep a copy of. With `?known=` it adds the `version`
- * of all that `selectAll(db)` gives, or answers 204 if the device has that one.
+ * of the list `name`, or answers 204 if the device has that one.
  */
-export const showOwnList = async (req, res, selectAll, read) => {
+export const showOwnList = async (req, res, name, read) => {
     const { known } = req.input;
     const list = await asMember(req.member.id, async (db) => {
         if (known === null) return read(db);
         // Before the rows: a change in between then costs one more read, and is not missed.
-        const version = await findListVersion(db, selectAll(db));
+        const { [name]: version } = await findListVersions(db);
         return version !== known && { ...(await read(db)), version };
     });
     if (list) res.json(list);

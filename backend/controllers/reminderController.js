@@ -2,13 +2,7 @@ import { RECEIVED_EVENTS } from '../../common/events.js';
 import { toReminderTitle } from '../../common/gatherings.js';
 import { asMember } from '../config/database.js';
 import { findGathering } from '../models/gatherings.js';
-import {
-    buryReminder,
-    findReminder,
-    listReminders,
-    putReminder,
-    selectReminders,
-} from '../models/reminders.js';
+import { buryReminder, findReminder, listReminders, putReminder } from '../models/reminders.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
@@ -31,7 +25,7 @@ const findLinkedGathering = async (db, { gatheringId, leadMinutes }) => {
 // GET /reminders
 // Member, for their own
 export const showReminders = (req, res) =>
-    showOwnList(req, res, selectReminders, async (db) => {
+    showOwnList(req, res, 'reminders', async (db) => {
         const reminders = await listReminders(db, req.input);
         return toPage(reminders, req.input.limit, ({ createdAt, id }) => [createdAt, id]);
     });

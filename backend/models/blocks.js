@@ -8,12 +8,6 @@ const selectBlocks = (db) =>
         .innerJoin('people', 'people.id', 'blocks.blockedId')
         .select(['id', 'displayName', 'avatarUrl', 'isEditor', 'blockedAt']);
 
-/** Both the people and the former members' messages. */
-export const selectAllBlocked = (db) => sql`(
-    SELECT person::text FROM ${selectBlocks(db)} AS person
-    UNION ALL SELECT seqs::text FROM former_blocks
-)`;
-
 /** The messages whose senders deleted their accounts while the member had them blocked. */
 export const listFormerSeqs = async (db) => {
     const row = await db

@@ -11,3 +11,12 @@ export const putDeviceToken = async (db, values) => {
         )
         .execute();
 };
+
+export const findDeviceToken = async (db, signInId) => {
+    const row = await db
+        .selectFrom('deviceTokens')
+        .select('token')
+        .where('signInId', '=', signInId)
+        .executeTakeFirst();
+    return row?.token ?? null;
+};

@@ -35,6 +35,14 @@ export const listGatherings = async (db, { status, ...page }) => {
     return (await fetchNewestFirst(query, ['startsAt', 'id'], page)).map(toGathering);
 };
 
+/** The cancellations that still matter: those of gatherings that would not have ended yet. */
+export const listComingCancellations = async (db) =>
+    (
+        await selectGatherings(db)
+            .where(sql`cancelled AND ends_at > now()`)
+            .execute()
+    ).map(toGathering);
+
 export const findGathering = async (db, id) =>
     toGathering(await selectGatherings(db).where('id', '=', id).executeTakeFirst());
 

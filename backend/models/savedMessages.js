@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { toOwnMessage } from './messageShapes.js';
 
-export const selectSaves = (db) => db.selectFrom('savedMessages').select(['messageId', 'savedAt']);
+export const selectSaves = 'saves';
 
 /** All of the member's saves, latest first, each with just what a filter asks about. */
 export const listSavedMarks = async (db) => {

@@ -13,8 +13,8 @@ import reportRoutes from './reportRoutes.js';
 import roomRoutes from './roomRoutes.js';
 import savedMessageRoutes from './savedMessageRoutes.js';
 import signInRoutes from './signInRoutes.js';
+import summaryRoutes from './summaryRoutes.js';
 import uploadRoutes from './uploadRoutes.js';
-import versionRoutes from './versionRoutes.js';
 
 const router = Router();
 
@@ -23,7 +23,7 @@ router.use('/auth', signInRoutes);
 router.use('/account', accountRoutes);
 router.use('/members', memberRoutes);
 router.use('/device-token', deviceTokenRoutes);
-router.use('/versions', versionRoutes);
+router.use('/summary', summaryRoutes);
 
 router.use('/uploads', uploadRoutes);
 router.use('/media', mediaRoutes);

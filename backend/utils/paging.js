@@ -1,3 +1,4 @@
+import { toCursor } from '../../common/cursors.js';
 import { PAGE_SIZES } from '../../common/limits.js';
 import {
     accept,
@@ -44,8 +45,5 @@ export const VERSION_FIELDS = { known: optional(opaque) };
 /** Makes a page of `rows`, which were fetched with `limit + 1` to learn whether more follow. */
 export const toPage = (rows, limit, getKey) => ({
     items: rows.slice(0, limit),
-    nextCursor:
-        rows.length > limit
-            ? Buffer.from(JSON.stringify(getKey(rows[limit - 1]))).toString('base64url')
-            : null,
+    nextCursor: rows.length > limit ? toCursor(getKey(rows[limit - 1])) : null,
 });

@@ -36,7 +36,7 @@ export const CALLS = {
     'POST /auth/email-change': () => ({ body: CREDENTIALS }),
     'POST /auth/email-change/confirm': () => ({ body: { token: 'a' } }),
 
-    'GET /versions': () => ({}),
+    'GET /summary': () => ({}),
     'GET /account': () => ({}),
     'PATCH /account': ({ url }) => ({
         body: {

@@ -42,7 +42,7 @@ describe('devices that catch up on the same messages', () => {
 });
 
 describe("the lists' versions", () => {
-    const readVersions = async () => (await member.get('/versions').expect(200)).body;
+    const readVersions = async () => (await member.get('/summary').expect(200)).body.versions;
 
     const expectChanged = async (lists, change) => {
         const before = await readVersions();

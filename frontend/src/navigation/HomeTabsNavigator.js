@@ -9,7 +9,10 @@ import Glyph from '../components/ui/Glyph';
 import { TABS } from '../constants/screens';
 import { colors } from '../constants/theme';
 import { HasTabBar } from '../hooks/useHasTabBar';
+import { useList } from '../hooks/useList';
 import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
+import { gatheringList } from '../store/gatherings/gatheringLists';
+import { newsList } from '../store/news/newsList';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
@@ -43,6 +46,9 @@ const HOME_TABS = [
 
 const HomeTabsNavigator = ({ navigation }) => {
     useNotificationTaps(navigation);
+    // Kept up to date whichever tab is open, so that they can be read offline.
+    useList(newsList);
+    useList(gatheringList);
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     const [isInChat, setInChat] = useState(false);

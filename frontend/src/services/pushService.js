@@ -1,9 +1,11 @@
 // A PushService is what a push vendor would have to provide:
 //   register()          gives this device's token
 //   onMessage(handler)  calls `handler({ type, gathering })`, and gives a function that stops
+import pLimit from 'p-limit';
+
 import { RECEIVED_EVENTS } from '../../../common/events';
 
-import { fetchCancellations } from './api/gatheringService';
+import { fetchSummary } from './api/summaryService';
 import { createRandomId } from './device/randomId';
 import { accountKey, deviceKey, readValue, writeValue } from './device/storage/keyValueStore';
 import { withTabLock } from './device/storage/otherTabs';
@@ -18,13 +20,19 @@ const register = () =>
         return token;
     });
 
+const fetchCancellations = () =>
+    fetchSummary().then(
+        ({ cancellations }) => cancellations,
+        () => null
+    );
+
 /** The PushService with no vendor. It hears from the socket, and asks for what it missed. */
 export const createLocalPushService = (accountId) => ({
     register,
     onMessage: (handler) => {
         const heardKey = accountKey(accountId, 'heardCancellations');
         let isListening = true;
-        let queue = Promise.resolve();
+        const oneAtATime = pLimit(1);
 
         const deliverOnce = async (gatherings, isCatchingUp) => {
             const heardIds = await readValue(heardKey);
@@ -37,16 +45,15 @@ export const createLocalPushService = (accountId) => ({
         };
 
         // What fails here is caught up with on the next connection.
-        const receive = (getGatherings, isCatchingUp) => {
-            queue = queue
-                .then(getGatherings)
-                .then((found) => withTabLock(heardKey, () => deliverOnce(found, isCatchingUp)))
-                .catch(() => {});
-        };
+        const receive = (gatherings, isCatchingUp) =>
+            oneAtATime(async () => {
+                const found = await gatherings;
+                if (found) await withTabLock(heardKey, () => deliverOnce(found, isCatchingUp));
+            }).catch(() => {});
 
         const stops = [
-            onServerEvent('connect', () => receive(fetchCancellations, true)),
-            onServerEvent(RECEIVED_EVENTS.gatheringCancelled, (one) => receive(() => [one], false)),
+            onServerEvent('connect', () => receive(fetchCancellations(), true)),
+            onServerEvent(RECEIVED_EVENTS.gatheringCancelled, (one) => receive([one], false)),
         ];
         return () => {
             isListening = false;

@@ -45,6 +45,8 @@ export const createAppStore = (loadMemberStore) => {
                 serializableCheck: false,
                 thunk: { extraArgument: { subscribe, loadMemberStore } },
             }).concat(laterMiddleware.middleware),
+        // Batching would put off RTK Query's changes, and their storing, until the next frame.
+        enhancers: (getDefaults) => getDefaults({ autoBatch: false }),
     });
     return store;
 };

@@ -1,7 +1,8 @@
 // A feature is all that the store holds and does for one part of a member's app:
 //   slices   reset when the account closes
 //   stored   `{ name, isCache? }` and the options of `keepStored`; given back by `accountOpened`.
-//            What is no cache is unsent work while its `selectWork`, or else `select`, gives anything
+//            What is no cache is unsent work while its `selectWork`, or else `select`, gives anything.
+//            Where nothing is stored, `migrate(accountId)` may give it from an earlier format
 //   unsent   `{ name, selectCount }`: unsent work that it keeps on the device in some other way
 //   tasks    `(store) => stop`: run while the account is open
 //   erase    `({ accountId, keepsUnsent }) => promise`: removes what it keeps elsewhere on the device
@@ -13,6 +14,7 @@ import { keepAccountFresh } from './account/accountThunks';
 import { keepConnected } from './connectionTask';
 import { draftsChangedElsewhere, draftsSlice } from './draftsSlice';
 import { gatheringsFeature } from './gatherings/gatheringsFeature';
+import { listsFeature } from './lists/listsFeature';
 import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
 import { remindersFeature } from './reminders/remindersFeature';
@@ -38,6 +40,7 @@ const baseFeature = {
 const FEATURES = [
     baseFeature,
     mediaFeature,
+    listsFeature,
     newsFeature,
     roomFeature,
     safetyFeature,

@@ -1,3 +1,4 @@
+import { fetchSummary } from '../services/api/summaryService';
 import { connectSocket, onServerEvent } from '../services/forumSocket';
 import { coalesce } from '../utils/coalesce';
 
@@ -11,17 +12,30 @@ const jobs = new Set();
 /**
  * Runs `work` on each connection, on each of `events` and on `request()`, one run at a time:
  * requests made during a run share one more. While connected, a failed run is made again.
+ * `takeSummary` gets the connection's `GET /summary`, and gives true if that makes `work` needless.
  */
-export const startServerJob = (store, work, events = []) => {
+export const startServerJob = (store, work, events = [], takeSummary = null) => {
     let isStopped = false;
     let failures = 0;
     let timer = null;
+    let isRequested = false;
+    let latestSummary = null;
 
-    const request = coalesce(async () => {
+    const isSettledBySummary = async () => {
+        const asked = latestSummary;
+        const summary = await asked;
+        // A later connection has a run of its own.
+        if (isStopped || asked !== latestSummary) return true;
+        return summary && takeSummary(summary);
+    };
+
+    const run = coalesce(async () => {
         clearTimeout(timer);
         if (isStopped) return;
+        const isOnlyConnecting = !isRequested && failures === 0;
+        isRequested = false;
         try {
-            await work();
+            if (!(isOnlyConnecting && (await isSettledBySummary()))) await work();
             failures = 0;
         } catch {
             const delay = RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1);
@@ -29,11 +43,22 @@ export const startServerJob = (store, work, events = []) => {
         }
     });
 
+    const request = () => {
+        isRequested = true;
+        return run();
+    };
+
+    const checkSummary = () => {
+        latestSummary = fetchSummary().catch(() => null);
+        return run();
+    };
+
     const requestIfConnected = () => selectIsConnected(store.getState()) && request();
 
     jobs.add(request);
     const stop = stopAll([
-        ...['connect', ...events].map((event) => onServerEvent(event, request)),
+        onServerEvent('connect', takeSummary ? checkSummary : request),
+        ...events.map((event) => onServerEvent(event, request)),
         () => {
             isStopped = true;
             jobs.delete(request);

@@ -19,8 +19,10 @@ jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumS
 
 const media = { ...makeMedia('a'), durationSec: 10, fileName: 'Minutes.pdf', fileSize: 2000 };
 const CACHES = {
-    ...asStoredNews([makeNewsItem(1, { images: [makeMedia(1), makeMedia(2)] })]),
-    ...storeGatherings(GATHERING),
+    lists: [
+        ...asStoredNews([makeNewsItem(1, { images: [makeMedia(1), makeMedia(2)] })]).lists,
+        ...storeGatherings(GATHERING).lists,
+    ],
     room: exampleRoom(
         [
             ...['image', 'video', 'voice', 'file'].map((type) => ({ type, media })),

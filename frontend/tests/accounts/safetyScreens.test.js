@@ -10,11 +10,12 @@ import BlockedMembersScreen from '../../src/screens/more/BlockedMembersScreen';
 import OpenReportsScreen from '../../src/screens/more/OpenReportsScreen';
 import * as service from '../../src/services/api/safetyService';
 import { networkChanged, socketChanged } from '../../src/store/connectionSlice';
+import { followListVersions } from '../../src/store/lists/listsFeature';
 import { selectNotice } from '../../src/store/noticeSlice';
 import { queueReport, runOutbox } from '../../src/store/room/outbox/outboxTask';
 import { applyUpdates } from '../../src/store/room/roomFeed';
 import { selectRowById } from '../../src/store/room/roomSelectors';
-import { reportsCounted, selectBlockList } from '../../src/store/safety/safetySlice';
+import { selectBlockList } from '../../src/store/safety/safetySlice';
 import { Failure } from '../../src/utils/failures';
 import { examplePoll, exampleRoom, NEIGHBOUR } from '../support/exampleRoom';
 import { server } from '../support/fakeForumSocket';
@@ -71,14 +72,25 @@ const reportOf = (message, details) => ({
     ...details,
 });
 
-const showReports = async (items) => {
-    service.fetchOpenReports.mockResolvedValue({ items });
-    renderScreen(OpenReportsScreen, { account: EDITOR });
+let stopFollowing;
+
+const openReports = async (language) => {
+    stopFollowing = followListVersions(
+        renderScreen(OpenReportsScreen, { account: EDITOR, language })
+    );
     await settle();
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => stopOutbox?.());
+const showReports = (items) => {
+    service.fetchOpenReports.mockResolvedValue({ items });
+    return openReports();
+};
+
+beforeEach(() => {
+    jest.useFakeTimers();
+    service.postResolution.mockResolvedValue();
+});
+afterEach(() => [stopOutbox, stopFollowing].forEach((stop) => stop?.()));
 
 test('a report needs a reason, is kept while it cannot be stored, and waits for the server', async () => {
     const message = serverMessage(1);
@@ -181,13 +193,12 @@ test('an editor sees a new report at once, in Arabic too, and removes its messag
     const message = serverMessage(1, { ...examplePoll([0, 0]), text: null });
     const report = reportOf(message);
     service.fetchOpenReports.mockResolvedValue({ items: [] });
-    const store = renderScreen(OpenReportsScreen, { account: EDITOR, language: 'ar' });
-    await settle();
+    await openReports('ar');
 
     const removed = serverMessage(2, { text: null, deletedAt: message.createdAt });
     const late = reportOf(removed, { messageRemoved: true });
     service.fetchOpenReports.mockResolvedValueOnce({ items: [report, late] });
-    act(() => void store.dispatch(reportsCounted(1)));
+    act(() => void server.emit('reports.changed', {}));
     await settle();
     expect(screen.getByText('Place 1')).toBeOnTheScreen();
     expect(screen.getByText(/قبل وصول البلاغ/)).toBeOnTheScreen();
@@ -219,15 +230,14 @@ test('new reports leave a question open, however far they push its card', async 
         items: reports.slice(cursor, cursor + 1),
         nextCursor: cursor + 1 < reports.length ? cursor + 1 : null,
     }));
-    const store = renderScreen(OpenReportsScreen, { account: EDITOR });
-    await settle();
+    await openReports();
     fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
     await settle();
     await press('Dismiss');
 
     const arrivals = serverMessages(4, 40).map((message) => reportOf(message));
     reports = [...arrivals.reverse(), ...reports];
-    act(() => void store.dispatch(reportsCounted(reports.length)));
+    act(() => void server.emit('reports.changed', {}));
     await settle();
     expect(screen.queryByText('Note 2')).toBeNull();
     expect(screen.getByText('Dismiss this report?')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import GatheringEditorScreen from '../../src/screens/gatherings/GatheringEditorS
 import GatheringsScreen from '../../src/screens/gatherings/GatheringsScreen';
 import * as server from '../../src/services/api/gatheringService';
 import { selectDraft } from '../../src/store/draftsSlice';
-import { selectListing } from '../../src/store/gatherings/gatheringsSlice';
+import { selectGathering } from '../../src/store/gatherings/gatheringLists';
 import { Failure } from '../../src/utils/failures';
 import { DAY, fromNow, GATHERING, HOUR, storeGatherings } from '../support/exampleGathering';
 import { pickTime } from '../support/pickTime';
@@ -87,7 +87,7 @@ test('deleting asks first, and takes the gathering and its draft', async () => {
     await press('Delete gathering');
     expect(server.destroyGathering).not.toHaveBeenCalled();
     await press('Delete');
-    expect(selectListing(store.getState()).items).toEqual([]);
+    expect(selectGathering(store.getState(), GATHERING.id)).toBeUndefined();
     expect(selectDraft(store.getState(), `gathering:${GATHERING.id}`)).toBeUndefined();
     expect(navigation.popTo).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { listClashes } from '../../../common/edits';
 import NewsNavigator from '../../src/navigation/NewsNavigator';
 import * as server from '../../src/services/api/newsService';
-import { newsItemLoaded } from '../../src/store/news/newsSlice';
-import { loadEditedNews, refreshNews } from '../../src/store/news/newsThunks';
+import { loadEditedNews, putNewsItem } from '../../src/store/news/newsList';
 import { selectNotice } from '../../src/store/noticeSlice';
 import { Failure } from '../../src/utils/failures';
 import { asStoredNews, makeMedia, makeNewsItem } from '../support/exampleNews';
@@ -55,7 +55,7 @@ beforeEach(() => {
 describe('after another editor adds a photo', () => {
     const addTheirs = (store) => {
         published = withPictures('abc', { updatedAt: '2025-01-03T12:00:00.000Z' });
-        return settle(() => store.dispatch(newsItemLoaded(published)));
+        return settle(() => store.dispatch(putNewsItem(published)));
     };
 
     const expectRefusal = async () => {
@@ -137,9 +137,10 @@ describe('what was written for an item that is deleted', () => {
     };
 
     test('is offered as a new draft, beside the one that there is', async () => {
-        const store = open({ drafts });
+        open({ drafts });
         published = null;
-        await act(() => store.dispatch(refreshNews()));
+        const { props } = await waitFor(() => screen.UNSAFE_getByType(RefreshControl));
+        await act(props.onRefresh);
         await press('Open as a new draft');
         expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Item 1');
         expect(screen.getByLabelText('Body')).toHaveDisplayValue('Rewritten');

@@ -5,7 +5,7 @@ import NewsNavigator from '../../src/navigation/NewsNavigator';
 import { dropSignIn, holdSignIn, peekAccessToken } from '../../src/services/api/signInKeeper';
 import { callAsVisitor } from '../../src/services/api/transport';
 import { cacheKey, deviceKey, writeValue } from '../../src/services/device/storage/keyValueStore';
-import { toNewsCache } from '../../src/store/news/newsSlice';
+import { fitToBudget } from '../../src/store/lists/listStorage';
 import { Failure } from '../../src/utils/failures';
 import { asStoredNews, makeMedia, makeNewsItem } from '../support/exampleNews';
 import { phone } from '../support/fakeImage';
@@ -44,7 +44,7 @@ test('pictures that were seen show after a restart with no network, and go at si
     const store = renderScreen(NewsNavigator, { stored: asStoredNews([ITEM]) });
     await readTheItem();
     await writeValue(deviceKey('signedIn'), MEMBER);
-    await writeValue(cacheKey(MEMBER.id, 'news'), toNewsCache(store.getState().news));
+    await writeValue(cacheKey(MEMBER.id, 'lists'), fitToBudget(store.getState().lists.queries));
     screen.unmount();
     dropSignIn();
 

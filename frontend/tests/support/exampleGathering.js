@@ -21,5 +21,5 @@ export const GATHERING = {
 
 /** What a device has kept after listing these gatherings. */
 export const storeGatherings = (...items) => ({
-    gatherings: { listing: { items, hasOlder: false, updatedAt: THIS_HOUR } },
+    lists: [{ name: 'gatherings', items, updatedAt: THIS_HOUR }],
 });

@@ -23,5 +23,5 @@ export const makeNewsItem = (number, { images = [makeMedia(number)], ...details 
 
 /** What the device kept of a list that held just these. */
 export const asStoredNews = (items) => ({
-    news: { items, reach: '', updatedAt: '2025-01-02T12:00:00.000Z' },
+    lists: [{ name: 'news', items, updatedAt: Date.UTC(2025, 0, 2, 12) }],
 });

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { coordinates, formatCoordinates } from '../../../../common/coordinates';
+import { useList } from '../../hooks/useList';
 import { useSettledValue } from '../../hooks/useSettledValue';
-import { selectListing } from '../../store/gatherings/gatheringsSlice';
+import { gatheringList } from '../../store/gatherings/gatheringLists';
 import FormField from '../forms/FormField';
 
 import PinMap from './PinMap';
@@ -14,7 +14,7 @@ const LocationField = ({ form }) => {
     const { t } = useTranslation();
     const typed = useSettledValue(useWatch({ control: form.control, name: 'location' }));
     const pin = coordinates(typed).value;
-    const knownPlace = useSelector(selectListing)?.items[0];
+    const knownPlace = useList(gatheringList).items[0];
 
     return (
         <>

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { SCREENS } from '../../constants/screens';
 import { useNotices } from '../../hooks/useNotices';
 import { getDraftName } from '../../store/news/newsDraftsSlice';
-import { deleteNewsItem } from '../../store/news/newsThunks';
+import { deleteNewsItem } from '../../store/news/newsList';
 import { discardNewsDraft } from '../../store/news/publishing';
 import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 

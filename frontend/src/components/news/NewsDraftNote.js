@@ -4,7 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 
 import { selectDraft } from '../../store/draftsSlice';
 import { selectNewsDraft } from '../../store/news/newsDraftsSlice';
-import { selectNewsItem } from '../../store/news/newsSlice';
+import { selectNewsItem } from '../../store/news/newsList';
 import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';
 import ConfirmDialog from '../ui/overlays/ConfirmDialog';

@@ -8,7 +8,7 @@ import { GATHERING_FIELDS } from '../../../../common/fields';
 import { findScheduleProblems } from '../../../../common/gatherings';
 import { optional, uuid } from '../../../../common/rules';
 import { createRandomId } from '../../services/device/randomId';
-import { selectGathering } from '../../store/gatherings/gatheringsSlice';
+import { selectGathering } from '../../store/gatherings/gatheringLists';
 import {
     announceGathering,
     editGathering,
@@ -34,7 +34,7 @@ const toFormValues = ({ title, topic, startsAt, endsAt, placeName, ...place }) =
 
 /**
  * The form that changes `gathering`, or announces a new one without it. `announced` is the new one
- * if an earlier try arrived. A start that has passed is held in `pastStart` until it is confirmed.
+ * if an earlier try arrived. A start that has passed waits in `pastStart` until it is confirmed.
  */
 export const useGatheringForm = (gathering) => {
     const dispatch = useDispatch();

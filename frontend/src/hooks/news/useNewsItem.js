@@ -1,24 +1,24 @@
-import { useCallback, useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useState } from 'react';
 
-import { selectConnectionStatus } from '../../store/connectionSlice';
-import { selectNewsItem } from '../../store/news/newsSlice';
-import { loadNewsItem } from '../../store/news/newsThunks';
+import { linkedNews, newsList } from '../../store/news/newsList';
+import { useList } from '../useList';
 
-/** The item at once if the device has it, checked with the server on each connection. */
+/** The item from the list, or else read by itself. */
 export const useNewsItem = (id) => {
-    const dispatch = useDispatch();
-    const item = useSelector((state) => selectNewsItem(state, id));
-    const isConnected = useSelector(selectConnectionStatus) === 'connected';
-    const [failure, setFailure] = useState(null);
-    const [wasSeen, setSeen] = useState(false);
-    if (item && !wasSeen) setSeen(true);
+    const list = useList(newsList);
+    const listed = list.items.find((item) => item.id === id);
+    // Only its deletion takes an item out of the list.
+    const [listedId, setListedId] = useState(null);
+    if (listed && listedId !== id) setListedId(id);
+    const wasListed = Boolean(listed) || listedId === id;
+    const linked = useList(linkedNews, id, { skip: !id || wasListed });
+    const item = wasListed ? listed : linked.items[0];
 
-    const reload = useCallback(() => {
-        setFailure(null);
-        if (id) dispatch(loadNewsItem(id)).catch(setFailure);
-    }, [dispatch, id]);
-    useEffect(reload, [reload, isConnected]);
-
-    return { item, failure, isGone: !item && (wasSeen || failure?.code === 'not_found'), reload };
+    return {
+        item,
+        updatedAt: (wasListed ? list : linked).updatedAt,
+        isGone: !item && (wasListed || linked.isLoaded),
+        failure: linked.failure,
+        reload: linked.retry,
+    };
 };

@@ -13,19 +13,20 @@ import Picture from '../../components/pictures/Picture';
 import Tappable from '../../components/ui/buttons/Tappable';
 import Panel from '../../components/ui/Panel';
 import WrittenText from '../../components/ui/WrittenText';
-import { useCoverage } from '../../hooks/gatherings/useCoverage';
+import { useList } from '../../hooks/useList';
 import { selectIsEditor } from '../../store/account/accountSlice';
-import { selectGathering } from '../../store/gatherings/gatheringsSlice';
+import { coverageList, selectGathering } from '../../store/gatherings/gatheringLists';
 import { COLUMN_COUNT, styles } from '../../styles/screens/gatherings/CoverageScreenStyles';
+
+const DELETED = { code: 'not_found' };
 
 const CoverageScreen = ({ route }) => {
     const { id } = route.params;
     const { t } = useTranslation();
     const isEditor = useSelector(selectIsEditor);
     const gathering = useSelector((state) => selectGathering(state, id));
-    const { coverage, failure, reload } = useCoverage(id);
+    const { items: photos, ...coverage } = useList(coverageList, id);
     const [openIndex, setOpenIndex] = useState(null);
-    const photos = coverage?.photos ?? [];
 
     const renderPhoto = ({ item, index }) => (
         <Tappable
@@ -39,7 +40,7 @@ const CoverageScreen = ({ route }) => {
 
     return (
         <>
-            <ConnectionStrip updatedAt={coverage?.updatedAt} />
+            <ConnectionStrip updatedAt={coverage.updatedAt} />
             <FlatList
                 data={photos}
                 numColumns={COLUMN_COUNT}
@@ -58,9 +59,9 @@ const CoverageScreen = ({ route }) => {
                 }
                 ListEmptyComponent={
                     <ListPlaceholder
-                        isLoading={!coverage && !failure}
-                        failure={coverage ? null : failure}
-                        onRetry={reload}
+                        isLoading={coverage.isLoading}
+                        failure={coverage.gathering === null ? DELETED : coverage.failure}
+                        onRetry={coverage.failure && coverage.retry}
                         icon="image-multiple-outline"
                         title={t('gatherings.noCoverage')}
                         help={t('gatherings.noPhotosHelp')}

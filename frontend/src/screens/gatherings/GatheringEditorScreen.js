@@ -8,18 +8,14 @@ import GatheringForm from '../../components/gatherings/GatheringForm';
 import WithdrawGatheringButton from '../../components/gatherings/WithdrawGatheringButton';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import { SCREENS } from '../../constants/screens';
-import {
-    selectGathering,
-    selectListing,
-    selectListingFailure,
-} from '../../store/gatherings/gatheringsSlice';
+import { useList } from '../../hooks/useList';
+import { gatheringList, selectGathering } from '../../store/gatherings/gatheringLists';
 
 const GatheringEditorScreen = ({ navigation, route }) => {
     const id = route.params?.id;
     const { t } = useTranslation();
     const gathering = useSelector((state) => selectGathering(state, id));
-    const listing = useSelector(selectListing);
-    const failure = useSelector(selectListingFailure);
+    const { isLoading, failure } = useList(gatheringList);
 
     // The gathering as it was last seen: if another editor deletes it, what is being typed stays.
     const [lastSeen, setLastSeen] = useState(gathering);
@@ -33,7 +29,7 @@ const GatheringEditorScreen = ({ navigation, route }) => {
     if (id && !original) {
         return (
             <ListPlaceholder
-                isLoading={!listing && !failure}
+                isLoading={isLoading}
                 failure={failure}
                 icon="calendar-blank-outline"
                 title={t('failures.not_found')}

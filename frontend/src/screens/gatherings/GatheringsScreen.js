@@ -1,6 +1,6 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import TabHeading from '../../components/common/TabHeading';
@@ -12,39 +12,25 @@ import RefreshableList from '../../components/lists/RefreshableList';
 import RefreshButton from '../../components/lists/RefreshButton';
 import AddButton from '../../components/ui/buttons/AddButton';
 import PillButton from '../../components/ui/buttons/PillButton';
+import Callout from '../../components/ui/Callout';
 import CardGap from '../../components/ui/CardGap';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS, TABS } from '../../constants/screens';
+import { useList } from '../../hooks/useList';
 import { useNow } from '../../hooks/useNow';
-import { useRefresh } from '../../hooks/useRefresh';
 import { selectIsEditor } from '../../store/account/accountSlice';
-import { selectListing, selectListingFailure } from '../../store/gatherings/gatheringsSlice';
-import {
-    loadGatherings,
-    loadOlderGatherings,
-    refreshGatherings,
-} from '../../store/gatherings/gatheringThunks';
+import { gatheringList } from '../../store/gatherings/gatheringLists';
 import { styles } from '../../styles/screens/gatherings/GatheringsScreenStyles';
+import { describeFailure } from '../../utils/failures';
 import { groupGatherings } from '../../utils/gatheringGroups';
 
 const GatheringsScreen = ({ navigation }) => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
     const now = useNow();
     const isEditor = useSelector(selectIsEditor);
-    const listing = useSelector(selectListing);
-    const failure = useSelector(selectListingFailure);
-    const { past, ...coming } = useMemo(
-        () => groupGatherings(listing?.items ?? [], now),
-        [listing, now]
-    );
-    const older = useRefresh(() => dispatch(loadOlderGatherings()));
+    const list = useList(gatheringList);
+    const { past, ...coming } = useMemo(() => groupGatherings(list.items, now), [list.items, now]);
 
-    useEffect(() => {
-        dispatch(refreshGatherings());
-    }, [dispatch]);
-
-    const refresh = () => dispatch(loadGatherings());
     const openReminders = () =>
         navigation.navigate(TABS.reminders, { screen: SCREENS.reminderList, pop: true });
 
@@ -52,10 +38,10 @@ const GatheringsScreen = ({ navigation }) => {
         <>
             <TabHeading
                 title={t('common.tabs.gathering')}
-                actions={<RefreshButton onRefresh={refresh} />}
+                actions={<RefreshButton onRefresh={list.refresh} />}
             />
-            <ConnectionStrip updatedAt={listing?.updatedAt} />
-            {listing ? (
+            <ConnectionStrip updatedAt={list.updatedAt} />
+            {list.isLoaded ? (
                 <RefreshableList
                     data={past}
                     renderItem={({ item }) => (
@@ -64,7 +50,7 @@ const GatheringsScreen = ({ navigation }) => {
                             onPress={() => navigation.navigate(SCREENS.coverage, { id: item.id })}
                         />
                     )}
-                    onRefresh={refresh}
+                    onRefresh={list.refresh}
                     contentContainerStyle={styles.list}
                     ItemSeparatorComponent={CardGap}
                     ListHeaderComponentStyle={styles.header}
@@ -82,22 +68,30 @@ const GatheringsScreen = ({ navigation }) => {
                         />
                     }
                     ListFooterComponent={
-                        listing.hasOlder ? (
-                            <PillButton
-                                look="plain"
-                                label={t('gatherings.showOlder')}
-                                isBusy={older.isRefreshing}
-                                onPress={older.refresh}
-                                style={styles.older}
-                            />
+                        list.hasMore ? (
+                            <>
+                                {list.moreFailure && (
+                                    <Callout
+                                        look="error"
+                                        text={describeFailure(t, list.moreFailure)}
+                                    />
+                                )}
+                                <PillButton
+                                    look="plain"
+                                    label={t('gatherings.showOlder')}
+                                    isBusy={list.isLoadingMore}
+                                    onPress={list.loadMore}
+                                    style={styles.older}
+                                />
+                            </>
                         ) : null
                     }
                 />
             ) : (
                 <ListPlaceholder
-                    isLoading={!failure}
-                    failure={failure}
-                    onRetry={() => dispatch(refreshGatherings())}
+                    isLoading={list.isLoading}
+                    failure={list.failure}
+                    onRetry={list.retry}
                 />
             )}
             {isEditor && (

@@ -9,10 +9,10 @@ import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
-import { usePagedList } from '../../hooks/usePagedList';
-import { fetchMembers } from '../../services/api/organiserService';
+import { useList } from '../../hooks/useList';
 import { deleteAccount } from '../../store/account/accountLifecycle';
 import { selectIsEditor } from '../../store/account/accountSlice';
+import { memberList } from '../../store/account/memberList';
 import { blamePassword } from '../../utils/failures';
 
 const DeletionForm = ({ isOnlyEditor }) => {
@@ -35,12 +35,10 @@ const DeletionForm = ({ isOnlyEditor }) => {
     );
 };
 
-const fetchEditors = () => fetchMembers({ role: 'editor' });
-
 const EditorDeletion = () => {
-    const { items, isLoading, failure, reload } = usePagedList(fetchEditors);
+    const { items, isLoading, failure, retry } = useList(memberList, { role: 'editor' });
     if (isLoading || failure)
-        return <ListPlaceholder isLoading={isLoading} failure={failure} onRetry={reload} />;
+        return <ListPlaceholder isLoading={isLoading} failure={failure} onRetry={retry} />;
     return <DeletionForm isOnlyEditor={items.filter(({ suspended }) => !suspended).length === 1} />;
 };
 

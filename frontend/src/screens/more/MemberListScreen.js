@@ -1,6 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import { TEXT_LIMITS } from '../../../../common/limits';
 import MemberCard from '../../components/accounts/MemberCard';
@@ -8,24 +9,24 @@ import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import PillButton from '../../components/ui/buttons/PillButton';
 import CardGap from '../../components/ui/CardGap';
 import OutlinedInput from '../../components/ui/inputs/OutlinedInput';
+import { useList } from '../../hooks/useList';
 import { useNotices } from '../../hooks/useNotices';
-import { usePagedList } from '../../hooks/usePagedList';
 import { useSettledValue } from '../../hooks/useSettledValue';
-import { fetchMembers, patchMember } from '../../services/api/organiserService';
+import { changeMember, memberList } from '../../store/account/memberList';
 import { styles } from '../../styles/screens/more/MemberListScreenStyles';
 
 const MemberListScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
+    const dispatch = useDispatch();
     const { notifyFailure } = useNotices();
     const [search, setSearch] = useState('');
     const q = useSettledValue(search.trim()) || undefined;
     const id = route.params?.id;
-    const members = usePagedList(
-        useCallback((cursor) => fetchMembers(id ? { id } : { q, cursor }), [id, q])
-    );
+    const filter = id ? { id } : { q };
+    const members = useList(memberList, filter);
 
     const change = (memberId, changes) =>
-        patchMember(memberId, changes).then(members.replaceItem, notifyFailure);
+        dispatch(changeMember(memberId, changes, filter)).catch(notifyFailure);
 
     return (
         <>
@@ -49,7 +50,7 @@ const MemberListScreen = ({ navigation, route }) => {
                 )}
             </View>
             <FlatList
-                data={members.failure ? [] : members.items}
+                data={members.items}
                 renderItem={({ item }) => <MemberCard member={item} onChange={change} />}
                 contentContainerStyle={styles.list}
                 ItemSeparatorComponent={CardGap}
@@ -59,7 +60,7 @@ const MemberListScreen = ({ navigation, route }) => {
                     <ListPlaceholder
                         isLoading={members.isLoading}
                         failure={members.failure}
-                        onRetry={members.reload}
+                        onRetry={members.retry}
                         icon="account-search-outline"
                         title={t('more.noMembers')}
                         help={t(id ? 'more.memberHasLeft' : 'more.noMembersHelp')}

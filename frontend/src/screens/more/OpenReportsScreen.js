@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import ReportCard from '../../components/chat/actions/ReportCard';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
@@ -8,12 +9,18 @@ import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import CardGap from '../../components/ui/CardGap';
 import ConfirmDialog from '../../components/ui/overlays/ConfirmDialog';
 import { SCREENS } from '../../constants/screens';
-import { useOpenReports } from '../../hooks/chat/useOpenReports';
+import { useList } from '../../hooks/useList';
+import { useNotices } from '../../hooks/useNotices';
+import { reportList, resolveReport } from '../../store/safety/reportList';
 import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
 
 const OpenReportsScreen = ({ navigation }) => {
     const { t } = useTranslation();
-    const { reports, isLoading, failure, reload, loadMore, resolve } = useOpenReports();
+    const dispatch = useDispatch();
+    const { notifyFailure } = useNotices();
+    const { items: reports, isLoading, failure, retry, loadMore } = useList(reportList);
+    const resolve = (report, action) =>
+        dispatch(resolveReport(report, action)).catch(notifyFailure);
     // Kept here, since the list may unmount a card when new reports push it down, or drop it when
     // another editor dismisses its report.
     const [question, setQuestion] = useState(null);
@@ -37,7 +44,7 @@ const OpenReportsScreen = ({ navigation }) => {
                     <ListPlaceholder
                         isLoading={isLoading}
                         failure={failure}
-                        onRetry={reload}
+                        onRetry={retry}
                         icon="shield-check-outline"
                         title={t('safety.noReports')}
                         help={t('safety.noReportsHelp')}

@@ -1,6 +1,5 @@
 import { useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import Passages from '../../components/common/Passages';
@@ -10,12 +9,10 @@ import NewsItemActions from '../../components/news/NewsItemActions';
 import NewsItemPlaceholder from '../../components/news/NewsItemPlaceholder';
 import WrittenText from '../../components/ui/WrittenText';
 import { useNewsItem } from '../../hooks/news/useNewsItem';
-import { selectNewsUpdatedAt } from '../../store/news/newsSlice';
 import { styles } from '../../styles/screens/news/NewsItemScreenStyles';
 
 const NewsItemScreen = ({ navigation, route }) => {
-    const { item, ...loading } = useNewsItem(route.params.id);
-    const updatedAt = useSelector(selectNewsUpdatedAt);
+    const { item, updatedAt, ...loading } = useNewsItem(route.params.id);
 
     useLayoutEffect(() => {
         navigation.setOptions({ headerRight: () => item && <NewsItemActions item={item} /> });

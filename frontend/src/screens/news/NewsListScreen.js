@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import TabHeading from '../../components/common/TabHeading';
@@ -15,11 +15,10 @@ import OrphanedDrafts from '../../components/news/OrphanedDrafts';
 import AddButton from '../../components/ui/buttons/AddButton';
 import PillButton from '../../components/ui/buttons/PillButton';
 import { SCREENS } from '../../constants/screens';
-import { useOlderNews } from '../../hooks/news/useOlderNews';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useList } from '../../hooks/useList';
 import { selectIsEditor } from '../../store/account/accountSlice';
-import { getRank, selectListedNews, selectNewsUpdatedAt } from '../../store/news/newsSlice';
-import { refreshNews } from '../../store/news/newsThunks';
+import { newsList } from '../../store/news/newsList';
 import { styles } from '../../styles/screens/news/NewsListScreenStyles';
 
 const NEAR_TOP = 80;
@@ -29,14 +28,14 @@ const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_TO
 
 /** Whether a newer item than `newest` came while the list was scrolled away from its top. */
 const useUnseenNews = (newest) => {
-    const rank = newest ? getRank(newest) : '';
+    const publishedAt = newest?.publishedAt ?? '';
     const [isNearTop, setNearTop] = useState(true);
-    const [seenRank, setSeenRank] = useState(rank);
+    const [seenUpTo, setSeenUpTo] = useState(publishedAt);
     useEffect(() => {
-        if (isNearTop) setSeenRank(rank);
-    }, [isNearTop, rank]);
+        if (isNearTop) setSeenUpTo(publishedAt);
+    }, [isNearTop, publishedAt]);
     return {
-        hasUnseen: !isNearTop && rank > seenRank,
+        hasUnseen: !isNearTop && publishedAt > seenUpTo,
         // On the web, a list that another screen covers reports no size and no offset.
         onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
             layoutMeasurement.height > 0 && setNearTop(contentOffset.y <= NEAR_TOP),
@@ -45,17 +44,13 @@ const useUnseenNews = (newest) => {
 
 const NewsListScreen = ({ navigation }) => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
-    const items = useSelector(selectListedNews);
-    const updatedAt = useSelector(selectNewsUpdatedAt);
+    const { items, updatedAt, refresh, ...news } = useList(newsList);
     const isEditor = useSelector(selectIsEditor);
     const isWide = useIsWide();
-    const older = useOlderNews();
     const { hasUnseen, onScroll } = useUnseenNews(items[0]);
     const list = useRef(null);
     useScrollToTop(list);
 
-    const refresh = () => dispatch(refreshNews());
     const renderCard = useCallback(
         ({ item }) => <NewsCard item={item} isWide={isWide} />,
         [isWide]
@@ -80,12 +75,18 @@ const NewsListScreen = ({ navigation }) => {
                     onRefresh={refresh}
                     onScroll={onScroll}
                     scrollEventThrottle={50}
-                    onEndReached={older.hasOlder ? older.load : undefined}
+                    onEndReached={news.hasMore ? news.loadMore : undefined}
                     ListHeaderComponent={isEditor ? <OrphanedDrafts style={styles.offer} /> : null}
-                    ListEmptyComponent={NoNews}
+                    ListEmptyComponent={
+                        <NoNews
+                            isLoading={news.isLoading}
+                            failure={news.failure}
+                            onRetry={news.retry}
+                        />
+                    }
                     ListFooterComponent={
-                        older.hasOlder ? (
-                            <NewsListFoot failure={older.failure} onRetry={older.load} />
+                        news.hasMore ? (
+                            <NewsListFoot failure={news.moreFailure} onRetry={news.loadMore} />
                         ) : null
                     }
                     contentContainerStyle={[styles.content, isEditor && styles.clearOfButton]}

@@ -1,10 +1,7 @@
-import { getNow } from '../../../../common/clock';
-import { PAGE_SIZES } from '../../../../common/limits';
-
 import { api } from './memberCalls';
 import { fetchPages } from './pages';
 
-export const fetchGatherings = (params, count) => fetchPages('/gatherings', params, count);
+export const fetchGatherings = (page) => api.get('/gatherings', page);
 export const fetchGathering = (id) => api.get(`/gatherings/${id}`);
 export const postGathering = (gathering) => api.post('/gatherings', gathering);
 export const patchGathering = (id, changes) => api.patch(`/gatherings/${id}`, changes);
@@ -16,9 +13,3 @@ export const fetchCoveragePhotos = async (id) =>
 export const postCoveragePhoto = (id, url) => api.post(`/gatherings/${id}/photos`, { url });
 export const destroyCoveragePhoto = ({ gatheringId, id }) =>
     api.delete(`/gatherings/${gatheringId}/photos/${id}`);
-
-/** The cancellations that still matter: those of gatherings that would not have ended yet. */
-export const fetchCancellations = async () =>
-    (await fetchGatherings({ status: 'cancelled' }, PAGE_SIZES.max)).items.filter(
-        ({ endsAt }) => Date.parse(endsAt) > getNow()
-    );

@@ -43,7 +43,7 @@ const readStored = async (accountId) =>
         await Promise.all(
             features.stored.map(async (part) => [
                 part.name,
-                await readValue(getKey(accountId, part)),
+                (await readValue(getKey(accountId, part))) ?? (await part.migrate?.(accountId)),
             ])
         )
     );

@@ -1,7 +1,7 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchAccount, patchAccount, postEditorClaim } from '../../services/api/accountService';
 import { isTransient } from '../../utils/failures';
-import { loadForum } from '../forumSlice';
+import { forumLoaded, loadForum } from '../forumSlice';
 import { selectUnsentLanguage } from '../preferencesSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
@@ -57,10 +57,27 @@ export const keepAccountFresh = (store) => {
         if (language || selectUnsentProfile(getState())) await dispatch(sendProfile({ language }));
         else dispatch(accountUpdated(await fetchAccount()));
     };
-    const account = startServerJob(store, syncAccount, [RECEIVED_EVENTS.accountChanged]);
-    const forum = startServerJob(store, () => dispatch(loadForum()), [
-        RECEIVED_EVENTS.forumChanged,
-    ]);
+    const takeAccount = (summary) => {
+        if (selectUnsentLanguage(getState()) || selectUnsentProfile(getState())) return false;
+        dispatch(accountUpdated(summary.account));
+        return true;
+    };
+    const takeForum = (summary) => {
+        dispatch(forumLoaded(summary.forum));
+        return true;
+    };
+    const account = startServerJob(
+        store,
+        syncAccount,
+        [RECEIVED_EVENTS.accountChanged],
+        takeAccount
+    );
+    const forum = startServerJob(
+        store,
+        () => dispatch(loadForum()),
+        [RECEIVED_EVENTS.forumChanged],
+        takeForum
+    );
 
     return stopAll([
         account.stop,

@@ -11,12 +11,9 @@ export const CANCELLATION_PREFIX = 'cancelled:';
 
 export const listenForPush = (store) => {
     const push = createLocalPushService(selectAccountId(store.getState()));
-    let isRegistered = false;
 
-    const register = async () => {
-        if (!isRegistered) await putDeviceToken(await push.register());
-        isRegistered = true;
-    };
+    const register = async () => putDeviceToken(await push.register());
+    const isRegistered = async ({ deviceToken }) => deviceToken === (await push.register());
 
     const announce = ({ gathering }) =>
         store.dispatch(
@@ -27,5 +24,8 @@ export const listenForPush = (store) => {
             })
         );
 
-    return stopAll([startServerJob(store, register).stop, push.onMessage(announce)]);
+    return stopAll([
+        startServerJob(store, register, [], isRegistered).stop,
+        push.onMessage(announce),
+    ]);
 };

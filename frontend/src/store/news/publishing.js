@@ -15,8 +15,7 @@ import {
     toDraftPictures,
     toPictureEdit,
 } from './newsDraftsSlice';
-import { forgetNewsItems } from './newsRemoval';
-import { newsItemLoaded, selectNewsItem } from './newsSlice';
+import { forgetNewsItems, putNewsItem, selectNewsItem } from './newsList';
 
 /** Does nothing if the draft is there already. `item` is the one that it edits, if any. */
 export const startNewsDraft = (name, item) =>
@@ -74,8 +73,8 @@ const sendNew = async ({ name, text }, dispatch, getState) => {
 // The server drops an upload that nothing holds after a while, and a picture that was edited out.
 const forgetLostUploads = (name, dispatch, getState) => {
     const { id, pictures } = selectNewsDraft(getState(), name);
-    const heldUrls = selectNewsItem(getState(), id)?.imageUrls ?? [];
-    const doubtful = pictures.filter(({ media }) => !heldUrls.includes(media?.url));
+    const publishedUrls = selectNewsItem(getState(), id)?.imageUrls ?? [];
+    const doubtful = pictures.filter(({ media }) => !publishedUrls.includes(media?.url));
     doubtful.forEach(({ key, kept }) =>
         dispatch(kept ? pictureChanged({ key, media: null }) : removePicture(key))
     );
@@ -90,7 +89,7 @@ export const publishNewsDraft = (draft) => async (dispatch, getState) => {
     const { name, original } = draft;
     const attempt = () =>
         (original ? sendChanges : sendNew)(draft, dispatch, getState).catch(
-            passOnCurrent((current) => dispatch(newsItemLoaded(current)))
+            passOnCurrent((current) => dispatch(putNewsItem(current)))
         );
 
     const item = await attempt().catch((failure) => {
@@ -100,6 +99,6 @@ export const publishNewsDraft = (draft) => async (dispatch, getState) => {
         if (!canSendAgain) throw failure;
         return attempt();
     });
-    dispatch(newsItemLoaded(item));
+    dispatch(putNewsItem(item));
     dispatch(discardNewsDraft(name));
 };

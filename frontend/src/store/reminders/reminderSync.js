@@ -81,7 +81,16 @@ export const keepRemindersSynced = (store) => {
         }
         await mirror();
     };
-    const { request, stop } = startServerJob(store, sync, [RECEIVED_EVENTS.remindersChanged]);
+    const isUpToDate = async ({ versions }) => {
+        const { version, added, deleted } = await readRecords(accountId);
+        return version === versions.reminders && added.length + deleted.length === 0;
+    };
+    const { request, stop } = startServerJob(
+        store,
+        sync,
+        [RECEIVED_EVENTS.remindersChanged],
+        isUpToDate
+    );
 
     const followGathering = ({ id }) =>
         selectReminders(store.getState()).some(({ gatheringId }) => gatheringId === id) &&

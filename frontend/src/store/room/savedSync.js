@@ -56,7 +56,12 @@ const loadLatest = async (store) => {
 
 /** Gives `{ request, stop }`. */
 export const followSaves = (store) => {
-    const marks = startServerJob(store, () => refreshMarks(store));
+    const marks = startServerJob(
+        store,
+        () => refreshMarks(store),
+        [],
+        ({ versions }) => versions.saves === selectRoom(store.getState()).savedVersion
+    );
     const latest = startServerJob(store, () => loadLatest(store));
     const selectSavedAt = (state) => selectRoom(state).savedAt;
     return {

@@ -1,23 +1,42 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchOpenReports } from '../../services/api/safetyService';
+import { onServerEvent } from '../../services/forumSocket';
 import { selectIsEditor } from '../account/accountSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
 import { loadBlocks } from './blockThunks';
-import { reportsCounted, safetySlice, selectBlockList, selectFormerSeqs } from './safetySlice';
+import {
+    reportsCounted,
+    safetySlice,
+    selectBlockList,
+    selectBlocksVersion,
+    selectFormerSeqs,
+} from './safetySlice';
 
-const followBlocks = (store) =>
-    startServerJob(store, () => store.dispatch(loadBlocks()), [RECEIVED_EVENTS.blocksChanged]).stop;
+const followBlocks = (store) => {
+    const { dispatch, getState } = store;
+    const job = startServerJob(
+        store,
+        () => dispatch(loadBlocks()),
+        [RECEIVED_EVENTS.blocksChanged],
+        ({ versions }) => versions.blocks === selectBlocksVersion(getState())
+    );
+    const followPerson = ({ id }) =>
+        selectBlockList(getState())?.some((person) => person.id === id) && job.request();
+    return stopAll([job.stop, onServerEvent(RECEIVED_EVENTS.personUpdated, followPerson)]);
+};
 
-const followReports = (store) => {
+const countReports = (store) => {
+    const take = ({ openReportCount }) => {
+        store.dispatch(reportsCounted(openReportCount));
+        return true;
+    };
     const count = async () => {
         const isEditor = selectIsEditor(store.getState());
-        store.dispatch(
-            reportsCounted(isEditor ? (await fetchOpenReports({ limit: 1 })).openCount : 0)
-        );
+        take({ openReportCount: isEditor ? (await fetchOpenReports({ limit: 1 })).openCount : 0 });
     };
-    const job = startServerJob(store, count, [RECEIVED_EVENTS.reportsChanged]);
+    const job = startServerJob(store, count, [RECEIVED_EVENTS.reportsChanged], take);
     return stopAll([job.stop, watchState(store, selectIsEditor, job.request)]);
 };
 
@@ -26,6 +45,7 @@ export const safetyFeature = {
     stored: [
         { name: 'blocked', select: selectBlockList, isCache: true },
         { name: 'formerSeqs', select: selectFormerSeqs, isCache: true },
+        { name: 'blocksVersion', select: selectBlocksVersion, isCache: true },
     ],
-    tasks: [followBlocks, followReports],
+    tasks: [followBlocks, countReports],
 };

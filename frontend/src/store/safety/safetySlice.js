@@ -12,14 +12,12 @@ export const safetySlice = createSlice({
     name: 'safety',
     // `blocked` is the server's list, or null until the device has it, and `blocksVersion` the
     // server's name for it. `formerSeqs` are the messages of blocked members who have left.
-    // `reportsVersion` counts changes to reports.
     initialState: {
         blocked: null,
         formerSeqs: [],
         blocksVersion: null,
         deliveredBlockCount: 0,
         openReportCount: 0,
-        reportsVersion: 0,
     },
     reducers: {
         blocksLoaded: (state, { payload: { items, formerSeqs = [], version } }) => {
@@ -34,13 +32,13 @@ export const safetySlice = createSlice({
         },
         reportsCounted: (state, { payload }) => {
             state.openReportCount = payload;
-            state.reportsVersion += 1;
         },
     },
     extraReducers: (builder) =>
         builder.addCase(accountOpened, (state, { payload }) => {
             state.blocked = payload.stored.blocked ?? null;
             state.formerSeqs = payload.stored.formerSeqs ?? [];
+            state.blocksVersion = (state.blocked && payload.stored.blocksVersion) ?? null;
         }),
     selectors: {
         selectBlockList: (state) => state.blocked,
@@ -48,7 +46,6 @@ export const safetySlice = createSlice({
         selectBlocksVersion: (state) => state.blocksVersion,
         selectDeliveredBlockCount: (state) => state.deliveredBlockCount,
         selectOpenReportCount: (state) => state.openReportCount,
-        selectReportsVersion: (state) => state.reportsVersion,
     },
 });
 
@@ -59,5 +56,4 @@ export const {
     selectDeliveredBlockCount,
     selectFormerSeqs,
     selectOpenReportCount,
-    selectReportsVersion,
 } = safetySlice.selectors;

@@ -1,10 +1,10 @@
 import { Router } from 'express';
 
-import { showVersions } from '../controllers/versionController.js';
+import { showSummary } from '../controllers/summaryController.js';
 import { requireMember } from '../middleware/access.js';
 
 const router = Router();
 
-router.get('/', requireMember, showVersions);
+router.get('/', requireMember, showSummary);
 
 export default router;

@@ -1,0 +1,27 @@
+import { asMember, getDatabase } from '../config/database.js';
+import { findDeviceToken } from '../models/deviceTokens.js';
+import { listComingCancellations } from '../models/gatherings.js';
+import { findListVersions } from '../models/listVersions.js';
+import { findUser } from '../models/members.js';
+import { countOpenReports } from '../models/reports.js';
+import { refuseVisitor } from '../services/signIns.js';
+
+import { describeForum } from './forumDetailsController.js';
+
+// GET /summary
+// Member. A device asks once on each connection, and then fetches only what has changed.
+export const showSummary = async (req, res) => {
+    const { id, role, signInId } = req.member;
+    const own = await asMember(id, async (db) => ({
+        account: await findUser(db, id),
+        cancellations: await listComingCancellations(db),
+        openReportCount: role === 'editor' ? await countOpenReports(db) : 0,
+        versions: await findListVersions(db),
+    }));
+    if (!own.account) throw refuseVisitor();
+    res.json({
+        ...own,
+        forum: await describeForum(),
+        deviceToken: await findDeviceToken(getDatabase(), signInId),
+    });
+};

@@ -1,0 +1,45 @@
+import { getGatheringStatus } from '../../../../common/gatherings';
+import {
+    fetchCoveragePhotos,
+    fetchGathering,
+    fetchGatherings,
+} from '../../services/api/gatheringService';
+import { patchList } from '../lists/listChanges';
+import { defineList, selectItem, selectList } from '../lists/listsApi';
+
+const PAGE_SIZE = 20;
+const FEWEST_PAST = 10;
+const NO_COVERAGE = { gathering: null, items: [] };
+
+const isPast = (gathering) => getGatheringStatus(gathering) === 'past';
+
+/** By a gathering's id, its photos. Its `gathering` is null once that has been deleted. */
+export const coverageList = defineList('coverage', {
+    subject: 'gatherings',
+    fetchPage: (_, id) =>
+        Promise.all([fetchGathering(id), fetchCoveragePhotos(id)]).then(
+            ([gathering, items]) => ({ gathering, items }),
+            (failure) => (failure.code === 'not_found' ? NO_COVERAGE : Promise.reject(failure))
+        ),
+    isStored: true,
+    listPictures: (photo) => photo,
+});
+
+export const dropCoverage = (id) => patchList(coverageList, id, () => NO_COVERAGE);
+
+/** Latest start first. Its first read brings all that are to come, and some past ones. */
+export const gatheringList = defineList('gatherings', {
+    subject: 'gatherings',
+    fetchPage: (page) => fetchGatherings(page),
+    sortBy: 'startsAt',
+    pageSize: PAGE_SIZE,
+    needsMore: (items) => items.filter(isPast).length < FEWEST_PAST,
+    isStored: true,
+    listPictures: ({ cover }) => cover ?? [],
+    onRemoved: dropCoverage,
+});
+
+export const selectGathering = (state, id) =>
+    selectItem(state, gatheringList, id) ??
+    selectList(state, coverageList, id)?.gathering ??
+    undefined;

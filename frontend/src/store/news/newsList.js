@@ -1,0 +1,112 @@
+import pLimit from 'p-limit';
+
+import { PAGE_SIZES } from '../../../../common/limits';
+import { destroyNewsItem, fetchNews, fetchNewsItem } from '../../services/api/newsService';
+import { draftChanged, draftsSlice, selectDraft } from '../draftsSlice';
+import { dropListItem, patchList, putListItem } from '../lists/listChanges';
+import { defineList, selectItem } from '../lists/listsApi';
+import { subjectsChanged } from '../lists/listVersionsSlice';
+
+import {
+    getDraftName,
+    getEditedId,
+    newsDraftOrphaned,
+    selectNewsDraft,
+    selectNewsDrafts,
+} from './newsDraftsSlice';
+
+const NEWS = {
+    subject: 'news',
+    isStored: true,
+    listPictures: ({ images }) => images,
+    onRemoved: (id) => releaseNewsItem(id),
+};
+
+// An id from a link may be malformed.
+const findOnServer = (id) =>
+    fetchNewsItem(id).catch((failure) => {
+        if (!['not_found', 'invalid'].includes(failure.code)) throw failure;
+    });
+
+export const newsList = defineList('news', {
+    ...NEWS,
+    fetchPage: (page) => fetchNews(page),
+    pageSize: PAGE_SIZES.news,
+    sortBy: 'publishedAt',
+});
+
+/** By id, an item that was opened from outside the list. It is empty if there is no such item. */
+export const linkedNews = defineList('linkedNews', {
+    ...NEWS,
+    fetchPage: async (_, id) => ({ items: [await findOnServer(id)].filter(Boolean) }),
+});
+
+export const selectNewsItem = (state, id) =>
+    selectItem(state, newsList, id) ?? selectItem(state, linkedNews, id, id);
+
+/** Takes an item as the server gave it. */
+export const putNewsItem = (item) => (dispatch) => {
+    dispatch(putListItem(newsList, item));
+    dispatch(patchList(linkedNews, item.id, () => ({ items: [item] })));
+};
+
+// The draft of an edit has only what was changed, so it takes the rest while that is still here.
+const keepAsNewDraft = (id) => (dispatch, getState) => {
+    const state = getState();
+    const name = getDraftName(id);
+    const [text, pictures] = [selectDraft(state, name), selectNewsDraft(state, name)];
+    if (!(text || pictures) || pictures?.isOrphan) return;
+    const { title = '', body = '' } = { ...selectNewsItem(state, id), ...text };
+    dispatch(draftChanged({ name, value: { title, body } }));
+    dispatch(newsDraftOrphaned(id));
+};
+
+const dropLinkedCopy = (id) => patchList(linkedNews, id, () => ({ items: [] }));
+
+const releaseNewsItem = (id) => (dispatch) => {
+    dispatch(keepAsNewDraft(id));
+    dispatch(dropLinkedCopy(id));
+};
+
+/** Drops items that the server no longer has. What was being written for one is not lost. */
+export const forgetNewsItems = (ids) => (dispatch) => {
+    for (const id of ids) {
+        dispatch(releaseNewsItem(id));
+        dispatch(dropListItem(newsList, id));
+    }
+};
+
+// So that a slow answer never undoes a newer one.
+const oneAtATime = pLimit(1);
+
+/** Reads one item that has changed. If that fails, all news counts as outdated. */
+export const loadNewsItem = (id) => (dispatch) =>
+    oneAtATime(() =>
+        findOnServer(id).then(
+            (item) => dispatch(item ? putNewsItem(item) : forgetNewsItems([id])),
+            () => dispatch(subjectsChanged(['news']))
+        )
+    );
+
+/** Finds out whether items that are being edited, and lie beyond the list, have been deleted. */
+export const loadEditedNews = () => (dispatch, getState) => {
+    const state = getState();
+    const typed = Object.keys(draftsSlice.selectSlice(state)).filter((name) =>
+        selectDraft(state, name)
+    );
+    const ids = new Set([...typed, ...Object.keys(selectNewsDrafts(state))].map(getEditedId));
+    const isUnchecked = (id) =>
+        id &&
+        !selectItem(state, newsList, id) &&
+        !selectNewsDraft(state, getDraftName(id))?.isOrphan;
+    const check = async (id) => (await findOnServer(id)) ?? dispatch(forgetNewsItems([id]));
+    return Promise.allSettled([...ids].filter(isUnchecked).map(check));
+};
+
+export const deleteNewsItem = (id) => async (dispatch) => {
+    await destroyNewsItem(id).catch((failure) => {
+        if (failure.code !== 'not_found') throw failure;
+    });
+    dispatch(dropLinkedCopy(id));
+    dispatch(dropListItem(newsList, id));
+};
