@@ -51,7 +51,8 @@ export const fontSizes = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, disp
 export const TOUCH_TARGET = 44;
 export const ADD_BUTTON_CLEARANCE = 88;
 export const COLUMN_WIDTH = 680;
-export const RAIL_WIDTH = 104;
+export const RAIL_WIDTH = 112;
+export const APP_WIDTH = COLUMN_WIDTH + RAIL_WIDTH;
 export const SOFT_SHADOW = '0 1px 4px rgba(17, 24, 39, 0.1)';
 
 /** A `boxShadow` that outlines a box without moving its content. */

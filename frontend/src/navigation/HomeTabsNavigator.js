@@ -1,14 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import FocusBoundary from '../components/common/FocusBoundary';
 import Glyph from '../components/ui/Glyph';
 import { TABS } from '../constants/screens';
-import { colors } from '../constants/theme';
+import { APP_WIDTH, colors } from '../constants/theme';
 import { HasTabBar } from '../hooks/useHasTabBar';
+import { useIsKeyboardUp } from '../hooks/useIsKeyboardUp';
 import { useList } from '../hooks/useList';
 import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
 import { gatheringList } from '../store/gatherings/gatheringLists';
@@ -16,6 +18,7 @@ import { newsList } from '../store/news/newsList';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
+import { shortenCount } from '../utils/chat/unreadLabel';
 
 import ChatNavigator from './ChatNavigator';
 import GatheringNavigator from './GatheringNavigator';
@@ -25,8 +28,6 @@ import RemindersNavigator from './RemindersNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator();
-
-const LARGEST_BADGE = 99;
 
 const HOME_TABS = [
     { id: 'news', stack: NewsNavigator, icons: ['newspaper-variant', 'newspaper-variant-outline'] },
@@ -44,6 +45,14 @@ const HOME_TABS = [
     },
 ];
 
+// The library lays "left" at the start of a row, so the rail mirrors.
+const RAIL = {
+    tabBarPosition: 'left',
+    tabBarVariant: 'material',
+    tabBarActiveBackgroundColor: colors.primarySoft,
+    tabBarStyle: styles.rail,
+};
+
 const HomeTabsNavigator = ({ navigation }) => {
     useNotificationTaps(navigation);
     // Kept up to date whichever tab is open, so that they can be read offline.
@@ -51,6 +60,8 @@ const HomeTabsNavigator = ({ navigation }) => {
     useList(gatheringList);
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
+    const hasRail = useWindowDimensions().width >= APP_WIDTH;
+    const isKeyboardUp = useIsKeyboardUp();
     const [isInChat, setInChat] = useState(false);
     const counts = {
         // The room shows its own count, and a badge would blink for each message as it is read.
@@ -64,7 +75,7 @@ const HomeTabsNavigator = ({ navigation }) => {
         return {
             title,
             tabBarAccessibilityLabel: title,
-            tabBarBadge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count || undefined,
+            tabBarBadge: shortenCount(count) || undefined,
             tabBarBadgeStyle: [styles.badge, count > 9 && styles.wideBadge],
             tabBarIcon: ({ focused, color }) => (
                 <Glyph name={focused ? filled : outline} color={color} />
@@ -72,11 +83,13 @@ const HomeTabsNavigator = ({ navigation }) => {
         };
     };
 
+    const bar = { tabBarStyle: isKeyboardUp ? styles.away : { height: TAB_BAR_HEIGHT + bottom } };
+
     return (
         <Tab.Navigator
             backBehavior={TAB_BACK_BEHAVIOUR}
             screenLayout={({ children }) => (
-                <HasTabBar value={true}>
+                <HasTabBar value={!hasRail}>
                     <FocusBoundary>{children}</FocusBoundary>
                 </HasTabBar>
             )}
@@ -87,8 +100,7 @@ const HomeTabsNavigator = ({ navigation }) => {
                 tabBarLabelPosition: 'below-icon',
                 tabBarAllowFontScaling: false,
                 tabBarLabelStyle: styles.label,
-
-                tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+                ...(hasRail ? RAIL : bar),
             }}
         >
             {HOME_TABS.map((tab) => (

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { fontSizes } from '../../constants/theme';
+import { fontSizes, RAIL_WIDTH } from '../../constants/theme';
 
 export const TAB_BAR_HEIGHT = 60;
 
 export const styles = StyleSheet.create({
+    away: { display: 'none' },
+    rail: { width: RAIL_WIDTH, borderLeftWidth: 1, borderRightWidth: 1 },
     badge: { end: -8, fontFamily: 'System', fontSize: fontSizes.xs, lineHeight: 18 },
     // A badge grows towards its icon.
     wideBadge: { end: -16 },

@@ -1,0 +1,50 @@
+import { act, screen } from '@testing-library/react-native';
+import { Appearance, Platform } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
+
+import { callAsVisitor } from '../../src/services/api/transport';
+import { deviceKey, writeValue } from '../../src/services/device/storage/keyValueStore';
+import { Failure } from '../../src/utils/failures';
+import { MEMBER } from '../support/renderScreen';
+import { press } from '../support/steps';
+import { launchApp, openLink, signOut } from '../support/wholeApp';
+
+jest.mock('../../src/services/api/transport');
+jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
+
+const tellKeyboard = (event, height) =>
+    act(async () =>
+        KeyboardEvents.addListener.mock.calls
+            .filter(([name]) => name === event)
+            .forEach(([, listener]) => listener({ height }))
+    );
+
+test('a phone takes the chosen theme on the same screen, and makes room for its keyboard', async () => {
+    callAsVisitor.mockRejectedValue(new Failure({ code: 'unreachable' }));
+    const setScheme = jest.spyOn(Appearance, 'setColorScheme');
+    const watchScheme = jest.spyOn(Appearance, 'addChangeListener');
+    await writeValue(deviceKey('signedIn'), MEMBER);
+    launchApp();
+    await screen.findByRole('heading', { name: 'News' });
+    expect(setScheme).toHaveBeenLastCalledWith('unspecified');
+
+    await openLink('settings', 'Theme');
+    await press('Dark', 'radio');
+    expect(setScheme).toHaveBeenLastCalledWith('dark');
+    const title = screen.getByText('Theme');
+    await act(async () =>
+        watchScheme.mock.calls.forEach(([listener]) => listener({ colorScheme: 'dark' }))
+    );
+    expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
+    const hasNewViews = screen.getByText('Theme') !== title;
+    expect(hasNewViews).toBe(Platform.OS === 'android');
+
+    await openLink('chat', 'Voice');
+    await tellKeyboard('keyboardWillShow', 300);
+    expect(screen.queryByText('Voice')).toBeNull();
+    expect(screen.queryByText('Reminders')).toBeNull();
+    await tellKeyboard('keyboardWillHide', 0);
+    expect(screen.getByText('Voice')).toBeOnTheScreen();
+    expect(screen.getByText('Reminders')).toBeOnTheScreen();
+    await signOut();
+});
