@@ -1,6 +1,6 @@
 import { drawPicture } from '../backend/tests/support/uploads.js';
 
-import { waitForKeptFiles } from './support/attachments.js';
+import { refuseUpload, waitForKeptFiles } from './support/attachments.js';
 import { installFakeGoogleMaps } from './support/fakeGoogleMaps.js';
 import { expect, test } from './support/fixtures.js';
 import { announce, daysAhead, HOUR, toClock, toIso, toTyped } from './support/gatherings.js';
@@ -94,7 +94,7 @@ test('an editor adds coverage photos, also after a failure and a reload, and del
         mimeType: 'image/jpeg',
         buffer: await drawPicture().jpeg().toBuffer(),
     };
-    await page.route(/\/media\?/, (route) => route.abort(), { times: 1 });
+    await page.route(/\/media\?/, refuseUpload, { times: 1 });
     await button(page, 'Add photos').click();
     const chooser = page.waitForEvent('filechooser');
     await button(page, 'Choose from library').click();

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 import { download } from '../backend/tests/support/uploads.js';
 
+import { refuseUpload } from './support/attachments.js';
 import { expect, test } from './support/fixtures.js';
 import { addPictures, cards, drawJpeg, expectPicture, slides } from './support/news.js';
 import { button, expectAccessible, field, text } from './support/steps.js';
@@ -128,7 +129,7 @@ test('a draft outlives failed uploads, another tab, a reload and a lost answer, 
     await expect(field(otherTab, 'Message')).toBeVisible();
     await write(page, { title: 'First wording', body: 'Example text' });
 
-    await page.route('/media?*', (route) => route.abort());
+    await page.context().route('/media?*', refuseUpload);
     await addPictures(page, {
         'heic.jpg': await fs.readFile(HEIC),
         'text.jpg': Buffer.from('This is no picture, whatever its name says.'),
@@ -148,7 +149,7 @@ test('a draft outlives failed uploads, another tab, a reload and a lost answer, 
     await expect(thumbnails(page, 'Not uploaded')).toHaveCount(3);
     await expectPicture(thumbnails(page, 'Picture 2 of 3'), 'blob:');
 
-    await page.unrouteAll();
+    await page.context().unrouteAll();
     await button(page, 'Retry').click();
     await expect(thumbnails(page, 'Picture 1 of 3, Uploaded')).toBeVisible();
     await expect(text(page, '2 pictures weren’t uploaded')).toBeVisible();

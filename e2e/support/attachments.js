@@ -13,6 +13,10 @@ export const attach = async (page, source, files) => {
     return page.getByRole('dialog', { name: 'Preview' });
 };
 
+/** For `page.route`: answers as a server whose disk is full, which no retry follows. */
+export const refuseUpload = (route) =>
+    route.fulfill({ status: 503, json: { error: { code: 'unavailable', reason: 'disk_full' } } });
+
 const countKeptFiles = () =>
     new Promise((resolve) => {
         indexedDB.open('kept-files').onsuccess = ({ target: { result: database } }) => {

@@ -13,7 +13,6 @@ import { watchState } from './watching';
 export const FILE_DRAFTS = {
     voice: 'roomVoice',
     attachments: 'roomAttachments',
-    coverage: 'coveragePhotos',
 };
 
 const NONE = [];

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { networkChanged } from '../../src/store/connectionSlice';
 import { addPictures, removePictureWithUndo } from '../../src/store/news/draftPictures';
 import {
@@ -9,6 +11,7 @@ import { discardNewsDraft } from '../../src/store/news/publishing';
 import { noticeDismissed, selectNotice, undoPressed } from '../../src/store/noticeSlice';
 import { disk, listKept, putFile } from '../support/fakeFileSystem';
 import { createOpenStore, EDITOR } from '../support/renderScreen';
+import { runUploads } from '../support/runUploads';
 
 jest.mock('../../src/services/pictureCompression', () => ({
     compressPicture: async (file) => ({ kind: 'image', file }),
@@ -20,6 +23,7 @@ const openDraft = async () => {
     disk.clear();
     const store = createOpenStore({ account: EDITOR });
     store.dispatch(networkChanged(false));
+    runUploads(store);
     store.dispatch(newsDraftStarted({ name, id: 'first', pictures: [] }));
     await store.dispatch(addPictures(name, [putFile('a'), putFile('b')]));
     return store;
@@ -52,5 +56,6 @@ test.each([
 test('a draft that is published or discarded offers no Undo for its pictures', async () => {
     const { dispatch, getState } = await openDraft();
     dispatch(discardNewsDraft(name));
-    expect([selectNotice(getState()), listKept()]).toEqual([null, []]);
+    await waitFor(() => expect(listKept()).toEqual([]));
+    expect(selectNotice(getState())).toBeNull();
 });

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl, Share } from 'react-native';
 
 import NewsNavigator from '../../src/navigation/NewsNavigator';
-import { uploadAttachment } from '../../src/services/api/mediaService';
 import {
     destroyNewsItem,
     fetchNews,
@@ -10,16 +9,18 @@ import {
     patchNewsItem,
     postNewsItem,
 } from '../../src/services/api/newsService';
+import { uploadAttachment } from '../../src/services/api/uploadService';
 import { pickMedia } from '../../src/services/device/media/mediaPicker';
-import { networkChanged } from '../../src/store/connectionSlice';
+import { networkChanged, socketChanged } from '../../src/store/connectionSlice';
 import { putNewsItem } from '../../src/store/news/newsList';
 import { Failure } from '../../src/utils/failures';
 import { asStoredNews, makeMedia, makeNewsItem } from '../support/exampleNews';
-import { disk, putFile } from '../support/fakeFileSystem';
+import { disk, listKept, putFile } from '../support/fakeFileSystem';
 import { EDITOR, renderScreen } from '../support/renderScreen';
+import { runUploads } from '../support/runUploads';
 import { press } from '../support/steps';
 
-jest.mock('../../src/services/api/mediaService');
+jest.mock('../../src/services/api/uploadService');
 jest.mock('../../src/services/api/newsService');
 jest.mock('../../src/services/device/media/mediaPicker', () => ({
     PICKER_SOURCES: ['library', 'camera'],
@@ -67,6 +68,7 @@ test('a member pulls the list, reads an item in Arabic, scrolls its gallery and 
 test('a draft waits offline, and uploads again what the server has dropped', async () => {
     const store = renderScreen(NewsNavigator, { account: EDITOR, stored: asStoredNews([]) });
     act(() => void store.dispatch(networkChanged(false)));
+    runUploads(store);
     pickMedia.mockResolvedValue(['a', 'b'].map((name) => ({ file: putFile(name) })));
     await press('Add news');
     await press('Add pictures');
@@ -79,9 +81,11 @@ test('a draft waits offline, and uploads again what the server has dropped', asy
     expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
     expect(screen.getAllByRole('radio', { name: /Waiting for a connection/ })).toHaveLength(2);
 
-    act(() => void store.dispatch(networkChanged(true)));
     uploadAttachment.mockImplementation(async ({ file }) =>
         makeMedia(`${file.name}${postNewsItem.mock.calls.length}`)
+    );
+    await act(async () =>
+        [networkChanged(true), socketChanged('connected')].forEach(store.dispatch)
     );
     postNewsItem
         .mockRejectedValueOnce(new Failure({ code: 'invalid', reason: 'media_gone' }))
@@ -91,7 +95,7 @@ test('a draft waits offline, and uploads again what the server has dropped', asy
 
     const [[first], [second]] = postNewsItem.mock.calls;
     expect(second).toEqual({ ...first, imageUrls: ['/media/b1.jpg', '/media/a1.jpg'] });
-    expect([...disk.keys()].filter((uri) => uri.includes('/kept/'))).toEqual([]);
+    await waitFor(() => expect(listKept()).toEqual([]));
 });
 
 test('an edit builds on another editor’s changes and sends only its own, and deleting asks first', async () => {

@@ -1,26 +1,25 @@
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { createRandomId } from '../../services/device/randomId';
-import { FILE_DRAFTS } from '../../store/fileDrafts';
-import { selectCoverageUploads } from '../../store/gatherings/coverageUploads';
-import { useFileDrafts } from '../media/useFileDrafts';
+import { PICTURE_EVENTS } from '../../store/room/outbox/outboxItems';
+import { selectItems } from '../../store/room/outbox/outboxSlice';
+import { cancelItem, queuePicture, retryMessage } from '../../store/room/outbox/outboxTask';
 
-/** The photos on their way to a gathering's coverage. Those that `failed` wait for `retry`. */
+const event = PICTURE_EVENTS.coverage;
+
+/** The photos on their way to a gathering's coverage. */
 export const useCoverageUploads = (gatheringId) => {
-    const { keep, note, drop } = useFileDrafts(FILE_DRAFTS.coverage);
-    const photos = useSelector(selectCoverageUploads).filter(
-        (photo) => photo.gatheringId === gatheringId
+    const dispatch = useDispatch();
+    const photos = useSelector(selectItems).filter(
+        (item) => item.event === event && item.payload.gatheringId === gatheringId
     );
     const failed = photos.filter(({ failure }) => failure);
+    const queue = ({ file }) => dispatch(queuePicture({ event, payload: { gatheringId }, file }));
 
     return {
         failed,
         waitingCount: photos.length - failed.length,
-        add: (picked) =>
-            Promise.all(
-                picked.map(({ file }) => keep({ id: createRandomId(), gatheringId, file }))
-            ),
-        retry: () => failed.forEach((photo) => note({ ...photo, failure: null })),
-        discard: () => failed.forEach(({ id }) => drop(id)),
+        add: (picked) => Promise.all(picked.map(queue)),
+        retry: () => failed.forEach(({ id }) => dispatch(retryMessage(id))),
+        discard: () => failed.forEach(({ id }) => dispatch(cancelItem(id))),
     };
 };

@@ -1,19 +1,16 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { selectIsConnected } from '../../store/connectionSlice';
 import { addPictures, removePictureWithUndo, uploadPicture } from '../../store/news/draftPictures';
-import {
-    pictureMoved,
-    selectNewsDraft,
-    selectPictureUploads,
-    toDraftPictures,
-} from '../../store/news/newsDraftsSlice';
+import { pictureMoved, selectNewsDraft, toDraftPictures } from '../../store/news/newsDraftsSlice';
 import { startNewsDraft } from '../../store/news/publishing';
+import { selectItems, selectProgressById } from '../../store/room/outbox/outboxSlice';
 
-const getStatus = ({ kept, media }, upload) => {
+const getStatus = ({ kept, media }, item, isConnected) => {
     if (media) return 'ready';
-    if (!kept) return 'compressing';
-    if (!upload) return 'waiting';
-    return upload.failure ? 'failed' : 'uploading';
+    if (item?.failure) return 'failed';
+    if (!kept || item?.attachment.needsPreparing) return 'compressing';
+    return isConnected && item ? 'uploading' : 'waiting';
 };
 
 /**
@@ -23,7 +20,21 @@ const getStatus = ({ kept, media }, upload) => {
 export const useDraftPictures = (name, original) => {
     const dispatch = useDispatch();
     const draft = useSelector((state) => selectNewsDraft(state, name));
-    const uploads = useSelector(selectPictureUploads);
+    const items = useSelector(selectItems);
+    const progress = useSelector(selectProgressById);
+    const isConnected = useSelector(selectIsConnected);
+
+    const describe = (picture) => {
+        const item = items.find(({ id }) => id === picture.key);
+        const status = getStatus(picture, item, isConnected);
+        return {
+            ...picture,
+            status,
+            kept: item?.attachment.file ?? picture.kept,
+            progress: progress[picture.key] ?? 0,
+            failure: item?.failure,
+        };
+    };
 
     // Opening an item is no draft yet: its first change is.
     const change = (action) => {
@@ -33,11 +44,7 @@ export const useDraftPictures = (name, original) => {
 
     return {
         name,
-        pictures: (draft?.pictures ?? toDraftPictures(original)).map((picture) => ({
-            ...picture,
-            ...uploads[picture.key],
-            status: getStatus(picture, uploads[picture.key]),
-        })),
+        pictures: (draft?.pictures ?? toDraftPictures(original)).map(describe),
         add: (files) => change(addPictures(name, files)),
         move: (from, to) => change(pictureMoved({ name, from, to })),
         remove: (key) => change(removePictureWithUndo(key)),

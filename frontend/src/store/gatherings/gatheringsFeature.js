@@ -1,7 +1,6 @@
-import { uploadCoverage } from './coverageUploads';
 import { listenForPush } from './pushTask';
 import { dropWithdrawnDrafts } from './withdrawnDrafts';
 
 export const gatheringsFeature = {
-    tasks: [listenForPush, uploadCoverage, dropWithdrawnDrafts],
+    tasks: [listenForPush, dropWithdrawnDrafts],
 };

@@ -1,112 +1,98 @@
+// A picture of a news draft that has a `kept` file and no `media` is uploaded by the outbox, as the
+// item whose id is its key.
+import pLimit from 'p-limit';
+
 import { NEWS_PICTURES } from '../../../../common/limits';
 import i18n from '../../locales/i18n';
-import { uploadAttachment } from '../../services/api/mediaService';
 import { createRandomId } from '../../services/device/randomId';
-import { discardKeptFile, keepFile, openKeptFile } from '../../services/device/storage/keptFiles';
-import { compressPicture } from '../../services/pictureCompression';
-import { createTurns } from '../../utils/turns';
+import { keepFile } from '../../services/device/storage/keptFiles';
+import { Failure } from '../../utils/failures';
 import { selectAccountId } from '../account/accountSlice';
-import { selectHasNetwork } from '../connectionSlice';
+import { selectConnectionStatus } from '../connectionSlice';
+import { releaseFiles } from '../fileRelease';
 import { offerUndo } from '../noticeSlice';
 import { flushStoredState } from '../persistence';
+import { PICTURE_EVENTS } from '../room/outbox/outboxItems';
+import { selectItem } from '../room/outbox/outboxSlice';
+import { cancelItem, discardMessage, queuePicture, retryMessage } from '../room/outbox/outboxTask';
+import { waitForState } from '../watching';
 
 import {
     pictureChanged,
     pictureMoved,
     pictureRemoved,
     picturesAdded,
-    pictureUploadChanged,
     selectDraftPicture,
     selectNewsDraft,
     selectNewsDrafts,
 } from './newsDraftsSlice';
 
-// One of each at a time: compressing takes much memory, and uploads would only share the line.
-const compressInTurn = createTurns();
-const uploadInTurn = createTurns();
+// A copy takes much memory in a browser.
+const inTurn = pLimit(1);
 
-// By picture: `{ done, request }` while it waits or uploads.
-const uploads = new Map();
-
-/** Ends once the pictures added so far are compressed. */
-export const finishCompressing = () => compressInTurn(() => {});
-
-const send = async (key, signal, dispatch, getState) => {
-    const picture = selectDraftPicture(getState(), key);
-    if (!picture) return;
-    try {
-        const file = await openKeptFile(selectAccountId(getState()), picture.kept);
-        const onProgress = (progress) => dispatch(pictureUploadChanged({ key, progress }));
-        const media = await uploadAttachment({ kind: 'image', file }, { onProgress, signal });
-        dispatch(pictureChanged({ key, media }));
-    } catch ({ code, reason, kind, maxMb }) {
-        if (code === 'cancelled') return;
-        dispatch(pictureUploadChanged({ key, failure: { code, reason, kind, maxMb } }));
-    }
-};
-
-/** Uploads a picture that needs it. It never throws: a failure shows on the picture. */
+/** Queues a picture that needs uploading, or retries it if it has failed. */
 export const uploadPicture = (key) => async (dispatch, getState) => {
-    const picture = selectDraftPicture(getState(), key);
-    if (!picture?.kept || picture.media || !selectHasNetwork(getState())) return;
-    if (!uploads.has(key)) {
-        const request = new AbortController();
-        dispatch(pictureUploadChanged({ key, progress: 0 }));
-        const done = uploadInTurn(() => send(key, request.signal, dispatch, getState));
-        uploads.set(key, { request, done: done.finally(() => uploads.delete(key)) });
-    }
-    await uploads.get(key).done;
+    const { kept, media, needsPreparing = false } = selectDraftPicture(getState(), key) ?? {};
+    if (!kept || media) return;
+    if (selectItem(getState(), key)) return dispatch(retryMessage(key));
+    const event = PICTURE_EVENTS.news;
+    await dispatch(queuePicture({ id: key, event, file: kept, needsPreparing }));
 };
 
-export const resumeUploads = () => (dispatch, getState) =>
-    Object.values(selectNewsDrafts(getState()))
-        .flatMap(({ pictures }) => pictures)
-        .forEach(({ key }) => dispatch(uploadPicture(key)));
+/** Gives the URLs of a draft's pictures once all are uploaded. Throws as soon as one cannot be. */
+export const uploadDraftPictures = (name) => async (dispatch, getState) => {
+    const getPictures = () => selectNewsDraft(getState(), name)?.pictures;
+    const listItems = () => getPictures()?.flatMap(({ key }) => selectItem(getState(), key) ?? []);
+    const findFailure = () => listItems().find(({ failure }) => failure)?.failure;
+    const isCutOff = () => ['offline', 'unreachable'].includes(selectConnectionStatus(getState()));
 
-export const cancelUploads = () => uploads.forEach(({ request }) => request.abort());
+    // After the copies that are being made.
+    await inTurn(() =>
+        Promise.all(getPictures()?.map(({ key }) => dispatch(uploadPicture(key))) ?? [])
+    );
+    await dispatch(waitForState(() => !listItems()?.length || findFailure() || isCutOff()));
+    if (!getPictures()) throw new Failure({ code: 'cancelled' });
+    if (getPictures().every(({ media }) => media))
+        return getPictures().map(({ media }) => media.url);
+    throw new Failure(findFailure() ?? { code: 'unreachable' });
+};
 
-const prepare = async (key, original, dispatch, getState) => {
+export const removePicture = (key) => async (dispatch, getState) => {
     const accountId = selectAccountId(getState());
-    const isWanted = () => selectDraftPicture(getState(), key);
-    if (!isWanted()) return;
-    try {
-        const kept = await keepFile(accountId, (await compressPicture(original)).file);
-        if (!isWanted()) {
-            await discardKeptFile(accountId, kept);
-            return;
-        }
-        dispatch(pictureChanged({ key, kept }));
-        flushStoredState();
-        dispatch(uploadPicture(key));
-    } catch (failure) {
-        dispatch(pictureRemoved(key));
-        return { name: original.name, failure };
-    }
+    const picture = selectDraftPicture(getState(), key);
+    dispatch(pictureRemoved(key));
+    if (selectItem(getState(), key)) await dispatch(cancelItem(key));
+    await releaseFiles(accountId, [picture?.kept]);
+};
+
+const addPicture = async (key, file, dispatch, getState) => {
+    const accountId = selectAccountId(getState());
+    await inTurn(async () => {
+        const kept = await keepFile(accountId, file);
+        if (!selectDraftPicture(getState(), key)) return releaseFiles(accountId, [kept]);
+        dispatch(pictureChanged({ key, kept, needsPreparing: true }));
+        await flushStoredState();
+        await dispatch(uploadPicture(key));
+    });
+
+    const findUnprepared = () => {
+        const item = selectItem(getState(), key);
+        return item?.attachment.needsPreparing ? item : null;
+    };
+    await dispatch(waitForState(() => !findUnprepared() || findUnprepared().failure));
+    if (findUnprepared()) throw new Failure(findUnprepared().failure);
 };
 
 /** The pictures show at once. Those that are refused go again, and are given as `{ name, failure }`. */
 export const addPictures = (name, files) => async (dispatch, getState) => {
     const keys = files.map(() => createRandomId());
     dispatch(picturesAdded({ name, keys }));
-    const refusals = await Promise.all(
-        keys.map((key, at) => compressInTurn(() => prepare(key, files[at], dispatch, getState)))
-    );
-    return refusals.filter(Boolean);
-};
-
-const takeOut = (key, dispatch, getState) => {
-    const picture = selectDraftPicture(getState(), key);
-    uploads.get(key)?.request.abort();
-    dispatch(pictureRemoved(key));
-    return picture;
-};
-
-// A copy that stays behind is swept up at the next start.
-const discardCopy = (accountId, picture) =>
-    picture?.kept && discardKeptFile(accountId, picture.kept).catch(() => {});
-
-export const removePicture = (key) => (dispatch, getState) => {
-    discardCopy(selectAccountId(getState()), takeOut(key, dispatch, getState));
+    const add = (key, at) =>
+        addPicture(key, files[at], dispatch, getState).catch(async (failure) => {
+            await dispatch(removePicture(key));
+            return { name: files[at].name, failure };
+        });
+    return (await Promise.all(keys.map(add))).filter(Boolean);
 };
 
 const findPlace = (state, key) =>
@@ -118,26 +104,30 @@ const findPlace = (state, key) =>
         }))
         .find(({ at }) => at >= 0);
 
-/** Says whether the draft was still there, with room for it. */
-const putBack = (picture, { name, id, at }, dispatch, getState) => {
+/** Does nothing if the draft is gone or has no room. */
+const putBack = async (picture, { name, id, at }, dispatch, getState) => {
     const draft = selectNewsDraft(getState(), name);
-    if (draft?.id !== id || draft.pictures.length >= NEWS_PICTURES.max) return false;
+    if (draft?.id !== id || draft.pictures.length >= NEWS_PICTURES.max) return;
     dispatch(picturesAdded({ name, keys: [picture.key] }));
     dispatch(pictureChanged(picture));
     dispatch(pictureMoved({ name, from: draft.pictures.length, to: at }));
-    dispatch(uploadPicture(picture.key));
-    return true;
+    await dispatch(uploadPicture(picture.key));
 };
 
 /** Ends when the offer to undo does. */
 export const removePictureWithUndo = (key) => async (dispatch, getState) => {
     const accountId = selectAccountId(getState());
     const place = findPlace(getState(), key);
-    const picture = takeOut(key, dispatch, getState);
-    // One that is still being compressed has nothing to put back.
+    const picture = selectDraftPicture(getState(), key);
+    const item = selectItem(getState(), key);
+    dispatch(pictureRemoved(key));
+    // One that is still being copied has nothing to put back.
     if (!picture?.kept && !picture?.media) return;
 
-    const isUndone = await dispatch(offerUndo(i18n.t('common.undoable.picture')));
-    if (isUndone && putBack(picture, place, dispatch, getState)) return;
-    await discardCopy(accountId, picture);
+    const [isUndone] = await Promise.all([
+        dispatch(offerUndo(i18n.t('common.undoable.picture'))),
+        item && dispatch(discardMessage(key)),
+    ]);
+    if (isUndone) await putBack(picture, place, dispatch, getState);
+    await releaseFiles(accountId, [picture.kept, item?.attachment.file]);
 };

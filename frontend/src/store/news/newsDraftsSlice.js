@@ -2,7 +2,8 @@
 // A draft is `{ id, pictures }`, where `id` is the item's from before its first publishing.
 // That of a published item adds the item's `updatedAt` and `imageUrls` as they were when the draft
 // began, or `isOrphan` once the item has been deleted.
-// A picture is `{ key, kept?, media? }`: the copy on this device, and the upload once it is made.
+// A picture is `{ key, kept?, needsPreparing?, media? }`: the copy on this device, whether that has
+// yet to be compressed, and the upload once it is made.
 import { createSlice } from '@reduxjs/toolkit';
 
 import { isSame } from '../../../../common/edits';
@@ -19,7 +20,7 @@ const findPicture = (state, key) =>
         .flatMap(({ pictures }) => pictures)
         .find((picture) => picture.key === key);
 
-// A picture that is still being compressed has nothing yet that could be stored.
+// A picture that is still being copied has nothing yet that could be stored.
 const isStorable = ({ kept, media }) => Boolean(kept || media);
 
 // Those that came with the item, unlike those added on this device.
@@ -39,8 +40,7 @@ export const toPictureEdit = (draft, item) => {
 
 export const newsDraftsSlice = createSlice({
     name: 'newsDrafts',
-    // `uploads` holds `{ progress }` or `{ failure }` by picture, and is not stored.
-    initialState: { drafts: {}, uploads: {} },
+    initialState: { drafts: {} },
     reducers: {
         newsDraftStarted: (state, { payload: { name, ...draft } }) => {
             state.drafts[name] ??= draft;
@@ -49,8 +49,8 @@ export const newsDraftsSlice = createSlice({
             const own = state.drafts;
             state.drafts = {};
             for (const [name, draft] of Object.entries(payload ?? {})) {
-                const compressing = own[name]?.pictures.filter((each) => !isStorable(each)) ?? [];
-                state.drafts[name] = { ...draft, pictures: [...draft.pictures, ...compressing] };
+                const copying = own[name]?.pictures.filter((each) => !isStorable(each)) ?? [];
+                state.drafts[name] = { ...draft, pictures: [...draft.pictures, ...copying] };
             }
         },
         newsDraftDropped: (state, { payload: name }) => {
@@ -83,7 +83,6 @@ export const newsDraftsSlice = createSlice({
         pictureChanged: (state, { payload: { key, ...change } }) => {
             const picture = findPicture(state, key);
             if (picture) Object.assign(picture, change);
-            delete state.uploads[key];
         },
         pictureMoved: (state, { payload: { name, from, to } }) => {
             const { pictures } = state.drafts[name];
@@ -93,10 +92,6 @@ export const newsDraftsSlice = createSlice({
             for (const draft of Object.values(state.drafts)) {
                 draft.pictures = draft.pictures.filter((picture) => picture.key !== key);
             }
-            delete state.uploads[key];
-        },
-        pictureUploadChanged: (state, { payload: { key, ...upload } }) => {
-            state.uploads[key] = upload;
         },
     },
     extraReducers: (builder) =>
@@ -111,7 +106,6 @@ export const newsDraftsSlice = createSlice({
                 .filter(({ isOrphan }) => isOrphan)
                 .map(({ id }) => id),
         selectDraftPicture: findPicture,
-        selectPictureUploads: (state) => state.uploads,
     },
 });
 
@@ -136,13 +130,7 @@ export const {
     pictureChanged,
     pictureMoved,
     pictureRemoved,
-    pictureUploadChanged,
 } = newsDraftsSlice.actions;
 
-export const {
-    selectNewsDrafts,
-    selectNewsDraft,
-    selectOrphanIds,
-    selectDraftPicture,
-    selectPictureUploads,
-} = newsDraftsSlice.selectors;
+export const { selectNewsDrafts, selectNewsDraft, selectOrphanIds, selectDraftPicture } =
+    newsDraftsSlice.selectors;

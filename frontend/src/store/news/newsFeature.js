@@ -2,7 +2,6 @@ import { RECEIVED_EVENTS } from '../../../../common/events';
 import { onServerEvent } from '../../services/forumSocket';
 import { stopAll } from '../watching';
 
-import { cancelUploads, resumeUploads } from './draftPictures';
 import {
     newsDraftsReplaced,
     newsDraftsSlice,
@@ -17,9 +16,6 @@ export const followNews = ({ dispatch }) =>
         onServerEvent(RECEIVED_EVENTS.newsChanged, ({ id }) => dispatch(loadNewsItem(id))),
     ]);
 
-const keepUploading = ({ dispatch }) =>
-    stopAll([onServerEvent('connect', () => dispatch(resumeUploads())), cancelUploads]);
-
 export const newsFeature = {
     slices: [newsDraftsSlice],
     stored: [
@@ -30,5 +26,5 @@ export const newsFeature = {
             changedInOtherTab: newsDraftsReplaced,
         },
     ],
-    tasks: [followNews, keepUploading],
+    tasks: [followNews],
 };

@@ -1,17 +1,16 @@
 import { toEdit } from '../../../../common/edits';
 import { patchNewsItem, postNewsItem } from '../../services/api/newsService';
 import { createRandomId } from '../../services/device/randomId';
-import { Failure, passOnCurrent } from '../../utils/failures';
+import { passOnCurrent } from '../../utils/failures';
 import { draftDiscarded } from '../draftsSlice';
 import { flushStoredState } from '../persistence';
 
-import { finishCompressing, removePicture, uploadPicture } from './draftPictures';
+import { removePicture, uploadDraftPictures } from './draftPictures';
 import {
     newsDraftDropped,
     newsDraftStarted,
     pictureChanged,
     selectNewsDraft,
-    selectPictureUploads,
     toDraftPictures,
     toPictureEdit,
 } from './newsDraftsSlice';
@@ -40,29 +39,16 @@ const patchChanges = (item, content, began) => {
     return edit ? patchNewsItem(item.id, edit) : item;
 };
 
-const uploadAll = async (name, dispatch, getState) => {
-    const getPictures = () => selectNewsDraft(getState(), name)?.pictures;
-    await finishCompressing();
-    await Promise.all((getPictures() ?? []).map(({ key }) => dispatch(uploadPicture(key))));
-
-    const pictures = getPictures();
-    if (!pictures) throw new Failure({ code: 'cancelled' });
-    const missing = pictures.find(({ media }) => !media);
-    if (!missing) return pictures.map(({ media }) => media.url);
-    const { failure } = selectPictureUploads(getState())[missing.key] ?? {};
-    throw new Failure(failure ?? { code: 'unreachable' });
-};
-
 const sendChanges = async ({ name, text, original, began }, dispatch, getState) => {
     const { expected } = toPictureEdit(selectNewsDraft(getState(), name), original);
     // Pictures that this editor left as they were go on following what others do to them.
-    const pictures = expected && { imageUrls: await uploadAll(name, dispatch, getState) };
+    const pictures = expected && { imageUrls: await dispatch(uploadDraftPictures(name)) };
     return patchChanges(original, { ...text, ...pictures }, { ...expected, ...began });
 };
 
 const sendNew = async ({ name, text }, dispatch, getState) => {
     dispatch(startNewsDraft(name));
-    const content = { ...text, imageUrls: await uploadAll(name, dispatch, getState) };
+    const content = { ...text, imageUrls: await dispatch(uploadDraftPictures(name)) };
 
     // The id is on disk first. If an answer was lost, the server gives that try's item again.
     await flushStoredState();

@@ -1,5 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { queueStoredPictures } from '../storedPictures';
+
+import { isPictureItem, PICTURE_EVENTS } from './outbox/outboxItems';
 import { outboxSlice, selectItems, selectSafetyItems } from './outbox/outboxSlice';
 import { runOutbox } from './outbox/outboxTask';
 import { shareReadMark } from './readMark';
@@ -16,9 +19,22 @@ const selectCached = createSelector(
 
 const selectSafetyCount = (state) => selectSafetyItems(state).length;
 
+// A news picture counts as part of its draft.
+const selectPhotoCount = (state) =>
+    selectItems(state).filter((item) => isPictureItem(item) && item.event !== PICTURE_EVENTS.news)
+        .length;
+
 // The rest of the outbox, so that a new kind of item counts too.
 const selectChangeCount = (state) =>
-    selectItems(state).length - selectUnsentCount(state) - selectSafetyCount(state);
+    selectItems(state).filter((item) => !isPictureItem(item)).length -
+    selectUnsentCount(state) -
+    selectSafetyCount(state);
+
+const startOutbox = (store) => {
+    const stop = runOutbox(store);
+    queueStoredPictures(store);
+    return stop;
+};
 
 export const roomFeature = {
     slices: [roomSlice, roomSyncSlice, outboxSlice],
@@ -26,7 +42,8 @@ export const roomFeature = {
     unsent: [
         { name: 'messages', selectCount: selectUnsentCount },
         { name: 'safety', selectCount: selectSafetyCount },
+        { name: 'photos', selectCount: selectPhotoCount },
         { name: 'chatChanges', selectCount: selectChangeCount },
     ],
-    tasks: [keepRoomInStep, shareReadMark, runOutbox],
+    tasks: [keepRoomInStep, shareReadMark, startOutbox],
 };

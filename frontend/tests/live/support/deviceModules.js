@@ -72,6 +72,7 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
     replace('services/device/serverAddress', { SERVER_URL: run.cable.url });
 
     // These need more of the phone, and have no part in the chat.
+    replace('store/storedPictures', { queueStoredPictures: () => {} });
     replace('store/news/newsFeature', { newsFeature: {} });
     replace('store/gatherings/gatheringsFeature', { gatheringsFeature: {} });
     replace('store/reminders/remindersFeature', { remindersFeature: {} });
