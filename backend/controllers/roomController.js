@@ -1,5 +1,6 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { foldText } from '../../common/folding.js';
+import { MOST_PINS } from '../../common/limits.js';
 import { asMember } from '../config/database.js';
 import { listChanges } from '../models/roomLog.js';
 import { advanceReadMark, findStanding, listMessages } from '../models/roomMessages.js';
@@ -28,6 +29,14 @@ const readRange = ({ cursor, ...input }) => {
     return { side, after: after ?? 0, before: before ?? Number.MAX_SAFE_INTEGER };
 };
 
+const ALL_PINS = {
+    pinned: true,
+    folded: null,
+    after: 0,
+    before: Number.MAX_SAFE_INTEGER,
+    limit: MOST_PINS,
+};
+
 // GET /messages
 // Member
 export const showHistory = async (req, res) => {
@@ -35,9 +44,13 @@ export const showHistory = async (req, res) => {
     const { side, ...range } = readRange(req.input);
     const oldestFirst = side === 'after';
     const folded = q === null ? null : foldText(q).trim();
-    const { messages, ...room } = await asMember(req.member.id, (db) =>
-        listMessages(db, { ...readFilter(req), ...range, oldestFirst, folded, limit: limit + 1 })
-    );
+    const query = { ...readFilter(req), ...range, oldestFirst, folded, limit: limit + 1 };
+    const { messages, ...room } = await asMember(req.member.id, async (db) => {
+        const page = await listMessages(db, query);
+        if (req.input.withPins !== 'true') return page;
+        // Read after the page, so that they lack no pin from before its `rev`.
+        return { ...page, pins: (await listMessages(db, ALL_PINS)).messages };
+    });
 
     const { items, nextCursor } = toPage(messages, limit, ({ seq }) => [side, seq]);
     res.json({ items: oldestFirst ? items.reverse() : items, nextCursor, ...room });

@@ -39,6 +39,7 @@ export const HISTORY_QUERY = {
     q: optional(searchText),
     pinned: flag,
     toMe: flag,
+    withPins: flag,
     before: optional(positionInQuery),
     after: optional(positionInQuery),
 };

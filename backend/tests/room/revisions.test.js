@@ -125,6 +125,11 @@ test(`editors pin up to ${MOST_PINS} messages, and a removal unpins`, async () =
     expect((await reader.reachRev(message.rev)).pinnedAt).toBe(message.pinnedAt);
     expect((await pin(editor, ids[0])).message).toEqual(message);
     expect(await listIds({ pinned: true })).toEqual(ids.slice(0, -1).reverse());
+    const { items, pins } = await readHistory(reader, { limit: 1, withPins: true });
+    expect([items, pins].map((list) => list.map(({ id }) => id).reverse())).toEqual([
+        ids.slice(-1),
+        ids.slice(0, -1),
+    ]);
     expect(await listIds({ pinned: true, q: 'ICE 2', type: 'text' })).toEqual([ids[2]]);
     expect(await listIds({ pinned: true, after: message.seq, limit: 1 })).toEqual([ids[1]]);
 

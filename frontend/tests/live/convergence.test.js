@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import { draftPoll, seatMember } from '../../../backend/tests/support/devices';
 import { spawnForum } from '../../../backend/tests/support/spawnForum';
+import { MOST_PINS } from '../../../common/limits';
 import { REACTIONS } from '../../../common/vocabulary';
 
 import {
@@ -18,6 +19,7 @@ import {
 // SEEDS=1,2,3 tries other stories.
 const SEEDS = (process.env.SEEDS ?? '2027,106').split(',').map(Number);
 const STEPS = 220;
+const EDIT_MARK = ' edit ';
 
 let forum;
 
@@ -104,6 +106,37 @@ const MOVES = {
             (row) => row.isOwn
         ),
     ],
+    // Also of a message that is still unsent. Its words stay, with a mark after them.
+    edit: [
+        5,
+        (phone, pick, story) => {
+            const isFit = (row) => row.isOwn && row.type === 'text' && !row.deletedAt;
+            const row = phone
+                .getRows()
+                .filter(isFit)
+                .at(-1 - (pick % 2));
+            if (!row) return;
+            const text = `${describeWords(row)}${EDIT_MARK}${pick}`;
+            story.edits.set(row.clientId, text);
+            return phone.act('queueEdit', row, { text });
+        },
+    ],
+    pin: [
+        4,
+        onRow(
+            (phone, row) => phone.member.isEditor && phone.act('queuePin', row.id, !row.pinnedAt)
+        ),
+    ],
+    closePoll: [
+        1,
+        onRow(
+            (phone, row, _, story) => {
+                story.closed.add(row.id);
+                return phone.act('queuePollClosing', row.id);
+            },
+            (row) => row.poll && row.isOwn
+        ),
+    ],
     read: [1, onRow((phone, row) => phone.act('markRead', row.seq))],
     rename: [
         1,
@@ -132,12 +165,16 @@ const step = fc.record({
     gapMs: fc.constantFrom(0, 0, 5, 40),
 });
 
-const describeWords = ({ text, fileName, poll }) => text ?? fileName ?? poll?.question;
+const describeWords = ({ text, fileName, poll }) =>
+    text?.split(EDIT_MARK)[0] ?? fileName ?? poll?.question;
 
 const summarise = (message) => ({
     id: message.id,
     seq: message.seq,
     words: describeWords(message),
+    text: message.text,
+    editedAt: message.editedAt,
+    pinnedAt: message.pinnedAt,
     sender: message.sender,
     isRemoved: message.deletedAt !== null,
     poll: message.poll,
@@ -150,10 +187,20 @@ const summarise = (message) => ({
 test.each(SEEDS)(
     'through lost answers, cuts and restarts, all arrives once, in order, everywhere (seed %i)',
     async (seed) => {
-        const [first, second] = [await forum.addMember(), await forum.addMember()];
+        const [first, second] = [
+            { ...(await forum.addEditor()), isEditor: true },
+            await forum.addMember(),
+        ];
         const phones = [];
         for (const member of [first, first, second]) phones.push(await startPhone(forum, member));
-        const story = { seed, written: [], removed: new Set(), choices: new Map() };
+        const story = {
+            seed,
+            written: [],
+            removed: new Set(),
+            choices: new Map(),
+            edits: new Map(),
+            closed: new Set(),
+        };
 
         const steps = fc.sample(fc.noBias(step), { seed, numRuns: STEPS });
         for (const [index, { move, who, pick, gapMs }] of steps.entries()) {
@@ -189,11 +236,26 @@ test.each(SEEDS)(
         // The member with one phone: nothing else can have overruled their last choices.
         for (const message of await readWholeRoom(second)) {
             const choice = story.choices.get(`${second.id} ${message.id}`);
-            if (choice && !message.deletedAt) expect(message).toMatchObject(choice);
+            if (message.deletedAt) continue;
+            // A vote is refused if the poll closed first.
+            const { poll: _, ...withoutVote } = choice ?? {};
+            const isClosed = story.closed.has(message.id);
+            expect(message).toMatchObject({ ...(isClosed ? withoutVote : choice) });
+            if (isClosed) expect(message.poll.closesAt).toEqual(expect.any(String));
+            const edit = message.senderId === second.id && story.edits.get(message.clientId);
+            if (edit) expect(message.text).toBe(edit);
         }
 
         for (const phone of phones) {
             const room = (await readWholeRoom(phone.member)).map(summarise);
+            const pins = room.filter(({ pinnedAt }) => pinnedAt).reverse();
+            expect(pins.length).toBeLessThanOrEqual(MOST_PINS);
+            // Before older pages are loaded: the bar needs none of them.
+            await eventually(() =>
+                expect(phone.read('selectPins')).toMatchObject(
+                    pins.map(({ id, text, words }) => ({ id, text: text ?? words }))
+                )
+            );
             await eventually(async () => {
                 await phone.loadOlder();
                 expect(phone.getRows().map(summarise)).toEqual(room);

@@ -41,6 +41,7 @@ export const exampleRoom = (contents, overrides) => ({
         })
     ),
     quotes: [],
+    pins: {},
     people: Object.fromEntries(
         [MEMBER, NEIGHBOUR].map((person) => [person.id, { person, rev: 0 }])
     ),

@@ -15,7 +15,11 @@ export const serverMessage = (seq, { sender = NEIGHBOUR, ...content } = {}) => (
     replyToId: null,
     replyTo: null,
     reactions: [],
+    albumId: null,
+    mentionIds: [],
     createdAt: '2027-01-01T12:00:00.000Z',
+    editedAt: null,
+    pinnedAt: null,
     deletedAt: null,
     ...content,
 });
@@ -28,6 +32,7 @@ export const removedMessage = (seq, overrides) =>
 export const serverPage = (items, overrides) => ({
     items: [...items].reverse(),
     nextCursor: null,
+    pins: [],
     epoch: 'example',
     rev: items.at(-1)?.rev ?? 0,
     lastReadSeq: 0,

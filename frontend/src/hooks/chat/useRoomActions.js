@@ -1,12 +1,16 @@
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 
+import { MOST_PINS } from '../../../../common/limits';
 import i18n from '../../locales/i18n';
 import {
     discardMessage,
     forgetDiscarded,
     queueAttachment,
+    queueEdit,
+    queuePin,
     queuePoll,
+    queuePollClosing,
     queueReaction,
     queueRemoval,
     queueSaving,
@@ -17,11 +21,13 @@ import {
     retryMessage,
 } from '../../store/room/outbox/outboxTask';
 import { markRead } from '../../store/room/readMark';
+import { selectPins } from '../../store/room/roomSelectors';
+import { Failure } from '../../utils/failures';
 import { useNotices } from '../useNotices';
 
-/** The three that send reject with a Failure, so that the draft can be kept. The rest never do. */
+/** Those that send or edit reject with a Failure, so that the draft can be kept. The rest never do. */
 export const useRoomActions = () => {
-    const dispatch = useDispatch();
+    const { dispatch, getState } = useStore();
     const { notifyFailure, notifyWithUndo } = useNotices();
 
     return useMemo(() => {
@@ -40,6 +46,16 @@ export const useRoomActions = () => {
                 onUndo: () => dispatch(queueSaving(id, true)),
             });
         };
+        const setPinned = async (id, isPinned) => {
+            if (isPinned && selectPins(getState()).length >= MOST_PINS) {
+                throw new Failure({ code: 'conflict', reason: 'too_many_pins' });
+            }
+            await dispatch(queuePin(id, isPinned));
+            if (isPinned) return;
+            notifyWithUndo(i18n.t('chat.pins.unpinned'), {
+                onUndo: () => dispatch(queuePin(id, true)),
+            });
+        };
         const discard = async (clientId) => {
             const item = await dispatch(discardMessage(clientId));
             if (!item) return;
@@ -52,6 +68,9 @@ export const useRoomActions = () => {
             sendText: bind(queueText),
             sendPoll: bind(queuePoll),
             sendAttachment: bind(queueAttachment),
+            edit: bind(queueEdit),
+            setPinned: (id, isPinned) => setPinned(id, isPinned).catch(notifyFailure),
+            closePoll: bindWithNotice(queuePollClosing),
             vote: bindWithNotice(queueVote),
             react: bindWithNotice(queueReaction),
             setSaved: (id, isSaved) => setSaved(id, isSaved).catch(notifyFailure),
@@ -61,5 +80,5 @@ export const useRoomActions = () => {
             discard: (clientId) => discard(clientId).catch(notifyFailure),
             markRead: bind(markRead),
         };
-    }, [dispatch, notifyFailure, notifyWithUndo]);
+    }, [dispatch, getState, notifyFailure, notifyWithUndo]);
 };

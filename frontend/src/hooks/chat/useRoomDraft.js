@@ -2,18 +2,25 @@ import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import {
+    editChanged,
+    editEnded,
+    editStarted,
     replyEnded,
     replyStarted,
     selectDraftText,
+    selectEdit,
     selectRepliedQuote,
     textChanged,
 } from '../../store/room/roomDraft';
+import { selectRowById } from '../../store/room/roomSelectors';
+import { isTooOldToEdit } from '../../utils/chat/editing';
+import { Failure } from '../../utils/failures';
 
 import { useRoomActions } from './useRoomActions';
 
 /**
- * What the member is writing and answering. Each is cleared only once the outbox has stored it.
- * Sending gives 'reply' or 'message', or nothing if there was nothing to send.
+ * What the member is writing, answering and editing. Each is cleared only once the outbox has stored it.
+ * Sending gives 'reply' or 'message', or nothing if no new message was sent.
  */
 export const useRoomDraft = () => {
     const store = useStore();
@@ -21,7 +28,11 @@ export const useRoomDraft = () => {
 
     return useMemo(() => {
         const { dispatch, getState } = store;
-        const setText = (value) => dispatch(textChanged(value));
+        const setText = (text) => {
+            const edit = selectEdit(getState());
+            dispatch(edit ? editChanged({ ...edit, text }) : textChanged(text));
+        };
+        const cancelEdit = () => selectEdit(getState()) && dispatch(editEnded());
         const cancelReply = () => dispatch(replyEnded());
 
         const asReply = (send) => async (content) => {
@@ -41,12 +52,32 @@ export const useRoomDraft = () => {
             return sent;
         };
 
+        // What the server would refuse is refused here, where the new text can still be copied.
+        const storeEdit = async () => {
+            const edit = selectEdit(getState());
+            if (!edit) return;
+            const { message, text } = edit;
+            const isRemoved = selectRowById(getState(), message.id)?.deletedAt;
+            if (isRemoved || isTooOldToEdit(message)) {
+                const reason = isRemoved ? 'message_removed' : 'edit_expired';
+                throw new Failure({ code: 'conflict', reason });
+            }
+            if (text.trim() !== (message.text ?? '')) await actions.edit(message, { text });
+            cancelEdit();
+        };
+
         // One at a time, so that a double tap finds the field already empty.
         let storing = Promise.resolve();
         return {
             setText,
             cancelReply,
-            replyTo: (row) => dispatch(replyStarted(row.id)),
+            cancelEdit,
+            replyTo: (row) => {
+                cancelEdit();
+                dispatch(replyStarted(row.id));
+            },
+            startEdit: (row) => dispatch(editStarted(row)),
+            saveEdit: () => (storing = storing.then(storeEdit, storeEdit)),
             sendText: () => (storing = storing.then(storeText, storeText)),
             sendPoll: asReply(actions.sendPoll),
             sendAttachment: asReply(actions.sendAttachment),

@@ -53,5 +53,7 @@ export default {
     changed_meanwhile:
         'Not saved yet: another editor changed the same part. Check their version, then save again.',
     poll_closed: 'This poll has closed.',
+    edit_expired: 'This message is too old to edit.',
+    too_many_pins: 'Five messages are pinned already. Unpin one first.',
     message_removed: 'This message was removed.',
 };

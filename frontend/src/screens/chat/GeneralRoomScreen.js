@@ -7,6 +7,7 @@ import MessageSheets from '../../components/chat/actions/MessageSheets';
 import AttachmentTray from '../../components/chat/attachments/AttachmentTray';
 import FailedMessagesBar from '../../components/chat/composer/FailedMessagesBar';
 import RoomComposer from '../../components/chat/composer/RoomComposer';
+import PinBar from '../../components/chat/list/PinBar';
 import RoomHeading from '../../components/chat/list/RoomHeading';
 import RoomList from '../../components/chat/list/RoomList';
 import UnreadBar from '../../components/chat/list/UnreadBar';
@@ -115,6 +116,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     onOpenSaved={commands.openSaved}
                 />
                 <ConnectionStrip note={offlineNote} />
+                {!isNarrowed && <PinBar onJump={moves.jumpTo} />}
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList
@@ -139,7 +141,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     onCreatePoll={commands.createPoll}
                 />
             </AttachmentTray>
-            <MessageSheets ref={sheets} onReply={handlers.reply} />
+            <MessageSheets ref={sheets} onReply={handlers.reply} onEdit={draft.startEdit} />
         </AboveKeyboard>
     );
 };

@@ -1,6 +1,9 @@
-// How a vote, reaction, save or removal looks before the server has it. Each is worked out against
-// the member's choice as the server knows it, so it stops counting the moment that it arrives.
+// How a change to a message looks before the server has it. Each is worked out against the message
+// as the server knows it, so it stops counting the moment that it arrives.
 import { SENT_EVENTS } from '../../../../common/events';
+import { isPollClosed } from '../../../../common/polls';
+
+import { CORRECTION } from './outbox/outboxItems';
 
 const ERASED = {
     text: null,
@@ -14,6 +17,9 @@ const ERASED = {
     reactions: [],
     myOptionIds: [],
     myReaction: null,
+    mentionIds: [],
+    editedAt: null,
+    pinnedAt: null,
 };
 
 const withVote = (message, { optionIds }) => {
@@ -42,7 +48,26 @@ const withReaction = (message, { emoji: chosen }) => {
     return { ...message, myReaction: chosen, reactions: counted.filter(({ count }) => count > 0) };
 };
 
+const withEdit = (message, { text }, queuedAt) =>
+    message.deletedAt || message.text === text
+        ? message
+        : { ...message, text, editedAt: queuedAt, hasPendingEdit: true };
+
+const withPin = (message, { pinned }, queuedAt) => ({
+    ...message,
+    pinnedAt: pinned && !message.deletedAt ? (message.pinnedAt ?? queuedAt) : null,
+});
+
+const withClosedPoll = (message, _, queuedAt) =>
+    !message.poll || isPollClosed(message.poll)
+        ? message
+        : { ...message, poll: { ...message.poll, closesAt: queuedAt } };
+
 const PREVIEWS = {
+    [SENT_EVENTS.editMessage]: withEdit,
+    [CORRECTION]: withEdit,
+    [SENT_EVENTS.pinMessage]: withPin,
+    [SENT_EVENTS.closePoll]: withClosedPoll,
     [SENT_EVENTS.votePoll]: withVote,
     [SENT_EVENTS.reactToMessage]: withReaction,
     [SENT_EVENTS.saveMessage]: (message, { saved }, queuedAt) => ({

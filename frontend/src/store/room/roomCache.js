@@ -5,6 +5,7 @@ import {
     findById,
     findQuote,
     listMessages,
+    listPinnedIds,
     listSavedIds,
     putMessage,
     putQuote,
@@ -17,6 +18,8 @@ const MAX_TRIMMED_URLS = 1000;
 // In characters of JSON, for the tail and again for the saved messages. Even in Arabic the stored
 // value then stays near 1 MB, half of what Android can read back.
 const MAX_LENGTH = 250_000;
+
+const ADDED_SINCE_FIRST_RELEASE = { albumId: null, mentionIds: [], editedAt: null, pinnedAt: null };
 
 const takeWhatFits = (messages) => {
     let length = 0;
@@ -43,8 +46,8 @@ const findOrMakeQuote = (room, id) => {
 };
 
 /**
- * The latest messages and the latest saved ones, with just the quotes and people that they and the
- * unsent replies need.
+ * The latest messages and the latest saved ones, with just the quotes and people that they, the
+ * pins and the unsent replies need.
  */
 export const trimRoom = ({ room, unreadCount, answeredIds }) => {
     if (room.rev === null) return null;
@@ -56,6 +59,7 @@ export const trimRoom = ({ room, unreadCount, answeredIds }) => {
     const quotedIds = new Set([
         ...messages.flatMap(({ replyToId }) => replyToId ?? []),
         ...answeredIds,
+        ...listPinnedIds(room),
     ]);
     const quotes = [...quotedIds].flatMap((id) => findOrMakeQuote(room, id) ?? []);
     const senderIds = [...messages, ...quotes].map(({ senderId }) => senderId);
@@ -66,6 +70,7 @@ export const trimRoom = ({ room, unreadCount, answeredIds }) => {
         tailStart: tail.length < wholeTail.length ? tail.at(-1).seq : room.tailStart,
         messages,
         quotes,
+        pins: room.pins && pick(room.pins, listPinnedIds(room)),
         people: pick(room.people, senderIds),
         ...trimSaves(room, ids),
         hasSavedList,
@@ -78,6 +83,7 @@ export const trimRoom = ({ room, unreadCount, answeredIds }) => {
 /** Whatever the server says from now on is at least as new as the cache, so its revs are reset. */
 export const restoreRoom = (room, { messages, quotes, ...rest }) => {
     Object.assign(room, rest);
-    for (const message of messages) putMessage(room, { ...message, revs: OLDEST_REVS });
+    for (const message of messages)
+        putMessage(room, { ...ADDED_SINCE_FIRST_RELEASE, ...message, revs: OLDEST_REVS });
     for (const quote of quotes) putQuote(room, { ...quote, rev: 0 });
 };

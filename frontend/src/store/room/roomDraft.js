@@ -8,12 +8,21 @@ import { selectQuoteById } from './roomSelectors';
 
 const TEXT = 'roomText';
 const REPLY = 'roomReplyToId';
+// `{ message, text }`. The composer shows it in place of the other two, which wait underneath.
+const EDIT = 'roomEdit';
 
 export const textChanged = (value) => draftChanged({ name: TEXT, value });
 export const replyStarted = (id) => draftChanged({ name: REPLY, value: id });
 export const replyEnded = () => draftDiscarded(REPLY);
+export const editChanged = (value) => draftChanged({ name: EDIT, value });
+export const editStarted = ({ id, clientId, type, text, createdAt }) =>
+    editChanged({ message: { id, clientId, type, text, createdAt }, text: text ?? '' });
+export const editEnded = () => draftDiscarded(EDIT);
 
-export const selectDraftText = (state) => selectDraft(state, TEXT) ?? '';
+export const selectEdit = (state) => selectDraft(state, EDIT);
+
+/** What the composer's field shows. */
+export const selectDraftText = (state) => selectEdit(state)?.text ?? selectDraft(state, TEXT) ?? '';
 
 const selectRepliedId = (state) => selectDraft(state, REPLY);
 

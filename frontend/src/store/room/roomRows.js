@@ -68,10 +68,14 @@ const assemble = (context, { revs: _, myOptionIds, ...message }, replyTo) => {
     };
 };
 
+// An edit that was made before the message was sent names it by its clientId.
+const listChanges = ({ changes }, { id, clientId }) =>
+    changes[clientId] ? [...changes[clientId], ...(changes[id] ?? NONE)] : (changes[id] ?? NONE);
+
 /** `context` is `{ room, account, blocked, changes }`, the last two by id. */
 export const toRow = (context, message) => {
     const savedAt = context.room.savedAt[message.id] ?? null;
-    const changes = context.changes[message.id] ?? NONE;
+    const changes = listChanges(context, message);
     const replyTo = toQuote(context, message.replyToId);
     const senderParts = listSenderParts(context, message);
     return reuseRow(message, [savedAt, replyTo, ...senderParts, ...changes], () => ({
@@ -89,7 +93,10 @@ const findReferences = (room, bucket) =>
         const authored = [...messages, ...quotedIds.flatMap((id) => findQuote(room, id) ?? [])];
         return {
             quotedIds,
-            messageIds: new Set([...messages.map(({ id }) => id), ...quotedIds]),
+            messageIds: new Set([
+                ...messages.flatMap(({ id, clientId }) => [id, clientId]),
+                ...quotedIds,
+            ]),
             senderIds: [...new Set(authored.map(({ senderId }) => senderId))],
         };
     });
@@ -119,6 +126,8 @@ const draftPoll = ({ options, ...poll }) => ({
 
 const draftMessage = ({ payload, queuedAt, attachment }, senderId) =>
     toMessageRecord({
+        albumId: null,
+        mentionIds: [],
         ...payload,
         id: null,
         seq: null,
@@ -134,6 +143,8 @@ const draftMessage = ({ payload, queuedAt, attachment }, senderId) =>
         fileSize: attachment?.file.size ?? null,
         reactions: [],
         createdAt: queuedAt,
+        editedAt: null,
+        pinnedAt: null,
         deletedAt: null,
         savedAt: null,
     });

@@ -7,11 +7,11 @@ import { selectBlockedById } from '../safety/blockSelectors';
 
 import { isMessageItem } from './outbox/outboxItems';
 import { selectItems, selectLocalAttachments } from './outbox/outboxSlice';
-import { changesMessage } from './pendingChanges';
+import { changesMessage, withPendingChanges } from './pendingChanges';
 import { countUnread } from './readMark';
 import { toBucketRows, toQuote, toRow, toUnsentRow } from './roomRows';
 import { selectRoom, selectSyncFailure } from './roomSlice';
-import { byLatestSave, findById, listMessages } from './roomTables';
+import { byLatestSave, findById, listMessages, listPinnedIds } from './roomTables';
 import { findRange } from './roomViews';
 
 export { selectUploadProgress } from './outbox/outboxSlice';
@@ -20,7 +20,8 @@ export { selectIsCaughtUp } from './roomSlice';
 const selectChangesById = createSelector(selectItems, (items) => {
     const changes = {};
     for (const item of items) {
-        if (changesMessage(item)) (changes[item.payload.messageId] ??= []).push(item);
+        const { messageId, clientId } = item.payload;
+        if (changesMessage(item)) (changes[messageId ?? clientId] ??= []).push(item);
     }
     return changes;
 });
@@ -88,6 +89,22 @@ export const selectRowById = (state, id) => {
 };
 
 export const selectQuoteById = (state, id) => toQuote(selectContext(state), id);
+
+const isPinned = ({ room, changes }, id) => {
+    const known = { pinnedAt: room.pins?.[id]?.pinnedAt, reactions: [] };
+    return withPendingChanges(known, changes[id] ?? []).pinnedAt;
+};
+
+/** The quotes of the pinned messages, latest first. */
+export const selectPins = createSelector(
+    selectContext,
+    (context) =>
+        [...new Set([...listPinnedIds(context.room), ...Object.keys(context.changes)])]
+            .filter((id) => isPinned(context, id))
+            .flatMap((id) => toQuote(context, id) ?? [])
+            .sort((one, other) => other.seq - one.seq),
+    keepingLastList
+);
 
 export const selectUnreadCount = createSelector(
     [selectRoom, selectAccountId, selectBlockedById],

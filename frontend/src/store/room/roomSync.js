@@ -29,7 +29,7 @@ const toUnreadUpdate = ({ lastReadSeq, unreadCount }, upToSeq) => ({
 const fetchFirstPage = async (store) => {
     const lacksBlocks = selectBlockList(store.getState()) === null;
     const [page] = await Promise.all([
-        fetchMessages(),
+        fetchMessages({ withPins: true }),
         lacksBlocks && store.dispatch(loadBlocks()),
     ]);
     return page;
@@ -61,8 +61,9 @@ const applyChanges = async (store, { epoch, rev }) => {
 /** Gives false where the loaded messages cannot be brought up to date. */
 const catchUp = async (store) => {
     const getRoom = () => selectRoom(store.getState());
-    const { rev, epoch } = getRoom();
-    if (rev === null) return false;
+    const { rev, epoch, pins } = getRoom();
+    // A cache from 0.2.0 has no pins, and that release did not follow edits.
+    if (rev === null || pins === null) return false;
 
     const latest = await askAndApply(
         store,

@@ -50,6 +50,9 @@ export const findEndOfRun = (room, seq, step) => {
     return end;
 };
 
+export const listPinnedIds = ({ pins }) =>
+    Object.keys(pins ?? {}).filter((id) => pins[id].pinnedAt);
+
 /** Times in ISO 8601 and UTC sort as text, which is much quicker than parsing them. */
 export const byLatestSave = (one, other) =>
     Number(one.savedAt < other.savedAt) - Number(one.savedAt > other.savedAt);

@@ -16,6 +16,8 @@ export const createEmptyRoom = () => ({
     seqs: {},
     quotes: {},
     people: {},
+    // By id, `{ pinnedAt, rev }`, with the message among the quotes. Null until the first page.
+    pins: null,
     // Every save, loaded or not. `savedKinds` lets a filter match those that are not loaded.
     savedAt: {},
     savedKinds: {},
@@ -48,18 +50,25 @@ const reviseQuote = (room, { sender: _, ...quote }, rev) => {
     if (!known || (!known.deletedAt && rev > known.rev)) putQuote(room, { ...quote, rev });
 };
 
+const revisePin = (room, { id, pinnedAt }, rev) => {
+    const known = room.pins?.[id];
+    if (room.pins && (known ? rev > known.rev : pinnedAt)) room.pins[id] = { pinnedAt, rev };
+};
+
 /**
  * The one way in which a message is added or changed. One from before the tail is added only if it
  * `isRequested`. `asOf` is the room's rev when it was read, which dates its sender and its quote.
  */
 const message = (room, { message: latest, asOf = latest.rev, isRequested }) => {
-    if (findQuote(room, latest.id)) reviseQuote(room, quoteMessage(latest), asOf);
+    if (latest.pinnedAt || findQuote(room, latest.id))
+        reviseQuote(room, quoteMessage(latest), asOf);
+    revisePin(room, latest, asOf);
+    noteSender(room, latest, asOf);
     const record = findById(room, latest.id);
     if (!record && !isRequested && latest.seq < room.tailStart) return;
 
     const revised = reviseRecord(record, latest);
     if (revised !== record) putMessage(room, revised);
-    noteSender(room, latest, asOf);
     if (!latest.replyTo) return;
     reviseQuote(room, latest.replyTo, asOf);
     noteSender(room, latest.replyTo, asOf);
@@ -75,12 +84,13 @@ const page = (room, { items, rev, nextCursor, criteriaKey }) => {
 };
 
 const freshStart = (room, latest) => {
-    const { epoch, rev, items } = latest;
+    const { epoch, rev, items, pins } = latest;
     // A mark made offline still counts, unless the room was restored.
     const lastReadSeq = epoch === room.epoch ? room.lastReadSeq : null;
     const tailStart = items.at(-1)?.seq ?? 1;
-    Object.assign(room, createEmptyRoom(), { epoch, rev, tailStart, lastReadSeq });
+    Object.assign(room, createEmptyRoom(), { epoch, rev, tailStart, lastReadSeq, pins: {} });
     page(room, latest);
+    for (const pinned of pins) message(room, { message: pinned, asOf: rev });
 };
 
 const changes = (room, { items, people, rev, more }) => {

@@ -8,18 +8,19 @@ import { useNotices } from '../../../hooks/useNotices';
 import { copyText } from '../../../services/device/sharing/clipboard';
 import { selectIsEditor } from '../../../store/account/accountSlice';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
+import { canEdit, getEditLabel } from '../../../utils/chat/editing';
 import ActionSheet from '../../ui/overlays/ActionSheet';
 import MessageQuote from '../message/MessageQuote';
 
 import ReactionPicker from './ReactionPicker';
 
-/** What may be done with a message. `onAsk(step)` leads on to a question; `onReply` is optional. */
-const MessageMenu = ({ row, onReply, onAsk, onClose }) => {
+/** What may be done with a message. `onAsk(step)` leads on to a question; `onReply` and `onEdit` are optional. */
+const MessageMenu = ({ row, onReply, onEdit, onAsk, onClose }) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
     const actions = useRoomActions();
     const isEditor = useSelector(selectIsEditor);
-    const { id, poll, saved, isOwn } = row;
+    const { id, poll, saved, isOwn, pinnedAt } = row;
     const isLive = Boolean(id) && !row.deletedAt;
     const words =
         row.text ?? (poll && [poll.question, ...poll.options.map(({ label }) => label)].join('\n'));
@@ -32,6 +33,12 @@ const MessageMenu = ({ row, onReply, onAsk, onClose }) => {
 
     const choices = [
         isLive && onReply && { icon: 'reply', label: t('chat.reply'), onPress: () => onReply(row) },
+        onEdit &&
+            canEdit(row) && {
+                icon: 'pencil-outline',
+                label: t(getEditLabel(row)),
+                onPress: () => onEdit(row),
+            },
         (isLive || saved) && {
             icon: saved ? 'bookmark-off-outline' : 'bookmark-outline',
             label: t(saved ? 'chat.unsave' : 'chat.save'),
@@ -43,6 +50,20 @@ const MessageMenu = ({ row, onReply, onAsk, onClose }) => {
                 icon: 'undo',
                 label: t('chat.poll.takeBack'),
                 onPress: () => actions.vote(id, []),
+            },
+        isLive &&
+            poll &&
+            !isPollClosed(poll) &&
+            (isOwn || isEditor) && {
+                icon: 'lock-outline',
+                label: t('chat.poll.close'),
+                onPress: () => onAsk('closePoll'),
+            },
+        isLive &&
+            isEditor && {
+                icon: pinnedAt ? 'pin-off-outline' : 'pin-outline',
+                label: t(pinnedAt ? 'chat.pins.unpin' : 'chat.pins.pin'),
+                onPress: () => actions.setPinned(id, !pinnedAt),
             },
         !isOwn && {
             icon: 'flag-outline',

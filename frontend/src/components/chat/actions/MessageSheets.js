@@ -13,9 +13,9 @@ import MessageMenu from './MessageMenu';
 import ReportSheet from './ReportSheet';
 
 /** A message's menu and the questions that follow from it. `ref.current.open(row)` opens it. */
-const MessageSheets = ({ ref, onReply }) => {
+const MessageSheets = ({ ref, onReply, onEdit }) => {
     const { t } = useTranslation();
-    const { remove } = useRoomActions();
+    const { remove, closePoll } = useRoomActions();
     const { block } = useBlocking();
     const [sheet, setSheet] = useState(null);
     const row = useSelector((state) => sheet && (selectRowById(state, sheet.row.id) ?? sheet.row));
@@ -34,6 +34,7 @@ const MessageSheets = ({ ref, onReply }) => {
                 <MessageMenu
                     row={row}
                     onReply={onReply}
+                    onEdit={onEdit}
                     onAsk={(step) => setSheet({ row, step })}
                     onClose={close}
                 />
@@ -48,6 +49,16 @@ const MessageSheets = ({ ref, onReply }) => {
                     confirmLabel={t('chat.block')}
                     isDestructive
                     onConfirm={() => block(sheet.row.sender)}
+                    onClose={close}
+                />
+            );
+        case 'closePoll':
+            return (
+                <ConfirmDialog
+                    title={t('chat.poll.closeTitle')}
+                    text={t('chat.poll.closeText')}
+                    confirmLabel={t('chat.poll.close')}
+                    onConfirm={() => closePoll(row.id)}
                     onClose={close}
                 />
             );

@@ -9,8 +9,9 @@ import { colors } from '../../../constants/theme';
 import { useDirection } from '../../../hooks/useDirection';
 import { useNotices } from '../../../hooks/useNotices';
 import { getInputFlow } from '../../../services/device/interaction/textFlow';
-import { selectDraftText, selectRepliedQuote } from '../../../store/room/roomDraft';
+import { selectDraftText, selectEdit, selectRepliedQuote } from '../../../store/room/roomDraft';
 import { styles } from '../../../styles/components/chat/composer/RoomComposerStyles';
+import { getEditLabel } from '../../../utils/chat/editing';
 import { describeProblem } from '../../../utils/failures';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import LabelledField from '../../ui/inputs/LabelledField';
@@ -35,6 +36,16 @@ const ReplyBar = ({ quote, onCancel }) => {
     );
 };
 
+const EditBar = ({ message, onCancel }) => {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.replyBar}>
+            <MessageQuote quote={message} title={t(getEditLabel(message))} style={styles.quote} />
+            <GlyphButton icon="close" label={t('chat.edit.cancel')} onPress={onCancel} />
+        </View>
+    );
+};
+
 /** `draft` is from useRoomDraft. `onSent` follows each text that the outbox has stored. */
 const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
     const { t } = useTranslation();
@@ -42,26 +53,28 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
     const layoutDirection = useDirection();
     const text = useSelector(selectDraftText);
     const repliedQuote = useSelector(selectRepliedQuote);
+    const edited = useSelector((state) => selectEdit(state)?.message);
     const [isRecording, setRecording] = useState(false);
     const [hasFocus, setFocus] = useState(false);
     const input = useRef(null);
 
-    // A reply that was restored with the draft does not raise the keyboard.
-    const repliedId = repliedQuote?.id;
-    const lastRepliedId = useRef(repliedId);
+    // A reply or an edit that was restored with the draft does not raise the keyboard.
+    const subjectId = edited?.clientId ?? repliedQuote?.id;
+    const lastSubjectId = useRef(subjectId);
     useEffect(() => {
-        if (repliedId && repliedId !== lastRepliedId.current) input.current.focus();
-        lastRepliedId.current = repliedId;
-    }, [repliedId]);
+        if (subjectId && subjectId !== lastSubjectId.current) input.current.focus();
+        lastSubjectId.current = subjectId;
+    }, [subjectId]);
 
     const length = countCharacters(text.trim());
     const isTooLong = length > max;
     const hasText = !isBlank(text);
+    const canSend = !isTooLong && (hasText || (edited && edited.type !== 'text'));
     const flow = getInputFlow(findTextDirection(text) ?? layoutDirection);
 
     const send = () => {
         input.current.focus();
-        if (hasText && !isTooLong) draft.sendText().then(onSent, notifyFailure);
+        if (canSend) (edited ? draft.saveEdit() : draft.sendText()).then(onSent, notifyFailure);
     };
 
     return (
@@ -71,7 +84,10 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
             isOverLimit={isTooLong}
             style={styles.composer}
         >
-            {repliedQuote && <ReplyBar quote={repliedQuote} onCancel={draft.cancelReply} />}
+            {edited && <EditBar message={edited} onCancel={draft.cancelEdit} />}
+            {repliedQuote && !edited && (
+                <ReplyBar quote={repliedQuote} onCancel={draft.cancelReply} />
+            )}
             <View style={styles.row}>
                 <View
                     aria-hidden={isRecording}
@@ -79,11 +95,12 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
                     style={[
                         styles.field,
                         hasText && styles.written,
+                        edited && styles.editing,
                         hasFocus && styles.focused,
                         isRecording && styles.covered,
                     ]}
                 >
-                    <AttachButton />
+                    {!edited && <AttachButton />}
                     <ComposerInput
                         {...flow}
                         ref={input}
@@ -96,10 +113,10 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
                         onFocus={() => setFocus(true)}
                         onBlur={() => setFocus(false)}
                         onSend={send}
-                        onEscape={draft.cancelReply}
+                        onEscape={edited ? draft.cancelEdit : draft.cancelReply}
                         style={[styles.input, flow.style]}
                     />
-                    {!hasText && (
+                    {!hasText && !edited && (
                         <GlyphButton
                             icon="poll"
                             label={t('chat.poll.create')}
@@ -107,13 +124,13 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
                         />
                     )}
                 </View>
-                {hasText && !isRecording ? (
+                {(hasText || edited) && !isRecording ? (
                     <GlyphButton
-                        icon="send"
+                        icon={edited ? 'check' : 'send'}
                         size={22}
                         color={colors.onPrimary}
-                        label={t('chat.send')}
-                        disabled={isTooLong}
+                        label={t(edited ? 'chat.edit.save' : 'chat.send')}
+                        disabled={!canSend}
                         onMouseDown={keepFocusInField}
                         onPress={send}
                         style={styles.send}

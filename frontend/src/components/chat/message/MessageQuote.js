@@ -5,16 +5,22 @@ import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
 import { summariseQuote } from '../../../utils/chat/quoteSummary';
 import PersonName from '../../accounts/PersonName';
+import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
 
-/** A message in brief. `quote` has the shape of a `replyTo`; `phrase` is PersonName's. */
-const MessageQuote = ({ quote, phrase, isOnNavy, style }) => {
+/** A message in brief. `quote` has the shape of a `replyTo`; `phrase` is PersonName's, and a `title` replaces the name. */
+const MessageQuote = ({ quote, phrase, title, isOnNavy, style }) => {
     const { t } = useRowTranslation();
     const { icon, words } = summariseQuote(t, quote);
     return (
         <View style={[styles.quote, isOnNavy && styles.onNavy, style]}>
-            {!quote.isBlocked && (
+            {title && (
+                <AppText variant="label" tone="primary" numberOfLines={1}>
+                    {title}
+                </AppText>
+            )}
+            {!title && !quote.isBlocked && (
                 <PersonName
                     person={quote.sender}
                     phrase={phrase}

@@ -15,21 +15,24 @@ const Mark = ({ icon, labelKey, color }) => (
     </View>
 );
 
-/** A bubble's last line: whether it is saved, its time and, on one's own, its status. */
+/** A bubble's last line: whether it is pinned, saved or edited, its time and, on one's own, its status. */
 const MessageStamp = ({ row, isOnNavy, hasDay, style }) => {
+    const { t } = useRowTranslation();
     const dates = useDates();
     const color = isOnNavy ? colors.onPrimaryMuted : colors.textMuted;
-    const status = row.localStatus;
+    const status = row.hasPendingEdit ? 'pending' : row.localStatus;
+    const time = hasDay ? dates.dayAndTime(row.createdAt) : dates.time(row.createdAt);
 
     return (
         <View style={[styles.stamp, style]}>
+            {row.pinnedAt && <Mark icon="pin" labelKey="chat.pins.mark" color={color} />}
             {row.saved && <Mark icon="bookmark" labelKey="chat.savedMark" color={color} />}
             <AppText
                 variant="caption"
                 tone={isOnNavy ? 'inverseMuted' : 'muted'}
                 style={styles.time}
             >
-                {hasDay ? dates.dayAndTime(row.createdAt) : dates.time(row.createdAt)}
+                {row.editedAt ? t('chat.edit.stamp', { time }) : time}
             </AppText>
             {isOnNavy && (
                 <Mark

@@ -1,6 +1,6 @@
 // Runs the open account's outbox, and holds the thunks by which the rest of the app uses it.
 import { SENT_EVENTS } from '../../../../../common/events';
-import { getMessageFields } from '../../../../../common/fields';
+import { EDIT_FIELDS, getMessageFields } from '../../../../../common/fields';
 import { checkFields } from '../../../../../common/rules';
 import { watchForeground } from '../../../services/device/foreground';
 import { createRandomId } from '../../../services/device/randomId';
@@ -95,13 +95,17 @@ const withOutbox = (work) => async (_, getState) => {
     return work(outbox);
 };
 
+const toValues = (fields, input) => {
+    const { values, problems } = checkFields(fields, input);
+    if (problems) throw new Failure({ code: 'invalid', fields: problems });
+    return values;
+};
+
 /** Keeps each field that common/fields.js lists for the message's type. Throws a Failure. */
 const toMessagePayload = (input) => {
     // The URL comes later, from the upload.
     const { mediaUrl: _, ...fields } = getMessageFields(input.type);
-    const { values, problems } = checkFields(fields, input);
-    if (problems) throw new Failure({ code: 'invalid', fields: problems });
-    return values;
+    return toValues(fields, input);
 };
 
 const queueMessage = ({ clientId = createRandomId(), ...input }, attachment) =>
@@ -131,6 +135,11 @@ export const queueSaving = (messageId, saved) =>
     queueChange(SENT_EVENTS.saveMessage, { messageId, saved });
 
 export const queueRemoval = (messageId) => queueChange(SENT_EVENTS.deleteMessage, { messageId });
+
+export const queuePin = (messageId, pinned) =>
+    queueChange(SENT_EVENTS.pinMessage, { messageId, pinned });
+
+export const queuePollClosing = (messageId) => queueChange(SENT_EVENTS.closePoll, { messageId });
 
 export const queueBlock = (person, blocked) =>
     queueChange(SAFETY_EVENTS.block, { person, blocked });
@@ -165,6 +174,28 @@ export const amendMessage = (clientId, changes) =>
         }
         return true;
     });
+
+/** Changes a message's `text` and `mentionIds`. It has no `id` if it was unsent when editing began. */
+export const queueEdit =
+    ({ id, clientId }, changes) =>
+    async (dispatch) => {
+        if (await dispatch(amendMessage(clientId, changes))) return;
+        const { messageId: _, ...fields } = EDIT_FIELDS;
+        const values = toValues(fields, changes);
+        // A correction that still waits would undo this edit, so the edit queues behind it.
+        const earlier = (await dispatch(withOutbox(listItems))).find(
+            ({ event, payload }) => event === CORRECTION && payload.clientId === clientId
+        );
+        return dispatch(
+            id && !earlier
+                ? queueChange(SENT_EVENTS.editMessage, { ...values, messageId: id })
+                : queueChange(CORRECTION, {
+                      ...values,
+                      clientId,
+                      lane: earlier?.payload.lane ?? 'changes',
+                  })
+        );
+    };
 
 /** Bytes that the server has already are not sent again. */
 export const sendAsFile = (clientId) =>

@@ -28,6 +28,7 @@ export const styles = StyleSheet.create({
     },
     focused: { boxShadow: `0 0 0 1px ${colors.primary}` },
     written: { paddingEnd: 12 },
+    editing: { paddingHorizontal: 12 },
     covered: { opacity: 0 },
     input: {
         flex: 1,
@@ -44,5 +45,5 @@ export const styles = StyleSheet.create({
         outlineStyle: 'solid',
         outlineWidth: 0,
     },
-    send: { backgroundColor: colors.primary },
+    send: { backgroundColor: colors.navy },
 });
