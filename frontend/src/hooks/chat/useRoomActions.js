@@ -19,6 +19,7 @@ import {
     restoreMessage,
     retryAllMessages,
     retryMessage,
+    sendAsFile,
 } from '../../store/room/outbox/outboxTask';
 import { markRead } from '../../store/room/readMark';
 import { selectPins } from '../../store/room/roomSelectors';
@@ -76,6 +77,7 @@ export const useRoomActions = () => {
             setSaved: (id, isSaved) => setSaved(id, isSaved).catch(notifyFailure),
             remove: bindWithNotice(queueRemoval),
             retry: bindWithNotice(retryMessage),
+            sendAsFile: bindWithNotice(sendAsFile),
             retryAll: bindWithNotice(retryAllMessages),
             discard: (clientId) => discard(clientId).catch(notifyFailure),
             markRead: bind(markRead),

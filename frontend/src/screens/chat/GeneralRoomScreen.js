@@ -133,7 +133,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                 {(isNarrowed || readMark.hasSkipped) && (
                     <UnreadBar isAbove={!isNarrowed} onPress={readMark.resumeReading} />
                 )}
-                <FailedMessagesBar />
+                <FailedMessagesBar onShow={moves.showWholeRoom} />
                 <RoomComposer
                     draft={draft}
                     onSent={commands.showSent}

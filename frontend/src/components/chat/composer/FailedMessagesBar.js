@@ -8,19 +8,22 @@ import { styles } from '../../../styles/components/chat/composer/FailedMessagesB
 import AppText from '../../ui/AppText';
 import PillButton from '../../ui/buttons/PillButton';
 
-/** One tap for all that an outage left unsent. A lone message has its own Retry. */
-const FailedMessagesBar = () => {
+/** Tells of failed messages wherever the list stands. A lone one has its own Retry. */
+const FailedMessagesBar = ({ onShow }) => {
     const { t } = useTranslation();
     const count = useSelector(selectFailedCount);
     const { retryAll } = useRoomActions();
-    if (count < 2) return null;
+    if (count === 0) return null;
 
     return (
         <View style={styles.bar}>
             <AppText variant="label" tone="error" style={styles.text}>
                 {t('chat.notSent', { count })}
             </AppText>
-            <PillButton look="plain" label={t('chat.resendAll')} onPress={() => retryAll()} />
+            <PillButton look="plain" label={t('chat.showFailed')} onPress={() => onShow()} />
+            {count > 1 && (
+                <PillButton look="plain" label={t('chat.resendAll')} onPress={() => retryAll()} />
+            )}
         </View>
     );
 };

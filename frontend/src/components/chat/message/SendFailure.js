@@ -2,18 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
+import { canGoAsFile, isOutage } from '../../../store/room/outbox/outboxItems';
 import { styles } from '../../../styles/components/chat/message/MessageRowStyles';
 import { describeFailure } from '../../../utils/failures';
 import AppText from '../../ui/AppText';
 import PillButton from '../../ui/buttons/PillButton';
 
-const SendFailure = ({ row: { clientId, failure } }) => {
+const SendFailure = ({ row }) => {
+    const { clientId, failure } = row;
     const { t } = useTranslation();
-    const { retry, discard } = useRoomActions();
+    const { retry, discard, sendAsFile } = useRoomActions();
     return (
         <View style={styles.failure}>
             <AppText role="alert" variant="small" tone="error">
-                {describeFailure(t, failure)}
+                {isOutage(failure) ? t('chat.goesWhenBack') : describeFailure(t, failure)}
             </AppText>
             <View style={styles.failureButtons}>
                 <PillButton
@@ -21,12 +23,21 @@ const SendFailure = ({ row: { clientId, failure } }) => {
                     label={t('common.discard')}
                     onPress={() => discard(clientId)}
                 />
-                <PillButton
-                    look="outlined"
-                    icon="refresh"
-                    label={t('common.retry')}
-                    onPress={() => retry(clientId)}
-                />
+                {canGoAsFile(row) ? (
+                    <PillButton
+                        look="outlined"
+                        icon="file-outline"
+                        label={t('chat.sendAsFile')}
+                        onPress={() => sendAsFile(clientId)}
+                    />
+                ) : (
+                    <PillButton
+                        look="outlined"
+                        icon="refresh"
+                        label={t('common.retry')}
+                        onPress={() => retry(clientId)}
+                    />
+                )}
             </View>
         </View>
     );
