@@ -8,6 +8,7 @@ import gatheringRoutes from './gatheringRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
 import memberRoutes from './memberRoutes.js';
 import newsRoutes from './newsRoutes.js';
+import peopleRoutes from './peopleRoutes.js';
 import reminderRoutes from './reminderRoutes.js';
 import reportRoutes from './reportRoutes.js';
 import roomRoutes from './roomRoutes.js';
@@ -33,6 +34,7 @@ router.use('/reminders', reminderRoutes);
 
 router.use('/messages', roomRoutes);
 router.use('/saved-messages', savedMessageRoutes);
+router.use('/people', peopleRoutes);
 router.use('/blocks', blockRoutes);
 router.use('/reports', reportRoutes);
 

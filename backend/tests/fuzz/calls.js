@@ -114,7 +114,17 @@ export const CALLS = {
     'DELETE /reminders/:id': () => ({ params: { id: randomUUID() } }),
 
     'GET /messages': () => ({
-        query: { ...PAGE, type: 'text', mine: 'true', q: 'a', before: '', after: '' },
+        query: {
+            ...PAGE,
+            type: 'text',
+            mine: 'true',
+            q: 'a',
+            before: '',
+            after: '',
+            pinned: 'false',
+            toMe: 'true',
+            withPins: 'true',
+        },
     }),
     'GET /messages/changes': () => ({ query: { since: '0', limit: '5' } }),
     'PUT /messages/read': () => ({ body: { seq: 1 } }),
@@ -122,6 +132,7 @@ export const CALLS = {
         query: { ...PAGE, type: 'text', mine: 'true', ids: messageId },
     }),
     'GET /saved-messages/marks': () => ({ query: { known: 'a' } }),
+    'GET /people': () => ({ query: { ...PAGE, q: 'a' } }),
     'GET /blocks': () => ({ query: { ...PAGE, known: 'a' } }),
     'PUT /blocks/:memberId': ({ memberId }) => ({ params: { memberId } }),
     'DELETE /blocks/:memberId': ({ memberId }) => ({ params: { memberId } }),

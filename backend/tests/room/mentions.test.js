@@ -51,3 +51,23 @@ test('toMe lists mentions and replies, and follows edits, removals and blocks', 
     await reader.put(`/blocks/${sender.id}`).expect(204);
     expect(await listToMe(reader)).toEqual([]);
 });
+
+test('/people finds those who have written, by the search’s folding', async () => {
+    const silent = await forum.addMember({ displayName: 'Example silent' });
+    await reader.send('First');
+    await sender.send('Latest');
+    const find = async (query) => (await silent.get('/people').query(query).expect(200)).body;
+
+    expect((await find({ q: 'امنه' })).items).toEqual([
+        { id: sender.id, displayName: 'آمنة Example', avatarUrl: null, isEditor: false },
+    ]);
+    const page = await find({ q: 'EXAM', limit: 1 });
+    expect(page.items).toMatchObject([{ id: sender.id }]);
+    expect(await find({ q: 'EXAM', cursor: page.nextCursor })).toMatchObject({
+        items: [{ id: reader.id }],
+        nextCursor: null,
+    });
+    expect((await find({})).items).toHaveLength(2);
+    expect((await find({ q: '%' })).items).toEqual([]);
+    await forum.visitor.get('/people').expect(401);
+});
