@@ -5,7 +5,7 @@ import { asMember } from '../config/database.js';
 import { listChanges } from '../models/roomLog.js';
 import { advanceReadMark, findStanding, listMessages } from '../models/roomMessages.js';
 import { listWriters } from '../models/roomWriters.js';
-import { listSavedMarks, listSavedMessages, selectSaves } from '../models/savedMessages.js';
+import { listSavedMarks, listSavedMessages } from '../models/savedMessages.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
 
@@ -106,7 +106,7 @@ export const showSaved = async (req, res) => {
 // GET /saved-messages/marks
 // Member, their own
 export const showSavedMarks = (req, res) =>
-    showOwnList(req, res, selectSaves, async (db) => ({
+    showOwnList(req, res, 'saves', async (db) => ({
         items: await listSavedMarks(db),
         nextCursor: null,
     }));

@@ -2,8 +2,6 @@ import { sql } from 'kysely';
 
 import { toOwnMessage } from './messageShapes.js';
 
-export const selectSaves = 'saves';
-
 /** All of the member's saves, latest first, each with just what a filter asks about. */
 export const listSavedMarks = async (db) => {
     const { rows } = await sql`
