@@ -4,7 +4,7 @@ import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
 import { dropScratchFile } from './device/files/scratchFiles';
-import { compressVideo, inspectVideo } from './device/media/videoCompression';
+import { canCompress, compressVideo, inspectVideo } from './device/media/videoCompression';
 import { compressPicture } from './pictureCompression';
 
 // Each job takes much memory. With two limiters, no picture or refusal waits for a video.
@@ -36,6 +36,9 @@ const checkVideo = async (picked, { onPoster, signal }) => {
     if (poster) onPoster?.(poster);
     // Compressing takes long and would not make it any shorter.
     enforceLimit('video', { seconds: file.durationSec });
+    // Refused now, it can still be trimmed in the preview.
+    const brokenLimit = findBrokenMediaLimit('video', { bytes: file.size });
+    if (brokenLimit && !(await canCompress(file))) throw new Failure(brokenLimit);
     return { kind: 'video', file, poster, needsPreparing: true };
 };
 

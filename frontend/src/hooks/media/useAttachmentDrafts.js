@@ -81,19 +81,21 @@ export const useAttachmentDrafts = (onSend) => {
             // A file over the limit can never go. With no room for a copy, Send says so.
             const needsCopy =
                 !kept && !(kind === 'file' && findBrokenMediaLimit(kind, { bytes: file.size }));
+            // A draft that has been replaced keeps its id, and must not take this one's results.
+            const report = (changes) => signal.aborted || change(id, changes);
             const copied =
                 needsCopy &&
                 stored.keep({ id, file }).then(
-                    () => change(id, { isKept: true }),
+                    () => report({ isKept: true }),
                     () => {}
                 );
 
             const checked = checkAttachment(
                 { kind, file },
-                { signal, onPoster: (poster) => change(id, { poster }) }
+                { signal, onPoster: (poster) => report({ poster }) }
             ).then(
-                (attachment) => change(id, { attachment }),
-                (failure) => change(id, { failure })
+                (attachment) => report({ attachment }),
+                (failure) => report({ failure })
             );
             return { id, kind, file, caption, preparation, copied, checked, isKept: !needsCopy };
         },
@@ -112,6 +114,17 @@ export const useAttachmentDrafts = (onSend) => {
         },
         [notify, prepare, replaceAll, stored, t]
     );
+
+    // It keeps its place and its caption. A copy of its former file is swept up at the next start.
+    const replace = (id, { kind, file }) => {
+        const old = latest.current.find((draft) => draft.id === id);
+        if (!old) return;
+        const kept = file === old.file ? stored.find(id)?.kept : undefined;
+        const item = { id, kind, file, kept, caption: old.caption };
+        release(old);
+        stored.note(item);
+        replaceAll(latest.current.map((draft) => (draft === old ? prepare(item) : draft)));
+    };
 
     const toContent = ({
         id,
@@ -186,6 +199,7 @@ export const useAttachmentDrafts = (onSend) => {
         drafts: listShown(drafts),
         add,
         setCaption: (id, caption) => edit(id, { caption }),
+        replace,
         removeWithUndo,
         removeAll,
         send,

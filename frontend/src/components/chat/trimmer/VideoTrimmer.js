@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
 import { silenceSound } from '../../../services/audioFocus';
+import { canCompress } from '../../../services/device/media/videoCompression';
 import { readOutline, trimVideo } from '../../../services/videoTrimming';
 import { styles } from '../../../styles/components/chat/trimmer/VideoTrimmerStyles';
 import { describeFailure } from '../../../utils/failures';
@@ -27,9 +28,9 @@ const Waiting = ({ text }) => (
 
 /**
  * Full screen while it is mounted. `onTrimmed` gets a scratch file with the chosen part of `file`.
- * If it `staysUncompressed`, the part is kept short enough for the size limit too.
+ * Where it can't be compressed, the part is kept short enough for the size limit too.
  */
-const VideoTrimmer = ({ file, staysUncompressed, onTrimmed, onClose }) => {
+const VideoTrimmer = ({ file, onTrimmed, onClose }) => {
     const { t } = useTranslation();
     const [clip, setClip] = useState(null);
     const [chosen, choose] = useState(null);
@@ -44,11 +45,11 @@ const VideoTrimmer = ({ file, staysUncompressed, onTrimmed, onClose }) => {
     }, []);
     useEffect(() => () => cutting?.abort(), [cutting]);
     useEffect(() => {
-        readOutline(file).then(
-            (outline) => setClip(toClip(outline, staysUncompressed ? file.size : 0)),
+        Promise.all([readOutline(file), canCompress(file)]).then(
+            ([outline, shrinks]) => setClip(toClip(outline, shrinks ? 0 : file.size)),
             setFailure
         );
-    }, [file, staysUncompressed]);
+    }, [file]);
 
     const cut = () => {
         const controller = new AbortController();

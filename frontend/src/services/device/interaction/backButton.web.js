@@ -66,5 +66,6 @@ export const holdBrowserHistory = (onBack) => {
         heldStep = { id, position: getPosition() };
     }
     backHandlers.push(onBack);
-    return () => void backHandlers.splice(backHandlers.indexOf(onBack), 1);
+    // Late, so that the same holds for one that Back puts in another's place.
+    return () => queueMicrotask(() => backHandlers.splice(backHandlers.indexOf(onBack), 1));
 };

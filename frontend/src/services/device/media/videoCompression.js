@@ -21,6 +21,8 @@ export const inspectVideo = async (file) => {
     };
 };
 
+export const canCompress = async () => true;
+
 const encode = async (file, { onProgress, signal }) => {
     const { codec, duration } = await probe(file.uri);
     // Android says "avc" and iOS "avc1".

@@ -71,6 +71,16 @@ export const inspectVideo = (file) =>
             throw new Failure({ code: 'unsupported' });
         });
 
+const hasCodecs = async (file) => {
+    const bunny = await import('mediabunny');
+    const track = await openInput(bunny, file).getPrimaryVideoTrack();
+    return (await track.canDecode()) && bunny.canEncodeVideo('avc');
+};
+
+/** Whether this browser can decode the video, and encode H.264. */
+export const canCompress = (file) =>
+    withTimeLimit(hasCodecs(file), SILENCE_LIMIT_MS).catch(() => false);
+
 const encode = async (file, { onProgress, signal }) => {
     const bunny = await import('mediabunny');
     const input = openInput(bunny, file);
