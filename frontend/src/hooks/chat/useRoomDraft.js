@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
@@ -67,7 +68,7 @@ export const useRoomDraft = () => {
         };
 
         // One at a time, so that a double tap finds the field already empty.
-        let storing = Promise.resolve();
+        const inTurn = pLimit(1);
         return {
             setText,
             cancelReply,
@@ -77,8 +78,8 @@ export const useRoomDraft = () => {
                 dispatch(replyStarted(row.id));
             },
             startEdit: (row) => dispatch(editStarted(row)),
-            saveEdit: () => (storing = storing.then(storeEdit, storeEdit)),
-            sendText: () => (storing = storing.then(storeText, storeText)),
+            saveEdit: () => inTurn(storeEdit),
+            sendText: () => inTurn(storeText),
             sendPoll: asReply(actions.sendPoll),
             sendAttachment: asReply(actions.sendAttachment),
         };
