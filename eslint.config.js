@@ -26,6 +26,18 @@ const zones = [
 
 const BROWSER_CODE = ['**/*.web.js', 'frontend/src/hooks/browser/**'];
 
+const THEME_MISTAKES = [
+    {
+        selector:
+            'Property[key.name="backgroundColor"] > MemberExpression[object.name="colors"][property.name=/^(primary|error|text|textMuted)$/]',
+        message: 'This ink is pale in the dark theme. Fill with navy, danger or charcoal.',
+    },
+    {
+        selector: 'TemplateLiteral > MemberExpression[object.name="colors"]',
+        message: 'On a phone a themed colour is not a string. For an outline, use ring(color).',
+    },
+];
+
 const USE_THE_CLOCK =
     "A device's clock may be wrong. From common/clock.js, take getNow(), or getDeviceTime() for a wait.";
 
@@ -130,6 +142,7 @@ export default [
             'no-restricted-syntax': [
                 'error',
                 ...CLOCK_READS.map((selector) => ({ selector, message: USE_THE_CLOCK })),
+                ...THEME_MISTAKES,
             ],
         },
     },

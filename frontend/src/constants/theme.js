@@ -45,9 +45,11 @@ export const PERSON_HUES = [
 ];
 
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 20, xl: 30, xxl: 40 };
-export const radii = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, pill: 30 };
+export const radii = { xs: 4, sm: 8, md: 12, lg: 16, bubble: 18, xl: 24, pill: 30 };
 export const fontSizes = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, display: 32 };
 
+// An iPhone goes up to 3.6, at which the chat's bars and the keyboard leave no room for messages.
+export const LARGEST_TEXT_SCALE = 2;
 export const TOUCH_TARGET = 44;
 export const ADD_BUTTON_CLEARANCE = 88;
 export const COLUMN_WIDTH = 680;

@@ -28,7 +28,7 @@ const Link = ({ href, onLongPress, ...rest }) => {
 };
 
 /** WrittenText with tappable links, and the matches of a `highlight` query marked. */
-const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, ...rest }) => {
+const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, trailer, ...rest }) => {
     const parts = useMemo(
         () => splitIntoParts(text, { query: highlight, hasLinks }),
         [text, highlight, hasLinks]
@@ -47,6 +47,7 @@ const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, ...rest
                     <Plain key={index}>{markMatches(pieces)}</Plain>
                 );
             })}
+            {trailer}
         </WrittenText>
     );
 };

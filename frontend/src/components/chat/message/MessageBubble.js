@@ -1,27 +1,37 @@
 import { View } from 'react-native';
 
+import { useDirection } from '../../../hooks/useDirection';
 import {
-    BUBBLE_BORDER,
     BUBBLE_PADDING,
-    PICTURE_PADDING,
+    getStampRoom,
+    stampPlaces,
     styles,
 } from '../../../styles/components/chat/message/MessageBubbleStyles';
+import { findStampPlace } from '../../../utils/chat/stampPlace';
 import { fitMediaBox } from '../../../utils/media/mediaFormats';
 import { getShownMedia } from '../../../utils/media/shownMedia';
 import PersonName from '../../accounts/PersonName';
 
 import MessageContent from './MessageContent';
-import MessageStamp from './MessageStamp';
+import MessageStamp, { useStamp } from './MessageStamp';
 
 const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handlers }) => {
     const { isOwn, deletedAt } = row;
     const isOnNavy = isOwn && !deletedAt;
+    const hasName = opensRun && !isOwn;
     const hasPicture = !deletedAt && (row.type === 'image' || row.type === 'video');
+    const opensWithPicture = hasPicture && !hasName && !row.replyTo;
     const inset = hasPicture && styles.inset;
-    const frame = 2 * ((hasPicture ? PICTURE_PADDING : BUBBLE_PADDING) + BUBBLE_BORDER);
+    const frame = hasPicture ? 0 : 2 * BUBBLE_PADDING;
     const room = bubbleWidth - frame;
     // A caption or a name wraps at the picture's edge.
     const contentWidth = hasPicture ? fitMediaBox(getShownMedia(row), room).width : room;
+
+    const stamp = useStamp(row, { hasStatus: isOnNavy, hasDay: isResult });
+    const direction = useDirection();
+    // A result shows its day too, and only a part of its text.
+    const place = isResult ? 'below' : findStampPlace(row, direction);
+    const isOnLastLine = place === 'start' || place === 'end';
 
     return (
         <View
@@ -30,20 +40,27 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
                 isOnNavy && styles.own,
                 deletedAt && styles.removed,
                 hasPicture && styles.pictured,
-                opensRun && (isOwn ? styles.ownOpener : styles.opener),
+                opensWithPicture && styles.flushTop,
+                place === 'over' && (opensWithPicture ? styles.bare : styles.flushBottom),
+                opensRun && !opensWithPicture && (isOwn ? styles.ownOpener : styles.opener),
                 { maxWidth: contentWidth + frame },
             ]}
         >
-            {opensRun && !isOwn && <PersonName person={row.sender} tone="primary" style={inset} />}
+            {hasName && <PersonName person={row.sender} tone="primary" style={inset} />}
             <MessageContent
                 row={row}
                 isOnNavy={isOnNavy}
                 highlight={highlight}
                 width={contentWidth}
                 textStyle={inset}
+                trailer={isOnLastLine && <View style={getStampRoom(stamp)} />}
                 handlers={handlers}
             />
-            <MessageStamp row={row} isOnNavy={isOnNavy} hasDay={isResult} style={inset} />
+            <MessageStamp
+                {...stamp}
+                ground={place === 'over' ? 'photo' : isOnNavy ? 'navy' : 'surface'}
+                style={place === 'below' ? inset : stampPlaces[place]}
+            />
         </View>
     );
 };

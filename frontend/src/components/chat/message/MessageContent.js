@@ -23,7 +23,7 @@ const Removed = () => (
 );
 
 /** What a message says or holds, at most `width` wide: in a bubble, or on a saved message's card. */
-const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }) => {
+const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, trailer, handlers }) => {
     const { type, text, replyTo } = row;
     const openActions = () => handlers.openActions(row);
 
@@ -31,7 +31,11 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }
     return (
         <>
             {replyTo && (
-                <Tappable onPress={() => handlers.jumpTo(replyTo.seq)} onLongPress={openActions}>
+                <Tappable
+                    onPress={() => handlers.jumpTo(replyTo.seq)}
+                    onLongPress={openActions}
+                    style={textStyle}
+                >
                     <MessageQuote quote={replyTo} isOnNavy={isOnNavy} />
                 </Tappable>
             )}
@@ -62,6 +66,7 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, handlers }
                     onToggle={() => handlers.keepInView?.(row)}
                     // On a phone, selecting would take the long press.
                     isSelectable={false}
+                    trailer={trailer}
                     style={textStyle}
                     textStyle={type === 'text' && isJustEmoji(text) && styles.emoji}
                 />

@@ -1,5 +1,4 @@
-// An iPhone goes up to 3.6, at which the chat's bars and the keyboard leave no room for messages.
-const LARGEST_TEXT_SCALE = 2;
+import { LARGEST_TEXT_SCALE } from '../../../constants/theme';
 
 // React Native swaps left and right in a mirrored layout, so "left" is the layout's start.
 export const getTextFlow = (direction, layoutDirection) => ({

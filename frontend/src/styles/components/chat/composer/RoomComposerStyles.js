@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, fontSizes, radii, ring, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     composer: {
@@ -24,9 +24,9 @@ export const styles = StyleSheet.create({
         paddingHorizontal: 2,
         borderRadius: radii.xl,
         backgroundColor: colors.background,
-        boxShadow: `0 0 0 1px ${colors.border}`,
+        boxShadow: ring(colors.border),
     },
-    focused: { boxShadow: `0 0 0 1px ${colors.primary}` },
+    focused: { boxShadow: ring(colors.primary) },
     written: { paddingEnd: 12 },
     editing: { paddingHorizontal: 12 },
     covered: { opacity: 0 },

@@ -28,7 +28,7 @@ export const styles = StyleSheet.create({
     frame: {
         ...centred,
         maxWidth: '100%',
-        borderRadius: 14,
+        borderRadius: radii.bubble,
         overflow: 'hidden',
         backgroundColor: colors.border,
     },

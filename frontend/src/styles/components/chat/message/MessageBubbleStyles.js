@@ -1,10 +1,43 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import {
+    colors,
+    LARGEST_TEXT_SCALE,
+    radii,
+    spacing,
+    TOUCH_TARGET,
+} from '../../../../constants/theme';
 
-export const BUBBLE_BORDER = 1;
 export const BUBBLE_PADDING = 12;
-export const PICTURE_PADDING = 4;
+export const MARK_SIZE = 15;
+const WIDEST_DIGIT = 6.8;
+
+/**
+ * The blank that ends a text, so that its last line leaves room for the stamp or wraps. It is an
+ * estimate, since measuring would lay out each row twice.
+ */
+export const getStampRoom = ({ words, marks, status }) => ({
+    height: 1,
+    width:
+        spacing.sm +
+        words.length * WIDEST_DIGIT * Math.min(PixelRatio.getFontScale(), LARGEST_TEXT_SCALE) +
+        (marks.length + (status ? 1 : 0)) * (MARK_SIZE + spacing.xs),
+});
+
+export const stampPlaces = StyleSheet.create({
+    start: { position: 'absolute', bottom: 5, start: 10 },
+    end: { position: 'absolute', bottom: 5, end: 10 },
+    over: {
+        position: 'absolute',
+        bottom: spacing.sm,
+        end: spacing.sm,
+        paddingHorizontal: spacing.sm,
+        paddingVertical: 1,
+        borderRadius: radii.pill,
+        backgroundColor: colors.scrim,
+        pointerEvents: 'none',
+    },
+});
 
 export const styles = StyleSheet.create({
     bubble: {
@@ -12,19 +45,20 @@ export const styles = StyleSheet.create({
         minWidth: 72,
         gap: 2,
         paddingHorizontal: BUBBLE_PADDING,
-        paddingTop: spacing.sm,
-        paddingBottom: 6,
-        borderRadius: 18,
-        borderWidth: BUBBLE_BORDER,
-        borderColor: colors.border,
+        paddingTop: 7,
+        paddingBottom: 7,
+        borderRadius: radii.bubble,
         backgroundColor: colors.surface,
     },
-    own: { borderColor: colors.navy, backgroundColor: colors.navy },
-    removed: { backgroundColor: colors.transparent },
+    own: { backgroundColor: colors.navy },
+    removed: { borderWidth: 1, borderColor: colors.glow, backgroundColor: colors.transparent },
     opener: { borderTopStartRadius: radii.xs },
     ownOpener: { borderTopEndRadius: radii.xs },
-    pictured: { paddingHorizontal: PICTURE_PADDING, paddingTop: PICTURE_PADDING },
-    inset: { paddingHorizontal: BUBBLE_PADDING - PICTURE_PADDING },
+    pictured: { paddingHorizontal: 0, gap: spacing.xs },
+    flushTop: { paddingTop: 0 },
+    flushBottom: { paddingBottom: 0 },
+    bare: { paddingBottom: 0, backgroundColor: colors.transparent },
+    inset: { paddingHorizontal: BUBBLE_PADDING },
     emoji: { fontSize: 40, lineHeight: 52 },
     foldButton: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
     removedLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
