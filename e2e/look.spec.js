@@ -88,12 +88,15 @@ test('the room gives its space to the messages', async ({ forum, openApp }) => {
         await expect(chips).toBeVisible();
     });
 
-    await test.step('a wide window has the tabs at its side', async () => {
-        await page.setViewportSize({ width: 1280, height: 800 });
+    await test.step('a wide window has the tabs at its side, and the list keeps its place', async () => {
+        await page.setViewportSize({ width: 700, height: 500 });
+        await expect(text(page, 'Note 1')).not.toBeInViewport();
+        await page.setViewportSize({ width: 1280, height: 500 });
         await expect(async () => {
             const [rail, list] = [await tabs.boundingBox(), await conversation(page).boundingBox()];
             expect(rail.x + rail.width).toBeLessThanOrEqual(list.x);
         }).toPass();
         await expect(field(page, 'Message')).toHaveValue('On my way');
+        await expect(text(page, 'ملاحظة 4')).toBeInViewport();
     });
 });

@@ -17,7 +17,7 @@ import { gatheringList } from '../store/gatherings/gatheringLists';
 import { newsList } from '../store/news/newsList';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
-import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
+import { RAIL_HEIGHT, styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
 import { shortenCount } from '../utils/chat/unreadLabel';
 
 import ChatNavigator from './ChatNavigator';
@@ -45,12 +45,14 @@ const HOME_TABS = [
     },
 ];
 
-// The library lays "left" at the start of a row, so the rail mirrors.
+// The rail's style puts it at the start. With 'left', turning a phone would reorder the page's
+// elements, and every list would lose its place.
 const RAIL = {
-    tabBarPosition: 'left',
+    tabBarPosition: 'right',
     tabBarVariant: 'material',
     tabBarActiveBackgroundColor: colors.primarySoft,
     tabBarStyle: styles.rail,
+    sceneStyle: styles.besideRail,
 };
 
 const HomeTabsNavigator = ({ navigation }) => {
@@ -60,7 +62,8 @@ const HomeTabsNavigator = ({ navigation }) => {
     useList(gatheringList);
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
-    const hasRail = useWindowDimensions().width >= APP_WIDTH;
+    const { width, height } = useWindowDimensions();
+    const hasRail = width >= APP_WIDTH && height >= RAIL_HEIGHT;
     const isKeyboardUp = useIsKeyboardUp();
     const [isInChat, setInChat] = useState(false);
     const counts = {

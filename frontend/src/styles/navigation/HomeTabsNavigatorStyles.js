@@ -3,10 +3,18 @@ import { StyleSheet } from 'react-native';
 import { fontSizes, RAIL_WIDTH } from '../../constants/theme';
 
 export const TAB_BAR_HEIGHT = 60;
+export const RAIL_HEIGHT = 420;
 
 export const styles = StyleSheet.create({
     away: { display: 'none' },
-    rail: { width: RAIL_WIDTH, borderLeftWidth: 1, borderRightWidth: 1 },
+    rail: {
+        position: 'absolute',
+        start: 0,
+        width: RAIL_WIDTH,
+        borderLeftWidth: 1,
+        borderRightWidth: 1,
+    },
+    besideRail: { marginStart: RAIL_WIDTH },
     badge: { end: -8, fontFamily: 'System', fontSize: fontSizes.xs, lineHeight: 18 },
     // A badge grows towards its icon.
     wideBadge: { end: -16 },
