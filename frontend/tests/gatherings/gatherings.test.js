@@ -11,7 +11,9 @@ import { putDeviceToken } from '../../src/services/api/deviceTokenService';
 import * as server from '../../src/services/api/gatheringService';
 import { fetchSummary } from '../../src/services/api/summaryService';
 import { onServerEvent } from '../../src/services/forumSocket';
+import { gatheringList } from '../../src/store/gatherings/gatheringLists';
 import { listenForPush } from '../../src/store/gatherings/pushTask';
+import { putListItem } from '../../src/store/lists/listChanges';
 import { selectNotice } from '../../src/store/noticeSlice';
 import { permissionRead } from '../../src/store/reminders/remindersSlice';
 import { Failure } from '../../src/utils/failures';
@@ -45,6 +47,7 @@ beforeEach(() => {
     resetSystem();
     setMapsKey(false);
     server.fetchGatherings.mockRejectedValue(UNREACHABLE);
+    server.fetchNextGathering.mockResolvedValue(null);
 });
 
 test('the marker sits at the coordinates of the earliest gathering that has not ended', async () => {
@@ -99,24 +102,61 @@ test('a list that could not be loaded can be tried again', async () => {
     expect(screen.getByText('لا توجد تغطية بعد')).toBeOnTheScreen();
 });
 
-test('the next gathering is found behind any number of later ones, and older ones come on request', async () => {
-    const all = Array.from({ length: 80 }, (_, at) => ({
-        ...GATHERING,
-        id: String(at),
-        title: `Session ${at}`,
-        startsAt: fromNow((39.5 - at) * DAY),
-        endsAt: fromNow((39.6 - at) * DAY),
-    }));
+const serveInPages = (all) =>
     server.fetchGatherings.mockImplementation(async ({ cursor = 0, limit }) => ({
         items: all.slice(cursor, cursor + limit),
         nextCursor: cursor + limit < all.length ? cursor + limit : null,
     }));
+
+// One a day, latest first, of which `comingCount` are still to come.
+const listDailySessions = (count, comingCount) =>
+    Array.from({ length: count }, (_, at) => ({
+        ...GATHERING,
+        id: String(at),
+        title: `Session ${at}`,
+        startsAt: fromNow((comingCount - 0.5 - at) * DAY),
+        endsAt: fromNow((comingCount - 0.4 - at) * DAY),
+    }));
+
+test('the next gathering is found behind any number of later ones, and older ones come on request', async () => {
+    const all = listDailySessions(80, 40);
+    serveInPages(all);
     await showScreen(GatheringsScreen);
     expect(await screen.findByText('Session 39')).toBeOnTheScreen();
     expect(screen.getByText('Session 40')).toBeOnTheScreen();
     await press('Show older sessions');
     await waitFor(() => expect(screen.queryByText('Show older sessions')).toBeNull());
     expect(screen.UNSAFE_getByType(FlatList).props.data).toEqual(all.slice(40));
+});
+
+test('a gathering that is still running shows at once, however many have ended since it began', async () => {
+    const all = listDailySessions(50, 0);
+    Object.assign(all[30], { title: 'Summer camp', endsAt: fromNow(DAY) });
+    serveInPages(all);
+    server.fetchNextGathering.mockResolvedValue(all[30]);
+    await showScreen(GatheringsScreen);
+    expect(await screen.findByText('Summer camp')).toBeOnTheScreen();
+    expect(server.fetchGatherings).toHaveBeenCalledTimes(2);
+});
+
+test('a gathering that is moved to before the pages that were read leaves the list', async () => {
+    const all = listDailySessions(50, 1);
+    serveInPages(all);
+    const store = await showScreen(GatheringsScreen);
+    await screen.findByText('Session 0');
+    act(() => store.dispatch(putListItem(gatheringList, { ...all[49], id: all[0].id })));
+    expect(screen.queryByText('Session 0')).toBeNull();
+});
+
+test('an older page that cannot be read says so, and comes at the next try', async () => {
+    serveInPages(listDailySessions(25, 0));
+    await showScreen(GatheringsScreen);
+    await screen.findByText('Session 0');
+    server.fetchGatherings.mockRejectedValueOnce(UNREACHABLE);
+    await press('Show older sessions');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/reach/);
+    await press('Show older sessions');
+    await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(25));
 });
 
 test('an editor places the pin, and trying again after a lost answer announces nothing twice', async () => {

@@ -14,7 +14,6 @@ export default {
     pictureCount_many: '{{count}} صورة',
     pictureCount_other: '{{count}} صورة',
     showLatest: 'أحدث الأخبار',
-    loadOlder: 'تحميل أخبار أقدم',
 
     edited: '{{when}} · مُعدَّل',
     pictures: 'الصور',

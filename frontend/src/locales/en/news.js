@@ -11,7 +11,6 @@ export default {
     pictureCount_one: '{{count}} picture',
     pictureCount_other: '{{count}} pictures',
     showLatest: 'Latest news',
-    loadOlder: 'Load older news',
 
     edited: '{{when}} · Edited',
     pictures: 'Pictures',

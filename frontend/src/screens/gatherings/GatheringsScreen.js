@@ -7,12 +7,11 @@ import TabHeading from '../../components/common/TabHeading';
 import ComingGatherings from '../../components/gatherings/ComingGatherings';
 import PastGatheringCard from '../../components/gatherings/PastGatheringCard';
 import BlankSlate from '../../components/lists/BlankSlate';
+import ListFoot from '../../components/lists/ListFoot';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import RefreshableList from '../../components/lists/RefreshableList';
 import RefreshButton from '../../components/lists/RefreshButton';
 import AddButton from '../../components/ui/buttons/AddButton';
-import PillButton from '../../components/ui/buttons/PillButton';
-import Callout from '../../components/ui/Callout';
 import CardGap from '../../components/ui/CardGap';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS, TABS } from '../../constants/screens';
@@ -21,7 +20,6 @@ import { useNow } from '../../hooks/useNow';
 import { selectIsEditor } from '../../store/account/accountSlice';
 import { gatheringList } from '../../store/gatherings/gatheringLists';
 import { styles } from '../../styles/screens/gatherings/GatheringsScreenStyles';
-import { describeFailure } from '../../utils/failures';
 import { groupGatherings } from '../../utils/gatheringGroups';
 
 const GatheringsScreen = ({ navigation }) => {
@@ -67,25 +65,7 @@ const GatheringsScreen = ({ navigation }) => {
                             help={t('gatherings.noCoverageHelp')}
                         />
                     }
-                    ListFooterComponent={
-                        list.hasMore ? (
-                            <>
-                                {list.moreFailure && (
-                                    <Callout
-                                        look="error"
-                                        text={describeFailure(t, list.moreFailure)}
-                                    />
-                                )}
-                                <PillButton
-                                    look="plain"
-                                    label={t('gatherings.showOlder')}
-                                    isBusy={list.isLoadingMore}
-                                    onPress={list.loadMore}
-                                    style={styles.older}
-                                />
-                            </>
-                        ) : null
-                    }
+                    ListFooterComponent={<ListFoot list={list} label={t('gatherings.showOlder')} />}
                 />
             ) : (
                 <ListPlaceholder

@@ -5,6 +5,8 @@ import { useDispatch } from 'react-redux';
 
 import { TEXT_LIMITS } from '../../../../common/limits';
 import MemberCard from '../../components/accounts/MemberCard';
+import ConnectionStrip from '../../components/common/ConnectionStrip';
+import ListFoot from '../../components/lists/ListFoot';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import PillButton from '../../components/ui/buttons/PillButton';
 import CardGap from '../../components/ui/CardGap';
@@ -30,6 +32,7 @@ const MemberListScreen = ({ navigation, route }) => {
 
     return (
         <>
+            <ConnectionStrip updatedAt={members.updatedAt} />
             <View style={styles.search}>
                 {id ? (
                     <PillButton
@@ -56,6 +59,7 @@ const MemberListScreen = ({ navigation, route }) => {
                 ItemSeparatorComponent={CardGap}
                 keyboardShouldPersistTaps="handled"
                 onEndReached={members.loadMore}
+                ListFooterComponent={<ListFoot list={members} />}
                 ListEmptyComponent={
                     <ListPlaceholder
                         isLoading={members.isLoading}

@@ -5,6 +5,8 @@ import { useDispatch } from 'react-redux';
 
 import ReportCard from '../../components/chat/actions/ReportCard';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
+import ConnectionStrip from '../../components/common/ConnectionStrip';
+import ListFoot from '../../components/lists/ListFoot';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import CardGap from '../../components/ui/CardGap';
 import ConfirmDialog from '../../components/ui/overlays/ConfirmDialog';
@@ -18,7 +20,7 @@ const OpenReportsScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const { notifyFailure } = useNotices();
-    const { items: reports, isLoading, failure, retry, loadMore } = useList(reportList);
+    const { items: reports, ...list } = useList(reportList);
     const resolve = (report, action) =>
         dispatch(resolveReport(report, action)).catch(notifyFailure);
     // Kept here, since the list may unmount a card when new reports push it down, or drop it when
@@ -28,6 +30,7 @@ const OpenReportsScreen = ({ navigation }) => {
     const showMember = (id) => navigation.navigate(SCREENS.memberList, { id });
     return (
         <MessageMediaHost rows={reports.map(({ message }) => message)}>
+            <ConnectionStrip updatedAt={list.updatedAt} />
             <FlatList
                 data={reports}
                 renderItem={({ item }) => (
@@ -39,12 +42,13 @@ const OpenReportsScreen = ({ navigation }) => {
                 )}
                 contentContainerStyle={styles.list}
                 ItemSeparatorComponent={CardGap}
-                onEndReached={loadMore}
+                onEndReached={list.loadMore}
+                ListFooterComponent={<ListFoot list={list} />}
                 ListEmptyComponent={
                     <ListPlaceholder
-                        isLoading={isLoading}
-                        failure={failure}
-                        onRetry={retry}
+                        isLoading={list.isLoading}
+                        failure={list.failure}
+                        onRetry={list.retry}
                         icon="shield-check-outline"
                         title={t('safety.noReports')}
                         help={t('safety.noReportsHelp')}

@@ -6,10 +6,10 @@ import { useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import TabHeading from '../../components/common/TabHeading';
+import ListFoot from '../../components/lists/ListFoot';
 import RefreshableList from '../../components/lists/RefreshableList';
 import RefreshButton from '../../components/lists/RefreshButton';
 import NewsCard from '../../components/news/NewsCard';
-import NewsListFoot from '../../components/news/NewsListFoot';
 import NoNews from '../../components/news/NoNews';
 import OrphanedDrafts from '../../components/news/OrphanedDrafts';
 import AddButton from '../../components/ui/buttons/AddButton';
@@ -24,7 +24,7 @@ import { styles } from '../../styles/screens/news/NewsListScreenStyles';
 const NEAR_TOP = 80;
 
 // Further down, the card being read stays in place when one is added above it.
-const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_TOP };
+const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_TOP };
 
 /** Whether a newer item than `newest` came while the list was scrolled away from its top. */
 const useUnseenNews = (newest) => {
@@ -71,7 +71,7 @@ const NewsListScreen = ({ navigation }) => {
                     renderItem={renderCard}
                     initialNumToRender={5}
                     windowSize={7}
-                    maintainVisibleContentPosition={items.length > 0 ? HOLD_POSITION : undefined}
+                    maintainVisibleContentPosition={items.length > 0 ? KEEP_POSITION : undefined}
                     onRefresh={refresh}
                     onScroll={onScroll}
                     scrollEventThrottle={50}
@@ -84,11 +84,7 @@ const NewsListScreen = ({ navigation }) => {
                             onRetry={news.retry}
                         />
                     }
-                    ListFooterComponent={
-                        news.hasMore ? (
-                            <NewsListFoot failure={news.moreFailure} onRetry={news.loadMore} />
-                        ) : null
-                    }
+                    ListFooterComponent={<ListFoot list={news} />}
                     contentContainerStyle={[styles.content, isEditor && styles.clearOfButton]}
                 />
                 {hasUnseen && (

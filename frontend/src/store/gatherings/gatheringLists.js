@@ -3,6 +3,7 @@ import {
     fetchCoveragePhotos,
     fetchGathering,
     fetchGatherings,
+    fetchNextGathering,
 } from '../../services/api/gatheringService';
 import { patchList } from '../lists/listChanges';
 import { defineList, selectItem, selectList } from '../lists/listsApi';
@@ -27,13 +28,19 @@ export const coverageList = defineList('coverage', {
 
 export const dropCoverage = (id) => patchList(coverageList, id, () => NO_COVERAGE);
 
+// A gathering that lasts for weeks is listed by its start, below shorter ones that have ended.
+const lacksNext = async (items) => {
+    const next = await fetchNextGathering();
+    return Boolean(next) && !items.some(({ id }) => id === next.id);
+};
+
 /** Latest start first. Its first read brings all that are to come, and some past ones. */
 export const gatheringList = defineList('gatherings', {
     subject: 'gatherings',
     fetchPage: (page) => fetchGatherings(page),
     sortBy: 'startsAt',
     pageSize: PAGE_SIZE,
-    needsMore: (items) => items.filter(isPast).length < FEWEST_PAST,
+    needsMore: async (items) => items.filter(isPast).length < FEWEST_PAST || lacksNext(items),
     isStored: true,
     listPictures: ({ cover }) => cover ?? [],
     onRemoved: dropCoverage,

@@ -30,10 +30,11 @@ const changeItems = (definition, arg, getItems) => (dispatch, getState) => {
 /** An item that belongs beyond what has been read is left out, as it would leave a gap above it. */
 export const putListItem = (definition, item, arg) =>
     changeItems(definition, arg, ({ items, nextCursor }) => {
+        const others = items.filter(({ id }) => id !== item.id);
         if (nextCursor && items.length > 0 && comesBefore(definition, items.at(-1), item)) {
-            return items;
+            return others;
         }
-        return [item, ...items.filter(({ id }) => id !== item.id)].sort((one, other) =>
+        return [item, ...others].sort((one, other) =>
             comesBefore(definition, one, other) ? -1 : 1
         );
     });

@@ -76,7 +76,7 @@ const readFromStart = async (definition, arg, knownItems) => {
         items.push(...page.items);
     } while (
         page.nextCursor &&
-        (needsMore?.(items) || (oldest && comesBefore(definition, items.at(-1), oldest)))
+        ((oldest && comesBefore(definition, items.at(-1), oldest)) || (await needsMore?.(items)))
     );
     return { ...page, items };
 };
@@ -97,7 +97,7 @@ const readAgain = async (definition, arg, { dispatch, getState }) => {
  * `subject`       the name of its version in `listVersionsSlice`
  * `fetchPage`     `({ cursor, limit }, arg) => page`
  * `sortBy`        the time that the server orders it by; a list that comes whole has none
- * `needsMore`     `(items) =>` whether a read from the start must go on
+ * `needsMore`     `async (items) =>` whether a read from the start must go on
  * `isStored`      whether the device keeps it; others are forgotten when their screen closes
  * `listPictures`  `(item) =>` the Media that leave the picture cache with the item
  * `onRemoved`     `(id) =>` an action for an item that a read no longer brings, before it is dropped

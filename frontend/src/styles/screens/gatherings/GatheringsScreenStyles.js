@@ -5,5 +5,4 @@ import { ADD_BUTTON_CLEARANCE, spacing } from '../../../constants/theme';
 export const styles = StyleSheet.create({
     list: { flexGrow: 1, padding: spacing.md, paddingBottom: ADD_BUTTON_CLEARANCE },
     header: { gap: 12, marginBottom: 12 },
-    older: { marginTop: 12 },
 });

@@ -7,7 +7,6 @@ export const styles = StyleSheet.create({
     content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md },
     clearOfButton: { paddingBottom: ADD_BUTTON_CLEARANCE - spacing.md },
     offer: { marginBottom: spacing.md },
-    foot: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
     latest: {
         position: 'absolute',
         top: 12,
