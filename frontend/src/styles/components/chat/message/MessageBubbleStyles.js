@@ -25,8 +25,8 @@ export const getStampRoom = ({ words, marks, status }) => ({
 });
 
 export const stampPlaces = StyleSheet.create({
-    start: { position: 'absolute', bottom: 5, start: 10 },
-    end: { position: 'absolute', bottom: 5, end: 10 },
+    start: { position: 'absolute', bottom: 6, start: 10 },
+    end: { position: 'absolute', bottom: 6, end: 10 },
     over: {
         position: 'absolute',
         bottom: spacing.sm,
@@ -45,8 +45,8 @@ export const styles = StyleSheet.create({
         minWidth: 72,
         gap: 2,
         paddingHorizontal: BUBBLE_PADDING,
-        paddingTop: 7,
-        paddingBottom: 7,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.sm,
         borderRadius: radii.bubble,
         backgroundColor: colors.surface,
     },

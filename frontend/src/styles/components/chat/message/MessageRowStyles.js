@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const AVATAR_SIZE = 32;
+const ROW_PADDING = 2;
 const AVATAR_COLUMN = AVATAR_SIZE + spacing.sm;
 
 /** Three quarters of the room, or less where the avatar and a button would not fit beside it. */
@@ -17,10 +18,10 @@ export const styles = StyleSheet.create({
     // Opaque, since it slides over the reply arrow.
     row: {
         paddingHorizontal: spacing.sm,
-        paddingVertical: 1.5,
+        paddingVertical: ROW_PADDING,
         backgroundColor: colors.room,
     },
-    runOpener: { paddingTop: 6.5 },
+    runOpener: { paddingTop: 6 },
     line: { flexDirection: 'row', alignItems: 'flex-start' },
     ownLine: { flexDirection: 'row-reverse' },
     avatar: { marginEnd: spacing.sm },
@@ -28,8 +29,8 @@ export const styles = StyleSheet.create({
     beside: {
         flex: 1,
         minWidth: TOUCH_TARGET,
-        // Its button is taller than a bubble of one line, and must not hold the rows apart.
-        marginVertical: -3,
+        // A row of one line is just as tall as its button.
+        marginVertical: -ROW_PADDING,
         alignSelf: 'center',
         flexDirection: 'row',
         flexWrap: 'wrap',
