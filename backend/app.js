@@ -8,7 +8,7 @@ import { describeUploads } from './controllers/uploadController.js';
 import { allowDevelopmentOrigin, setSecurityHeaders } from './middleware/browserPolicy.js';
 import { refuseUnknownPath, sendRefusal } from './middleware/refusals.js';
 import { logRequests } from './middleware/requestLog.js';
-import { waitForTurn } from './middleware/turnTaking.js';
+import { queueRequest } from './middleware/requestQueue.js';
 import apiRoutes from './routes/index.js';
 import { createWebAppRoutes } from './routes/webAppRoutes.js';
 
@@ -31,7 +31,7 @@ export const createApp = (settings) =>
     express()
         .set('trust proxy', settings.trustProxy)
         .set('etag', false)
-        .use(waitForTurn)
+        .use(queueRequest)
         .use(logRequests)
         .use(setSecurityHeaders(settings))
         .options('/uploads', describeUploads)

@@ -14,7 +14,7 @@ import { lockFile } from '../utils/lockFile.js';
 import OperatorError from '../utils/OperatorError.js';
 
 import { printProgress } from './progress.js';
-import { checkForum, checkUser, runOperation } from './reachForum.js';
+import { checkForum, checkUser, runOperation } from './runOperation.js';
 
 const summarise = ({ tables, mediaFiles }) =>
     `members: ${tables.members}, messages: ${tables.messages}, media files: ${mediaFiles}`;

@@ -1,4 +1,4 @@
-import { runOperation } from './reachForum.js';
+import { runOperation } from './runOperation.js';
 
 export const printResetLink = async (settings, email) => {
     const link = await runOperation(settings, 'createResetLink', { email });

@@ -36,7 +36,7 @@ export const condemnExpiredMedia = async (db, limit) => {
 
 export const deleteMedia = (db, urls) => db.deleteFrom('media').where('url', 'in', urls).execute();
 
-/** A held video that may not play everywhere. The newest is first, so that a backlog delays none. */
+/** A video that is in use and may not play everywhere. The newest is first, so that a backlog delays none. */
 export const findVideoToCopy = async (db, maxFailures) => {
     const { rows } = await sql`
         SELECT url, uploader_id, copy_failures FROM media

@@ -14,24 +14,24 @@ export const corkWrites = (engine) => {
 };
 
 /**
- * Gives the function to call before a fan-out. It holds every device's writes, and lets them go a
+ * Gives the function to call before a fan-out. It corks every device's socket, and uncorks them a
  * few devices at a time. In between, the server answers requests and commits the next batch.
  */
 export const paceWrites = (engine) => {
-    const held = new Set();
+    const corked = new Set();
 
     const releaseSome = () => {
-        for (const socket of [...held].slice(0, DEVICES_PER_TURN)) {
-            held.delete(socket);
+        for (const socket of [...corked].slice(0, DEVICES_PER_TURN)) {
+            corked.delete(socket);
             socket.uncork();
         }
-        if (held.size > 0) setImmediate(releaseSome);
+        if (corked.size > 0) setImmediate(releaseSome);
     };
 
     return () => {
-        if (held.size === 0) setImmediate(releaseSome);
-        for (const socket of listSockets(engine).filter((each) => !held.has(each))) {
-            held.add(socket);
+        if (corked.size === 0) setImmediate(releaseSome);
+        for (const socket of listSockets(engine).filter((each) => !corked.has(each))) {
+            corked.add(socket);
             socket.cork();
         }
     };

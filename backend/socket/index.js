@@ -29,7 +29,7 @@ export const startSockets = async (httpServer) => {
     const io = new Server(OPTIONS);
     const feed = await openFeed((events) => {
         // One event is quickest sent straight away.
-        if (events.length > 1) holdWrites();
+        if (events.length > 1) corkAllSockets();
         for (const [event, payload] of events) io.local.emit(event, payload);
     });
     const wakeOtherServers = settings.databaseUrl ? joinOtherServers(io, feed.catchUp) : () => {};
@@ -42,7 +42,7 @@ export const startSockets = async (httpServer) => {
     });
     io.attach(httpServer);
     corkWrites(io.engine);
-    const holdWrites = paceWrites(io.engine);
+    const corkAllSockets = paceWrites(io.engine);
     attachAnnouncer(io, { feed, wakeOtherServers });
 
     const running = new AbortController();

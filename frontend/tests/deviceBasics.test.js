@@ -13,7 +13,7 @@ import CrashGuard from '../src/components/common/CrashGuard';
 import '../src/locales/i18n';
 import { reportCrash, startCrashReports } from '../src/services/device/crashReports';
 import { watchForeground } from '../src/services/device/foreground';
-import { nudge } from '../src/services/device/interaction/haptics';
+import { vibrate } from '../src/services/device/interaction/haptics';
 import {
     applyLayoutDirection,
     takeStateBeforeReload,
@@ -102,7 +102,7 @@ test('the screen stays awake until it is let go, and a phone may refuse that or 
 
     const letGo = keepScreenAwake('recording');
     keepScreenAwake('refused')();
-    nudge();
+    vibrate();
     await settle();
     expect(impactAsync).toHaveBeenCalledTimes(1);
     expect(deactivateKeepAwake).not.toHaveBeenCalled();

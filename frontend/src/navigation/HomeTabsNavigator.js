@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import FocusBoundary from '../components/common/FocusBoundary';
 import Glyph from '../components/ui/Glyph';
 import { TABS } from '../constants/screens';
 import { APP_WIDTH, colors } from '../constants/theme';
@@ -54,6 +54,13 @@ const RAIL = {
     tabBarStyle: styles.rail,
     sceneStyle: styles.besideRail,
 };
+
+/** A tab that was left stays in the page, where a keyboard could otherwise still reach it. */
+const FocusBoundary = ({ children }) => (
+    <View inert={!useIsFocused()} style={styles.fill}>
+        {children}
+    </View>
+);
 
 const HomeTabsNavigator = ({ navigation }) => {
     useNotificationTaps(navigation);

@@ -39,7 +39,7 @@ export const createLocalPushService = (accountId) => ({
             const unheard = gatherings.filter(({ id }) => !heardIds?.includes(id));
             if (!isListening) return;
             await writeValue(heardKey, [...(heardIds ?? []), ...unheard.map(({ id }) => id)]);
-            // What was cancelled before the member signed in here is no news.
+            // Cancellations from before the member signed in on this device are not announced.
             if (isCatchingUp && !heardIds) return;
             unheard.forEach((gathering) => handler({ type: 'gatheringCancelled', gathering }));
         };

@@ -3,7 +3,7 @@
 
 export const SECOND_TAP = { withinMs: 400, radius: 32 };
 
-// Held for longer, it is not the first half of a double tap.
+// A longer touch does not count as the first half of a double tap.
 const LONGEST_TAP_MS = 500;
 
 let touch = null;

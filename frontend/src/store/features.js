@@ -13,7 +13,8 @@ import { selectUnsentProfile } from './account/accountSlice';
 import { keepAccountFresh } from './account/accountThunks';
 import { keepConnected } from './connectionTask';
 import { draftsChangedElsewhere, draftsSlice } from './draftsSlice';
-import { gatheringsFeature } from './gatherings/gatheringsFeature';
+import { listenForPush } from './gatherings/pushTask';
+import { dropWithdrawnDrafts } from './gatherings/withdrawnDrafts';
 import { listsFeature } from './lists/listsFeature';
 import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
@@ -35,6 +36,10 @@ const baseFeature = {
         { name: 'unsentProfile', select: selectUnsentProfile },
     ],
     tasks: [keepConnected, keepAccountFresh],
+};
+
+const gatheringsFeature = {
+    tasks: [listenForPush, dropWithdrawnDrafts],
 };
 
 const FEATURES = [

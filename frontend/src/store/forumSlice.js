@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { fetchForum, patchForum } from '../services/api/organiserService';
+import { fetchForum, patchForum } from '../services/api/forumService';
 import { passOnCurrent } from '../utils/failures';
 
 export const forumSlice = createSlice({

@@ -25,7 +25,7 @@ export const preferencesSlice = createSlice({
     },
     extraReducers: (builder) =>
         builder
-            // Or the next member's account would get this one's choice.
+            // An unsent choice of language must not be saved to the next member's account.
             .addCase(accountClosed, (state) => {
                 state.isLanguageUnsent = false;
             })

@@ -1,13 +1,12 @@
+import pLimit from 'p-limit';
+
 /** Runs `work` one at a time. All calls made during a run share a single further run. */
 export const coalesce = (work) => {
-    let running = Promise.resolve();
+    const oneAtATime = pLimit(1);
     let waiting = null;
     const start = () => {
         waiting = null;
         return work();
     };
-    return () => {
-        if (!waiting) running = waiting = running.then(start, start);
-        return waiting;
-    };
+    return () => (waiting ??= oneAtATime(start));
 };

@@ -25,7 +25,7 @@ import {
     fetchMembers,
     patchForum,
     patchMember,
-} from '../../src/services/api/organiserService';
+} from '../../src/services/api/forumService';
 import {
     accountClosed,
     accountOpened,
@@ -40,7 +40,7 @@ import { createOpenStore, EDITOR, MEMBER, renderScreen } from '../support/render
 import { control, press, type } from '../support/steps';
 
 jest.mock('../../src/services/api/accountService');
-jest.mock('../../src/services/api/organiserService');
+jest.mock('../../src/services/api/forumService');
 
 const FORUM = { rules: null, contact: 'organisers@example.org', registrationOpen: true };
 

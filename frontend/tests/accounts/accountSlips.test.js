@@ -15,7 +15,7 @@ import {
     postEditorClaim,
     setNewPassword,
 } from '../../src/services/api/accountService';
-import { fetchForum, fetchMembers } from '../../src/services/api/organiserService';
+import { fetchForum, fetchMembers } from '../../src/services/api/forumService';
 import { createAccount, expectSignIn, signIn } from '../../src/store/account/accountLifecycle';
 import { selectIsEditor } from '../../src/store/account/accountSlice';
 import { claimEditorRole } from '../../src/store/account/accountThunks';
@@ -26,7 +26,7 @@ import { createOpenStore, EDITOR, MEMBER, showScreen } from '../support/renderSc
 import { press, type } from '../support/steps';
 
 jest.mock('../../src/services/api/accountService');
-jest.mock('../../src/services/api/organiserService');
+jest.mock('../../src/services/api/forumService');
 jest.mock('../../src/store/account/accountLifecycle');
 
 const CREDENTIALS = { email: MEMBER.email, password: 'a long password' };

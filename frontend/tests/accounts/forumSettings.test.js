@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import ForumSettingsScreen from '../../src/screens/more/ForumSettingsScreen';
-import { fetchForum, patchForum } from '../../src/services/api/organiserService';
+import { fetchForum, patchForum } from '../../src/services/api/forumService';
 import { Failure } from '../../src/utils/failures';
 import { EDITOR, showScreen } from '../support/renderScreen';
 import { press, settle, type } from '../support/steps';
 
-jest.mock('../../src/services/api/organiserService');
+jest.mock('../../src/services/api/forumService');
 
 const FORUM = { rules: 'Be kind', contact: null, registrationOpen: true };
 

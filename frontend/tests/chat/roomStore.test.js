@@ -16,8 +16,7 @@ import { createViewSelectors, selectUnreadCount } from '../../src/store/room/roo
 import { selectIsCaughtUp, selectRoom } from '../../src/store/room/roomSlice';
 import { keepRoomInStep } from '../../src/store/room/roomSync';
 import { loadPage } from '../../src/store/room/roomViews';
-import { loadBlocks } from '../../src/store/safety/blockThunks';
-import { blockDelivered } from '../../src/store/safety/safetySlice';
+import { blockDelivered, loadBlocks } from '../../src/store/safety/safetySlice';
 import { Failure } from '../../src/utils/failures';
 import { examplePoll, NEIGHBOUR } from '../support/exampleRoom';
 import { createAwaited, server } from '../support/fakeForumSocket';

@@ -22,7 +22,7 @@ test('a tapped notification opens its tab, also when it starts the app', async (
         <Provider store={store}>
             <PlatformRoot>
                 <PaperProvider>
-                    <ForumNavigation />
+                    <ForumNavigation placeRef={{}} />
                 </PaperProvider>
             </PlatformRoot>
         </Provider>

@@ -41,7 +41,7 @@ const signInWithRefusedToken = async () => {
     const { email, password } = await forum.addMember();
     const { user, accessToken } = await keeper.requestSignIn('/auth/login', { email, password });
     onEnded = jest.fn();
-    keeper.holdSignIn({ accountId: user.id, accessToken: `${accessToken}x`, onEnded });
+    keeper.setSignIn({ accountId: user.id, accessToken: `${accessToken}x`, onEnded });
     transport.callAsVisitor.mockClear();
     return user;
 };

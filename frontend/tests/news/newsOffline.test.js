@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 
 import NewsNavigator from '../../src/navigation/NewsNavigator';
-import { dropSignIn, holdSignIn, peekAccessToken } from '../../src/services/api/signInKeeper';
+import { dropSignIn, setSignIn, peekAccessToken } from '../../src/services/api/signInKeeper';
 import { callAsVisitor } from '../../src/services/api/transport';
 import { cacheKey, deviceKey, writeValue } from '../../src/services/device/storage/keyValueStore';
 import { fitToBudget } from '../../src/store/lists/listStorage';
@@ -40,7 +40,7 @@ test('pictures that were seen show after a restart with no network, and go at si
     callAsVisitor.mockImplementation(async ({ url }) =>
         url === '/news' ? { items: [ITEM], nextCursor: null } : ITEM
     );
-    holdSignIn({ accountId: MEMBER.id, accessToken: ACCESS_TOKEN });
+    setSignIn({ accountId: MEMBER.id, accessToken: ACCESS_TOKEN });
     const store = renderScreen(NewsNavigator, { stored: asStoredNews([ITEM]) });
     await readTheItem();
     await writeValue(deviceKey('signedIn'), MEMBER);

@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 import { usePickerActions } from '../../hooks/media/usePickerActions';
 import { useNotices } from '../../hooks/useNotices';
 import { selectAccount } from '../../store/account/accountSlice';
-import { replaceAvatar } from '../../store/account/avatarThunks';
+import { replaceAvatar } from '../../store/account/accountThunks';
 import { selectIsAvatarQueued } from '../../store/room/outbox/outboxSlice';
 import { queueAvatar } from '../../store/room/outbox/outboxTask';
 import { AVATAR_SIZE, styles } from '../../styles/components/accounts/AvatarEditorStyles';

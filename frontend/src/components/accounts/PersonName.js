@@ -9,7 +9,7 @@ import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import WrittenText from '../ui/WrittenText';
 
-// Its filled ground is what a name, being only text, cannot have.
+// It has a filled background, so that nobody can imitate it with their name.
 const Badge = ({ icon, text, color, style }) => (
     <View testID="badge" style={[styles.badge, style]}>
         <Glyph name={icon} size={13} color={color} />

@@ -1,14 +1,36 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { colors } from '../../constants/theme';
-import { useKeptFile } from '../../hooks/media/useKeptFile';
+import { openKeptFile } from '../../services/device/storage/keptFiles';
+import { selectAccountId } from '../../store/account/accountSlice';
 import { styles } from '../../styles/components/news/DraftPictureStyles';
 import Picture from '../pictures/Picture';
 import Glyph from '../ui/Glyph';
 import Spinner from '../ui/Spinner';
 
 const ICONS = { waiting: 'cloud-off-outline', failed: 'alert-circle' };
+
+/** The `uri` of a kept file, or null until it is open or if it is gone. */
+const useKeptFile = (kept) => {
+    const accountId = useSelector(selectAccountId);
+    const [opened, setOpened] = useState(null);
+    const id = kept?.id;
+    const mimeType = kept?.mimeType;
+
+    useEffect(() => {
+        if (!id) return;
+        // Whoever sends the file reports that it is gone.
+        openKeptFile(accountId, { id, mimeType }).then(
+            ({ uri }) => setOpened({ id, uri }),
+            () => {}
+        );
+    }, [accountId, id, mimeType]);
+
+    return opened && opened.id === id ? opened.uri : null;
+};
 
 /** Fills its parent with a picture of a draft, and how its upload stands. */
 const DraftPicture = ({ picture: { kept, media, status, progress }, fit }) => {

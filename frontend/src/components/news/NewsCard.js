@@ -15,7 +15,7 @@ import WrittenText from '../ui/WrittenText';
 import NewsDate from './NewsDate';
 import PictureTag from './PictureTag';
 
-// More than two lines hold at any width.
+// Enough characters to fill the card's two lines at any width.
 const EXCERPT_LENGTH = 260;
 
 /** `isWide` puts the cover beside the text. */

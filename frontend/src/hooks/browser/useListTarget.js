@@ -9,17 +9,17 @@ import { useElementSize } from './useElementSize';
  * moves the target's index, and a screen that another covers cannot scroll.
  */
 export const useListTarget = ({ list, scroller, target, targetIndex }) => {
-    const [held] = useState({ reached: null, onSettled: null });
+    const [scrolling] = useState({ reached: null, onSettled: null });
 
     const aim = useLatest(() => {
-        if (held.reached === target || scroller.current.clientHeight === 0) return;
+        if (scrolling.reached === target || scroller.current.clientHeight === 0) return;
         const onSettled = (isReached) => {
-            if (held.onSettled !== onSettled) return;
-            held.reached = target;
+            if (scrolling.onSettled !== onSettled) return;
+            scrolling.reached = target;
             const isTall = list.measurementsCache[targetIndex]?.size > list.scrollRect.height;
             if (isReached && isTall) list.scrollToIndex(targetIndex, { align: 'start' });
         };
-        held.onSettled = onSettled;
+        scrolling.onSettled = onSettled;
         const align = target.isJump ? 'center' : 'start';
         if (targetIndex < 0) list.scrollToEnd({ onSettled });
         else list.scrollToIndex(targetIndex, { align, onSettled });

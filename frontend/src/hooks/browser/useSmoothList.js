@@ -48,28 +48,28 @@ const isAtEnd = (list) =>
  */
 export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
     const [, renderAgain] = useReducer((count) => count + 1, 0);
-    const [held] = useState({ batch: null, frame: null, told: null });
+    const [latest] = useState({ batch: null, frame: null, reported: null });
 
-    const tellView = ({ startIndex, endIndex }) => {
+    const reportView = ({ startIndex, endIndex }) => {
         const view = { first: startIndex, last: endIndex, isAtEnd: isAtEnd(list) };
-        const told = { ...view, onViewChange };
-        if (!shallowEqual(told, held.told)) onViewChange(view);
-        held.told = told;
+        const reported = { ...view, onViewChange };
+        if (!shallowEqual(reported, latest.reported)) onViewChange(view);
+        latest.reported = reported;
     };
 
     const onFrame = useLatest(() => {
-        held.frame = null;
+        latest.frame = null;
         if (!list.range || !content.current) return;
-        tellView(list.range);
-        const next = topUp(held.batch, list.range, rows);
+        reportView(list.range);
+        const next = topUp(latest.batch, list.range, rows);
         if (!next) return;
-        held.batch = next;
+        latest.batch = next;
         renderAgain();
     });
 
     const follow = () => {
         place(list, content.current);
-        held.frame ??= requestAnimationFrame(onFrame);
+        latest.frame ??= requestAnimationFrame(onFrame);
     };
 
     const options = {
@@ -77,8 +77,8 @@ export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
         count: rows.length,
         getItemKey: useCallback((index) => rows[index].key, [rows]),
         rangeExtractor: (range) => {
-            held.batch = fillScreen(held.batch, range, rows);
-            return defaultRangeExtractor({ ...range, ...held.batch.range, overscan: 0 });
+            latest.batch = fillScreen(latest.batch, range, rows);
+            return defaultRangeExtractor({ ...range, ...latest.batch.range, overscan: 0 });
         },
         measureElement: measureUnlessCovered,
         scrollToFn: elementScroll,
@@ -104,6 +104,6 @@ export const useSmoothList = ({ rows, content, onViewChange, ...given }) => {
         list._willUpdate();
     });
 
-    const wasAtEnd = useCallback(() => held.told?.isAtEnd, [held]);
+    const wasAtEnd = useCallback(() => latest.reported?.isAtEnd, [latest]);
     return { list, wasAtEnd };
 };

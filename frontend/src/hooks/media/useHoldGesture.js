@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { nudge } from '../../services/device/interaction/haptics';
+import { vibrate } from '../../services/device/interaction/haptics';
 import { useDirection } from '../useDirection';
 
 export const CANCEL_DISTANCE = 110;
@@ -23,8 +23,8 @@ export const useHoldGesture = ({ onPress, onTap, onRelease, onCancel, onLock, on
         outcome?.();
     };
 
-    const endWithNudge = (outcome) => {
-        nudge();
+    const endWithVibration = (outcome) => {
+        vibrate();
         end(outcome);
     };
 
@@ -33,7 +33,7 @@ export const useHoldGesture = ({ onPress, onTap, onRelease, onCancel, onLock, on
         onResponderTerminationRequest: () => false,
         onResponderGrant: ({ nativeEvent: { pageX, pageY } }) => {
             touch.current = { pageX, pageY, isHold: onPress() };
-            if (touch.current.isHold) nudge();
+            if (touch.current.isHold) vibrate();
             // Keeps Android's scroll views from taking the touch.
             return true;
         },
@@ -43,8 +43,8 @@ export const useHoldGesture = ({ onPress, onTap, onRelease, onCancel, onLock, on
             const up = touch.current.pageY - pageY;
             if (!touch.current.isHold) {
                 if (Math.hypot(sideways, up) > LOCK_DISTANCE) end();
-            } else if (sideways >= CANCEL_DISTANCE) endWithNudge(onCancel);
-            else if (up >= LOCK_DISTANCE) endWithNudge(onLock);
+            } else if (sideways >= CANCEL_DISTANCE) endWithVibration(onCancel);
+            else if (up >= LOCK_DISTANCE) endWithVibration(onLock);
             else setSlide({ towardsStart: Math.max(sideways, 0), up: Math.max(up, 0) });
         },
         onResponderRelease: () => touch.current && end(touch.current.isHold ? onRelease : onTap),

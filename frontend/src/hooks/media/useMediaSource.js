@@ -24,8 +24,8 @@ export const useMediaSource = (url) => {
     // Kept while a token is renewed, or a playing video would start again.
     const { source, token } = useMemo(() => {
         if (!url || !isOnServer(url)) return { source: url ? { uri: url } : null };
-        const held = peekAccessToken();
-        return { source: toMediaSource(url, { token: held, attempt }), token: held };
+        const token = peekAccessToken();
+        return { source: toMediaSource(url, { token, attempt }), token };
     }, [url, attempt]);
 
     const update = useCallback(

@@ -18,9 +18,8 @@ import { SCREENS, TABS } from '../../constants/screens';
 import { useList } from '../../hooks/useList';
 import { useNow } from '../../hooks/useNow';
 import { selectIsEditor } from '../../store/account/accountSlice';
-import { gatheringList } from '../../store/gatherings/gatheringLists';
+import { gatheringList, groupGatherings } from '../../store/gatherings/gatheringLists';
 import { styles } from '../../styles/screens/gatherings/GatheringsScreenStyles';
-import { groupGatherings } from '../../utils/gatheringGroups';
 
 const GatheringsScreen = ({ navigation }) => {
     const { t } = useTranslation();

@@ -22,7 +22,8 @@ let signIn = null;
 
 const post = (url, data) => callAsVisitor({ method: 'post', url, data });
 
-const alone = (work) => withTabLock('sign-in', work);
+// A refresh token can be spent only once, and the browser's tabs share it.
+const withSignInLock = (work) => withTabLock('sign-in', work);
 
 // Counted from now, since a phone's clock may be wrong.
 const readAccess = (token) => {
@@ -41,7 +42,7 @@ const deliverSignOut = async () => {
 };
 
 const requestTokens = (url, getBody) =>
-    alone(async () => {
+    withSignInLock(async () => {
         await deliverSignOut();
         const answer = await post(url, await getBody());
         await keepRefreshToken(answer.refreshToken);
@@ -86,7 +87,7 @@ export const recoverSignIn = async () => {
 };
 
 /** `onEnded` gets `unauthenticated`, `suspended` or `account_deleted` when the server refuses a refresh. */
-export const holdSignIn = ({ accountId, accessToken, onEnded }) => {
+export const setSignIn = ({ accountId, accessToken, onEnded }) => {
     signIn = { accountId, onEnded, access: accessToken && readAccess(accessToken) };
 };
 
@@ -123,7 +124,7 @@ export const withAccessToken = async (call) => {
 };
 
 /** An unreachable server leaves the sign-out stored for the next try. */
-export const sendUnsentSignOut = () => alone(deliverSignOut).catch(() => {});
+export const sendUnsentSignOut = () => withSignInLock(deliverSignOut).catch(() => {});
 
 /** Without its mark, the sign-in is not recovered even if the stored sign-out is cleared unsent. */
 export const storeSignOut = () => {

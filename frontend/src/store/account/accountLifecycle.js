@@ -5,7 +5,7 @@ import {
 } from '../../services/api/accountService';
 import {
     dropSignIn,
-    holdSignIn,
+    setSignIn,
     recoverSignIn,
     sendUnsentSignOut,
     storeSignOut,
@@ -56,10 +56,10 @@ const loadFeatures =
         });
     };
 
-/** Signing in is what reports a failure. */
+/** Loads the members' code early. A failure is ignored, since signing in tries again and reports it. */
 export const expectSignIn = () => (dispatch) => void dispatch(loadFeatures()).catch(() => {});
 
-// With no form to report a failure in, the page goes on showing that it is loading.
+// At start-up there is no form to show a failure, so it tries again behind the loading screen.
 const waitForFeatures = () => (dispatch) =>
     dispatch(loadFeatures()).catch(async (failure) => {
         if (!isTransient(failure)) throw failure;
@@ -103,7 +103,7 @@ const openAccount =
         await erasing;
         const stored = await readStored(account.id);
         if (stopTasks) dispatch(leaveAccount(null));
-        holdSignIn({
+        setSignIn({
             accountId: account.id,
             accessToken,
             onEnded: (code) => dispatch(closeAccount(code)),

@@ -1,7 +1,10 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
+import i18n from '../../locales/i18n';
 import { fetchAccount, patchAccount, postEditorClaim } from '../../services/api/accountService';
+import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { isTransient } from '../../utils/failures';
 import { forumLoaded, loadForum } from '../forumSlice';
+import { noticeShown } from '../noticeSlice';
 import { selectUnsentLanguage } from '../preferencesSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
@@ -36,6 +39,14 @@ export const saveProfile = (values) => async (dispatch, getState) => {
         dispatch(profileQueued(changes));
         return false;
     }
+};
+
+/** `avatarUrl` is that of an upload, or null to remove the photo. */
+export const replaceAvatar = (avatarUrl) => async (dispatch, getState) => {
+    const oldUrl = selectAccount(getState()).avatarUrl;
+    await dispatch(sendProfile({ avatarUrl }));
+    if (oldUrl && oldUrl !== avatarUrl) forgetCachedMedia([oldUrl]);
+    dispatch(noticeShown(i18n.t('more.photoChanged')));
 };
 
 export const claimEditorRole = (claim) => async (dispatch) => {

@@ -1,4 +1,4 @@
-import { fetchMembers, patchMember } from '../../services/api/organiserService';
+import { fetchMembers, patchMember } from '../../services/api/forumService';
 import { putListItem } from '../lists/listChanges';
 import { defineList } from '../lists/listsApi';
 

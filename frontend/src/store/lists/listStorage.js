@@ -61,7 +61,7 @@ export const fitToBudget = (queries) => {
     return stored;
 };
 
-// `reach` is the sort key down to which the list had no gap: '' for all of it, null for none.
+// 0.2.0 stored as `reach` the sort key down to which the list had no gap: '' for all of it, null for none.
 const migrateNews = ({ items, reach, updatedAt }) => {
     const isListed = ({ publishedAt, id }) => reach !== null && `${publishedAt} ${id}` >= reach;
     const list = { name: 'news', items: items.filter(isListed), updatedAt: Date.parse(updatedAt) };

@@ -1,3 +1,4 @@
+import { getNow } from '../../../../common/clock';
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { destroyReminder, fetchReminders, putReminder } from '../../services/api/reminderService';
 import { watchOtherTabs, withTabLock } from '../../services/device/storage/otherTabs';
@@ -6,7 +7,8 @@ import { selectAccountId } from '../account/accountSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
-import { fireOvertakenReminders } from './overtakenReminders';
+import { toNotification } from './notificationSchedule';
+import { notifyNow } from './notificationThunks';
 import { getRecordPrefix, readRecords, removeRecord, writeRecord } from './reminderRecords';
 import {
     firstPageArrived,
@@ -58,6 +60,20 @@ const exchange = async (accountId, { isOpen, showFirstPage, onReplaced }) => {
         onReplaced([...added.map(({ reminder }) => reminder), ...(synced ?? [])], list.items);
     }
     for (const change of done) await removeRecord(accountId, change);
+};
+
+/** Fires each reminder that was still to come `before`, and whose gathering has moved it past. */
+const fireOvertakenReminders = (before, after) => (dispatch) => {
+    const now = getNow();
+    const waiting = before.filter(
+        ({ fireAt, gatheringId }) => gatheringId && Date.parse(fireAt) > now
+    );
+    for (const reminder of after) {
+        const time = Date.parse(reminder.fireAt);
+        if (time <= now && waiting.some(({ id }) => id === reminder.id)) {
+            dispatch(notifyNow(toNotification({ reminder, time })));
+        }
+    }
 };
 
 export const keepRemindersSynced = (store) => {

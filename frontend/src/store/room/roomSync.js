@@ -4,8 +4,7 @@ import { watchForeground } from '../../services/device/foreground';
 import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { onServerEvent } from '../../services/forumSocket';
 import { selectIsConnected } from '../connectionSlice';
-import { loadBlocks } from '../safety/blockThunks';
-import { selectBlockList } from '../safety/safetySlice';
+import { loadBlocks, selectBlockList } from '../safety/safetySlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 

@@ -5,8 +5,8 @@ import { selectIsEditor } from '../account/accountSlice';
 import { startServerJob } from '../serverJob';
 import { stopAll, watchState } from '../watching';
 
-import { loadBlocks } from './blockThunks';
 import {
+    loadBlocks,
     reportsCounted,
     safetySlice,
     selectBlockList,

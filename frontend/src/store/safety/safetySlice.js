@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { fetchBlocks } from '../../services/api/safetyService';
 import { accountOpened } from '../account/accountActions';
 
 /** The list of people after a block or an unblock. */
@@ -57,3 +58,11 @@ export const {
     selectFormerSeqs,
     selectOpenReportCount,
 } = safetySlice.selectors;
+
+export const loadBlocks = () => async (dispatch, getState) => {
+    const before = selectDeliveredBlockCount(getState());
+    const list = await fetchBlocks(selectBlocksVersion(getState()));
+    // A block that was delivered meanwhile may be missing from this answer.
+    if (selectDeliveredBlockCount(getState()) !== before) await dispatch(loadBlocks());
+    else if (list) dispatch(blocksLoaded(list));
+};

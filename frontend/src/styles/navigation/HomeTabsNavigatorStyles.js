@@ -6,6 +6,7 @@ export const TAB_BAR_HEIGHT = 60;
 export const RAIL_HEIGHT = 420;
 
 export const styles = StyleSheet.create({
+    fill: { flex: 1 },
     away: { display: 'none' },
     rail: {
         position: 'absolute',

@@ -6,7 +6,7 @@ export const takeBackButton = () => () => {};
 // React Navigation knows each step of the history by its id, and keeps one that it finds there.
 const FIRST_STEP = { id: 'first' };
 const backHandlers = [];
-let heldStep = null;
+let overlayStep = null;
 let hasSpareStep = false;
 let redirect = null;
 
@@ -33,9 +33,9 @@ const redirectStep = () => {
 };
 
 const followMove = (event) => {
-    if (backHandlers.length > 0 && heldStep.id !== event.state?.id) {
+    if (backHandlers.length > 0 && overlayStep.id !== event.state?.id) {
         event.stopImmediatePropagation();
-        window.history.go(heldStep.position - getPosition() || 1);
+        window.history.go(overlayStep.position - getPosition() || 1);
         backHandlers.at(-1)();
     } else if (event.state?.isSpare) {
         passSpareStep();
@@ -63,7 +63,7 @@ export const holdBrowserHistory = (onBack) => {
     if (backHandlers.length === 0) {
         const id = window.history.state?.id;
         if (id === FIRST_STEP.id && !hasSpareStep) addSpareStep();
-        heldStep = { id, position: getPosition() };
+        overlayStep = { id, position: getPosition() };
     }
     backHandlers.push(onBack);
     // Late, so that the same holds for one that Back puts in another's place.

@@ -1,4 +1,4 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 /** A tap felt under the finger, which hides the control that it holds. Not every phone can. */
-export const nudge = () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+export const vibrate = () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => {});

@@ -1,2 +1,2 @@
 // A browser has only a coarse buzz, which the microphone would pick up.
-export const nudge = () => {};
+export const vibrate = () => {};

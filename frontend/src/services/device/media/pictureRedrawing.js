@@ -7,10 +7,10 @@ import { fitInside } from '../../../utils/media/pictureSizes';
 /** Draws a picture upright and within size, as a new 'jpeg' or 'png' file. Throws if it cannot. */
 export const redrawPicture = async (file, { format, quality }) => {
     const context = ImageManipulator.manipulate(file.uri);
-    const held = [context];
+    const nativeObjects = [context];
     const render = async () => {
         const image = await context.renderAsync();
-        held.push(image);
+        nativeObjects.push(image);
         return image;
     };
     try {
@@ -21,6 +21,6 @@ export const redrawPicture = async (file, { format, quality }) => {
         return { uri, width, height, size: new File(uri).size };
     } finally {
         // A decoded photo takes about 50 MB, too much to leave to the garbage collector.
-        held.forEach((native) => native.release());
+        nativeObjects.forEach((native) => native.release());
     }
 };

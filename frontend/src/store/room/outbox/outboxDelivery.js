@@ -4,7 +4,7 @@ import { fetchMessages } from '../../../services/api/roomService';
 import { destroyBlock, postReport, putBlock } from '../../../services/api/safetyService';
 import { sendToServer } from '../../../services/forumSocket';
 import { Failure } from '../../../utils/failures';
-import { replaceAvatar } from '../../account/avatarThunks';
+import { replaceAvatar } from '../../account/accountThunks';
 import { pictureChanged } from '../../news/newsDraftsSlice';
 import { flushStoredState } from '../../persistence';
 import { blockDelivered } from '../../safety/safetySlice';

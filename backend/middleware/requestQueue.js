@@ -4,5 +4,5 @@ const REQUESTS_PER_TURN = 4;
 
 const waiting = createBatchQueue((starts) => starts.forEach((start) => start()), REQUESTS_PER_TURN);
 
-/** A crowd's requests start a few to each turn of the event loop, so the room stays live. */
-export const waitForTurn = (_req, _res, next) => waiting.add(next);
+/** Starts only a few requests in each turn of the event loop, so that a crowd's do not delay the chat. */
+export const queueRequest = (_req, _res, next) => waiting.add(next);

@@ -1,6 +1,0 @@
-import { listenForPush } from './pushTask';
-import { dropWithdrawnDrafts } from './withdrawnDrafts';
-
-export const gatheringsFeature = {
-    tasks: [listenForPush, dropWithdrawnDrafts],
-};
