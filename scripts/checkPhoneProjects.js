@@ -11,7 +11,13 @@ import { FRONTEND, MODULES } from './paths.js';
 import { findManifestClashes, findUnseenLibraries } from './phone/manifestClashes.js';
 import { EXPO_CLI, EXPO_ENV, runNode } from './run.js';
 
-const BUILD_FILES = ['app.config.js', 'react-native.config.js', 'package.json', 'assets'];
+const BUILD_FILES = [
+    'app.config.js',
+    'react-native.config.js',
+    'package.json',
+    'assets',
+    'src/constants/palette.json',
+];
 // The fullest build, with Maps and Firebase.
 const SETTINGS = {
     '.env': 'GOOGLE_MAPS_ANDROID_KEY=example-key\nGOOGLE_MAPS_IOS_KEY=example-key',

@@ -1,8 +1,7 @@
-import { draftPoll, seatMember } from '../backend/tests/support/devices.js';
-
-import { conversation, row, rows, write } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, openTab, text } from './support/steps.js';
+import { draftPoll, seatMember } from '../../backend/tests/support/devices.js';
+import { conversation, row, rows, write } from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, expectAccessible, field, openTab, text } from '../support/steps.js';
 
 const path = '/app/chat';
 const PHONE = { width: 390, height: 844 };
