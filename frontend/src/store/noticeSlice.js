@@ -15,6 +15,9 @@ export const noticeSlice = createSlice({
             undone: null,
         }),
         noticeDismissed: (state) => ({ ...state, [state.plain ? 'plain' : 'offer']: null }),
+        offerWithdrawn: (state, { payload: text }) => {
+            if (state.offer?.text === text) state.offer = null;
+        },
         undoPressed: (state) => ({ ...state, offer: null, undone: state.offer }),
     },
     selectors: {
@@ -25,7 +28,7 @@ export const noticeSlice = createSlice({
     },
 });
 
-export const { noticeShown, noticeDismissed, undoPressed } = noticeSlice.actions;
+export const { noticeShown, noticeDismissed, offerWithdrawn, undoPressed } = noticeSlice.actions;
 export const { selectShownNotice, selectNotice } = noticeSlice.selectors;
 const { selectOffer, selectUndoneOffer } = noticeSlice.selectors;
 

@@ -7,7 +7,7 @@ import {
     newsDraftStarted,
     selectNewsDraft,
 } from '../../src/store/news/newsDraftsSlice';
-import { discardNewsDraft } from '../../src/store/news/publishing';
+import { discardNewsDraft, publishNewsDraft } from '../../src/store/news/publishing';
 import { noticeDismissed, selectNotice, undoPressed } from '../../src/store/noticeSlice';
 import { disk, listKept, putFile } from '../support/fakeFileSystem';
 import { createOpenStore, EDITOR } from '../support/renderScreen';
@@ -51,6 +51,19 @@ test.each([
     await removal;
     expect(getPictures().map(({ kept }) => kept.name)).toEqual(names);
     expect(listKept()).toHaveLength(names.includes('a') ? 2 : 1);
+});
+
+test.each([
+    ['Publish', () => publishNewsDraft({ name, text: {} })],
+    ['Discard', () => discardNewsDraft(name)],
+])('%s ends an offer to undo', async (_, finish) => {
+    const { dispatch, getState } = await openDraft();
+    const [cover] = selectNewsDraft(getState(), name).pictures;
+    const removal = dispatch(removePictureWithUndo(cover.key));
+    expect(selectNotice(getState())).toBe('Picture removed');
+    // With no network, Publish fails.
+    await Promise.allSettled([dispatch(finish()), removal]);
+    expect(selectNotice(getState())).toBeNull();
 });
 
 test('a draft that is published or discarded offers no Undo for its pictures', async () => {

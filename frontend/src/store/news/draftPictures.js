@@ -10,7 +10,7 @@ import { Failure } from '../../utils/failures';
 import { selectAccountId } from '../account/accountSlice';
 import { selectConnectionStatus } from '../connectionSlice';
 import { releaseFiles } from '../fileRelease';
-import { offerUndo } from '../noticeSlice';
+import { offerUndo, offerWithdrawn } from '../noticeSlice';
 import { flushStoredState } from '../persistence';
 import { PICTURE_EVENTS } from '../room/outbox/outboxItems';
 import { selectItem } from '../room/outbox/outboxSlice';
@@ -114,6 +114,10 @@ const putBack = async (picture, { name, id, at }, dispatch, getState) => {
     await dispatch(uploadPicture(picture.key));
 };
 
+const describeRemoval = () => i18n.t('common.undoable.picture');
+
+export const endPictureUndo = () => offerWithdrawn(describeRemoval());
+
 /** Ends when the offer to undo does. */
 export const removePictureWithUndo = (key) => async (dispatch, getState) => {
     const accountId = selectAccountId(getState());
@@ -125,7 +129,7 @@ export const removePictureWithUndo = (key) => async (dispatch, getState) => {
     if (!picture?.kept && !picture?.media) return;
 
     const [isUndone] = await Promise.all([
-        dispatch(offerUndo(i18n.t('common.undoable.picture'))),
+        dispatch(offerUndo(describeRemoval())),
         item && dispatch(discardMessage(key)),
     ]);
     if (isUndone) await putBack(picture, place, dispatch, getState);

@@ -5,7 +5,7 @@ import { passOnCurrent } from '../../utils/failures';
 import { draftDiscarded } from '../draftsSlice';
 import { flushStoredState } from '../persistence';
 
-import { removePicture, uploadDraftPictures } from './draftPictures';
+import { endPictureUndo, removePicture, uploadDraftPictures } from './draftPictures';
 import {
     newsDraftDropped,
     newsDraftStarted,
@@ -29,6 +29,7 @@ export const startNewsDraft = (name, item) =>
 export const discardNewsDraft = (name) => (dispatch, getState) => {
     const pictures = selectNewsDraft(getState(), name)?.pictures ?? [];
     pictures.forEach(({ key }) => dispatch(removePicture(key)));
+    dispatch(endPictureUndo());
     dispatch(newsDraftDropped(name));
     dispatch(draftDiscarded(name));
     flushStoredState();
@@ -73,6 +74,8 @@ const forgetLostUploads = (name, dispatch, getState) => {
  */
 export const publishNewsDraft = (draft) => async (dispatch, getState) => {
     const { name, original } = draft;
+    // A picture that came back now would miss the item.
+    dispatch(endPictureUndo());
     const attempt = () =>
         (original ? sendChanges : sendNew)(draft, dispatch, getState).catch(
             passOnCurrent((current) => dispatch(putNewsItem(current)))
