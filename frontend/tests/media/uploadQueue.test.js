@@ -115,6 +115,17 @@ describe('a video', () => {
         expect(canGoAsFile(getItems()[0])).toBe(false);
     });
 
+    test('that could not be made small enough is replaced by a part, with its caption', async () => {
+        compress.mockRejectedValue(new Error('Compression Failed'));
+        await send(90 * MB);
+        const [{ id }] = getItems();
+        expect(await store.dispatch(outbox.openUnsentFile(id))).toMatchObject({ size: 90 * MB });
+        await run(outbox.replaceVideo(id, save('part.mov', 45 * MB, { durationSec: 10 })));
+        expect(listUploaded()).toEqual(['part.mov']);
+        expect(sendToServer.mock.lastCall[1]).toMatchObject({ clientId: id, text: 'Our trip' });
+        expect([getItems(), listKept()]).toEqual([[], []]);
+    });
+
     test('goes as it is if it is light H.264, or would lose its sound', async () => {
         probe.mockResolvedValueOnce({ codec: 'avc', duration: 10 });
         compress.mockImplementation(async () => save('silent.mp4', MB, { audioDropped: true }));

@@ -11,6 +11,7 @@ import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 
 import AttachmentPreview from './AttachmentPreview';
+import UnsentVideoTrimming from './UnsentVideoTrimming';
 
 export const AddAttachmentsContext = createContext(null);
 
@@ -28,7 +29,7 @@ const AttachmentTray = ({ onSend, children }) => {
     return (
         <AddAttachmentsContext value={add}>
             <View style={styles.tray}>
-                {children}
+                <UnsentVideoTrimming>{children}</UnsentVideoTrimming>
                 {isDraggedOver && (
                     <View style={styles.dropZone}>
                         <Glyph name="tray-arrow-down" size={64} color={colors.primary} />

@@ -28,9 +28,9 @@ const Waiting = ({ text }) => (
 
 /**
  * Full screen while it is mounted. `onTrimmed` gets a scratch file with the chosen part of `file`.
- * Where it can't be compressed, the part is kept short enough for the size limit too.
+ * With `mustFitAsItIs`, or where it can't be compressed, the part also keeps to the size limit.
  */
-const VideoTrimmer = ({ file, onTrimmed, onClose }) => {
+const VideoTrimmer = ({ file, mustFitAsItIs, onTrimmed, onClose }) => {
     const { t } = useTranslation();
     const [clip, setClip] = useState(null);
     const [chosen, choose] = useState(null);
@@ -45,11 +45,11 @@ const VideoTrimmer = ({ file, onTrimmed, onClose }) => {
     }, []);
     useEffect(() => () => cutting?.abort(), [cutting]);
     useEffect(() => {
-        Promise.all([readOutline(file), canCompress(file)]).then(
+        Promise.all([readOutline(file), !mustFitAsItIs && canCompress(file)]).then(
             ([outline, shrinks]) => setClip(toClip(outline, shrinks ? 0 : file.size)),
             setFailure
         );
-    }, [file]);
+    }, [file, mustFitAsItIs]);
 
     const cut = () => {
         const controller = new AbortController();

@@ -74,12 +74,12 @@ export const addItem = async (outbox, draft) => {
 };
 
 /** A refused item goes to the end. One that failed in an outage keeps its place. */
-export const retryItem = async (outbox, id, changes) => {
+export const retryItem = async (outbox, id, changes, rowFiles) => {
     const item = findItem(outbox, id);
     if (!item?.failure) return;
     const place = isRefused(item) && takeLastPlace(outbox);
     outbox.schedule.reset(id);
-    await amendItem(outbox, id, { ...changes, ...place, failure: null });
+    await amendItem(outbox, id, { ...changes, ...place, failure: null }, rowFiles);
     sendDueItems(outbox);
 };
 

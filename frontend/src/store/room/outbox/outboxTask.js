@@ -17,6 +17,7 @@ import {
     isMessageItem,
     PICTURE_EVENTS,
     SAFETY_EVENTS,
+    withoutUpload,
 } from './outboxItems';
 import {
     addItem,
@@ -26,9 +27,15 @@ import {
     restoreItem,
     retryItem,
 } from './outboxQueue';
-import { amendItem, findItem, hideItem, listItems } from './outboxRecords';
+import { amendItem, findItem, hideItem, listItems, openRowFiles } from './outboxRecords';
 import { sendDueItems } from './outboxSender';
-import { readItems, releaseAttachment, watchItemsOfOtherTabs } from './outboxStorage';
+import {
+    keepAttachment,
+    openAttachment,
+    readItems,
+    releaseAttachment,
+    watchItemsOfOtherTabs,
+} from './outboxStorage';
 import { createRetrySchedule } from './retrySchedule';
 
 // Thunks find the open outbox by their store's `getState`.
@@ -206,6 +213,25 @@ export const sendAsFile = (clientId) =>
             payload: toMessagePayload({ ...item.payload, type: 'file' }),
             attachment: { kind: 'file', file: item.attachment.file, poster: null },
         });
+        await releaseAttachment(outbox.accountId, item.attachment);
+    });
+
+export const openUnsentFile = (clientId) =>
+    withOutbox(async (outbox) => {
+        const item = findItem(outbox, clientId);
+        if (!item) throw new Failure({ code: 'cancelled' });
+        return (await openAttachment(outbox.accountId, item.attachment)).file;
+    });
+
+/** Sends a refused video's message with `file` in its place. */
+export const replaceVideo = (clientId, file) =>
+    withOutbox(async (outbox) => {
+        const item = findItem(outbox, clientId);
+        if (!item) return;
+        const picked = { kind: 'video', file, needsPreparing: true };
+        const attachment = await keepAttachment(outbox.accountId, picked);
+        const rowFiles = await openRowFiles(outbox, [{ ...item, attachment }]);
+        await retryItem(outbox, clientId, { ...withoutUpload(item), attachment }, rowFiles);
         await releaseAttachment(outbox.accountId, item.attachment);
     });
 
