@@ -20,11 +20,13 @@ import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { RAIL_HEIGHT, styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
 import { shortenCount } from '../utils/chat/unreadLabel';
 
-import ChatNavigator from './ChatNavigator';
-import GatheringNavigator from './GatheringNavigator';
-import MoreNavigator from './MoreNavigator';
-import NewsNavigator from './NewsNavigator';
-import RemindersNavigator from './RemindersNavigator';
+import {
+    ChatNavigator,
+    GatheringNavigator,
+    MoreNavigator,
+    NewsNavigator,
+    RemindersNavigator,
+} from './tabStacks';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator();

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { toCursor } from '../../../common/cursors';
-import NewsNavigator from '../../src/navigation/NewsNavigator';
+import { NewsNavigator } from '../../src/navigation/tabStacks';
 import NewsItemScreen from '../../src/screens/news/NewsItemScreen';
 import { fetchNews, fetchNewsItem } from '../../src/services/api/newsService';
 import { fetchSummary } from '../../src/services/api/summaryService';

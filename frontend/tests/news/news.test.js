@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl, Share } from 'react-native';
 
-import NewsNavigator from '../../src/navigation/NewsNavigator';
+import { NewsNavigator } from '../../src/navigation/tabStacks';
 import {
     destroyNewsItem,
     fetchNews,

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { listClashes } from '../../../common/edits';
-import NewsNavigator from '../../src/navigation/NewsNavigator';
+import { NewsNavigator } from '../../src/navigation/tabStacks';
 import * as server from '../../src/services/api/newsService';
 import { loadEditedNews, putNewsItem } from '../../src/store/news/newsList';
 import { selectNotice } from '../../src/store/noticeSlice';

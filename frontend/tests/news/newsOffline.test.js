@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 
-import NewsNavigator from '../../src/navigation/NewsNavigator';
+import { NewsNavigator } from '../../src/navigation/tabStacks';
 import { dropSignIn, setSignIn, peekAccessToken } from '../../src/services/api/signInKeeper';
 import { callAsVisitor } from '../../src/services/api/transport';
 import { cacheKey, deviceKey, writeValue } from '../../src/services/device/storage/keyValueStore';
