@@ -13,8 +13,7 @@ import { selectUnsentProfile } from './account/accountSlice';
 import { keepAccountFresh } from './account/accountThunks';
 import { keepConnected } from './connectionTask';
 import { draftsChangedElsewhere, draftsSlice } from './draftsSlice';
-import { listenForPush } from './gatherings/pushTask';
-import { dropWithdrawnDrafts } from './gatherings/withdrawnDrafts';
+import { gatheringsFeature } from './gatherings/gatheringsFeature';
 import { listsFeature } from './lists/listsFeature';
 import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
@@ -36,10 +35,6 @@ const baseFeature = {
         { name: 'unsentProfile', select: selectUnsentProfile },
     ],
     tasks: [keepConnected, keepAccountFresh],
-};
-
-const gatheringsFeature = {
-    tasks: [listenForPush, dropWithdrawnDrafts],
 };
 
 const FEATURES = [

@@ -1,0 +1,6 @@
+import { listenForPush } from './pushTask';
+import { dropWithdrawnDrafts } from './withdrawnDrafts';
+
+export const gatheringsFeature = {
+    tasks: [listenForPush, dropWithdrawnDrafts],
+};
