@@ -7,7 +7,7 @@ import GatheringForm from '../../src/components/gatherings/GatheringForm';
 import CoverageScreen from '../../src/screens/gatherings/CoverageScreen';
 import GatheringEditorScreen from '../../src/screens/gatherings/GatheringEditorScreen';
 import GatheringsScreen from '../../src/screens/gatherings/GatheringsScreen';
-import { putDeviceToken } from '../../src/services/api/accountService';
+import { putDeviceToken } from '../../src/services/api/deviceTokenService';
 import * as server from '../../src/services/api/gatheringService';
 import { fetchSummary } from '../../src/services/api/summaryService';
 import { onServerEvent } from '../../src/services/forumSocket';
@@ -31,7 +31,7 @@ jest.mock('react-native-maps', () => ({
     Marker: 'Marker',
     PROVIDER_GOOGLE: 'google',
 }));
-jest.mock('../../src/services/api/accountService');
+jest.mock('../../src/services/api/deviceTokenService');
 jest.mock('../../src/services/api/gatheringService');
 jest.mock('../../src/services/api/summaryService');
 jest.mock('../../src/services/forumSocket');

@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { api } from './memberCalls';
 import { requestSignIn } from './signInKeeper';
 import { callAsVisitor } from './transport';
@@ -19,5 +17,3 @@ export const fetchAccount = () => api.get('/account');
 export const patchAccount = (changes) => api.patch('/account', changes);
 export const destroyAccount = (proof) => api.delete('/account', proof);
 export const postEditorClaim = (claim) => api.post('/account/claim-editor', claim);
-
-export const putDeviceToken = (token) => api.put('/device-token', { token, platform: Platform.OS });

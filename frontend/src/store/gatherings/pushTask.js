@@ -1,5 +1,5 @@
 import i18n from '../../locales/i18n';
-import { putDeviceToken } from '../../services/api/accountService';
+import { putDeviceToken } from '../../services/api/deviceTokenService';
 import { createLocalPushService } from '../../services/pushService';
 import { describeCancellation, describeFullTime } from '../../utils/gatheringTexts';
 import { selectAccountId } from '../account/accountSlice';
