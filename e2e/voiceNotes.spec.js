@@ -1,11 +1,19 @@
+import { execFileSync } from 'node:child_process';
+
 import { download } from '../backend/tests/support/uploads.js';
 
-import { readLatest, waitForKeptFiles } from './support/attachments.js';
+import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
 import { rows } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, text } from './support/steps.js';
 
 const CHAT = '/app/chat';
+
+const makeOpusFile = (name) => ({
+    name,
+    mimeType: 'audio/ogg',
+    buffer: execFileSync('ffmpeg', '-v error -f lavfi -i sine=d=1 -f opus -'.split(' ')),
+});
 
 const microphone = (page) => button(page, 'Record voice');
 
@@ -75,8 +83,20 @@ test('a 10 s recording is pending, then sent, and plays on another device', asyn
     await expect(button(player, 'Play')).toBeVisible();
     await expectAccessible(other);
 
+    await test.step('audio files play in place, one after another, and lose their marks', async () => {
+        const marks = (page) => page.getByRole('img', { name: 'Not played yet' });
+        await own.unrouteAll();
+        const preview = await attach(own, /^File/, ['one.opus', 'two.opus'].map(makeOpusFile));
+        await expect(preview).toContainText('Plays in the chat · 0:01');
+        await preview.getByRole('button', { name: /^Send/ }).click();
+        await expect(marks(other)).toHaveCount(2);
+        await expect(marks(own)).toHaveCount(0);
+        await button(rows(other).filter({ hasText: 'one.opus' }), 'Play').click();
+        await expect(marks(other)).toHaveCount(0);
+    });
+
     await test.step('in Saved messages, a drag along it seeks and does not unsave', async () => {
-        await button(player, 'Actions').click();
+        await button(player.first(), 'Actions').click();
         await button(other, 'Save').click();
         await button(other, 'Saved messages').click();
         await expect(button(other, 'Show in chat')).toBeVisible();

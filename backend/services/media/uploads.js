@@ -20,9 +20,11 @@ const PREPARERS = {
         ...(await convertPoster(turn, poster, paths)),
         ...(await convert(turn, 'video', paths)),
     }),
-    voice: async (turn, paths, { waveform }) => ({
+    voice: async (turn, paths, { waveform, fileName }) => ({
         ...(await convert(turn, 'voice', paths)),
         waveform,
+        // An audio file comes with its name. A recording has none.
+        fileName: fileName ? cleanFileName(fileName) : null,
     }),
     file: async (turn, paths, { file, fileName }) => ({
         path: await removeLocation(turn, paths),

@@ -105,6 +105,16 @@ describe('voice', () => {
         }
     );
 
+    test('an audio file keeps the name that is sent with it, and a recording has none', async () => {
+        const bytes = await readFixture('tagged-voice.mp3');
+        const { body } = await sendUpload(member, bytes, KIND)
+            .field('fileName', 'نشيد/\u202Eone.mp3')
+            .expect(201);
+
+        expect(body).toMatchObject({ fileName: 'نشيد_one.mp3', durationSec: 2, waveform: null });
+        expect((await upload(member, bytes, KIND)).fileName).toBeNull();
+    });
+
     test('an MP3 stays one, without its tags', async () => {
         const original = await readFixture('tagged-voice.mp3');
         expect(original.includes(LOCATION)).toBe(true);

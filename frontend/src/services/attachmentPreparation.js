@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
+import { toVoiceAttachment } from './audioFiles';
 import { dropScratchFile } from './device/files/scratchFiles';
 import { canCompress, compressVideo, inspectVideo } from './device/media/videoCompression';
 import { compressPicture } from './pictureCompression';
@@ -47,7 +48,14 @@ const prepareFile = (file) => {
     return { kind: 'file', file };
 };
 
-const PREPARERS = { image: preparePicture, video: checkVideo, file: prepareFile };
+const checkAudio = async (file) => (await toVoiceAttachment(file)) ?? prepareFile(file);
+
+const PREPARERS = {
+    image: preparePicture,
+    video: checkVideo,
+    audio: checkAudio,
+    file: prepareFile,
+};
 
 /**
  * The quick part of preparing, for the preview. It gives an attachment, or throws a Failure. A video

@@ -3,31 +3,16 @@
 import { MB } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
-import { readRange, startScratchFile } from './device/files/fileRanges';
+import { startScratchFile } from './device/files/fileRanges';
 import { dropScratchFile } from './device/files/scratchFiles';
+import { withRecording } from './recordingInput';
 
 const CLOSEST_STARTS_SEC = 0.9;
 
-const withInput = async (file, work) => {
-    const bunny = await import('mediabunny').catch(() => {
-        throw new Failure({ code: 'unreachable' });
-    });
-    const input = new bunny.Input({
-        formats: [bunny.MP4, bunny.QTFF, bunny.WEBM, bunny.MATROSKA],
-        source: new bunny.CustomSource({
-            getSize: () => file.size,
-            read: (start, end) => readRange(file, start, end),
-            prefetchProfile: 'fileSystem',
-        }),
-    });
-    try {
-        return await work(bunny, input);
-    } catch (error) {
+const withInput = (file, work) =>
+    withRecording(file, ['MP4', 'QTFF', 'WEBM', 'MATROSKA'], work).catch((error) => {
         throw error instanceof Failure ? error : new Failure({ code: 'untrimmable' });
-    } finally {
-        input.dispose();
-    }
-};
+    });
 
 /** `{ durationSec, starts }`: the seconds at which a part of this local file can begin. */
 export const readOutline = (file) =>

@@ -1,5 +1,6 @@
 // The one voice player. It lives outside the rows, so a note plays on when its row scrolls away.
-// A note is `{ key, url, durationSec }`, where `url` is a Media URL or a local file's `uri`.
+// A note is `{ key, url, durationSec }`, where `url` is a Media URL or a local file's `uri`. One from
+// the room also has its `seq` and `isOwn`.
 import { Failure } from '../utils/failures';
 import { isOnServer } from '../utils/media/mediaUrls';
 
@@ -14,6 +15,7 @@ const SILENCE = { note: null, isPlaying: false, isWaiting: false };
 const listeners = new Set();
 let playback = { ...SILENCE, rate: RATES[0], positions: {} };
 let sound = null;
+let findNext = null;
 
 const update = (changes) => {
     playback = { ...playback, ...changes };
@@ -62,7 +64,10 @@ const load = (note, onFailure, attempt = 0) => {
         rate: playback.rate,
         onStatus: whileCurrent(({ positionSec, hasEnded, ...status }) => {
             update({ ...status, ...withPosition(note, hasEnded ? 0 : positionSec) });
-            if (hasEnded) stopVoice();
+            if (!hasEnded) return;
+            const next = findNext?.(note);
+            if (next) load(next, onFailure);
+            else stopVoice();
         }),
         onError: whileCurrent(() => {
             if (attempt > 0 || !isOnServer(url)) return fail();
@@ -83,6 +88,14 @@ export const playVoice = (note, onFailure) => {
     if (!isLoaded(note)) return load(note, onFailure);
     sound.play();
     update({ isPlaying: true });
+};
+
+/** Until this is stopped, a note that ends is followed by the one that `find(note)` gives, if any. */
+export const playOnWith = (find) => {
+    findNext = find;
+    return () => {
+        if (findNext === find) findNext = null;
+    };
 };
 
 export const seekVoice = (note, seconds) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findBrokenMediaLimit } from '../../../../common/limits';
 import { checkAttachment, dropPrepared } from '../../services/attachmentPreparation';
+import { isAudioFile } from '../../services/audioFiles';
 import { askBeforeClosing } from '../../services/device/closingGuard';
 import { createRandomId } from '../../services/device/randomId';
 import { FILE_DRAFTS } from '../../store/fileDrafts';
@@ -91,7 +92,7 @@ export const useAttachmentDrafts = (onSend) => {
                 );
 
             const checked = checkAttachment(
-                { kind, file },
+                { kind: kind === 'file' && isAudioFile(file) ? 'audio' : kind, file },
                 { signal, onPoster: (poster) => report({ poster }) }
             ).then(
                 (attachment) => report({ attachment }),
@@ -151,8 +152,9 @@ export const useAttachmentDrafts = (onSend) => {
         // What `onSend` gave for the item before this one.
         let previous;
         for (const { id, kind, copied, checked } of sendable) {
-            // A video that is too long must come back here, where it can be trimmed.
-            await Promise.all([copied, kind === 'video' && checked]);
+            // A video that is too long must come back here, where it can be trimmed, and an audio
+            // file's check decides its message's type.
+            await Promise.all([copied, kind !== 'image' && checked]);
             const draft = latest.current.find((each) => each.id === id);
             try {
                 if (!draft || !isSendable(draft)) continue;

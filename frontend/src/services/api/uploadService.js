@@ -1,4 +1,5 @@
 import { Failure } from '../../utils/failures';
+import { keepsName } from '../../utils/media/shownMedia';
 import { readRange } from '../device/files/fileRanges';
 import { appendFile } from '../device/files/localFiles';
 import { SERVER_URL } from '../device/serverAddress';
@@ -112,10 +113,11 @@ const sendBytes = async (upload, signal, onActivity) => {
     });
 };
 
-const makeMedia = ({ id, attachment: { kind, file, poster, waveform } }, signal, onActivity) => {
+const makeMedia = ({ id, attachment }, signal, onActivity) => {
+    const { kind, file, poster, waveform } = attachment;
     const form = new FormData();
     form.append('uploadId', id);
-    if (kind === 'file') form.append('fileName', file.name);
+    if (keepsName(attachment)) form.append('fileName', file.name);
     if (waveform) form.append('waveform', JSON.stringify(waveform));
     if (poster) appendFile(form, 'poster', poster);
     return callAsMember({

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { queueStoredPictures } from '../storedPictures';
 
+import { heardElsewhere, heardNotesSlice, selectHeardNotes, trackHeardNotes } from './heardNotes';
 import { isPictureItem, PICTURE_EVENTS } from './outbox/outboxItems';
 import { outboxSlice, selectItems, selectSafetyItems } from './outbox/outboxSlice';
 import { runOutbox } from './outbox/outboxTask';
@@ -11,6 +12,7 @@ import { selectAnsweredIds } from './roomDraft';
 import { selectUnreadCount, selectUnsentCount } from './roomSelectors';
 import { roomSlice, roomSyncSlice, selectRoom } from './roomSlice';
 import { keepRoomInStep } from './roomSync';
+import { selectionSlice } from './selectionSlice';
 
 const selectCached = createSelector(
     [selectRoom, selectUnreadCount, selectAnsweredIds],
@@ -37,13 +39,21 @@ const startOutbox = (store) => {
 };
 
 export const roomFeature = {
-    slices: [roomSlice, roomSyncSlice, outboxSlice],
-    stored: [{ name: 'room', select: selectCached, trim: trimRoom, isCache: true }],
+    slices: [roomSlice, roomSyncSlice, outboxSlice, heardNotesSlice, selectionSlice],
+    stored: [
+        { name: 'room', select: selectCached, trim: trimRoom, isCache: true },
+        {
+            name: 'heardNotes',
+            select: selectHeardNotes,
+            changedInOtherTab: heardElsewhere,
+            isCache: true,
+        },
+    ],
     unsent: [
         { name: 'messages', selectCount: selectUnsentCount },
         { name: 'safety', selectCount: selectSafetyCount },
         { name: 'photos', selectCount: selectPhotoCount },
         { name: 'chatChanges', selectCount: selectChangeCount },
     ],
-    tasks: [keepRoomInStep, shareReadMark, startOutbox],
+    tasks: [keepRoomInStep, shareReadMark, startOutbox, trackHeardNotes],
 };

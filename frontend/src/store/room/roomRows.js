@@ -1,6 +1,7 @@
 // A row is a message as screens show it: with its sender, its quote and the member's pending
 // changes. It is built again only when one of those changes, so lists can skip the others.
 import { quoteMessage } from '../../../../common/messageWords';
+import { keepsName } from '../../utils/media/shownMedia';
 import { isSameList } from '../memoizing';
 import { isFromBlocked } from '../safety/blockSelectors';
 
@@ -139,7 +140,7 @@ const draftMessage = ({ payload, queuedAt, attachment }, senderId) =>
         mediaDurationSec: attachment?.file.durationSec
             ? Math.round(attachment.file.durationSec)
             : null,
-        fileName: attachment?.kind === 'file' ? attachment.file.name : null,
+        fileName: attachment && keepsName(attachment) ? attachment.file.name : null,
         fileSize: attachment?.file.size ?? null,
         reactions: [],
         createdAt: queuedAt,

@@ -16,3 +16,12 @@ export const getShownMedia = ({ media, attachment, fileName, fileSize, mediaDura
     toShownMedia(
         attachment ?? { file: { name: fileName, size: fileSize, durationSec: mediaDurationSec } }
     );
+
+/** Whether others see an attachment's file name. Of voice notes, only an audio file `isNamed`. */
+export const keepsName = ({ kind, isNamed }) => kind === 'file' || Boolean(isNamed);
+
+/** A voice row as the player takes it. */
+export const toNote = (row) => {
+    const { url, durationSec } = getShownMedia(row);
+    return { key: row.key, seq: row.seq, isOwn: row.isOwn, url, durationSec };
+};

@@ -5,7 +5,7 @@ import { colors } from '../../../constants/theme';
 import { styles } from '../../../styles/components/chat/attachments/DraftStageStyles';
 import { describeFailure } from '../../../utils/failures';
 import { displayFileName, getFileIcon } from '../../../utils/media/fileNames';
-import { describeFile } from '../../../utils/media/mediaFormats';
+import { describeFile, formatDuration } from '../../../utils/media/mediaFormats';
 import { toShownMedia } from '../../../utils/media/shownMedia';
 import WholePicture from '../../pictures/WholePicture';
 import AppText from '../../ui/AppText';
@@ -21,7 +21,7 @@ export const getDraftPicture = ({ kind, attachment, poster }) => {
     return file && toShownMedia({ file });
 };
 
-const FileFace = ({ file }) => {
+const FileFace = ({ file, attachment }) => {
     const { t } = useTranslation();
     const name = displayFileName(file.name);
     return (
@@ -39,6 +39,13 @@ const FileFace = ({ file }) => {
             <AppText variant="small" tone="inverseMuted" isCentred>
                 {describeFile(t, name, file.size)}
             </AppText>
+            {attachment?.kind === 'voice' && (
+                <AppText variant="small" tone="inverse" isCentred>
+                    {t('attachments.preview.playsInChat', {
+                        duration: formatDuration(attachment.file.durationSec),
+                    })}
+                </AppText>
+            )}
         </View>
     );
 };
@@ -50,7 +57,7 @@ const Face = ({ draft }) => {
             <VideoClip media={toShownMedia(draft.attachment)} fit="contain" style={styles.face} />
         );
     }
-    if (!picture) return <FileFace file={draft.file} />;
+    if (!picture) return <FileFace file={draft.file} attachment={draft.attachment} />;
     return (
         <WholePicture
             media={picture}

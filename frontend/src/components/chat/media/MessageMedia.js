@@ -13,7 +13,7 @@ import CancelUploadButton from './CancelUploadButton';
 import FileCard from './FileCard';
 import { OpenPhotoContext } from './MessageMediaHost';
 import VideoClip from './VideoClip';
-import VoicePlayer from './VoicePlayer';
+import VoiceNote from './VoiceNote';
 
 const WIDEST_CARD = 260;
 
@@ -35,11 +35,7 @@ const Photo = ({ message, media, onLongPress, style, children }) => {
     );
 };
 
-const Voice = ({ message, media: { url, durationSec, waveform }, ...rest }) => (
-    <VoicePlayer note={{ key: message.key, url, durationSec }} waveform={waveform} {...rest} />
-);
-
-const VIEWS = { image: Photo, video: VideoClip, voice: Voice, file: FileCard };
+const VIEWS = { image: Photo, video: VideoClip, voice: VoiceNote, file: FileCard };
 
 /** The photo, video, voice note or file of a row, sent or not, at a size known before it loads. */
 const MessageMedia = ({ message, isOwn, maxWidth, highlight, onLongPress }) => {

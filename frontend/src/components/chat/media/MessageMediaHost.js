@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { useLoadedNote } from '../../../hooks/media/useVoicePlayback';
 import { silenceSound } from '../../../services/audioFocus';
+import { playOnWith } from '../../../services/voicePlayback';
 import { styles } from '../../../styles/components/chat/media/MessageMediaStyles';
-import { getShownMedia } from '../../../utils/media/shownMedia';
+import { getShownMedia, toNote } from '../../../utils/media/shownMedia';
 import PictureViewer from '../../pictures/PictureViewer';
 
 import NowPlayingBar from './NowPlayingBar';
@@ -16,6 +17,13 @@ export const OpenPhotoContext = createContext(null);
 export const FullScreenContext = createContext([false, () => {}]);
 
 const isShown = (row) => !row.deletedAt && !row.isBlocked;
+
+const findNextNote = (rows, { key }) => {
+    const shown = rows.filter(isShown);
+    const next = shown.find((_, index) => shown[index - 1]?.key === key);
+    // An unsent note has no `url` if its file is lost.
+    return next?.type === 'voice' && toNote(next).url ? toNote(next) : null;
+};
 
 // It keeps to the photos that were there on opening, so that loading older ones moves nothing.
 const PhotoViewer = ({ rows, firstKey, onClose }) => {
@@ -37,6 +45,9 @@ const MessageMediaHost = ({ rows, children }) => {
     const note = useLoadedNote();
 
     useEffect(() => (isFocused ? silenceSound : undefined), [isFocused]);
+    useEffect(() => {
+        if (isFocused) return playOnWith((ended) => findNextNote(rows, ended));
+    }, [isFocused, rows]);
 
     return (
         <OpenPhotoContext value={setPhotoKey}>

@@ -33,7 +33,7 @@ const SpeedButton = ({ rate, inks, ...rest }) => {
 };
 
 /** `children` take the place of the speed button. A note that `isDraft` is shown on one line. */
-const VoicePlayer = ({ note, waveform, isOwn, onLongPress, style, children }) => {
+const VoicePlayer = ({ note, waveform, isOwn, isUnheard, onLongPress, style, children }) => {
     const { t } = useRowTranslation();
     const isMirrored = useDirection() === 'rtl';
     const { isPlaying, isWaiting, positionSec, rate, toggle, seek, cycleRate } =
@@ -73,6 +73,14 @@ const VoicePlayer = ({ note, waveform, isOwn, onLongPress, style, children }) =>
                 />
                 {isWaiting && !isDraft && <ProgressRing color={inks.onStrong} />}
             </Tappable>
+            {isUnheard && (
+                <View
+                    accessible
+                    role="img"
+                    aria-label={t('attachments.voice.unheard')}
+                    style={styles.unheard}
+                />
+            )}
             <SeekBar
                 waveform={waveform}
                 expectedWidth={getSeekWidth(style)}

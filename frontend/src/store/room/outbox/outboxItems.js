@@ -46,7 +46,7 @@ export const isOutage = (failure) =>
 export const isRefused = ({ failure }) => Boolean(failure) && !isOutage(failure);
 
 export const canGoAsFile = ({ attachment, failure }) =>
-    attachment?.kind === 'video' &&
+    (attachment?.kind === 'video' || Boolean(attachment?.isNamed)) &&
     ['too_long', 'too_large', 'unsupported'].includes(failure?.code) &&
     attachment.file.size > 0 &&
     !findBrokenMediaLimit('file', { bytes: attachment.file.size });

@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+
+const DOT = 14;
 
 /** What a player of this style leaves between its two buttons: 0 if it has no set width. */
 export const getSeekWidth = ({ width }) => (width ? width - 2 * (TOUCH_TARGET + spacing.sm) : 0);
 
 export const styles = StyleSheet.create({
     player: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    named: { gap: spacing.xs },
     unmirrored: { flexDirection: 'row-reverse' },
     side: {
         minWidth: TOUCH_TARGET,
@@ -14,6 +17,19 @@ export const styles = StyleSheet.create({
         borderRadius: radii.pill,
         alignItems: 'center',
         justifyContent: 'center',
+    },
+    // On the corner of Play. It takes no room, so nothing moves when it goes.
+    unheard: {
+        width: DOT,
+        height: DOT,
+        alignSelf: 'flex-start',
+        marginHorizontal: -(DOT + spacing.sm) / 2,
+        transform: [{ translateX: -10 }],
+        borderRadius: radii.pill,
+        borderWidth: 2,
+        borderColor: colors.surface,
+        backgroundColor: colors.danger,
+        pointerEvents: 'none',
     },
     speed: { minWidth: 40, paddingVertical: spacing.xs, borderRadius: radii.pill },
     speedText: { fontWeight: '700' },
