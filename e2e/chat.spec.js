@@ -117,6 +117,34 @@ test('a text reaches a second member as it was written, under the sender’s cur
         await expect(text(writer, 'Text copied')).toBeVisible();
         expect(await writer.evaluate(() => navigator.clipboard.readText())).toBe('Renamed');
     });
+
+    await test.step('several are selected by mouse and keys, and Escape or Back ends it', async () => {
+        const box = (words) => writer.getByRole('checkbox', { name: words });
+        const bar = writer.getByRole('group', { name: 'Selected messages' });
+        await write(writer, 'Second');
+        await expect(text(reader, 'Second')).toBeVisible();
+        await chooseAction(writer, 'Second', 'Select');
+        await expect(box('Second')).toBeFocused();
+        await writer.keyboard.press('Space');
+        await expect(bar).toContainText('0 selected');
+        await writer.keyboard.press('Escape');
+        await expect(button(row(writer, 'Second'), 'Actions')).toBeFocused();
+        await chooseAction(writer, 'Second', 'Select');
+        await expect(bar).toBeVisible();
+        await writer.evaluate(() => window.history.back());
+        await expect(bar).toBeHidden();
+
+        await chooseAction(writer, 'Second', 'Select');
+        await box('Renamed').click();
+        await expectAccessible(writer);
+        await button(bar, 'Delete').click();
+        const question = writer.getByRole('dialog', { name: 'Delete 2 messages?' });
+        await button(question, 'Cancel').press('Escape');
+        await expect(question).toBeHidden();
+        await button(bar, 'Delete').click();
+        await button(question, 'Delete').click();
+        await expect(text(reader, 'حُذفت الرسالة')).toHaveCount(3);
+    });
 });
 
 test('two members vote in a poll, change their minds, and see it close', async ({

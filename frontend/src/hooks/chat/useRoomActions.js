@@ -40,11 +40,13 @@ export const useRoomActions = () => {
             (thunk) =>
             (...args) =>
                 dispatch(thunk(...args)).catch(notifyFailure);
-        const setSaved = async (id, isSaved) => {
-            await dispatch(queueSaving(id, isSaved));
+        const queueSavings = (ids, isSaved) =>
+            Promise.all(ids.map((id) => dispatch(queueSaving(id, isSaved))));
+        const setSaved = async (ids, isSaved) => {
+            await queueSavings(ids, isSaved);
             if (isSaved) return;
             notifyWithUndo(i18n.t('common.undoable.save'), {
-                onUndo: () => dispatch(queueSaving(id, true)),
+                onUndo: () => queueSavings(ids, true),
             });
         };
         const setPinned = async (id, isPinned) => {
@@ -74,7 +76,8 @@ export const useRoomActions = () => {
             closePoll: bindWithNotice(queuePollClosing),
             vote: bindWithNotice(queueVote),
             react: bindWithNotice(queueReaction),
-            setSaved: (id, isSaved) => setSaved(id, isSaved).catch(notifyFailure),
+            setSaved: (id, isSaved) => setSaved([id], isSaved).catch(notifyFailure),
+            setAllSaved: (ids, isSaved) => setSaved(ids, isSaved).catch(notifyFailure),
             remove: bindWithNotice(queueRemoval),
             retry: bindWithNotice(retryMessage),
             sendAsFile: bindWithNotice(sendAsFile),

@@ -63,6 +63,18 @@ export default {
         cancel: 'Cancel editing',
         stamp: 'edited {{time}}',
     },
+    selection: {
+        begin: 'Select',
+        title: 'Selected messages',
+        end: 'Cancel selection',
+        count_one: '{{count}} selected',
+        count_other: '{{count}} selected',
+        deleteTitle_one: 'Delete {{count}} message?',
+        deleteTitle_other: 'Delete {{count}} messages?',
+        deleteText: 'What you delete is removed for everyone.',
+        kept_one: '{{count}} selected message isn’t yours, and stays.',
+        kept_other: '{{count}} selected messages aren’t yours, and stay.',
+    },
     pins: {
         title: 'Pinned messages',
         only: 'Pinned message',

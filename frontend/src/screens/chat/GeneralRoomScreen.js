@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
@@ -24,6 +25,7 @@ import { useSpokenArrivals } from '../../hooks/chat/useSpokenArrivals';
 import { useNotices } from '../../hooks/useNotices';
 import { selectHasNetwork } from '../../store/connectionSlice';
 import { selectUnreadCount } from '../../store/room/roomSelectors';
+import { messagesSelected, selectionEnded } from '../../store/room/selectionSlice';
 import { styles } from '../../styles/screens/chat/GeneralRoomScreenStyles';
 
 const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
@@ -55,6 +57,8 @@ const GeneralRoomScreen = ({ navigation, route }) => {
 
     const readMark = useReadMark(view);
     useSpokenArrivals(readMark.isLooking);
+
+    useFocusEffect(useCallback(() => () => void store.dispatch(selectionEnded()), [store]));
 
     const handlers = useMemo(
         () => ({
@@ -141,7 +145,12 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     onCreatePoll={commands.createPoll}
                 />
             </AttachmentTray>
-            <MessageSheets ref={sheets} onReply={handlers.reply} onEdit={draft.startEdit} />
+            <MessageSheets
+                ref={sheets}
+                onReply={handlers.reply}
+                onEdit={draft.startEdit}
+                onSelect={({ id }) => store.dispatch(messagesSelected([id]))}
+            />
         </AboveKeyboard>
     );
 };

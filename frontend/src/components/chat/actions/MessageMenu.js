@@ -8,22 +8,25 @@ import { useNotices } from '../../../hooks/useNotices';
 import { copyText } from '../../../services/device/sharing/clipboard';
 import { selectIsEditor } from '../../../store/account/accountSlice';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
+import { getWordsToCopy } from '../../../utils/chat/copying';
 import { canEdit, getEditLabel } from '../../../utils/chat/editing';
 import ActionSheet from '../../ui/overlays/ActionSheet';
 import MessageQuote from '../message/MessageQuote';
 
 import ReactionPicker from './ReactionPicker';
 
-/** What may be done with a message. `onAsk(step)` leads on to a question; `onReply` and `onEdit` are optional. */
-const MessageMenu = ({ row, onReply, onEdit, onAsk, onClose }) => {
+/**
+ * What may be done with a message. `onAsk(step)` leads on to a question; `onReply`, `onEdit` and
+ * `onSelect` are optional.
+ */
+const MessageMenu = ({ row, onReply, onEdit, onSelect, onAsk, onClose }) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
     const actions = useRoomActions();
     const isEditor = useSelector(selectIsEditor);
     const { id, poll, saved, isOwn, pinnedAt } = row;
     const isLive = Boolean(id) && !row.deletedAt;
-    const words =
-        row.text ?? (poll && [poll.question, ...poll.options.map(({ label }) => label)].join('\n'));
+    const words = getWordsToCopy(row);
 
     const copy = async () => notify(t((await copyText(words)) ? 'chat.copied' : 'chat.copyFailed'));
     const react = (emoji) => {
@@ -45,6 +48,12 @@ const MessageMenu = ({ row, onReply, onEdit, onAsk, onClose }) => {
             onPress: () => actions.setSaved(id, !saved),
         },
         words && { icon: 'content-copy', label: t('chat.copy'), onPress: copy },
+        isLive &&
+            onSelect && {
+                icon: 'check-circle-outline',
+                label: t('chat.selection.begin'),
+                onPress: () => onSelect(row),
+            },
         poll?.myOptionIds.length > 0 &&
             !isPollClosed(poll) && {
                 icon: 'undo',

@@ -13,7 +13,7 @@ import MessageMenu from './MessageMenu';
 import ReportSheet from './ReportSheet';
 
 /** A message's menu and the questions that follow from it. `ref.current.open(row)` opens it. */
-const MessageSheets = ({ ref, onReply, onEdit }) => {
+const MessageSheets = ({ ref, onReply, onEdit, onSelect }) => {
     const { t } = useTranslation();
     const { remove, closePoll } = useRoomActions();
     const { block } = useBlocking();
@@ -35,6 +35,7 @@ const MessageSheets = ({ ref, onReply, onEdit }) => {
                     row={row}
                     onReply={onReply}
                     onEdit={onEdit}
+                    onSelect={onSelect}
                     onAsk={(step) => setSheet({ row, step })}
                     onClose={close}
                 />

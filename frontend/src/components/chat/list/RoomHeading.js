@@ -2,15 +2,18 @@ import { useFocusEffect } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { colors } from '../../../constants/theme';
 import { useIsKeyboardUp } from '../../../hooks/useIsKeyboardUp';
 import { takeBackButton } from '../../../services/device/interaction/backButton';
+import { selectIsSelecting } from '../../../store/room/selectionSlice';
 import { styles } from '../../../styles/components/chat/list/RoomHeadingStyles';
 import TabHeading from '../../common/TabHeading';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import OutlinedInput from '../../ui/inputs/OutlinedInput';
+import SelectionBar from '../selection/SelectionBar';
 
 import FilterChips from './FilterChips';
 
@@ -42,6 +45,7 @@ const RoomHeading = ({ filter, search, moves, onOpenSaved }) => {
     const { t } = useTranslation();
     // A search keeps the chips, since they narrow it.
     const isComposing = useIsKeyboardUp() && search === null;
+    const isSelecting = useSelector(selectIsSelecting);
     const buttons = (
         <>
             <GlyphButton
@@ -58,20 +62,16 @@ const RoomHeading = ({ filter, search, moves, onOpenSaved }) => {
             />
         </>
     );
+    const usual =
+        search === null ? (
+            buttons
+        ) : (
+            <SearchField value={search} onChange={moves.setSearch} onClose={moves.closeSearch} />
+        );
     return (
         <TabHeading
-            title={search === null && t('common.tabs.chat')}
-            actions={
-                search === null ? (
-                    buttons
-                ) : (
-                    <SearchField
-                        value={search}
-                        onChange={moves.setSearch}
-                        onClose={moves.closeSearch}
-                    />
-                )
-            }
+            title={search === null && !isSelecting && t('common.tabs.chat')}
+            actions={isSelecting ? <SelectionBar /> : usual}
         >
             {!isComposing && <FilterChips filter={filter} onChange={moves.setFilter} />}
         </TabHeading>

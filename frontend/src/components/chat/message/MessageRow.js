@@ -2,19 +2,18 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
-import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { AVATAR_SIZE, styles } from '../../../styles/components/chat/message/MessageRowStyles';
 import PersonAvatar from '../../accounts/PersonAvatar';
-import GlyphButton from '../../ui/buttons/GlyphButton';
-import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 import SwipeTrack from '../../ui/SwipeTrack';
 import { BlockedFold, DayPill, UnreadDivider } from '../list/RoomMarkers';
+import SelectionBox from '../selection/SelectionBox';
 
 import JumpGlow from './JumpGlow';
 import MessageBubble from './MessageBubble';
 import MessagePress from './MessagePress';
 import ReactionTally from './ReactionTally';
+import RowButtons from './RowButtons';
 import SendFailure from './SendFailure';
 
 const REPLY_BACKDROP = (
@@ -37,7 +36,6 @@ const SwipeToReply = ({ row, onReply, children }) =>
 
 /** One message in the room, with the markers above it. A result of a filter stands by itself. */
 const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubble }) => {
-    const { t } = useRowTranslation();
     const { isOwn } = row;
     const { opensRun, isResult } = bubble;
     const openActions = () => handlers.openActions(row);
@@ -56,25 +54,12 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
     const renderLine = (isActive) => (
         <>
             {message}
-            <View style={[styles.beside, isOwn && styles.ownLine]}>
-                {showInChat ? (
-                    <GlyphButton
-                        icon="message-arrow-right-outline"
-                        size={22}
-                        color={colors.primary}
-                        label={t('chat.showInChat')}
-                        onPress={showInChat}
-                    />
-                ) : null}
-                {/* Always there for keyboards and screen readers, and drawn when pointed at. */}
-                <Tappable
-                    aria-label={t('chat.actions')}
-                    onPress={openActions}
-                    style={styles.actions}
-                >
-                    {isActive && <Glyph name="dots-horizontal" />}
-                </Tappable>
-            </View>
+            <RowButtons
+                row={row}
+                isActive={isActive}
+                onShowInChat={showInChat}
+                onOpenActions={openActions}
+            />
         </>
     );
 
@@ -88,6 +73,7 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                 <SwipeToReply row={row} onReply={handlers.reply}>
                     <View style={[styles.row, opensRun && styles.runOpener]}>
                         {jump && <JumpGlow jump={jump} />}
+                        <SelectionBox messages={[row]} />
                         <MessagePress
                             onPress={seeks(row) ? undefined : showInChat}
                             onLongPress={openActions}

@@ -3,3 +3,6 @@ import { AccessibilityInfo } from 'react-native';
 /** Has a screen reader say this, after whatever it is saying now. */
 export const announce = (text) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+
+/** Takes a screen reader, and on the web the keyboard, to this mounted control. */
+export const moveFocus = (control) => AccessibilityInfo.sendAccessibilityEvent(control, 'focus');

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { quoteMessage } from '../../../../../common/messageWords';
+import { colors } from '../../../constants/theme';
+import { useSelectionFocus } from '../../../hooks/chat/useSelectionFocus';
+import {
+    canBeSelected,
+    messagesDeselected,
+    messagesSelected,
+    selectIsSelected,
+    selectIsSelecting,
+} from '../../../store/room/selectionSlice';
+import { styles } from '../../../styles/components/chat/selection/SelectionBoxStyles';
+import { summariseQuote } from '../../../utils/chat/quoteSummary';
+import { isolate } from '../../../utils/text/bidi';
+import Tappable from '../../ui/buttons/Tappable';
+import Glyph from '../../ui/Glyph';
+
+const Checkbox = ({ ref, row, ids }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const count = useSelector((state) => ids.filter((id) => selectIsSelected(state, id)).length);
+    const isWhole = count === ids.length;
+    const partIcon = count > 0 ? 'minus-circle' : 'checkbox-blank-circle-outline';
+    const name = row.sender?.displayName ?? t('common.formerMember');
+    const { words } = summariseQuote(t, quoteMessage(row));
+    return (
+        <>
+            {count > 0 && <View style={styles.tint} />}
+            <Tappable
+                ref={ref}
+                isRepeatable
+                role="checkbox"
+                aria-checked={isWhole || (count > 0 && 'mixed')}
+                aria-label={`${isolate(name)}: ${isolate(words)}`}
+                onPress={() => dispatch((isWhole ? messagesDeselected : messagesSelected)(ids))}
+                style={[styles.box, row.isOwn && styles.ownBox]}
+            >
+                <Glyph
+                    name={isWhole ? 'check-circle' : partIcon}
+                    color={count > 0 ? colors.primary : colors.textMuted}
+                />
+            </Tappable>
+        </>
+    );
+};
+
+/** While messages are being selected, it makes a row that shows `messages` one checkbox. */
+const SelectionBox = ({ messages }) => {
+    const isSelecting = useSelector(selectIsSelecting);
+    const ids = messages.filter(canBeSelected).map(({ id }) => id);
+    const box = useSelectionFocus(ids, isSelecting);
+    return isSelecting && ids.length > 0 && <Checkbox ref={box} row={messages[0]} ids={ids} />;
+};
+
+export default SelectionBox;

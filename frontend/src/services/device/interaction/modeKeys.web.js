@@ -1,0 +1,14 @@
+import { holdBrowserHistory } from './backButton.web';
+
+export const watchModeKeys = (onLeave) => {
+    // An overlay holds the focus, and closes on Escape by itself.
+    const onKey = ({ key, target }) =>
+        key === 'Escape' && !target.closest('[aria-modal]') && onLeave();
+    const releaseHistory = holdBrowserHistory(onLeave);
+    // A text field keeps its keys from bubbling.
+    window.addEventListener('keydown', onKey, { capture: true });
+    return () => {
+        window.removeEventListener('keydown', onKey, { capture: true });
+        releaseHistory();
+    };
+};
