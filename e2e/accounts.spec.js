@@ -189,7 +189,7 @@ test('an editor appoints, suspends and restores a member, and pauses registratio
 
     await editor.context().setOffline(true);
     await field(editor, 'Search by name, email or phone').fill('٠٥٠١٢');
-    await expect(text(editor, 'You’re offline')).toBeVisible();
+    await expect(editor.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
     await editor.context().setOffline(false);
     await expect(editor.getByRole('button', { name: /^Manage Example editor/ })).toBeHidden();
     await expect(text(editor, '0501234567')).toBeVisible();

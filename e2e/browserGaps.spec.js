@@ -218,9 +218,17 @@ test('as in Safari: a keyboard over the page, its own full screen, a silent play
         await page.evaluate(silencePlayers);
         const preview = await attach(page, LIBRARY, VIDEO);
         await button(preview, 'Send').click();
-        await page.clock.fastForward('00:11');
+        // The preview and the outbox may each wait for a player.
+        const outlastPlayer = async () => {
+            if (
+                await page.evaluate(() => window.isPlayerAwaited && delete window.isPlayerAwaited)
+            ) {
+                await page.clock.fastForward('00:11');
+            }
+            return readLatest(member);
+        };
+        await expect.poll(outlastPlayer).toMatchObject({ type: 'video' });
         await expect(preview).toBeHidden();
-        await expect.poll(() => readLatest(member)).toMatchObject({ type: 'video' });
         await send(page, await makePhoto());
         await expect.poll(() => readLatest(member)).toMatchObject({ type: 'image' });
     });

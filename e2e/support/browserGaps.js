@@ -38,5 +38,5 @@ export const drawOnlyPlayedVideos = () => {
 
 /** A player that is given a file, and never tells of it. */
 export const silencePlayers = () => {
-    window.HTMLVideoElement.prototype.addEventListener = () => {};
+    window.HTMLVideoElement.prototype.addEventListener = () => (window.isPlayerAwaited = true);
 };
