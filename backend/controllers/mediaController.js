@@ -27,10 +27,10 @@ const watchClient = (res) => {
 // Member
 export const uploadMedia = async (req, res) => {
     const { kind } = req.input;
-    const turn = { memberId: req.member.id, signal: watchClient(res) };
+    const requester = { memberId: req.member.id, signal: watchClient(res) };
     const media = await inWorkFolder(async (folder) => {
         const parts = await receiveParts(req, res, kind, folder);
-        return (parts.uploadId ? storeFinishedUpload : storeUpload)(turn, kind, folder, parts);
+        return (parts.uploadId ? storeFinishedUpload : storeUpload)(requester, kind, folder, parts);
     });
     res.status(201).json(media);
 };

@@ -21,7 +21,7 @@ const sharedLine = pLimit(WORKERS);
 const memberLines = createLines(WORKERS);
 let pool;
 
-const takeTurn = (memberId, work) => memberLines.run(memberId, () => sharedLine(work));
+const queueJob = (memberId, work) => memberLines.run(memberId, () => sharedLine(work));
 
 const refuseForNow = () =>
     new Refusal('unavailable', 'That file could not be processed. Try again.');
@@ -56,10 +56,10 @@ const run = (job, signal) => {
 
 /**
  * Converts `paths.source` into `paths.target` and `paths.previewTarget`, and describes it. It waits
- * in the line of `turn.memberId`, and is dropped if `turn.signal` has aborted by then.
+ * in the line of `requester.memberId`, and is dropped if `requester.signal` has aborted by then.
  */
 export const convert = async ({ memberId, signal }, kind, paths) => {
-    const { result, refusal, diskError } = await takeTurn(memberId, () =>
+    const { result, refusal, diskError } = await queueJob(memberId, () =>
         run({ kind, paths }, signal)
     );
     if (diskError) throw Object.assign(new Error(diskError.message), { code: diskError.code });

@@ -14,10 +14,10 @@ const PHOTOS_AND_VIDEOS =
     /^(image\/(jpeg|a?png|webp|hei[cf]|avif)|video\/(mp4|quicktime|3gpp|x-m4v))/;
 
 /** Gives the path of the file to keep: `target` for a photo or video, and otherwise `source`. */
-export const removeLocation = async (turn, { source, target }) => {
+export const removeLocation = async (requester, { source, target }) => {
     const type = await fileTypeFromFile(source);
     if (!PHOTOS_AND_VIDEOS.test(type?.mime)) return source;
-    await convert(turn, 'file', { source, target });
+    await convert(requester, 'file', { source, target });
     return target;
 };
 
