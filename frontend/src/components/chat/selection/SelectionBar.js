@@ -14,6 +14,7 @@ import { selectIsEditor } from '../../../store/account/accountSlice';
 import { selectionEnded, selectSelectedRows } from '../../../store/room/selectionSlice';
 import { styles } from '../../../styles/components/chat/selection/SelectionBarStyles';
 import { joinWords } from '../../../utils/chat/copying';
+import { getSenderName } from '../../../utils/chat/roomLayout';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
@@ -38,7 +39,7 @@ const SelectionBar = () => {
 
     const unsaved = rows.filter(({ saved }) => !saved);
     const saves = unsaved.length > 0;
-    const words = joinWords(rows, ({ sender }) => sender?.displayName ?? t('common.formerMember'));
+    const words = joinWords(rows, (row) => getSenderName(t, row));
     const deletable = rows.filter(({ isOwn }) => isOwn || isEditor);
     const keptCount = rows.length - deletable.length;
 

@@ -14,6 +14,7 @@ import {
 } from '../../../store/room/selectionSlice';
 import { styles } from '../../../styles/components/chat/selection/SelectionBoxStyles';
 import { summariseQuote } from '../../../utils/chat/quoteSummary';
+import { getSenderName } from '../../../utils/chat/roomLayout';
 import { isolate } from '../../../utils/text/bidi';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
@@ -24,7 +25,7 @@ const Checkbox = ({ ref, row, ids }) => {
     const count = useSelector((state) => ids.filter((id) => selectIsSelected(state, id)).length);
     const isWhole = count === ids.length;
     const partIcon = count > 0 ? 'minus-circle' : 'checkbox-blank-circle-outline';
-    const name = row.sender?.displayName ?? t('common.formerMember');
+    const name = getSenderName(t, row);
     const { words } = summariseQuote(t, quoteMessage(row));
     return (
         <>
