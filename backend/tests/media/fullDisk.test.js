@@ -1,8 +1,11 @@
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
+import { join } from 'node:path';
 
 import { jest } from '@jest/globals';
 
 import { MB } from '../../../common/limits.js';
+import { readSnapshot } from '../../services/backup/snapshot.js';
 import { download, sendUpload, upload } from '../support/uploads.js';
 import { useForum } from '../support/useForum.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -37,6 +40,14 @@ test.each([
 
     await download(member, url).expect(200);
     await member.patch('/account').send({ bio: 'Still works' }).expect(200);
+});
+
+test('a backup makes no copy of the database that would cut into the reserve', async () => {
+    setDisk({ sizeMb: 50_000, freeMb: 512 + 1 });
+    const folder = join(forum.dataDir, 'work');
+    const reader = { onTaken: async () => {}, read: async () => ({ hasCopy: existsSync(folder) }) };
+
+    expect(await readSnapshot(folder, reader, () => {})).toEqual({ hasCopy: false });
 });
 
 test('room that an unfinished upload will need is not given to another', async () => {
