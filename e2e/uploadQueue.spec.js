@@ -5,7 +5,7 @@ import { seatMember } from '../backend/tests/support/devices.js';
 import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
 import { conversation, row, sendNotes } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, text } from './support/steps.js';
+import { button, expectAccessible, field, openTab, text } from './support/steps.js';
 
 const CLIP = fileURLToPath(new URL('videos/4-seconds.webm', import.meta.url));
 
@@ -35,8 +35,14 @@ test('the list follows past a waiting video, which stays in sight when refused a
     await button(page, 'Show').click();
     await expect(text(page, 'A video can be at most 60 seconds long.')).toBeInViewport();
     await expectAccessible(page);
+    await expect(button(page, 'Trim')).toBeVisible();
+    const mark = text(page.getByRole('tab', { name: 'Chat' }), '!');
+    await openTab(page, 'News');
+    await expect(mark).toBeVisible();
+    await openTab(page, 'Chat');
 
     await button(page, 'Send as a file').click();
     await expect.poll(() => readLatest(friend)).toMatchObject({ type: 'file', text: 'Our trip' });
     await waitForKeptFiles(page, 0);
+    await expect(mark).toBeHidden();
 });

@@ -15,6 +15,7 @@ import { useList } from '../hooks/useList';
 import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
 import { gatheringList } from '../store/gatherings/gatheringLists';
 import { newsList } from '../store/news/newsList';
+import { selectFailedCount } from '../store/room/outbox/outboxSlice';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { RAIL_HEIGHT, styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
@@ -75,6 +76,7 @@ const HomeTabsNavigator = ({ navigation }) => {
     const hasRail = width >= APP_WIDTH && height >= RAIL_HEIGHT;
     const isKeyboardUp = useIsKeyboardUp();
     const [isInChat, setInChat] = useState(false);
+    const hasFailed = useSelector(selectFailedCount) > 0;
     const counts = {
         // The room shows its own count, and a badge would blink for each message as it is read.
         chat: useSelector((state) => (isInChat ? 0 : selectUnreadCount(state))),
@@ -83,11 +85,12 @@ const HomeTabsNavigator = ({ navigation }) => {
 
     const getOptions = ({ id, icons: [filled, outline] }) => {
         const title = t(`common.tabs.${id}`);
-        const count = counts[id];
+        const isAlert = id === 'chat' && hasFailed;
+        const count = isAlert ? 0 : counts[id];
         return {
             title,
             tabBarAccessibilityLabel: title,
-            tabBarBadge: shortenCount(count) || undefined,
+            tabBarBadge: isAlert ? '!' : shortenCount(count) || undefined,
             tabBarBadgeStyle: [styles.badge, count > 9 && styles.wideBadge],
             tabBarIcon: ({ focused, color }) => (
                 <Glyph name={focused ? filled : outline} color={color} />

@@ -26,6 +26,7 @@ export default {
     addPhotos: 'إضافة صور',
     adding: 'جارٍ رفع الصور، المتبقي: {{number}}',
     notAdded: 'الصور التي لم تُضَف: {{number}}',
+    photoRefused: 'لم تُضَف صورة إلى التغطية. {{why}}',
     removePhoto: 'حذف الصورة',
     removePhotoQuestion: 'حذف هذه الصورة لدى الجميع؟',
 

@@ -23,6 +23,7 @@ export default {
     addPhotos: 'Add photos',
     adding: 'Adding photos: {{number}} left',
     notAdded: 'Photos that weren’t added: {{number}}',
+    photoRefused: 'A photo wasn’t added to the coverage. {{why}}',
     removePhoto: 'Delete photo',
     removePhotoQuestion: 'Delete this photo for everyone?',
 

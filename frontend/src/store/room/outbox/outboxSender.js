@@ -38,10 +38,15 @@ const isWorthRetrying = (item, failure) => {
 
 const needsPreparing = ({ attachment }) => Boolean(attachment?.needsPreparing);
 
-// A report has no mark on the screen, so its notice must say what it is about.
-const describeRefusal = ({ event }, failure) => {
+// The member may be on any screen by then, so these notices say what they are about.
+const REFUSAL_NOTICES = {
+    [SAFETY_EVENTS.report]: 'safety.reportRefused',
+    [PICTURE_EVENTS.coverage]: 'gatherings.photoRefused',
+};
+
+const announceRefusal = ({ store }, phrase, failure) => {
     const why = describeFailure(i18n.t, failure);
-    return event === SAFETY_EVENTS.report ? i18n.t('safety.reportRefused', { why }) : why;
+    store.dispatch(noticeShown(phrase ? i18n.t(phrase, { why }) : why));
 };
 
 const failItem = async (outbox, item, failure) => {
@@ -49,11 +54,13 @@ const failItem = async (outbox, item, failure) => {
     if (code === 'not_found' && DONE_IF_NOT_FOUND.includes(item.event)) {
         return removeItem(outbox, item);
     }
+    const phrase = REFUSAL_NOTICES[item.event];
     if (hasRetryButton(item)) {
+        if (phrase && !isOutage(failure)) announceRefusal(outbox, phrase, failure);
         return amendItem(outbox, item.id, { failure: { code, reason, kind, maxMb, maxSeconds } });
     }
     await removeItem(outbox, item);
-    outbox.store.dispatch(noticeShown(describeRefusal(item, failure)));
+    announceRefusal(outbox, phrase, failure);
 };
 
 const spendRetry = async (outbox, id, failure) => {
