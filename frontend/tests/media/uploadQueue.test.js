@@ -6,11 +6,12 @@ import { MB } from '../../../common/limits';
 import { patchAccount } from '../../src/services/api/accountService';
 import { postCoveragePhoto } from '../../src/services/api/gatheringService';
 import { uploadAttachment } from '../../src/services/api/uploadService';
+import { askBeforeClosing } from '../../src/services/device/closingGuard';
 import { keepFile } from '../../src/services/device/storage/keptFiles';
 import { compressPicture } from '../../src/services/pictureCompression';
 import { selectAccount } from '../../src/store/account/accountSlice';
 import { socketChanged } from '../../src/store/connectionSlice';
-import { addPictures } from '../../src/store/news/draftPictures';
+import { addPictures, uploadDraftPictures } from '../../src/store/news/draftPictures';
 import { selectNewsDraft, toStoredDrafts } from '../../src/store/news/newsDraftsSlice';
 import { startNewsDraft } from '../../src/store/news/publishing';
 import { selectNotice } from '../../src/store/noticeSlice';
@@ -30,10 +31,12 @@ jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('../../src/services/api/accountService');
 jest.mock('../../src/services/api/gatheringService');
 jest.mock('../../src/services/api/uploadService');
+jest.mock('../../src/services/device/closingGuard');
 jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
 jest.mock('../../src/services/pictureCompression', () => ({ compressPicture: jest.fn() }));
 
 let store;
+let closingGuards;
 
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const run = (action) => Promise.resolve(store.dispatch(action)).then(() => pass());
@@ -55,6 +58,11 @@ const save = (name, size, details) => {
 beforeEach(() => {
     jest.useFakeTimers();
     disk.clear();
+    closingGuards = 0;
+    askBeforeClosing.mockImplementation(() => {
+        closingGuards += 1;
+        return () => (closingGuards -= 1);
+    });
     [compress, postCoveragePhoto, patchAccount].forEach((mock) => mock.mockReset());
     getThumbnailAsync.mockImplementation(async () =>
         save('poster.jpg', 9, { width: 9, height: 16 })
@@ -158,13 +166,31 @@ test('news pictures that are not yet compressed outlive the app', async () => {
             names.map((name) => putFile(name))
         )
     );
+    expect(closingGuards).toBeGreaterThan(0);
     await pass();
+    expect(closingGuards).toBe(0);
     names.forEach((name) => disk.delete(`file:///cache/${name}`));
 
     await startApp({ newsDrafts: toStoredDrafts(store.getState().newsDrafts.drafts) });
     const { pictures } = selectNewsDraft(store.getState(), 'news:new');
     expect(pictures.map(({ media }) => media.url)).toEqual(names.map((name) => `/media/${name}`));
     expect([getItems(), listKept().length]).toEqual([[], 3]);
+});
+
+test('publishing waits for its pictures through a link that drops and comes back', async () => {
+    const upload = createAwaited();
+    uploadAttachment.mockReturnValueOnce(upload);
+    store.dispatch(startNewsDraft('news:new'));
+    store.dispatch(addPictures('news:new', [putFile('a.jpg')]));
+    await pass();
+    const urls = store.dispatch(uploadDraftPictures('news:new'));
+    await pass();
+
+    await run(socketChanged('unreachable'));
+    upload.reject(new Failure({ code: 'unreachable' }));
+    await run(socketChanged('connected'));
+    await pass(2000);
+    expect(await urls).toEqual(['/media/a.jpg']);
 });
 
 describe('coverage photos', () => {
@@ -192,6 +218,7 @@ describe('coverage photos', () => {
         await pass(600_000);
         expect(listUploaded()).toEqual(['refused.jpg', 'b.jpg', 'b.jpg']);
         expect(getItems()).toMatchObject([{ failure: { code: 'unsupported' } }]);
+        expect(selectNotice(store.getState())).toMatch(/^A photo wasn’t added to the coverage/);
     });
 
     test('that 0.2.0 stored as drafts are added', async () => {

@@ -6,10 +6,10 @@ import { pictureMoved, selectNewsDraft, toDraftPictures } from '../../store/news
 import { startNewsDraft } from '../../store/news/publishing';
 import { selectItems, selectProgressById } from '../../store/room/outbox/outboxSlice';
 
-const getStatus = ({ kept, media }, item, isConnected) => {
-    if (media) return 'ready';
+const getStatus = (picture, item, isConnected) => {
+    if (picture.media) return 'ready';
     if (item?.failure) return 'failed';
-    if (!kept || item?.attachment.needsPreparing) return 'compressing';
+    if (!picture.kept || (item?.attachment ?? picture).needsPreparing) return 'compressing';
     return isConnected && item ? 'uploading' : 'waiting';
 };
 

@@ -4,11 +4,12 @@ import pLimit from 'p-limit';
 
 import { NEWS_PICTURES } from '../../../../common/limits';
 import i18n from '../../locales/i18n';
+import { askBeforeClosing } from '../../services/device/closingGuard';
 import { createRandomId } from '../../services/device/randomId';
 import { keepFile } from '../../services/device/storage/keptFiles';
 import { Failure } from '../../utils/failures';
 import { selectAccountId } from '../account/accountSlice';
-import { selectConnectionStatus } from '../connectionSlice';
+import { selectConnectionStatus, selectHasNetwork } from '../connectionSlice';
 import { releaseFiles } from '../fileRelease';
 import { offerUndo, offerWithdrawn } from '../noticeSlice';
 import { flushStoredState } from '../persistence';
@@ -44,7 +45,9 @@ export const uploadDraftPictures = (name) => async (dispatch, getState) => {
     const getPictures = () => selectNewsDraft(getState(), name)?.pictures;
     const listItems = () => getPictures()?.flatMap(({ key }) => selectItem(getState(), key) ?? []);
     const findFailure = () => listItems().find(({ failure }) => failure)?.failure;
-    const isCutOff = () => ['offline', 'unreachable'].includes(selectConnectionStatus(getState()));
+    // A link that drops meanwhile is waited for, as long as the uploads have retries.
+    const isHopeless = selectConnectionStatus(getState()) === 'unreachable';
+    const isCutOff = () => isHopeless || !selectHasNetwork(getState());
 
     // After the copies that are being made.
     await inTurn(() =>
@@ -71,9 +74,11 @@ const addPicture = async (key, file, dispatch, getState) => {
         const kept = await keepFile(accountId, file);
         if (!selectDraftPicture(getState(), key)) return releaseFiles(accountId, [kept]);
         dispatch(pictureChanged({ key, kept, needsPreparing: true }));
-        await flushStoredState();
-        await dispatch(uploadPicture(key));
-    });
+    })
+        .then(flushStoredState)
+        .finally(askBeforeClosing());
+    // Behind the other copies: compressing would slow them, and only they outlive a restart.
+    await inTurn(() => dispatch(uploadPicture(key)));
 
     const findUnprepared = () => {
         const item = selectItem(getState(), key);

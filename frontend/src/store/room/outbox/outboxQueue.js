@@ -2,6 +2,7 @@
 import pLimit from 'p-limit';
 
 import { getDeviceTime, getNowAsIso } from '../../../../../common/clock';
+import { askBeforeClosing } from '../../../services/device/closingGuard';
 import { createRandomId } from '../../../services/device/randomId';
 import { Failure } from '../../../utils/failures';
 import { selectIsConnected } from '../../connectionSlice';
@@ -70,7 +71,8 @@ export const addItem = async (outbox, draft) => {
     await outbox.loaded;
     const inTurn = (outbox.additions[getLane(draft)] ??= pLimit(1));
     const item = { id: createRandomId(), ...draft, ...takeLastPlace(outbox) };
-    return inTurn(storeAndSend, outbox, item);
+    const storing = inTurn(storeAndSend, outbox, item);
+    return item.attachment ? storing.finally(askBeforeClosing()) : storing;
 };
 
 /** A refused item goes to the end. One that failed in an outage keeps its place. */
