@@ -211,9 +211,10 @@ describe('catching up', () => {
     });
 
     test.each([
-        ['a new epoch', { epoch: 'before the restore', rev: 1_000_000 }],
-        ['a very long gap', { rev: -5000 }],
-    ])('%s drops the cache and keeps the outbox', async (_, position) => {
+        ['a new epoch', { epoch: 'before the restore', rev: 1_000_000 }, 0],
+        ['a very long gap', { rev: 0 }, 2001],
+    ])('%s drops the cache and keeps the outbox', async (_, position, earlierCount) => {
+        await sendMany(friend, earlierCount);
         const { id } = await friend.send('As the server has it');
         await eventually(() => expect(findRow(id)).toBeDefined());
         phone.setNetwork(false);

@@ -5,9 +5,8 @@ import { styles } from '../../styles/components/lists/ListFootStyles';
 import { describeFailure } from '../../utils/failures';
 import AppText from '../ui/AppText';
 import PillButton from '../ui/buttons/PillButton';
-import Spinner from '../ui/Spinner';
 
-/** Shows that a `useList` list has a next page. With a `label`, a button asks for that page. */
+/** Asks for the next page of a `useList` list. One that is too short to scroll has no other way. */
 const ListFoot = ({ list: { hasMore, isLoadingMore, moreFailure, loadMore }, label }) => {
     const { t } = useTranslation();
     if (!hasMore) return null;
@@ -18,16 +17,12 @@ const ListFoot = ({ list: { hasMore, isLoadingMore, moreFailure, loadMore }, lab
                     {describeFailure(t, moreFailure)}
                 </AppText>
             )}
-            {label || moreFailure ? (
-                <PillButton
-                    look="plain"
-                    label={label ?? t('common.tryAgain')}
-                    isBusy={isLoadingMore}
-                    onPress={loadMore}
-                />
-            ) : (
-                <Spinner />
-            )}
+            <PillButton
+                look="plain"
+                label={label ?? t('common.showMore')}
+                isBusy={isLoadingMore}
+                onPress={loadMore}
+            />
         </View>
     );
 };

@@ -19,6 +19,7 @@ export default {
     saved: 'Changes saved',
     clash: 'Another editor saved the following after you began. Saving replaces it with yours, so copy what should stay.',
     draftResumed: 'These are your unsaved changes from last time.',
+    showMore: 'Show more',
     tryAgain: 'Try again',
     openSettings: 'Open settings',
     showTyping: 'Show what I type',
