@@ -66,6 +66,7 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
         prepareAttachment: async ({ kind, file }) => ({ kind, file }),
         dropPrepared: () => {},
     });
+    replace('services/device/media/voiceAudio', {});
     replace('services/device/networkStatus', { watchNetwork: run.watchNetwork });
     replace('services/device/foreground', { watchForeground: () => () => {} });
     replace('services/device/randomId', { createRandomId: randomUUID });
