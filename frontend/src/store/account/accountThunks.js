@@ -18,7 +18,7 @@ import {
 } from './accountSlice';
 
 /** Sends these changes along with any that are waiting. */
-export const sendProfile = (changes) => async (dispatch, getState) => {
+const sendProfile = (changes) => async (dispatch, getState) => {
     const unsent = selectUnsentProfile(getState());
     const account = await patchAccount({ ...unsent, ...changes });
     if (unsent === selectUnsentProfile(getState())) dispatch(profileDelivered());

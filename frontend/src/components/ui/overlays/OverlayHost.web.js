@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 
 import { useLatest } from '../../../hooks/useLatest';
 import { useOverlayLayer } from '../../../hooks/useOverlayStack';
-import { holdBrowserHistory } from '../../../services/device/interaction/backButton.web';
+import { interceptBrowserBack } from '../../../services/device/interaction/backButton.web';
 
 import ShownNotice from './ShownNotice';
 
@@ -11,7 +11,7 @@ import ShownNotice from './ShownNotice';
 const OverlayHost = ({ label, onClose, children }) => {
     const isOnTop = useOverlayLayer();
     const close = useLatest(onClose);
-    useEffect(() => holdBrowserHistory(close), [close]);
+    useEffect(() => interceptBrowserBack(close), [close]);
 
     return (
         <Modal transparent aria-label={label} onRequestClose={onClose}>

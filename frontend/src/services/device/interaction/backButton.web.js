@@ -58,7 +58,7 @@ export const redirectHistory = (findPath) => {
  * Until this is stopped, the browser's Back is undone and calls the latest `onBack`. A step of the
  * overlay's own would have to be left when it closes, in a race with whatever then navigates.
  */
-export const holdBrowserHistory = (onBack) => {
+export const interceptBrowserBack = (onBack) => {
     // An overlay that Back itself opens over another would note the step that is being undone.
     if (backHandlers.length === 0) {
         const id = window.history.state?.id;

@@ -1,10 +1,10 @@
-import { holdBrowserHistory } from './backButton.web';
+import { interceptBrowserBack } from './backButton.web';
 
 export const watchModeKeys = (onLeave) => {
     // An overlay holds the focus, and closes on Escape by itself.
     const onKey = ({ key, target }) =>
         key === 'Escape' && !target.closest('[aria-modal]') && onLeave();
-    const releaseHistory = holdBrowserHistory(onLeave);
+    const releaseHistory = interceptBrowserBack(onLeave);
     // A text field keeps its keys from bubbling.
     window.addEventListener('keydown', onKey, { capture: true });
     return () => {
