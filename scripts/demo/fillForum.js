@@ -95,6 +95,16 @@ const shareAttachments = async ({ editor, member, friend }) => {
     await friend.send({ type: 'voice', mediaUrl: voice.url });
 };
 
+const shareAlbum = async (member) => {
+    const albumId = randomUUID();
+    const scenes = ['beach sunset', 'park noon', 'beach noon', 'town night', 'park morning'];
+    for (const [index, scene] of scenes.entries()) {
+        const mediaUrl = await uploadScene(member, scene);
+        const text = index === 0 ? 'An example album from our trip' : null;
+        await member.send({ type: 'image', mediaUrl, albumId, text });
+    }
+};
+
 const reportAndBlock = async ({ member, friend, stranger }) => {
     const advert = await friend.send('An example of an advert, which somebody has reported.');
     await member.post('/reports').send({ messageId: advert.id, reason: 'spam' }).expect(201);
@@ -117,13 +127,15 @@ const reportAndBlock = async ({ member, friend, stranger }) => {
 
 const converse = async (people) => {
     const { editor, member, friend } = people;
-    await editor.send('Welcome! Everything in this forum is an example.');
+    const welcome = await editor.send('Welcome! Everything in this forum is an example.');
+    await editor.act(SENT_EVENTS.pinMessage, { messageId: welcome.id, pinned: true });
     await editor.send('أهلًا بكم! كل ما في هذا المنتدى أمثلة للتجربة.');
     await reportAndBlock(people);
     const slip = await member.send('An example of a message that its sender removed.');
     await member.act(SENT_EVENTS.deleteMessage, { messageId: slip.id });
 
     await shareAttachments(people);
+    await shareAlbum(editor);
 
     const { id: messageId, poll } = await editor.send(
         draftPoll({
@@ -140,8 +152,12 @@ const converse = async (people) => {
     }
     const question = await friend.send('هل نلتقي في Hall B كالعادة؟');
     const answer = await member.send({
-        text: 'Yes, at six. See you there!',
+        text: 'Yes, at five. See you there!',
         replyToId: question.id,
+    });
+    await member.act(SENT_EVENTS.editMessage, {
+        messageId: answer.id,
+        text: 'Yes, at six. See you there!',
     });
     await friend.act(SENT_EVENTS.reactToMessage, { messageId: answer.id, emoji: '👍' });
     await member.put('/messages/read').send({ seq: answer.seq }).expect(204);
@@ -151,6 +167,7 @@ const converse = async (people) => {
         .send({ seq: question.seq - 1 })
         .expect(204);
     await friend.send('ممتاز، إلى اللقاء هناك!');
+    await editor.send({ text: '@Example member please bring the keys.', mentionIds: [member.id] });
 };
 
 /** Fills a new forum through its own API, and gives the accounts that it made. */

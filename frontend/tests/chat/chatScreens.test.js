@@ -169,7 +169,11 @@ test('the draft is cleared only once it is stored, and a double tap sends it onc
     await press('Send');
     await act(async () => finishStoring());
     expect(actions.sendText).toHaveBeenCalledTimes(2);
-    expect(actions.sendText).toHaveBeenLastCalledWith({ text: 'An answer', replyToId: 'm1' });
+    expect(actions.sendText).toHaveBeenLastCalledWith({
+        text: 'An answer',
+        mentionIds: [],
+        replyToId: 'm1',
+    });
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
     expect(screen.queryByText(/Replying to/)).toBeNull();
 });

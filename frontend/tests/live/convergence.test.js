@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import fc from 'fast-check';
@@ -62,6 +63,25 @@ const MOVES = {
     text: [
         10,
         write('words', (phone, text, replyToId) => phone.act('queueText', { text, replyToId })),
+    ],
+    mention: [
+        2,
+        (phone, pick, story) =>
+            write('words', (_, text) => {
+                const mentionIds = [story.memberIds[pick % 2]];
+                story.links.set(text, { mentionIds });
+                return phone.act('queueText', { text, mentionIds });
+            })(phone, pick, story),
+    ],
+    // Files join an album as photos do, and need no decoding. Each phone keeps adding to its own.
+    album: [
+        2,
+        (phone, pick, story) =>
+            write('attachments', (_, name) => {
+                const albumId = story.albumIds.get(phone);
+                story.links.set(name, { albumId });
+                return phone.act('queueAttachment', { attachment: fileAttachment(name), albumId });
+            })(phone, pick, story),
     ],
     poll: [1, write('words', (phone, question) => phone.act('queuePoll', draftPoll({ question })))],
     file: [
@@ -175,6 +195,8 @@ const summarise = (message) => ({
     text: message.text,
     editedAt: message.editedAt,
     pinnedAt: message.pinnedAt,
+    albumId: message.albumId,
+    mentionIds: message.mentionIds,
     sender: message.sender,
     isRemoved: message.deletedAt !== null,
     poll: message.poll,
@@ -200,6 +222,10 @@ test.each(SEEDS)(
             choices: new Map(),
             edits: new Map(),
             closed: new Set(),
+            memberIds: [first.id, second.id],
+            albumIds: new Map(phones.map((phone) => [phone, randomUUID()])),
+            // By a message's words, its album or its mentions.
+            links: new Map(),
         };
 
         const steps = fc.sample(fc.noBias(step), { seed, numRuns: STEPS });
@@ -220,6 +246,9 @@ test.each(SEEDS)(
         );
         expect(arrived).toHaveLength(story.written.length);
         expect(arrived.filter(({ deletedAt }) => deletedAt)).toHaveLength(story.removed.size);
+        for (const message of arrived) {
+            expect(message).toMatchObject({ ...story.links.get(describeWords(message)) });
+        }
         for (const phone of phones) {
             for (const lane of ['words', 'attachments']) {
                 const written = story.written
@@ -261,6 +290,14 @@ test.each(SEEDS)(
                 expect(phone.getRows().map(summarise)).toEqual(room);
                 const { body } = await phone.member.get('/messages').query({ limit: 1 });
                 expect(phone.read('selectUnreadCount')).toBe(body.unreadCount);
+                const toMe = await phone.member.get('/messages').query({ toMe: true, limit: 100 });
+                expect(
+                    phone
+                        .getRows()
+                        .filter(({ concern }) => concern)
+                        .map(({ id }) => id)
+                        .reverse()
+                ).toEqual(toMe.body.items.map(({ id }) => id));
             });
         }
     }

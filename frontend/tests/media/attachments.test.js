@@ -82,6 +82,8 @@ test('Send closes the preview at once, and hands on each item with its caption',
         },
         { caption: 'In the park', attachment: { kind: 'image', needsPreparing: true } },
     ]);
+    const [first, second] = onSend.mock.calls.map(([{ albumId }]) => albumId);
+    expect([first, second]).toEqual([expect.any(String), first]);
     expect(compress).not.toHaveBeenCalled();
     expect([...disk.keys()]).toEqual(['file:///clip.mov', 'file:///park.jpg']);
 });

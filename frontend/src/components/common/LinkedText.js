@@ -9,16 +9,16 @@ import { splitIntoParts } from '../../utils/text/textParts';
 import PhoneNumber from '../ui/PhoneNumber';
 import WrittenText from '../ui/WrittenText';
 
-const markMatches = (pieces) =>
-    pieces.map(({ text, isMatch }, index) =>
-        isMatch ? (
-            <Text key={index} testID="match" style={styles.match}>
+const markPieces = (pieces, isOnNavy) =>
+    pieces.map(({ text, isMatch, person }, index) => {
+        if (!isMatch && !person) return text;
+        const style = isMatch ? styles.match : [styles.mention, isOnNavy && styles.linkOnNavy];
+        return (
+            <Text key={index} testID={isMatch ? 'match' : 'mention'} style={style}>
                 {text}
             </Text>
-        ) : (
-            text
-        )
-    );
+        );
+    });
 
 const Link = ({ href, onLongPress, ...rest }) => {
     const { t } = useTranslation();
@@ -27,13 +27,22 @@ const Link = ({ href, onLongPress, ...rest }) => {
     return <Text {...getLinkProps(href, { onFailure, onLongPress })} {...rest} />;
 };
 
-/** WrittenText with tappable links, and the matches of a `highlight` query marked. */
-const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, trailer, ...rest }) => {
+/** WrittenText with tappable links, and the matches of a `highlight` query and the `mentioned` marked. */
+const LinkedText = ({
+    text,
+    highlight,
+    mentioned,
+    hasLinks = true,
+    onLinkLongPress,
+    trailer,
+    ...rest
+}) => {
     const parts = useMemo(
-        () => splitIntoParts(text, { query: highlight, hasLinks }),
-        [text, highlight, hasLinks]
+        () => splitIntoParts(text, { query: highlight, hasLinks, mentioned }),
+        [text, highlight, hasLinks, mentioned]
     );
-    const linkStyle = [styles.link, rest.tone === 'inverse' && styles.linkOnNavy];
+    const isOnNavy = rest.tone === 'inverse';
+    const linkStyle = [styles.link, isOnNavy && styles.linkOnNavy];
 
     return (
         <WrittenText text={text} {...rest}>
@@ -41,10 +50,10 @@ const LinkedText = ({ text, highlight, hasLinks = true, onLinkLongPress, trailer
                 const Plain = isPhoneNumber ? PhoneNumber : Fragment;
                 return href ? (
                     <Link key={index} href={href} onLongPress={onLinkLongPress} style={linkStyle}>
-                        {markMatches(pieces)}
+                        {markPieces(pieces, isOnNavy)}
                     </Link>
                 ) : (
-                    <Plain key={index}>{markMatches(pieces)}</Plain>
+                    <Plain key={index}>{markPieces(pieces, isOnNavy)}</Plain>
                 );
             })}
             {trailer}

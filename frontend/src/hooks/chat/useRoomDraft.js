@@ -1,21 +1,25 @@
 import pLimit from 'p-limit';
 import { useMemo } from 'react';
-import { useStore } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 
 import {
     editChanged,
     editEnded,
     editStarted,
+    mentionsChanged,
     replyEnded,
     replyStarted,
+    selectDraftMentions,
     selectDraftText,
     selectEdit,
     selectRepliedQuote,
     textChanged,
+    toMention,
 } from '../../store/room/roomDraft';
 import { selectRowById } from '../../store/room/roomSelectors';
 import { isTooOldToEdit } from '../../utils/chat/editing';
 import { Failure } from '../../utils/failures';
+import { keepNamed } from '../../utils/text/mentions';
 
 import { useRoomActions } from './useRoomActions';
 
@@ -29,10 +33,15 @@ export const useRoomDraft = () => {
 
     return useMemo(() => {
         const { dispatch, getState } = store;
-        const setText = (text) => {
+        const setText = (text, added = []) => {
             const edit = selectEdit(getState());
-            dispatch(edit ? editChanged({ ...edit, text }) : textChanged(text));
+            const before = selectDraftMentions(getState());
+            const mentions = keepNamed(text, [...before, ...added]);
+            if (edit) return void dispatch(editChanged({ ...edit, text, mentions }));
+            dispatch(textChanged(text));
+            if (!shallowEqual(mentions, before)) dispatch(mentionsChanged(mentions));
         };
+        const listMentionIds = () => selectDraftMentions(getState()).map(({ id }) => id);
         const cancelEdit = () => selectEdit(getState()) && dispatch(editEnded());
         const cancelReply = () => dispatch(replyEnded());
 
@@ -46,7 +55,7 @@ export const useRoomDraft = () => {
         const storeText = async () => {
             const text = selectDraftText(getState());
             if (!text.trim()) return;
-            const sent = await asReply(actions.sendText)({ text });
+            const sent = await asReply(actions.sendText)({ text, mentionIds: listMentionIds() });
             // The member may have typed on in the meantime.
             const latest = selectDraftText(getState());
             if (latest.startsWith(text)) setText(latest.slice(text.length));
@@ -57,20 +66,24 @@ export const useRoomDraft = () => {
         const storeEdit = async () => {
             const edit = selectEdit(getState());
             if (!edit) return;
-            const { message, text } = edit;
+            const { message, text, keptIds } = edit;
             const isRemoved = selectRowById(getState(), message.id)?.deletedAt;
             if (isRemoved || isTooOldToEdit(message)) {
                 const reason = isRemoved ? 'message_removed' : 'edit_expired';
                 throw new Failure({ code: 'conflict', reason });
             }
-            if (text.trim() !== (message.text ?? '')) await actions.edit(message, { text });
+            // With no "@" left, even the mentions that cannot be found are gone.
+            const mentionIds = text.includes('@') ? [...keptIds, ...listMentionIds()] : [];
+            if (text.trim() !== (message.text ?? ''))
+                await actions.edit(message, { text, mentionIds });
             cancelEdit();
         };
 
         // One at a time, so that a double tap finds the field already empty.
         const inTurn = pLimit(1);
         return {
-            setText,
+            setText: (text) => setText(text),
+            mention: (person, text) => setText(text, [toMention(person)]),
             cancelReply,
             cancelEdit,
             replyTo: (row) => {

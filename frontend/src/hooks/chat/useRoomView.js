@@ -16,11 +16,12 @@ const goTo = ({ seq, aroundSeq = null } = {}) => ({ aroundSeq, target: { seq } }
 /**
  * The part of the room that is on the screen, with its rows: a `filter`, a `search` (null while
  * closed), a window `aroundSeq`, and the `target` to scroll to, which without a `seq` is the end.
- * `origin` is the place that a jump left. The list is a new one whenever its `key` changes.
+ * `origin` is the place that a jump left, and `mentionSeq` the last mention that was stepped to.
+ * The list is a new one whenever its `key` changes.
  */
 export const useRoomView = () => {
     const { notifyFailure } = useNotices();
-    const [view, setView] = useState({ ...WHOLE_ROOM, ...goTo(), origin: null });
+    const [view, setView] = useState({ ...WHOLE_ROOM, ...goTo(), origin: null, mentionSeq: 0 });
     const { filter, search, aroundSeq } = view;
     const query = toQuery(search);
     const criteria = getCriteriaKey(view);
@@ -57,6 +58,14 @@ export const useRoomView = () => {
         };
         const showLatest = (changes) =>
             change({ ...changes, aroundSeq: null, target: { readsAll: true }, origin: null });
+        const jump = (seq, changes) =>
+            change({
+                ...WHOLE_ROOM,
+                ...goTo(locate(seq)),
+                ...changes,
+                target: { seq, isJump: true },
+                origin: findOrigin(),
+            });
 
         return {
             setFilter: (chosen) => setCriteria({ filter: chosen }),
@@ -65,13 +74,8 @@ export const useRoomView = () => {
             openSearch: () => setCriteria({ search: '' }),
             showLatest: () => showLatest({}),
             showWholeRoom: () => showLatest(WHOLE_ROOM),
-            jumpTo: (seq) =>
-                change({
-                    ...WHOLE_ROOM,
-                    ...goTo(locate(seq)),
-                    target: { seq, isJump: true },
-                    origin: findOrigin(),
-                }),
+            jumpTo: (seq) => jump(seq),
+            jumpToMention: (seq) => jump(seq, { mentionSeq: seq }),
             showRow: (seq) => change({ target: { seq } }),
             goToUnread: (seq) => change({ ...WHOLE_ROOM, ...goTo(locate(seq)), origin: null }),
             clearCriteria: () => setCriteria(WHOLE_ROOM),

@@ -7,6 +7,7 @@ import { isAudioFile } from '../../services/audioFiles';
 import { askBeforeClosing } from '../../services/device/closingGuard';
 import { createRandomId } from '../../services/device/randomId';
 import { FILE_DRAFTS } from '../../store/fileDrafts';
+import { isPictured } from '../../utils/chat/albums';
 import { useNotices } from '../useNotices';
 
 import { useFileDrafts } from './useFileDrafts';
@@ -149,6 +150,8 @@ export const useAttachmentDrafts = (onSend) => {
     const send = async () => {
         const sendable = listShown(latest.current).filter(isSendable);
         sendable.forEach(({ id }) => change(id, { isSending: true }));
+        const pictured = sendable.filter(({ kind }) => isPictured({ type: kind }));
+        const albumId = pictured.length > 1 ? createRandomId() : null;
         // What `onSend` gave for the item before this one.
         let previous;
         for (const { id, kind, copied, checked } of sendable) {
@@ -158,7 +161,13 @@ export const useAttachmentDrafts = (onSend) => {
             const draft = latest.current.find((each) => each.id === id);
             try {
                 if (!draft || !isSendable(draft)) continue;
-                previous = await onSend(toContent(draft), previous);
+                previous = await onSend(
+                    {
+                        ...toContent(draft),
+                        ...(albumId && isPictured({ type: kind }) && { albumId }),
+                    },
+                    previous
+                );
                 remove(id);
             } catch (failure) {
                 change(id, { failure });

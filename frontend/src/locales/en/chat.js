@@ -75,6 +75,20 @@ export default {
         kept_one: '{{count}} selected message isn’t yours, and stays.',
         kept_other: '{{count}} selected messages aren’t yours, and stay.',
     },
+    album: {
+        name: 'Album',
+        choose: 'Which one?',
+        image: 'Photo {{number}} of {{total}}',
+        video: 'Video {{number}} of {{total}}',
+        caption: 'Caption {{number}}',
+    },
+    mentions: {
+        people: 'People to mention',
+        mention: 'Mentions you',
+        reply: 'Replies to you',
+        unread_one: '{{count}} unread mention or reply',
+        unread_other: '{{count}} unread mentions and replies',
+    },
     pins: {
         title: 'Pinned messages',
         only: 'Pinned message',

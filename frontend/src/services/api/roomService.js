@@ -9,6 +9,7 @@ export const checkRoom = (since) => askServer(SENT_EVENTS.checkRoom, { since });
 
 export const fetchMessages = (params) => api.get('/messages', params);
 export const fetchChanges = (since) => api.get('/messages/changes', { since });
+export const fetchWriters = (q) => api.get('/people', { q });
 export const putReadMark = (seq) => api.put('/messages/read', { seq });
 export const fetchSavedMarks = (known) => fetchChangedList('/saved-messages/marks', known);
 export const fetchSavedMessages = (ids) =>

@@ -48,10 +48,16 @@ const withReaction = (message, { emoji: chosen }) => {
     return { ...message, myReaction: chosen, reactions: counted.filter(({ count }) => count > 0) };
 };
 
-const withEdit = (message, { text }, queuedAt) =>
+const withEdit = (message, { text, mentionIds }, queuedAt) =>
     message.deletedAt || message.text === text
         ? message
-        : { ...message, text, editedAt: queuedAt, hasPendingEdit: true };
+        : {
+              ...message,
+              text,
+              mentionIds: mentionIds ?? message.mentionIds,
+              editedAt: queuedAt,
+              hasPendingEdit: true,
+          };
 
 const withPin = (message, { pinned }, queuedAt) => ({
     ...message,

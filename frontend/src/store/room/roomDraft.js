@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { keepNamed } from '../../utils/text/mentions';
 import { draftChanged, draftDiscarded, selectDraft } from '../draftsSlice';
 import { keepingLastList } from '../memoizing';
 
@@ -8,21 +9,39 @@ import { selectQuoteById } from './roomSelectors';
 
 const TEXT = 'roomText';
 const REPLY = 'roomReplyToId';
-// `{ message, text }`. The composer shows it in place of the other two, which wait underneath.
+// The `{ id, displayName }` of each person who was chosen and is still named in the text.
+const MENTIONS = 'roomMentions';
+// `{ message, text, mentions, keptIds }`. The composer shows it in place of the others, which wait
+// underneath. `keptIds` are mentions whose names the device cannot find in the text.
 const EDIT = 'roomEdit';
+const NONE = [];
+
+export const toMention = ({ id, displayName }) => ({ id, displayName });
 
 export const textChanged = (value) => draftChanged({ name: TEXT, value });
+export const mentionsChanged = (value) =>
+    value.length > 0 ? draftChanged({ name: MENTIONS, value }) : draftDiscarded(MENTIONS);
 export const replyStarted = (id) => draftChanged({ name: REPLY, value: id });
 export const replyEnded = () => draftDiscarded(REPLY);
 export const editChanged = (value) => draftChanged({ name: EDIT, value });
-export const editStarted = ({ id, clientId, type, text, createdAt }) =>
-    editChanged({ message: { id, clientId, type, text, createdAt }, text: text ?? '' });
+export const editStarted = ({ id, clientId, type, text, createdAt, mentionIds, mentioned }) => {
+    const mentions = keepNamed(text ?? '', mentioned).map(toMention);
+    return editChanged({
+        message: { id, clientId, type, text, createdAt },
+        text: text ?? '',
+        mentions,
+        keptIds: mentionIds.filter((each) => !mentions.some((mention) => mention.id === each)),
+    });
+};
 export const editEnded = () => draftDiscarded(EDIT);
 
 export const selectEdit = (state) => selectDraft(state, EDIT);
 
 /** What the composer's field shows. */
 export const selectDraftText = (state) => selectEdit(state)?.text ?? selectDraft(state, TEXT) ?? '';
+
+export const selectDraftMentions = (state) =>
+    selectEdit(state)?.mentions ?? selectDraft(state, MENTIONS) ?? NONE;
 
 const selectRepliedId = (state) => selectDraft(state, REPLY);
 

@@ -56,6 +56,16 @@ export const toQuote = (context, id) => {
     }));
 };
 
+const listMentioned = (context, { mentionIds }) =>
+    mentionIds?.length > 0 ? mentionIds.flatMap((id) => findSender(context, id) ?? []) : NONE;
+
+/** Why another's message concerns the member: 'mention', 'reply' or null. */
+const findConcern = ({ account, blocked }, message, replyTo) => {
+    if (!account || message.senderId === account.id || isFromBlocked(blocked, message)) return null;
+    if (message.mentionIds?.includes(account.id)) return 'mention';
+    return message.replyToId && replyTo?.senderId === account.id ? 'reply' : null;
+};
+
 const assemble = (context, { revs: _, myOptionIds, ...message }, replyTo) => {
     const isOwn = message.senderId === context.account?.id;
     return {
@@ -63,6 +73,8 @@ const assemble = (context, { revs: _, myOptionIds, ...message }, replyTo) => {
         ...describeSender(context, message),
         key: isOwn ? message.clientId : message.id,
         isOwn,
+        concern: findConcern(context, message, replyTo),
+        mentioned: listMentioned(context, message),
         poll: message.poll && { ...message.poll, myOptionIds },
         replyTo: message.replyToId && replyTo,
         saved: Boolean(message.savedAt),
@@ -78,8 +90,8 @@ export const toRow = (context, message) => {
     const savedAt = context.room.savedAt[message.id] ?? null;
     const changes = listChanges(context, message);
     const replyTo = toQuote(context, message.replyToId);
-    const senderParts = listSenderParts(context, message);
-    return reuseRow(message, [savedAt, replyTo, ...senderParts, ...changes], () => ({
+    const people = [...listSenderParts(context, message), ...listMentioned(context, message)];
+    return reuseRow(message, [savedAt, replyTo, ...people, ...changes], () => ({
         ...assemble(context, withPendingChanges({ ...message, savedAt }, changes), replyTo),
         localStatus: 'sent',
         failure: null,
@@ -98,19 +110,26 @@ const findReferences = (room, bucket) =>
                 ...messages.flatMap(({ id, clientId }) => [id, clientId]),
                 ...quotedIds,
             ]),
-            senderIds: [...new Set(authored.map(({ senderId }) => senderId))],
+            personIds: [
+                ...new Set(
+                    authored.flatMap(({ senderId, mentionIds }) => [
+                        senderId,
+                        ...(mentionIds ?? NONE),
+                    ])
+                ),
+            ],
         };
     });
 
 /** The rows of one bucket of the table. Its messages are not looked at unless it may have changed. */
 export const toBucketRows = (context, bucket) => {
     const { room, account, blocked, changes } = context;
-    const { quotedIds, messageIds, senderIds } = findReferences(room, bucket);
+    const { quotedIds, messageIds, personIds } = findReferences(room, bucket);
     const parts = [
         account,
         blocked,
         room.savedAt,
-        ...senderIds.map((id) => room.people[id]),
+        ...personIds.map((id) => room.people[id]),
         ...quotedIds.map((id) => findQuote(room, id)),
         ...Object.keys(changes).flatMap((id) => (messageIds.has(id) ? changes[id] : NONE)),
     ];

@@ -26,7 +26,7 @@ const selectChangesById = createSelector(selectItems, (items) => {
     return changes;
 });
 
-const selectContext = createSelector(
+export const selectContext = createSelector(
     [selectRoom, selectAccount, selectBlockedById, selectChangesById],
     (room, account, blocked, changes) => ({ room, account, blocked, changes })
 );

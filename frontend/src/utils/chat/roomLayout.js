@@ -1,5 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { MOST_ALBUM_SPAN } from './albums';
+
 const RUN_GAP_MS = 5 * 60_000;
 const FEW_EMOJI = /^(?:\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F|\u200D){1,6}$/u;
 
@@ -18,11 +20,21 @@ export const foldBlocked = (rows) =>
     rows.filter((row, index) => !(row.isBlocked && rows[index + 1]?.isBlocked));
 
 /** The row that holds `seq`, or stands for it once folded. -1 if it has not been loaded. */
-export const findRowIndex = (rows, seq) => rows.findIndex((row) => row.seq >= seq);
+export const findRowIndex = (rows, seq) =>
+    rows.findIndex((row) => row.seq >= seq || row.seqs?.includes(seq));
 
 /** The newest sent message at or before `index`: unsent ones have no `seq`. */
 export const findSeqAt = (rows, index) =>
     rows[index]?.seq || (rows.findLast((row, at) => at < index && row.seq)?.seq ?? 0);
+
+/** The seq up to which every message is in the rows as far as `index`, or in an album among them. */
+export const findLastSeqThrough = (rows, index) => {
+    const nextSeq = rows[index + 1]?.seq ?? Infinity;
+    const inAlbums = rows
+        .slice(Math.max(0, index - MOST_ALBUM_SPAN), index + 1)
+        .flatMap(({ seqs = [] }) => seqs.filter((seq) => seq < nextSeq));
+    return Math.max(findSeqAt(rows, index), ...inAlbums);
+};
 
 export const isJustEmoji = (text) => FEW_EMOJI.test(text);
 

@@ -3,6 +3,7 @@ import { find } from 'linkifyjs';
 import { findMatches } from '../../../../common/folding';
 import { dropDirectionOverrides, findTextDirection } from '../../../../common/text';
 
+import { findMentions } from './mentions';
 import { findPhoneNumbers } from './phoneNumbers';
 import { cutAt } from './textRanges';
 
@@ -23,20 +24,22 @@ const addPhoneNumbers = (links, text) => {
     return [...links, ...numbers].sort((one, other) => one.start - other.start);
 };
 
-/** Cuts a text into `{ href?, isPhoneNumber, pieces }`, and those into `{ text, isMatch }`. */
-export const splitIntoParts = (written, { query, hasLinks }) => {
+/** Cuts a text into `{ href?, isPhoneNumber, pieces }`, and those into `{ text, isMatch, person? }`. */
+export const splitIntoParts = (written, { query, hasLinks, mentioned }) => {
     const plain = dropDirectionOverrides(written);
     const links = hasLinks ? findLinks(plain) : [];
     // An override in or before a link would show another address than the one that opens.
     const text = links.length > 0 ? plain : written;
     const matches = query ? findMatches(text, query) : [];
+    const marks = [...matches, ...(mentioned?.length > 0 ? findMentions(text, mentioned) : [])];
     const ranges = addPhoneNumbers(links, text);
     return cutAt(ranges, 0, text.length).map((part) => ({
         href: part.range?.href,
         isPhoneNumber: Boolean(part.range && !part.range.href),
-        pieces: cutAt(matches, part.start, part.end).map(({ start, end, range }) => ({
+        pieces: cutAt(marks, part.start, part.end).map(({ start, end, range }) => ({
             text: text.slice(start, end),
-            isMatch: Boolean(range),
+            isMatch: Boolean(range && !range.person),
+            person: range?.person,
         })),
     }));
 };

@@ -8,6 +8,7 @@ import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { selectRowById } from '../../../store/room/roomSelectors';
 import { isolate } from '../../../utils/text/bidi';
 import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
+import PartChooser from '../albums/PartChooser';
 
 import MessageMenu from './MessageMenu';
 import ReportSheet from './ReportSheet';
@@ -24,11 +25,19 @@ const MessageSheets = ({ ref, onReply, onEdit, onSelect }) => {
     useImperativeHandle(ref, () => ({
         open: (chosen) => {
             Keyboard.dismiss();
-            setSheet({ row: chosen, step: 'menu' });
+            setSheet({ row: chosen, step: chosen.parts ? 'choose' : 'menu' });
         },
     }));
 
     switch (sheet?.step) {
+        case 'choose':
+            return (
+                <PartChooser
+                    parts={sheet.row.parts}
+                    onChoose={(part) => setSheet({ row: part, step: 'menu' })}
+                    onClose={close}
+                />
+            );
         case 'menu':
             return (
                 <MessageMenu

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { countCharacters, findTextDirection, isBlank } from '../../../../../common/text';
 import { colors } from '../../../constants/theme';
+import { useMentionSuggestions } from '../../../hooks/chat/useMentionSuggestions';
 import { useDirection } from '../../../hooks/useDirection';
 import { useNotices } from '../../../hooks/useNotices';
 import { getInputFlow } from '../../../services/device/interaction/textFlow';
@@ -20,6 +21,7 @@ import MessageQuote from '../message/MessageQuote';
 import VoiceRecorder from '../recorder/VoiceRecorder';
 
 import ComposerInput from './ComposerInput';
+import MentionSuggestions, { describeSuggestions } from './MentionSuggestions';
 
 const { max } = TEXT_LIMITS.message;
 const TALLY_FROM = max - 200;
@@ -57,6 +59,7 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
     const [isRecording, setRecording] = useState(false);
     const [hasFocus, setFocus] = useState(false);
     const input = useRef(null);
+    const suggestions = useMentionSuggestions(text, draft);
 
     // A reply or an edit that was restored with the draft does not raise the keyboard.
     const subjectId = edited?.clientId ?? repliedQuote?.id;
@@ -84,6 +87,7 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
             isOverLimit={isTooLong}
             style={styles.composer}
         >
+            <MentionSuggestions suggestions={suggestions} onMouseDown={keepFocusInField} />
             {edited && <EditBar message={edited} onCancel={draft.cancelEdit} />}
             {repliedQuote && !edited && (
                 <ReplyBar quote={repliedQuote} onCancel={draft.cancelReply} />
@@ -103,13 +107,14 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
                     {!edited && <AttachButton />}
                     <ComposerInput
                         {...flow}
+                        {...suggestions.fieldProps}
+                        {...describeSuggestions(suggestions)}
                         ref={input}
                         aria-label={t('chat.message')}
                         aria-invalid={isTooLong}
                         placeholder={t('chat.message')}
                         placeholderTextColor={colors.textMuted}
                         value={text}
-                        onChangeText={draft.setText}
                         onFocus={() => setFocus(true)}
                         onBlur={() => setFocus(false)}
                         onSend={send}

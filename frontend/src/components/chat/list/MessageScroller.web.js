@@ -8,7 +8,15 @@ import { useSmoothList } from '../../../hooks/browser/useSmoothList';
 import { browserStyles } from '../../../styles/components/chat/list/MessageScrollerStyles';
 
 const END_SLACK = 48;
-const TYPICAL_HEIGHTS = { text: 76, voice: 110, file: 110, image: 280, video: 280, poll: 300 };
+const TYPICAL_HEIGHTS = {
+    text: 76,
+    voice: 110,
+    file: 110,
+    image: 280,
+    video: 280,
+    poll: 300,
+    grid: 130,
+};
 
 const estimateHeight = ({ type }) => TYPICAL_HEIGHTS[type];
 const sumHeights = (rows) => rows.reduce((sum, row) => sum + estimateHeight(row), 0);

@@ -13,17 +13,21 @@ import { useWindowDimensions } from 'react-native';
 
 import { styles } from '../../../styles/components/chat/list/RoomListStyles';
 import { getBubbleWidth } from '../../../styles/components/chat/message/MessageRowStyles';
+import { foldAlbums, foldGrid, isPictured } from '../../../utils/chat/albums';
 import {
+    findLastSeqThrough,
     findRowIndex,
     findSeqAt,
     foldBlocked,
     opensDay,
     opensRun,
 } from '../../../utils/chat/roomLayout';
-import { FullScreenContext } from '../media/MessageMediaHost';
+import GridLine from '../albums/GridLine';
+import { FullScreenContext } from '../media/mediaContexts';
 import MessageRow from '../message/MessageRow';
 
 import LatestButton from './LatestButton';
+import MentionsButton from './MentionsButton';
 import MessageScroller from './MessageScroller';
 import PageProgress from './PageProgress';
 
@@ -45,23 +49,32 @@ const RoomList = ({ view, readMark, handlers }) => {
     const highlight = isNarrowed ? query : '';
     const { unreadSeq, onSeen } = readMark;
 
+    // What a search finds keeps its caption, and so is not put in a grid.
+    const isGrid = isPictured({ type: view.filter }) && !query;
+    const [startSeq] = useState(view.rows[0].seq ?? Infinity);
+    const folded = useMemo(() => {
+        if (isGrid) return foldGrid(view.rows, startSeq);
+        return isNarrowed ? view.rows : foldAlbums(view.rows);
+    }, [isGrid, isNarrowed, startSeq, view.rows]);
+
     // A row's day pill and name depend on the row before it. The oldest one loaded is held back,
     // so that no row on the screen changes its height when an older page arrives.
-    const [oldest, second] = view.rows;
-    const heldBack = hasOlder && !isNarrowed && second && oldest.seq !== target.seq ? oldest : null;
+    const [oldest, second] = folded;
+    const isTarget = (oldest.seqs ?? [oldest.seq]).includes(target.seq);
+    const heldBack = hasOlder && !isNarrowed && second && !isTarget ? oldest : null;
     const rows = useMemo(
-        () => foldBlocked(heldBack ? view.rows.slice(1) : view.rows),
-        [heldBack, view.rows]
+        () => foldBlocked(heldBack ? folded.slice(1) : folded),
+        [folded, heldBack]
     );
     const targetIndex = target.seq ? findRowIndex(rows, target.seq) : -1;
+    const unreadIndex = unreadSeq === null ? -1 : findRowIndex(rows, unreadSeq);
 
     const renderRow = useCallback(
         ({ item: row, index }) => {
+            if (row.type === 'grid') return <GridLine row={row} handlers={handlers} />;
             const previous = rows[index - 1] ?? heldBack;
             const isFirstUnread =
-                unreadSeq !== null &&
-                row.seq >= unreadSeq &&
-                (previous?.seq ?? row.seq - 1) < unreadSeq;
+                index === unreadIndex && (previous?.seq ?? row.seq - 1) < unreadSeq;
             const hasDayPill = !isNarrowed && opensDay(row, previous);
             return (
                 <MessageRow
@@ -86,6 +99,7 @@ const RoomList = ({ view, readMark, handlers }) => {
             rows,
             target,
             targetIndex,
+            unreadIndex,
             unreadSeq,
         ]
     );
@@ -96,7 +110,7 @@ const RoomList = ({ view, readMark, handlers }) => {
             setAtBottom(isAtEnd);
             if (!isNarrowed) {
                 const isAtLatest = isAtEnd && !hasNewer;
-                const seq = findSeqAt(rows, last);
+                const seq = findLastSeqThrough(rows, last);
                 topSeq.current = findSeqAt(rows, first);
                 setAboveOrigin(seq < origin?.seq);
                 // From the end, the member goes on with whatever arrives next.
@@ -135,6 +149,9 @@ const RoomList = ({ view, readMark, handlers }) => {
                     onRetry={wantsOlder ? loadOlder : loadNewer}
                     style={wantsOlder ? styles.above : styles.below}
                 />
+            )}
+            {!isNarrowed && (hasNewer || !isAtBottom || readMark.hasSkipped) && (
+                <MentionsButton afterSeq={view.mentionSeq} onJump={moves.jumpToMention} />
             )}
             {(hasNewer || !isAtBottom) && (
                 <LatestButton

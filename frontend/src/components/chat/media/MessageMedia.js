@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { colors } from '../../../constants/theme';
 import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { getInks, styles } from '../../../styles/components/chat/media/MessageMediaStyles';
+import { isPictured } from '../../../utils/chat/albums';
 import { fitMediaBox } from '../../../utils/media/mediaFormats';
 import { getShownMedia } from '../../../utils/media/shownMedia';
 import Picture from '../../pictures/Picture';
@@ -11,7 +12,7 @@ import Tappable from '../../ui/buttons/Tappable';
 
 import CancelUploadButton from './CancelUploadButton';
 import FileCard from './FileCard';
-import { OpenPhotoContext } from './MessageMediaHost';
+import { OpenMediaContext } from './mediaContexts';
 import VideoClip from './VideoClip';
 import VoiceNote from './VoiceNote';
 
@@ -19,7 +20,7 @@ const WIDEST_CARD = 260;
 
 const Photo = ({ message, media, onLongPress, style, children }) => {
     const { t } = useRowTranslation();
-    const openPhoto = useContext(OpenPhotoContext);
+    const openPhoto = useContext(OpenMediaContext);
     return (
         <View style={style}>
             <Tappable
@@ -41,7 +42,7 @@ const VIEWS = { image: Photo, video: VideoClip, voice: VoiceNote, file: FileCard
 const MessageMedia = ({ message, isOwn, maxWidth, highlight, onLongPress }) => {
     const media = getShownMedia(message);
     const Content = VIEWS[message.type];
-    const isVisual = message.type === 'image' || message.type === 'video';
+    const isVisual = isPictured(message);
     const inks = getInks(isOwn);
     const size = isVisual
         ? [styles.frame, fitMediaBox(media, maxWidth)]

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useLoadedNote } from '../../../hooks/media/useVoicePlayback';
@@ -9,12 +9,9 @@ import { styles } from '../../../styles/components/chat/media/MessageMediaStyles
 import { getShownMedia, toNote } from '../../../utils/media/shownMedia';
 import PictureViewer from '../../pictures/PictureViewer';
 
+import { FullScreenContext, OpenMediaContext } from './mediaContexts';
 import NowPlayingBar from './NowPlayingBar';
-
-export const OpenPhotoContext = createContext(null);
-
-/** `[isFullScreen, setFullScreen]`. A video plays in its row, so the list must hold still for it. */
-export const FullScreenContext = createContext([false, () => {}]);
+import VideoViewer from './VideoViewer';
 
 const isShown = (row) => !row.deletedAt && !row.isBlocked;
 
@@ -37,10 +34,22 @@ const PhotoViewer = ({ rows, firstKey, onClose }) => {
     );
 };
 
-/** Holds what must outlive a list's recycled rows: the photo viewer and the playing voice note. */
+const Viewer = ({ rows, firstKey, onClose }) => {
+    const row = rows.find(({ key }) => key === firstKey);
+    const [isVideo] = useState(row?.type === 'video');
+    const isGone = isVideo && !(row && isShown(row));
+    useEffect(() => {
+        if (isGone) onClose();
+    }, [isGone, onClose]);
+
+    if (!isVideo) return <PhotoViewer rows={rows} firstKey={firstKey} onClose={onClose} />;
+    return !isGone && <VideoViewer row={row} onClose={onClose} />;
+};
+
+/** Holds what must outlive a list's recycled rows: the viewers and the playing voice note. */
 const MessageMediaHost = ({ rows, children }) => {
     const isFocused = useIsFocused();
-    const [photoKey, setPhotoKey] = useState(null);
+    const [openKey, setOpenKey] = useState(null);
     const fullScreen = useState(false);
     const note = useLoadedNote();
 
@@ -50,7 +59,7 @@ const MessageMediaHost = ({ rows, children }) => {
     }, [isFocused, rows]);
 
     return (
-        <OpenPhotoContext value={setPhotoKey}>
+        <OpenMediaContext value={setOpenKey}>
             <View style={styles.host}>
                 <FullScreenContext value={fullScreen}>{children}</FullScreenContext>
                 {isFocused && note && !note.isDraft && (
@@ -60,10 +69,8 @@ const MessageMediaHost = ({ rows, children }) => {
                     />
                 )}
             </View>
-            {photoKey && (
-                <PhotoViewer rows={rows} firstKey={photoKey} onClose={() => setPhotoKey(null)} />
-            )}
-        </OpenPhotoContext>
+            {openKey && <Viewer rows={rows} firstKey={openKey} onClose={() => setOpenKey(null)} />}
+        </OpenMediaContext>
     );
 };
 

@@ -1,4 +1,4 @@
-import { useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { useCallback, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -19,7 +19,7 @@ import PillButton from '../../ui/buttons/PillButton';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 
-import { FullScreenContext } from './MessageMediaHost';
+import { FullScreenContext } from './mediaContexts';
 import TransferButton from './TransferButton';
 import VideoSurface from './VideoSurface';
 
@@ -107,15 +107,15 @@ const Playing = ({ url, onStop }) => {
 };
 
 /** A poster until it is played; only then is there a player. `children` go over the poster. */
-const VideoClip = ({ media, fit, onLongPress, style, children }) => {
+const VideoClip = ({ media, fit, playsAtOnce = false, onLongPress, style, children }) => {
     const { t } = useRowTranslation();
-    const [isPlaying, setPlaying] = useState(false);
+    const [isPlaying, setPlaying] = useState(playsAtOnce);
     const stop = useCallback(() => setPlaying(false), []);
     const duration = formatDuration(media.durationSec ?? 0);
-    const play = () => {
-        takeAudioFocus(stop);
-        setPlaying(true);
-    };
+
+    useLayoutEffect(() => {
+        if (isPlaying) takeAudioFocus(stop);
+    }, [isPlaying, stop]);
 
     return (
         <View style={[style, styles.screen]}>
@@ -132,7 +132,7 @@ const VideoClip = ({ media, fit, onLongPress, style, children }) => {
                 <>
                     <Tappable
                         aria-label={t('attachments.video.play', { duration })}
-                        onPress={play}
+                        onPress={() => setPlaying(true)}
                         onLongPress={onLongPress}
                         style={shared.cover}
                     >

@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 
 import { useDirection } from '../../../hooks/useDirection';
+import { WIDEST_MOSAIC } from '../../../styles/components/chat/albums/AlbumStyles';
 import {
     BUBBLE_PADDING,
     getStampRoom,
     stampPlaces,
     styles,
 } from '../../../styles/components/chat/message/MessageBubbleStyles';
+import { isPictured } from '../../../utils/chat/albums';
 import { findStampPlace } from '../../../utils/chat/stampPlace';
 import { fitMediaBox } from '../../../utils/media/mediaFormats';
 import { getShownMedia } from '../../../utils/media/shownMedia';
@@ -15,17 +17,20 @@ import PersonName from '../../accounts/PersonName';
 import MessageContent from './MessageContent';
 import MessageStamp, { useStamp } from './MessageStamp';
 
+const getPictureWidth = (row, room) =>
+    row.parts ? Math.min(room, WIDEST_MOSAIC) : fitMediaBox(getShownMedia(row), room).width;
+
 const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handlers }) => {
     const { isOwn, deletedAt } = row;
     const isOnNavy = isOwn && !deletedAt;
     const hasName = opensRun && !isOwn;
-    const hasPicture = !deletedAt && (row.type === 'image' || row.type === 'video');
+    const hasPicture = !deletedAt && isPictured(row);
     const opensWithPicture = hasPicture && !hasName && !row.replyTo;
     const inset = hasPicture && styles.inset;
     const frame = hasPicture ? 0 : 2 * BUBBLE_PADDING;
     const room = bubbleWidth - frame;
     // A caption or a name wraps at the picture's edge.
-    const contentWidth = hasPicture ? fitMediaBox(getShownMedia(row), room).width : room;
+    const contentWidth = hasPicture ? getPictureWidth(row, room) : room;
 
     const stamp = useStamp(row, { hasStatus: isOnNavy, hasDay: isResult });
     const direction = useDirection();
@@ -38,6 +43,7 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
             style={[
                 styles.bubble,
                 isOnNavy && styles.own,
+                row.concern && styles.concerning,
                 deletedAt && styles.removed,
                 hasPicture && styles.pictured,
                 opensWithPicture && styles.flushTop,

@@ -7,6 +7,7 @@ import { excerptMatch } from '../../../utils/text/excerpt';
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
+import Mosaic from '../albums/Mosaic';
 import MessageMedia from '../media/MessageMedia';
 import PollBallot from '../polls/PollBallot';
 
@@ -48,7 +49,10 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, trailer, h
                     onLongPress={openActions}
                 />
             )}
-            {type !== 'poll' && type !== 'text' && (
+            {row.parts && (
+                <Mosaic parts={row.parts} width={width} onOpenActions={handlers.openActions} />
+            )}
+            {type !== 'poll' && type !== 'text' && !row.parts && (
                 <MessageMedia
                     message={row}
                     isOwn={isOnNavy}
@@ -61,6 +65,7 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, trailer, h
                 <FoldedText
                     text={highlight ? excerptMatch(text, highlight) : text}
                     highlight={highlight}
+                    mentioned={row.mentioned}
                     tone={isOnNavy ? 'inverse' : 'normal'}
                     onLinkLongPress={openActions}
                     onToggle={() => handlers.keepInView?.(row)}

@@ -73,7 +73,7 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
                 <SwipeToReply row={row} onReply={handlers.reply}>
                     <View style={[styles.row, opensRun && styles.runOpener]}>
                         {jump && <JumpGlow jump={jump} />}
-                        <SelectionBox messages={[row]} />
+                        <SelectionBox messages={row.parts ?? [row]} />
                         <MessagePress
                             onPress={seeks(row) ? undefined : showInChat}
                             onLongPress={openActions}

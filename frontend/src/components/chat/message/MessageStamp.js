@@ -10,6 +10,10 @@ import Glyph from '../../ui/Glyph';
 const STATUS_ICONS = { pending: 'clock-outline', sent: 'check', failed: 'alert-circle' };
 const PINNED = { icon: 'pin', labelKey: 'chat.pins.mark' };
 const SAVED = { icon: 'bookmark', labelKey: 'chat.savedMark' };
+const CONCERNS = {
+    mention: { icon: 'at', labelKey: 'chat.mentions.mention' },
+    reply: { icon: 'reply', labelKey: 'chat.mentions.reply' },
+};
 
 const INKS = {
     surface: { tone: 'muted', color: colors.textMuted },
@@ -17,13 +21,13 @@ const INKS = {
     photo: { tone: 'inverse', color: colors.onPrimary },
 };
 
-/** What a stamp tells: whether its message is pinned, saved or edited, its time and its status. */
+/** What a stamp tells: whether its message concerns the member, is pinned, saved or edited, its time and its status. */
 export const useStamp = (row, { hasStatus, hasDay }) => {
     const { t } = useRowTranslation();
     const dates = useDates();
     const time = hasDay ? dates.dayAndTime(row.createdAt) : dates.time(row.createdAt);
     return {
-        marks: [row.pinnedAt && PINNED, row.saved && SAVED].filter(Boolean),
+        marks: [CONCERNS[row.concern], row.pinnedAt && PINNED, row.saved && SAVED].filter(Boolean),
         words: row.editedAt ? t('chat.edit.stamp', { time }) : time,
         status: hasStatus && (row.hasPendingEdit ? 'pending' : row.localStatus),
     };

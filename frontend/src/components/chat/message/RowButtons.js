@@ -15,7 +15,10 @@ import Glyph from '../../ui/Glyph';
 const RowButtons = ({ row, isActive, onShowInChat, onOpenActions }) => {
     const { t } = useRowTranslation();
     const isSelecting = useSelector(selectIsSelecting);
-    const actions = useSelectionFocus([row.id], !isSelecting);
+    const actions = useSelectionFocus(
+        (row.parts ?? [row]).map(({ id }) => id),
+        !isSelecting
+    );
     // Unseen and not gone, so that no row changes its height.
     const hidden = isSelecting && { 'aria-hidden': true, disabled: true };
     return (

@@ -19,7 +19,7 @@ import { isolate } from '../../../utils/text/bidi';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 
-const Checkbox = ({ ref, row, ids }) => {
+const Checkbox = ({ ref, row, ids, isOverPicture }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const count = useSelector((state) => ids.filter((id) => selectIsSelected(state, id)).length);
@@ -29,7 +29,7 @@ const Checkbox = ({ ref, row, ids }) => {
     const { words } = summariseQuote(t, quoteMessage(row));
     return (
         <>
-            {count > 0 && <View style={styles.tint} />}
+            {count > 0 && !isOverPicture && <View style={styles.tint} />}
             <Tappable
                 ref={ref}
                 isRepeatable
@@ -37,11 +37,12 @@ const Checkbox = ({ ref, row, ids }) => {
                 aria-checked={isWhole || (count > 0 && 'mixed')}
                 aria-label={`${isolate(name)}: ${isolate(words)}`}
                 onPress={() => dispatch((isWhole ? messagesDeselected : messagesSelected)(ids))}
-                style={[styles.box, row.isOwn && styles.ownBox]}
+                style={[styles.box, isOverPicture ? styles.pictureBox : row.isOwn && styles.ownBox]}
             >
                 <Glyph
                     name={isWhole ? 'check-circle' : partIcon}
                     color={count > 0 ? colors.primary : colors.textMuted}
+                    style={isOverPicture && styles.disc}
                 />
             </Tappable>
         </>
@@ -49,11 +50,16 @@ const Checkbox = ({ ref, row, ids }) => {
 };
 
 /** While messages are being selected, it makes a row that shows `messages` one checkbox. */
-const SelectionBox = ({ messages }) => {
+const SelectionBox = ({ messages, isOverPicture }) => {
     const isSelecting = useSelector(selectIsSelecting);
     const ids = messages.filter(canBeSelected).map(({ id }) => id);
     const box = useSelectionFocus(ids, isSelecting);
-    return isSelecting && ids.length > 0 && <Checkbox ref={box} row={messages[0]} ids={ids} />;
+    return (
+        isSelecting &&
+        ids.length > 0 && (
+            <Checkbox ref={box} row={messages[0]} ids={ids} isOverPicture={isOverPicture} />
+        )
+    );
 };
 
 export default SelectionBox;

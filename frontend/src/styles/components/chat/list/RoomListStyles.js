@@ -25,6 +25,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.navy,
     },
     unreadBar: { borderRadius: 0, backgroundColor: colors.primarySoft },
+    mentions: { bottom: 72 },
     latest: {
         width: TOUCH_TARGET,
         height: TOUCH_TARGET,

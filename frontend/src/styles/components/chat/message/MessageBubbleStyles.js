@@ -4,6 +4,7 @@ import {
     colors,
     LARGEST_TEXT_SCALE,
     radii,
+    ring,
     spacing,
     TOUCH_TARGET,
 } from '../../../../constants/theme';
@@ -51,6 +52,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     own: { backgroundColor: colors.navy },
+    concerning: { boxShadow: ring(colors.warning) },
     removed: { borderWidth: 1, borderColor: colors.glow, backgroundColor: colors.transparent },
     opener: { borderTopStartRadius: radii.xs },
     ownOpener: { borderTopEndRadius: radii.xs },

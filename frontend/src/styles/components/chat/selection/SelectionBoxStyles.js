@@ -13,6 +13,8 @@ export const styles = StyleSheet.create({
         justifyContent: 'center',
         outlineOffset: -2,
     },
+    pictureBox: { justifyContent: 'flex-end', padding: spacing.sm, paddingHorizontal: spacing.sm },
+    disc: { borderRadius: 12, overflow: 'hidden', backgroundColor: colors.surface },
     displaced: { opacity: 0 },
     ownBox: { alignItems: 'flex-start' },
 });

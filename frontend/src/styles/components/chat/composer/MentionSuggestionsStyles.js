@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    list: { paddingBottom: spacing.xs },
+    person: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: spacing.sm,
+        borderRadius: radii.md,
+    },
+    active: { backgroundColor: colors.primarySoft },
+    name: { flex: 1 },
+});
