@@ -8,6 +8,7 @@ import { networkChanged, socketChanged } from '../../src/store/connectionSlice';
 import { FILE_DRAFTS, selectFileDrafts } from '../../src/store/fileDrafts';
 import { selectNotice } from '../../src/store/noticeSlice';
 import * as outbox from '../../src/store/room/outbox/outboxTask';
+import { selectDraftText, textChanged } from '../../src/store/room/roomDraft';
 import { applyUpdates } from '../../src/store/room/roomFeed';
 import { createViewSelectors, selectUploadProgress } from '../../src/store/room/roomSelectors';
 import { Failure } from '../../src/utils/failures';
@@ -385,6 +386,20 @@ test('a full device refuses a new message clearly, and keeps the queue', async (
     expect([disk.size, ...listOwn()]).toEqual([1, 'A pending']);
     await startApp();
     expect(listOwn()).toEqual(['A sent']);
+});
+
+test('an edit that is refused after queueing returns its text to the composer', async () => {
+    await write('A');
+    await run(networkChanged(false));
+    await run(outbox.queueEdit(getRows()[1], { text: 'A, at length' }));
+    await run(textChanged('Begun'));
+    sendToServer.mockRejectedValue(refusal('conflict', { reason: 'edit_expired' }));
+    await run(networkChanged(true));
+    await run(socketChanged('connected'));
+
+    expect(listOwn()).toEqual(['A sent']);
+    expect(selectDraftText(store.getState())).toBe('Begun\nA, at length');
+    expect(selectNotice(store.getState())).toMatch(/too old to edit.+message box/);
 });
 
 test('a text over the limit is refused before it is queued', async () => {

@@ -76,6 +76,7 @@ export default {
         addCaption: 'إضافة تعليق',
         save: 'حفظ التعديل',
         cancel: 'إلغاء التعديل',
+        refused: 'لم يُحفظ تعديلك. {{why}} تجد نصّه في خانة الرسالة.',
         stamp: 'معدَّلة {{time}}',
     },
     selection: {

@@ -61,6 +61,7 @@ export default {
         addCaption: 'Add a caption',
         save: 'Save the edit',
         cancel: 'Cancel editing',
+        refused: 'Your edit wasn’t saved. {{why}} Its text is in the message box.',
         stamp: 'edited {{time}}',
     },
     selection: {

@@ -35,6 +35,10 @@ export const editStarted = ({ id, clientId, type, text, createdAt, mentionIds, m
 };
 export const editEnded = () => draftDiscarded(EDIT);
 
+/** Adds `text` below what the member is writing. */
+export const returnText = (text) => (dispatch, getState) =>
+    dispatch(textChanged([selectDraft(getState(), TEXT), text].filter(Boolean).join('\n')));
+
 export const selectEdit = (state) => selectDraft(state, EDIT);
 
 /** What the composer's field shows. */

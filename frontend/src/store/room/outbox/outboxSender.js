@@ -6,9 +6,12 @@ import { reachServer } from '../../../services/forumSocket';
 import { describeFailure, Failure, isTransient } from '../../../utils/failures';
 import { selectConnectionStatus, selectHasNetwork } from '../../connectionSlice';
 import { noticeShown } from '../../noticeSlice';
+import { flushStoredState } from '../../persistence';
+import { returnText } from '../roomDraft';
 
 import { deliverItem } from './outboxDelivery';
 import {
+    CORRECTION,
     getLane,
     hasOnlyBacklogTexts,
     hasRetryButton,
@@ -49,6 +52,9 @@ const announceRefusal = ({ store }, phrase, failure) => {
     store.dispatch(noticeShown(phrase ? i18n.t(phrase, { why }) : why));
 };
 
+const getEditedText = ({ event, payload }) =>
+    [SENT_EVENTS.editMessage, CORRECTION].includes(event) && payload.text;
+
 const failItem = async (outbox, item, failure) => {
     const { code, reason, kind, maxMb, maxSeconds } = failure;
     if (code === 'not_found' && DONE_IF_NOT_FOUND.includes(item.event)) {
@@ -59,8 +65,13 @@ const failItem = async (outbox, item, failure) => {
         if (phrase && !isOutage(failure)) announceRefusal(outbox, phrase, failure);
         return amendItem(outbox, item.id, { failure: { code, reason, kind, maxMb, maxSeconds } });
     }
+    const text = getEditedText(item);
+    if (text) {
+        outbox.store.dispatch(returnText(text));
+        await flushStoredState();
+    }
     await removeItem(outbox, item);
-    announceRefusal(outbox, phrase, failure);
+    announceRefusal(outbox, text ? 'chat.edit.refused' : phrase, failure);
 };
 
 const spendRetry = async (outbox, id, failure) => {
