@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 
 import { checkFields } from '../../../../common/rules';
 import { selectDraft } from '../../store/draftsSlice';
+import { useThemeHold } from '../useThemeHold';
 
 import { useFormDraft } from './useFormDraft';
 import { useSubmission } from './useSubmission';
@@ -39,6 +40,7 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
     });
 
     useFormDraft(form, draftName, defaultValues);
+    useThemeHold(!draftName && form.formState.isDirty);
 
     const startOver = () => {
         form.reset(defaultValues);

@@ -10,6 +10,7 @@ import { createRandomId } from '../../services/device/randomId';
 import { beginVoiceTake } from '../../services/voiceTake';
 import { FILE_DRAFTS } from '../../store/fileDrafts';
 import { useNotices } from '../useNotices';
+import { useThemeHold } from '../useThemeHold';
 
 import { useFileDrafts } from './useFileDrafts';
 
@@ -36,6 +37,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
     const [progress, setProgress] = useState(NOTHING_HEARD);
     const take = useRef(null);
     const latestKeep = useRef(null);
+    const isOnlyInMemory = state !== IDLE && !state.isStored;
 
     const endTake = () => {
         const ending = take.current?.end();
@@ -111,7 +113,8 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
     useEffect(() => stored.watchDrops((id) => id === state.id && discard()));
     useEffect(() => navigation.addListener('blur', () => latestKeep.current()), [navigation]);
     useEffect(() => () => void dropTake(take.current?.end()), []);
-    useEffect(() => (state === IDLE || state.isStored ? undefined : askBeforeClosing()), [state]);
+    useEffect(() => (isOnlyInMemory ? askBeforeClosing() : undefined), [isOnlyInMemory]);
+    useThemeHold(isOnlyInMemory);
     useEffect(() => {
         const [item] = stored.list();
         if (!item) return;
