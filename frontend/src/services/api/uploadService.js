@@ -1,5 +1,6 @@
 import { Failure } from '../../utils/failures';
 import { keepsName } from '../../utils/media/shownMedia';
+import { withStallLimit } from '../../utils/stallLimit';
 import { readRange } from '../device/files/fileRanges';
 import { appendFile } from '../device/files/localFiles';
 import { SERVER_URL } from '../device/serverAddress';
@@ -7,7 +8,6 @@ import { SERVER_URL } from '../device/serverAddress';
 import { callAsMember } from './memberCalls';
 import { getAccessToken, withAccessToken } from './signInKeeper';
 
-const STALL_LIMIT_MS = 30_000;
 // One chunk is all that is in memory at a time, and all that a cut can waste: Chromium repeats a cut
 // request by itself, from its old offset.
 const CHUNK_BYTES = 262_144;
@@ -44,32 +44,6 @@ const toFailure = ({ causingError, originalResponse: response }, uploadId) => {
     }
     const refusal = response && readRefusal(response);
     return new Failure(refusal?.code ? refusal : { code: 'unreachable' });
-};
-
-/** Runs `work(signal, onActivity)`, and aborts it after 30 s with no activity. */
-const withStallLimit = async (signal, work) => {
-    const request = new AbortController();
-    const abort = () => request.abort();
-    const aborted = new Promise((_, reject) =>
-        request.signal.addEventListener('abort', () => {
-            const stall = { code: 'unreachable', hasStalled: true };
-            reject(new Failure(signal.aborted ? { code: 'cancelled' } : stall));
-        })
-    );
-    let timer = setTimeout(abort, STALL_LIMIT_MS);
-    const onActivity = () => {
-        clearTimeout(timer);
-        timer &&= setTimeout(abort, STALL_LIMIT_MS);
-    };
-    signal.addEventListener('abort', abort);
-    if (signal.aborted) abort();
-    try {
-        return await Promise.race([aborted, work(request.signal, onActivity)]);
-    } finally {
-        clearTimeout(timer);
-        timer = null;
-        signal.removeEventListener('abort', abort);
-    }
 };
 
 /** Sends the bytes that the server lacks. Sets `upload.id` if the upload is new. */

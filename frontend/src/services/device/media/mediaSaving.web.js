@@ -1,4 +1,5 @@
 import { isOnServer, toStatusFailure } from '../../../utils/media/mediaUrls';
+import { withStallLimit } from '../../../utils/stallLimit';
 import { withAccessToken } from '../../api/signInKeeper';
 import { SERVER_URL } from '../serverAddress';
 
@@ -16,19 +17,25 @@ const readBody = async ({ body, headers }, onProgress) => {
     for (let piece; (piece = (await reader.read()).value);) {
         pieces.push(piece);
         bytesWritten += piece.length;
-        onProgress?.({ bytesWritten, totalBytes });
+        onProgress({ bytesWritten, totalBytes });
     }
     return new Blob(pieces);
 };
 
-const fetchBlob = (url, { signal, onProgress }) =>
-    withAccessToken(async (token) => {
-        const headers = { Authorization: `Bearer ${token}` };
-        const answer = await fetch(SERVER_URL + url, { headers, signal }).catch(() => null);
-        const blob = answer?.ok && (await readBody(answer, onProgress).catch(() => null));
-        if (!blob) throw toStatusFailure(answer?.status);
-        return blob;
-    });
+const fetchBlob = (url, { signal: cancelled = new AbortController().signal, onProgress }) =>
+    withAccessToken((token) =>
+        withStallLimit(cancelled, async (signal, onActivity) => {
+            const headers = { Authorization: `Bearer ${token}` };
+            const report = (progress) => {
+                onActivity();
+                onProgress?.(progress);
+            };
+            const answer = await fetch(SERVER_URL + url, { headers, signal }).catch(() => null);
+            const blob = answer?.ok && (await readBody(answer, report).catch(() => null));
+            if (!blob) throw toStatusFailure(answer?.status);
+            return blob;
+        })
+    );
 
 const startDownload = (href, fileName) =>
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
