@@ -21,6 +21,7 @@ import { download, uploadPicture } from '../support/uploads.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const AWKWARD_TEXT = 'سطر "أول"\n\\n \u2028 \' $1 😀';
+const ALBUM_ID = randomUUID();
 const DETAILS = { rules: AWKWARD_TEXT, contact: 'organisers@example.org', registrationOpen: false };
 
 // With TEST_DATABASE_URL the forum starts on PostgreSQL, moves to the embedded engine, and returns.
@@ -66,6 +67,19 @@ const fillForum = async () => {
     await member.act('message.react', { messageId, emoji: '👍' });
     await member.act('message.save', { messageId });
     await member.send({ text: AWKWARD_TEXT, replyToId: messageId });
+    const { url: mediaUrl } = await uploadPicture(member);
+    const part = await member.send({
+        type: 'image',
+        mediaUrl,
+        albumId: ALBUM_ID,
+        text: 'Teh lake',
+    });
+    await member.act('message.edit', {
+        messageId: part.id,
+        text: 'The lake',
+        mentionIds: [editor.id],
+    });
+    await editor.act('message.pin', { messageId: part.id, pinned: true });
     const { url } = await uploadFile(member, 'محضر الاجتماع.pdf');
     const attachment = await member.send({ type: 'file', mediaUrl: url });
     await post('/reports', { messageId: attachment.id, reason: 'spam' });
@@ -101,7 +115,7 @@ beforeAll(async () => {
     [forum, folder] = await Promise.all([spawnForum(), createTempDir()]);
     await fillForum();
     backup = path.join(folder, 'forum.tar.gz');
-    expect(await succeed(forum.env, 'backup', backup)).toMatch(/Exporting messages: 4 rows/);
+    expect(await succeed(forum.env, 'backup', backup)).toMatch(/Exporting messages: 5 rows/);
 }, 120_000);
 
 afterAll(() => Promise.all([forum.dispose(), removeDir(folder)]));
@@ -187,6 +201,14 @@ test('a running server goes back to a backup, with a new epoch, and carries on',
     const after = await readHistory(createClient(forum.url, tokens.accessToken));
     expect(after).toEqual({ ...before, epoch: after.epoch });
     expect(after.epoch).not.toBe(before.epoch);
+    expect((await readHistory(editor, { q: 'the lake', toMe: true })).items).toMatchObject([
+        {
+            albumId: ALBUM_ID,
+            mentionIds: [editor.id],
+            editedAt: expect.any(String),
+            pinnedAt: expect.any(String),
+        },
+    ]);
     await logIn(forum, newcomer).expect(401);
     expect((await download(member, picture.url)).body).toHaveLength(picture.fileSize);
     expect(await readdir(path.join(forum.dataDir, 'media'))).not.toContain(
@@ -201,6 +223,6 @@ test('a running server goes back to a backup, with a new epoch, and carries on',
 
     const device = await connectDevice(forum.url, tokens);
     const { id, seq } = await device.send('After the restore');
-    expect(seq).toBe(5);
+    expect(seq).toBe(6);
     await device.hear('message.created', (message) => message.id === id);
 }, 120_000);
