@@ -121,7 +121,7 @@ describe('an album', () => {
         expect(screen.getByLabelText('Album')).toBeOnTheScreen();
     });
 
-    test('is selected whole in the room, and photo by photo in the grid', async () => {
+    test('is selected whole or photo by photo, in the room and in the grid', async () => {
         await openRoom([1, 2, 3].map((seq) => photo(seq)));
         const selectFirst = async () => {
             await settle(() => fireEvent(listTiles()[0], 'longPress'));
@@ -129,15 +129,28 @@ describe('an album', () => {
             await settle();
         };
         await selectFirst();
-        await press(/Example neighbour/, 'checkbox');
+        expect(screen.getByRole('checkbox', { name: 'Photo 1 of 3' })).toBeChecked();
+        await press(/Example neighbour.*Album/, 'checkbox');
+        await press('Photo 2 of 3', 'checkbox');
         await press('Save');
         await settle();
-        expect(listQueued()).toHaveLength(3);
+        expect(listQueued().map(({ messageId }) => messageId)).toEqual([photo(1).id, photo(3).id]);
 
         await press('Images', 'radio');
         await settle();
         await selectFirst();
         expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
+    });
+
+    test('shows which of its photos a reply quotes, until that one is removed', async () => {
+        const reply = serverMessage(3, { replyToId: photo(2).id, replyTo: photo(2) });
+        const findPicture = () =>
+            screen.queryByTestId('quoted-picture', { includeHiddenElements: true });
+        await openRoom([photo(1), photo(2), reply]);
+        expect(findPicture()).toBeOnTheScreen();
+        const message = photo(2, { media: null, deletedAt: reply.createdAt, rev: 4 });
+        await settle(() => applyUpdates(store, [{ kind: 'message', message }]));
+        expect(findPicture()).toBeNull();
     });
 
     test('takes in pending parts under one key, but not failed or much later ones', () => {

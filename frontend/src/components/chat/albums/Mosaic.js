@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { styles, TILE_GAP } from '../../../styles/components/chat/albums/AlbumStyles';
 import { layOutMosaic, listNumbered } from '../../../utils/chat/albums';
+import SelectionBox from '../selection/SelectionBox';
 
 import MediaTile from './MediaTile';
 
@@ -20,7 +21,16 @@ const Mosaic = ({ parts, width, onOpenActions }) => {
                     number={numbered.indexOf(part) + 1}
                     onOpenActions={onOpenActions}
                     style={sizes[index]}
-                />
+                >
+                    <SelectionBox
+                        messages={[part]}
+                        label={t(`chat.album.${part.type}`, {
+                            number: index + 1,
+                            total: parts.length,
+                        })}
+                        isOverPicture
+                    />
+                </MediaTile>
             ))}
         </View>
     );

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { colors } from '../../../constants/theme';
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
+import { useIsKeyboardUp } from '../../../hooks/useIsKeyboardUp';
 import { selectIsEditor } from '../../../store/account/accountSlice';
 import { selectPins } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/list/PinBarStyles';
@@ -14,6 +15,7 @@ import GlyphButton from '../../ui/buttons/GlyphButton';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
+import QuotedPicture from '../message/QuotedPicture';
 
 /** Shows one pinned message, the latest at first. A tap jumps to it and shows the next older one. */
 const PinBar = ({ onJump }) => {
@@ -23,7 +25,8 @@ const PinBar = ({ onJump }) => {
     // An editor must be able to unpin a blocked member's message, so theirs stays, without its text.
     const pins = useSelector(selectPins).filter(({ isBlocked }) => isEditor || !isBlocked);
     const [visitedSeq, setVisitedSeq] = useState(Infinity);
-    if (pins.length === 0) return null;
+    const isKeyboardUp = useIsKeyboardUp();
+    if (pins.length === 0 || isKeyboardUp) return null;
 
     const pin = pins.find(({ seq }) => seq < visitedSeq) ?? pins[0];
     const place = { number: pins.indexOf(pin) + 1, total: pins.length };
@@ -47,6 +50,7 @@ const PinBar = ({ onJump }) => {
                         style={styles.words}
                     />
                 </View>
+                <QuotedPicture quote={pin} />
             </Tappable>
             {isEditor && (
                 <GlyphButton

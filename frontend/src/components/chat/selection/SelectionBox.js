@@ -19,14 +19,17 @@ import { isolate } from '../../../utils/text/bidi';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 
-const Checkbox = ({ ref, row, ids, isOverPicture }) => {
+const Checkbox = ({ ref, messages, ids, label, isOverPicture }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const count = useSelector((state) => ids.filter((id) => selectIsSelected(state, id)).length);
     const isWhole = count === ids.length;
     const partIcon = count > 0 ? 'minus-circle' : 'checkbox-blank-circle-outline';
+    const [row] = messages;
+    const isAlbum = messages.length > 1;
+    const beside = row.isOwn ? styles.besideOwnAlbum : styles.besideAlbum;
     const name = getSenderName(t, row);
-    const { words } = summariseQuote(t, quoteMessage(row));
+    const words = isAlbum ? t('chat.album.name') : summariseQuote(t, quoteMessage(row)).words;
     return (
         <>
             {count > 0 && !isOverPicture && <View style={styles.tint} />}
@@ -35,9 +38,13 @@ const Checkbox = ({ ref, row, ids, isOverPicture }) => {
                 isRepeatable
                 role="checkbox"
                 aria-checked={isWhole || (count > 0 && 'mixed')}
-                aria-label={`${isolate(name)}: ${isolate(words)}`}
+                aria-label={label ?? `${isolate(name)}: ${isolate(words)}`}
                 onPress={() => dispatch((isWhole ? messagesDeselected : messagesSelected)(ids))}
-                style={[styles.box, isOverPicture ? styles.pictureBox : row.isOwn && styles.ownBox]}
+                style={[
+                    styles.box,
+                    isOverPicture ? styles.pictureBox : row.isOwn && styles.ownBox,
+                    isAlbum ? beside : styles.across,
+                ]}
             >
                 <Glyph
                     name={isWhole ? 'check-circle' : partIcon}
@@ -50,15 +57,13 @@ const Checkbox = ({ ref, row, ids, isOverPicture }) => {
 };
 
 /** While messages are being selected, it makes a row that shows `messages` one checkbox. */
-const SelectionBox = ({ messages, isOverPicture }) => {
+const SelectionBox = ({ messages, ...rest }) => {
     const isSelecting = useSelector(selectIsSelecting);
     const ids = messages.filter(canBeSelected).map(({ id }) => id);
     const box = useSelectionFocus(ids, isSelecting);
     return (
         isSelecting &&
-        ids.length > 0 && (
-            <Checkbox ref={box} row={messages[0]} ids={ids} isOverPicture={isOverPicture} />
-        )
+        ids.length > 0 && <Checkbox ref={box} messages={messages} ids={ids} {...rest} />
     );
 };
 

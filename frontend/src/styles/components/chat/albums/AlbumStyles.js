@@ -22,6 +22,7 @@ export const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
         columnGap: spacing.xs,
         minHeight: 20,
         paddingHorizontal: 6,

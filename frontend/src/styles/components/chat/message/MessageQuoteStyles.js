@@ -5,7 +5,9 @@ import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/them
 export const styles = StyleSheet.create({
     quote: {
         minHeight: TOUCH_TARGET,
-        justifyContent: 'center',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
         marginVertical: 2,
         paddingHorizontal: spacing.sm,
         paddingVertical: spacing.xs,
@@ -16,6 +18,14 @@ export const styles = StyleSheet.create({
     },
     onNavy: { borderColor: colors.onPrimaryMuted, backgroundColor: colors.onPrimaryWash },
     inMenu: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+    lines: { flexGrow: 1, flexShrink: 1 },
+    picture: {
+        width: 36,
+        height: 36,
+        borderRadius: 6,
+        overflow: 'hidden',
+        backgroundColor: colors.charcoal,
+    },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     words: { flexShrink: 1 },
 });
