@@ -50,7 +50,7 @@ const MessageScroller = ({
         list.current.getNativeScrollRef().scrollToEnd({ animated: false });
     };
 
-    const reach = useLatest(async (isWanted) => {
+    const scrollToTarget = useLatest(async (isWanted) => {
         if (targetIndex < 0) await showLastRow(list.current, rows);
         else await showRow(list.current, targetIndex, target.isJump, isWanted);
         if (!isWanted()) return;
@@ -62,9 +62,9 @@ const MessageScroller = ({
     useEffect(() => {
         if (!isLoaded || reached.current === target) return;
         let isCurrent = true;
-        reach(() => isCurrent);
+        scrollToTarget(() => isCurrent);
         return () => (isCurrent = false);
-    }, [isLoaded, reach, target, targetIndex]);
+    }, [isLoaded, scrollToTarget, target, targetIndex]);
 
     const report = (changes) => {
         view.current = { ...view.current, ...changes };
