@@ -13,9 +13,13 @@ import { shallowEqual } from 'react-redux';
 import { fillScreen, topUp } from '../../utils/chat/rowBatches';
 import { useLatest } from '../useLatest';
 
+// The one length that each element was last given. Reading it back from the style is slow.
+const lengths = new WeakMap();
+
 const setPixels = (element, property, pixels) => {
-    const value = `${pixels}px`;
-    if (element && element.style[property] !== value) element.style[property] = value;
+    if (!element || lengths.get(element) === pixels) return;
+    lengths.set(element, pixels);
+    element.style[property] = `${pixels}px`;
 };
 
 const place = (list, content) => {
