@@ -12,6 +12,7 @@ import { applyUpdates } from '../../src/store/room/roomFeed';
 import { selectPins } from '../../src/store/room/roomSelectors';
 import { examplePoll } from '../support/exampleRoom';
 import { sendToServer } from '../support/fakeForumSocket';
+import { tellKeyboard } from '../support/keyboard';
 import { createOpenStore, EDITOR, MEMBER, renderScreen } from '../support/renderScreen';
 import {
     removedMessage,
@@ -151,6 +152,14 @@ test('an editor closes a poll, after a question', async () => {
 describe('pins', () => {
     const pinned = (seq, content) => serverMessage(seq, { pinnedAt: SENT_AT, ...content });
     const listPinned = (of = store) => selectPins(of.getState()).map(({ text }) => text);
+
+    test('give their room to the keyboard', async () => {
+        await openRoom(serverMessages(200, 201), { pins: [pinned(20)] });
+        await tellKeyboard('keyboardWillShow', 300);
+        expect(screen.queryByText('Note 20')).toBeNull();
+        await tellKeyboard('keyboardWillHide', 0);
+        expect(screen.getByText('Note 20')).toBeOnTheScreen();
+    });
 
     test('of messages that are not loaded follow edits and removals, and are cached', async () => {
         await openRoom(serverMessages(200, 201), { pins: [pinned(20), pinned(10)] });

@@ -1,23 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Appearance, Platform } from 'react-native';
-import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { callAsVisitor } from '../../src/services/api/transport';
 import { deviceKey, writeValue } from '../../src/services/device/storage/keyValueStore';
 import { Failure } from '../../src/utils/failures';
+import { tellKeyboard } from '../support/keyboard';
 import { MEMBER } from '../support/renderScreen';
 import { press } from '../support/steps';
 import { launchApp, openLink, signOut } from '../support/wholeApp';
 
 jest.mock('../../src/services/api/transport');
 jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
-
-const tellKeyboard = (event, height) =>
-    act(async () =>
-        KeyboardEvents.addListener.mock.calls
-            .filter(([name]) => name === event)
-            .forEach(([, listener]) => listener({ height }))
-    );
 
 test('a phone takes the chosen theme on the same screen, and makes room for its keyboard', async () => {
     callAsVisitor.mockRejectedValue(new Failure({ code: 'unreachable' }));
