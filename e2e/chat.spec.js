@@ -245,7 +245,8 @@ test('filters narrow the chat and the saved messages, and lead back to the room'
 
     const matches = {
         Text: [/A plain text/, /My own text/],
-        Video: [/A clip/],
+        // A grid's tile shows only the video's length.
+        Video: [/0:05/],
         Polls: [/Where shall/],
         Mine: [/My own text/],
     };

@@ -178,7 +178,8 @@ test('members search, reply and react, and a quote leads to its original however
         await expect(phone.getByText(/Check your connection/)).toBeVisible();
         await phone.context().setOffline(false);
         await expect(phone.getByText(/You’re offline/)).toBeHidden();
-        await quote.tap();
+        // While it waits out the tap guard, Playwright would scroll the list off its end.
+        await quote.tap({ scroll: 'none' });
         await expect(text(phone, 'The Town Hall in آسفي')).toBeInViewport();
         await author.act('message.delete', { messageId: original.id });
         await expect(row(desk, 'I will be there')).toContainText('Message removed');
