@@ -19,12 +19,16 @@ const icon = await sharp(Buffer.from(GROUND))
     .png()
     .toBuffer();
 
-const save = (picture, size, file) =>
-    picture.resize(size, size, { fit: 'inside' }).png().toFile(path.join(FRONTEND, file));
+// A first visit loads these, and a palette makes each a third of the size.
+const SMALL = { palette: true, colours: 32 };
+
+const save = (picture, size, file, encoding) =>
+    picture.resize(size, size, { fit: 'inside' }).png(encoding).toFile(path.join(FRONTEND, file));
 
 await save(sharp(mark), SIZE, 'assets/mark.png');
-await save(sharp(mark).trim(), 240, 'assets/welcome-mark.png');
-await save(sharp(mark).trim(), 192, 'public/splash-mark.png');
+await save(sharp(mark).trim(), 240, 'assets/welcome-mark.png', SMALL);
+await save(sharp(mark).trim(), 192, 'public/splash-mark.png', SMALL);
+await save(sharp(icon), 48, 'public/favicon.png', SMALL);
 await save(sharp(icon).removeAlpha(), SIZE, 'assets/icon.png');
 await save(sharp(icon), 192, 'public/icon-192.png');
 await save(sharp(icon), 512, 'public/icon-512.png');

@@ -9,7 +9,7 @@
         <meta name="theme-color" content="#1E3A8A" />
         <title>%WEB_TITLE%</title>
         <link rel="manifest" href="/manifest.json" />
-        <link rel="icon" href="/icon-192.png" />
+        <link rel="icon" href="/favicon.png" />
         <link rel="apple-touch-icon" href="/icon-192.png" />
         <style>
             html,
