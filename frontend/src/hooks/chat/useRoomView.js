@@ -25,13 +25,13 @@ export const useRoomView = () => {
     const { filter, search, aroundSeq } = view;
     const query = toQuery(search);
     const criteria = getCriteriaKey(view);
-    const isNarrowed = Boolean(criteria);
+    const showsResults = Boolean(criteria);
     const room = useRoomRows({ filter, query, aroundSeq });
 
     // The moves keep their identity, or every row would render again with each message.
     const shown = useRef(null);
     useLayoutEffect(() => {
-        shown.current = { ...view, criteria, rows: isNarrowed ? [] : room.rows };
+        shown.current = { ...view, criteria, rows: showsResults ? [] : room.rows };
     });
 
     const moves = useMemo(() => {
@@ -102,5 +102,5 @@ export const useRoomView = () => {
         moves.leaveWindow();
     }, [moves, notifyFailure, windowFailure]);
 
-    return { ...view, ...room, key: `${criteria} ${aroundSeq}`, query, isNarrowed, moves };
+    return { ...view, ...room, key: `${criteria} ${aroundSeq}`, query, showsResults, moves };
 };

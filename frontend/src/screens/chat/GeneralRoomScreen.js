@@ -50,7 +50,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     const store = useStore();
     const { notify } = useNotices();
     const view = useRoomView();
-    const { filter, search, rows, isNarrowed, moves } = view;
+    const { filter, search, rows, showsResults, moves } = view;
     const hasNetwork = useSelector(selectHasNetwork);
     const draft = useRoomDraft();
     const sheets = useRef(null);
@@ -107,7 +107,9 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     }, [commands, navigation, sent]);
 
     const offlineNote =
-        isNarrowed && view.hasOlder ? t('chat.partialResults') : !hasNetwork && t('chat.queueNote');
+        showsResults && view.hasOlder
+            ? t('chat.partialResults')
+            : !hasNetwork && t('chat.queueNote');
 
     // The heading is inside: AboveKeyboard measures itself from the top of the screen.
     return (
@@ -120,7 +122,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     onOpenSaved={commands.openSaved}
                 />
                 <ConnectionStrip note={offlineNote} />
-                {!isNarrowed && <PinBar onJump={moves.jumpTo} />}
+                {!showsResults && <PinBar onJump={moves.jumpTo} />}
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList
@@ -134,8 +136,8 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     )}
                 </MessageMediaHost>
 
-                {(isNarrowed || readMark.hasSkipped) && (
-                    <UnreadBar isAbove={!isNarrowed} onPress={readMark.resumeReading} />
+                {(showsResults || readMark.hasSkipped) && (
+                    <UnreadBar isAbove={!showsResults} onPress={readMark.resumeReading} />
                 )}
                 <FailedMessagesBar onShow={moves.showWholeRoom} />
                 <RoomComposer

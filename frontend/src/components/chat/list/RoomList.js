@@ -45,8 +45,8 @@ const RoomList = ({ view, readMark, handlers }) => {
     const { hasOlder, hasNewer, loadOlder, loadNewer } = view;
     // The page that joins a window to the latest messages must not be followed to its end.
     const hadNewer = useDeferredValue(hasNewer);
-    const { target, origin, query, isNarrowed, moves } = view;
-    const highlight = isNarrowed ? query : '';
+    const { target, origin, query, showsResults, moves } = view;
+    const highlight = showsResults ? query : '';
     const { unreadSeq, onSeen } = readMark;
 
     // What a search finds keeps its caption, and so is not put in a grid.
@@ -54,17 +54,17 @@ const RoomList = ({ view, readMark, handlers }) => {
     const [startSeq] = useState(view.rows[0].seq ?? Infinity);
     const folded = useMemo(() => {
         if (isGrid) return foldGrid(view.rows, startSeq);
-        return isNarrowed ? view.rows : foldAlbums(view.rows);
-    }, [isGrid, isNarrowed, startSeq, view.rows]);
+        return showsResults ? view.rows : foldAlbums(view.rows);
+    }, [isGrid, showsResults, startSeq, view.rows]);
 
-    // A row's day pill and name depend on the row before it. The oldest one loaded is held back,
+    // A row's day pill and name depend on the row before it. The oldest one loaded is hidden,
     // so that no row on the screen changes its height when an older page arrives.
     const [oldest, second] = folded;
     const isTarget = (oldest.seqs ?? [oldest.seq]).includes(target.seq);
-    const heldBack = hasOlder && !isNarrowed && second && !isTarget ? oldest : null;
+    const hiddenOldest = hasOlder && !showsResults && second && !isTarget ? oldest : null;
     const rows = useMemo(
-        () => foldBlocked(heldBack ? folded.slice(1) : folded),
-        [folded, heldBack]
+        () => foldBlocked(hiddenOldest ? folded.slice(1) : folded),
+        [folded, hiddenOldest]
     );
     const targetIndex = target.seq ? findRowIndex(rows, target.seq) : -1;
     const unreadIndex = unreadSeq === null ? -1 : findRowIndex(rows, unreadSeq);
@@ -72,17 +72,19 @@ const RoomList = ({ view, readMark, handlers }) => {
     const renderRow = useCallback(
         ({ item: row, index }) => {
             if (row.type === 'grid') return <GridLine row={row} handlers={handlers} />;
-            const previous = rows[index - 1] ?? heldBack;
+            const previous = rows[index - 1] ?? hiddenOldest;
             const isFirstUnread =
                 index === unreadIndex && (previous?.seq ?? row.seq - 1) < unreadSeq;
-            const hasDayPill = !isNarrowed && opensDay(row, previous);
+            const hasDayPill = !showsResults && opensDay(row, previous);
             return (
                 <MessageRow
                     row={row}
                     hasDayPill={hasDayPill}
-                    hasUnreadDivider={!isNarrowed && isFirstUnread}
-                    opensRun={isNarrowed || hasDayPill || isFirstUnread || opensRun(row, previous)}
-                    isResult={isNarrowed}
+                    hasUnreadDivider={!showsResults && isFirstUnread}
+                    opensRun={
+                        showsResults || hasDayPill || isFirstUnread || opensRun(row, previous)
+                    }
+                    isResult={showsResults}
                     jump={target.isJump && index === targetIndex ? target : null}
                     highlight={highlight}
                     bubbleWidth={bubbleWidth}
@@ -93,9 +95,9 @@ const RoomList = ({ view, readMark, handlers }) => {
         [
             bubbleWidth,
             handlers,
-            heldBack,
+            hiddenOldest,
             highlight,
-            isNarrowed,
+            showsResults,
             rows,
             target,
             targetIndex,
@@ -108,7 +110,7 @@ const RoomList = ({ view, readMark, handlers }) => {
         ({ first, last, isAtEnd }) => {
             setAtTop(first === 0);
             setAtBottom(isAtEnd);
-            if (!isNarrowed) {
+            if (!showsResults) {
                 const isAtLatest = isAtEnd && !hasNewer;
                 const seq = findLastSeqThrough(rows, last);
                 topSeq.current = findSeqAt(rows, first);
@@ -120,7 +122,7 @@ const RoomList = ({ view, readMark, handlers }) => {
             if (hasOlder && first < LOAD_WITHIN_ROWS) loadOlder();
             if (hasNewer && rows.length - last < LOAD_WITHIN_ROWS) loadNewer();
         },
-        [hasNewer, hasOlder, isNarrowed, loadNewer, loadOlder, moves, onSeen, origin, rows]
+        [hasNewer, hasOlder, showsResults, loadNewer, loadOlder, moves, onSeen, origin, rows]
     );
 
     // The list holds its place by its top row, which a block can fold away.
@@ -150,12 +152,12 @@ const RoomList = ({ view, readMark, handlers }) => {
                     style={wantsOlder ? styles.above : styles.below}
                 />
             )}
-            {!isNarrowed && (hasNewer || !isAtBottom || readMark.hasSkipped) && (
+            {!showsResults && (hasNewer || !isAtBottom || readMark.hasSkipped) && (
                 <MentionsButton afterSeq={view.mentionSeq} onJump={moves.jumpToMention} />
             )}
             {(hasNewer || !isAtBottom) && (
                 <LatestButton
-                    countsUnread={!isNarrowed && !readMark.hasSkipped}
+                    countsUnread={!showsResults && !readMark.hasSkipped}
                     leadsBack={isAboveOrigin && !origin?.isAtLatest}
                     onPress={isAboveOrigin ? moves.returnToOrigin : moves.showLatest}
                 />
