@@ -19,7 +19,7 @@ const icon = await sharp(Buffer.from(GROUND))
     .png()
     .toBuffer();
 
-// A first visit loads these, and a palette makes each a third of the size.
+// A first visit loads these, and a palette makes them smaller.
 const SMALL = { palette: true, colours: 32 };
 
 const save = (picture, size, file, encoding) =>
