@@ -13,6 +13,7 @@ import { selectLastReadSeq } from '../../src/store/room/roomSelectors';
 import { foldAlbums, foldGrid, layOutMosaic } from '../../src/utils/chat/albums';
 import { findLastSeqThrough, findRowIndex } from '../../src/utils/chat/roomLayout';
 import { findTypedMention, keepNamed } from '../../src/utils/text/mentions';
+import { findWordsDirection, splitByDirection } from '../../src/utils/text/textParts';
 import { NEIGHBOUR } from '../support/exampleRoom';
 import { listShownSeqs, obeyScrollCommands } from '../support/phoneList';
 import { createOpenStore, endApp, MEMBER, renderScreen } from '../support/renderScreen';
@@ -251,4 +252,14 @@ describe('a mention', () => {
         const short = toPerson(3, 'Example');
         expect(keepNamed('@Example writer, @Examples', [short, WRITER])).toEqual([WRITER]);
     });
+});
+
+test('a line runs in the direction of its words, not of a name that it mentions', () => {
+    const mentioned = [{ displayName: 'Example member' }];
+    expect(findWordsDirection('@Example member هل نلتقي؟', mentioned)).toBe('rtl');
+    expect(findWordsDirection('@Example member', mentioned)).toBe('ltr');
+    expect(splitByDirection('مرحبا\n@Example member هل نلتقي؟\nYes', mentioned)).toEqual([
+        'مرحبا\n@Example member هل نلتقي؟',
+        'Yes',
+    ]);
 });

@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import { useNotices } from '../../hooks/useNotices';
 import { getLinkProps } from '../../services/device/sharing/outsideLinks';
 import { styles } from '../../styles/components/common/LinkedTextStyles';
-import { splitIntoParts } from '../../utils/text/textParts';
+import { findWordsDirection, splitIntoParts } from '../../utils/text/textParts';
 import PhoneNumber from '../ui/PhoneNumber';
 import WrittenText from '../ui/WrittenText';
 
@@ -45,7 +45,7 @@ const LinkedText = ({
     const linkStyle = [styles.link, isOnNavy && styles.linkOnNavy];
 
     return (
-        <WrittenText text={text} {...rest}>
+        <WrittenText text={text} direction={findWordsDirection(text, mentioned)} {...rest}>
             {parts.map(({ href, isPhoneNumber, pieces }, index) => {
                 const Plain = isPhoneNumber ? PhoneNumber : Fragment;
                 return href ? (

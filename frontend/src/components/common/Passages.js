@@ -10,7 +10,7 @@ import LinkedText from './LinkedText';
  */
 const Passages = ({ text, style, textStyle, isSelectable = true, trailer, ...rest }) => (
     <View style={style}>
-        {splitByDirection(text).map((passage, index, passages) => (
+        {splitByDirection(text, rest.mentioned).map((passage, index, passages) => (
             <LinkedText
                 key={index}
                 text={passage}

@@ -44,14 +44,22 @@ export const splitIntoParts = (written, { query, hasLinks, mentioned }) => {
     }));
 };
 
+/** A text's direction. The names of the `mentioned` decide it only where there are no other words. */
+export const findWordsDirection = (text, mentioned) => {
+    const words = cutAt(findMentions(text, mentioned ?? []), 0, text.length)
+        .filter(({ range }) => !range)
+        .map(({ start, end }) => text.slice(start, end));
+    return findTextDirection(words.join('')) ?? findTextDirection(text);
+};
+
 /** Cuts a text between lines that run in different directions, and nowhere else. */
-export const splitByDirection = (text) => {
+export const splitByDirection = (text, mentioned) => {
     const passages = [];
     // Blank lines go with the line after them: a browser draws none at the end of a passage.
     for (const line of text.match(/\s*.+/g)) {
-        const direction = findTextDirection(line);
+        const direction = findWordsDirection(line, mentioned);
         const last = passages.at(-1);
-        if (last && (!direction || direction === findTextDirection(last))) {
+        if (last && (!direction || direction === findWordsDirection(last, mentioned))) {
             passages[passages.length - 1] += line;
         } else passages.push(line.replace(/^\r?\n/, ''));
     }
