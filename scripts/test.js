@@ -1,15 +1,21 @@
 // `npm test` runs every stage, side by side; `npm test -- server app` runs only those.
+// Files with `.long.` in their name run only with `--all`.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { FRONTEND, MODULES, ROOT } from './paths.js';
 import { runNode } from './run.js';
 
 const NAMES = ['lint', 'server', 'app', 'browser'];
-const chosen = process.argv.length > 2 ? [...new Set(process.argv.slice(2))] : NAMES;
+const { values, positionals } = parseArgs({
+    options: { all: { type: 'boolean' } },
+    allowPositionals: true,
+});
+const chosen = positionals.length > 0 ? [...new Set(positionals)] : NAMES;
 if (!chosen.every((name) => NAMES.includes(name))) {
     console.error(`The stages are: ${NAMES.join(', ')}.`);
     process.exit(2);
@@ -29,6 +35,8 @@ const JEST = [
     `--maxWorkers=${JEST_WORKERS}`,
     '--workerIdleMemoryLimit=1GB',
 ];
+const JEST_FILES = values.all ? [] : ['--testPathPattern=(?<![.]long)[.]test[.]js$'];
+const BROWSER_FILES = values.all ? [] : ['--grep-invert=[.]long[.]spec[.]js'];
 
 // Each stage is given `node(args, options)`, which rejects if that program fails.
 const STAGES = {
@@ -37,14 +45,22 @@ const STAGES = {
         await node([tool('prettier/bin/prettier.cjs'), '--check', '--cache', '.']);
     },
     server: (node) =>
-        node(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', ...JEST]),
+        node([
+            '--experimental-vm-modules',
+            '--disable-warning=ExperimentalWarning',
+            ...JEST,
+            ...JEST_FILES,
+        ]),
     // See frontend/tests/support/jest/platformReads.js.
     app: async (node) => {
         const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'youth-forum-'));
         const list = path.join(folder, 'platform-tests');
         try {
             const env = { ...process.env, PLATFORM_TESTS_LIST: list };
-            await node([...JEST, '--ignoreProjects=android'], { cwd: FRONTEND, env });
+            await node([...JEST, ...JEST_FILES, '--ignoreProjects=android'], {
+                cwd: FRONTEND,
+                env,
+            });
             const files = fs.readFileSync(list, 'utf8').trim().split('\n');
             await node([...JEST, '--selectProjects=android', '--runTestsByPath', ...files], {
                 cwd: FRONTEND,
@@ -55,7 +71,7 @@ const STAGES = {
     },
     browser: async (node) => {
         await node(['scripts/buildWeb.js']);
-        await node([tool('@playwright/test/cli.js'), 'test', '--workers=3']);
+        await node([tool('@playwright/test/cli.js'), 'test', '--workers=3', ...BROWSER_FILES]);
     },
 };
 
@@ -102,3 +118,4 @@ if (!isAlone) os.setPriority(os.constants.priority.PRIORITY_LOW);
 if (!isAlone) console.log(`Running ${chosen.join(', ')}. Each reports when it ends.`);
 const results = await Promise.all(chosen.map(runStage));
 console.log(`\n${results.join('\n')}\n${'in all'.padEnd(8)} ${formatTimeSince(0).padStart(11)}`);
+if (!values.all) console.log('The `.long.` files did not run. `npm test -- --all` includes them.');
