@@ -96,8 +96,11 @@ test('with no service worker, going offline leaves polls, photos and other scree
     await expect(status(row(page, 'Question'), 'Pending')).toBeVisible();
 
     await button(page, 'Saved messages').click();
-    await expect(text(page, 'Nothing saved')).toBeVisible();
+    // The screen's own chips. Its list may or may not have come before the link went.
+    await expect(page).toHaveURL(/saved/);
+    await expect(page.getByRole('radio', { name: 'Polls' })).toBeVisible();
     await page.context().setOffline(false);
+    await expect(text(page, 'Nothing saved')).toBeVisible();
     await member.hear('message.created', ({ type }) => type === 'poll');
 });
 
