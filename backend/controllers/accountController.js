@@ -1,7 +1,12 @@
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { asMember, getDatabase } from '../config/database.js';
 import { clearSignInCookies } from '../middleware/cookies.js';
-import { deleteMember, findCredentials, findUser, updateMember } from '../models/members.js';
+import {
+    deleteMember,
+    findCredentials,
+    findUser,
+    updateMember,
+} from '../models/accounts/members.js';
 import {
     announceRoomChanges,
     announceToAll,

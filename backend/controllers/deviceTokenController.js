@@ -1,5 +1,5 @@
 import { asServer } from '../config/database.js';
-import { putDeviceToken } from '../models/deviceTokens.js';
+import { putDeviceToken } from '../models/accounts/deviceTokens.js';
 
 // PUT /device-token
 // Member

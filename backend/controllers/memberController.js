@@ -1,5 +1,5 @@
 import { asMember } from '../config/database.js';
-import { changeMembership, findUser, listUsers } from '../models/members.js';
+import { changeMembership, findUser, listUsers } from '../models/accounts/members.js';
 import { announceRoomChanges, disconnectMember } from '../services/announcer.js';
 import { announceMembership } from '../services/editors.js';
 import { toPage } from '../utils/paging.js';

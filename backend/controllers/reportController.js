@@ -7,7 +7,7 @@ import {
     insertReport,
     listOpenReports,
 } from '../models/reports.js';
-import { removeMessage } from '../models/roomMessages.js';
+import { removeMessage } from '../models/room/roomMessages.js';
 import { announceRoomChanges, announceToEditors } from '../services/announcer.js';
 import { explainRoomError } from '../services/room/refusals.js';
 import { toPage } from '../utils/paging.js';

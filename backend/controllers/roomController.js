@@ -2,10 +2,10 @@ import { RECEIVED_EVENTS } from '../../common/events.js';
 import { foldText } from '../../common/folding.js';
 import { MOST_PINS } from '../../common/limits.js';
 import { asMember } from '../config/database.js';
-import { listChanges } from '../models/roomLog.js';
-import { advanceReadMark, findStanding, listMessages } from '../models/roomMessages.js';
-import { listWriters } from '../models/roomWriters.js';
-import { listSavedMarks, listSavedMessages } from '../models/savedMessages.js';
+import { listChanges } from '../models/room/roomLog.js';
+import { advanceReadMark, findStanding, listMessages } from '../models/room/roomMessages.js';
+import { listWriters } from '../models/room/roomWriters.js';
+import { listSavedMarks, listSavedMessages } from '../models/room/savedMessages.js';
 import { announceToMember } from '../services/announcer.js';
 import { toPage } from '../utils/paging.js';
 

@@ -1,6 +1,6 @@
 // Each takes the socket's member and the checked payload, and gives what the acknowledgement adds.
 import { RECEIVED_EVENTS } from '../../common/events.js';
-import { toOwnMessage } from '../models/messageShapes.js';
+import { toOwnMessage } from '../models/room/messageShapes.js';
 import { announceToMember } from '../services/announcer.js';
 import { writeToRoom } from '../services/room/writer.js';
 

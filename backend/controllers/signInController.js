@@ -1,7 +1,7 @@
 import { getDatabase } from '../config/database.js';
 import { clearSignInCookies, readRefreshCookie, setSignInCookies } from '../middleware/cookies.js';
+import { findCredentials, hasLeft, insertMember } from '../models/accounts/members.js';
 import { findForum } from '../models/forum.js';
-import { findCredentials, hasLeft, insertMember } from '../models/members.js';
 import { registerEditor } from '../services/editors.js';
 import { explainTakenEmail } from '../services/emailOwnership.js';
 import { checkPassword, hashPassword } from '../services/passwords.js';

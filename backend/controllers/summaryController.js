@@ -1,8 +1,8 @@
 import { asMember, getDatabase } from '../config/database.js';
-import { findDeviceToken } from '../models/deviceTokens.js';
+import { findDeviceToken } from '../models/accounts/deviceTokens.js';
+import { findUser } from '../models/accounts/members.js';
 import { listComingCancellations } from '../models/gatherings.js';
 import { findListVersions } from '../models/listVersions.js';
-import { findUser } from '../models/members.js';
 import { countOpenReports } from '../models/reports.js';
 import { refuseVisitor } from '../services/signIns.js';
 

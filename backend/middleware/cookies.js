@@ -1,6 +1,6 @@
 import { SIGN_IN_MARK } from '../../common/signInMark.js';
 import { settings } from '../config/settings.js';
-import { SIGN_IN_DAYS } from '../models/signIns.js';
+import { SIGN_IN_DAYS } from '../models/accounts/signIns.js';
 
 const REFRESH_COOKIE = { name: 'forum_refresh', path: '/auth' };
 const MEDIA_COOKIE = { name: 'forum_media', path: '/media' };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import { toMessage, toPerson } from './messageShapes.js';
 import { fetchNewestFirst } from './newestFirst.js';
+import { toMessage, toPerson } from './room/messageShapes.js';
 
 /** False if the member already has this very report open. */
 export const insertReport = async (db, values) => {

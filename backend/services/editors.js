@@ -5,8 +5,8 @@ import { foldText } from '../../common/folding.js';
 import { asServer } from '../config/database.js';
 import { log } from '../config/log.js';
 import { settings } from '../config/settings.js';
+import { insertMember, updateMember } from '../models/accounts/members.js';
 import { lockForum, updateForum } from '../models/forum.js';
-import { insertMember, updateMember } from '../models/members.js';
 import Refusal from '../utils/Refusal.js';
 
 import {

@@ -1,7 +1,7 @@
 // What the CLI can ask for. Each runs in the server's process if there is one, or else in the CLI's.
 import { email as emailRule } from '../../common/rules.js';
 import { getDatabase } from '../config/database.js';
-import { findCredentials, hasMembers } from '../models/members.js';
+import { findCredentials, hasMembers } from '../models/accounts/members.js';
 import OperatorError from '../utils/OperatorError.js';
 
 import { exportForum } from './backup/exportForum.js';

@@ -8,7 +8,7 @@ import {
     findMailLink,
     insertMailLink,
     takeMailLink,
-} from '../models/mailLinks.js';
+} from '../models/accounts/mailLinks.js';
 import Refusal from '../utils/Refusal.js';
 
 // A purpose is also the path of the screen that its link opens.

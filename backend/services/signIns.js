@@ -5,7 +5,7 @@ import {
     deleteSignIn,
     findSignedInMember,
     insertSignIn,
-} from '../models/signIns.js';
+} from '../models/accounts/signIns.js';
 import Refusal from '../utils/Refusal.js';
 
 import { disconnectSignIn } from './announcer.js';

@@ -1,5 +1,5 @@
 import { getDatabase } from '../config/database.js';
-import { findStandingSignIns } from '../models/signIns.js';
+import { findStandingSignIns } from '../models/accounts/signIns.js';
 import { EDITORS_CHANNEL, getMemberChannel, getSignInChannel } from '../services/announcer.js';
 import { identifyCaller } from '../services/signIns.js';
 import { toRefusal } from '../utils/toRefusal.js';

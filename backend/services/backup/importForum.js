@@ -12,7 +12,7 @@ import { listMigrations, runMigration } from '../../config/migrate.js';
 import { SECRET_FILE } from '../../config/secret.js';
 import { settings } from '../../config/settings.js';
 import { keepAccess, readAccess } from '../../models/access.js';
-import { hasMembers } from '../../models/members.js';
+import { hasMembers } from '../../models/accounts/members.js';
 import {
     dropMigratedObjects,
     hasOtherServers,

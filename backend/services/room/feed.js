@@ -1,8 +1,8 @@
 import { RECEIVED_EVENTS } from '../../../common/events.js';
 import { getDatabase } from '../../config/database.js';
 import { log } from '../../config/log.js';
-import { toMessage, toOwnMessage, toPerson } from '../../models/messageShapes.js';
-import { findRoomState, readRoomLog } from '../../models/roomLog.js';
+import { toMessage, toOwnMessage, toPerson } from '../../models/room/messageShapes.js';
+import { findRoomState, readRoomLog } from '../../models/room/roomLog.js';
 import { createBatchQueue } from '../../utils/batchQueue.js';
 import { announceToMemberHere } from '../announcer.js';
 

@@ -1,7 +1,7 @@
 import { getSearchableText } from '../../../common/messageWords.js';
 import { asServer, getDatabase } from '../../config/database.js';
-import { indexNextMessages } from '../../models/roomMessages.js';
-import { listPollsLackingOptions, replaceSearchText } from '../../models/roomSearch.js';
+import { indexNextMessages } from '../../models/room/roomMessages.js';
+import { listPollsLackingOptions, replaceSearchText } from '../../models/room/roomSearch.js';
 
 import { finishWrites } from './writer.js';
 

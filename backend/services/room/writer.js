@@ -1,7 +1,7 @@
 import { getSearchableText } from '../../../common/messageWords.js';
 import { getDatabase } from '../../config/database.js';
-import { applyRoomChanges } from '../../models/roomLog.js';
-import { findFileNames } from '../../models/roomMessages.js';
+import { applyRoomChanges } from '../../models/room/roomLog.js';
+import { findFileNames } from '../../models/room/roomMessages.js';
 import { createBatchQueue } from '../../utils/batchQueue.js';
 import Refusal from '../../utils/Refusal.js';
 import { toRefusal } from '../../utils/toRefusal.js';

@@ -1,5 +1,5 @@
 import { getDatabase } from '../../config/database.js';
-import { updateMember } from '../../models/members.js';
+import { updateMember } from '../../models/accounts/members.js';
 import { createMailLink, RESET_PASSWORD } from '../../services/mailLinks.js';
 import { describeNewMember, SETUP_CODE } from '../support/clients.js';
 import { readHistory, seatMember } from '../support/devices.js';

@@ -1,9 +1,15 @@
-import { draftPoll, seatMember, readHistory } from '../backend/tests/support/devices.js';
-import { drawPicture, uploadPicture } from '../backend/tests/support/uploads.js';
-
-import { attach } from './support/attachments.js';
-import { chooseAction, conversation, row, rows, sendNotes, write } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
+import { draftPoll, seatMember, readHistory } from '../../backend/tests/support/devices.js';
+import { drawPicture, uploadPicture } from '../../backend/tests/support/uploads.js';
+import { attach } from '../support/attachments.js';
+import {
+    chooseAction,
+    conversation,
+    row,
+    rows,
+    sendNotes,
+    write,
+} from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
 import {
     button,
     expectAccessible,
@@ -12,7 +18,7 @@ import {
     signInAs,
     text,
     waitUntilKeptOffline,
-} from './support/steps.js';
+} from '../support/steps.js';
 
 const status = (where, name) => where.getByRole('img', { name, exact: true });
 

@@ -2,22 +2,21 @@ import fs from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { seatMember } from '../backend/tests/support/devices.js';
-import { drawPicture } from '../backend/tests/support/uploads.js';
-import { waitUntil } from '../backend/tests/support/waitUntil.js';
-import { lockFile } from '../backend/utils/lockFile.js';
-import { MB, PICTURE_EDGE_PX } from '../common/limits.js';
-
-import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
-import { row, rows, sendNotes } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { goBackFrom, goBackInPlace } from './support/overlays.js';
-import { button, expectAccessible, field, text } from './support/steps.js';
+import { seatMember } from '../../backend/tests/support/devices.js';
+import { drawPicture } from '../../backend/tests/support/uploads.js';
+import { waitUntil } from '../../backend/tests/support/waitUntil.js';
+import { lockFile } from '../../backend/utils/lockFile.js';
+import { MB, PICTURE_EDGE_PX } from '../../common/limits.js';
+import { attach, readLatest, waitForKeptFiles } from '../support/attachments.js';
+import { row, rows, sendNotes } from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { goBackFrom, goBackInPlace } from '../support/overlays.js';
+import { button, expectAccessible, field, text } from '../support/steps.js';
 
 const LIBRARY = 'Choose from library';
 const FILE = /^File/;
 
-const findVideo = (name) => fileURLToPath(new URL(`videos/${name}`, import.meta.url));
+const findVideo = (name) => fileURLToPath(new URL(`../videos/${name}`, import.meta.url));
 
 const makePhoto = async (name, size) => ({
     name,

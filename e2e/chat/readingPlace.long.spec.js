@@ -1,5 +1,4 @@
-import { readHistory, seatMember } from '../backend/tests/support/devices.js';
-
+import { readHistory, seatMember } from '../../backend/tests/support/devices.js';
 import {
     chooseAction,
     chooseFilter,
@@ -8,9 +7,9 @@ import {
     rows,
     sendNotes,
     write,
-} from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { button, field, openTab, text } from './support/steps.js';
+} from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, field, openTab, text } from '../support/steps.js';
 
 const AGENDA = ['Agenda', ...Array.from({ length: 90 }, (_, index) => `Item ${index}`)].join('\n');
 

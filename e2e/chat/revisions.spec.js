@@ -1,8 +1,7 @@
-import { draftPoll, seatMember } from '../backend/tests/support/devices.js';
-
-import { chooseAction, row, sendNotes, write } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, text } from './support/steps.js';
+import { draftPoll, seatMember } from '../../backend/tests/support/devices.js';
+import { chooseAction, row, sendNotes, write } from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, expectAccessible, field, text } from '../support/steps.js';
 
 const path = '/app/chat';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { fetchNewestFirst } from './newestFirst.js';
+import { fetchNewestFirst } from '../newestFirst.js';
 
 /** Those who have written in the room and whose name contains `folded`, latest to write first. */
 export const listWriters = (db, folded, page) =>

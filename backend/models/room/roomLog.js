@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { PREPARED } from '../config/pools.js';
+import { PREPARED } from '../../config/pools.js';
 
 import { toOwnMessage, toPerson } from './messageShapes.js';
 

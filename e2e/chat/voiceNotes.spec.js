@@ -1,11 +1,10 @@
 import { execFileSync } from 'node:child_process';
 
-import { download } from '../backend/tests/support/uploads.js';
-
-import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
-import { rows } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, text } from './support/steps.js';
+import { download } from '../../backend/tests/support/uploads.js';
+import { attach, readLatest, waitForKeptFiles } from '../support/attachments.js';
+import { rows } from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, expectAccessible, text } from '../support/steps.js';
 
 const CHAT = '/app/chat';
 

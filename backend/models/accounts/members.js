@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 
-import { foldText } from '../../common/folding.js';
-import { toWesternDigits } from '../../common/text.js';
-
-import { fetchNewestFirst } from './newestFirst.js';
+import { foldText } from '../../../common/folding.js';
+import { toWesternDigits } from '../../../common/text.js';
+import { fetchNewestFirst } from '../newestFirst.js';
 
 const USER_COLUMNS = [
     'id',

@@ -1,7 +1,13 @@
-import { expect, test } from './support/fixtures.js';
-import { cards, createTouch, expectPicture, publish, slides } from './support/news.js';
-import { goBackFrom } from './support/overlays.js';
-import { button, expectAccessible, signInAs, text, waitUntilKeptOffline } from './support/steps.js';
+import { expect, test } from '../support/fixtures.js';
+import { cards, createTouch, expectPicture, publish, slides } from '../support/news.js';
+import { goBackFrom } from '../support/overlays.js';
+import {
+    button,
+    expectAccessible,
+    signInAs,
+    text,
+    waitUntilKeptOffline,
+} from '../support/steps.js';
 
 const listCachedPictures = (page) =>
     page.evaluate(async () => {

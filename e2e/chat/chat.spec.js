@@ -1,15 +1,14 @@
 import fs from 'node:fs/promises';
 
-import { draftPoll, seatMember } from '../backend/tests/support/devices.js';
-import { upload } from '../backend/tests/support/uploads.js';
-
-import { installSharedClock } from './support/clock.js';
-import { chooseAction, chooseFilter, row, rows, write } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, openTab, text } from './support/steps.js';
+import { draftPoll, seatMember } from '../../backend/tests/support/devices.js';
+import { upload } from '../../backend/tests/support/uploads.js';
+import { installSharedClock } from '../support/clock.js';
+import { chooseAction, chooseFilter, row, rows, write } from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, expectAccessible, field, openTab, text } from '../support/steps.js';
 
 const path = '/app/chat';
-const VIDEO = new URL('../scripts/demo/example.mp4', import.meta.url);
+const VIDEO = new URL('../../scripts/demo/example.mp4', import.meta.url);
 const status = (target, name) => target.getByRole('img', { name, exact: true });
 
 /** The characters of a one-line text, in the order in which they are drawn. */

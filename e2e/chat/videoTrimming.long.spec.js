@@ -1,14 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { appendFileSync } from 'node:fs';
 
-import { download } from '../backend/tests/support/uploads.js';
-import { MB } from '../common/limits.js';
-
-import { attach, readLatest } from './support/attachments.js';
-import { rows } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { goBackInPlace } from './support/overlays.js';
-import { button, expectAccessible, field, text } from './support/steps.js';
+import { download } from '../../backend/tests/support/uploads.js';
+import { MB } from '../../common/limits.js';
+import { attach, readLatest } from '../support/attachments.js';
+import { rows } from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { goBackInPlace } from '../support/overlays.js';
+import { button, expectAccessible, field, text } from '../support/steps.js';
 
 const LIBRARY = 'Choose from library';
 const FILM =

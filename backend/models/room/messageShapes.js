@@ -1,5 +1,5 @@
 // Turns what the `people` and `message_details` views give into the API's shapes.
-import { quoteMessage } from '../../common/messageWords.js';
+import { quoteMessage } from '../../../common/messageWords.js';
 
 const toInstant = (time) => (time ? new Date(time).toISOString() : null);
 

@@ -3,8 +3,7 @@ import {
     seatMember,
     readHistory,
     uploadFile,
-} from '../backend/tests/support/devices.js';
-
+} from '../../backend/tests/support/devices.js';
 import {
     chooseAction,
     chooseFilter,
@@ -14,9 +13,9 @@ import {
     sendNotes,
     touch,
     write,
-} from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, openTab, text } from './support/steps.js';
+} from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, expectAccessible, field, openTab, text } from '../support/steps.js';
 
 const path = '/app/chat';
 const OLDER_PAGE = /\/messages\?.*(before|cursor)=/;

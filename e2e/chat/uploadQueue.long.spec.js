@@ -1,13 +1,12 @@
 import { fileURLToPath } from 'node:url';
 
-import { seatMember } from '../backend/tests/support/devices.js';
+import { seatMember } from '../../backend/tests/support/devices.js';
+import { attach, readLatest, waitForKeptFiles } from '../support/attachments.js';
+import { conversation, row, sendNotes } from '../support/conversation.js';
+import { expect, test } from '../support/fixtures.js';
+import { button, expectAccessible, field, openTab, text } from '../support/steps.js';
 
-import { attach, readLatest, waitForKeptFiles } from './support/attachments.js';
-import { conversation, row, sendNotes } from './support/conversation.js';
-import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, openTab, text } from './support/steps.js';
-
-const CLIP = fileURLToPath(new URL('videos/4-seconds.webm', import.meta.url));
+const CLIP = fileURLToPath(new URL('../videos/4-seconds.webm', import.meta.url));
 
 test('the list follows past a waiting video, which stays in sight when refused and goes as a file', async ({
     forum,

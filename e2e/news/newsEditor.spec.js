@@ -2,14 +2,13 @@ import fs from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-import { download } from '../backend/tests/support/uploads.js';
+import { download } from '../../backend/tests/support/uploads.js';
+import { refuseUpload } from '../support/attachments.js';
+import { expect, test } from '../support/fixtures.js';
+import { addPictures, cards, drawJpeg, expectPicture, slides } from '../support/news.js';
+import { button, expectAccessible, field, text } from '../support/steps.js';
 
-import { refuseUpload } from './support/attachments.js';
-import { expect, test } from './support/fixtures.js';
-import { addPictures, cards, drawJpeg, expectPicture, slides } from './support/news.js';
-import { button, expectAccessible, field, text } from './support/steps.js';
-
-const HEIC = new URL('../backend/tests/media/fixtures/red.heic', import.meta.url);
+const HEIC = new URL('../../backend/tests/media/fixtures/red.heic', import.meta.url);
 
 const listNews = async (member) => (await member.get('/news').expect(200)).body.items;
 

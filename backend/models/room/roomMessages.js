@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import { MOST_UNREAD } from '../../common/limits.js';
-import { PREPARED } from '../config/pools.js';
+import { MOST_UNREAD } from '../../../common/limits.js';
+import { PREPARED } from '../../config/pools.js';
 
 import { toOwnMessage } from './messageShapes.js';
 import { selectMatchingSeqs } from './roomSearch.js';
