@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import NewsForm from '../../components/news/NewsForm';
+import NewsForm from '../../components/news/editor/NewsForm';
 import NewsItemPlaceholder from '../../components/news/NewsItemPlaceholder';
 import { useNewsItem } from '../../hooks/news/useNewsItem';
 import { getDraftName, selectOrphanIds } from '../../store/news/newsDraftsSlice';

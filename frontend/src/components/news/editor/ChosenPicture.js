@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { colors } from '../../constants/theme';
-import { styles } from '../../styles/components/news/PicturesFieldStyles';
-import { describeFailure } from '../../utils/failures';
-import CalloutButton from '../ui/buttons/CalloutButton';
-import GlyphButton from '../ui/buttons/GlyphButton';
-import PillButton from '../ui/buttons/PillButton';
-import Callout from '../ui/Callout';
+import { colors } from '../../../constants/theme';
+import { styles } from '../../../styles/components/news/editor/PicturesFieldStyles';
+import { describeFailure } from '../../../utils/failures';
+import CalloutButton from '../../ui/buttons/CalloutButton';
+import GlyphButton from '../../ui/buttons/GlyphButton';
+import PillButton from '../../ui/buttons/PillButton';
+import Callout from '../../ui/Callout';
+import PictureTag from '../PictureTag';
 
 import DraftPicture from './DraftPicture';
-import PictureTag from './PictureTag';
 
 /** One picture of a draft, large, with its tools. The cover is cropped as its card will crop it. */
 const ChosenPicture = ({ draft: { pictures, move, remove, retry }, index, isLocked }) => {

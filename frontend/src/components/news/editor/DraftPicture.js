@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { colors } from '../../constants/theme';
-import { openKeptFile } from '../../services/device/storage/keptFiles';
-import { selectAccountId } from '../../store/account/accountSlice';
-import { styles } from '../../styles/components/news/DraftPictureStyles';
-import Picture from '../pictures/Picture';
-import Glyph from '../ui/Glyph';
-import Spinner from '../ui/Spinner';
+import { colors } from '../../../constants/theme';
+import { openKeptFile } from '../../../services/device/storage/keptFiles';
+import { selectAccountId } from '../../../store/account/accountSlice';
+import { styles } from '../../../styles/components/news/editor/DraftPictureStyles';
+import Picture from '../../pictures/Picture';
+import Glyph from '../../ui/Glyph';
+import Spinner from '../../ui/Spinner';
 
 const ICONS = { waiting: 'cloud-off-outline', failed: 'alert-circle' };
 

@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { listClashes } from '../../../../common/edits';
+import { listClashes } from '../../../../../common/edits';
 import {
     getDraftName,
     picturesMerged,
     selectNewsDraft,
     toPictureEdit,
-} from '../../store/news/newsDraftsSlice';
-import { styles as field } from '../../styles/components/news/PicturesFieldStyles';
-import Picture from '../pictures/Picture';
-import CalloutButton from '../ui/buttons/CalloutButton';
-import Callout from '../ui/Callout';
+} from '../../../store/news/newsDraftsSlice';
+import { styles as field } from '../../../styles/components/news/editor/PicturesFieldStyles';
+import Picture from '../../pictures/Picture';
+import CalloutButton from '../../ui/buttons/CalloutButton';
+import Callout from '../../ui/Callout';
 
 /** Shows the pictures that another editor has saved in `item`, if the draft would replace them. */
 const PictureClashNote = ({ item }) => {

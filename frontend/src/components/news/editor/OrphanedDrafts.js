@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { SCREENS } from '../../constants/screens';
-import { selectDraft } from '../../store/draftsSlice';
-import { getDraftName, selectOrphanIds } from '../../store/news/newsDraftsSlice';
-import { isolate } from '../../utils/text/bidi';
-import CalloutButton from '../ui/buttons/CalloutButton';
-import Callout from '../ui/Callout';
+import { SCREENS } from '../../../constants/screens';
+import { selectDraft } from '../../../store/draftsSlice';
+import { getDraftName, selectOrphanIds } from '../../../store/news/newsDraftsSlice';
+import { isolate } from '../../../utils/text/bidi';
+import CalloutButton from '../../ui/buttons/CalloutButton';
+import Callout from '../../ui/Callout';
 
 const Offer = ({ id, style }) => {
     const { t } = useTranslation();

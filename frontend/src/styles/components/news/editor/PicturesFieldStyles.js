@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../constants/theme';
-
-import { COVER_SHAPE } from './NewsCardStyles';
+import { colors, radii, spacing } from '../../../../constants/theme';
+import { COVER_SHAPE } from '../NewsCardStyles';
 
 export const styles = StyleSheet.create({
     chosen: { gap: spacing.xs },

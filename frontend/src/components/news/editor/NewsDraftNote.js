@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
-import { selectDraft } from '../../store/draftsSlice';
-import { selectNewsDraft } from '../../store/news/newsDraftsSlice';
-import { selectNewsItem } from '../../store/news/newsList';
-import CalloutButton from '../ui/buttons/CalloutButton';
-import Callout from '../ui/Callout';
-import ConfirmDialog from '../ui/overlays/ConfirmDialog';
+import { selectDraft } from '../../../store/draftsSlice';
+import { selectNewsDraft } from '../../../store/news/newsDraftsSlice';
+import { selectNewsItem } from '../../../store/news/newsList';
+import CalloutButton from '../../ui/buttons/CalloutButton';
+import Callout from '../../ui/Callout';
+import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 
 const hasDraft = (state, name, original) => {
     const { title, body } = selectDraft(state, name) ?? {};

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii } from '../../../constants/theme';
+import { colors, radii } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     veil: {

@@ -2,22 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NEWS_PICTURES } from '../../../../common/limits';
-import { colors } from '../../constants/theme';
-import { usePickerActions } from '../../hooks/media/usePickerActions';
-import { styles } from '../../styles/components/news/PicturesFieldStyles';
-import { describeFailure } from '../../utils/failures';
-import { isolate } from '../../utils/text/bidi';
-import AppText from '../ui/AppText';
-import Tappable from '../ui/buttons/Tappable';
-import Callout from '../ui/Callout';
-import Glyph from '../ui/Glyph';
-import LabelledField from '../ui/inputs/LabelledField';
-import ActionSheet from '../ui/overlays/ActionSheet';
+import { NEWS_PICTURES } from '../../../../../common/limits';
+import { colors } from '../../../constants/theme';
+import { usePickerActions } from '../../../hooks/media/usePickerActions';
+import { styles } from '../../../styles/components/news/editor/PicturesFieldStyles';
+import { describeFailure } from '../../../utils/failures';
+import { isolate } from '../../../utils/text/bidi';
+import AppText from '../../ui/AppText';
+import Tappable from '../../ui/buttons/Tappable';
+import Callout from '../../ui/Callout';
+import Glyph from '../../ui/Glyph';
+import LabelledField from '../../ui/inputs/LabelledField';
+import ActionSheet from '../../ui/overlays/ActionSheet';
+import Thumbnail from '../Thumbnail';
 
 import ChosenPicture from './ChosenPicture';
 import DraftPicture from './DraftPicture';
-import Thumbnail from './Thumbnail';
 
 /** Adds, orders and removes the pictures that `useDraftPictures` gives as `draft`. */
 const PicturesField = ({ draft, error, isLocked }) => {
