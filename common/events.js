@@ -19,6 +19,7 @@ export const RECEIVED_EVENTS = {
     newsChanged: 'news.changed',
     gatheringChanged: 'gathering.changed',
     gatheringCancelled: 'gathering.cancelled',
+    gatheringMoved: 'gathering.moved',
     forumChanged: 'forum.changed',
 
     // Only the devices of the member concerned hear these.

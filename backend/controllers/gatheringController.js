@@ -10,10 +10,12 @@ import {
     insertGathering,
     listGatherings,
     lockGathering,
+    markMoved,
     updateGathering,
 } from '../models/gatherings.js';
 import { announceToAll } from '../services/announcer.js';
 import { acceptEdit } from '../services/edits.js';
+import { hasMoved } from '../services/gatheringMoves.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -60,7 +62,7 @@ export const createGathering = async (req, res) => {
 // Editor
 export const editGathering = async (req, res) => {
     const { id } = req.params;
-    const { gathering, isNewlyCancelled } = await asMember(req.member.id, async (db) => {
+    const { gathering, isMoved, isNewlyCancelled } = await asMember(req.member.id, async (db) => {
         const before = await lockGathering(db, id);
         if (!before) throw Refusal.notFound();
         const { status, ...changes } = acceptEdit(req.input, before);
@@ -77,12 +79,16 @@ export const editGathering = async (req, res) => {
             });
         }
         await updateGathering(db, id, { ...changes, cancelled });
+        const isMoved = hasMoved(before, await findGathering(db, id));
+        if (isMoved) await markMoved(db, id);
         return {
             gathering: await findGathering(db, id),
+            isMoved,
             isNewlyCancelled: cancelled && !wasCancelled,
         };
     });
 
+    if (isMoved) announceToAll(RECEIVED_EVENTS.gatheringMoved, gathering);
     if (isNewlyCancelled) announceToAll(RECEIVED_EVENTS.gatheringCancelled, gathering);
     announceToAll(RECEIVED_EVENTS.gatheringChanged, { id });
     res.json(gathering);

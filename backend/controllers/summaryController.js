@@ -1,7 +1,7 @@
 import { asMember, getDatabase } from '../config/database.js';
 import { findDeviceToken } from '../models/accounts/deviceTokens.js';
 import { findUser } from '../models/accounts/members.js';
-import { listComingCancellations } from '../models/gatherings.js';
+import { listComingCancellations, listComingMoves } from '../models/gatherings.js';
 import { findListVersions } from '../models/listVersions.js';
 import { countOpenReports } from '../models/reports.js';
 import { refuseVisitor } from '../services/signIns.js';
@@ -15,6 +15,7 @@ export const showSummary = async (req, res) => {
     const own = await asMember(id, async (db) => ({
         account: await findUser(db, id),
         cancellations: await listComingCancellations(db),
+        moves: await listComingMoves(db),
         openReportCount: role === 'editor' ? await countOpenReports(db) : 0,
         versions: await findListVersions(db),
     }));

@@ -26,7 +26,7 @@ const selectGatherings = (db) =>
     db
         .selectFrom('gatherings')
         .select(['id', 'title', 'topic', 'startsAt', 'endsAt', 'placeName', 'lat', 'lng'])
-        .select([STATUS.as('status'), COVER.as('cover'), PHOTO_COUNT.as('photoCount')]);
+        .select([STATUS.as('status'), COVER.as('cover'), PHOTO_COUNT.as('photoCount'), 'movedAt']);
 
 const toGathering = (row) => row && { ...row, coverUrl: row.cover?.url ?? null };
 
@@ -40,6 +40,14 @@ export const listComingCancellations = async (db) =>
     (
         await selectGatherings(db)
             .where(sql`cancelled AND ends_at > now()`)
+            .execute()
+    ).map(toGathering);
+
+export const listComingMoves = async (db) =>
+    (
+        await selectGatherings(db)
+            .where(HAS_STATUS.upcoming)
+            .where('movedAt', 'is not', null)
             .execute()
     ).map(toGathering);
 
@@ -64,6 +72,8 @@ export const lockGathering = async (db, id) =>
 
 export const updateGathering = (db, id, changes) =>
     db.updateTable('gatherings').set(changes).where('id', '=', id).execute();
+
+export const markMoved = (db, id) => updateGathering(db, id, { movedAt: sql`clock_timestamp()` });
 
 /** Says whether it was new: an id that is already there changes nothing. */
 export const insertGathering = async (db, { coverUrl, ...values }) => {

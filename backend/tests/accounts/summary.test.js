@@ -25,6 +25,7 @@ test('the summary has what a device would otherwise ask for one by one', async (
         account: await read(member, '/account'),
         forum: await read(member, '/forum'),
         cancellations: [coming],
+        moves: [],
         deviceToken: 'local-a',
         openReportCount: 0,
         versions: {

@@ -28,6 +28,7 @@ test('one at latitude 0, longitude 0 is created once, however often it is sent',
         coverUrl: null,
         cover: null,
         photoCount: 0,
+        movedAt: null,
     };
 
     await send({ id }).expect(201, gathering);
@@ -92,6 +93,33 @@ test('members hear of a cancellation once, and editing does not undo it', async 
     expect(device.heard.filter(({ event }) => event === 'gathering.cancelled')).toEqual([
         { event: 'gathering.cancelled', payload: { ...gathering, status: 'cancelled' } },
     ]);
+});
+
+test('a new start or place is a move, which a device hears of now or on its return', async () => {
+    const [gathering, past, cancelled] = await Promise.all([48, -48, 72].map(announce));
+    const device = await connectDevice(forum.url, member);
+    const change = async (which, changes) => (await edit(which, changes).expect(200)).body;
+
+    await change(gathering, { ...gathering, title: 'Renamed', topic: 'New', endsAt: inHours(60) });
+    await change(gathering, { placeName: gathering.placeName.toUpperCase(), lat: 0.0002 });
+    await change(past, { placeName: 'The old hall' });
+    await change(cancelled, { placeName: 'The park' });
+    await change(cancelled, { placeName: 'The club', status: 'cancelled' });
+    expect((await read('/summary')).moves).toEqual([]);
+
+    const moves = [];
+    for (const changes of [{ startsAt: inHours(49) }, { placeName: 'The roof' }, { lng: 0.01 }]) {
+        moves.push(await change(gathering, changes));
+    }
+    await device.hear('gathering.moved', ({ lng }) => lng === 0.01);
+    device.socket.close();
+    const heard = device.heard.filter(({ event }) => event === 'gathering.moved');
+    expect(heard.map(({ payload }) => payload).filter(({ id }) => id !== cancelled.id)).toEqual(
+        moves
+    );
+    expect(heard).toHaveLength(4);
+    expect(new Set(moves.map(({ movedAt }) => movedAt)).size).toBe(3);
+    expect((await read('/summary')).moves).toEqual([moves.at(-1)]);
 });
 
 test('coverage is added once, gives the cover, and goes when it is removed', async () => {
