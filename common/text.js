@@ -5,6 +5,8 @@ const FIRST_LETTER = /\p{L}/u;
 const NUMBER_GROUPS = /\+\d|\d,? -?\d/;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/;
 
+export const OPENABLE_LINK = /^(https?:\/\/|mailto:)/i;
+
 export const countCharacters = (text) => [...text].length;
 
 export const clipText = (text, max) => [...text].slice(0, max).join('');

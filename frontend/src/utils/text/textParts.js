@@ -1,20 +1,18 @@
 import { find } from 'linkifyjs';
 
 import { findMatches } from '../../../../common/folding';
-import { dropDirectionOverrides, findTextDirection } from '../../../../common/text';
+import { dropDirectionOverrides, findTextDirection, OPENABLE_LINK } from '../../../../common/text';
 
 import { findMentions } from './mentions';
 import { findPhoneNumbers } from './phoneNumbers';
 import { cutAt } from './textRanges';
-
-const OPENABLE = /^(https?:\/\/|mailto:)/i;
 
 // Linkify takes Arabic punctuation after an address to be part of it.
 const ARABIC_PUNCTUATION = /[،؛؟«»]/g;
 
 const findLinks = (text) =>
     find(text.replace(ARABIC_PUNCTUATION, ' '), { defaultProtocol: 'https' }).filter(({ href }) =>
-        OPENABLE.test(href)
+        OPENABLE_LINK.test(href)
     );
 
 const addPhoneNumbers = (links, text) => {
