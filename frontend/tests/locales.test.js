@@ -1,8 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import ar from '../src/locales/ar';
-import en from '../src/locales/en';
+import i18n from '../src/locales/i18n';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const SOURCE = path.join(__dirname, '../src');
@@ -23,6 +22,9 @@ const describeKeys = (texts) => {
     return keys;
 };
 
+const VISITOR_KEYS = describeKeys(i18n.getResourceBundle('en', 'translation'));
+require('../src/locales/memberTexts');
+const [ar, en] = ['ar', 'en'].map((language) => i18n.getResourceBundle(language, 'translation'));
 const KEYS = { ar: describeKeys(ar), en: describeKeys(en) };
 
 test('both languages have the same keys, with the same values in them', () => {
@@ -59,4 +61,25 @@ test('every key that the source asks for by name exists', () => {
         .map(([, key]) => key);
     expect(asked.length).toBeGreaterThan(0);
     expect(asked.filter((key) => !KEYS.en[key])).toEqual([]);
+});
+
+/** The source of `file`, and of all that it leads to on the web but `memberApp`. */
+const readVisitorCode = (file, sources = new Map()) => {
+    if (!file || sources.has(file)) return sources;
+    sources.set(file, fs.readFileSync(file, 'utf8'));
+    for (const [, name] of sources.get(file).matchAll(/'(\.\.?\/[\w./]+)'/g)) {
+        if (name.endsWith('/memberApp')) continue;
+        const stem = path.resolve(path.dirname(file), name);
+        readVisitorCode([`${stem}.web.js`, `${stem}.js`].find(fs.existsSync), sources);
+    }
+    return sources;
+};
+
+test('what a visitor loads asks for none of the texts that come with the members’ code', () => {
+    const sources = readVisitorCode(path.join(SOURCE, 'App.js'));
+    const asked = [...sources.values()]
+        .flatMap((source) => source.match(/(?<=')\w+\.[\w.]+(?=')/g) ?? [])
+        .filter((key) => KEYS.en[key]);
+    expect(asked).toContain('auth.tagline');
+    expect(asked.filter((key) => !VISITOR_KEYS[key])).toEqual([]);
 });

@@ -3,8 +3,8 @@ import { initReactI18next } from 'react-i18next';
 
 import '../services/device/interaction/pluralRules';
 
-import ar from './ar';
-import en from './en';
+import ar from './ar/visitorAreas';
+import en from './en/visitorAreas';
 
 const i18n = createInstance();
 

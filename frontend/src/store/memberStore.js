@@ -1,4 +1,7 @@
-// The features, as the account's life cycle takes them. Loading this adds them to the store.
+// The features, as the account's life cycle takes them. Loading this adds them to the store,
+// and the members' texts to the languages.
+import '../locales/memberTexts';
+
 import { extendStore } from './appStore';
 import { collectFromFeatures } from './features';
 import { protectUnsentWork } from './unsentWork';

@@ -5,8 +5,6 @@ export default {
     savedMessages: 'Saved messages',
     settings: 'Settings',
     blockedMembers: 'Blocked members',
-    communityRules: 'Community rules',
-    privacy: 'Privacy notice',
     claimEditor: 'Become the editor',
     memberList: 'Members',
     openReports: 'Reports',
@@ -39,17 +37,11 @@ export default {
     onlyEditor:
         'You are the only editor. Without you, nobody can publish or deal with reports until someone enters the server’s set-up code. Appoint another editor first, in More → Members.',
     deleteForGood: 'Delete my account',
-    claimEditorHelp:
-        'This forum has no editor yet. If you run it, enter the set-up code that the server printed when it started.',
-    setUpCode: 'Set-up code',
     nowEditor: 'You are now an editor',
-    language: 'Language',
-    languages: { system: 'System', ar: 'العربية', en: 'English' },
     theme: 'Theme',
     themes: { system: 'Match the device', light: 'Light', dark: 'Dark' },
     notifications: 'Notifications',
     notificationsHint: 'Reminders and cancelled gatherings, on this device',
-    contact: 'Contact the organisers',
     contactHint: 'An email address or phone number that anyone may see',
     rulesHint:
         'Leave this empty to use the built-in rules. Your own replace them in both languages.',
@@ -75,12 +67,4 @@ export default {
         },
         restore: { label: 'Restore', effect: 'They can sign in and take part again.' },
     },
-    builtInRules: [
-        'Be kind. No bullying, threats or hate, however it is meant.',
-        'Protect each other. Don’t post anyone’s phone number, address or photo without asking them.',
-        'Keep it fit for everyone. Members are young: nothing sexual, violent or illegal.',
-        'No spam, advertising or pretending to be somebody else.',
-        'If a message worries you, press and hold it to report it or to block its sender. They won’t know that it was you.',
-        'Editors remove messages that break these rules, and may suspend whoever sent them.',
-    ].join('\n\n'),
 };
