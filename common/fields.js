@@ -27,6 +27,8 @@ import {
     DEVICE_PLATFORMS,
     LANGUAGES,
     MESSAGE_TYPES,
+    NEWS_FORMATS,
+    NEWS_LANGUAGES,
     REACTIONS,
     REPEATS,
     REPORT_REASONS,
@@ -75,10 +77,23 @@ export const FORUM_FIELDS = {
     registrationOpen: boolean,
 };
 
-export const NEWS_FIELDS = {
+export const NEWS_TEXT_FIELDS = {
     title: line(TEXT_LIMITS.newsTitle),
     body: paragraphs(TEXT_LIMITS.newsBody),
+};
+export const newsCaption = chain(optional(line(TEXT_LIMITS.newsCaption)), (text) =>
+    accept(text ?? '')
+);
+export const NEWS_FIELDS = {
+    ...NEWS_TEXT_FIELDS,
+    language: optional(oneOf(NEWS_LANGUAGES)),
+    translation: optional(shape(NEWS_TEXT_FIELDS)),
+    format: withDefault(oneOf(NEWS_FORMATS), 'plain'),
     imageUrls: listOf(opaque, { ...NEWS_PICTURES, dropsRepeats: true }),
+    captions: withDefault(listOf(newsCaption, { max: NEWS_PICTURES.max, keepsRepeats: true }), []),
+    coverFocus: optional(shape({ x: numberWithin(0, 1), y: numberWithin(0, 1) })),
+    gatheringId: optional(uuid),
+    publishAt: optional(instant),
 };
 
 export const GATHERING_FIELDS = {

@@ -8,6 +8,7 @@ export const TEXT_LIMITS = {
     bio: { max: 160 },
     newsTitle: { max: 120 },
     newsBody: { max: 5000 },
+    newsCaption: { max: 200 },
     gatheringTitle: { max: 120 },
     gatheringTopic: { max: 300 },
     placeName: { max: 120 },

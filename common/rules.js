@@ -122,8 +122,8 @@ export const newPassword = chain(string, lengthWithin(TEXT_LIMITS.password));
 
 export const knownPassword = chain(string, lengthWithin({ max: TEXT_LIMITS.password.max }));
 
-/** A list in which a repeat is refused, or dropped. An item's problem also gives its `index`. */
-export const listOf = (rule, { min = 0, max, dropsRepeats = false }) =>
+/** A list in which a repeat is refused, dropped or kept. An item's problem also gives its `index`. */
+export const listOf = (rule, { min = 0, max, dropsRepeats = false, keepsRepeats = false }) =>
     chain(satisfying(Array.isArray), (items) => {
         if (items.length < min) return refuse('too_few_items', { count: min });
         if (items.length > max) return refuse('too_many_items', { count: max });
@@ -131,7 +131,7 @@ export const listOf = (rule, { min = 0, max, dropsRepeats = false }) =>
         for (const [index, item] of items.entries()) {
             const { value, problem } = rule(item);
             if (problem) return { problem: { ...problem, index } };
-            if (!values.includes(value)) values.push(value);
+            if (keepsRepeats || !values.includes(value)) values.push(value);
             else if (!dropsRepeats) return refuse('repeated', { index });
         }
         return accept(values);

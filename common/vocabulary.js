@@ -1,5 +1,7 @@
 export const ROLES = ['member', 'editor'];
 export const LANGUAGES = ['system', 'ar', 'en'];
+export const NEWS_LANGUAGES = ['ar', 'en'];
+export const NEWS_FORMATS = ['plain', 'markdown'];
 export const LANGUAGE_DIRECTIONS = { ar: 'rtl', en: 'ltr' };
 export const MESSAGE_TYPES = ['text', 'image', 'video', 'voice', 'file', 'poll'];
 export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '🙏'];

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { RECEIVED_EVENTS } from '../../common/events.js';
 import { asMember } from '../config/database.js';
 import {
     deleteNewsItem,
@@ -10,12 +9,11 @@ import {
     lockNewsItem,
     updateNewsItem,
 } from '../models/news.js';
-import { announceToAll } from '../services/announcer.js';
 import { acceptEdit } from '../services/edits.js';
+import { announceNewsChange } from '../services/news/announcements.js';
+import { applyNewsChanges } from '../services/news/changes.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
-
-const announceChange = (id) => announceToAll(RECEIVED_EVENTS.newsChanged, { id });
 
 // GET /news
 // Member
@@ -37,10 +35,10 @@ export const showNewsItem = async (req, res) => {
 export const publishNewsItem = async (req, res) => {
     const id = req.input.id ?? randomUUID();
     const { isNew, item } = await asMember(req.member.id, async (db) => ({
-        isNew: await insertNewsItem(db, { ...req.input, id }),
+        isNew: await insertNewsItem(db, await applyNewsChanges(db, { ...req.input, id })),
         item: await findNewsItem(db, id),
     }));
-    if (isNew) announceChange(id);
+    if (isNew) announceNewsChange(item);
     res.status(isNew ? 201 : 200).json(item);
 };
 
@@ -48,21 +46,21 @@ export const publishNewsItem = async (req, res) => {
 // Editor
 export const editNewsItem = async (req, res) => {
     const { id } = req.params;
-    const item = await asMember(req.member.id, async (db) => {
+    const [item, earlier] = await asMember(req.member.id, async (db) => {
         const before = await lockNewsItem(db, id);
         if (!before) throw Refusal.notFound();
-        await updateNewsItem(db, id, acceptEdit(req.input, before));
-        return findNewsItem(db, id);
+        await updateNewsItem(db, await applyNewsChanges(db, acceptEdit(req.input, before), before));
+        return [await findNewsItem(db, id), before];
     });
-    announceChange(id);
+    announceNewsChange(item, earlier);
     res.json(item);
 };
 
 // DELETE /news/:id
 // Editor
 export const removeNewsItem = async (req, res) => {
-    const { id } = req.params;
-    if (!(await asMember(req.member.id, (db) => deleteNewsItem(db, id)))) throw Refusal.notFound();
-    announceChange(id);
+    const item = await asMember(req.member.id, (db) => deleteNewsItem(db, req.params.id));
+    if (!item) throw Refusal.notFound();
+    announceNewsChange(item);
     res.status(204).end();
 };

@@ -7,6 +7,7 @@ import { settings } from '../config/settings.js';
 import { offerSetupCode } from '../services/editors.js';
 import { finishDeliveries } from '../services/mailer.js';
 import { startMediaUpkeep } from '../services/mediaUpkeep.js';
+import { startNewsUpkeep } from '../services/news/upkeep.js';
 import { startSockets } from '../socket/index.js';
 import { listen } from '../utils/listen.js';
 
@@ -45,7 +46,7 @@ export const startHttpServer = async (chosen) => {
             createApp(settings)
         );
         const stopSockets = await startSockets(server);
-        undoSteps.push(() => closeServer(server, stopSockets));
+        undoSteps.push(() => closeServer(server, stopSockets), startNewsUpkeep());
 
         log.info(`${isNew ? 'Created a new forum in' : 'Using the forum in'} ${settings.dataDir}`);
         await offerSetupCode();

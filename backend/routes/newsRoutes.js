@@ -12,9 +12,13 @@ import {
 } from '../controllers/newsController.js';
 import { requireEditor, requireMember } from '../middleware/access.js';
 import { validateBody, validateEdit, validateIds, validateQuery } from '../middleware/inputs.js';
-import { pageFields } from '../utils/paging.js';
+import { flag, pageFields, searchText } from '../utils/paging.js';
 
-const validatePage = validateQuery(pageFields(PAGE_SIZES.news, [instant, uuid]));
+const validatePage = validateQuery({
+    ...pageFields(PAGE_SIZES.news, [instant, uuid]),
+    q: optional(searchText),
+    scheduled: flag,
+});
 const validateNew = validateBody({ id: optional(uuid), ...NEWS_FIELDS });
 const validateChanges = validateEdit(NEWS_FIELDS);
 

@@ -1,32 +1,15 @@
-import { PAGE_SIZES, TEXT_LIMITS } from '../../common/limits.js';
-import {
-    accept,
-    chain,
-    integerWithin,
-    line,
-    listOf,
-    oneOf,
-    optional,
-    uuid,
-} from '../../common/rules.js';
+import { PAGE_SIZES } from '../../common/limits.js';
+import { accept, chain, integerWithin, listOf, oneOf, optional, uuid } from '../../common/rules.js';
 import { MESSAGE_TYPES } from '../../common/vocabulary.js';
-import { pageFields, queryInteger } from '../utils/paging.js';
+import { flag, pageFields, queryInteger, searchText } from '../utils/paging.js';
 
 const position = integerWithin(0, Number.MAX_SAFE_INTEGER);
 const positionInQuery = queryInteger(0, Number.MAX_SAFE_INTEGER);
-
-// A lone diacritic is somebody halfway through typing: it finds nothing, and is no mistake.
-const searchText = (input) => {
-    const checked = line(TEXT_LIMITS.search)(input);
-    return checked.problem?.code === 'required' ? accept('') : checked;
-};
 
 const commaSeparatedIds = chain(
     (input) => accept(String(input).split(',')),
     listOf(uuid, { max: PAGE_SIZES.max, dropsRepeats: true })
 );
-
-const flag = optional(oneOf(['true', 'false']));
 
 const FILTER_FIELDS = {
     type: optional(oneOf(MESSAGE_TYPES)),

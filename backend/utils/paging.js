@@ -1,9 +1,11 @@
 import { toCursor } from '../../common/cursors.js';
-import { PAGE_SIZES } from '../../common/limits.js';
+import { PAGE_SIZES, TEXT_LIMITS } from '../../common/limits.js';
 import {
     accept,
     chain,
     integerWithin,
+    line,
+    oneOf,
     opaque,
     optional,
     refuse,
@@ -17,6 +19,14 @@ export const queryInteger = (min, max) =>
         (text) => (/^\d+$/.test(text) ? accept(Number(text)) : refuse('malformed')),
         integerWithin(min, max)
     );
+
+export const flag = optional(oneOf(['true', 'false']));
+
+// A lone diacritic is somebody halfway through typing: it finds nothing, and is no mistake.
+export const searchText = (input) => {
+    const checked = line(TEXT_LIMITS.search)(input);
+    return checked.problem?.code === 'required' ? accept('') : checked;
+};
 
 const decodeCursor = (text) => {
     try {
