@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { MEDIA_LIMITS } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 import { buildWaveform } from '../utils/media/waveform';
@@ -14,7 +16,7 @@ const LONGEST_SEC = MEDIA_LIMITS.voice.seconds - 0.4;
 const LIVE_READINGS = 120;
 
 // There is one microphone, so a take opens it only when the one before has let go.
-let microphoneReleased = Promise.resolve();
+const withMicrophone = pLimit(1);
 
 /**
  * Records one voice note. `onProgress` gets `{ seconds, amplitudes }` with the latest amplitudes.
@@ -45,15 +47,15 @@ export const beginVoiceTake = ({ onProgress, onMustEnd, onFailure }) => {
         if (!isInFront && amplitudes.length > 0) interrupt();
     });
 
-    const opening = microphoneReleased
-        .then(() => (ending ? null : openRecorder({ onReading, onInterrupted: interrupt })))
-        .catch((failure) => void onFailure(failure));
+    const opening = withMicrophone(() =>
+        ending ? null : openRecorder({ onReading, onInterrupted: interrupt })
+    ).catch((failure) => void onFailure(failure));
 
     const close = async () => {
         stopWatching();
         letScreenSleep();
         // Stopping fails if the permission was withdrawn meanwhile.
-        const file = await (await opening)?.stop().catch(() => null);
+        const file = await withMicrophone(async () => (await opening)?.stop().catch(() => null));
         if (seconds < SHORTEST_SEC) {
             if (file) dropScratchFile(file);
             return null;
@@ -67,11 +69,5 @@ export const beginVoiceTake = ({ onProgress, onMustEnd, onFailure }) => {
         };
     };
 
-    return {
-        end: () => {
-            ending ??= close();
-            microphoneReleased = ending.catch(() => {});
-            return ending;
-        },
-    };
+    return { end: () => (ending ??= close()) };
 };

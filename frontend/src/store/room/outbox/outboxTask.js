@@ -1,4 +1,6 @@
 // Runs the open account's outbox, and holds the thunks by which the rest of the app uses it.
+import pLimit from 'p-limit';
+
 import { SENT_EVENTS } from '../../../../../common/events';
 import { EDIT_FIELDS, getMessageFields } from '../../../../../common/fields';
 import { checkFields } from '../../../../../common/rules';
@@ -68,7 +70,8 @@ export const runOutbox = (store) => {
         isConnecting: false,
         timer: null,
     };
-    outbox.loaded = loadItems(outbox);
+    const readInTurn = pLimit(1);
+    outbox.loaded = readInTurn(loadItems, outbox);
     outboxes.set(store.getState, outbox);
 
     // Time spent with no network, or frozen in the background, does not count against the retries.
@@ -84,9 +87,9 @@ export const runOutbox = (store) => {
             if (status === 'connected') outbox.schedule.grantEarlyTries();
             sendDueItems(outbox);
         }),
-        watchItemsOfOtherTabs(outbox.accountId, (id, item) => {
-            outbox.loaded = outbox.loaded.then(() => followOtherTab(outbox, id, item));
-        }),
+        watchItemsOfOtherTabs(outbox.accountId, (id, item) =>
+            readInTurn(followOtherTab, outbox, id, item)
+        ),
         () => {
             outbox.isOpen = false;
             outboxes.delete(store.getState);
