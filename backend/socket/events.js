@@ -51,9 +51,10 @@ export const answerEvents = (socket, pace) =>
         const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
         const { member } = socket.data;
         try {
-            // A read, which the member's line at the database paces.
-            if (event !== SENT_EVENTS.checkRoom) await pace(member.id);
-            const added = await handle(member, event, args[0]);
+            const [payload] = args;
+            const added = await pace(member.id, event, payload, () =>
+                handle(member, event, payload)
+            );
             acknowledge?.({ ok: true, ...added });
         } catch (error) {
             const refusal = toRefusal(error);

@@ -54,11 +54,11 @@ export const startSockets = async (httpServer) => {
         // A server can die, or lose its connection, between a commit and telling anyone.
         repeat(signal, 2000, feed.catchUp),
         repeat(signal, 5000, () => recheckSignIns(io)),
+        repeat(signal, 60_000, pacer.forgetRested),
     ];
 
     return async () => {
         running.abort();
-        pacer.stop();
         attachAnnouncer(undefined, undefined);
         await closeSockets(io);
         await Promise.all([...tasks, finishWrites(), feed.whenIdle()]);
