@@ -9,6 +9,7 @@ import { findRunningServers } from '../control/registry.js';
 import { openStorageForRestore } from '../lifecycle/storage.js';
 import { packFolder, unpackFile } from '../services/backup/archive.js';
 import { importForum, refuseToReplace } from '../services/backup/importForum.js';
+import { recordBackup } from '../services/backup/lastBackup.js';
 import { getWorkFolder } from '../services/backup/layout.js';
 import { lockFile } from '../utils/lockFile.js';
 import OperatorError from '../utils/OperatorError.js';
@@ -18,6 +19,12 @@ import { checkForum, checkUser, runOperation } from './runOperation.js';
 
 const summarise = ({ tables, mediaFiles }) =>
     `members: ${tables.members}, messages: ${tables.messages}, media files: ${mediaFiles}`;
+
+// The backup is good even if the forum's own disk is too full for the note.
+const tellEditors = ({ dataDir }, manifest) =>
+    recordBackup(dataDir, manifest).catch((error) =>
+        console.warn(`Editors will not see the time of this backup: ${error.message}`)
+    );
 
 const inWorkFolder = async ({ dataDir }, work) => {
     const lock = await lockFile(path.join(dataDir, 'backup.lock'));
@@ -57,6 +64,7 @@ export const backUp = async (settings, file, { replace }) => {
                 `The backup lacks ${manifest.missingFiles} of the forum's media files, which are not in ${settings.dataDir}. Check DATA_DIR.`
             );
         }
+        await tellEditors(settings, manifest);
     });
 };
 
@@ -92,6 +100,7 @@ export const restore = async (settings, file, { replace }) => {
             const { close } = await openStorageForRestore(settings);
             await importForum(folder, manifest, { replace, report: printProgress }).finally(close);
         });
+        await tellEditors(settings, manifest);
         console.log(`Restored the forum of ${manifest.createdAt} (${summarise(manifest)}).`);
     });
 };

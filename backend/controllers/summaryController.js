@@ -4,6 +4,7 @@ import { findUser } from '../models/accounts/members.js';
 import { listComingCancellations, listComingMoves } from '../models/gatherings.js';
 import { findListVersions } from '../models/listVersions.js';
 import { countOpenReports } from '../models/reports.js';
+import { describeHost } from '../services/hostHealth.js';
 import { refuseVisitor } from '../services/signIns.js';
 
 import { describeForum } from './forumDetailsController.js';
@@ -23,6 +24,7 @@ export const showSummary = async (req, res) => {
     res.json({
         ...own,
         forum: await describeForum(),
+        host: role === 'editor' ? await describeHost() : null,
         deviceToken: await findDeviceToken(getDatabase(), signInId),
     });
 };

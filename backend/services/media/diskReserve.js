@@ -10,10 +10,16 @@ const SHARE_OF_SMALL_DISK = 1 / 3;
 // What the work that is under way may still write.
 let promisedBytes = 0;
 
-const measureRoom = async () => {
+/** The disk that holds DATA_DIR. */
+export const measureDisk = async () => {
     const { bavail, blocks, bsize } = await fs.statfs(settings.dataDir);
-    const reserve = Math.min(RESERVE_BYTES, blocks * bsize * SHARE_OF_SMALL_DISK);
-    return { reserve, room: bavail * bsize - reserve };
+    return { freeBytes: bavail * bsize, totalBytes: blocks * bsize };
+};
+
+const measureRoom = async () => {
+    const { freeBytes, totalBytes } = await measureDisk();
+    const reserve = Math.min(RESERVE_BYTES, totalBytes * SHARE_OF_SMALL_DISK);
+    return { reserve, room: freeBytes - reserve };
 };
 
 /** Runs `work`, which writes up to `bytes`, unless that would cut into the reserve. */

@@ -1,3 +1,10 @@
+import fs from 'node:fs/promises';
+
+import { jest } from '@jest/globals';
+
+import { MB } from '../../../common/limits.js';
+import { getDatabase } from '../../config/database.js';
+import { recordBackup } from '../../services/backup/lastBackup.js';
 import { announceGathering } from '../content/helpers.js';
 import { seatMember } from '../support/devices.js';
 import { useStaffedForum } from '../support/useForum.js';
@@ -28,6 +35,7 @@ test('the summary has what a device would otherwise ask for one by one', async (
         moves: [],
         deviceToken: 'local-a',
         openReportCount: 0,
+        host: null,
         versions: {
             news: expect.any(String),
             gatherings: expect.any(String),
@@ -37,4 +45,40 @@ test('the summary has what a device would otherwise ask for one by one', async (
         },
     });
     expect(await read(editor, '/summary')).toMatchObject({ deviceToken: null, openReportCount: 1 });
+});
+
+describe('tells an editor', () => {
+    const readHost = async () => (await read(editor, '/summary')).host;
+    const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+
+    afterEach(() => jest.restoreAllMocks());
+
+    test.each([
+        [40_000, 3000, false],
+        [40_000, 2000, true],
+        [1000, 600, false],
+        [1000, 400, true],
+    ])('whether a disk of %d MB is low with %d free', async (blocks, bavail, isDiskLow) => {
+        jest.spyOn(fs, 'statfs').mockResolvedValue({ blocks, bavail, bsize: MB });
+        const sizes = { freeBytes: bavail * MB, totalBytes: blocks * MB };
+        expect(await readHost()).toMatchObject({ ...sizes, isDiskLow });
+    });
+
+    test('when the last backup was made, and whether the next is late', async () => {
+        expect(await readHost()).toMatchObject({ lastBackupAt: null, isBackupLate: false });
+        await getDatabase()
+            .updateTable('members')
+            .set({ createdAt: daysAgo(2) })
+            .execute();
+        expect(await readHost()).toMatchObject({ lastBackupAt: null, isBackupLate: true });
+
+        for (const [days, isBackupLate] of [
+            [7.5, false],
+            [8.5, true],
+        ]) {
+            const createdAt = daysAgo(days);
+            await recordBackup(forum.dataDir, { createdAt });
+            expect(await readHost()).toMatchObject({ lastBackupAt: createdAt, isBackupLate });
+        }
+    });
 });

@@ -5,6 +5,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 
 import * as tar from 'tar';
 
+import { findLastBackupTime } from '../../services/backup/lastBackup.js';
 import { createClient } from '../support/clients.js';
 import {
     connectDevice,
@@ -126,6 +127,12 @@ test('a backup is private, and is not written over unasked', async () => {
     expect(await readdir(forum.dataDir)).not.toContain('backup.tmp');
 });
 
+test('editors see when the backup was made', async () => {
+    const { lastBackupAt } = (await editor.get('/summary').expect(200)).body.host;
+    const writtenAt = (await stat(backup)).mtimeMs;
+    expect(Math.abs(writtenAt - Date.parse(lastBackupAt))).toBeLessThan(120_000);
+});
+
 test('a restore never replaces a forum unasked, nor with a damaged file', async () => {
     const before = await readHistory(member);
     expect((await runCli(forum.env, 'restore', backup)).stderr).toMatch(/Add --replace/);
@@ -149,7 +156,10 @@ test('every row and file survives a move to a new folder', async () => {
     const moved = path.join(folder, 'moved.tar.gz');
     await succeed(env, 'restore', backup);
     expect((await runCli(env, 'restore', backup)).stderr).toMatch(/Add --replace/);
+    const restoredFrom = await findLastBackupTime(env.DATA_DIR);
+    expect(restoredFrom).toEqual(await findLastBackupTime(forum.dataDir));
     await succeed(env, 'backup', moved);
+    expect((await findLastBackupTime(env.DATA_DIR)) - restoredFrom).toBeGreaterThan(0);
 
     expect(await readBackup(moved)).toEqual(await readBackup(backup));
     backup = moved;
