@@ -60,6 +60,7 @@ export const REGISTRATION_FIELDS = {
 export const CREDENTIAL_FIELDS = { email, password: knownPassword };
 export const RESET_REQUEST_FIELDS = { email };
 export const NEW_PASSWORD_FIELDS = { token: opaque, password: newPassword };
+export const PASSWORD_CHANGE_FIELDS = { password: knownPassword, newPassword };
 export const ACCOUNT_DELETION_FIELDS = { password: knownPassword };
 export const EDITOR_CLAIM_FIELDS = { code: setupCode };
 export const PROFILE_FIELDS = {

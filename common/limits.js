@@ -28,9 +28,10 @@ export const NEWS_PICTURES = { min: 1, max: 10 };
 export const POLL_OPTIONS = { min: 2, max: 10 };
 export const MOST_MENTIONS = 50;
 
-// The database enforces these two, so a change to either needs a migration.
+// The database enforces these, so a change to one needs a migration.
 export const EDIT_HOURS = 48;
 export const MOST_PINS = 5;
+export const MOST_OPEN_REPORTS = 3;
 
 export const MEDIA_LIMITS = {
     image: { bytes: 10 * MB },

@@ -2,6 +2,7 @@ import { asMember } from '../config/database.js';
 import { changeMembership, findUser, listUsers } from '../models/accounts/members.js';
 import { announceRoomChanges, disconnectMember } from '../services/announcer.js';
 import { announceMembership } from '../services/editors.js';
+import { clearMessagesOf } from '../services/room/clearing.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -31,4 +32,13 @@ export const editMembership = async (req, res) => {
     if (user.suspended) disconnectMember(id);
     await announceRoomChanges();
     res.json(user);
+};
+
+// DELETE /members/:id/messages
+// Editor. It goes on if the caller leaves.
+export const clearMessages = async (req, res) => {
+    const sender = await asMember(req.member.id, (db) => findUser(db, req.params.id));
+    if (!sender) throw Refusal.notFound();
+    await clearMessagesOf(sender.id, req.member.id);
+    res.status(204).end();
 };

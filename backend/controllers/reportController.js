@@ -6,6 +6,7 @@ import {
     findReport,
     insertReport,
     listOpenReports,
+    listReportedMessages,
 } from '../models/reports.js';
 import { removeMessage } from '../models/room/roomMessages.js';
 import { announceRoomChanges, announceToEditors } from '../services/announcer.js';
@@ -28,20 +29,26 @@ export const fileReport = async (req, res) => {
     res.status(isNew ? 201 : 200).json({});
 };
 
-// GET /reports
-// Editor
-export const showOpenReports = async (req, res) => {
-    const { reports, openCount } = await asMember(req.member.id, async (db) => ({
-        reports: await listOpenReports(db, req.input),
+const showPage = (list) => async (req, res) => {
+    const { rows, openCount } = await asMember(req.member.id, async (db) => ({
+        rows: await list(db, req.input),
         openCount: await countOpenReports(db),
     }));
-    const page = toPage(reports, req.input.limit, ({ createdAt, id }) => [createdAt, id]);
+    const page = toPage(rows, req.input.limit, ({ createdAt, id }) => [createdAt, id]);
     res.json({ ...page, openCount });
 };
 
+// GET /reports
+// Editor
+export const showOpenReports = showPage(listOpenReports);
+
+// GET /reports/by-message
+// Editor
+export const showReportedMessages = showPage(listReportedMessages);
+
 // POST /reports/:id/resolution
-// Editor. Removing the message settles every report about it. With its `messageId`, it is removed
-// even if another editor has just dismissed the report.
+// Editor. It settles every report of the same message. With its `messageId`, that is removed even
+// if another editor has just dismissed the report.
 export const resolveReport = async (req, res) => {
     const { id } = req.params;
     const removing = req.input.action === 'remove';
@@ -51,7 +58,7 @@ export const resolveReport = async (req, res) => {
         if (!messageId) throw Refusal.notFound();
         if (report?.needsOtherEditor) throw refuseOwnReport();
         if (removing) await removeMessage(db, messageId).catch(explainRoomError);
-        await deleteReports(db, removing ? { messageId } : { id });
+        await deleteReports(db, messageId, removing ? null : req.input.upTo);
     });
 
     if (removing) await announceRoomChanges();

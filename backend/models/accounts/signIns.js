@@ -55,6 +55,15 @@ export const deleteSignIn = (db, id) => db.deleteFrom('signIns').where('id', '='
 export const deleteSignInsOf = (db, memberId) =>
     db.deleteFrom('signIns').where('memberId', '=', memberId).execute();
 
+/** Gives the `{ id }` of each. */
+export const deleteOtherSignIns = (db, { id, signInId }) =>
+    db
+        .deleteFrom('signIns')
+        .where('memberId', '=', id)
+        .where('id', '<>', signInId)
+        .returning('id')
+        .execute();
+
 export const deleteLapsedSignInsOf = (db, memberId) =>
     db
         .deleteFrom('signIns')

@@ -115,6 +115,22 @@ export const advanceReadMark = (db, seq) => {
 /** The database erases the content; removing it again changes nothing. */
 export const removeMessage = (db, id) => sql`SELECT apply_removal(${id})`.execute(db);
 
+/** Removes a sender's newest `limit` messages that stand before seq `before`. Gives their seqs. */
+export const removeMessagesOf = async (db, senderId, { before, limit }) => {
+    const found = await db
+        .selectFrom('messages')
+        .select('seq')
+        .where('senderId', '=', senderId)
+        .where('deletedAt', 'is', null)
+        .where('seq', '<', before)
+        .orderBy('seq', 'desc')
+        .limit(limit)
+        .execute();
+    const seqs = found.map(({ seq }) => seq);
+    await sql`UPDATE messages SET deleted_at = now() WHERE seq = ANY (${seqs})`.execute(db);
+    return seqs;
+};
+
 /** The file names of these uploads by URL, and of these messages by id. */
 export const findFileNames = async (db, urls, messageIds) => {
     const { rows } = await sql`

@@ -1,4 +1,4 @@
-import { EDIT_HOURS, MOST_PINS } from '../../../common/limits.js';
+import { EDIT_HOURS, MOST_OPEN_REPORTS, MOST_PINS } from '../../../common/limits.js';
 import Refusal from '../../utils/Refusal.js';
 import { refuseSuspended, refuseVisitor } from '../signIns.js';
 
@@ -25,6 +25,10 @@ const REFUSALS = {
     too_many_pins: () =>
         new Refusal('conflict', `${MOST_PINS} messages are pinned already.`, {
             reason: 'too_many_pins',
+        }),
+    too_many_reports: () =>
+        new Refusal('conflict', `You have ${MOST_OPEN_REPORTS} open reports of this message.`, {
+            reason: 'too_many_reports',
         }),
     poll_closed: () => new Refusal('conflict', 'The poll has closed.', { reason: 'poll_closed' }),
     message_removed: () =>

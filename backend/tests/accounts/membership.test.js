@@ -174,3 +174,42 @@ describe('an editor', () => {
         await editor.patch('/forum').send({ registrationOpen: true }).expect(200);
     });
 });
+
+describe('the list of members', () => {
+    const find = async (query) =>
+        (await editor.get('/members').query(query).expect(200)).body.items;
+
+    beforeAll(async () => {
+        for (const phone of ['+966598765432', '0598765432', '00966598765432', '+20598765432']) {
+            await forum.addMember({ phone });
+        }
+    });
+
+    const SAUDI = ['+966598765432', '00966598765432', '0598765432'];
+    const ALL = ['+20598765432', ...SAUDI];
+
+    test.each([
+        ['0598765432', ALL],
+        ['٠٥٩ ٨٧٦-٥٤٣٢', ALL],
+        ['05987', ALL],
+        ['+966598765432', SAUDI],
+        ['00966 59 876 5432', SAUDI],
+        ['966598765432', SAUDI],
+        ['\u200e+٩٦٦ (٠) ٥٩٨٧٦٥٤٣٢', SAUDI],
+        ['+966 5987', SAUDI],
+        ['+20', ['+20598765432']],
+        ['0598765433', []],
+        ['+[598765432', []],
+    ])('finds %s with or without a country code', async (q, phones) => {
+        expect((await find({ q })).map(({ phone }) => phone).sort()).toEqual(phones);
+    });
+
+    test('can be narrowed to the suspended', async () => {
+        const [kept, suspended] = [await forum.addMember(), await forum.addMember()];
+        await change(editor, suspended, { suspended: true }).expect(200);
+        const listed = await find({ suspended: true });
+        expect(listed[0].id).toBe(suspended.id);
+        expect(listed.filter((member) => !member.suspended)).toEqual([]);
+        expect((await find({ suspended: false }))[0].id).toBe(kept.id);
+    });
+});

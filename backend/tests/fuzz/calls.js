@@ -48,11 +48,14 @@ export const CALLS = {
         },
     }),
     'DELETE /account': () => ({ body: { password: PASSWORD } }),
+    'PUT /account/password': () => ({ body: { password: PASSWORD, newPassword: PASSWORD } }),
+    'PUT /account/email': () => ({ body: CREDENTIALS }),
     'POST /account/claim-editor': () => ({ body: { code: 'a' } }),
     'PUT /device-token': () => ({ body: { token: 'a', platform: 'ios' } }),
     'GET /members': ({ memberId }) => ({
-        query: { ...PAGE, id: memberId, q: 'a', role: 'member' },
+        query: { ...PAGE, id: memberId, q: '+966501', role: 'member', suspended: 'true' },
     }),
+    'DELETE /members/:id/messages': () => ({ params: { id: randomUUID() } }),
     'PATCH /members/:id': ({ memberId }) => ({
         params: { id: memberId },
         body: { role: 'member', suspended: false },
@@ -138,8 +141,9 @@ export const CALLS = {
     'DELETE /blocks/:memberId': ({ memberId }) => ({ params: { memberId } }),
     'POST /reports': ({ messageId }) => ({ body: { messageId, reason: 'spam', note: 'Note' } }),
     'GET /reports': () => ({ query: PAGE }),
+    'GET /reports/by-message': () => ({ query: PAGE }),
     'POST /reports/:id/resolution': () => ({
         params: { id: randomUUID() },
-        body: { action: 'dismiss' },
+        body: { action: 'dismiss', upTo: '2030-01-01T18:00:00Z' },
     }),
 };

@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { connectDevice, seatMember, readHistory, uploadFile } from '../support/devices.js';
+import { sql } from 'kysely';
+
+import {
+    connectDevice,
+    countFrom,
+    draftPoll,
+    seatMember,
+    readChangedMessages,
+    readHistory,
+    uploadFile,
+} from '../support/devices.js';
+import { runAs } from '../support/runAs.js';
 import { useForum } from '../support/useForum.js';
 
 const forum = useForum();
@@ -59,20 +70,78 @@ describe('reports', () => {
         await editor.get(url).expect(404);
     });
 
-    test('dismissing settles one report, and removing settles all of that message', async () => {
+    test.each(['dismiss', 'remove'])('of one message are all settled by %s', async (action) => {
         const { id } = await sender.send('Disputed');
         for (const member of [reporter, editor, await forum.addMember()]) {
             await report(member, id).expect(201);
         }
-        const { items } = await readReports();
-
-        await resolve(items[0].id, 'dismiss').expect(204);
-        expect((await readReports()).openCount).toBe(2);
-        expect((await readHistory(sender)).items[0].text).toBe('Disputed');
-
-        await resolve(items[1].id, 'remove').expect(204);
+        await resolve((await readReports()).items[1].id, action).expect(204);
         expect(await readReports()).toEqual({ items: [], nextCursor: null, openCount: 0 });
-        await sender.hear('message.deleted', (payload) => payload.id === id);
+        const { text } = (await readHistory(sender)).items[0];
+        expect(text).toBe(action === 'dismiss' ? 'Disputed' : null);
+    });
+
+    test('of one message are listed together, with each wording that was reported', async () => {
+        const readGroups = async (query) =>
+            (await editor.get('/reports/by-message').query(query).expect(200)).body;
+        const [other, { id: messageId }] = [await sender.send('Other'), await sender.send('Cruel')];
+        await report(reporter, other.id).expect(201);
+        await report(reporter, messageId, { note: 'First' }).expect(201);
+        await report(editor, messageId).expect(201);
+        await sender.act('message.edit', { messageId, text: 'Kind' });
+        await report(reporter, messageId).expect(201);
+        await sender.act('message.delete', { messageId });
+        await report(editor, messageId, { reason: 'spam' }).expect(201);
+
+        const { items, nextCursor, openCount } = await readGroups({ limit: 1 });
+        expect(openCount).toBe(5);
+        expect(items).toMatchObject([
+            {
+                messageId,
+                reportCount: 4,
+                reports: [
+                    { reason: 'spam' },
+                    {},
+                    {},
+                    { note: 'First', reporter: { id: reporter.id } },
+                ],
+                copies: [{ text: 'Cruel' }, { text: 'Kind' }],
+                senderEmail: sender.email,
+                messageRemoved: true,
+            },
+        ]);
+        const [older] = (await readGroups({ cursor: nextCursor })).items;
+        expect(older).toMatchObject({ messageId: other.id, reportCount: 1 });
+        await reporter.get('/reports/by-message').expect(403);
+
+        // A report that the editor has not seen outlasts the dismissal.
+        const [{ id, reports }] = items;
+        await report(reporter, messageId, { note: 'Unseen' }).expect(201);
+        const dismissal = { action: 'dismiss', upTo: reports[0].createdAt };
+        await editor.post(`/reports/${id}/resolution`).send(dismissal).expect(204);
+        const left = (await readGroups()).items;
+        expect(left).toMatchObject([
+            { reports: [{ note: 'Unseen' }], copies: [{ id: messageId, text: null }] },
+            older,
+        ]);
+        for (const each of left) await resolve(each.id, 'dismiss').expect(204);
+    });
+
+    test('of one message by one member stop at three open ones', async () => {
+        const { id } = await sender.send('Reported in a flood');
+        const file = (number) => report(reporter, id, { note: `Note ${number}` });
+        const answers = await Promise.all(countFrom(1, 12).map(file));
+        const statuses = answers.map(({ status }) => status);
+        expect(statuses.toSorted()).toEqual([201, 201, 201, ...Array(9).fill(409)]);
+        expect(answers[statuses.indexOf(409)].body.error.reason).toBe('too_many_reports');
+        await file(statuses.indexOf(201) + 1).expect(200);
+        const direct = sql`INSERT INTO reports (message_id, reason) VALUES (${id}, 'spam')`;
+        await expect(runAs(reporter, direct)).rejects.toThrow('too_many_reports');
+        await report(editor, id).expect(201);
+
+        await resolve((await readReports()).items[0].id, 'dismiss').expect(204);
+        await file(13).expect(201);
+        await resolve((await readReports()).items[0].id, 'dismiss').expect(204);
     });
 
     test('by one member count again with another reason or note, and once when replayed', async () => {
@@ -97,6 +166,9 @@ describe('reports', () => {
 
         const [own] = (await readReports()).items;
         expect(own).toMatchObject({ reporter: null, note: null, needsOtherEditor: false });
+
+        const [group] = (await editor.get('/reports/by-message')).body.items;
+        expect(group.reports).toMatchObject([{ reporter: null, note: null }]);
 
         const colleague = await forum.addEditor();
         expect((await readReports(colleague)).items).toMatchObject([
@@ -150,6 +222,63 @@ describe('reports', () => {
 
         await reporter.get('/reports').expect(403);
         await resolve((await readReports()).items[0].id, 'dismiss', reporter).expect(403);
+    });
+});
+
+describe("removing all of a member's messages", () => {
+    const clear = ({ id }, by = editor) => by.delete(`/members/${id}/messages`);
+
+    test('goes through the log in batches, and takes along all that showed them', async () => {
+        const stranger = await seatMember(forum);
+        const { url } = await uploadFile(stranger, 'spam.txt');
+        const file = await stranger.send({ type: 'file', mediaUrl: url, text: 'Spam' });
+        const withdrawn = await stranger.send(draftPoll());
+        await Promise.all(countFrom(1, 160).map(() => stranger.send('Spam')));
+        const reply = await reporter.send({ text: 'Stop it', replyToId: file.id });
+        await reporter.act('message.save', { messageId: file.id });
+        await editor.act('message.pin', { messageId: file.id, pinned: true });
+        for (const { id } of [file, withdrawn, reply]) await report(editor, id).expect(201);
+        await stranger.act('message.delete', { messageId: withdrawn.id });
+        await editor.patch(`/members/${stranger.id}`).send({ suspended: true }).expect(200);
+        const { rev } = await readHistory(reporter);
+        const { openCount } = await readReports();
+
+        const clearing = Promise.all([1, 2].map(() => clear(stranger).expect(204)));
+        await reporter.reachRev(rev + 1);
+        const meanwhile = await reporter.send('Meanwhile');
+        await clearing;
+        expect(meanwhile.rev).toBeLessThan(rev + 162);
+
+        await reporter.reachRev(rev + 162);
+        const heard = reporter.getRoomEvents().filter(({ payload }) => payload.rev > rev);
+        expect(heard.map(({ payload }) => payload.rev)).toEqual(countFrom(rev + 1, 162));
+        const missed = await readChangedMessages(reporter, rev);
+        expect(missed.filter(({ deletedAt }) => deletedAt)).toHaveLength(161);
+
+        const room = await readHistory(reporter, { withPins: true });
+        expect(room.pins).toEqual([]);
+        expect(room.items[1]).toMatchObject({ text: 'Stop it', replyTo: { text: null } });
+        expect((await readHistory(reporter, { q: 'spam' })).items).toEqual([]);
+        expect((await reporter.get('/saved-messages')).text).not.toContain('Spam');
+        await editor.get(url).expect(404);
+        expect((await readReports()).openCount).toBe(openCount - 2);
+
+        await clear(stranger).expect(204);
+        expect((await readHistory(reporter)).rev).toBe(rev + 162);
+    });
+
+    test('needs an editor and a member', async () => {
+        await clear(sender, reporter).expect(403);
+        await clear(sender, sender).expect(403);
+        await clear({ id: randomUUID() }).expect(404);
+    });
+
+    test("leaves the reports of an editor's own messages to another editor", async () => {
+        const accused = await seatMember(forum, {}, forum.addEditor);
+        const { id } = await accused.send('Evidence');
+        await report(reporter, id).expect(201);
+        await clear(accused, accused).expect(204);
+        expect((await readReports()).items[0].message).toMatchObject({ id, text: 'Evidence' });
     });
 });
 
