@@ -6,6 +6,7 @@ export const NEWS_LINKS = {
     screens: {
         [SCREENS.newsList]: 'news',
         [SCREENS.newsItem]: 'news/:id',
+        [SCREENS.coverage]: 'news/album/:id',
         [SCREENS.newsEditor]: 'news-editor/:id?',
     },
 };

@@ -39,6 +39,11 @@ const createTabStack = (screens) =>
 // A link to another item opens a screen of its own.
 const getItemId = ({ params }) => params?.id;
 
+const coverage = {
+    load: () => require('../screens/gatherings/CoverageScreen'),
+    title: 'gatherings.coverage',
+};
+
 export const NewsNavigator = createTabStack({
     newsList: { load: () => require('../screens/news/NewsListScreen'), title: 'common.tabs.news' },
     newsItem: {
@@ -46,6 +51,8 @@ export const NewsNavigator = createTabStack({
         title: 'common.tabs.news',
         getId: getItemId,
     },
+    // So that Back returns from an album to its article.
+    coverage,
     newsEditor: {
         load: () => require('../screens/news/NewsEditorScreen'),
         title: 'news.add',
@@ -60,10 +67,7 @@ export const GatheringNavigator = createTabStack({
         load: () => require('../screens/gatherings/GatheringsScreen'),
         title: 'common.tabs.gathering',
     },
-    coverage: {
-        load: () => require('../screens/gatherings/CoverageScreen'),
-        title: 'gatherings.coverage',
-    },
+    coverage,
     gatheringEditor: {
         load: () => require('../screens/gatherings/GatheringEditorScreen'),
         title: 'gatherings.add',

@@ -17,7 +17,7 @@ const listTargets = () => scrollTo.mock.calls.map(([{ x }]) => x / COLUMN_WIDTH 
 
 beforeEach(async () => {
     jest.useFakeTimers();
-    await showScreen(() => <NewsGallery pictures={['a', 'b', 'c'].map(makeMedia)} />);
+    await showScreen(() => <NewsGallery images={['a', 'b', 'c'].map(makeMedia)} />);
     scrollTo.mockClear();
 });
 

@@ -20,12 +20,34 @@ const markPieces = (pieces, isOnNavy) =>
         );
     });
 
-const Link = ({ href, onLongPress, ...rest }) => {
+/** Inside a text, opens `href` outside the app. An address runs left to right, and a name in its `direction`. */
+export const Link = ({ href, direction, onLongPress, style, children }) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
     const onFailure = () => notify(t('pictures.linkFailed'));
-    return <Text {...getLinkProps(href, { onFailure, onLongPress })} {...rest} />;
+    return (
+        <Text
+            {...getLinkProps(href, { direction, onFailure, onLongPress })}
+            style={[styles.link, style]}
+        >
+            {children}
+        </Text>
+    );
 };
+
+/** What `splitIntoParts` gave, as the children of a text. */
+export const renderParts = (parts, { isOnNavy, onLinkLongPress } = {}) =>
+    parts.map(({ href, isPhoneNumber, pieces }, index) => {
+        const Plain = isPhoneNumber ? PhoneNumber : Fragment;
+        const style = isOnNavy && styles.linkOnNavy;
+        return href ? (
+            <Link key={index} href={href} onLongPress={onLinkLongPress} style={style}>
+                {markPieces(pieces, isOnNavy)}
+            </Link>
+        ) : (
+            <Plain key={index}>{markPieces(pieces, isOnNavy)}</Plain>
+        );
+    });
 
 /** WrittenText with tappable links, and the matches of a `highlight` query and the `mentioned` marked. */
 const LinkedText = ({
@@ -41,21 +63,10 @@ const LinkedText = ({
         () => splitIntoParts(text, { query: highlight, hasLinks, mentioned }),
         [text, highlight, hasLinks, mentioned]
     );
-    const isOnNavy = rest.tone === 'inverse';
-    const linkStyle = [styles.link, isOnNavy && styles.linkOnNavy];
 
     return (
         <WrittenText text={text} direction={findWordsDirection(text, mentioned)} {...rest}>
-            {parts.map(({ href, isPhoneNumber, pieces }, index) => {
-                const Plain = isPhoneNumber ? PhoneNumber : Fragment;
-                return href ? (
-                    <Link key={index} href={href} onLongPress={onLinkLongPress} style={linkStyle}>
-                        {markPieces(pieces, isOnNavy)}
-                    </Link>
-                ) : (
-                    <Plain key={index}>{markPieces(pieces, isOnNavy)}</Plain>
-                );
-            })}
+            {renderParts(parts, { isOnNavy: rest.tone === 'inverse', onLinkLongPress })}
             {trailer}
         </WrittenText>
     );

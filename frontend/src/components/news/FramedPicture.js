@@ -14,7 +14,7 @@ const nearlyFills = (shown, box) =>
 /** A whole picture, or the top of a long one, in a box of this `size`. Its blur fills what it leaves. */
 const FramedPicture = ({ media, isFull, size }) => {
     const shown = fitInside(media, size, MOST_ENLARGEMENT);
-    if (isLongPicture(media) || nearlyFills(shown, size)) {
+    if (!media.width || isLongPicture(media) || nearlyFills(shown, size)) {
         return <Picture media={media} isFull={isFull} style={size} />;
     }
     return (

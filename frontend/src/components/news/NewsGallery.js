@@ -11,6 +11,7 @@ import { styles } from '../../styles/components/news/NewsGalleryStyles';
 import PictureStepButtons from '../pictures/PictureStepButtons';
 import PictureViewer from '../pictures/PictureViewer';
 import Tappable from '../ui/buttons/Tappable';
+import WrittenText from '../ui/WrittenText';
 
 import FramedPicture from './FramedPicture';
 import GalleryThumbnails from './GalleryThumbnails';
@@ -21,12 +22,14 @@ const LARGEST_SHARE_OF_WINDOW = 0.6;
 
 // The cover's own shape, as far as that leaves room for the text.
 const getHeight = (width, cover, windowHeight) => {
-    const shape = Math.min(SHAPES.widest, Math.max(SHAPES.tallest, cover.width / cover.height));
+    // A draft's picture has no size if only the server can read it.
+    const ownShape = cover.width / cover.height || SHAPES.tallest;
+    const shape = Math.min(SHAPES.widest, Math.max(SHAPES.tallest, ownShape));
     return Math.round(Math.min(width / shape, windowHeight * LARGEST_SHARE_OF_WINDOW));
 };
 
 /** An item's pictures, swiped in the direction of reading. A tap opens one full screen. */
-const NewsGallery = ({ pictures }) => {
+const NewsGallery = ({ images, captions }) => {
     const { t } = useTranslation();
     const direction = useDirection();
     const screen = useWindowDimensions();
@@ -40,6 +43,10 @@ const NewsGallery = ({ pictures }) => {
     const [scrolledIndex, setScrolledIndex] = useState(0);
     const [openedIndex, setOpenedIndex] = useState(null);
 
+    const pictures = images.map((media, at) => {
+        const caption = captions?.[at] || undefined;
+        return { ...media, caption, label: caption };
+    });
     const total = pictures.length;
     const clamp = (at) => Math.max(0, Math.min(at, total - 1));
     const index = clamp(scrolledIndex);
@@ -92,7 +99,9 @@ const NewsGallery = ({ pictures }) => {
                     {pictures.map((media, at) => (
                         <Tappable
                             key={media.url}
-                            aria-label={t('news.openPicture', { number: at + 1, total })}
+                            aria-label={
+                                media.label ?? t('news.openPicture', { number: at + 1, total })
+                            }
                             tabIndex={at === index ? 0 : -1}
                             onPress={() => setOpenedIndex(at)}
                             style={PAGE_STOP}
@@ -107,6 +116,15 @@ const NewsGallery = ({ pictures }) => {
                 )}
             </View>
             {total > 1 && <GalleryThumbnails pictures={pictures} index={index} onChoose={show} />}
+            {pictures[index].caption && (
+                <WrittenText
+                    text={pictures[index].caption}
+                    variant="small"
+                    tone="muted"
+                    selectable
+                    style={styles.caption}
+                />
+            )}
             {openedIndex !== null && (
                 <PictureViewer pictures={pictures} startIndex={openedIndex} onClose={closeViewer} />
             )}

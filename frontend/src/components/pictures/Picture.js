@@ -12,6 +12,9 @@ import Glyph from '../ui/Glyph';
 
 import PictureSurface from './PictureSurface';
 
+const TOP = { left: '50%', top: '0%' };
+const CENTRE = { left: '50%', top: '50%' };
+
 const Layer = ({ url, isLastResort, onShown, ...surface }) => {
     const { source, attempt, hasFailed, onError, onLoad } = useMediaSource(url);
     const handleLoad = () => {
@@ -41,16 +44,17 @@ const Layer = ({ url, isLastResort, onShown, ...surface }) => {
 /**
  * Fills the box that `style` gives it, so nothing shifts as it loads. `media` is a Media, or
  * `{ url }` with a local file's `uri`. It shows the placeholder, then the preview, and with
- * `isFull` then the whole picture. Without a `label` it is decoration.
+ * `isFull` then the whole picture. Without a `label` it is decoration. `position` is
+ * `{ left, top }` in percentages, which place a crop as CSS does.
  */
-const Picture = ({ media, isFull, fit = 'cover', label, style }) => {
+const Picture = ({ media, isFull, fit = 'cover', position, label, style }) => {
     const { url, previewUrl, placeholder } = media;
     const [shownUrl, setShownUrl] = useState(null);
     const addsFull = isFull && previewUrl && previewUrl !== url;
     // Only a JPEG is sure to hide the preview beneath it.
     const dropsPreview = addsFull && shownUrl === url && !url.endsWith('.jpg');
     const isCover = fit === 'cover';
-    const crop = { fit, position: isCover && isLongPicture(media) ? 'top' : 'center' };
+    const crop = { fit, position: position ?? (isCover && isLongPicture(media) ? TOP : CENTRE) };
     const backgroundColor = isCover && findGround(media);
     const access = label ? { role: 'img', 'aria-label': label, accessible: true } : {};
     return (

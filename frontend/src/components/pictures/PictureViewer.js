@@ -15,7 +15,11 @@ import ViewerControls from './ViewerControls';
 import WholePicture from './WholePicture';
 
 const StillPicture = ({ pictures, index }) => (
-    <WholePicture media={pictures[index]} style={[styles.stage, styles.backdrop]} />
+    <WholePicture
+        media={pictures[index]}
+        label={pictures[index].label}
+        style={[styles.stage, styles.backdrop]}
+    />
 );
 
 // The gesture libraries are large, so the web loads them with the first picture that is opened.
@@ -38,8 +42,8 @@ const useOpenIndex = (keys, startIndex) => {
 
 /**
  * Full screen while it is mounted. `pictures` are what Picture takes, each with an optional
- * `caption`, and a `key` if its `url` can change. `renderActions(picture)` adds buttons. `onClose`
- * gets the index last seen.
+ * `caption` and `label`, and a `key` if its `url` can change. `renderActions(picture)` adds buttons.
+ * `onClose` gets the index last seen.
  */
 const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => {
     const { t } = useTranslation();
@@ -76,7 +80,9 @@ const PictureViewer = ({ pictures, startIndex = 0, renderActions, onClose }) => 
                     <LongPicture
                         key={keys[index]}
                         picture={picture}
-                        label={t('pictures.position', { number: index + 1, total })}
+                        label={
+                            picture.label ?? t('pictures.position', { number: index + 1, total })
+                        }
                         onStep={step}
                         onTap={toggleControls}
                     />

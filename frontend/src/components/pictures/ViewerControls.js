@@ -75,7 +75,7 @@ const ViewerControls = ({ picture, index, total, actions, onStep, onClose }) => 
                         <WrittenText
                             text={picture.caption}
                             tone="inverse"
-                            numberOfLines={4}
+                            numberOfLines={7}
                             style={styles.note}
                         />
                     )}

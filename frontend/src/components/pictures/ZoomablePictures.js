@@ -113,7 +113,10 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onStep, onTap, 
                 media={picture}
                 isFull
                 fit={picture.width ? 'cover' : 'contain'}
-                label={t('pictures.position', { number: at + 1, total: pictures.length })}
+                label={
+                    picture.label ??
+                    t('pictures.position', { number: at + 1, total: pictures.length })
+                }
                 style={getSize(picture, stage)}
             />
         </View>

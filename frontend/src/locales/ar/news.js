@@ -16,6 +16,7 @@ export default {
     showLatest: 'أحدث الأخبار',
 
     edited: '{{when}} · مُعدَّل',
+    readIn: 'لغة هذا الخبر',
     pictures: 'الصور',
     position: '{{number}} من {{total}}',
     openPicture: 'فتح الصورة {{number}} من {{total}}',

@@ -13,6 +13,7 @@ export default {
     showLatest: 'Latest news',
 
     edited: '{{when}} · Edited',
+    readIn: 'Language of this news item',
     pictures: 'Pictures',
     position: '{{number}} / {{total}}',
     openPicture: 'Open picture {{number}} of {{total}}',

@@ -25,3 +25,20 @@ export const getReadingSize = (picture, stage) =>
         { width: Math.min(stage.width, COLUMN_WIDTH), height: Infinity },
         MOST_ENLARGEMENT
     );
+
+/** What a crop keeps unless told: the top of a long picture, and of a portrait where the faces are. */
+export const getUsualFocus = (picture) => {
+    if (isLongPicture(picture)) return { x: 0.5, y: 0 };
+    return { x: 0.5, y: picture.height > picture.width ? 0.25 : 0.5 };
+};
+
+const centreOn = (point, keptShare) => {
+    const share = keptShare < 1 ? (point - keptShare / 2) / (1 - keptShare) : 0.5;
+    return `${Math.round(Math.min(1, Math.max(0, share)) * 100)}%`;
+};
+
+/** The `position` at which a crop of this `shape` has the `focus` as near its middle as it can. */
+export const getCropPosition = ({ width, height }, focus, shape) => ({
+    left: centreOn(focus.x, (shape * height) / width),
+    top: centreOn(focus.y, width / (shape * height)),
+});

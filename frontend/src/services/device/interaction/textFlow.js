@@ -14,3 +14,9 @@ export const getInputFlow = (direction) => ({
     maxFontSizeMultiplier: LARGEST_TEXT_SCALE,
     style: { writingDirection: direction, textAlign: direction === 'rtl' ? 'right' : 'left' },
 });
+
+/** So that a screen reader takes the right voice. */
+export const getLanguageProps = (language) => ({ accessibilityLanguage: language ?? undefined });
+
+// Phones have no roles for quotes and emphasis.
+export const getProseRole = () => undefined;

@@ -14,3 +14,7 @@ export const getInputFlow = (direction, hasParagraphs) => ({
         unicodeBidi: hasParagraphs ? 'plaintext' : 'normal',
     },
 });
+
+export const getLanguageProps = (language) => ({ lang: language ?? undefined });
+
+export const getProseRole = (role) => role;

@@ -4,12 +4,15 @@ import { colors, radii, spacing } from '../../../constants/theme';
 
 export const COVER_SHAPE = 16 / 9;
 
+const SIDE = { width: 264, minHeight: 164 };
+export const SIDE_COVER_SHAPE = SIDE.width / SIDE.minHeight;
+
 export const styles = StyleSheet.create({
     card: { marginBottom: spacing.md, borderRadius: radii.md },
     cover: { aspectRatio: COVER_SHAPE, backgroundColor: colors.border },
     texts: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 12 },
     sideBySide: { flexDirection: 'row' },
-    side: { width: 264, minHeight: 164, backgroundColor: colors.border },
+    side: { ...SIDE, backgroundColor: colors.border },
     sideCover: { flex: 1 },
     sideTexts: { flex: 1, justifyContent: 'center' },
     date: { marginTop: spacing.xs, fontWeight: '600' },

@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
     frame: { alignItems: 'center', justifyContent: 'center' },
     backdrop: { opacity: 0.55, pointerEvents: 'none' },
     strip: { flexGrow: 1, paddingHorizontal: STRIP_PADDING, paddingTop: spacing.sm },
+    caption: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
     thumbnail: { width: THUMBNAIL_SIZE },
 });

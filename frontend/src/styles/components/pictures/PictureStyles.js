@@ -16,11 +16,11 @@ export const styles = StyleSheet.create({
     missing: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.scrim },
 });
 
-export const getBrowserSurface = (fit, position = 'center', blur) => ({
+export const getBrowserSurface = (fit, { left = '50%', top = '50%' } = {}, blur) => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
     objectFit: fit,
-    objectPosition: position,
-    background: blur ? `url(${blur}) ${position} / ${fit} no-repeat` : undefined,
+    objectPosition: `${left} ${top}`,
+    background: blur ? `url(${blur}) ${left} ${top} / ${fit} no-repeat` : undefined,
 });
