@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 
+import { toSearchText } from '../../common/newsSearch.js';
+
 import { fetchNewestFirst } from './newestFirst.js';
-import { isMatch, toSearchText } from './newsSearch.js';
+import { isMatch } from './newsSearch.js';
 
 const IMAGES = sql`(
     SELECT coalesce(jsonb_agg(describe_media(media_url) ORDER BY position), '[]')

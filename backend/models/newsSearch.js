@@ -1,15 +1,7 @@
 import { sql } from 'kysely';
 
 import { foldText } from '../../common/folding.js';
-import { toPlainText } from '../../common/markdown.js';
-
-/** What a reader sees of an item, folded. No query holds a line break, so none spans two parts. */
-export const toSearchText = ({ title, body, translation, format, captions }) =>
-    [{ title, body }, translation]
-        .flatMap((version) => (version ? [version.title, toPlainText(version.body, format)] : []))
-        .concat(captions)
-        .map(foldText)
-        .join('\n');
+import { toSearchText } from '../../common/newsSearch.js';
 
 /** SQL for whether an item is in the page of matches, which has one more than `limit`. */
 export const isMatch = ({ q, cursor, limit }) => {

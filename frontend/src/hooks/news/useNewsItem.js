@@ -1,13 +1,14 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
-import { linkedNews, newsList } from '../../store/news/newsList';
+import { linkedNews, newsList, selectListedNewsItem } from '../../store/news/newsList';
 import { useList } from '../useList';
 
 /** The item from the list, or else read by itself. */
 export const useNewsItem = (id) => {
     const list = useList(newsList);
-    const listed = list.items.find((item) => item.id === id);
-    // Only its deletion takes an item out of the list.
+    const listed = useSelector((state) => selectListedNewsItem(state, id));
+    // Only its deletion takes an item out of the lists.
     const [listedId, setListedId] = useState(null);
     if (listed && listedId !== id) setListedId(id);
     const wasListed = Boolean(listed) || listedId === id;

@@ -1,8 +1,10 @@
 import attachments from './attachments';
 import chat from './chat';
 import gatherings from './gatherings';
+import links from './links';
 import more from './more';
 import news from './news';
+import newsSearch from './newsSearch';
 import reminders from './reminders';
 import safety from './safety';
 
@@ -10,8 +12,10 @@ export default {
     attachments,
     chat,
     gatherings,
+    links,
     more,
     news,
+    newsSearch,
     reminders,
     safety,
 };

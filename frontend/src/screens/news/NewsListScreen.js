@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { foldText } from '../../../../common/folding';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import TabHeading from '../../components/common/TabHeading';
 import ListFoot from '../../components/lists/ListFoot';
 import RefreshableList from '../../components/lists/RefreshableList';
-import RefreshButton from '../../components/lists/RefreshButton';
 import OrphanedDrafts from '../../components/news/editor/OrphanedDrafts';
 import NewsCard from '../../components/news/NewsCard';
 import NoNews from '../../components/news/NoNews';
+import NewsHeading from '../../components/news/search/NewsHeading';
+import NewsResults from '../../components/news/search/NewsResults';
 import AddButton from '../../components/ui/buttons/AddButton';
 import PillButton from '../../components/ui/buttons/PillButton';
 import { SCREENS } from '../../constants/screens';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useList } from '../../hooks/useList';
+import { useSettledValue } from '../../hooks/useSettledValue';
 import { selectIsEditor } from '../../store/account/accountSlice';
 import { newsList } from '../../store/news/newsList';
 import { styles } from '../../styles/screens/news/NewsListScreenStyles';
@@ -48,6 +50,9 @@ const NewsListScreen = ({ navigation }) => {
     const isEditor = useSelector(selectIsEditor);
     const isWide = useIsWide();
     const { hasUnseen, onScroll } = useUnseenNews(items[0]);
+    const [search, setSearch] = useState(null);
+    const query = useSettledValue(search?.trim() ?? '');
+    const showsResults = Boolean(search && foldText(query));
     const list = useRef(null);
     useScrollToTop(list);
 
@@ -58,12 +63,10 @@ const NewsListScreen = ({ navigation }) => {
 
     return (
         <View style={styles.screen}>
-            <TabHeading
-                title={t('common.tabs.news')}
-                actions={<RefreshButton onRefresh={refresh} />}
-            />
+            <NewsHeading search={search} onSearch={setSearch} onRefresh={refresh} />
             <ConnectionStrip updatedAt={updatedAt} />
-            <View style={styles.screen}>
+            {showsResults && <NewsResults key={query} query={query} renderCard={renderCard} />}
+            <View style={[styles.screen, showsResults && styles.putAway]}>
                 <RefreshableList
                     ref={list}
                     testID="news-list"
@@ -96,7 +99,7 @@ const NewsListScreen = ({ navigation }) => {
                     />
                 )}
             </View>
-            {isEditor && (
+            {isEditor && search === null && (
                 <AddButton
                     label={t('news.add')}
                     onPress={() => navigation.navigate(SCREENS.newsEditor)}

@@ -1,5 +1,6 @@
 // Every list that the app reads from the server is an RTK Query infinite query made by `defineList`.
 // A page is `{ items, nextCursor }`. The first also has the list's `version` and `updatedAt`.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import { getNow } from '../../../../common/clock';
@@ -56,8 +57,14 @@ export const selectList = (state, { endpoint }, arg) => {
     return data && joinPages(data);
 };
 
-export const selectItem = (state, definition, id, arg) =>
-    selectList(state, definition, arg)?.items.find((item) => item.id === id);
+const indexItems = weakMapMemoize(
+    (data) => new Map(joinPages(data).items.map((item) => [item.id, item]))
+);
+
+export const selectItem = (state, { endpoint }, id, arg) => {
+    const { data } = endpoint.select(arg)(state);
+    return data && indexItems(data).get(id);
+};
 
 /** Whether `item` comes before `other` in the list, which is newest first as on the server. */
 export const comesBefore = ({ sortBy }, item, other) =>

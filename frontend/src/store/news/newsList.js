@@ -3,8 +3,8 @@ import pLimit from 'p-limit';
 import { PAGE_SIZES } from '../../../../common/limits';
 import { destroyNewsItem, fetchNews, fetchNewsItem } from '../../services/api/newsService';
 import { draftChanged, draftsSlice, selectDraft } from '../draftsSlice';
-import { dropListItem, patchList, putListItem } from '../lists/listChanges';
-import { defineList, selectItem } from '../lists/listsApi';
+import { changeLists, patchList, withItem, withoutItem } from '../lists/listChanges';
+import { defineList, listsApi, selectItem } from '../lists/listsApi';
 import { subjectsChanged } from '../lists/listVersionsSlice';
 
 import {
@@ -28,11 +28,27 @@ const findOnServer = (id) =>
         if (!['not_found', 'invalid'].includes(failure.code)) throw failure;
     });
 
+const PAGES = { pageSize: PAGE_SIZES.news, sortBy: 'publishedAt' };
+
 export const newsList = defineList('news', {
     ...NEWS,
+    ...PAGES,
     fetchPage: (page) => fetchNews(page),
-    pageSize: PAGE_SIZES.news,
-    sortBy: 'publishedAt',
+});
+
+/** For editors. An item that leaves it was either published or deleted. */
+export const scheduledNews = defineList('scheduledNews', {
+    ...NEWS,
+    ...PAGES,
+    fetchPage: (page) => fetchNews({ ...page, scheduled: true }),
+    onRemoved: (id) => loadNewsItem(id),
+});
+
+/** By a search's text. */
+export const foundNews = defineList('foundNews', {
+    ...PAGES,
+    subject: NEWS.subject,
+    fetchPage: (page, q) => fetchNews({ ...page, q }),
 });
 
 /** By id, an item that was opened from outside the list. It is empty if there is no such item. */
@@ -41,14 +57,31 @@ export const linkedNews = defineList('linkedNews', {
     fetchPage: async (_, id) => ({ items: [await findOnServer(id)].filter(Boolean) }),
 });
 
+export const selectListedNewsItem = (state, id) =>
+    selectItem(state, newsList, id) ?? selectItem(state, scheduledNews, id);
+
 export const selectNewsItem = (state, id) =>
-    selectItem(state, newsList, id) ?? selectItem(state, linkedNews, id, id);
+    selectListedNewsItem(state, id) ?? selectItem(state, linkedNews, id, id);
+
+// Every list takes the change, so that none has to be read again. With no `item`, it is gone.
+const fileNewsItem = (id, item) => (dispatch, getState) => {
+    const home = item && (item.publishAt ? scheduledNews : newsList);
+    const paged = [newsList, scheduledNews].map((definition) => ({
+        definition,
+        getItems: definition === home ? withItem(definition, item) : withoutItem(id),
+    }));
+    const linked = listsApi.util
+        .selectCachedArgsForQuery(getState(), linkedNews.name)
+        .map((arg) => ({
+            definition: linkedNews,
+            arg,
+            getItems: ({ items }) => (arg === id ? [item].filter(Boolean) : items),
+        }));
+    dispatch(changeLists(NEWS.subject, [...paged, ...linked]));
+};
 
 /** Takes an item as the server gave it. */
-export const putNewsItem = (item) => (dispatch) => {
-    dispatch(putListItem(newsList, item));
-    dispatch(patchList(linkedNews, item.id, () => ({ items: [item] })));
-};
+export const putNewsItem = (item) => fileNewsItem(item.id, item);
 
 // The draft of an edit has only what was changed, so it takes the rest while that is still here.
 const keepAsNewDraft = (id) => (dispatch, getState) => {
@@ -61,18 +94,16 @@ const keepAsNewDraft = (id) => (dispatch, getState) => {
     dispatch(newsDraftOrphaned(id));
 };
 
-const dropLinkedCopy = (id) => patchList(linkedNews, id, () => ({ items: [] }));
-
 const releaseNewsItem = (id) => (dispatch) => {
     dispatch(keepAsNewDraft(id));
-    dispatch(dropLinkedCopy(id));
+    dispatch(patchList(linkedNews, id, () => ({ items: [] })));
 };
 
 /** Drops items that the server no longer has. What was being written for one is not lost. */
 export const forgetNewsItems = (ids) => (dispatch) => {
     for (const id of ids) {
-        dispatch(releaseNewsItem(id));
-        dispatch(dropListItem(newsList, id));
+        dispatch(keepAsNewDraft(id));
+        dispatch(fileNewsItem(id));
     }
 };
 
@@ -97,7 +128,7 @@ export const loadEditedNews = () => (dispatch, getState) => {
     const ids = new Set([...typed, ...Object.keys(selectNewsDrafts(state))].map(getEditedId));
     const isUnchecked = (id) =>
         id &&
-        !selectItem(state, newsList, id) &&
+        !selectListedNewsItem(state, id) &&
         !selectNewsDraft(state, getDraftName(id))?.isOrphan;
     const check = async (id) => (await findOnServer(id)) ?? dispatch(forgetNewsItems([id]));
     return Promise.allSettled([...ids].filter(isUnchecked).map(check));
@@ -107,6 +138,5 @@ export const deleteNewsItem = (id) => async (dispatch) => {
     await destroyNewsItem(id).catch((failure) => {
         if (failure.code !== 'not_found') throw failure;
     });
-    dispatch(dropLinkedCopy(id));
-    dispatch(dropListItem(newsList, id));
+    dispatch(fileNewsItem(id));
 };

@@ -39,6 +39,12 @@ export const editEnded = () => draftDiscarded(EDIT);
 export const returnText = (text) => (dispatch, getState) =>
     dispatch(textChanged([selectDraft(getState(), TEXT), text].filter(Boolean).join('\n')));
 
+/** Adds `url` to what the member is writing, once, on a line that what they type next will not join. */
+export const addDraftLink = (url) => (dispatch, getState) => {
+    const text = selectDraft(getState(), TEXT) ?? '';
+    if (!text.includes(url)) dispatch(textChanged(`${text.trimEnd()}\n${url}\n`.trimStart()));
+};
+
 export const selectEdit = (state) => selectDraft(state, EDIT);
 
 /** What the composer's field shows. */

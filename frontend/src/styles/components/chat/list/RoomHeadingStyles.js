@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     chipBar: { flexGrow: 0 },
@@ -10,6 +10,4 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         paddingBottom: spacing.xs,
     },
-    search: { flex: 1, marginEnd: spacing.md - spacing.sm, marginTop: spacing.sm },
-    searchInput: { minHeight: TOUCH_TARGET },
 });
