@@ -2,9 +2,12 @@ import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
+import { useForumLink } from '../../hooks/useForumLink';
 import { useNotices } from '../../hooks/useNotices';
+import { SERVER_URL } from '../../services/device/serverAddress';
 import { getLinkProps } from '../../services/device/sharing/outsideLinks';
 import { styles } from '../../styles/components/common/LinkedTextStyles';
+import { readForumLink } from '../../utils/text/forumLinks';
 import { findWordsDirection, splitIntoParts } from '../../utils/text/textParts';
 import PhoneNumber from '../ui/PhoneNumber';
 import WrittenText from '../ui/WrittenText';
@@ -20,8 +23,7 @@ const markPieces = (pieces, isOnNavy) =>
         );
     });
 
-/** Inside a text, opens `href` outside the app. An address runs left to right, and a name in its `direction`. */
-export const Link = ({ href, direction, onLongPress, style, children }) => {
+const OutsideLink = ({ href, direction, onLongPress, style, children }) => {
     const { t } = useTranslation();
     const { notify } = useNotices();
     const onFailure = () => notify(t('pictures.linkFailed'));
@@ -33,6 +35,23 @@ export const Link = ({ href, direction, onLongPress, style, children }) => {
             {children}
         </Text>
     );
+};
+
+const ForumLink = ({ link, direction = 'ltr', onLongPress, style, children }) => (
+    <Text
+        {...useForumLink(link)}
+        dir={direction}
+        onLongPress={onLongPress}
+        style={[styles.link, style]}
+    >
+        {children}
+    </Text>
+);
+
+/** Inside a text, opens `href`: in the app if it is ours. An address runs left to right, and a name in its `direction`. */
+export const Link = (props) => {
+    const link = readForumLink(props.href, SERVER_URL);
+    return link ? <ForumLink link={link} {...props} /> : <OutsideLink {...props} />;
 };
 
 /** What `splitIntoParts` gave, as the children of a text. */

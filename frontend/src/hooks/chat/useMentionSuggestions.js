@@ -62,10 +62,12 @@ export const useMentionSuggestions = (text, draft) => {
     const people = useWriters(isOpen ? typed.query : null);
     const activePerson = people.find(({ id }) => id === active) ?? people[0];
 
+    const placeCaret = (at) => setCaret({ at, isPlaced: true });
+
     const choose = (person) => {
         const completed = completeMention(text, typed, person);
         draft.mention(person, completed.text);
-        setCaret({ at: completed.caret, isPlaced: true });
+        placeCaret(completed.caret);
         setActive(null);
     };
 
@@ -83,6 +85,7 @@ export const useMentionSuggestions = (text, draft) => {
         people,
         activePerson,
         choose,
+        placeCaret,
         fieldProps: {
             takeKey,
             selection: caret.isPlaced ? { start: caret.at, end: caret.at } : undefined,

@@ -1,5 +1,9 @@
 export default {
     tagline: 'Our news, our gatherings, our conversation',
+    signInToSee: {
+        news: 'This news item is for members. Sign in or register, and it will open.',
+        gathering: 'This gathering is for members. Sign in or register, and it will open.',
+    },
     email: 'Email',
     newEmail: 'New email',
     password: 'Password',

@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CREDENTIAL_FIELDS } from '../../../../common/fields';
 import mark from '../../../assets/welcome-mark.png';
 import LanguageSwitch from '../../components/accounts/LanguageSwitch';
+import WaitingLinkNote from '../../components/accounts/WaitingLinkNote';
 import ForumContact from '../../components/common/ForumContact';
 import LightStatusBar from '../../components/common/LightStatusBar';
 import ScrollPage from '../../components/common/ScrollPage';
@@ -67,6 +68,7 @@ const SignInScreen = ({ navigation }) => {
                                 {advice}
                             </Callout>
                         )}
+                        <WaitingLinkNote />
                         <CredentialFields
                             form={form}
                             label={t('auth.email')}

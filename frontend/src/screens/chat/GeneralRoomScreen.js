@@ -44,7 +44,7 @@ const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
     );
 };
 
-/** Its `seq` parameter is a message to jump to; `sent` is what another screen has sent. */
+/** Its `seq` parameter is a message to jump to; `sent` is what another screen has sent, and `compose` says that one has added to the draft. */
 const GeneralRoomScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const store = useStore();
@@ -54,6 +54,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
     const hasNetwork = useSelector(selectHasNetwork);
     const draft = useRoomDraft();
     const sheets = useRef(null);
+    const composer = useRef(null);
 
     const readMark = useReadMark(view);
     useSpokenArrivals(readMark.isLooking);
@@ -106,6 +107,13 @@ const GeneralRoomScreen = ({ navigation, route }) => {
         navigation.setParams({ sent: undefined });
     }, [commands, navigation, sent]);
 
+    const compose = route.params?.compose;
+    useEffect(() => {
+        if (!compose) return;
+        composer.current.focusAtEnd();
+        navigation.setParams({ compose: undefined });
+    }, [compose, navigation]);
+
     const offlineNote =
         showsResults && view.hasOlder
             ? t('chat.partialResults')
@@ -141,6 +149,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                 )}
                 <FailedMessagesBar onShow={moves.showWholeRoom} />
                 <RoomComposer
+                    ref={composer}
                     draft={draft}
                     onSent={commands.showSent}
                     onSendAttachment={commands.sendAttachment}

@@ -46,6 +46,18 @@ export const gatheringList = defineList('gatherings', {
     onRemoved: dropCoverage,
 });
 
+/** By id, a gathering that a message links to from beyond the list. It is empty if there is none. */
+export const linkedGatherings = defineList('linkedGatherings', {
+    subject: 'gatherings',
+    fetchPage: (_, id) =>
+        fetchGathering(id).then(
+            (gathering) => ({ items: [gathering] }),
+            (failure) => (failure.code === 'not_found' ? { items: [] } : Promise.reject(failure))
+        ),
+    isStored: true,
+    listPictures: ({ cover }) => cover ?? [],
+});
+
 export const selectGathering = (state, id) =>
     selectItem(state, gatheringList, id) ??
     selectList(state, coverageList, id)?.gathering ??

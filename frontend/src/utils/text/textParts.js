@@ -10,7 +10,7 @@ import { cutAt } from './textRanges';
 // Linkify takes Arabic punctuation after an address to be part of it.
 const ARABIC_PUNCTUATION = /[،؛؟«»]/g;
 
-const findLinks = (text) =>
+export const findLinks = (text) =>
     find(text.replace(ARABIC_PUNCTUATION, ' '), { defaultProtocol: 'https' }).filter(({ href }) =>
         OPENABLE_LINK.test(href)
     );

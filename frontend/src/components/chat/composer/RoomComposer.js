@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -49,7 +49,7 @@ const EditBar = ({ message, onCancel }) => {
 };
 
 /** `draft` is from useRoomDraft. `onSent` follows each text that the outbox has stored. */
-const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
+const RoomComposer = ({ ref, draft, onSent, onSendAttachment, onCreatePoll }) => {
     const { t } = useTranslation();
     const { notifyFailure } = useNotices();
     const layoutDirection = useDirection();
@@ -68,6 +68,13 @@ const RoomComposer = ({ draft, onSent, onSendAttachment, onCreatePoll }) => {
         if (subjectId && subjectId !== lastSubjectId.current) input.current.focus();
         lastSubjectId.current = subjectId;
     }, [subjectId]);
+
+    useImperativeHandle(ref, () => ({
+        focusAtEnd: () => {
+            input.current.focus();
+            suggestions.placeCaret(text.length);
+        },
+    }));
 
     const length = countCharacters(text.trim());
     const isTooLong = length > max;

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useDirection } from '../../../hooks/useDirection';
+import { SERVER_URL } from '../../../services/device/serverAddress';
 import { WIDEST_MOSAIC } from '../../../styles/components/chat/albums/AlbumStyles';
 import {
     BUBBLE_PADDING,
@@ -12,6 +13,7 @@ import { isPictured } from '../../../utils/chat/albums';
 import { findStampPlace } from '../../../utils/chat/stampPlace';
 import { fitMediaBox } from '../../../utils/media/mediaFormats';
 import { getShownMedia } from '../../../utils/media/shownMedia';
+import { splitOffCards } from '../../../utils/text/forumLinks';
 import PersonName from '../../accounts/PersonName';
 
 import MessageContent from './MessageContent';
@@ -34,8 +36,11 @@ const MessageBubble = ({ row, opensRun, isResult, highlight, bubbleWidth, handle
 
     const stamp = useStamp(row, { hasStatus: isOnNavy, hasDay: isResult });
     const direction = useDirection();
+    const { cards, words } = splitOffCards(row.text, SERVER_URL);
+    const endsWithCard = cards.length > 0 && !words;
     // A result shows its day too, and only a part of its text.
-    const place = isResult ? 'below' : findStampPlace(row, direction);
+    const place =
+        isResult || endsWithCard ? 'below' : findStampPlace({ ...row, text: words }, direction);
     const isOnLastLine = place === 'start' || place === 'end';
 
     return (

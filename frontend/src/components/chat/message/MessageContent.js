@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SERVER_URL } from '../../../services/device/serverAddress';
 import { styles } from '../../../styles/components/chat/message/MessageBubbleStyles';
 import { isJustEmoji } from '../../../utils/chat/roomLayout';
 import { excerptMatch } from '../../../utils/text/excerpt';
+import { splitOffCards } from '../../../utils/text/forumLinks';
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 import Mosaic from '../albums/Mosaic';
+import LinkCard from '../links/LinkCard';
 import MessageMedia from '../media/MessageMedia';
 import PollBallot from '../polls/PollBallot';
 
@@ -25,7 +28,10 @@ const Removed = () => (
 
 /** What a message says or holds, at most `width` wide: in a bubble, or on a saved message's card. */
 const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, trailer, handlers }) => {
-    const { type, text, replyTo } = row;
+    const { type, replyTo } = row;
+    const { cards, words } = splitOffCards(row.text, SERVER_URL);
+    // A search may have matched an address.
+    const text = highlight ? row.text : words;
     const openActions = () => handlers.openActions(row);
 
     if (row.deletedAt) return <Removed />;
@@ -61,6 +67,11 @@ const MessageContent = ({ row, isOnNavy, highlight, width, textStyle, trailer, h
                     onLongPress={openActions}
                 />
             )}
+            {cards.map((link) => (
+                <View key={link.id} style={textStyle}>
+                    <LinkCard link={link} width={width} onLongPress={openActions} />
+                </View>
+            ))}
             {text ? (
                 <FoldedText
                     text={highlight ? excerptMatch(text, highlight) : text}
