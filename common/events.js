@@ -17,6 +17,7 @@ export const RECEIVED_EVENTS = {
     pollUpdated: 'poll.updated',
     personUpdated: 'person.updated',
     newsChanged: 'news.changed',
+    newsReacted: 'news.reacted',
     gatheringChanged: 'gathering.changed',
     gatheringCancelled: 'gathering.cancelled',
     gatheringMoved: 'gathering.moved',
@@ -27,6 +28,7 @@ export const RECEIVED_EVENTS = {
     savedChanged: 'saved.changed',
     choiceChanged: 'choice.changed',
     readChanged: 'read.changed',
+    unreadNewsChanged: 'news.read',
     blocksChanged: 'blocks.changed',
     remindersChanged: 'reminders.changed',
 

@@ -48,6 +48,9 @@ export const WAVEFORM = { bars: 48, peak: 100 };
 // The server stops counting a member's unread messages here, however long they were away.
 export const MOST_UNREAD = 1000;
 
+/** How many unread news items are listed by id. A badge shows no more than "99+". */
+export const MOST_UNREAD_NEWS = 100;
+
 export const PAGE_SIZES = { news: 20, messages: 50, standard: 50, max: 100 };
 
 /** The limit that an upload of this kind breaks, as a refusal's code and values, or null. */

@@ -3,6 +3,7 @@ import { findDeviceToken } from '../models/accounts/deviceTokens.js';
 import { findUser } from '../models/accounts/members.js';
 import { listComingCancellations, listComingMoves } from '../models/gatherings.js';
 import { findListVersions } from '../models/listVersions.js';
+import { findUnreadNews, listLatestReactions } from '../models/newsReaders.js';
 import { countOpenReports } from '../models/reports.js';
 import { describeHost } from '../services/hostHealth.js';
 import { refuseVisitor } from '../services/signIns.js';
@@ -18,6 +19,8 @@ export const showSummary = async (req, res) => {
         cancellations: await listComingCancellations(db),
         moves: await listComingMoves(db),
         openReportCount: role === 'editor' ? await countOpenReports(db) : 0,
+        unreadNews: await findUnreadNews(db),
+        newsReactions: await listLatestReactions(db),
         versions: await findListVersions(db),
     }));
     if (!own.account) throw refuseVisitor();

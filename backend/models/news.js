@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { toSearchText } from '../../common/newsSearch.js';
 
 import { fetchNewestFirst } from './newestFirst.js';
+import { REACTION_COLUMNS } from './newsReaders.js';
 import { isMatch } from './newsSearch.js';
 
 const IMAGES = sql`(
@@ -37,6 +38,7 @@ const selectNews = (db) =>
             PUBLISH_AT,
             IMAGES.as('images'),
             CAPTIONS.as('captions'),
+            ...REACTION_COLUMNS,
         ]);
 
 const toNewsItem = ({ translatedTitle, translatedBody, ...row }) => ({

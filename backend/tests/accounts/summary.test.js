@@ -36,6 +36,8 @@ test('the summary has what a device would otherwise ask for one by one', async (
         deviceToken: 'local-a',
         openReportCount: 0,
         host: null,
+        unreadNews: { count: 0, items: [] },
+        newsReactions: [],
         versions: {
             news: expect.any(String),
             gatherings: expect.any(String),

@@ -73,6 +73,10 @@ export const CALLS = {
 
     'GET /news': () => ({ query: PAGE }),
     'GET /news/:id': ({ newsId }) => ({ params: { id: newsId } }),
+    'GET /news/unread': () => ({}),
+    'PUT /news/read': () => ({ body: { upTo: '2026-01-01T00:00:00.000Z' } }),
+    'PUT /news/:id/read': ({ newsId }) => ({ params: { id: newsId } }),
+    'PUT /news/:id/reaction': ({ newsId }) => ({ params: { id: newsId }, body: { emoji: '👍' } }),
     'POST /news': ({ url }) => ({ body: { id: randomUUID(), ...NEWS, imageUrls: [url] } }),
     'PATCH /news/:id': ({ newsId, url }) => ({
         params: { id: newsId },

@@ -50,6 +50,7 @@ test.each([
         try {
             for (const [email, answers] of Object.entries(readReleased('answers'))) {
                 const member = await signInToReleased(forum, email);
+                await member.get('/news/unread').expect(200, { count: 0, items: [] });
                 for (const [url, answer] of Object.entries(answers)) {
                     const { body } = await member.get(url).expect(200);
                     // The upgrade spends a rev on the one editor, so that devices learn of the badge.
