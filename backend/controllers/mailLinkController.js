@@ -6,15 +6,13 @@ import { findCredentials, updateMember } from '../models/accounts/members.js';
 import { deleteSignInsOf } from '../models/accounts/signIns.js';
 import { announceToMember, disconnectMember } from '../services/announcer.js';
 import { explainTakenEmail, refuseTakenEmail } from '../services/emailOwnership.js';
-import { deliverMail } from '../services/mailer.js';
 import {
     checkMailLink,
     CONFIRM_EMAIL,
-    createMailLink,
     redeemMailLink,
     RESET_PASSWORD,
 } from '../services/mailLinks.js';
-import { composeLinkMail } from '../services/mailTexts.js';
+import { queueLinkMail } from '../services/mailQueue.js';
 import { checkPassword, hashPassword } from '../services/passwords.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -23,11 +21,9 @@ import Refusal from '../utils/Refusal.js';
 export const requestPasswordReset = async (req, res) => {
     const member = await findCredentials(getDatabase(), { email: req.input.email });
     if (member) {
-        const link = await createMailLink(RESET_PASSWORD, member.id);
-        const mail = composeLinkMail(RESET_PASSWORD, member.language, link);
-        const delivery = deliverMail(member.email, mail);
+        const { firstTry } = await queueLinkMail({ purpose: RESET_PASSWORD, memberId: member.id });
         // Waiting for a mail server would show, by the delay, that there is an account.
-        if (!settings.smtpUrl) await delivery;
+        if (!settings.smtpUrl) await firstTry;
     }
     res.status(202).json({});
 };
@@ -62,9 +58,10 @@ export const requestEmailChange = async (req, res) => {
     await checkPassword(member, password);
     if (await findCredentials(getDatabase(), { email })) throw refuseTakenEmail();
 
-    const link = await createMailLink(CONFIRM_EMAIL, member.id, email);
-    const isSent = await deliverMail(email, composeLinkMail(CONFIRM_EMAIL, member.language, link));
-    if (!isSent) throw new Refusal('unavailable', 'The mail could not be sent. Try again later.');
+    const link = { purpose: CONFIRM_EMAIL, memberId: member.id, newEmail: email };
+    const { firstTry } = await queueLinkMail(link);
+    if (!(await firstTry))
+        throw new Refusal('unavailable', 'The mail server refused this address.');
     res.status(202).json({});
 };
 

@@ -5,7 +5,7 @@ import { createApp } from '../app.js';
 import { log } from '../config/log.js';
 import { settings } from '../config/settings.js';
 import { offerSetupCode } from '../services/editors.js';
-import { finishDeliveries } from '../services/mailer.js';
+import { finishDeliveries, startMailQueue } from '../services/mailQueue.js';
 import { startMediaUpkeep } from '../services/mediaUpkeep.js';
 import { startNewsUpkeep } from '../services/news/upkeep.js';
 import { startSockets } from '../socket/index.js';
@@ -52,6 +52,7 @@ export const startHttpServer = async (chosen) => {
         await offerSetupCode();
         const url = await listen(server, settings);
         settings.publicUrl = chosen.publicUrl ?? url;
+        undoSteps.push(await startMailQueue());
         log.info(`Youth Forum is running at ${url}`);
         return { url, port: server.address().port, stop };
     } catch (error) {

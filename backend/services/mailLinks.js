@@ -7,6 +7,7 @@ import {
     deleteMailLinks,
     findMailLink,
     insertMailLink,
+    rekeyMailLink,
     takeMailLink,
 } from '../models/accounts/mailLinks.js';
 import Refusal from '../utils/Refusal.js';
@@ -19,24 +20,36 @@ const HOURS_VALID = { [RESET_PASSWORD]: 1, [CONFIRM_EMAIL]: 24 };
 
 const hashToken = (token) => createHash('sha256').update(token).digest('hex');
 
-/** A single-use link. Only its hash is stored. */
-export const createMailLink = async (purpose, memberId, newEmail = null) => {
-    // Our initials and hex digits: chat apps would take a `_` or a last `-` for punctuation.
-    const token = `yf${randomBytes(24).toString('hex')}`;
-    await asServer(async (db) => {
-        await deleteExpiredMailLinks(db);
-        // An address that was mistyped and then corrected must not be able to take the account.
-        if (purpose === CONFIRM_EMAIL) await deleteMailLinks(db, { memberId, purpose });
-        const hours = HOURS_VALID[purpose];
-        await insertMailLink(db, {
-            tokenHash: hashToken(token),
-            memberId,
-            purpose,
-            newEmail,
-            hours,
-        });
-    });
-    return `${settings.publicUrl}/app/${purpose}?token=${token}`;
+// Our initials and hex digits: chat apps would take a `_` or a last `-` for punctuation.
+const createToken = () => `yf${randomBytes(24).toString('hex')}`;
+
+const toUrl = (purpose, token) => `${settings.publicUrl}/app/${purpose}?token=${token}`;
+
+/** A single-use link, as `{ url, tokenHash }`. Only its hash is stored. */
+export const addMailLink = async (db, { purpose, memberId, newEmail = null }) => {
+    const token = createToken();
+    const tokenHash = hashToken(token);
+    await deleteExpiredMailLinks(db);
+    // An address that was mistyped and then corrected must not be able to take the account.
+    if (purpose === CONFIRM_EMAIL) await deleteMailLinks(db, { memberId, purpose });
+    const hours = HOURS_VALID[purpose];
+    await insertMailLink(db, { tokenHash, memberId, purpose, newEmail, hours });
+    return { url: toUrl(purpose, token), tokenHash };
+};
+
+/** The URL of a link that is handed over without mail. */
+export const createMailLink = async (purpose, memberId) =>
+    (await asServer((db) => addMailLink(db, { purpose, memberId }))).url;
+
+/**
+ * Gives a stored link a new token, since its own was not kept: `{ purpose, newEmail, url }`, or
+ * nothing if the link has been withdrawn.
+ */
+export const reissueMailLink = async (oldHash) => {
+    const token = createToken();
+    const renewal = { tokenHash: hashToken(token), hoursValid: HOURS_VALID };
+    const link = await rekeyMailLink(getDatabase(), oldHash, renewal);
+    return link && { ...link, url: toUrl(link.purpose, token) };
 };
 
 const refuseLink = () =>

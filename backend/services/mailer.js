@@ -7,8 +7,6 @@ import nodemailer from 'nodemailer';
 import { log } from '../config/log.js';
 import { settings } from '../config/settings.js';
 
-const underWay = new Set();
-
 // Whoever opens the file in an editor must be able to copy the link, which encoding would break up.
 const toUnencodedPart = (text) => ({
     raw: `Content-Type: text/plain; charset=utf-8\nContent-Transfer-Encoding: 8bit\n\n${text}`,
@@ -36,25 +34,21 @@ const sendBySmtp = (mail) =>
         })
         .sendMail(mail);
 
-/** Sends `{ subject, text, html }` to an address. A failure is logged; gives whether it went. */
-export const deliverMail = (address, content) => {
-    const mail = {
-        ...content,
-        from: settings.mailFrom ?? {
-            name: 'Youth Forum',
-            address: `no-reply@${new URL(settings.publicUrl).hostname}`,
-        },
-        to: { address },
-    };
-    const delivery = (settings.smtpUrl ? sendBySmtp(mail) : keepAsFile(mail))
-        .then(() => true)
-        .catch((error) => {
-            log.error(`A mail could not be sent: ${error.message}`);
-            return false;
-        })
-        .finally(() => underWay.delete(delivery));
-    underWay.add(delivery);
-    return delivery;
+// MAIL_FROM is an address, or a name and one in angle brackets.
+const getSender = (forumName) =>
+    settings.mailFrom?.includes('<')
+        ? settings.mailFrom
+        : {
+              name: forumName ?? 'Youth Forum',
+              address: settings.mailFrom ?? `no-reply@${new URL(settings.publicUrl).hostname}`,
+          };
+
+/** One try, for the mail queue. Rejects if the mail did not go. */
+export const deliverMail = ({ address, forumName, subject, text, html }) => {
+    const mail = { from: getSender(forumName), to: { address }, subject, text, html };
+    return settings.smtpUrl ? sendBySmtp(mail) : keepAsFile(mail);
 };
 
-export const finishDeliveries = () => Promise.all(underWay);
+/** Any other failure may pass, or be mended by the host. */
+export const isAddressRefused = ({ command, responseCode }) =>
+    command === 'RCPT TO' && responseCode >= 500;

@@ -1,46 +1,55 @@
-import { once } from 'node:events';
+import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { sql } from 'kysely';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 
 import { getDatabase } from '../../config/database.js';
 import { log } from '../../config/log.js';
 import { settings } from '../../config/settings.js';
-import { finishDeliveries } from '../../services/mailer.js';
+import { finishDeliveries } from '../../services/mailQueue.js';
+import { announceGathering } from '../content/helpers.js';
 import { seatMember } from '../support/devices.js';
+import { createInbox } from '../support/inbox.js';
+import { runAs } from '../support/runAs.js';
 import { expectRefusal, findLinkToken, logIn, refresh } from '../support/signInSteps.js';
 import { useForum } from '../support/useForum.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const PUBLIC_URL = 'https://forum.example.org';
 const NEW_PASSWORD = 'كلمة مرور جديدة';
 
-const received = [];
-const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo: ({ address }, _session, done) =>
-        done(address.startsWith('bounce') ? new Error('No such mailbox') : null),
-    onData: async (stream, _session, done) => {
-        received.push(await simpleParser(stream));
-        done();
-    },
-});
+const inbox = createInbox();
+const forum = useForum(async () => ({ PUBLIC_URL, SMTP_URL: await inbox.open() }));
 
-const forum = useForum(async () => {
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    return { PUBLIC_URL, SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` };
+afterEach(() => {
+    inbox.isBusy = false;
+    log.silent = false;
 });
-
-afterAll(() => new Promise((resolve) => smtp.close(resolve)));
+afterAll(inbox.close);
 
 const readInbox = async (email) => {
     await finishDeliveries();
-    return received.filter(({ to }) => to.text === email);
+    return inbox.listTo(email);
 };
+
+const query = async (text) => (await sql.raw(text).execute(getDatabase())).rows;
+
+/** Mail fails for as long as `work` takes. Gives the rows that are then waiting. */
+const whileMailFails = async (work) => {
+    inbox.isBusy = true;
+    log.silent = true;
+    await work();
+    await finishDeliveries();
+    return query('SELECT * FROM mail_queue');
+};
+
+const emptyQueue = () =>
+    waitUntil(async () => {
+        inbox.isBusy = false;
+        return (await query('UPDATE mail_queue SET due_at = now() RETURNING id')).length === 0;
+    });
 
 const askForReset = (email) =>
     forum.visitor
@@ -182,6 +191,129 @@ describe('an email change', () => {
     test('says so when the mail server refuses the mail', async () => {
         log.silent = true;
         await expectRefusal(ask(await forum.addMember(), 'bounce@example.org'), 503, 'unavailable');
-        log.silent = false;
+        expect(await query('SELECT FROM mail_queue')).toEqual([]);
+    });
+
+    test('that waits for the mail server is withdrawn by a corrected address', async () => {
+        const member = await forum.addMember();
+        await whileMailFails(async () => {
+            await ask(member, 'slip@example.org').expect(202);
+            await ask(member, 'meant@example.org').expect(202);
+        });
+        await emptyQueue();
+        expect(inbox.listTo('slip@example.org')).toEqual([]);
+        await confirm(inbox.listTo('meant@example.org')[0]).expect(204);
+    });
+});
+
+test('mail that fails is tried for a day, and its link is made only as it goes', async () => {
+    const [member, late] = [await forum.addMember(), await forum.addMember()];
+    const waiting = await whileMailFails(async () => {
+        await askForReset(member.email);
+        await askForReset(late.email);
+    });
+    expect(waiting).toHaveLength(2);
+    expect(JSON.stringify(waiting)).not.toMatch(/yf[0-9a-f]{48}/);
+    await query(`UPDATE mail_links SET expires_at = now() - interval '22 hours'`);
+    await query(`UPDATE mail_queue SET queued_at = now() - CASE member_id
+        WHEN '${late.id}' THEN interval '25 hours' ELSE interval '23 hours' END`);
+
+    await emptyQueue();
+    expect(inbox.listTo(late.email)).toEqual([]);
+    expect(inbox.listTo(member.email)).toHaveLength(1);
+    await resetWith(inbox.listTo(member.email)[0]).expect(204);
+});
+
+describe('a change to a gathering', () => {
+    const YEAR = new Date().getFullYear() + 1;
+    const JULY = { startsAt: `${YEAR}-07-01T15:00:00.000Z`, endsAt: `${YEAR}-07-01T17:00:00.000Z` };
+    let editor;
+
+    beforeAll(async () => {
+        editor = await forum.addEditor();
+    });
+
+    const edit = ({ id }, changes) => editor.patch(`/gatherings/${id}`).send(changes).expect(200);
+    const remind = async (member, { id: gatheringId, startsAt: fireAt }, timeZone = 'UTC') => {
+        const url = `/reminders/${randomUUID()}`;
+        await member.put(url).send({ gatheringId, fireAt, repeat: 'none', timeZone }).expect(200);
+        return url;
+    };
+    const addReader = async (language, ...reminder) => {
+        const member = await forum.addMember();
+        await member.patch('/account').send({ language }).expect(200);
+        return { ...member, reminderUrl: await remind(member, ...reminder) };
+    };
+
+    test('is mailed once to each member with a reminder, in their language and zone', async () => {
+        const [gathering, past] = [
+            await announceGathering(editor),
+            await announceGathering(editor, -48),
+        ];
+        const english = await addReader('en', gathering, 'Europe/London');
+        await remind(english, gathering, 'Europe/London');
+        await remind(english, past);
+        const arabic = await addReader('ar', gathering, 'Asia/Riyadh');
+        const [suspended, other] = [
+            await addReader('en', gathering),
+            await addReader('en', gathering),
+        ];
+        await editor.patch(`/members/${suspended.id}`).send({ suspended: true }).expect(200);
+        await other.delete(other.reminderUrl).expect(204);
+        const title = '<b>Tea</b> & $& =?UTF-8?B?aGk=?=';
+        inbox.received.length = 0;
+
+        await edit(gathering, { title, topic: 'Corrected' });
+        await edit(past, { placeName: 'The old hall' });
+        await edit(past, { status: 'cancelled' });
+        expect(await query('SELECT FROM mail_queue')).toEqual([]);
+        await edit(gathering, { ...JULY, placeName: 'قاعة <أ>' });
+        await emptyQueue();
+
+        expect(inbox.received).toHaveLength(2);
+        const [[inEnglish], [inArabic]] = [english, arabic].map(({ email }) => inbox.listTo(email));
+        expect(inEnglish.subject).toBe(`“${title}” has a new time or place`);
+        expect(inEnglish.text).toMatch(new RegExp(`When: \\w+,? 1 July ${YEAR} at 16:00`));
+        expect(inEnglish.text).toContain(`Where: قاعة <أ>\n\n${PUBLIC_URL}/app/gathering`);
+        expect(inEnglish.html).toContain('&lt;b&gt;Tea&lt;/b&gt; &amp; $&amp;');
+        expect(inEnglish.html).toContain('قاعة &lt;أ&gt;');
+        expect(inArabic.subject).toBe(`تغيّر موعد أو مكان لقاء «${title}»`);
+        expect(inArabic.text).toMatch(/الموعد: .*1 يوليو.*18:00/);
+    });
+
+    test('that still waits gives way to the cancellation, which outlives a deletion', async () => {
+        const gathering = await announceGathering(editor);
+        const member = await addReader('en', gathering);
+        const waiting = await whileMailFails(async () => {
+            await edit(gathering, JULY);
+            await edit(gathering, { status: 'cancelled' });
+            await editor.delete(`/gatherings/${gathering.id}`).expect(204);
+        });
+        expect(waiting).toHaveLength(1);
+        for (const caller of [editor, member]) {
+            await expect(runAs(caller, sql`SELECT * FROM mail_queue`)).rejects.toMatchObject({
+                code: '42501',
+            });
+        }
+
+        await emptyQueue();
+        expect(inbox.listTo(member.email)).toMatchObject([
+            { subject: '“Weekly session” is cancelled' },
+        ]);
+    });
+
+    test('is written nowhere when there is no mail server', async () => {
+        const gathering = await announceGathering(editor);
+        const member = await addReader('en', gathering);
+        const listFiles = () =>
+            readdir(forum.dataDir, { recursive: true }).then((names) =>
+                names.filter((name) => name.endsWith('.eml'))
+            );
+        const [before, { smtpUrl }] = [await listFiles(), settings];
+        settings.smtpUrl = null;
+        await edit(gathering, { status: 'cancelled' });
+        await emptyQueue();
+        settings.smtpUrl = smtpUrl;
+        expect([await listFiles(), inbox.listTo(member.email)]).toEqual([before, []]);
     });
 });

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { announceGathering } from '../content/helpers.js';
 import { askForMedia, createUpload, readOffset, sendBytes } from '../media/tus.js';
 import { createClient } from '../support/clients.js';
 import {
@@ -10,8 +13,12 @@ import {
     readHistory,
     uploadFile,
 } from '../support/devices.js';
+import { createInbox } from '../support/inbox.js';
 import { spawnForum } from '../support/spawnForum.js';
 import { drawPicture } from '../support/uploads.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const inbox = createInbox();
 
 let east;
 let west;
@@ -19,7 +26,8 @@ let eastern;
 let western;
 
 beforeAll(async () => {
-    east = await spawnForum();
+    const env = { PUBLIC_URL: 'http://forum.example.org', SMTP_URL: await inbox.open() };
+    east = await spawnForum({ env });
     west = await spawnForum({ sharing: east });
     eastern = await seatMember(east, {}, east.addEditor);
     western = await seatMember(west);
@@ -28,6 +36,7 @@ beforeAll(async () => {
 afterAll(async () => {
     await west.dispose();
     await east.dispose();
+    await inbox.close();
 });
 
 const getRevs = (device) => device.getRoomEvents().map(({ payload }) => payload.rev);
@@ -128,4 +137,22 @@ test('when one dies, the other misses nothing and its members catch up there', a
     const { rev } = caughtUp.at(-1);
     await eastern.reachRev(rev);
     expect(getRevs(eastern)).toEqual(countHeardRevs(rev));
+});
+
+test('each member gets the mail of a cancellation once, with both servers sending', async () => {
+    await west.restart();
+    const editor = await east.addEditor();
+    const { id: gatheringId, startsAt: fireAt } = await announceGathering(editor);
+    const members = await Promise.all(countFrom(1, 20).map(() => west.addMember()));
+    for (const member of members) {
+        await member
+            .put(`/reminders/${randomUUID()}`)
+            .send({ gatheringId, fireAt, repeat: 'none', timeZone: 'UTC' })
+            .expect(200);
+    }
+
+    await editor.patch(`/gatherings/${gatheringId}`).send({ status: 'cancelled' }).expect(200);
+    await waitUntil(() => members.every(({ email }) => inbox.listTo(email).length > 0));
+    await Promise.all([east.stop(), west.stop()]);
+    expect(inbox.received).toHaveLength(members.length);
 });
