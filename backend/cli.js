@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { program } from 'commander';
 
 import { backUp, restore } from './commands/backupCommands.js';
-import { makeEditor, printResetLink } from './commands/memberCommands.js';
+import { closeRegistration, makeEditor, printResetLink } from './commands/memberCommands.js';
 import { loadSettings } from './config/settings.js';
 import { exitWithError } from './utils/exitWithError.js';
 
@@ -39,6 +39,11 @@ program
     .command('make-editor <email>')
     .description('make a member an editor')
     .action(withSettings(makeEditor));
+
+program
+    .command('invitation-only')
+    .description('close registration to all who have no invitation')
+    .action(withSettings(closeRegistration));
 
 program
     .command('backup <file>')

@@ -32,6 +32,7 @@ export const RECEIVED_EVENTS = {
     blocksChanged: 'blocks.changed',
     remindersChanged: 'reminders.changed',
 
-    // Only editors hear this.
+    // Only editors hear these.
+    invitationsChanged: 'invitations.changed',
     reportsChanged: 'reports.changed',
 };

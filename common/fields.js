@@ -73,6 +73,7 @@ export const PROFILE_FIELDS = {
 export const MEMBERSHIP_FIELDS = { role: oneOf(ROLES), suspended: boolean };
 export const DEVICE_TOKEN_FIELDS = { token: opaque, platform: oneOf(DEVICE_PLATFORMS) };
 export const FORUM_FIELDS = {
+    name: optional(plainLine(TEXT_LIMITS.forumName)),
     rules: optional(paragraphs(TEXT_LIMITS.communityRules)),
     contact: optional(line(TEXT_LIMITS.forumContact)),
     registrationOpen: boolean,

@@ -20,6 +20,7 @@ export const TEXT_LIMITS = {
     search: { max: 100 },
     reportNote: { max: 300 },
     communityRules: { max: 5000 },
+    forumName: { max: 60 },
     forumContact: { max: 200 },
 };
 
@@ -27,6 +28,7 @@ export const PHONE_DIGITS = { min: 6, max: 15 };
 export const NEWS_PICTURES = { min: 1, max: 10 };
 export const POLL_OPTIONS = { min: 2, max: 10 };
 export const MOST_MENTIONS = 50;
+export const MOST_INVITATION_USES = 10_000;
 
 // The database enforces these, so a change to one needs a migration.
 export const EDIT_HOURS = 48;

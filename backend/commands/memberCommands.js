@@ -9,3 +9,10 @@ export const makeEditor = async (settings, email) => {
     const user = await runOperation(settings, 'makeEditor', { email });
     console.log(`${user.email} is now an editor.`);
 };
+
+export const closeRegistration = async (settings) => {
+    const accounts = await runOperation(settings, 'closeRegistration', {});
+    console.log(
+        `Registering now needs an invitation, or the set-up code. Accounts so far: ${accounts}.`
+    );
+};

@@ -6,8 +6,9 @@ import { announceToAll } from '../services/announcer.js';
 import { acceptEdit } from '../services/edits.js';
 
 export const describeForum = async () => {
-    const { rules, contact, registrationOpen, needsEditor } = await findForum(getDatabase());
+    const { name, rules, contact, registrationOpen, needsEditor } = await findForum(getDatabase());
     return {
+        name,
         rules,
         contact,
         registrationOpen,

@@ -1,10 +1,10 @@
 import { getDatabase } from '../config/database.js';
 import { clearSignInCookies, readRefreshCookie, setSignInCookies } from '../middleware/cookies.js';
-import { findCredentials, hasLeft, insertMember } from '../models/accounts/members.js';
-import { findForum } from '../models/forum.js';
+import { findCredentials, hasLeft } from '../models/accounts/members.js';
 import { registerEditor } from '../services/editors.js';
 import { explainTakenEmail } from '../services/emailOwnership.js';
 import { checkPassword, hashPassword } from '../services/passwords.js';
+import { admitMember, checkAdmission } from '../services/registration.js';
 import { beginSignIn, endSignIn, renewSignIn } from '../services/signIns.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -22,20 +22,16 @@ const handOver = (req, res, tokens) => {
 };
 
 // POST /auth/register
-// Anyone, while registration is open, or with the set-up code
+// Anyone, while registration is open, or with an invitation or the set-up code
 export const createAccount = async (req, res) => {
-    const { password, setupCode, ...profile } = req.input;
-    const { registrationOpen } = await findForum(getDatabase());
-    if (!registrationOpen && !setupCode) {
-        throw new Refusal('forbidden', 'Registration is paused.', {
-            reason: 'registration_closed',
-        });
-    }
+    const { password, setupCode, invitation, ...profile } = req.input;
+    // Checked here too, so that a stranger's try costs no hashing.
+    if (!setupCode) await checkAdmission(getDatabase(), invitation);
 
     const passwordHash = await hashPassword(password);
     const details = { ...profile, passwordHash };
     const user = await (
-        setupCode ? registerEditor(details, setupCode) : insertMember(getDatabase(), details)
+        setupCode ? registerEditor(details, setupCode) : admitMember(details, invitation)
     ).catch(explainTakenEmail);
     const tokens = await beginSignIn({ ...user, passwordHash });
     res.status(201).json({ ...handOver(req, res, tokens), user });

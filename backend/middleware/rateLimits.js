@@ -44,6 +44,13 @@ export const limitWrites = createLimiter({
 // A whole hall shares one address, so limits by address are wide and those by account narrow.
 export const limitRegistrations = createLimiter({ minutes: 10, limit: 300, by: byAddress });
 
+export const limitInvitationGuesses = createLimiter({
+    minutes: 10,
+    limit: 1000,
+    by: byAddress,
+    skipSuccessfulRequests: true,
+});
+
 export const limitLinkRequests = createLimiter({ minutes: 10, limit: 300, by: byAddress });
 
 const withAddress = (email, req) => `${email} ${byAddress(req)}`;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-const DETAILS = ['rules', 'contact', 'registrationOpen'];
+const DETAILS = ['name', 'rules', 'contact', 'registrationOpen'];
 
 const needsEditor = sql`NOT EXISTS (SELECT FROM members WHERE role = 'editor' AND NOT suspended)`;
 
@@ -22,3 +22,6 @@ export const lockForumDetails = (db) =>
     db.selectFrom('forum').select(DETAILS).forUpdate().executeTakeFirstOrThrow();
 
 export const updateForum = (db, changes) => db.updateTable('forum').set(changes).execute();
+
+export const countAccounts = async (db) =>
+    (await db.selectFrom('members').select(db.fn.countAll().as('count')).executeTakeFirst()).count;

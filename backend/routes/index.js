@@ -5,6 +5,7 @@ import blockRoutes from './blockRoutes.js';
 import deviceTokenRoutes from './deviceTokenRoutes.js';
 import forumDetailsRoutes from './forumDetailsRoutes.js';
 import gatheringRoutes from './gatheringRoutes.js';
+import invitationRoutes from './invitationRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
 import memberRoutes from './memberRoutes.js';
 import newsRoutes from './newsRoutes.js';
@@ -23,6 +24,7 @@ router.use(forumDetailsRoutes);
 router.use('/auth', signInRoutes);
 router.use('/account', accountRoutes);
 router.use('/members', memberRoutes);
+router.use('/invitations', invitationRoutes);
 router.use('/device-token', deviceTokenRoutes);
 router.use('/summary', summaryRoutes);
 

@@ -6,6 +6,7 @@ import {
     REGISTRATION_FIELDS,
     RESET_REQUEST_FIELDS,
 } from '../../common/fields.js';
+import { INVITED_FIELDS } from '../../common/invitations.js';
 import { opaque, optional, uuid } from '../../common/rules.js';
 import {
     checkResetLink,
@@ -34,7 +35,7 @@ const linkToken = validateBody({ token: opaque });
 
 router.post(
     '/register',
-    validateBody(REGISTRATION_FIELDS),
+    validateBody({ ...REGISTRATION_FIELDS, ...INVITED_FIELDS }),
     limitRegistrations,
     limitSetupCodeGuesses,
     createAccount

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
+import { showManifest, showPage } from '../controllers/webAppController.js';
+
 // The names of these files hold a hash of their content.
 const HASHED = /^\/(_expo|assets)\//;
 
@@ -24,10 +26,9 @@ export const createWebAppRoutes = (folder) => {
     }
 
     // Each screen's link loads the same page, and the app reads the address.
-    router.get(['/', '/app{/*screen}'], (req, _res, next) => {
-        req.url = '/index.html';
-        next();
-    });
+    router.get(['/', '/app{/*screen}'], showPage);
+    router.get('/manifest.json', showManifest);
+    // The service worker keeps /index.html until the next release, so that one stays unnamed.
     return router.use(
         expressStaticGzip(folder, {
             enableBrotli: true,

@@ -1,4 +1,4 @@
-import { createHash, randomInt, timingSafeEqual } from 'node:crypto';
+import { createHash, timingSafeEqual } from 'node:crypto';
 
 import { RECEIVED_EVENTS } from '../../common/events.js';
 import { foldText } from '../../common/folding.js';
@@ -7,6 +7,7 @@ import { log } from '../config/log.js';
 import { settings } from '../config/settings.js';
 import { insertMember, updateMember } from '../models/accounts/members.js';
 import { lockForum, updateForum } from '../models/forum.js';
+import { createReadableCode } from '../utils/readableCode.js';
 import Refusal from '../utils/Refusal.js';
 
 import {
@@ -16,15 +17,6 @@ import {
     announceToEditors,
     announceToMember,
 } from './announcer.js';
-
-// No 0, O, 1, I or L: the code is read off a screen and typed on a phone.
-const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
-const createSetupCode = () => {
-    const letter = () => CODE_LETTERS[randomInt(CODE_LETTERS.length)];
-    const group = () => Array.from({ length: 4 }, letter).join('');
-    return [group(), group(), group()].join('-');
-};
 
 const fingerprint = (code) =>
     createHash('sha256')
@@ -36,7 +28,7 @@ export const offerSetupCode = async () => {
     const code = await asServer(async (db) => {
         const { needsEditor, setupCode } = await lockForum(db);
         if (!needsEditor) return null;
-        const kept = setupCode ?? createSetupCode();
+        const kept = setupCode ?? createReadableCode();
         await updateForum(db, { setupCode: kept });
         return settings.editorSetupCode ?? kept;
     });

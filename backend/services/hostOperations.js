@@ -7,6 +7,7 @@ import OperatorError from '../utils/OperatorError.js';
 import { exportForum } from './backup/exportForum.js';
 import { appointEditor } from './editors.js';
 import { createMailLink, RESET_PASSWORD } from './mailLinks.js';
+import { closeRegistration } from './registration.js';
 
 const findMemberId = async (typedEmail) => {
     const { value: email } = emailRule(typedEmail);
@@ -18,6 +19,7 @@ const findMemberId = async (typedEmail) => {
 export const HOST_OPERATIONS = {
     createResetLink: async ({ email }) => createMailLink(RESET_PASSWORD, await findMemberId(email)),
     makeEditor: async ({ email }) => appointEditor(await findMemberId(email)),
+    closeRegistration,
     hasMembers: () => hasMembers(getDatabase()),
     exportForum: (_input, report) => exportForum(report),
 };

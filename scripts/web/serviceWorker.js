@@ -5,7 +5,7 @@ import { generateSW } from 'workbox-build';
 export const writeServiceWorker = (folder) =>
     generateSW({
         globDirectory: folder,
-        globPatterns: ['**/*.{html,js,css,ttf,png}', 'manifest.json'],
+        globPatterns: ['**/*.{html,js,css,ttf,png}'],
         globIgnores: [],
         dontCacheBustURLsMatching: /^(_expo|assets)\//,
         maximumFileSizeToCacheInBytes: 10_000_000,
@@ -18,6 +18,12 @@ export const writeServiceWorker = (folder) =>
         navigateFallback: '/index.html',
         navigateFallbackAllowlist: [/^\/(app(\/|$)|$|\?)/],
         runtimeCaching: [
+            {
+                // It holds the forum's name, which changes between releases.
+                urlPattern: ({ url }) => url.pathname === '/manifest.json',
+                handler: 'NetworkFirst',
+                options: { cacheName: 'manifest' },
+            },
             {
                 urlPattern: ({ url, request }) =>
                     request.destination === 'image' && url.pathname.startsWith('/media/'),

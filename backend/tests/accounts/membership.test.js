@@ -154,6 +154,7 @@ describe('an editor', () => {
     test('sets the rules and pauses registration, which visitors can read', async () => {
         const member = await forum.addMember();
         const details = {
+            name: 'Example forum',
             rules: 'Be kind.',
             contact: 'forum@example.org',
             registrationOpen: false,

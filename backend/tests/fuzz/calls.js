@@ -16,13 +16,21 @@ export const NEWS = { title: 'Title', body: 'Body' };
 export const CALLS = {
     'GET /health': () => ({}),
     'GET /forum': () => ({}),
-    'PATCH /forum': () => ({ body: { rules: 'Be kind', contact: 'Desk', registrationOpen: true } }),
+    'PATCH /forum': () => ({
+        body: { name: 'Name', rules: 'Be kind', contact: 'Desk', registrationOpen: true },
+    }),
+
+    'POST /invitations': () => ({ body: { expiresAt: inHours(1), maxUses: 5 } }),
+    'GET /invitations': () => ({ query: PAGE }),
+    'DELETE /invitations/:id': () => ({ params: { id: randomUUID() } }),
+    'POST /invitations/check': () => ({ body: { invitation: 'a' } }),
 
     'POST /auth/register': () => ({
         body: {
             displayName: 'Example member',
             email: `${randomUUID()}@example.org`,
             phone: '0501234567',
+            invitation: 'a',
             password: PASSWORD,
             cookie: false,
         },
