@@ -116,6 +116,7 @@ module.exports = {
             },
         ],
         ['expo-notifications', { icon: './assets/mark.png', color: NAVY }],
+        'expo-background-task',
         ['expo-secure-store', { faceIDPermission: false }],
         ['expo-audio', { enableBackgroundPlayback: false }],
         'expo-image-picker',

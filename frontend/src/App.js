@@ -10,16 +10,23 @@ import ThemeRoot from './components/common/ThemeRoot';
 import BehindOverlays from './components/ui/overlays/BehindOverlays';
 import TapGuard from './components/ui/TapGuard';
 import { paperTheme } from './constants/theme';
+import { followChosenLanguage } from './hooks/useInterfaceLanguage';
 import './locales/i18n';
 import ForumNavigation, { loadMemberStore } from './navigation/ForumNavigation';
 import { takeStateBeforeReload } from './services/device/interaction/layoutDirection';
+import { defineBackgroundTask } from './services/device/notifications/backgroundTask';
 import { createAppStore } from './store/appStore';
 import { startStore } from './store/startUp';
 import { styles } from './styles/AppStyles';
 
 // Android mounts App anew whenever it recreates the activity, and uploads must outlive that.
 const store = createAppStore(loadMemberStore);
-const storeStarted = startStore(store);
+const storeStarted = startStore(store).then(() => followChosenLanguage(store));
+
+defineBackgroundTask(async () => {
+    const [{ checkForum }] = await Promise.all([loadMemberStore(), storeStarted]);
+    await store.dispatch(checkForum());
+});
 
 const App = () => {
     const [isStarted, setStarted] = useState(false);

@@ -87,7 +87,10 @@ test('a build with no keys has its permissions explained in both languages, and 
         ])
     );
     expect(permissions.join()).not.toMatch(/LOCATION|CONTACTS|SYSTEM_ALERT|FOREGROUND_SERVICE/);
-    expect(infoPlist.UIBackgroundModes ?? []).toEqual([]);
+    expect([...infoPlist.UIBackgroundModes].sort()).toEqual(['fetch', 'processing']);
+    expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+        'com.expo.modules.backgroundtask.processing',
+    ]);
     expect(infoPlist.UIApplicationSceneManifest).toBeDefined();
     expect(manifest.application[0].$).toMatchObject({
         'android:allowBackup': 'false',

@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { getLocales, useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -7,16 +7,26 @@ import i18n from '../locales/i18n';
 import { applyLayoutDirection } from '../services/device/interaction/layoutDirection';
 import { flushStoredState } from '../store/persistence';
 import { selectLanguageChoice } from '../store/preferencesSlice';
+import { watchState } from '../store/watching';
 
 const pickLanguage = (locales) =>
     locales.map(({ languageCode }) => languageCode).find((code) => code in LANGUAGE_DIRECTIONS) ??
     'en';
 
+const toLanguage = (choice, locales) => (choice === 'system' ? pickLanguage(locales) : choice);
+
+/** For an app that the system starts with no screen, whose notifications need the language too. */
+export const followChosenLanguage = (store) => {
+    const apply = (choice) => i18n.changeLanguage(toLanguage(choice, getLocales()));
+    apply(selectLanguageChoice(store.getState()));
+    watchState(store, selectLanguageChoice, apply);
+};
+
 /** Keeps the texts and the layout's direction in step with the chosen language. */
 export const useInterfaceLanguage = (navigationRef) => {
     const locales = useLocales();
     const choice = useSelector(selectLanguageChoice);
-    const language = choice === 'system' ? pickLanguage(locales) : choice;
+    const language = toLanguage(choice, locales);
 
     useLayoutEffect(() => {
         i18n.changeLanguage(language);

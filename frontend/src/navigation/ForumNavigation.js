@@ -13,6 +13,7 @@ import { colors, plainColors } from '../constants/theme';
 import { useDirection } from '../hooks/useDirection';
 import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
 import { useScheme } from '../hooks/useScheme';
+import { addUnreadCount } from '../services/device/notifications/unreadBadge';
 import { selectAccountId } from '../store/account/accountSlice';
 
 import { Stack, STACK_PROPS } from './featureStack';
@@ -49,7 +50,7 @@ const ForumNavigation = ({ placeRef }) => {
     useInterfaceLanguage(navigationRef);
 
     const formatTitle = (options) =>
-        [options?.title, t('common.appName')].filter(Boolean).join(' · ');
+        addUnreadCount([options?.title, t('common.appName')].filter(Boolean).join(' · '));
 
     return (
         <NavigationContainer

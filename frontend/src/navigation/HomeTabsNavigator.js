@@ -28,7 +28,7 @@ import {
     NewsNavigator,
     RemindersNavigator,
 } from './tabStacks';
-import { useNotificationTaps } from './useNotificationTaps';
+import { useNotificationTaps, useSeenPlanChanges } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator();
 
@@ -75,7 +75,9 @@ const HomeTabsNavigator = ({ navigation }) => {
     const { width, height } = useWindowDimensions();
     const hasRail = width >= APP_WIDTH && height >= RAIL_HEIGHT;
     const isKeyboardUp = useIsKeyboardUp();
-    const [isInChat, setInChat] = useState(false);
+    const [openTab, setOpenTab] = useState(null);
+    const isInChat = openTab === TABS.chat;
+    useSeenPlanChanges(openTab === TABS.gathering);
     const hasFailed = useSelector(selectFailedCount) > 0;
     const counts = {
         // The room shows its own count, and a badge would blink for each message as it is read.
@@ -108,7 +110,7 @@ const HomeTabsNavigator = ({ navigation }) => {
                     <FocusBoundary>{children}</FocusBoundary>
                 </HasTabBar>
             )}
-            screenListeners={({ route }) => ({ focus: () => setInChat(route.name === TABS.chat) })}
+            screenListeners={({ route }) => ({ focus: () => setOpenTab(route.name) })}
             screenOptions={{
                 headerShown: false,
                 tabBarInactiveTintColor: colors.textMuted,

@@ -1,22 +1,30 @@
+import { useLinkBuilder } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { SCREENS, TABS } from '../constants/screens';
-import { watchNotificationTaps } from '../services/device/notifications/notifications';
-import { CANCELLATION_PREFIX } from '../store/gatherings/pushTask';
+import { useLatest } from '../hooks/useLatest';
+import {
+    dismissNotifications,
+    watchNotificationTaps,
+} from '../services/device/notifications/notifications';
+import { isMemberPresent, watchPresence } from '../services/device/notifications/presence';
+import { getNotificationPath, PREFIXES } from '../utils/notificationIds';
 
-/** A tap on a cancellation opens the gatherings, and one on a reminder opens the reminders. */
-export const useNotificationTaps = (navigation) =>
-    useEffect(
-        () =>
-            watchNotificationTaps((id) => {
-                const [tab, screen] = id.startsWith(CANCELLATION_PREFIX)
-                    ? [TABS.gathering, SCREENS.gatherings]
-                    : [TABS.reminders, SCREENS.reminderList];
-                navigation.navigate(
-                    SCREENS.homeTabs,
-                    { screen: tab, params: { screen, pop: true } },
-                    { pop: true }
-                );
-            }),
-        [navigation]
+export const useNotificationTaps = (navigation) => {
+    const { buildAction } = useLinkBuilder();
+    const open = useLatest((id) => navigation.dispatch(buildAction(getNotificationPath(id))));
+    useEffect(() => watchNotificationTaps(open), [open]);
+};
+
+const dismissPlanChanges = () =>
+    isMemberPresent() &&
+    Promise.allSettled(
+        [PREFIXES.moved, PREFIXES.cancelled].map((one) => dismissNotifications(one))
     );
+
+/** A move or a cancellation counts as read once the member has the gatherings before them. */
+export const useSeenPlanChanges = (isShowingGatherings) =>
+    useEffect(() => {
+        if (!isShowingGatherings) return;
+        dismissPlanChanges();
+        return watchPresence(dismissPlanChanges);
+    }, [isShowingGatherings]);

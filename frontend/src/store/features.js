@@ -17,6 +17,7 @@ import { gatheringsFeature } from './gatherings/gatheringsFeature';
 import { listsFeature } from './lists/listsFeature';
 import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
+import { pushFeature } from './push/pushFeature';
 import { remindersFeature } from './reminders/remindersFeature';
 import { roomFeature } from './room/roomFeature';
 import { safetyFeature } from './safety/safetyFeature';
@@ -46,6 +47,8 @@ const FEATURES = [
     safetyFeature,
     gatheringsFeature,
     remindersFeature,
+    // Last, so that on each connection it finds the others' jobs begun, and can wait for them.
+    pushFeature,
 ];
 
 export const collectFromFeatures = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);

@@ -11,6 +11,8 @@ extendStore({
     middleware: collectFromFeatures('middleware'),
 });
 
+export { checkForum } from './push/backgroundCheck';
+
 export const stored = collectFromFeatures('stored');
 export const tasks = [...collectFromFeatures('tasks'), protectUnsentWork];
 export const erasers = collectFromFeatures('erase');

@@ -9,6 +9,9 @@ export const preferencesSlice = createSlice({
         isLanguageUnsent: false,
         theme: 'system',
         notificationsEnabled: true,
+        chatLevel: 'mentions',
+        showsMessageText: true,
+        isNotificationOfferClosed: false,
     },
     reducers: {
         preferencesRestored: (state, { payload }) => ({ ...state, ...payload }),
@@ -21,6 +24,15 @@ export const preferencesSlice = createSlice({
         },
         notificationsToggled: (state, { payload }) => {
             state.notificationsEnabled = payload;
+        },
+        chatLevelChosen: (state, { payload }) => {
+            state.chatLevel = payload;
+        },
+        messageTextToggled: (state, { payload }) => {
+            state.showsMessageText = payload;
+        },
+        notificationOfferClosed: (state) => {
+            state.isNotificationOfferClosed = true;
         },
     },
     extraReducers: (builder) =>
@@ -40,14 +52,30 @@ export const preferencesSlice = createSlice({
         selectUnsentLanguage: (state) => (state.isLanguageUnsent ? state.language : null),
         selectThemeChoice: (state) => state.theme,
         selectNotificationsEnabled: (state) => state.notificationsEnabled,
+        selectChatLevel: (state) => state.chatLevel,
+        selectShowsMessageText: (state) => state.showsMessageText,
+        selectMayOfferNotifications: (state) =>
+            state.notificationsEnabled &&
+            state.chatLevel !== 'none' &&
+            !state.isNotificationOfferClosed,
     },
 });
 
-export const { preferencesRestored, languageChosen, themeChosen, notificationsToggled } =
-    preferencesSlice.actions;
+export const {
+    preferencesRestored,
+    languageChosen,
+    themeChosen,
+    notificationsToggled,
+    chatLevelChosen,
+    messageTextToggled,
+    notificationOfferClosed,
+} = preferencesSlice.actions;
 export const {
     selectLanguageChoice,
     selectUnsentLanguage,
     selectThemeChoice,
     selectNotificationsEnabled,
+    selectChatLevel,
+    selectShowsMessageText,
+    selectMayOfferNotifications,
 } = preferencesSlice.selectors;

@@ -8,6 +8,18 @@ import { stopAll } from './watching';
 const RETRY_DELAYS_MS = [1000, 3000, 10_000];
 
 const jobs = new Set();
+const runs = new Set();
+
+const track = (start) => () => {
+    const run = start().finally(() => runs.delete(run));
+    runs.add(run);
+    return run;
+};
+
+/** Resolves once no job is at work. One that has failed, and waits to try again, is not. */
+export const whenJobsRest = async () => {
+    while (runs.size > 0) await Promise.all(runs);
+};
 
 /**
  * Runs `work` on each connection, on each of `events` and on `request()`, one run at a time:
@@ -29,7 +41,7 @@ export const startServerJob = (store, work, events = [], takeSummary = null) => 
         return summary && takeSummary(summary);
     };
 
-    const run = coalesce(async () => {
+    const runOnce = async () => {
         clearTimeout(timer);
         if (isStopped) return;
         const isOnlyConnecting = !isRequested && failures === 0;
@@ -41,7 +53,8 @@ export const startServerJob = (store, work, events = [], takeSummary = null) => 
             const delay = RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1);
             if (!isStopped) timer = setTimeout(requestIfConnected, delay);
         }
-    });
+    };
+    const run = track(coalesce(runOnce));
 
     const request = () => {
         isRequested = true;

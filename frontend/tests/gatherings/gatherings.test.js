@@ -12,9 +12,9 @@ import * as server from '../../src/services/api/gatheringService';
 import { fetchSummary } from '../../src/services/api/summaryService';
 import { onServerEvent } from '../../src/services/forumSocket';
 import { gatheringList } from '../../src/store/gatherings/gatheringLists';
-import { listenForPush } from '../../src/store/gatherings/pushTask';
 import { putListItem } from '../../src/store/lists/listChanges';
 import { selectNotice } from '../../src/store/noticeSlice';
+import { listenForPush, waitForPushMessages } from '../../src/store/push/pushTask';
 import { permissionRead } from '../../src/store/reminders/remindersSlice';
 import { Failure } from '../../src/utils/failures';
 import { DAY, fromNow, GATHERING, HOUR, storeGatherings } from '../support/exampleGathering';
@@ -237,24 +237,27 @@ test('coverage shows a grid of photos', async () => {
 test('the device registers one token, and gets one notice of each cancellation', async () => {
     const listeners = [];
     onServerEvent.mockImplementation((...listener) => listeners.push(listener) && (() => {}));
-    const emit = (event, payload) =>
-        Promise.all(listeners.filter(([name]) => name === event).map(([, hear]) => hear(payload)));
+    const emit = async (event, payload) => {
+        listeners.filter(([name]) => name === event).forEach(([, hear]) => hear(payload));
+        await store.dispatch(waitForPushMessages());
+    };
     const [old, missed, live] = ['Old', 'Missed', 'Live'].map((id) => ({
         ...GATHERING,
         id,
         title: id,
+        status: 'cancelled',
     }));
     const store = createOpenStore();
     store.dispatch(permissionRead('granted'));
     putDeviceToken.mockRejectedValueOnce(UNREACHABLE).mockResolvedValue();
     const stop = listenForPush(store);
 
-    fetchSummary.mockResolvedValue({ deviceToken: null, cancellations: [old] });
+    fetchSummary.mockResolvedValue({ deviceToken: null, moves: [], cancellations: [old] });
     await emit('connect');
-    fetchSummary.mockResolvedValue({ deviceToken: null, cancellations: [old, missed] });
+    fetchSummary.mockResolvedValue({ deviceToken: null, moves: [], cancellations: [old, missed] });
     await emit('connect');
     const [[deviceToken]] = putDeviceToken.mock.calls;
-    fetchSummary.mockResolvedValue({ deviceToken, cancellations: [old, missed] });
+    fetchSummary.mockResolvedValue({ deviceToken, moves: [], cancellations: [old, missed] });
     await emit('connect');
     await emit('gathering.cancelled', missed);
     await emit('gathering.cancelled', live);

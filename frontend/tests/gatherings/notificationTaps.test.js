@@ -1,9 +1,10 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 
 import PlatformRoot from '../../src/components/common/PlatformRoot';
 import ForumNavigation from '../../src/navigation/ForumNavigation';
+import { showNotification } from '../../src/services/device/notifications/notifications';
 import { networkChanged } from '../../src/store/connectionSlice';
 import { system, tapNotification } from '../support/fakeNotifications';
 import { createOpenStore } from '../support/renderScreen';
@@ -32,4 +33,12 @@ test('a tapped notification opens its tab, also when it starts the app', async (
 
     await act(async () => tapNotification('cancelled:example-gathering'));
     await findOpenTab('Gathering');
+
+    // Seeing the gatherings clears a change of plan, and nothing else.
+    await act(async () => tapNotification('news:'));
+    await findOpenTab('News');
+    for (const id of ['moved:one', 'cancelled:two', 'chat:3']) await showNotification({ id });
+    await act(async () => tapNotification('moved:one'));
+    await findOpenTab('Gathering');
+    await waitFor(() => expect([...system.tray.keys()]).toEqual(['chat:3']));
 });

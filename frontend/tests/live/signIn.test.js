@@ -6,6 +6,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 jest.mock('../../src/services/device/serverAddress', () => ({ SERVER_URL: mockDevice.url }));
+jest.mock('../../src/services/device/notifications/presence', () => ({
+    isMemberPresent: () => true,
+}));
 jest.mock('expo-secure-store', () => ({
     getItem: () => mockDevice.refreshToken,
     setItem: (_, token) => (mockDevice.refreshToken = token),

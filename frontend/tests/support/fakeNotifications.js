@@ -14,7 +14,10 @@ export const resetSystem = () =>
         failure: null,
         channels: {},
         scheduled: new Map(),
+        // All that was ever shown, and by id what still is.
         shown: [],
+        tray: new Map(),
+        badge: 0,
         lastResponse: null,
     });
 
@@ -37,12 +40,25 @@ export const requestPermissionsAsync = async () => {
 export const scheduleNotificationAsync = async (request) => {
     if (system.failure) throw system.failure;
     if (request.trigger.type) system.scheduled.set(request.identifier, request);
-    else system.shown.push(request.content);
+    else {
+        system.shown.push(request.content);
+        system.tray.set(request.identifier, request);
+    }
 };
 export const getAllScheduledNotificationsAsync = async () => [...system.scheduled.values()];
 export const cancelScheduledNotificationAsync = async (id) => system.scheduled.delete(id);
 export const dismissAllNotificationsAsync = async () => {
     system.shown = [];
+    system.tray.clear();
+};
+export const getPresentedNotificationsAsync = async () =>
+    [...system.tray.values()].map((request) => ({ request }));
+export const dismissNotificationAsync = async (id) => system.tray.delete(id);
+
+// As the library's BadgeHelper.kt does.
+export const setBadgeCountAsync = async (count) => {
+    if (count === 0 && Platform.OS === 'android') system.tray.clear();
+    system.badge = count;
 };
 
 const tapListeners = new Set();

@@ -38,6 +38,8 @@ jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
 
 jest.mock('@bsky.app/video-compressor', () => ({ probe: jest.fn(), compress: jest.fn() }));
 jest.mock('expo-audio', () => require('./fakeAudio'));
+jest.mock('expo-background-task', () => require('./fakeBackgroundTask'));
+jest.mock('expo-task-manager', () => require('./fakeBackgroundTask'));
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('expo-notifications', () => require('./fakeNotifications'));

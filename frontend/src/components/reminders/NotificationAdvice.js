@@ -19,8 +19,11 @@ import AppText from '../ui/AppText';
 import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';
 
-/** What stands between the member and their notifications, and how to clear it. */
-const NotificationAdvice = () => {
+/**
+ * What stands between the member and their notifications, and how to clear it. `topic` is the area
+ * of the locales that words it: 'reminders', or 'notifications' for all kinds.
+ */
+const NotificationAdvice = ({ topic = 'reminders' }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const { notifyFailure } = useNotices();
@@ -46,7 +49,7 @@ const NotificationAdvice = () => {
                 text={<AppText variant="label">{t('reminders.notificationsOff')}</AppText>}
             >
                 <AppText variant="small">
-                    {t([`reminders.offBecause.${reason}`, 'reminders.offBecause.switchedOff'])}
+                    {t([`${topic}.offBecause.${reason}`, `${topic}.offBecause.switchedOff`])}
                 </AppText>
                 {canTurnOn && <CalloutButton label={t('reminders.turnOn')} onPress={turnOn} />}
                 {isBlocked && openNotificationSettings && (
@@ -71,7 +74,8 @@ const NotificationAdvice = () => {
             </Callout>
         );
     }
-    return NOTIFIES_WHILE_CLOSED ? null : <Callout text={t('reminders.onlyWhileOpen')} />;
+    if (!NOTIFIES_WHILE_CLOSED) return <Callout text={t(`${topic}.onlyWhileOpen`)} />;
+    return topic === 'reminders' ? null : <Callout text={t('notifications.whileClosed')} />;
 };
 
 export default NotificationAdvice;

@@ -5,6 +5,7 @@ import links from './links';
 import more from './more';
 import news from './news';
 import newsSearch from './newsSearch';
+import notifications from './notifications';
 import reminders from './reminders';
 import safety from './safety';
 
@@ -16,6 +17,7 @@ export default {
     more,
     news,
     newsSearch,
+    notifications,
     reminders,
     safety,
 };

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { LANGUAGES } from '../../../../common/vocabulary';
 import ScrollPage from '../../components/common/ScrollPage';
+import NotificationAdvice from '../../components/reminders/NotificationAdvice';
 import MenuRow from '../../components/ui/buttons/MenuRow';
 import Glyph from '../../components/ui/Glyph';
 import ChoiceRow from '../../components/ui/inputs/ChoiceRow';
@@ -11,13 +12,19 @@ import Panel from '../../components/ui/Panel';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS } from '../../constants/screens';
 import {
+    chatLevelChosen,
     languageChosen,
+    messageTextToggled,
     notificationsToggled,
+    selectChatLevel,
     selectLanguageChoice,
     selectNotificationsEnabled,
+    selectShowsMessageText,
     selectThemeChoice,
     themeChosen,
 } from '../../store/preferencesSlice';
+import { askForNotifications } from '../../store/reminders/notificationThunks';
+import { CHAT_LEVELS } from '../../utils/pushRule';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -25,12 +32,12 @@ const Choices = ({ name, choices, chosen, onChoose }) => {
     const { t } = useTranslation();
     return (
         <>
-            <SectionTitle text={t(`more.${name}`)} />
-            <Panel role="radiogroup" aria-label={t(`more.${name}`)}>
+            <SectionTitle text={t(name)} />
+            <Panel role="radiogroup" aria-label={t(name)}>
                 {choices.map((choice) => (
                     <ChoiceRow
                         key={choice}
-                        label={t(`more.${name}s.${choice}`)}
+                        label={t(`${name}s.${choice}`)}
                         isChosen={choice === chosen}
                         onPress={() => onChoose(choice)}
                     />
@@ -40,35 +47,79 @@ const Choices = ({ name, choices, chosen, onChoose }) => {
     );
 };
 
+const NotificationSettings = () => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const isEnabled = useSelector(selectNotificationsEnabled);
+    const chatLevel = useSelector(selectChatLevel);
+    const showsText = useSelector(selectShowsMessageText);
+
+    const toggle = (isOn) => {
+        dispatch(notificationsToggled(isOn));
+        dispatch(askForNotifications());
+    };
+    const chooseLevel = (level) => {
+        dispatch(chatLevelChosen(level));
+        if (level !== 'none') dispatch(askForNotifications());
+    };
+
+    return (
+        <>
+            <Panel>
+                <SwitchRow
+                    icon="bell-outline"
+                    label={t('more.notifications')}
+                    hint={t('notifications.hint')}
+                    isOn={isEnabled}
+                    onChange={toggle}
+                />
+                {isEnabled && (
+                    <SwitchRow
+                        icon="eye-outline"
+                        label={t('notifications.showText')}
+                        hint={t('notifications.showTextHint')}
+                        isOn={showsText}
+                        onChange={(isOn) => dispatch(messageTextToggled(isOn))}
+                    />
+                )}
+            </Panel>
+            {isEnabled && (
+                <>
+                    <NotificationAdvice topic="notifications" />
+                    <Choices
+                        name="notifications.chatLevel"
+                        choices={CHAT_LEVELS}
+                        chosen={chatLevel}
+                        onChoose={chooseLevel}
+                    />
+                </>
+            )}
+        </>
+    );
+};
+
 const SettingsScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const language = useSelector(selectLanguageChoice);
     const theme = useSelector(selectThemeChoice);
-    const notificationsEnabled = useSelector(selectNotificationsEnabled);
 
     return (
         <ScrollPage>
             <Choices
-                name="language"
+                name="more.language"
                 choices={LANGUAGES}
                 chosen={language}
                 onChoose={(choice) => dispatch(languageChosen(choice))}
             />
             <Choices
-                name="theme"
+                name="more.theme"
                 choices={THEMES}
                 chosen={theme}
                 onChoose={(choice) => dispatch(themeChosen(choice))}
             />
+            <NotificationSettings />
             <Panel>
-                <SwitchRow
-                    icon="bell-outline"
-                    label={t('more.notifications')}
-                    hint={t('more.notificationsHint')}
-                    isOn={notificationsEnabled}
-                    onChange={(isOn) => dispatch(notificationsToggled(isOn))}
-                />
                 <MenuRow
                     icon="account-cancel-outline"
                     label={t('more.blockedMembers')}

@@ -1,6 +1,5 @@
-import { listenForPush } from './pushTask';
 import { dropWithdrawnDrafts } from './withdrawnDrafts';
 
 export const gatheringsFeature = {
-    tasks: [listenForPush, dropWithdrawnDrafts],
+    tasks: [dropWithdrawnDrafts],
 };

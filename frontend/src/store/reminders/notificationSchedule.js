@@ -8,7 +8,8 @@ import {
 } from '../../services/device/notifications/notifications';
 import { coalesce } from '../../utils/coalesce';
 import { describeCancellation, describeStart, getGatheringStart } from '../../utils/gatheringTexts';
-import { stopAll, watchState } from '../watching';
+import { selectAccountId } from '../account/accountSlice';
+import { stopAll, waitForState, watchState } from '../watching';
 
 import {
     readAlarmTip,
@@ -54,6 +55,14 @@ const applyPlan = coalesce(async () => {
 const schedule = (notifications) => {
     planned = notifications;
     return applyPlan();
+};
+
+/** For an app that has been frozen in the background, where time has used up what was scheduled. */
+export const refillNotifications = () => async (dispatch, getState) => {
+    await dispatch(
+        waitForState(() => !selectAccountId(getState()) || selectReminderRecords(getState()))
+    );
+    await schedule(planNotifications(getState()));
 };
 
 export const keepNotificationsScheduled = (store) => {

@@ -1,5 +1,6 @@
 import { getNowAsIso } from '../../../../common/clock';
 import { RECEIVED_EVENTS, SENT_EVENTS } from '../../../../common/events';
+import { isMemberPresent } from '../../services/device/notifications/presence';
 import { onServerEvent } from '../../services/forumSocket';
 import { stopAll } from '../watching';
 
@@ -39,6 +40,7 @@ export const followLiveEvents = (store) => {
     let timer = null;
 
     const flush = () => {
+        clearTimeout(timer);
         timer = waiting.length > 0 ? setTimeout(flush, BURST_MS) : null;
         if (timer !== null) applyUpdates(store, replayOnAnswers(waiting.splice(0)));
     };
@@ -47,7 +49,8 @@ export const followLiveEvents = (store) => {
         ...Object.entries(TO_UPDATES).map(([name, toUpdates]) =>
             onServerEvent(name, (event) => {
                 waiting.push(...toUpdates(event));
-                if (timer === null) flush();
+                // Android stops the timers of an app in the background.
+                if (timer === null || !isMemberPresent()) flush();
             })
         ),
         () => clearTimeout(timer),

@@ -69,6 +69,7 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
     replace('services/device/media/voiceAudio', {});
     replace('services/device/networkStatus', { watchNetwork: run.watchNetwork });
     replace('services/device/foreground', { watchForeground: () => () => {} });
+    replace('services/device/notifications/presence', { isMemberPresent: () => true });
     replace('services/device/randomId', { createRandomId: randomUUID });
     replace('services/device/serverAddress', { SERVER_URL: run.cable.url });
 
@@ -76,5 +77,7 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
     replace('store/storedPictures', { queueStoredPictures: () => {} });
     replace('store/news/newsFeature', { newsFeature: {} });
     replace('store/gatherings/gatheringsFeature', { gatheringsFeature: {} });
+    replace('store/push/pushFeature', { pushFeature: {} });
+    replace('store/push/backgroundCheck', {});
     replace('store/reminders/remindersFeature', { remindersFeature: {} });
 };

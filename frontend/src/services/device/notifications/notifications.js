@@ -23,9 +23,9 @@ Notifications.setNotificationHandler({
 });
 
 /** Android files notifications under a channel, and asks for no permission until there is one. */
-export const nameNotificationChannel = async (name) => {
+export const nameNotificationChannel = async (name, id = CHANNEL_ID) => {
     if (Platform.OS !== 'android') return;
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await Notifications.setNotificationChannelAsync(id, {
         name,
         importance: Notifications.AndroidImportance.HIGH,
     });
@@ -43,14 +43,45 @@ export const requestNotificationPermission = async () => {
     await writeValue(ASKED_KEY, true);
 };
 
-const post = ({ id, title, body }, trigger) =>
+const post = ({ id, title, body, alert, count, channel }, trigger) =>
     Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true },
-        trigger: { ...trigger, channelId: CHANNEL_ID },
+        content: {
+            title,
+            body,
+            sound: alert !== 'none',
+            ...(alert === 'none' && { interruptionLevel: 'passive' }),
+            // Android adds up its notifications' counts. On iOS one would replace the icon's.
+            ...(count && Platform.OS === 'android' && { badge: count }),
+        },
+        trigger: { ...trigger, channelId: channel?.id ?? CHANNEL_ID },
     });
 
-export const showNotification = (notification) => post(notification);
+/**
+ * Shows `{ id, title, body }`, in place of any with that id. It may add:
+ *   alert    'again' to sound even when it replaces one, as a phone does anyway, or 'none'
+ *   count    how many things it stands for
+ *   channel  `{ id, name }`, which an Android member can silence by itself
+ */
+export const showNotification = async (notification) => {
+    const { channel } = notification;
+    if (channel) await nameNotificationChannel(channel.name, channel.id);
+    await post(notification);
+};
+
+const listShownIds = async (prefix) =>
+    (await Notifications.getPresentedNotificationsAsync())
+        .map(({ request }) => request.identifier)
+        .filter((id) => id.startsWith(prefix));
+
+export const isNotificationShown = async (prefix) => (await listShownIds(prefix)).length > 0;
+
+/** Dismisses those whose id starts with `prefix`, except `keptId`. */
+export const dismissNotifications = async (prefix, keptId) => {
+    for (const id of await listShownIds(prefix)) {
+        if (id !== keptId) await Notifications.dismissNotificationAsync(id);
+    }
+};
 
 /**
  * Makes `[{ id, time, title, body }]` all that is scheduled. One whose time has come is left as it

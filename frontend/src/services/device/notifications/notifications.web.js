@@ -1,4 +1,5 @@
 import { getNow } from '../../../../../common/clock';
+import { getNotificationPath } from '../../../utils/notificationIds';
 import { withTimeLimit } from '../../../utils/timeLimit';
 
 // A long timer overflows, and stands still while the computer sleeps.
@@ -8,7 +9,9 @@ const WORKER_LIMIT_MS = 10_000;
 
 const PERMISSIONS = { default: 'unasked', granted: 'granted', denied: 'denied' };
 
-const shown = new Set();
+// By id. Only the tab that made one can close it, so the tabs tell each other what to dismiss.
+const shown = new Map();
+const otherTabs = window.BroadcastChannel && new BroadcastChannel('dismissed-notifications');
 let scheduled = [];
 let timer = null;
 let reportTap = null;
@@ -24,8 +27,15 @@ export const getNotificationPermission = async () =>
 export const requestNotificationPermission = async () => Notification.requestPermission();
 
 // The tag makes one notification of those from several tabs.
-export const showNotification = async ({ id, title, body }) => {
-    const options = { body, tag: id, icon: '/icon-192.png' };
+export const showNotification = async ({ id, title, body, alert }) => {
+    const options = {
+        body,
+        tag: id,
+        icon: '/icon-192.png',
+        renotify: alert === 'again',
+        ...(alert === 'none' && { silent: true }),
+        data: { path: getNotificationPath(id) },
+    };
     try {
         const notification = new Notification(title, options);
         notification.onclick = () => {
@@ -33,8 +43,8 @@ export const showNotification = async ({ id, title, body }) => {
             notification.close();
             reportTap?.(id);
         };
-        notification.onclose = () => shown.delete(notification);
-        shown.add(notification);
+        notification.onclose = () => shown.get(id) === notification && shown.delete(id);
+        shown.set(id, notification);
     } catch {
         // Phones' browsers let only a service worker notify.
         const worker = await withTimeLimit(navigator.serviceWorker.ready, WORKER_LIMIT_MS);
@@ -60,12 +70,28 @@ export const replaceScheduledNotifications = async (notifications) => {
     showWhatIsDue();
 };
 
-export const dismissShownNotifications = async () => {
+const listOwn = (prefix) => [...shown.values()].filter(({ tag }) => tag.startsWith(prefix));
+
+const listShown = async (prefix) => {
     const registration = await navigator.serviceWorker?.getRegistration();
     // In a Safari tab, a worker has no notifications.
     const ofWorker = (await registration?.getNotifications?.()) ?? [];
-    [...shown, ...ofWorker].forEach((notification) => notification.close());
+    return [...listOwn(prefix), ...ofWorker.filter(({ tag }) => tag.startsWith(prefix))];
 };
+
+const close = (notifications, keptId) =>
+    notifications.forEach((notification) => notification.tag === keptId || notification.close());
+
+otherTabs?.addEventListener('message', ({ data }) => close(listOwn(data.prefix), data.keptId));
+
+export const isNotificationShown = async (prefix) => (await listShown(prefix)).length > 0;
+
+export const dismissNotifications = async (prefix, keptId) => {
+    otherTabs?.postMessage({ prefix, keptId });
+    close(await listShown(prefix), keptId);
+};
+
+export const dismissShownNotifications = () => dismissNotifications('');
 
 export const watchNotificationTaps = (onTap) => {
     const hearWorker = ({ data }) => data.tappedId && onTap(data.tappedId);

@@ -1,8 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
 
+import { Failure } from '../../../utils/failures';
+import { isMemberPresent } from '../notifications/presence';
+
 const KEY = 'refreshToken';
 
-// The outbox may still be sending when the phone locks.
+// The outbox and the background check work while the phone is locked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const TOKEN_DELIVERY = {};
@@ -13,6 +16,8 @@ export const getRefreshProof = async () => {
     try {
         return { refreshToken: SecureStore.getItem(KEY, OPTIONS) };
     } catch {
+        // An iPhone's keychain is shut from a restart until the first unlock.
+        if (!isMemberPresent()) throw new Failure({ code: 'unavailable' });
         // Android's keystore can lose its key for good, and the member must then sign in again.
         return { refreshToken: null };
     }

@@ -10,13 +10,14 @@ import { Failure } from '../../../utils/failures';
 import { selectAccountId } from '../../account/accountSlice';
 import { selectConnectionStatus, selectHasNetwork } from '../../connectionSlice';
 import { dropFileDrafts } from '../../fileDrafts';
-import { stopAll, watchState } from '../../watching';
+import { stopAll, waitForState, watchState } from '../../watching';
 
 import {
     canGoAsFile,
     CORRECTION,
     getLane,
     isMessageItem,
+    isRefused,
     PICTURE_EVENTS,
     SAFETY_EVENTS,
     withoutUpload,
@@ -104,6 +105,13 @@ const withOutbox = (work) => async (_, getState) => {
     if (!outbox) throw new Failure({ code: 'cancelled' });
     return work(outbox);
 };
+
+/** Resolves once nothing is left that could be sent. */
+export const waitForOutbox = () =>
+    withOutbox(async (outbox) => {
+        await outbox.loaded;
+        await outbox.store.dispatch(waitForState(() => listItems(outbox).every(isRefused)));
+    });
 
 const toValues = (fields, input) => {
     const { values, problems } = checkFields(fields, input);

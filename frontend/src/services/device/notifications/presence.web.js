@@ -1,0 +1,11 @@
+// `visibilitychange` bubbles to the window. An element's `focus` and `blur` do not.
+const EVENTS = ['focus', 'blur', 'visibilitychange'];
+
+/** A window that shows beside the one in use is not in front. */
+export const isMemberPresent = () => document.visibilityState === 'visible' && document.hasFocus();
+
+export const watchPresence = (onChange) => {
+    const report = () => onChange(isMemberPresent());
+    EVENTS.forEach((name) => window.addEventListener(name, report));
+    return () => EVENTS.forEach((name) => window.removeEventListener(name, report));
+};

@@ -1,0 +1,34 @@
+import { isMemberPresent } from '../../services/device/notifications/presence';
+import { showUnreadCount } from '../../services/device/notifications/unreadBadge';
+import { selectNotificationPermission } from '../reminders/remindersSlice';
+import { selectUnreadCount } from '../room/roomSelectors';
+import { stopAll, watchState } from '../watching';
+
+// In front, the count would blink for each message that is read as it arrives.
+const SETTLING_MS = 600;
+
+const selectUnreadTotal = (state) => selectUnreadCount(state);
+
+// A browser or a launcher may have no badge.
+const show = (count) => showUnreadCount(count).catch(() => {});
+
+export const keepUnreadCountShown = (store) => {
+    let timer = null;
+    const showTotal = () => show(selectUnreadTotal(store.getState()));
+    const update = () => {
+        clearTimeout(timer);
+        if (isMemberPresent()) timer = setTimeout(showTotal, SETTLING_MS);
+        else showTotal();
+    };
+
+    showTotal();
+    return stopAll([
+        watchState(store, selectUnreadTotal, update),
+        // An iPhone takes no count until notifications are allowed.
+        watchState(store, selectNotificationPermission, showTotal),
+        () => {
+            clearTimeout(timer);
+            show(0);
+        },
+    ]);
+};
