@@ -119,9 +119,9 @@ describe('the rule', () => {
 test('a notification puts a mention first and opens it, and can keep names and words to itself', () => {
     createOpenStore();
     const read = ({ id, title, body }) =>
-        [getNotificationPath(id), title, body?.split('\n')].flat().map(
-            (text) => text?.replace(/\p{Cf}/gu, '')
-        );
+        [getNotificationPath(id), title, body?.split('\n')]
+            .flat()
+            .map((text) => text?.replace(/\p{Cf}/gu, ''));
     const voice = toRow(2, { concern: 'reply', type: 'voice', text: null });
     const rows = [toRow(1), voice, toRow(3), toRow(4), toRow(5, { text: 'Two\nlines' })];
     const voiceLabel = i18n.t('chat.kinds.voice');

@@ -15,6 +15,7 @@ import UnreadBar from '../../components/chat/list/UnreadBar';
 import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
+import NotificationOffer from '../../components/notifications/NotificationOffer';
 import AboveKeyboard from '../../components/ui/AboveKeyboard';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS } from '../../constants/screens';
@@ -131,6 +132,7 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                 />
                 <ConnectionStrip note={offlineNote} />
                 {!showsResults && <PinBar onJump={moves.jumpTo} />}
+                <NotificationOffer isReading={readMark.isReading} />
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList
