@@ -15,12 +15,14 @@ import { useList } from '../hooks/useList';
 import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
 import { gatheringList } from '../store/gatherings/gatheringLists';
 import { newsList } from '../store/news/newsList';
+import { selectUnreadNewsCount } from '../store/news/unreadNews';
 import { selectFailedCount } from '../store/room/outbox/outboxSlice';
 import { selectUnreadCount } from '../store/room/roomSelectors';
 import { selectOpenReportCount } from '../store/safety/safetySlice';
 import { RAIL_HEIGHT, styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTabsNavigatorStyles';
-import { shortenCount } from '../utils/chat/unreadLabel';
+import { describeUnread, shortenCount } from '../utils/chat/unreadLabel';
 
+import DescribedTab from './DescribedTab';
 import {
     ChatNavigator,
     GatheringNavigator,
@@ -47,6 +49,12 @@ const HOME_TABS = [
         icons: ['dots-horizontal-circle', 'dots-horizontal-circle-outline'],
     },
 ];
+
+const COUNT_TEXTS = {
+    news: (t, count) => t('news.unreadCount', { count }),
+    chat: (t, count) => describeUnread(t, 'newMessages', count),
+    more: (t, count) => `${t('more.openReports')}: ${count}`,
+};
 
 // The rail's style puts it at the start. With 'left', turning a phone would reorder the page's
 // elements, and every list would lose its place.
@@ -80,6 +88,7 @@ const HomeTabsNavigator = ({ navigation }) => {
     useSeenPlanChanges(openTab === TABS.gathering);
     const hasFailed = useSelector(selectFailedCount) > 0;
     const counts = {
+        news: useSelector(selectUnreadNewsCount),
         // The room shows its own count, and a badge would blink for each message as it is read.
         chat: useSelector((state) => (isInChat ? 0 : selectUnreadCount(state))),
         more: useSelector(selectOpenReportCount),
@@ -89,9 +98,11 @@ const HomeTabsNavigator = ({ navigation }) => {
         const title = t(`common.tabs.${id}`);
         const isAlert = id === 'chat' && hasFailed;
         const count = isAlert ? 0 : counts[id];
+        const description = count > 0 ? COUNT_TEXTS[id](t, count) : '';
         return {
             title,
             tabBarAccessibilityLabel: title,
+            tabBarButton: (button) => <DescribedTab {...button} description={description} />,
             tabBarBadge: isAlert ? '!' : shortenCount(count) || undefined,
             tabBarBadgeStyle: [styles.badge, count > 9 && styles.wideBadge],
             tabBarIcon: ({ focused, color }) => (

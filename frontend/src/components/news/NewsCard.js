@@ -1,34 +1,58 @@
 import { useLinkProps } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { pickVersion } from '../../../../common/newsVersions';
 import { getNewsPath, SCREENS } from '../../constants/screens';
+import { useNewsReactions } from '../../hooks/news/useNewsReactions';
 import { useDates } from '../../hooks/useDates';
 import { useLanguage } from '../../hooks/useLanguage';
+import { selectIsNewsUnread } from '../../store/news/unreadNews';
 import { styles } from '../../styles/components/news/NewsCardStyles';
 import Tappable from '../ui/buttons/Tappable';
 
 import NewsCardFace from './NewsCardFace';
+import PictureTag from './PictureTag';
+
+const MOST_EMOJIS = 3;
+
+const summariseReactions = (reactions) => {
+    const leading = [...reactions]
+        .sort((one, other) => other.count - one.count)
+        .slice(0, MOST_EMOJIS);
+    const total = reactions.reduce((sum, { count }) => sum + count, 0);
+    return `${leading.map(({ emoji }) => emoji).join('')} ${total}`;
+};
 
 /** A card that opens its item. */
 const NewsCard = ({ item, isWide }) => {
     const { t } = useTranslation();
     const dates = useDates();
+    const isUnread = useSelector((state) => selectIsNewsUnread(state, item.id));
+    const { reactions } = useNewsReactions(item);
     const link = useLinkProps({
         screen: SCREENS.newsItem,
         params: { id: item.id },
         href: getNewsPath(item.id),
     });
-    const label = t('news.card', {
+    const label = t(isUnread ? 'news.unreadCard' : 'news.card', {
         title: pickVersion(item, useLanguage()).title,
         when: dates.dayAndTime(item.publishedAt),
         pictures: t('news.pictureCount', { count: item.images.length }),
     });
+    const tags = (
+        <>
+            {isUnread && <PictureTag text={t('news.new')} style={styles.unread} />}
+            {reactions.length > 0 && (
+                <PictureTag text={summariseReactions(reactions)} style={styles.reactions} />
+            )}
+        </>
+    );
 
     return (
         <Tappable {...link} aria-label={label} style={styles.card}>
-            <NewsCardFace item={item} isWide={isWide} />
+            <NewsCardFace item={item} isWide={isWide} tags={tags} />
         </Tappable>
     );
 };

@@ -16,8 +16,11 @@ import PictureTag from './PictureTag';
 // Enough characters to fill the card's two lines at any width.
 const EXCERPT_LENGTH = 260;
 
-/** How an item's card looks, in the reader's `language` unless given. `isWide` puts the cover beside the text. */
-const NewsCardFace = ({ item, language, isWide }) => {
+/**
+ * How an item's card looks, in the reader's `language` unless given. `isWide` puts the cover beside
+ * the text, and `tags` lie on the cover.
+ */
+const NewsCardFace = ({ item, language, isWide, tags }) => {
     const ownLanguage = useLanguage();
     const { title, body } = pickVersion(item, language ?? ownLanguage);
     const excerpt = useMemo(
@@ -37,6 +40,7 @@ const NewsCardFace = ({ item, language, isWide }) => {
                         style={isWide ? styles.sideCover : styles.cover}
                     />
                     {count > 1 && <PictureTag icon="image-multiple" text={count} />}
+                    {tags}
                 </View>
             )}
             <View style={[styles.texts, isWide && styles.sideTexts]}>

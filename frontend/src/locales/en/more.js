@@ -26,6 +26,7 @@ export default {
         safety: 'A block or a report hasn’t reached the server yet.',
         photos: 'A photo hasn’t been uploaded yet.',
         chatChanges: 'A vote, reaction or other change in the chat hasn’t been sent.',
+        newsReactions: 'A reaction to the news hasn’t been sent.',
         reminders: 'Changes to your reminders haven’t reached the server.',
         drafts: 'You have a draft: text, a recording, a photo or a file.',
         newsDrafts: 'A news draft hasn’t been published.',

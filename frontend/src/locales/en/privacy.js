@@ -10,7 +10,7 @@ export default [
         title: 'What the server keeps',
         paragraphs: [
             'Your account: display name, email, language, role, when you joined, whether you are suspended, and when your email, password, role or suspension last changed. Also your phone number, photo and bio if you add them. Your password is kept only in a scrambled form that cannot be read back.',
-            'What you send and do: messages, photos, videos, voice notes, files, polls, votes, reactions, saved messages, reminders and their time zone, blocks, reports, how far you have read, and how much you upload each day.',
+            'What you send and do: messages, photos, videos, voice notes, files, polls, votes, reactions, saved messages, reminders and their time zone, blocks, reports, how far you have read the chat, which news you have read, and how much you upload each day.',
             'For each sign-in: when it was last used, the kind of device, and a random code for notifications.',
             'The location is removed from photos and videos in the usual formats. Other files are kept as you sent them, with any details inside them.',
             'A video that some devices can’t play is replaced by a copy that the server makes itself. An upload that you don’t finish or don’t send is kept for about a day, and then removed.',
@@ -21,7 +21,7 @@ export default [
         paragraphs: [
             'Every member, including those who join later, sees your name and photo, whether you are an editor, and all that you send to the chat. They can save copies. Votes and reactions show only as totals.',
             'Editors also see the details of your account, including your email and phone number, but never your password. They see your reports with your name, except an editor whom the report is about. A report keeps a copy of the message until an editor deals with it.',
-            'In the app, only you see your reminders, saved messages, blocks, and which vote or reaction is yours.',
+            'In the app, only you see your reminders, saved messages, blocks, which news you have read, and which vote or reaction is yours.',
             'Messages are not end-to-end encrypted. Whoever runs the server can read what it keeps.',
         ],
     },

@@ -8,3 +8,7 @@ export const fetchNewsItem = (id) => api.get(getPath(id));
 export const postNewsItem = (item) => api.post('/news', item);
 export const patchNewsItem = (id, changes) => api.patch(getPath(id), changes);
 export const destroyNewsItem = (id) => api.delete(getPath(id));
+export const fetchUnreadNews = () => api.get('/news/unread');
+export const putNewsRead = (id) => api.put(`${getPath(id)}/read`);
+export const putNewsMark = (upTo) => api.put('/news/read', { upTo });
+export const putNewsReaction = (id, emoji) => api.put(`${getPath(id)}/reaction`, { emoji });

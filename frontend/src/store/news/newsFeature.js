@@ -9,6 +9,12 @@ import {
     toStoredDrafts,
 } from './newsDraftsSlice';
 import { loadEditedNews, loadNewsItem } from './newsList';
+import {
+    followNewsReactions,
+    newsReactionsSlice,
+    selectQueuedReactionCount,
+} from './newsReactions';
+import { followUnreadNews, selectListedUnread, unreadNewsSlice } from './unreadNews';
 
 export const followNews = ({ dispatch }) =>
     stopAll([
@@ -17,7 +23,7 @@ export const followNews = ({ dispatch }) =>
     ]);
 
 export const newsFeature = {
-    slices: [newsDraftsSlice],
+    slices: [newsDraftsSlice, unreadNewsSlice, newsReactionsSlice],
     stored: [
         {
             name: 'newsDrafts',
@@ -25,6 +31,10 @@ export const newsFeature = {
             trim: toStoredDrafts,
             changedInOtherTab: newsDraftsReplaced,
         },
+        { name: 'unreadNews', select: selectListedUnread, isCache: true },
+        { name: 'newsReactions', select: newsReactionsSlice.selectSlice, isCache: true },
     ],
-    tasks: [followNews],
+    // Reading is not worth a warning.
+    unsent: [{ name: 'newsReactions', selectCount: selectQueuedReactionCount }],
+    tasks: [followUnreadNews, followNewsReactions, followNews],
 };

@@ -35,7 +35,7 @@ const withVote = (message, { optionIds }) => {
     return { ...message, myOptionIds: optionIds, poll: totals, hasPendingVote: true };
 };
 
-const withReaction = (message, { emoji: chosen }) => {
+export const withReaction = (message, { emoji: chosen }) => {
     const { reactions, myReaction, deletedAt } = message;
     if (deletedAt) return message;
     const isListed = !chosen || reactions.some(({ emoji }) => emoji === chosen);

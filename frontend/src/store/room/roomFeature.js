@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { queueStoredPictures } from '../storedPictures';
 
 import { heardElsewhere, heardNotesSlice, selectHeardNotes, trackHeardNotes } from './heardNotes';
-import { isPictureItem, PICTURE_EVENTS } from './outbox/outboxItems';
+import { isPictureItem, isReaderItem, PICTURE_EVENTS } from './outbox/outboxItems';
 import { outboxSlice, selectItems, selectSafetyItems } from './outbox/outboxSlice';
 import { runOutbox } from './outbox/outboxTask';
 import { shareReadMark } from './readMark';
@@ -26,9 +26,9 @@ const selectPhotoCount = (state) =>
     selectItems(state).filter((item) => isPictureItem(item) && item.event !== PICTURE_EVENTS.news)
         .length;
 
-// The rest of the outbox, so that a new kind of item counts too.
+// The rest of the outbox, so that a new kind of item counts too. The news counts its own.
 const selectChangeCount = (state) =>
-    selectItems(state).filter((item) => !isPictureItem(item)).length -
+    selectItems(state).filter((item) => !isPictureItem(item) && !isReaderItem(item)).length -
     selectUnsentCount(state) -
     selectSafetyCount(state);
 

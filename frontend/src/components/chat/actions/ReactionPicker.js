@@ -6,27 +6,37 @@ import { styles } from '../../../styles/components/chat/message/ReactionStyles';
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/buttons/Tappable';
 
-/** Picking the `chosen` reaction again gives null. */
-const ReactionPicker = ({ chosen, onPick }) => {
+// Keeps the line, so that nothing moves at the first reaction.
+const NO_COUNT = '\u00A0';
+
+/** Picking the `chosen` reaction again gives null. With `reactions`, each shows its count. */
+const ReactionPicker = ({ chosen, reactions, onPick, style }) => {
     const { t } = useTranslation();
-    return (
-        <View style={styles.picker}>
-            {REACTIONS.map((emoji) => (
-                <Tappable
-                    key={emoji}
-                    role="checkbox"
-                    aria-checked={emoji === chosen}
-                    aria-label={t('chat.reactWith', { emoji })}
-                    onPress={() => onPick(emoji === chosen ? null : emoji)}
-                    style={[styles.choice, emoji === chosen && styles.mine]}
-                >
+    const renderChoice = (emoji) => {
+        const isMine = emoji === chosen;
+        const count = reactions?.find((each) => each.emoji === emoji)?.count;
+        return (
+            <Tappable
+                key={emoji}
+                role="checkbox"
+                aria-checked={isMine}
+                aria-label={t(count ? 'chat.reactionCount' : 'chat.reactWith', { emoji, count })}
+                onPress={() => onPick(isMine ? null : emoji)}
+            >
+                <View style={[styles.choice, isMine && styles.mine]}>
                     <AppText variant="heading" allowFontScaling={false}>
                         {emoji}
                     </AppText>
-                </Tappable>
-            ))}
-        </View>
-    );
+                </View>
+                {reactions && (
+                    <AppText variant="label" tone={isMine ? 'primary' : 'muted'} isCentred>
+                        {count ?? NO_COUNT}
+                    </AppText>
+                )}
+            </Tappable>
+        );
+    };
+    return <View style={[styles.picker, style]}>{REACTIONS.map(renderChoice)}</View>;
 };
 
 export default ReactionPicker;

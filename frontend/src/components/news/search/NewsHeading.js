@@ -7,6 +7,7 @@ import RefreshButton from '../../lists/RefreshButton';
 import SearchField from '../../lists/SearchField';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import CardGap from '../../ui/CardGap';
+import MarkAllReadButton from '../MarkAllReadButton';
 
 /** `search` is the text in the field, or null while that is closed. */
 const NewsHeading = ({ search, onSearch, onRefresh }) => {
@@ -30,6 +31,7 @@ const NewsHeading = ({ search, onSearch, onRefresh }) => {
     }
     const buttons = (
         <>
+            <MarkAllReadButton />
             <GlyphButton
                 icon="magnify"
                 color={colors.primary}

@@ -1,11 +1,14 @@
 import { SENT_EVENTS } from '../../../../../common/events';
 import { postCoveragePhoto } from '../../../services/api/gatheringService';
+import { putNewsMark, putNewsReaction, putNewsRead } from '../../../services/api/newsService';
 import { fetchMessages } from '../../../services/api/roomService';
 import { destroyBlock, postReport, putBlock } from '../../../services/api/safetyService';
 import { sendToServer } from '../../../services/forumSocket';
 import { Failure } from '../../../utils/failures';
 import { replaceAvatar } from '../../account/accountThunks';
 import { pictureChanged } from '../../news/newsDraftsSlice';
+import { reactionsReceived } from '../../news/newsReactions';
+import { readingDelivered } from '../../news/unreadNews';
 import { flushStoredState } from '../../persistence';
 import { blockDelivered } from '../../safety/safetySlice';
 import { toAcknowledgedUpdate } from '../liveEvents';
@@ -13,6 +16,7 @@ import { askAndApply } from '../roomFeed';
 
 import {
     CORRECTION,
+    NEWS_EVENTS,
     PICTURE_EVENTS,
     SAFETY_EVENTS,
     WITHDRAWAL,
@@ -46,6 +50,18 @@ const correct = async (store, { payload: { clientId, text, mentionIds } }) => {
     await emit(store, { event: SENT_EVENTS.editMessage, payload });
 };
 
+// The store is written before the item leaves the outbox, so that a restart loses neither.
+const deliverReading = async ({ dispatch }, { payload }) => {
+    await (payload.id ? putNewsRead(payload.id) : putNewsMark(payload.upTo));
+    dispatch(readingDelivered(payload));
+    await flushStoredState();
+};
+
+const deliverNewsReaction = async ({ dispatch }, { payload }) => {
+    dispatch(reactionsReceived([await putNewsReaction(payload.id, payload.emoji)]));
+    await flushStoredState();
+};
+
 // How each kind of item is delivered. An event that is not listed goes over the socket as it is.
 const DELIVERIES = {
     [WITHDRAWAL]: withdraw,
@@ -55,6 +71,8 @@ const DELIVERIES = {
         await (payload.blocked ? putBlock : destroyBlock)(payload.person.id);
         dispatch(blockDelivered(payload));
     },
+    [NEWS_EVENTS.read]: deliverReading,
+    [NEWS_EVENTS.react]: deliverNewsReaction,
     [PICTURE_EVENTS.coverage]: (_, { payload }) =>
         postCoveragePhoto(payload.gatheringId, payload.mediaUrl),
     [PICTURE_EVENTS.avatar]: ({ dispatch }, { payload }) =>

@@ -15,6 +15,8 @@ import { findBrokenMediaLimit } from '../../../../../common/limits';
 
 export const SAFETY_EVENTS = { block: 'member.block', report: 'message.report' };
 
+export const NEWS_EVENTS = { read: 'news.read', react: 'news.react' };
+
 /** The uploads that are not for the chat. */
 export const PICTURE_EVENTS = {
     news: 'picture.news',
@@ -29,6 +31,9 @@ export const WITHDRAWAL = 'message.withdraw';
 export const CORRECTION = 'message.correct';
 
 export const isSafetyItem = ({ event }) => Object.values(SAFETY_EVENTS).includes(event);
+
+/** What a member does as a reader of the news. */
+export const isReaderItem = ({ event }) => Object.values(NEWS_EVENTS).includes(event);
 
 export const isPictureItem = ({ event }) => Object.values(PICTURE_EVENTS).includes(event);
 
@@ -61,6 +66,7 @@ export const withoutUpload = ({ payload: { mediaUrl: _, ...payload } }) => ({
 /** Each lane sends one item at a time, in order. */
 export const getLane = (item) => {
     if (isPictureItem(item)) return item.event;
+    if (isReaderItem(item)) return 'news';
     // These must wait for the answer to the message that they are about.
     if (item.event === CORRECTION) return item.payload.lane;
     if (item.event === WITHDRAWAL) return 'attachments';

@@ -18,6 +18,7 @@ import {
     isOutage,
     isRefused,
     listNextItems,
+    NEWS_EVENTS,
     PICTURE_EVENTS,
     SAFETY_EVENTS,
 } from './outboxItems';
@@ -27,8 +28,13 @@ import { clearOutageFailures, prepareItem } from './outboxUploads';
 // These end the sign-in, and the item waits for the member's return.
 const SIGN_IN_CODES = ['unauthenticated', 'suspended'];
 
-// For these, `not_found` leaves nothing to do: the message, member or gathering is gone.
-const DONE_IF_NOT_FOUND = [SENT_EVENTS.deleteMessage, SAFETY_EVENTS.block, PICTURE_EVENTS.coverage];
+// For these, `not_found` leaves nothing to do: the message, member, gathering or news item is gone.
+const DONE_IF_NOT_FOUND = [
+    SENT_EVENTS.deleteMessage,
+    SAFETY_EVENTS.block,
+    PICTURE_EVENTS.coverage,
+    ...Object.values(NEWS_EVENTS),
+];
 
 const toFailure = (error) => (error instanceof Failure ? error : new Failure({ code: 'internal' }));
 

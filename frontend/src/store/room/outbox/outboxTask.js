@@ -18,6 +18,7 @@ import {
     getLane,
     isMessageItem,
     isRefused,
+    NEWS_EVENTS,
     PICTURE_EVENTS,
     SAFETY_EVENTS,
     withoutUpload,
@@ -163,6 +164,11 @@ export const queueBlock = (person, blocked) =>
     queueChange(SAFETY_EVENTS.block, { person, blocked });
 
 export const queueReport = (report) => queueChange(SAFETY_EVENTS.report, report);
+
+/** `reading` is an item's `{ id }`, or `{ upTo }` for all that was published by that time. */
+export const queueNewsReading = (reading) => queueChange(NEWS_EVENTS.read, reading);
+
+export const queueNewsReaction = (id, emoji) => queueChange(NEWS_EVENTS.react, { id, emoji });
 
 /** `event` is one of PICTURE_EVENTS, and `file` is a picked file or a kept one. */
 export const queuePicture = ({ file, needsPreparing = true, payload = {}, ...item }) =>

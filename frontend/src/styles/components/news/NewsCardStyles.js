@@ -15,5 +15,7 @@ export const styles = StyleSheet.create({
     side: { ...SIDE, backgroundColor: colors.border },
     sideCover: { flex: 1 },
     sideTexts: { flex: 1, justifyContent: 'center' },
+    unread: { top: 12, start: 12, backgroundColor: colors.danger },
+    reactions: { start: 12, bottom: 12 },
     date: { marginTop: spacing.xs, fontWeight: '600' },
 });

@@ -5,8 +5,6 @@ import { colors, radii, spacing } from '../../../constants/theme';
 export const styles = StyleSheet.create({
     tag: {
         position: 'absolute',
-        end: 12,
-        bottom: 12,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.xs,
@@ -16,5 +14,6 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.scrim,
         pointerEvents: 'none',
     },
+    usualCorner: { end: 12, bottom: 12 },
     text: { fontWeight: '600' },
 });
