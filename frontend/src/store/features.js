@@ -14,6 +14,7 @@ import { keepAccountFresh } from './account/accountThunks';
 import { keepConnected } from './connectionTask';
 import { draftsChangedElsewhere, draftsSlice } from './draftsSlice';
 import { gatheringsFeature } from './gatherings/gatheringsFeature';
+import { hostFeature } from './hostFeature';
 import { listsFeature } from './lists/listsFeature';
 import { mediaFeature } from './mediaFeature';
 import { newsFeature } from './news/newsFeature';
@@ -45,6 +46,7 @@ const FEATURES = [
     newsFeature,
     roomFeature,
     safetyFeature,
+    hostFeature,
     gatheringsFeature,
     remindersFeature,
     // Last, so that on each connection it finds the others' jobs begun, and can wait for them.

@@ -4,6 +4,7 @@ export default {
     fileHint: 'حتى {{maxMb}} ميغابايت',
     dropHere: 'أفلت هنا للإرفاق',
     kilobytes: '{{size}}\u00A0كيلوبايت',
+    gigabytes: '{{size}}\u00A0غيغابايت',
     megabytes: '{{size}}\u00A0ميغابايت',
     play: 'تشغيل',
     pause: 'إيقاف مؤقت',

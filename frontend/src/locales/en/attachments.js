@@ -4,6 +4,7 @@ export default {
     fileHint: 'Up to {{maxMb}} MB',
     dropHere: 'Drop to attach',
     kilobytes: '{{size}} KB',
+    gigabytes: '{{size}} GB',
     megabytes: '{{size}} MB',
     play: 'Play',
     pause: 'Pause',

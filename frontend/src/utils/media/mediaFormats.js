@@ -4,6 +4,7 @@ import { isolate } from '../text/bidi';
 import { getExtension } from './fileNames';
 
 const KB = 1024;
+const GB = KB * MB;
 
 /** 0:07, 4:59 */
 export const formatClock = (seconds) => {
@@ -13,7 +14,9 @@ export const formatClock = (seconds) => {
 
 export const formatDuration = (seconds) => formatClock(Math.round(seconds));
 
-const formatFileSize = (t, bytes) => {
+export const formatFileSize = (t, bytes) => {
+    if (bytes >= GB)
+        return t('attachments.gigabytes', { size: Math.round((bytes / GB) * 10) / 10 });
     const kilobytes = Math.ceil(bytes / KB);
     return kilobytes < KB
         ? t('attachments.kilobytes', { size: kilobytes })
