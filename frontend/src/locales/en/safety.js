@@ -30,6 +30,11 @@ export default {
 
     noReports: 'No open reports',
     noReportsHelp: 'Messages that members report appear here.',
+    reportCount_one: '{{count}} report of this message',
+    reportCount_other: '{{count}} reports of this message',
+    showEarlier: 'Show earlier reports',
+    editedTo: 'Reported again after an edit:',
+    noCaption: '(no caption)',
     reportedBy: 'Reported by {{name}}',
     reportedAt: 'Reported: {{when}}',
     showMember: 'Find {{name}} in Members',
@@ -43,11 +48,11 @@ export default {
     dismiss: {
         label: 'Dismiss',
         question: 'Dismiss this report?',
-        effect: 'The report and its copy of the message are deleted. The chat stays as it is.',
+        effect: 'All reports of this message are deleted, with their copy of it. The chat stays as it is.',
     },
     close: {
         label: 'Close report',
         question: 'Close this report?',
-        effect: 'The report and any copy of the message are deleted.',
+        effect: 'All reports of this message are deleted, with any copy of it.',
     },
 };

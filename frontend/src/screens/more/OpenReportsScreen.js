@@ -13,7 +13,7 @@ import ConfirmDialog from '../../components/ui/overlays/ConfirmDialog';
 import { SCREENS } from '../../constants/screens';
 import { useList } from '../../hooks/useList';
 import { useNotices } from '../../hooks/useNotices';
-import { reportList, resolveReport } from '../../store/safety/reportList';
+import { reportList, resolveReports } from '../../store/safety/reportList';
 import { styles } from '../../styles/screens/more/OpenReportsScreenStyles';
 
 const OpenReportsScreen = ({ navigation }) => {
@@ -22,20 +22,20 @@ const OpenReportsScreen = ({ navigation }) => {
     const { notifyFailure } = useNotices();
     const { items: reports, ...list } = useList(reportList);
     const resolve = (report, action) =>
-        dispatch(resolveReport(report, action)).catch(notifyFailure);
+        dispatch(resolveReports(report, action)).catch(notifyFailure);
     // Kept here, since the list may unmount a card when new reports push it down, or drop it when
     // another editor dismisses its report.
     const [question, setQuestion] = useState(null);
     // By id: an email would stay in the browser's history.
     const showMember = (id) => navigation.navigate(SCREENS.memberList, { id });
     return (
-        <MessageMediaHost rows={reports.map(({ message }) => message)}>
+        <MessageMediaHost rows={reports.flatMap(({ copies }) => copies)}>
             <ConnectionStrip updatedAt={list.updatedAt} />
             <FlatList
                 data={reports}
                 renderItem={({ item }) => (
                     <ReportCard
-                        report={item}
+                        reported={item}
                         onAsk={(step) => setQuestion({ report: item, step })}
                         onShowMember={showMember}
                     />

@@ -7,5 +7,5 @@ export const destroyBlock = (memberId) => api.delete(`/blocks/${memberId}`);
 
 export const postReport = (report) => api.post('/reports', report);
 export const fetchOpenReports = (params) => api.get('/reports', params);
-export const postResolution = (id, action, messageId) =>
-    api.post(`/reports/${id}/resolution`, { action, messageId });
+export const fetchReportedMessages = (params) => api.get('/reports/by-message', params);
+export const postResolution = (id, resolution) => api.post(`/reports/${id}/resolution`, resolution);

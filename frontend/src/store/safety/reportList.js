@@ -1,32 +1,35 @@
-import { fetchOpenReports, postResolution } from '../../services/api/safetyService';
+import { fetchReportedMessages, postResolution } from '../../services/api/safetyService';
 import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { getMediaUrls } from '../../utils/media/mediaUrls';
 import { dropListItem } from '../lists/listChanges';
 import { defineList } from '../lists/listsApi';
-import { subjectsChanged } from '../lists/listVersionsSlice';
 
-// Two reports may be about one message, and players tell copies apart by their key.
-const withKey = (report) => ({ ...report, message: { ...report.message, key: report.id } });
+// Players tell the copies of one message apart by their key.
+const withKeys = (reported) => ({
+    ...reported,
+    copies: reported.copies.map((copy, index) => ({ ...copy, key: `${reported.id}-${index}` })),
+});
 
-/** The open reports. They have what members reported, so they are never stored. */
+/** The messages with open reports. They have what members reported, so they are never stored. */
 export const reportList = defineList('reports', {
     subject: 'reports',
     fetchPage: async (params) => {
-        const page = await fetchOpenReports(params);
-        return { ...page, items: page.items.map(withKey) };
+        const page = await fetchReportedMessages(params);
+        return { ...page, items: page.items.map(withKeys) };
     },
     sortBy: 'createdAt',
 });
 
-export const resolveReport =
-    ({ id, message }, action) =>
+/** A dismissal settles only the reports that the editor has seen. */
+export const resolveReports =
+    ({ id, messageId, reports, copies }, action) =>
     async (dispatch) => {
-        await postResolution(id, action, message.id).catch((failure) => {
+        const resolution = { action, messageId, upTo: reports[0].createdAt };
+        await postResolution(id, resolution).catch((failure) => {
             // Another editor got there first.
             if (failure.code !== 'not_found') throw failure;
         });
-        if (message.media) forgetCachedMedia(getMediaUrls(message.media));
+        const [{ media }] = copies;
+        if (media) forgetCachedMedia(getMediaUrls(media));
         dispatch(dropListItem(reportList, id));
-        // Removing a message settles every report about it.
-        if (action === 'remove') dispatch(subjectsChanged(['reports']));
     };

@@ -15,11 +15,15 @@ import WrittenText from '../../ui/WrittenText';
 import MessageMedia from '../media/MessageMedia';
 import FoldedText from '../message/FoldedText';
 
+const SHOWN_AT_FIRST = 3;
+
 // Links are left as plain text: a reported one should not open by a slip of the finger.
-const KeptCopy = ({ message, senderEmail, onShowMember }) => {
+const KeptCopy = ({ copies, senderEmail, onShowMember }) => {
     const { t } = useTranslation();
     const { dayAndTime } = useDates();
     const [width, setWidth] = useState(null);
+    // An edit changes only the text.
+    const [message, ...edits] = copies;
     const { sender, text, poll, media } = message;
     return (
         <View style={styles.copy}>
@@ -50,6 +54,14 @@ const KeptCopy = ({ message, senderEmail, onShowMember }) => {
             {message.deletedAt && <AppText tone="muted">{t('chat.removed')}</AppText>}
             {media && width !== null && <MessageMedia message={message} maxWidth={width} />}
             {text && <FoldedText text={text} hasLinks={false} />}
+            {edits.map((edit) => (
+                <View key={edit.key}>
+                    <AppText variant="label" tone="muted">
+                        {t('safety.editedTo')}
+                    </AppText>
+                    <FoldedText text={edit.text ?? t('safety.noCaption')} hasLinks={false} />
+                </View>
+            ))}
             {poll && <WrittenText variant="strong" text={poll.question} />}
             {poll?.options.map(({ id, label }) => (
                 <View key={id} style={styles.option}>
@@ -61,43 +73,69 @@ const KeptCopy = ({ message, senderEmail, onShowMember }) => {
     );
 };
 
-/** `onAsk` gets the step: 'remove', 'dismiss' or 'close'. Each has texts at `safety.<step>`. */
-const ReportCard = ({ report, onAsk, onShowMember }) => {
+const FiledReport = ({ report: { reason, reporter, createdAt, note } }) => {
     const { t } = useTranslation();
     const { dayAndTime } = useDates();
-    const { reporter, note, messageRemoved } = report;
+    return (
+        <View>
+            <AppText role="heading" variant="strong" tone="error">
+                {t(`safety.reasons.${reason}`)}
+            </AppText>
+            {reporter && (
+                <PersonName
+                    person={reporter}
+                    phrase="safety.reportedBy"
+                    variant="small"
+                    tone="muted"
+                />
+            )}
+            <AppText variant="small" tone="muted">
+                {t('safety.reportedAt', { when: dayAndTime(createdAt) })}
+            </AppText>
+            {note && <FoldedText text={note} hasLinks={false} style={styles.note} />}
+        </View>
+    );
+};
+
+/**
+ * One message with all its open reports. `onAsk` gets the step: 'remove', 'dismiss' or 'close'. Each
+ * has texts at `safety.<step>`.
+ */
+const ReportCard = ({ reported, onAsk, onShowMember }) => {
+    const { t } = useTranslation();
+    const [showsAll, setShowsAll] = useState(false);
+    const { reports, reportCount, copies, messageRemoved } = reported;
+    const shown = showsAll ? reports : reports.slice(0, SHOWN_AT_FIRST);
     const ending = messageRemoved ? 'close' : 'dismiss';
 
     return (
         <Panel isPadded>
-            <View>
-                <AppText role="heading" variant="strong" tone="error">
-                    {t(`safety.reasons.${report.reason}`)}
+            {reportCount > 1 && (
+                <AppText variant="label" tone="muted">
+                    {t('safety.reportCount', { count: reportCount })}
                 </AppText>
-                {reporter && (
-                    <PersonName
-                        person={reporter}
-                        phrase="safety.reportedBy"
-                        variant="small"
-                        tone="muted"
-                    />
-                )}
-                <AppText variant="small" tone="muted">
-                    {t('safety.reportedAt', { when: dayAndTime(report.createdAt) })}
-                </AppText>
-                {note && <FoldedText text={note} hasLinks={false} style={styles.note} />}
-            </View>
+            )}
+            {shown.map((report) => (
+                <FiledReport key={report.id} report={report} />
+            ))}
+            {shown.length < reports.length && (
+                <PillButton
+                    look="plain"
+                    label={t('safety.showEarlier')}
+                    onPress={() => setShowsAll(true)}
+                />
+            )}
             <KeptCopy
-                message={report.message}
-                senderEmail={report.senderEmail}
+                copies={copies}
+                senderEmail={reported.senderEmail}
                 onShowMember={onShowMember}
             />
             {messageRemoved && (
                 <Callout
-                    text={t(report.message.deletedAt ? 'safety.noCopy' : 'safety.alreadyRemoved')}
+                    text={t(copies[0].deletedAt ? 'safety.noCopy' : 'safety.alreadyRemoved')}
                 />
             )}
-            {report.needsOtherEditor ? (
+            {reported.needsOtherEditor ? (
                 <Callout look="warning" text={t('failures.needs_other_editor')} />
             ) : (
                 <View style={styles.buttons}>
