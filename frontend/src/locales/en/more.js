@@ -1,6 +1,7 @@
 export default {
     myProfile: 'Profile',
     changeEmail: 'Change email',
+    changePassword: 'Change password',
     deleteAccount: 'Delete account',
     savedMessages: 'Saved messages',
     settings: 'Settings',
@@ -13,6 +14,20 @@ export default {
     roles: { member: 'Member', editor: 'Editor' },
     profileWaits: 'Saved on this device. The forum gets it when you reconnect.',
     bio: 'Bio',
+    seenBy: {
+        members: 'All members see your name and photo',
+        editors: 'Only you and the forum’s editors see this',
+    },
+    passwordChange: {
+        help: 'You stay signed in here, and are signed out on every other device.',
+        current: 'Current password',
+        unanswered: 'It may have changed all the same. Try again from this screen to be sure.',
+        done: 'Your other devices were signed out. Use the new password to sign in there.',
+    },
+    emailChange: {
+        help: 'Your email changes at once, and you sign in with it from then on. This forum sends no mail to confirm it, so check it carefully.',
+        done: 'From now on, sign in with {{email}}',
+    },
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
     photoChanged: 'Photo updated',
@@ -55,6 +70,8 @@ export default {
     noMembersHelp: 'Try part of a name, an address or a number.',
     memberHasLeft: 'This account has been deleted.',
     suspended: 'Suspended',
+    memberFilter: { label: 'Show', all: 'Everyone', suspended: 'Suspended members' },
+    noneSuspended: 'No member is suspended.',
     manageMember: 'Manage {{name}}',
     membership: {
         appoint: {
@@ -66,6 +83,29 @@ export default {
             label: 'Suspend',
             effect: 'They are signed out at once, and can’t sign in until an editor restores them.',
         },
+        clear: {
+            label: 'Remove all their messages',
+            effect: 'All that they sent to the chat is erased for everyone, and the reports of it are closed. This can’t be undone.',
+        },
         restore: { label: 'Restore', effect: 'They can sign in and take part again.' },
+    },
+    clearing: {
+        hint: 'For everyone, with the reports of them. This can’t be undone.',
+        begun: 'Removing the messages of {{name}}…',
+        done: 'All messages of {{name}} were removed',
+        failed: 'Some messages of {{name}} may be left. Remove them again from Members. {{why}}',
+    },
+    host: {
+        title: 'The server',
+        freeSpace: 'Free disk space',
+        freeOfTotal: '{{free}} of {{total}}',
+        lastBackup: 'Last backup',
+        noneYet: 'None yet. Ask whoever runs the server to set up a nightly backup.',
+        diskLow:
+            'The server’s disk is nearly full: {{free}} left. Uploads stop when it fills. Ask whoever runs the server to enlarge the disk, or to move old backups off it.',
+        noBackup: 'This forum has never been backed up.',
+        backupLate: 'The last backup was made on {{when}}.',
+        backupAdvice:
+            'If the server fails, all that has no backup is lost. Ask whoever runs it to run “youth-forum backup” every night.',
     },
 };
