@@ -14,6 +14,7 @@ import { useIsKeyboardUp } from '../hooks/useIsKeyboardUp';
 import { useList } from '../hooks/useList';
 import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
 import { gatheringList } from '../store/gatherings/gatheringLists';
+import { selectHostNeedsCare } from '../store/hostFeature';
 import { newsList } from '../store/news/newsList';
 import { selectUnreadNewsCount } from '../store/news/unreadNews';
 import { selectFailedCount } from '../store/room/outbox/outboxSlice';
@@ -86,19 +87,24 @@ const HomeTabsNavigator = ({ navigation }) => {
     const [openTab, setOpenTab] = useState(null);
     const isInChat = openTab === TABS.chat;
     useSeenPlanChanges(openTab === TABS.gathering);
-    const hasFailed = useSelector(selectFailedCount) > 0;
     const counts = {
         news: useSelector(selectUnreadNewsCount),
         // The room shows its own count, and a badge would blink for each message as it is read.
         chat: useSelector((state) => (isInChat ? 0 : selectUnreadCount(state))),
         more: useSelector(selectOpenReportCount),
     };
+    const alerts = {
+        chat: useSelector(selectFailedCount) > 0,
+        // Reports lead an editor to the same screen.
+        more: useSelector(selectHostNeedsCare) && counts.more === 0,
+    };
 
     const getOptions = ({ id, icons: [filled, outline] }) => {
         const title = t(`common.tabs.${id}`);
-        const isAlert = id === 'chat' && hasFailed;
+        const isAlert = alerts[id];
         const count = isAlert ? 0 : counts[id];
-        const description = count > 0 ? COUNT_TEXTS[id](t, count) : '';
+        const counted = count > 0 ? COUNT_TEXTS[id](t, count) : '';
+        const description = isAlert && id === 'more' ? t('more.host.needsCare') : counted;
         return {
             title,
             tabBarAccessibilityLabel: title,

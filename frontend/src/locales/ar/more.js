@@ -100,6 +100,7 @@ export default {
     },
     host: {
         title: 'الخادم',
+        needsCare: 'الخادم يحتاج إلى عناية',
         freeSpace: 'المساحة المتاحة على القرص',
         freeOfTotal: '{{free}} من {{total}}',
         lastBackup: 'آخر نسخة احتياطية',

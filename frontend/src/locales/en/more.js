@@ -97,6 +97,7 @@ export default {
     },
     host: {
         title: 'The server',
+        needsCare: 'The server needs attention',
         freeSpace: 'Free disk space',
         freeOfTotal: '{{free}} of {{total}}',
         lastBackup: 'Last backup',
