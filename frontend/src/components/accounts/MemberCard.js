@@ -6,11 +6,14 @@ import { useSelector } from 'react-redux';
 import { selectAccountId } from '../../store/account/accountSlice';
 import { styles } from '../../styles/components/accounts/MemberCardStyles';
 import { isolate } from '../../utils/text/bidi';
+import { squeezeBlankLines } from '../../utils/text/excerpt';
 import AppText from '../ui/AppText';
 import GlyphButton from '../ui/buttons/GlyphButton';
+import SwitchRow from '../ui/inputs/SwitchRow';
 import ActionSheet from '../ui/overlays/ActionSheet';
 import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 import Panel from '../ui/Panel';
+import WrittenText from '../ui/WrittenText';
 
 import PersonAvatar from './PersonAvatar';
 
@@ -19,9 +22,38 @@ const STEPS = {
     appoint: { icon: 'shield-account-outline', changes: { role: 'editor' } },
     demote: { icon: 'shield-off-outline', changes: { role: 'member' } },
     suspend: { icon: 'account-cancel-outline', changes: { suspended: true }, isDestructive: true },
+    clear: { icon: 'message-off-outline', clearsMessages: true, isDestructive: true },
     restore: { icon: 'account-check-outline', changes: { suspended: false } },
 };
 
+const StepDialog = ({ member, step, onChange, onClose }) => {
+    const { t } = useTranslation();
+    const { changes, isDestructive } = STEPS[step];
+    const [clearsMessages, setClearsMessages] = useState(Boolean(STEPS[step].clearsMessages));
+    return (
+        <ConfirmDialog
+            title={isolate(member.displayName)}
+            text={t(`more.membership.${step}.effect`)}
+            confirmLabel={t(`more.membership.${step}.label`)}
+            isDestructive={isDestructive}
+            onConfirm={() => onChange(member, { changes, clearsMessages })}
+            onClose={onClose}
+        >
+            {step === 'suspend' && (
+                <View style={styles.option}>
+                    <SwitchRow
+                        label={t('more.membership.clear.label')}
+                        hint={t('more.clearing.hint')}
+                        isOn={clearsMessages}
+                        onChange={setClearsMessages}
+                    />
+                </View>
+            )}
+        </ConfirmDialog>
+    );
+};
+
+/** `onChange` gets the member and `{ changes?, clearsMessages }`. */
 const MemberCard = ({ member, onChange }) => {
     const { t } = useTranslation();
     const [isChoosing, setChoosing] = useState(false);
@@ -30,7 +62,7 @@ const MemberCard = ({ member, onChange }) => {
     const isEditor = member.role === 'editor';
     const isOwn = useSelector(selectAccountId) === member.id;
     const steps = [isEditor ? 'demote' : 'appoint'];
-    if (!isOwn) steps.push(member.suspended ? 'restore' : 'suspend');
+    if (!isOwn) steps.push(...(member.suspended ? ['restore', 'clear'] : ['suspend']));
 
     const toAction = (id) => ({
         icon: STEPS[id].icon,
@@ -49,6 +81,13 @@ const MemberCard = ({ member, onChange }) => {
                         {contact}
                     </AppText>
                 ))}
+                {member.bio && (
+                    <WrittenText
+                        variant="small"
+                        text={squeezeBlankLines(member.bio)}
+                        style={styles.bio}
+                    />
+                )}
                 {isEditor && (
                     <AppText variant="label" tone="primary">
                         {t('more.roles.editor')}
@@ -73,12 +112,10 @@ const MemberCard = ({ member, onChange }) => {
                 />
             )}
             {step && (
-                <ConfirmDialog
-                    title={name}
-                    text={t(`more.membership.${step}.effect`)}
-                    confirmLabel={t(`more.membership.${step}.label`)}
-                    isDestructive={STEPS[step].isDestructive}
-                    onConfirm={() => onChange(member.id, STEPS[step].changes)}
+                <StepDialog
+                    member={member}
+                    step={step}
+                    onChange={onChange}
                     onClose={() => setStep(null)}
                 />
             )}

@@ -4,16 +4,18 @@ import { isTransient } from '../../utils/failures';
 
 /**
  * Wraps a `send` that works only once. After a try with no answer, a refusal may mean that the try
- * worked, so it goes to `recover(refusal, values)`.
+ * worked, so it goes to `recover(refusal, values, valuesOfThatTry)`.
  */
 export const useLostAnswer = (send, recover) => {
-    const mayHaveWorked = useRef(false);
+    const unanswered = useRef(null);
     return async (values) => {
         try {
             await send(values);
         } catch (failure) {
-            if (mayHaveWorked.current && !isTransient(failure)) return recover(failure, values);
-            mayHaveWorked.current ||= failure.code === 'unreachable';
+            if (unanswered.current && !isTransient(failure)) {
+                return recover(failure, values, unanswered.current.values);
+            }
+            if (failure.code === 'unreachable') unanswered.current = { values };
             throw failure;
         }
     };

@@ -10,11 +10,12 @@ import ListFoot from '../../components/lists/ListFoot';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import PillButton from '../../components/ui/buttons/PillButton';
 import CardGap from '../../components/ui/CardGap';
+import ChoicePill from '../../components/ui/inputs/ChoicePill';
 import OutlinedInput from '../../components/ui/inputs/OutlinedInput';
 import { useList } from '../../hooks/useList';
 import { useNotices } from '../../hooks/useNotices';
 import { useSettledValue } from '../../hooks/useSettledValue';
-import { changeMember, memberList } from '../../store/account/memberList';
+import { changeMember, clearMessagesOf, memberList } from '../../store/account/memberList';
 import { styles } from '../../styles/screens/more/MemberListScreenStyles';
 
 const MemberListScreen = ({ navigation, route }) => {
@@ -22,13 +23,22 @@ const MemberListScreen = ({ navigation, route }) => {
     const dispatch = useDispatch();
     const { notifyFailure } = useNotices();
     const [search, setSearch] = useState('');
+    const [shown, setShown] = useState('all');
     const q = useSettledValue(search.trim()) || undefined;
     const id = route.params?.id;
-    const filter = id ? { id } : { q };
+    const filter = id ? { id } : { q, suspended: shown === 'suspended' || undefined };
     const members = useList(memberList, filter);
 
-    const change = (memberId, changes) =>
-        dispatch(changeMember(memberId, changes, filter)).catch(notifyFailure);
+    // Suspended first, or they could go on writing.
+    const change = async (member, { changes, clearsMessages }) => {
+        try {
+            if (changes) await dispatch(changeMember(member.id, changes, filter));
+            if (clearsMessages) await dispatch(clearMessagesOf(member));
+        } catch (failure) {
+            notifyFailure(failure);
+        }
+    };
+    const emptyHelp = shown === 'suspended' && !q ? 'more.noneSuspended' : 'more.noMembersHelp';
 
     return (
         <>
@@ -41,15 +51,31 @@ const MemberListScreen = ({ navigation, route }) => {
                         onPress={() => navigation.setParams({ id: undefined })}
                     />
                 ) : (
-                    <OutlinedInput
-                        label={t('more.searchMembers')}
-                        placeholder={t('more.searchMembers')}
-                        inputMode="search"
-                        autoCapitalize="none"
-                        maxLength={TEXT_LIMITS.search.max}
-                        value={search}
-                        onChangeText={setSearch}
-                    />
+                    <>
+                        <OutlinedInput
+                            label={t('more.searchMembers')}
+                            placeholder={t('more.searchMembers')}
+                            inputMode="search"
+                            autoCapitalize="none"
+                            maxLength={TEXT_LIMITS.search.max}
+                            value={search}
+                            onChangeText={setSearch}
+                        />
+                        <View
+                            role="radiogroup"
+                            aria-label={t('more.memberFilter.label')}
+                            style={styles.filters}
+                        >
+                            {['all', 'suspended'].map((each) => (
+                                <ChoicePill
+                                    key={each}
+                                    label={t(`more.memberFilter.${each}`)}
+                                    isChosen={each === shown}
+                                    onPress={() => setShown(each)}
+                                />
+                            ))}
+                        </View>
+                    </>
                 )}
             </View>
             <FlatList
@@ -67,7 +93,7 @@ const MemberListScreen = ({ navigation, route }) => {
                         onRetry={members.retry}
                         icon="account-search-outline"
                         title={t('more.noMembers')}
-                        help={t(id ? 'more.memberHasLeft' : 'more.noMembersHelp')}
+                        help={t(id ? 'more.memberHasLeft' : emptyHelp)}
                     />
                 }
             />

@@ -15,5 +15,7 @@ export const confirmEmailChange = postAsVisitor('/auth/email-change/confirm');
 
 export const fetchAccount = () => api.get('/account');
 export const patchAccount = (changes) => api.patch('/account', changes);
+export const putPassword = (passwords) => api.put('/account/password', passwords);
+export const putEmail = (details) => api.put('/account/email', details);
 export const destroyAccount = (proof) => api.delete('/account', proof);
 export const postEditorClaim = (claim) => api.post('/account/claim-editor', claim);

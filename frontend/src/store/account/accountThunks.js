@@ -1,6 +1,11 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import i18n from '../../locales/i18n';
-import { fetchAccount, patchAccount, postEditorClaim } from '../../services/api/accountService';
+import {
+    fetchAccount,
+    patchAccount,
+    postEditorClaim,
+    putEmail,
+} from '../../services/api/accountService';
 import { forgetCachedMedia } from '../../services/device/media/mediaCache';
 import { isTransient } from '../../utils/failures';
 import { forumLoaded, loadForum } from '../forumSlice';
@@ -47,6 +52,11 @@ export const replaceAvatar = (avatarUrl) => async (dispatch, getState) => {
     await dispatch(sendProfile({ avatarUrl }));
     if (oldUrl && oldUrl !== avatarUrl) forgetCachedMedia([oldUrl]);
     dispatch(noticeShown(i18n.t('more.photoChanged')));
+};
+
+/** For a forum that sends no mail, and so cannot confirm the address. */
+export const changeEmail = (details) => async (dispatch) => {
+    dispatch(accountUpdated(await putEmail(details)));
 };
 
 export const claimEditorRole = (claim) => async (dispatch) => {

@@ -7,7 +7,7 @@ import PillButton from '../buttons/PillButton';
 
 import OverlayCard from './OverlayCard';
 
-/** Open while it is mounted. Either answer calls `onClose`. */
+/** Open while it is mounted. Either answer calls `onClose`. `children` go above the buttons. */
 const ConfirmDialog = ({
     title,
     text,
@@ -16,6 +16,7 @@ const ConfirmDialog = ({
     isDestructive,
     onConfirm,
     onClose,
+    children,
 }) => {
     const { t } = useTranslation();
     const confirm = () => {
@@ -34,6 +35,7 @@ const ConfirmDialog = ({
                 {title}
             </AppText>
             {text ? <AppText tone="muted">{text}</AppText> : null}
+            {children}
             <View style={styles.buttons}>
                 <PillButton
                     look="plain"

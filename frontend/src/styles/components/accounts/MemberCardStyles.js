@@ -11,4 +11,7 @@ export const styles = StyleSheet.create({
         paddingEnd: spacing.xs,
     },
     texts: { flex: 1, alignItems: 'flex-start' },
+    bio: { marginVertical: spacing.xs },
+    // The row has padding of its own, and must line up with the dialog's text.
+    option: { marginHorizontal: -spacing.md },
 });
