@@ -1,4 +1,5 @@
 import { GATHERING_FIELDS } from './fields.js';
+import { findLink, listPairs } from './mapLinks.js';
 import { accept, chain, checkFields, line, refuse } from './rules.js';
 import { toWesternDigits } from './text.js';
 
@@ -31,16 +32,21 @@ const readAngle = ([sign, degrees, minutes = 0, seconds = 0, side], [positive, n
     return round(sign === '-' || side === negative ? -size : size);
 };
 
-/** The rule for "latitude, longitude" as it is typed or copied from a map. Gives `{ lat, lng }`. */
-export const coordinates = chain(line({ max: 100 }), (typed) => {
+const readPair = (typed) => {
     const text = toPlainSigns(typed);
     const parts = PAIR.exec(text) ?? PAIR.exec(text.replace(DECIMAL_COMMA, '$1.$2'));
     const { lat, lng } = GATHERING_FIELDS;
-    const { values } = checkFields(
+    return checkFields(
         { lat, lng },
         parts && { lat: readAngle(parts.slice(1, 6), 'NS'), lng: readAngle(parts.slice(6), 'EW') }
-    );
-    return values ? accept(values) : refuse('coordinates');
+    ).values;
+};
+
+/** The rule for "latitude, longitude", or a maps link that holds them. Gives `{ lat, lng }`. */
+export const coordinates = chain(line({ max: 2000 }), (typed) => {
+    const link = findLink(typed);
+    const place = (link ? listPairs(link) : [typed]).map(readPair).find(Boolean);
+    return place ? accept(place) : refuse(link ? 'link_without_place' : 'coordinates');
 });
 
 export const formatCoordinates = ({ lat, lng }, separator = ', ') =>

@@ -25,7 +25,7 @@ const getClock = (timeZone) => {
 };
 
 /** What the zone's clocks show at `time`, as if that were UTC. */
-const toWallClock = (time, timeZone) => {
+export const toWallClock = (time, timeZone) => {
     const [month, day, year, hour, minute, second] = getClock(timeZone).format(time).match(/\d+/g);
     return Date.UTC(
         year,

@@ -302,6 +302,23 @@ describe('a change to a gathering', () => {
         ]);
     });
 
+    test('comes from the forum by its own name, as a link does', async () => {
+        const name = 'نادي "النور" <i>, $&';
+        const gathering = await announceGathering(editor);
+        const member = await addReader('system', gathering);
+        await editor.patch('/forum').send({ name }).expect(200);
+        await edit(gathering, JULY);
+        await askForReset(member.email);
+        await emptyQueue();
+
+        expect(inbox.listTo(member.email)).toHaveLength(2);
+        for (const { from, text, html } of inbox.listTo(member.email)) {
+            expect(from.value).toEqual([{ name, address: 'no-reply@forum.example.org' }]);
+            expect(text.split(name)).toHaveLength(3);
+            expect(html).toContain('&lt;i&gt;, $&amp;');
+        }
+    });
+
     test('is written nowhere when there is no mail server', async () => {
         const gathering = await announceGathering(editor);
         const member = await addReader('en', gathering);

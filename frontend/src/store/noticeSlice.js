@@ -5,10 +5,14 @@ import { watchState } from './watching';
 export const noticeSlice = createSlice({
     name: 'notice',
     // A `plain` notice covers an `offer` to undo, which then comes back. `undone` is the last offer
-    // whose Undo was pressed.
+    // whose Undo was pressed. A notice that `isLasting` does not go by itself.
     initialState: { plain: null, offer: null, undone: null },
     reducers: {
         noticeShown: (state, { payload: text }) => ({ ...state, plain: { text } }),
+        lastingNoticeShown: (state, { payload: text }) => ({
+            ...state,
+            plain: { text, isLasting: true },
+        }),
         undoOffered: (_, { payload: text }) => ({
             plain: null,
             offer: { text, hasUndo: true },
@@ -28,7 +32,8 @@ export const noticeSlice = createSlice({
     },
 });
 
-export const { noticeShown, noticeDismissed, offerWithdrawn, undoPressed } = noticeSlice.actions;
+export const { noticeShown, lastingNoticeShown, noticeDismissed, offerWithdrawn, undoPressed } =
+    noticeSlice.actions;
 export const { selectShownNotice, selectNotice } = noticeSlice.selectors;
 const { selectOffer, selectUndoneOffer } = noticeSlice.selectors;
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { setClockOffset } from '../../../common/clock';
 import GatheringEditorScreen from '../../src/screens/gatherings/GatheringEditorScreen';
 import GatheringsScreen from '../../src/screens/gatherings/GatheringsScreen';
 import * as server from '../../src/services/api/gatheringService';
@@ -30,6 +31,11 @@ beforeEach(() => {
     server.fetchGatherings.mockRejectedValue(new Failure({ code: 'unreachable' }));
 });
 
+afterEach(() => {
+    Intl.DateTimeFormat.prototype.resolvedOptions.mockRestore?.();
+    setClockOffset(0);
+});
+
 test('announcing again after a lost answer and a restart names the same gathering', async () => {
     const { title, topic, startsAt, endsAt, placeName } = GATHERING;
     const value = { title, topic, startsAt, endsAt, placeName, location: '30.0444, 31.2357' };
@@ -52,6 +58,62 @@ test('announcing again after a lost answer and a restart names the same gatherin
     expect(server.postGathering.mock.calls).toEqual([[sent], [sent]]);
     expect(selectDraft(restarted.getState(), 'gathering:new')).toBeUndefined();
 });
+
+test.each([
+    ['2027-04-24T16:00', '2027-04-20', '2027-05-01T15:00'],
+    ['2027-04-03T16:00', '2027-04-25', '2027-05-01T15:00'],
+])(
+    'after one at %s, a new gathering on %s starts at the same hour in Cairo',
+    async (last, today, next) => {
+        const atHour = (time, hours = 0) =>
+            new Date(Date.parse(`${time}Z`) + hours * HOUR).toISOString();
+        jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({
+            timeZone: 'Africa/Cairo',
+        });
+        setClockOffset(Date.parse(today) - Date.now());
+        const previous = { ...GATHERING, startsAt: atHour(last), endsAt: atHour(last, 3) };
+        const store = await showScreen(Editor, {
+            account: EDITOR,
+            stored: storeGatherings(previous),
+        });
+        expect(selectDraft(store.getState(), 'gathering:new')).toBeUndefined();
+        server.postGathering.mockRejectedValueOnce(new Failure({ code: 'unreachable' }));
+        await press('Announce');
+
+        const [[sent]] = server.postGathering.mock.calls;
+        const { title, topic, placeName, lat, lng } = previous;
+        const times = { startsAt: atHour(next), endsAt: atHour(next, 3) };
+        expect(sent).toEqual({
+            id: expect.any(String),
+            title,
+            topic,
+            placeName,
+            lat,
+            lng,
+            ...times,
+        });
+
+        // It had arrived, and must not become the one that the form starts from.
+        const restarted = await showScreen(Editor, {
+            account: EDITOR,
+            stored: { ...endApp(store), ...storeGatherings({ ...GATHERING, ...sent }, previous) },
+        });
+        expect(screen.getByText(/^This is already announced/)).toBeOnTheScreen();
+        server.postGathering.mockRejectedValueOnce(new Failure({ code: 'unreachable' }));
+        await press('Announce');
+        expect(server.postGathering).toHaveBeenLastCalledWith(sent);
+
+        await press('Discard');
+        expect(selectDraft(restarted.getState(), 'gathering:new')).toBeUndefined();
+        server.postGathering.mockImplementationOnce(async (values) => ({
+            ...GATHERING,
+            ...values,
+        }));
+        await press('Announce');
+        expect(server.postGathering.mock.lastCall[0].startsAt).toBe(atHour(next, 7 * 24));
+        expect(selectDraft(restarted.getState(), 'gathering:new')).toBeUndefined();
+    }
+);
 
 test('a start that has passed is saved only when the editor says so', async () => {
     server.patchGathering.mockResolvedValue(GATHERING);

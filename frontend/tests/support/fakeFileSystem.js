@@ -67,6 +67,9 @@ export class File extends Entry {
         if (this.exists) throw new Error('Unable to create');
         disk.set(this.uri, Buffer.alloc(0));
     }
+    write(text) {
+        disk.set(this.uri, Buffer.from(text));
+    }
     open(mode = FileMode.ReadWrite) {
         if (!this.exists) throw new Error('Unable to open');
         return new FileHandle(this.uri, mode);

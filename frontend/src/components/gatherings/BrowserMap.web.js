@@ -5,7 +5,7 @@ import {
     useApiIsLoaded,
     useMap,
 } from '@vis.gl/react-google-maps';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
 import { useScheme } from '../../hooks/useScheme';
@@ -31,8 +31,8 @@ const watchRefusal = (tell) => {
     return () => refusalWatchers.delete(tell);
 };
 
-// A script that fails never counts as loaded, so the fallback stays.
-const keepFallback = () => {};
+// A script that fails never counts as loaded, so nothing is drawn.
+const ignoreFailure = () => {};
 
 const Pin = ({ lat, lng, onPlace }) => {
     const map = useMap();
@@ -49,13 +49,12 @@ const Pin = ({ lat, lng, onPlace }) => {
     );
 };
 
-const FramedMap = ({ pin, around = pin, label, fallback, onPlace }) => {
+const FramedMap = ({ pin, around = pin, label, onPlace }) => {
     const isLoaded = useApiIsLoaded();
     const isRefused = useSyncExternalStore(watchRefusal, () => isKeyRefused);
-    const [isDrawn, setDrawn] = useState(false);
     const scheme = useScheme();
 
-    if (!isLoaded || isRefused) return fallback;
+    if (!isLoaded || isRefused) return null;
     return (
         <LabelledField hint={onPlace && label}>
             <View role="group" aria-label={label} style={onPlace ? styles.picker : styles.card}>
@@ -68,19 +67,17 @@ const FramedMap = ({ pin, around = pin, label, fallback, onPlace }) => {
                     clickableIcons={false}
                     gestureHandling={onPlace ? 'greedy' : 'none'}
                     onClick={({ detail }) => onPlace?.(detail.latLng)}
-                    onTilesLoaded={() => setDrawn(true)}
                 >
                     {pin && <Pin lat={pin.lat} lng={pin.lng} onPlace={onPlace} />}
                 </GoogleMap>
-                {!isDrawn && fallback && <View style={styles.cover}>{fallback}</View>}
             </View>
         </LabelledField>
     );
 };
 
-/** Shows `fallback` until Google has drawn the map, which may be never. */
+/** Shows nothing until Google's script has loaded, which may be never. */
 const BrowserMap = ({ apiKey, ...map }) => (
-    <APIProvider {...LOADER_OPTIONS} apiKey={apiKey} onError={keepFallback}>
+    <APIProvider {...LOADER_OPTIONS} apiKey={apiKey} onError={ignoreFailure}>
         <FramedMap {...map} />
     </APIProvider>
 );

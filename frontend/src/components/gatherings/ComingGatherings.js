@@ -8,12 +8,12 @@ import BlankSlate from '../lists/BlankSlate';
 import Panel from '../ui/Panel';
 import SectionTitle from '../ui/SectionTitle';
 
-import EditGatheringButton from './EditGatheringButton';
+import GatheringCard from './GatheringCard';
 import GatheringHeading from './GatheringHeading';
-import NextGatheringCard from './NextGatheringCard';
+import LaterGathering from './LaterGathering';
 import WithdrawGatheringButton from './WithdrawGatheringButton';
 
-/** The next session, those that were called off and, for editors to change, the later ones. */
+/** The next session, those that were called off, and the later ones. */
 const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
     const { t } = useTranslation();
     const isEditor = useSelector(selectIsEditor);
@@ -22,7 +22,7 @@ const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
         <View style={styles.sections}>
             <SectionTitle text={t('gatherings.next')} />
             {next ? (
-                <NextGatheringCard key={next.id} gathering={next} onReminderSet={onReminderSet} />
+                <GatheringCard key={next.id} gathering={next} onReminderSet={onReminderSet} />
             ) : (
                 <BlankSlate
                     icon="calendar-blank-outline"
@@ -36,15 +36,14 @@ const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
                     {isEditor && <WithdrawGatheringButton id={gathering.id} way="delete" />}
                 </Panel>
             ))}
-            {isEditor && later.length > 0 && <SectionTitle text={t('gatherings.later')} />}
-            {isEditor &&
-                later.map((gathering) => (
-                    <Panel key={gathering.id} isPadded>
-                        <GatheringHeading gathering={gathering}>
-                            <EditGatheringButton gathering={gathering} />
-                        </GatheringHeading>
-                    </Panel>
-                ))}
+            {later.length > 0 && <SectionTitle text={t('gatherings.later')} />}
+            {later.map((gathering) => (
+                <LaterGathering
+                    key={gathering.id}
+                    gathering={gathering}
+                    onReminderSet={onReminderSet}
+                />
+            ))}
         </View>
     );
 };

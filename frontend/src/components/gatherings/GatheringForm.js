@@ -21,7 +21,7 @@ import ScheduleFields from './ScheduleFields';
 const GatheringForm = ({ gathering, isDeleted, onClose }) => {
     const { t } = useTranslation();
     const dates = useDates();
-    const { form, announced, pastStart, confirmPastStart, dropPastStart } =
+    const { form, isSuggested, startOver, announced, pastStart, confirmPastStart, dropPastStart } =
         useGatheringForm(gathering);
     const labels = {
         title: t('gatherings.title'),
@@ -39,7 +39,7 @@ const GatheringForm = ({ gathering, isDeleted, onClose }) => {
 
     const isCancelled = (gathering ?? announced)?.status === 'cancelled';
     const discard = () => {
-        form.startOver();
+        startOver();
         if (gathering) onClose();
     };
     const renderNote = (note) => (
@@ -54,6 +54,9 @@ const GatheringForm = ({ gathering, isDeleted, onClose }) => {
                 renderNote('announced')
             ) : (
                 <ResumedDraftNote form={form} />
+            )}
+            {isSuggested && !form.isResumed && !announced && (
+                <Callout text={t('gatherings.form.suggested')} />
             )}
             <FormField
                 form={form}

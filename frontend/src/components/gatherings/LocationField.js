@@ -2,14 +2,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { coordinates, formatCoordinates } from '../../../../common/coordinates';
+import { findLink } from '../../../../common/mapLinks';
 import { useList } from '../../hooks/useList';
 import { useSettledValue } from '../../hooks/useSettledValue';
 import { gatheringList } from '../../store/gatherings/gatheringLists';
+import { isolate } from '../../utils/text/bidi';
 import FormField from '../forms/FormField';
 
 import PinMap from './PinMap';
 
-/** The form's `location`: a text of coordinates, which placing the pin fills in. */
+/** The form's `location`: coordinates or a maps link, which placing the pin fills in. */
 const LocationField = ({ form }) => {
     const { t } = useTranslation();
     const typed = useSettledValue(useWatch({ control: form.control, name: 'location' }));
@@ -23,7 +25,11 @@ const LocationField = ({ form }) => {
                 name="location"
                 kind="code"
                 label={t('gatherings.location')}
-                hint={t('gatherings.locationHint')}
+                hint={
+                    pin && findLink(typed)
+                        ? t('gatherings.linkRead', { place: isolate(formatCoordinates(pin)) })
+                        : t('gatherings.locationHint')
+                }
             />
             <PinMap
                 pin={pin}

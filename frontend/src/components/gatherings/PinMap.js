@@ -69,9 +69,9 @@ const KeyedMap = ({ pin, around = pin, label, onPlace }) => {
 
 /**
  * Google's map with a `pin`, first centred `around` a place; with `onPlace`, a tap moves the pin.
- * A build with no Maps key would crash on it, and shows `fallback`.
+ * A build with no Maps key would crash on it, and shows nothing.
  */
-const PinMap = ({ fallback = null, ...map }) =>
-    Constants.expoConfig.extra.hasMapsKey[Platform.OS] ? <KeyedMap {...map} /> : fallback;
+const PinMap = (map) =>
+    Constants.expoConfig.extra.hasMapsKey[Platform.OS] ? <KeyedMap {...map} /> : null;
 
 export default PinMap;

@@ -8,15 +8,15 @@ import { selectForum } from '../../store/forumSlice';
 const BrowserMap = lazy(() => import('./BrowserMap.web'));
 
 // Without a key, nothing of Google's is loaded.
-const PinMap = ({ fallback = null, ...map }) => {
+const PinMap = (map) => {
     const { mapsKey } = useSelector(selectForum);
     const hasNetwork = useSelector(selectHasNetwork);
 
-    if (!mapsKey || !hasNetwork) return fallback;
+    if (!mapsKey || !hasNetwork) return null;
     return (
-        <ErrorBoundary fallback={fallback}>
-            <Suspense fallback={fallback}>
-                <BrowserMap {...map} apiKey={mapsKey} fallback={fallback} />
+        <ErrorBoundary fallback={null}>
+            <Suspense>
+                <BrowserMap {...map} apiKey={mapsKey} />
             </Suspense>
         </ErrorBoundary>
     );

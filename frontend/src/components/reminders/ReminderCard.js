@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { useDates } from '../../hooks/useDates';
 import { useNotices } from '../../hooks/useNotices';
+import { addReminderToCalendar } from '../../services/calendar/addToCalendar';
 import { deleteReminder, restoreReminder } from '../../store/reminders/reminderThunks';
 import { styles } from '../../styles/components/reminders/ReminderCardStyles';
 import { describeStart, getGatheringStart } from '../../utils/gatheringTexts';
@@ -12,6 +13,7 @@ import CancelledTag from '../gatherings/CancelledTag';
 import FactLine from '../gatherings/FactLine';
 import SwipeToRemove from '../lists/SwipeToRemove';
 import AppText from '../ui/AppText';
+import GlyphButton from '../ui/buttons/GlyphButton';
 import WrittenText from '../ui/WrittenText';
 
 const ReminderCard = ({ reminder, time, isPast }) => {
@@ -56,6 +58,14 @@ const ReminderCard = ({ reminder, time, isPast }) => {
                         )
                     )}
                 </View>
+                {!isPast && !gatheringCancelled && (
+                    <GlyphButton
+                        icon="calendar-plus"
+                        label={t('reminders.addToCalendar', { title: isolate(title) })}
+                        onPress={() => addReminderToCalendar(reminder).catch(notifyFailure)}
+                        style={styles.calendar}
+                    />
+                )}
             </View>
         </SwipeToRemove>
     );

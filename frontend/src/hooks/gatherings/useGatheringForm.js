@@ -17,6 +17,8 @@ import {
 import { Failure } from '../../utils/failures';
 import { useCheckedForm } from '../forms/useCheckedForm';
 
+import { useNextWeeksGathering } from './useNextWeeksGathering';
+
 const { lat, lng, ...TYPED_FIELDS } = GATHERING_FIELDS;
 
 // Nobody types `newId`. As a field it is part of the draft, and so outlives a restart.
@@ -40,6 +42,8 @@ export const useGatheringForm = (gathering) => {
     const dispatch = useDispatch();
     const [pastStart, setPastStart] = useState(null);
     const confirmedStart = useRef(null);
+    const { suggestion, chooseAgain } = useNextWeeksGathering();
+    const original = gathering ?? suggestion;
 
     const isAgreed = (startsAt) =>
         Date.parse(startsAt) > getNow() ||
@@ -48,7 +52,7 @@ export const useGatheringForm = (gathering) => {
     const form = useCheckedForm({
         fields: FIELDS,
         findProblems: findScheduleProblems,
-        defaultValues: gathering ? toFormValues(gathering) : BLANK,
+        defaultValues: original ? toFormValues(original) : BLANK,
         draftName: getGatheringDraftName(gathering?.id),
         onSubmit: async ({ location, newId, ...typed }, began) => {
             if (!isAgreed(typed.startsAt)) {
@@ -70,6 +74,11 @@ export const useGatheringForm = (gathering) => {
 
     return {
         form,
+        isSuggested: !gathering && Boolean(suggestion),
+        startOver: () => {
+            form.startOver();
+            chooseAgain();
+        },
         announced: useSelector((state) => selectGathering(state, newId)),
         pastStart,
         dropPastStart: () => setPastStart(null),

@@ -12,6 +12,9 @@ export default {
     openInMaps: 'Open in maps',
     noMapsApp: 'No app on this device can open a map.',
     remindMe: 'Remind me',
+    addToCalendar: 'Add to calendar',
+    details: 'Details',
+    detailsOf: 'Details of {{title}}',
     cancelled: 'Cancelled',
     cancelledTitle: 'Cancelled: {{title}}',
 
@@ -36,10 +39,13 @@ export default {
     end: 'Ends',
     placeName: 'Place name',
     location: 'Coordinates',
-    locationHint: 'Latitude, then longitude. You can copy them from a maps app.',
+    locationHint: 'Paste a maps link, or the latitude and then the longitude.',
+    linkRead: 'The link points to {{place}}',
     placePin: 'Tap the map to place the pin',
     announce: 'Announce',
     form: {
+        suggested:
+            'Filled in from the last gathering, on the same day of the week. Change what differs.',
         announced:
             'This is already announced. Announcing it again updates the same gathering; discard it to write another.',
         cancelled: 'This gathering has been cancelled, so changes to it can’t be saved.',
@@ -55,7 +61,7 @@ export default {
         button: 'Cancel gathering',
         question: 'Cancel this gathering?',
         warning:
-            'Members with the app open are told now. The rest hear only when they next open it, and until then their reminders go off as usual. This can’t be undone.',
+            'Members with the app open are told now, and those with a reminder get a mail if the forum sends any. The rest may hear only when they next open it, and until then their reminders go off as usual. This can’t be undone.',
         confirm: 'Cancel it',
     },
     delete: {

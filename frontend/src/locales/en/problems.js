@@ -14,6 +14,8 @@ export default {
     repeated: 'This is already in the list',
     out_of_range: 'Enter a number from {{min}} to {{max}}',
     past_time: 'Choose a later time',
+    link_without_place:
+        'This link holds no coordinates. Open it in a browser and copy the long address, or copy the pin’s coordinates.',
     coordinates: 'Enter latitude and longitude, like 30.0444, 31.2357',
     after_start: 'Choose a time before the session starts',
     ends_before_start: 'The end must come after the start',

@@ -6,6 +6,8 @@ export default {
     add: 'Add reminder',
     newTitle: 'New reminder',
     delete: 'Delete {{title}}',
+    addToCalendar: 'Add to calendar: {{title}}',
+    due: 'Reminder: {{title}}',
     title: 'Title',
     when: 'Date and time',
     note: 'Note (optional)',
@@ -19,7 +21,8 @@ export default {
     set: 'Set reminder',
     notificationsOff: 'Notifications off',
     offBecause: {
-        switchedOff: 'Your reminders are saved, but won’t alert you on this device.',
+        switchedOff:
+            'Your reminders are saved, but on this device they show only while the app is open.',
         denied: 'Your reminders are saved. Allow notifications in the phone’s settings to be alerted.',
         blockedInBrowser:
             'Your reminders are saved. Allow notifications in the browser’s settings for this site to be alerted.',
@@ -27,7 +30,8 @@ export default {
     },
     turnOn: 'Turn on',
     notificationsFailed: 'Couldn’t set up notifications on this device.',
-    onlyWhileOpen: 'In a browser, reminders alert you only while this page is open.',
+    onlyWhileOpen:
+        'In a browser, reminders alert you only while this page is open. Add one to your calendar to be alerted anyway.',
     alarmTip: 'Android may deliver reminders late unless you allow this app to set alarms.',
     alarmSettings: 'Alarms & reminders',
 };

@@ -15,7 +15,7 @@ const TimedNotice = ({ notice }) => {
     const [hasFocus, setFocus] = useState(false);
 
     useEffect(() => {
-        if (hasFocus) return;
+        if (hasFocus || notice.isLasting) return;
         const time = notice.hasUndo ? UNDOING_TIME_MS : READING_TIME_MS;
         const timer = setTimeout(() => dispatch(noticeDismissed()), time);
         return () => clearTimeout(timer);

@@ -54,6 +54,15 @@ export const fetchNamedCopy = async ({ url, fileName }, transfer) => {
     return named;
 };
 
+/** A file of the app's own making. It is among the downloads, which signing out clears. */
+export const writeNamedCopy = ({ text, fileName }) => {
+    const folder = getDownloadFolder('written');
+    folder.create({ intermediates: true, idempotent: true });
+    const named = new File(folder, toSafeName(fileName));
+    named.write(text);
+    return named;
+};
+
 export const shareCopy = ({ uri }) => shareAsync(uri);
 
 /** Opens the share sheet, which also saves to the photo library or to files. */

@@ -40,13 +40,20 @@ const fetchBlob = (url, { signal: cancelled = new AbortController().signal, onPr
 const startDownload = (href, fileName) =>
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
 
+const saveBlob = (blob, fileName) => {
+    const href = URL.createObjectURL(blob);
+    startDownload(href, fileName);
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+};
+
 /** `transfer` has a download's `signal` and `onProgress`. */
 export const saveMedia = async ({ url, fileName }, transfer = {}) => {
     if (!isOnServer(url)) return startDownload(url, fileName);
 
     const blob = (await (await findCachedPicture(url))?.blob()) ?? (await fetchBlob(url, transfer));
     // With no type of its own, the copy can never run as a page of this origin.
-    const href = URL.createObjectURL(new Blob([blob], { type: 'application/octet-stream' }));
-    startDownload(href, fileName);
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+    saveBlob(new Blob([blob], { type: 'application/octet-stream' }), fileName);
 };
+
+export const saveText = async ({ text, fileName, type }) =>
+    saveBlob(new Blob([text], { type }), fileName);

@@ -8,6 +8,5 @@ export const styles = StyleSheet.create({
     card: { ...FRAME, height: 160 },
     still: { ...FRAME, height: 160, pointerEvents: 'none' },
     picker: { ...FRAME, height: 260 },
-    cover: { ...FRAME, position: 'absolute', inset: 0, justifyContent: 'center' },
     map: { flex: 1 },
 });

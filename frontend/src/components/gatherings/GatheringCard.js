@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { useNotices } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
+import { addGatheringToCalendar } from '../../services/calendar/addToCalendar';
 import { openInMaps } from '../../services/device/sharing/mapsApp';
-import { styles } from '../../styles/components/gatherings/NextGatheringCardStyles';
+import { styles } from '../../styles/components/gatherings/GatheringCardStyles';
 import RemindMeSheet from '../reminders/RemindMeSheet';
 import PillButton from '../ui/buttons/PillButton';
 import Panel from '../ui/Panel';
@@ -14,11 +15,10 @@ import WrittenText from '../ui/WrittenText';
 import EditGatheringButton from './EditGatheringButton';
 import GatheringHeading from './GatheringHeading';
 import PinMap from './PinMap';
-import PlaceMarker from './PlaceMarker';
 
-const NextGatheringCard = ({ gathering, onReminderSet }) => {
+const GatheringCard = ({ gathering, onReminderSet }) => {
     const { t } = useTranslation();
-    const { notify } = useNotices();
+    const { notify, notifyFailure } = useNotices();
     const [isChoosingLead, setChoosingLead] = useState(false);
     const isToCome = useNow() < Date.parse(gathering.startsAt);
 
@@ -28,11 +28,7 @@ const NextGatheringCard = ({ gathering, onReminderSet }) => {
                 <EditGatheringButton gathering={gathering} />
             </GatheringHeading>
             <WrittenText text={gathering.topic} />
-            <PinMap
-                pin={gathering}
-                label={t('gatherings.map')}
-                fallback={<PlaceMarker place={gathering} />}
-            />
+            <PinMap pin={gathering} label={t('gatherings.map')} />
             <View style={styles.buttons}>
                 <PillButton
                     look="outlined"
@@ -52,6 +48,14 @@ const NextGatheringCard = ({ gathering, onReminderSet }) => {
                     />
                 )}
             </View>
+            {isToCome && (
+                <PillButton
+                    look="plain"
+                    icon="calendar-plus"
+                    label={t('gatherings.addToCalendar')}
+                    onPress={() => addGatheringToCalendar(gathering).catch(notifyFailure)}
+                />
+            )}
             {isChoosingLead && isToCome && (
                 <RemindMeSheet
                     gathering={gathering}
@@ -63,4 +67,4 @@ const NextGatheringCard = ({ gathering, onReminderSet }) => {
     );
 };
 
-export default NextGatheringCard;
+export default GatheringCard;
