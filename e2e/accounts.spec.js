@@ -208,7 +208,9 @@ test('an editor appoints, suspends and restores a member, and pauses registratio
     await button(editor, 'Save').click();
     await expect(text(editor, 'Changes saved')).toBeVisible();
     await member.goto('/app/register');
-    await expect(text(member, 'New registrations are paused for now.')).toBeVisible();
+    await expect(
+        text(member, 'To join, you need an invitation from the organisers.')
+    ).toBeVisible();
     await expect(button(member, 'Create account')).toBeDisabled();
     await button(member, 'Community rules').click();
     await expect(member.getByText('Example rule')).toBeVisible();

@@ -40,6 +40,7 @@ export const SCREENS = {
     blockedMembers: 'BlockedMembers',
     claimEditor: 'ClaimEditor',
     memberList: 'MemberList',
+    invitations: 'Invitations',
     openReports: 'OpenReports',
     forumSettings: 'ForumSettings',
 };

@@ -10,6 +10,7 @@ import { useSelector } from 'react-redux';
 
 import { SCREENS } from '../constants/screens';
 import { colors, plainColors } from '../constants/theme';
+import { useForumName } from '../hooks/joining/useForumName';
 import { useDirection } from '../hooks/useDirection';
 import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
 import { useScheme } from '../hooks/useScheme';
@@ -45,12 +46,13 @@ const ForumNavigation = ({ placeRef }) => {
     const [initialState] = useState(() => placeRef.current);
     const scheme = useScheme();
     const { t } = useTranslation();
+    const forumName = useForumName();
     const accountId = useSelector(selectAccountId);
     const navigationRef = useNavigationContainerRef();
     useInterfaceLanguage(navigationRef);
 
     const formatTitle = (options) =>
-        addUnreadCount([options?.title, t('common.appName')].filter(Boolean).join(' · '));
+        addUnreadCount([options?.title, forumName].filter(Boolean).join(' · '));
 
     return (
         <NavigationContainer

@@ -5,6 +5,7 @@ import { accountSlice } from './account/accountSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { forumSlice } from './forumSlice';
+import { joiningSlice } from './joining/joiningSlice';
 import { noticeSlice } from './noticeSlice';
 import { preferencesSlice } from './preferencesSlice';
 
@@ -13,6 +14,7 @@ const combined = combineSlices(
     connectionSlice,
     draftsSlice,
     forumSlice,
+    joiningSlice,
     noticeSlice,
     preferencesSlice
 );
@@ -24,9 +26,10 @@ export const extendStore = ({ slices, middleware }) => {
     laterMiddleware.addMiddleware(...middleware);
 };
 
-const keepDeviceState = ({ connection, forum, preferences }) => ({
+const keepDeviceState = ({ connection, forum, joining, preferences }) => ({
     connection,
     forum,
+    joining,
     preferences,
 });
 

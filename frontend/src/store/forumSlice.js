@@ -6,6 +6,7 @@ import { passOnCurrent } from '../utils/failures';
 export const forumSlice = createSlice({
     name: 'forum',
     initialState: {
+        name: null,
         // Null is the server's word for the built-in rules.
         rules: undefined,
         contact: null,

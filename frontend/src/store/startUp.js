@@ -6,12 +6,14 @@ import { deviceKey, readValue } from '../services/device/storage/keyValueStore';
 import { followSignInOfOtherTabs, resumeAccount } from './account/accountLifecycle';
 import { networkChanged } from './connectionSlice';
 import { forumLoaded, forumSlice } from './forumSlice';
+import { joiningRestored, joiningSlice } from './joining/joiningSlice';
 import { flushWhenLeaving, keepStored } from './persistence';
 import { preferencesRestored, preferencesSlice } from './preferencesSlice';
 
 const DEVICE_SLICES = [
     [preferencesSlice, preferencesRestored],
     [forumSlice, forumLoaded],
+    [joiningSlice, joiningRestored],
 ];
 
 /** Brings a new store to life from what the device kept. Only a lost sign-in waits for the network. */

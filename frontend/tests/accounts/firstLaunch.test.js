@@ -17,6 +17,7 @@ jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumS
 
 const claims = Buffer.from(JSON.stringify({ sub: MEMBER.id, iat: 0, exp: 900 }));
 const ANSWERS = {
+    '/invitations/check': '',
     '/auth/register': {
         user: MEMBER,
         accessToken: `header.${claims.toString('base64url')}.signature`,
@@ -46,7 +47,7 @@ test('a fresh install opens on Sign in, and registering leads to the empty news'
     await press('Try again');
     expect(await screen.findByText(/Be kind/)).toBeOnTheScreen();
     expect(screen.getByText('organisers@example.org')).toBeOnTheScreen();
-    await openLink('register', 'Create account');
+    await openLink('register?invitation=ABCD-EFGH-JKMN', /You’re invited/);
 
     type('Display name', MEMBER.displayName);
     type('Email', MEMBER.email);

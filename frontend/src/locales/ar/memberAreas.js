@@ -1,6 +1,7 @@
 import attachments from './attachments';
 import chat from './chat';
 import gatherings from './gatherings';
+import joining from './joining';
 import links from './links';
 import more from './more';
 import news from './news';
@@ -14,6 +15,7 @@ export default {
     chat,
     gatherings,
     links,
+    joining,
     more,
     news,
     newsSearch,

@@ -43,7 +43,11 @@ export default {
     disk_full: 'The server has no room left. Tell the forum’s organisers.',
     upload_allowance: 'You have used today’s upload allowance. Try again tomorrow.',
     media_gone: 'The attachment is no longer there. Add it again.',
-    registration_closed: 'New registrations are paused for now.',
+    registration_closed: 'To join, you need an invitation from the organisers.',
+    invitation_expired: 'This invitation has expired. Ask the organisers for a new one.',
+    invitation_used_up: 'This invitation has been used up. Ask the organisers for a new one.',
+    invitation_revoked: 'This invitation was revoked. Ask the organisers for a new one.',
+    invitation_unknown: 'There is no such invitation. Check its link or code.',
     wrong_setup_code: 'That isn’t the set-up code.',
     last_editor: 'The forum needs an editor. Appoint another one first.',
     needs_other_editor:

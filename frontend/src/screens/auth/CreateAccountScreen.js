@@ -7,6 +7,7 @@ import ScrollPage from '../../components/common/ScrollPage';
 import FormField from '../../components/forms/FormField';
 import NewPasswordField from '../../components/forms/NewPasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
+import InvitationNote from '../../components/joining/InvitationNote';
 import AppText from '../../components/ui/AppText';
 import CalloutButton from '../../components/ui/buttons/CalloutButton';
 import PillButton from '../../components/ui/buttons/PillButton';
@@ -16,22 +17,33 @@ import { SCREENS } from '../../constants/screens';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
 import { useLostAnswer } from '../../hooks/forms/useLostAnswer';
+import { useHeldInvitation } from '../../hooks/joining/useHeldInvitation';
 import { useFreshForum } from '../../hooks/useFreshForum';
 import { createAccount, signIn } from '../../store/account/accountLifecycle';
 import { selectForum } from '../../store/forumSlice';
 import { selectLanguageChoice } from '../../store/preferencesSlice';
 
-const CreateAccountScreen = ({ navigation }) => {
+const CreateAccountScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     // A pause that has ended must not keep the button off.
     useFreshForum();
     const { registrationOpen, needsEditor } = useSelector(selectForum);
+    // The code stays in the address, for whoever moves on to another browser with it.
+    const invitation = useHeldInvitation(route.params?.invitation);
+    const isAdmitted = registrationOpen || Boolean(invitation.code && !invitation.refusal);
     const takesCode = !registrationOpen && needsEditor;
     const language = useSelector(selectLanguageChoice);
 
     const register = ({ setupCode, ...details }) =>
-        dispatch(createAccount({ ...details, language, setupCode: takesCode ? setupCode : null }));
+        dispatch(
+            createAccount({
+                ...details,
+                language,
+                invitation: invitation.code,
+                setupCode: takesCode ? setupCode : null,
+            })
+        );
     const signInInstead = (refusal, { email, password }) =>
         dispatch(signIn({ email, password })).catch((failure) => {
             throw failure.code === 'bad_credentials' ? refusal : failure;
@@ -45,9 +57,10 @@ const CreateAccountScreen = ({ navigation }) => {
 
     return (
         <ScrollPage>
-            {!registrationOpen && !form.failure && (
-                <Callout look="warning" text={t('failures.registration_closed')} />
-            )}
+            <InvitationNote
+                invitation={invitation}
+                onEntered={() => navigation.setParams({ invitation: undefined })}
+            />
             <Panel isPadded>
                 <FormField
                     form={form}
@@ -111,7 +124,7 @@ const CreateAccountScreen = ({ navigation }) => {
                 <SubmitButton
                     form={form}
                     label={t('auth.createAccount')}
-                    disabled={!registrationOpen && !takesCode}
+                    disabled={!isAdmitted && !takesCode}
                 />
             </Panel>
         </ScrollPage>

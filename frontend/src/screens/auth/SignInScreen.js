@@ -17,10 +17,12 @@ import AppText from '../../components/ui/AppText';
 import PillButton from '../../components/ui/buttons/PillButton';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
+import WrittenText from '../../components/ui/WrittenText';
 import { SCREENS } from '../../constants/screens';
 import { plainColors } from '../../constants/theme';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
+import { useForumName } from '../../hooks/joining/useForumName';
 import { useFreshForum } from '../../hooks/useFreshForum';
 import { useScheme } from '../../hooks/useScheme';
 import { signIn } from '../../store/account/accountLifecycle';
@@ -37,6 +39,7 @@ const SignInScreen = ({ navigation }) => {
     const dispatch = useDispatch();
     const { top } = useSafeAreaInsets();
     const { header, horizon } = plainColors[useScheme()];
+    const name = useForumName();
     const closedBecause = useSelector(selectClosedBecause);
     const form = useCheckedForm({
         fields: CREDENTIAL_FIELDS,
@@ -55,9 +58,13 @@ const SignInScreen = ({ navigation }) => {
                 <View style={styles.body}>
                     <View style={styles.welcome}>
                         <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />
-                        <AppText role="heading" variant="display" tone="inverse" isCentred>
-                            {t('common.appName')}
-                        </AppText>
+                        <WrittenText
+                            text={name}
+                            role="heading"
+                            variant="display"
+                            tone="inverse"
+                            isCentred
+                        />
                         <AppText tone="inverse" isCentred>
                             {t('auth.tagline')}
                         </AppText>

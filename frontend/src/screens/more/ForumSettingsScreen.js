@@ -23,17 +23,21 @@ const ForumSettings = () => {
     const { t, i18n } = useTranslation();
     const dispatch = useDispatch();
     const { notify, notifyFailure } = useNotices();
-    const { rules, contact, registrationOpen } = useSelector(selectForum);
+    const { name, rules, contact, registrationOpen } = useSelector(selectForum);
     const isBuiltIn = (text) =>
         Object.keys(i18n.options.resources).some((lng) => text === t('more.builtInRules', { lng }));
     const form = useCheckedForm({
-        fields: { rules: FORUM_FIELDS.rules, contact: FORUM_FIELDS.contact },
-        defaultValues: { rules, contact },
+        fields: {
+            name: FORUM_FIELDS.name,
+            rules: FORUM_FIELDS.rules,
+            contact: FORUM_FIELDS.contact,
+        },
+        defaultValues: { name, rules, contact },
         draftName: 'forum',
         onSubmit: async (typed, began) => {
             // Unchanged, they stay the built-in rules, which each member reads in their language.
             const values = isBuiltIn(typed.rules) ? { ...typed, rules: null } : typed;
-            const edit = toEdit(values, { rules, contact }, began);
+            const edit = toEdit(values, { name, rules, contact }, began);
             if (edit) await dispatch(saveForum(edit));
             if (values.rules === null) form.setValue('rules', null);
             notify(t('common.saved'));
@@ -56,6 +60,13 @@ const ForumSettings = () => {
             </Panel>
             <Panel isPadded>
                 <ResumedDraftNote form={form} />
+                <FormField
+                    form={form}
+                    name="name"
+                    label={t('joining.forumName')}
+                    hint={t('joining.forumNameHint')}
+                    placeholder={t('common.appName')}
+                />
                 <FormField
                     form={form}
                     name="contact"
@@ -81,7 +92,11 @@ const ForumSettings = () => {
                 )}
                 <EditConflictNote
                     form={form}
-                    labels={{ contact: t('more.contact'), rules: t('more.communityRules') }}
+                    labels={{
+                        name: t('joining.forumName'),
+                        contact: t('more.contact'),
+                        rules: t('more.communityRules'),
+                    }}
                 />
                 <SubmitButton form={form} label={t('common.save')} />
             </Panel>

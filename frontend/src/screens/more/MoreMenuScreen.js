@@ -6,6 +6,8 @@ import AccountCard from '../../components/accounts/AccountCard';
 import SignOutRow from '../../components/accounts/SignOutRow';
 import ScrollPage from '../../components/common/ScrollPage';
 import TabHeading from '../../components/common/TabHeading';
+import InstallRow from '../../components/joining/InstallRow';
+import NewEditorCard from '../../components/joining/NewEditorCard';
 import MenuRow from '../../components/ui/buttons/MenuRow';
 import Glyph from '../../components/ui/Glyph';
 import Panel from '../../components/ui/Panel';
@@ -38,11 +40,13 @@ const MoreMenuScreen = ({ navigation }) => {
             <TabHeading title={t('common.tabs.more')} />
             <ScrollPage>
                 <AccountCard />
+                <NewEditorCard />
                 {needsEditor && <Panel>{link('claimEditor', 'key-outline')}</Panel>}
                 <Panel>
                     {link('myProfile', 'account-outline')}
                     {link('savedMessages', 'bookmark-outline')}
                     {link('settings', 'cog-outline')}
+                    <InstallRow />
                     {link('communityRules', 'shield-check-outline')}
                     {link('privacy', 'lock-outline')}
                 </Panel>

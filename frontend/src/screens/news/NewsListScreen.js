@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 
 import { foldText } from '../../../../common/folding';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
+import InstallOffer from '../../components/joining/InstallOffer';
 import ListFoot from '../../components/lists/ListFoot';
 import RefreshableList from '../../components/lists/RefreshableList';
 import OrphanedDrafts from '../../components/news/editor/OrphanedDrafts';
@@ -65,6 +66,7 @@ const NewsListScreen = ({ navigation }) => {
         <View style={styles.screen}>
             <NewsHeading search={search} onSearch={setSearch} onRefresh={refresh} />
             <ConnectionStrip updatedAt={updatedAt} />
+            <InstallOffer />
             {showsResults && <NewsResults key={query} query={query} renderCard={renderCard} />}
             <View style={[styles.screen, showsResults && styles.putAway]}>
                 <RefreshableList

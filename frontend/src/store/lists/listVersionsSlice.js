@@ -5,7 +5,7 @@ import { createSlice, nanoid } from '@reduxjs/toolkit';
 
 import { socketChanged } from '../connectionSlice';
 
-export const SUBJECTS = ['news', 'gatherings', 'members', 'reports'];
+export const SUBJECTS = ['news', 'gatherings', 'members', 'reports', 'invitations'];
 
 const toVersions = (subjects, given = {}) => ({
     payload: Object.fromEntries(subjects.map((name) => [name, given[name] ?? nanoid()])),

@@ -19,6 +19,7 @@ import {
 // News is not here: `newsFeature` reads just the item that changed.
 const SUBJECTS_BY_EVENT = {
     [RECEIVED_EVENTS.gatheringChanged]: ['gatherings'],
+    [RECEIVED_EVENTS.invitationsChanged]: ['invitations'],
     [RECEIVED_EVENTS.messageDeleted]: ['reports'],
     [RECEIVED_EVENTS.personUpdated]: ['members', 'reports'],
     // Also sent for each suspension, change of role and deleted account.

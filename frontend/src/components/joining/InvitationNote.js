@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { readInvitationCode } from '../../../../common/invitations';
+import { useForumName } from '../../hooks/joining/useForumName';
+import { selectForum } from '../../store/forumSlice';
+import { invitationHeld } from '../../store/joining/joiningSlice';
+import { describeFailure } from '../../utils/failures';
+import { isolate } from '../../utils/text/bidi';
+import ForumContact from '../common/ForumContact';
+import PillButton from '../ui/buttons/PillButton';
+import Callout from '../ui/Callout';
+import LabelledField from '../ui/inputs/LabelledField';
+import OutlinedInput from '../ui/inputs/OutlinedInput';
+import Panel from '../ui/Panel';
+
+const InvitationEntry = ({ onEntered }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const [text, setText] = useState('');
+    const code = readInvitationCode(text);
+    const enter = () => {
+        if (!code) return;
+        onEntered();
+        dispatch(invitationHeld(code));
+    };
+    return (
+        <Panel isPadded>
+            <LabelledField label={t('auth.invitation')}>
+                <OutlinedInput
+                    label={t('auth.invitation')}
+                    direction="ltr"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                    value={text}
+                    onChangeText={setText}
+                    onSubmitEditing={enter}
+                />
+            </LabelledField>
+            <PillButton
+                look="outlined"
+                label={t('auth.useInvitation')}
+                disabled={!code}
+                onPress={enter}
+            />
+        </Panel>
+    );
+};
+
+/** Above the form: welcomes the holder of an `invitation`, or says why one is needed and takes it. */
+const InvitationNote = ({ invitation: { code, isValid, refusal }, onEntered }) => {
+    const { t } = useTranslation();
+    const name = isolate(useForumName());
+    const { registrationOpen, needsEditor } = useSelector(selectForum);
+
+    if (isValid) return <Callout icon="ticket-outline" text={t('auth.invited', { name })} />;
+    if (registrationOpen) return null;
+    const why = refusal ? describeFailure(t, refusal) : t('failures.registration_closed');
+    return (
+        <>
+            {code && !refusal ? (
+                <Callout text={t('auth.invitationUnchecked')} />
+            ) : (
+                <Callout look="warning" text={why}>
+                    <ForumContact variant="small" />
+                </Callout>
+            )}
+            {/* A host would take it for the place of the set-up code. */}
+            {!needsEditor && <InvitationEntry onEntered={onEntered} />}
+        </>
+    );
+};
+
+export default InvitationNote;

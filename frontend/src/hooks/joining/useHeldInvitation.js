@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { readInvitationCode } from '../../../../common/invitations';
+import { checkInvitation } from '../../services/api/invitationService';
+import { selectHasNetwork } from '../../store/connectionSlice';
+import { invitationHeld, selectHeldInvitation } from '../../store/joining/joiningSlice';
+import { isTransient } from '../../utils/failures';
+
+/**
+ * The visitor's invitation: the one in the link that they opened, or the last that they held.
+ * `isValid` and `refusal` are both unset until the server has answered about `code`.
+ */
+export const useHeldInvitation = (linked) => {
+    const dispatch = useDispatch();
+    const code = useSelector(selectHeldInvitation);
+    const hasNetwork = useSelector(selectHasNetwork);
+    const [answer, setAnswer] = useState({});
+    const isAnswered = answer.code === code;
+
+    useEffect(() => {
+        if (linked) dispatch(invitationHeld(readInvitationCode(String(linked))));
+    }, [dispatch, linked]);
+
+    useEffect(() => {
+        if (!code || !hasNetwork || isAnswered) return;
+        let isWanted = true;
+        checkInvitation(code).then(
+            () => isWanted && setAnswer({ code, isValid: true }),
+            // With no answer the form stays usable, and registering gives the reason.
+            (refusal) => isWanted && !isTransient(refusal) && setAnswer({ code, refusal })
+        );
+        return () => void (isWanted = false);
+    }, [code, hasNetwork, isAnswered]);
+
+    return { code, ...(isAnswered && answer) };
+};

@@ -1,0 +1,22 @@
+// Loaded with the first screen, since a browser makes its offer once, soon after the page loads.
+const listeners = new Set();
+
+/** `prompt` is the browser's offer while it can be used. */
+export const installation = { prompt: null, isDone: false };
+
+export const noteInstallation = (changes) => {
+    Object.assign(installation, changes);
+    listeners.forEach((listener) => listener());
+};
+
+export const watchInstallation = (listener) => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+};
+
+window.addEventListener('beforeinstallprompt', (prompt) => {
+    // The browser's own bar would cover the form that a visitor is filling in.
+    prompt.preventDefault();
+    noteInstallation({ prompt, isDone: false });
+});
+window.addEventListener('appinstalled', () => noteInstallation({ prompt: null, isDone: true }));

@@ -1,0 +1,1 @@
+export { shareLink as openShareSheet } from './linkSharing';

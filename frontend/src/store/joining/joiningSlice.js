@@ -1,0 +1,34 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { accountOpened } from '../account/accountActions';
+
+/** Kept on the device, whoever is signed in. */
+export const joiningSlice = createSlice({
+    name: 'joining',
+    initialState: {
+        // The code that a visitor came with, until they are in.
+        invitation: null,
+        // By name, the offers that are not to be made again.
+        settled: {},
+    },
+    reducers: {
+        joiningRestored: (state, { payload }) => ({ ...state, ...payload }),
+        invitationHeld: (state, { payload }) => {
+            state.invitation = payload;
+        },
+        offerSettled: (state, { payload }) => {
+            state.settled[payload] = true;
+        },
+    },
+    extraReducers: (builder) =>
+        builder.addCase(accountOpened, (state) => {
+            state.invitation = null;
+        }),
+    selectors: {
+        selectHeldInvitation: (state) => state.invitation,
+        selectIsOfferSettled: (state, name) => Boolean(state.settled[name]),
+    },
+});
+
+export const { joiningRestored, invitationHeld, offerSettled } = joiningSlice.actions;
+export const { selectHeldInvitation, selectIsOfferSettled } = joiningSlice.selectors;
