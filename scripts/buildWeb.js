@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { whenStale } from './freshness.js';
 import { FRONTEND } from './paths.js';
-import { EXPO_CLI, EXPO_ENV, runNode, TO_STANDARD_ERROR } from './run.js';
+import { EXPO_CLI, EXPO_ENV, FOR_SHORT_LIVES, runNode, TO_STANDARD_ERROR } from './run.js';
 
 const DIST = path.join(FRONTEND, 'dist');
 const ICON_SUBSET_DIR = path.join(FRONTEND, 'generated');
@@ -31,7 +31,7 @@ await whenStale({ sources: SOURCES, stamp: path.join(DIST, '.built') }, async ()
     const { precompress } = await import('./web/precompress.js');
 
     await writeIconSubset(ICON_SUBSET_DIR);
-    runNode([EXPO_CLI, 'export', '--platform', 'web', '--output-dir', DIST], {
+    runNode([...FOR_SHORT_LIVES, EXPO_CLI, 'export', '--platform', 'web', '--output-dir', DIST], {
         cwd: FRONTEND,
         env: { ...EXPO_ENV, ICON_SUBSET_DIR, NODE_ENV: 'production' },
         stdio: TO_STANDARD_ERROR,

@@ -8,7 +8,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { FRONTEND, MODULES, ROOT } from './paths.js';
-import { runNode } from './run.js';
+import { FOR_SHORT_LIVES, runNode } from './run.js';
 
 const NAMES = ['lint', 'server', 'app', 'browser'];
 const { values, positionals } = parseArgs({
@@ -27,9 +27,6 @@ const CORES = Math.min(os.availableParallelism(), 4);
 const JEST_WORKERS = isAlone ? CORES : Math.ceil(CORES / 2);
 
 const tool = (file) => path.join(MODULES, file);
-// Workers and servers inherit these. Optimising the database's WebAssembly would double the CPU
-// time of so short a life, and a larger young heap spares many collections.
-const FOR_SHORT_LIVES = ['--liftoff-only', '--min-semi-space-size=32', '--max-semi-space-size=32'];
 const JEST = [
     tool('jest/bin/jest.js'),
     `--maxWorkers=${JEST_WORKERS}`,
@@ -71,7 +68,10 @@ const STAGES = {
     },
     browser: async (node) => {
         await node(['scripts/buildWeb.js']);
-        await node([tool('@playwright/test/cli.js'), 'test', '--workers=3', ...BROWSER_FILES]);
+        await node([tool('@playwright/test/cli.js'), 'test', '--workers=3', ...BROWSER_FILES], {
+            // The specs are plain modules, and need no loader thread with Babel in each worker.
+            env: { ...process.env, PW_DISABLE_TS_ESM: '1' },
+        });
     },
 };
 
@@ -86,6 +86,7 @@ const runStage = async (name) => {
     const output = [];
     const node = async (args, options) => {
         const stdio = isAlone ? 'inherit' : ['ignore', 'pipe', 'pipe'];
+        // Workers and servers inherit the flags.
         const child = spawn(process.execPath, [...FOR_SHORT_LIVES, ...args], {
             cwd: ROOT,
             stdio,

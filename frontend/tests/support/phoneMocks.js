@@ -75,6 +75,9 @@ Platform.constants.reactNativeVersion = { major, minor, patch };
 // React captures a stack for each element, and Jest asks for a hundred frames.
 Error.stackTraceLimit = 15;
 
+// The preset's is a mock, which would record each of React's millions of calls.
+performance.now = Date.now;
+
 // A screen's first render compiles its modules.
 configure({ asyncUtilTimeout: 60_000 });
 
