@@ -1,5 +1,5 @@
 import js from '@eslint/js';
-import importPlugin from 'eslint-plugin-import';
+import { importX } from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
@@ -60,18 +60,18 @@ export default [
     },
     js.configs.recommended,
     {
-        plugins: { import: importPlugin },
-        settings: { 'import/ignore': ['node_modules'] },
+        plugins: { 'import-x': importX },
+        settings: { 'import-x/ignore': ['node_modules'] },
         rules: {
             eqeqeq: ['error', 'always', { null: 'ignore' }],
             'no-console': 'error',
             'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
             'no-var': 'error',
             'prefer-const': 'error',
-            'import/named': 'error',
-            'import/no-cycle': ['error', { ignoreExternal: true }],
-            'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
-            'import/order': [
+            'import-x/named': 'error',
+            'import-x/no-cycle': ['error', { ignoreExternal: true }],
+            'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+            'import-x/order': [
                 'error',
                 {
                     groups: ['builtin', 'external', 'parent', 'sibling', 'index'],
@@ -153,5 +153,5 @@ export default [
     { files: ['frontend/public/*.js'], languageOptions: { globals: globals.serviceworker } },
     { files: ['**/tests/**'], languageOptions: { globals: globals.jest } },
     // Nothing imports these, so they are in no cycle, and the rule would walk the whole app for each.
-    { files: ['**/*.{test,spec}.js'], rules: { 'import/no-cycle': 'off' } },
+    { files: ['**/*.{test,spec}.js'], rules: { 'import-x/no-cycle': 'off' } },
 ];
