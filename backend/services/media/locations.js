@@ -11,7 +11,7 @@ import { inWorkFolder } from './incomingFolder.js';
 import { keepFiles, locate } from './mediaFolder.js';
 
 const PHOTOS_AND_VIDEOS =
-    /^(image\/(jpeg|a?png|webp|hei[cf]|avif)|video\/(mp4|quicktime|3gpp|x-m4v))/;
+    /^(image\/(jpeg|a?png|webp|hei[cf]|avif|tiff|x-(adobe|canon|fujifilm|nikon|olympus|panasonic|sony))|video\/(mp4|quicktime|3gpp|x-m4v|webm|matroska))/;
 
 /** Gives the path of the file to keep: `target` for a photo or video, and otherwise `source`. */
 export const removeLocation = async (requester, { source, target }) => {

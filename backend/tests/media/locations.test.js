@@ -86,7 +86,24 @@ test('a HEIC loses its location, and still opens', async () => {
     await upload(member, served);
 });
 
-test.each(['portrait-with-location.mov', 'route-in-subtitles.mp4'])(
+test.each(['with-location.tiff', 'with-location.dng'])(
+    '%s loses its location, and keeps its pixels',
+    async (name) => {
+        const photo = await readFixture(name);
+        expect(await listLocationTags(photo)).toEqual(
+            expect.arrayContaining(['GPSLatitudeRef', 'City'])
+        );
+
+        const served = await sendAsFile(photo);
+
+        // It leads to a directory that is now empty.
+        expect(await listLocationTags(served)).toEqual(['GPS Info IFD Pointer']);
+        expect(served.toString('latin1')).not.toMatch(LOCATION_IN_TEXT);
+        expect(await sharp(served).raw().toBuffer()).toEqual(await sharp(photo).raw().toBuffer());
+    }
+);
+
+test.each(['portrait-with-location.mov', 'route-in-subtitles.mp4', 'with-location.webm'])(
     '%s loses its location, and keeps its frames',
     async (name) => {
         const video = await readFixture(name);

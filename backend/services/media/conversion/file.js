@@ -3,7 +3,8 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { blankPictureLocation, blankXmpLocation } from './pictureLocation.js';
-import { blankVideoLocation } from './videoLocation.js';
+import { blankTiffLocation } from './tiffLocation.js';
+import { blankMatroskaLocation, blankVideoLocation } from './videoLocation.js';
 
 const JPEG_START = Buffer.from('ffd8ff', 'hex');
 const MP4_START = { text: 'ftyp', offset: 4 };
@@ -23,6 +24,8 @@ const findAll = (bytes, signature, from) => {
 // A file can carry further pictures, such as a depth map, and a motion photo carries a clip.
 export default async ({ source, target }) => {
     const bytes = await readFile(source);
+    blankTiffLocation(bytes);
+    blankMatroskaLocation(bytes);
     for (const at of [0, ...findAll(bytes, JPEG_START, 1)]) {
         await blankPictureLocation(bytes.subarray(at));
     }

@@ -79,7 +79,8 @@ export const blankPictureLocation = async (bytes) => {
     const tags = await Promise.resolve()
         .then(() => ExifReader.load(bytes, READING))
         .catch(() => ({}));
-    if (!hasLocation(tags)) return;
+    // A TIFF has no blocks: see tiffLocation.js.
+    if (!tags.metadataRange || !hasLocation(tags)) return;
 
     const blank = tags.pngFile ? blankPngChunk : blankBlock;
     const orientation = tags.exif?.Orientation?.value ?? 1;

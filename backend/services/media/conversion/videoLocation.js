@@ -10,6 +10,11 @@ const DATA_TRACKS = ['meta', 'camm'];
 const TEXT_TRACKS = ['sbtl', 'subt', 'text'];
 const POSITION_IN_TEXT = /GPS ?[(:]|latitude ?:|\$G[NP](RMC|GGA)/;
 
+const MATROSKA_START = '\x1a\x45\xdf\xa3';
+// A tag's name, perhaps its language, and the id and size of its text. Sizes under 128 take a byte.
+const MATROSKA_LOCATION =
+    /\x45\xa3[\x80-\xfe][\w.-]{0,40}(?:location|gps).{0,80}?\x44\x87[\x80-\xfe]/gis;
+
 const readTracks = (clip) => {
     // MP4Box gives up at some tags, so it is shown a copy with none.
     const copy = Buffer.from(new Uint8Array(clip).buffer);
@@ -32,7 +37,8 @@ const mayHoldRoute = ({ kind, samples }) =>
 export const blankVideoLocation = (clip) => {
     const leaves = listLeaves(clip);
     const kinds = listTrackKinds(leaves);
-    if (!kinds.includes('vide')) return;
+    // Canon's raw photos are built like a video, and need their data track to be developed.
+    if (!kinds.includes('vide') || clip.toString('latin1', 8, 12) === 'crx ') return;
 
     leaves
         .filter(
@@ -43,5 +49,14 @@ export const blankVideoLocation = (clip) => {
     if (![...DATA_TRACKS, ...TEXT_TRACKS].some((kind) => kinds.includes(kind))) return;
     for (const { samples } of readTracks(clip).filter(mayHoldRoute)) {
         for (const sample of samples) sample.fill(0);
+    }
+};
+
+/** The same for a WebM or MKV. */
+export const blankMatroskaLocation = (bytes) => {
+    if (bytes.toString('latin1', 0, MATROSKA_START.length) !== MATROSKA_START) return;
+    for (const { index, 0: head } of bytes.toString('latin1').matchAll(MATROSKA_LOCATION)) {
+        const start = index + head.length;
+        bytes.subarray(start, start + (bytes[start - 1] & 0x7f)).fill(0);
     }
 };
