@@ -6,6 +6,8 @@ import AccountCard from '../../components/accounts/AccountCard';
 import SignOutRow from '../../components/accounts/SignOutRow';
 import ScrollPage from '../../components/common/ScrollPage';
 import TabHeading from '../../components/common/TabHeading';
+import HostPanel from '../../components/host/HostPanel';
+import HostWarnings from '../../components/host/HostWarnings';
 import InstallRow from '../../components/joining/InstallRow';
 import NewEditorCard from '../../components/joining/NewEditorCard';
 import MenuRow from '../../components/ui/buttons/MenuRow';
@@ -39,6 +41,7 @@ const MoreMenuScreen = ({ navigation }) => {
         <>
             <TabHeading title={t('common.tabs.more')} />
             <ScrollPage>
+                <HostWarnings />
                 <AccountCard />
                 <NewEditorCard />
                 {needsEditor && <Panel>{link('claimEditor', 'key-outline')}</Panel>}
@@ -58,6 +61,7 @@ const MoreMenuScreen = ({ navigation }) => {
                             {link('memberList', 'account-multiple-outline')}
                             {link('forumSettings', 'tune-variant')}
                         </Panel>
+                        <HostPanel />
                     </>
                 )}
                 <Panel>
