@@ -34,6 +34,7 @@ export const SCREENS = {
     moreMenu: 'MoreMenu',
     myProfile: 'MyProfile',
     changeEmail: 'ChangeEmail',
+    changePassword: 'ChangePassword',
     deleteAccount: 'DeleteAccount',
     savedMessages: 'SavedMessages',
     settings: 'Settings',

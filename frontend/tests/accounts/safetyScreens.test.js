@@ -178,7 +178,7 @@ test('a report that the server refuses says so', async () => {
     );
     await store.dispatch(queueReport({ messageId: serverMessage(1).id, reason: 'spam' }));
     await connect(store);
-    expect(selectNotice(store.getState())).toMatch(/^Your report wasn’t sent/);
+    expect(selectNotice(store.getState())).toMatch(/^Your report wasn’t sent.*three reports/);
 });
 
 test('the question before a block says to report first', async () => {

@@ -34,7 +34,6 @@ export default {
     emailChange: {
         help: 'We’ll send a link to the new address. Your email changes when you open it.',
         sent: 'Open the link that we sent to your new address to finish the change.',
-        noMail: 'This forum doesn’t send mail, so it can’t confirm a new address yet.',
     },
     newPasswordTitle: 'Set a new password',
     passwordChanged: 'Password changed',

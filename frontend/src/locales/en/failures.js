@@ -52,6 +52,7 @@ export default {
     last_editor: 'The forum needs an editor. Appoint another one first.',
     needs_other_editor:
         'This report is about your own message, so another editor must deal with it.',
+    too_many_reports: 'The editors already have three reports of this message from you.',
     link_expired: 'This link has expired or was already used. Ask for a new one.',
     draftUnsent: 'That wasn’t saved, and your draft is kept. {{why}}',
     changed_meanwhile:

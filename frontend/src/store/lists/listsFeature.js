@@ -20,7 +20,6 @@ import {
 const SUBJECTS_BY_EVENT = {
     [RECEIVED_EVENTS.gatheringChanged]: ['gatherings'],
     [RECEIVED_EVENTS.invitationsChanged]: ['invitations'],
-    [RECEIVED_EVENTS.messageDeleted]: ['reports'],
     [RECEIVED_EVENTS.personUpdated]: ['members', 'reports'],
     // Also sent for each suspension, change of role and deleted account.
     [RECEIVED_EVENTS.reportsChanged]: ['members', 'reports'],
@@ -39,7 +38,15 @@ export const followListVersions = (store) => {
         }
         return true;
     };
+    // Removals can come by the thousand, so they cost nothing unless the reports are being shown.
+    const followRemoval = () => {
+        const queries = Object.values(selectQueries(getState()));
+        if (queries.some(({ endpointName }) => endpointName === 'reports')) {
+            dispatch(subjectsChanged(['reports']));
+        }
+    };
     return stopAll([
+        onServerEvent(RECEIVED_EVENTS.messageDeleted, followRemoval),
         startServerJob(store, () => dispatch(subjectsChanged(SUBJECTS)), [], takeSummary).stop,
         ...Object.entries(SUBJECTS_BY_EVENT).map(([event, subjects]) =>
             onServerEvent(event, () => dispatch(subjectsChanged(subjects)))
