@@ -15,7 +15,8 @@ const parser = new MarkdownIt('zero').enable([
 ]);
 parser.validateLink = (address) => OPENABLE_LINK.test(address);
 
-const INLINE_MARKS = /[\\*[]|(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])/gu;
+// An underscore inside a word is no mark. Safari 15 has no lookbehind to say so.
+const INLINE_MARKS = /[\p{L}\p{N}]_(?=[\p{L}\p{N}])|([\\*[_])/gu;
 const LINE_MARKS = /^([ \t]*)(>|(?:#{1,6}|[-+])(?=\s|$))/gm;
 const LINE_NUMBERS = /^([ \t]*\d{1,9})([.)](?=\s|$))/gm;
 
@@ -85,6 +86,6 @@ export const toPlainText = (body, format) =>
 /** Markdown that reads as this plain text does. It is longer by a backslash for each symbol. */
 export const escapeMarkdown = (text) =>
     text
-        .replace(INLINE_MARKS, '\\$&')
+        .replace(INLINE_MARKS, (found, mark) => (mark ? `\\${mark}` : found))
         .replace(LINE_MARKS, '$1\\$2')
         .replace(LINE_NUMBERS, '$1\\$2');
