@@ -69,7 +69,9 @@ const checkIosProject = () => {
     assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
     assert.match(appDelegate, /FirebaseApp\.configure\(\)/);
     assert.match(appDelegate, /GMSServices\.provideAPIKey\("example-key"\)/);
-    assert.match(readText(path.join(folder, 'Info.plist')), /EXExpoAppSceneDelegate/);
+    const infoPlist = readText(path.join(folder, 'Info.plist'));
+    assert.match(infoPlist, /EXExpoAppSceneDelegate/);
+    assert.match(infoPlist, /com\.expo\.modules\.backgroundtask\.processing/);
     const podfile = readText(path.join(project, 'ios/Podfile'));
     assert.match(podfile, /react-native-maps\/Google/);
     assert.match(podfile, /RNFirebaseDisableSPM = true/);

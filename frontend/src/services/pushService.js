@@ -114,7 +114,7 @@ export const createLocalPushService = (accountId, source) => {
     const takeGathering = (gathering) =>
         receive(async () => {
             const known = plans ?? (await fetchPlans());
-            return known && withChange(known, gathering);
+            return known && withChange(known, { ...gathering, isLive: true });
         });
 
     const onMessage = (listener) => {

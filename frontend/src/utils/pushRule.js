@@ -1,6 +1,7 @@
 // The one rule for what deserves a notification. `facts` is what the device knows now, where a part
 // that may be outdated is null, and `heard` is what the rule gave back last time. The first sight
-// of a part is only noted, so a new sign-in has no backlog.
+// of a part is only noted, so a new sign-in has no backlog. A gathering that `isLive` came by the
+// socket, and is never backlog.
 
 export const CHAT_LEVELS = ['all', 'mentions', 'none'];
 
@@ -54,7 +55,9 @@ const followNews = ({ news, accountId, blocked, isInFront }, heard) => {
 // A change of plan is told in front too, since no screen but Gathering shows it.
 const followMoves = ({ moves }, heard) => {
     const times = Object.fromEntries(moves.map(({ id, movedAt }) => [id, movedAt]));
-    const moved = heard ? moves.filter(({ id, movedAt }) => movedAt > (heard[id] ?? '')) : [];
+    const moved = moves.filter(({ id, movedAt, isLive }) =>
+        heard ? movedAt > (heard[id] ?? '') : isLive
+    );
     const overIds = Object.keys(heard ?? {}).filter((id) => !(id in times));
     return {
         heard: times,
@@ -69,9 +72,9 @@ const followCancellations = ({ cancellations }, heard) => {
     const unheard = cancellations.filter(({ id }) => !heard?.includes(id));
     return {
         heard: [...(heard ?? []), ...unheard.map(({ id }) => id)],
-        messages: heard
-            ? unheard.map((gathering) => ({ type: 'gatheringCancelled', gathering }))
-            : [],
+        messages: unheard
+            .filter(({ isLive }) => heard || isLive)
+            .map((gathering) => ({ type: 'gatheringCancelled', gathering })),
     };
 };
 

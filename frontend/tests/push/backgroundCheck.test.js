@@ -109,6 +109,8 @@ test('a closed app notifies, sends what is queued, refills its reminders and sta
     await edit(old, { status: 'cancelled' });
     await publish('From before');
     await mention(friend, 'From before');
+    // More than a page, so that the unread messages start beyond what the phone has.
+    for (let count = 0; count < 60; count += 1) await friend.send('Small talk');
 
     await useAppAndClose(member);
     expect(system.shown).toEqual([]);
@@ -149,7 +151,7 @@ test('a closed app notifies, sends what is queued, refills its reminders and sta
     const chat = system.tray.get(chatId);
     expect(chat.trigger.channelId).toBe('chat');
     expect([system.badge, chat.content.badge]).toEqual(
-        Platform.OS === 'ios' ? [4, undefined] : [0, 2]
+        Platform.OS === 'ios' ? [64, undefined] : [0, 2]
     );
 
     // Woken again, it repeats nothing, and makes up for reminders that have gone.

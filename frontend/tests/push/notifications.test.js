@@ -113,6 +113,9 @@ describe('the rule', () => {
         const cancelled = { moves: [], cancellations: [{ id: 'old' }, { id: 'debate' }] };
         expect(decide(cancelled)).toEqual(['moveWithdrawn debate', 'gatheringCancelled debate']);
         expect(decide(cancelled)).toEqual([]);
+
+        const duringSignIn = { cancellations: [{ id: 'old' }, { id: 'debate', isLive: true }] };
+        expect(startDevice({})(duringSignIn)).toEqual(['gatheringCancelled debate']);
     });
 });
 
