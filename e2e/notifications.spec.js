@@ -106,12 +106,14 @@ test('one tab notifies of what concerns a member who is away, and a tap opens it
     const getSortedTray = async () => (await getTray(first)).sort();
     await expect.poll(getSortedTray).toEqual([`chat:${last.seq}`, moveTag, newsTag]);
     await member.put('/messages/read').send({ seq: last.seq }).expect(204);
+    await expect(first).toHaveTitle(/^\(1\) More/);
     await expect.poll(getSortedTray).toEqual([moveTag, newsTag]);
     expect((await getNotified(first)).join()).not.toContain(missed.text);
 
     await tap(first, newsTag);
     await expect(first).toHaveURL(new RegExp(`/app/news/${item.id}$`));
     await expect(text(first, 'Soon')).toBeVisible();
+    await expect.poll(getSortedTray).toEqual([moveTag]);
 
     await openTab(first, 'More');
     await button(first, 'Sign out').click();

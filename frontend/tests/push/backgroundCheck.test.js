@@ -151,7 +151,7 @@ test('a closed app notifies, sends what is queued, refills its reminders and sta
     const chat = system.tray.get(chatId);
     expect(chat.trigger.channelId).toBe('chat');
     expect([system.badge, chat.content.badge]).toEqual(
-        Platform.OS === 'ios' ? [64, undefined] : [0, 2]
+        Platform.OS === 'ios' ? [66, undefined] : [0, 2]
     );
 
     // Woken again, it repeats nothing, and makes up for reminders that have gone.

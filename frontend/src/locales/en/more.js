@@ -57,7 +57,6 @@ export default {
     theme: 'Theme',
     themes: { system: 'Match the device', light: 'Light', dark: 'Dark' },
     notifications: 'Notifications',
-    notificationsHint: 'Reminders and cancelled gatherings, on this device',
     contactHint: 'An email address or phone number that anyone may see',
     rulesHint:
         'Leave this empty to use the built-in rules. Your own replace them in both languages.',

@@ -44,6 +44,7 @@ export default [
         title: 'On your device',
         paragraphs: [
             'The app keeps your sign-in, your drafts and a copy of recent content, so that it works offline. Signing out removes them. In a browser, the forum’s cookies are used only to keep you signed in and to let you open pictures and files. One of them says only that you are signed in.',
+            'Notifications are made on your device and pass through no other company. They can show names and messages on your lock screen, which you can turn off in Settings. While you are signed in, the phone app also contacts the forum’s server from time to time when it is closed, to check for anything new and to send what is waiting.',
         ],
     },
     {

@@ -5,6 +5,7 @@ import { selectIsConnected } from '../connectionSlice';
 import { selectList } from '../lists/listsApi';
 import { selectListVersion } from '../lists/listVersionsSlice';
 import { newsList } from '../news/newsList';
+import { selectIsNewsUnread, selectUnreadNews } from '../news/unreadNews';
 import { selectChatLevel } from '../preferencesSlice';
 import { loadOlderToMe, selectToMeGap } from '../room/mentions';
 import { toRow } from '../room/roomRows';
@@ -31,7 +32,10 @@ const selectChat = (state) => {
 };
 
 const selectNews = (state) =>
-    selectList(state, newsList)?.items.map((item) => ({ ...item, isUnread: true }));
+    selectList(state, newsList)?.items.map((item) => ({
+        ...item,
+        isUnread: selectIsNewsUnread(state, item.id),
+    }));
 
 // In front nothing is announced, so the cache will do, and reading offline clears a notification.
 const selectFacts = (state, isInFront) => ({
@@ -51,6 +55,7 @@ const WATCHED = [
     selectChatLevel,
     selectNewsData,
     selectNewsVersion,
+    selectUnreadNews,
 ];
 
 export const createPushSource = (store) => {

@@ -1,5 +1,6 @@
 import { isMemberPresent } from '../../services/device/notifications/presence';
 import { showUnreadCount } from '../../services/device/notifications/unreadBadge';
+import { selectUnreadNewsCount } from '../news/unreadNews';
 import { selectNotificationPermission } from '../reminders/remindersSlice';
 import { selectUnreadCount } from '../room/roomSelectors';
 import { stopAll, watchState } from '../watching';
@@ -7,7 +8,7 @@ import { stopAll, watchState } from '../watching';
 // In front, the count would blink for each message that is read as it arrives.
 const SETTLING_MS = 600;
 
-const selectUnreadTotal = (state) => selectUnreadCount(state);
+const selectUnreadTotal = (state) => selectUnreadCount(state) + selectUnreadNewsCount(state);
 
 // A browser or a launcher may have no badge.
 const show = (count) => showUnreadCount(count).catch(() => {});
