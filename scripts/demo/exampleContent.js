@@ -1,4 +1,4 @@
-// Oldest first.
+// Oldest first. `album` is a place in GATHERINGS, and an item with `inDays` is scheduled.
 export const NEWS = [
     {
         title: 'Example: the reading circle is back',
@@ -11,14 +11,40 @@ export const NEWS = [
         scenes: ['town night', 'town sunset'],
     },
     {
+        language: 'ar',
+        format: 'markdown',
         title: 'مثال: غرسنا مئة شجرة في الحديقة',
-        body: 'شارك المتطوعون صباح السبت في غرس الأشجار وسقيها، وتعهّد كل فريق برعاية ركنه حتى الصيف.\n\nهذا الخبر مثال.',
+        body: 'شارك المتطوعون صباح السبت في غرس **مئة شجرة** وسقيها.\n\n## ما الخطوة التالية؟\n\n1. يرعى كل فريق ركنه حتى الصيف\n2. نعدّ الأشجار التي نمت في الخريف\n\nهذا الخبر مثال.',
+        translation: {
+            title: 'Example: we planted a hundred trees in the park',
+            body: 'On Saturday morning volunteers planted and watered **a hundred trees**.\n\n## What comes next?\n\n1. Each team looks after its corner until summer\n2. In autumn we count the trees that took root\n\nThis item is an example.',
+        },
         scenes: ['park morning', 'park noon', 'park sunset'],
+        captions: ['الحديقة قبل وصول المتطوعين', 'استراحة الظهيرة', 'بعد سقي آخر شجرة'],
+        album: 1,
     },
     {
+        language: 'en',
+        format: 'markdown',
         title: 'Example: a morning’s work cleared the beach',
-        body: 'Volunteers filled sixty bags before noon, then stayed for a swim. Thank you to everyone who came.\n\nThis item is an example. A link looks like this: https://example.org/volunteer',
+        body: 'Volunteers filled **sixty bags** before noon, then stayed for a swim.\n\n## Next time, bring\n\n- Gloves and a hat\n- Water, in a bottle that you *keep*\n\n> Leave the beach as you would like to find it.\n\nThis item is an example, and so is [this link](https://example.org/volunteer).',
+        translation: {
+            title: 'مثال: نظّفنا الشاطئ في صباح واحد',
+            body: 'ملأ المتطوعون **ستين كيسًا** قبل الظهر، ثم بقوا للسباحة.\n\n## أحضر معك في المرة القادمة\n\n- قفازين وقبعة\n- ماءً في قارورة *تحتفظ بها*\n\n> اترك الشاطئ كما تحب أن تجده.\n\nهذا الخبر مثال، وكذلك [هذا الرابط](https://example.org/volunteer).',
+        },
         scenes: ['beach morning', 'beach noon', 'beach sunset', 'town noon'],
+        captions: ['The beach as we arrived', 'Clean by noon', 'The last swim', 'The way home'],
+    },
+    {
+        language: 'en',
+        title: 'Example: the spring fair needs helpers',
+        body: 'This example is scheduled, so only editors can see it until its time.',
+        translation: {
+            title: 'مثال: مهرجان الربيع يحتاج إلى متطوعين',
+            body: 'هذا المثال مجدول، فلا يراه إلا المحررون حتى يحين موعده.',
+        },
+        scenes: ['town noon'],
+        inDays: 2,
     },
 ];
 

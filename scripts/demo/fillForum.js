@@ -21,14 +21,18 @@ let sceneCount = 0;
 const uploadScene = async (member, scene) =>
     (await upload(member, await drawScene(scene, ++sceneCount))).url;
 
-const publishNews = async (editor) => {
-    for (const { scenes, ...item } of NEWS) {
+const publishNews = async (editor, gatherings) => {
+    const published = [];
+    for (const { scenes, album, inDays, ...item } of NEWS) {
         const imageUrls = await Promise.all(scenes.map((scene) => uploadScene(editor, scene)));
-        await editor
+        const publishAt = inDays && addDays(new Date(), inDays);
+        const { body } = await editor
             .post('/news')
-            .send({ ...item, imageUrls })
+            .send({ ...item, imageUrls, gatheringId: gatherings[album]?.id, publishAt })
             .expect(201);
+        if (!publishAt) published.push(body);
     }
+    return published;
 };
 
 const announceGathering = async (editor, { inDays, scenes, ...details }) => {
@@ -185,9 +189,10 @@ export const fillForum = async (forum) => {
     const { editor, member } = people;
 
     await editor.patch('/forum').send({ contact: 'organisers@example.org' }).expect(200);
-    await publishNews(editor);
     const gatherings = await Promise.all(GATHERINGS.map((each) => announceGathering(editor, each)));
+    const news = await publishNews(editor, gatherings);
     await remindOf(member, gatherings.at(-1));
+    await people.friend.send(`${forum.url}/app/news/${news.at(-1).id}\nمثال على رابط خبر`);
     await converse(people);
     await editor.patch(`/members/${people.stranger.id}`).send({ suspended: true }).expect(200);
 

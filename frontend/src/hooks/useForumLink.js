@@ -1,6 +1,7 @@
-import { useLinkProps } from '@react-navigation/native';
+import { CommonActions, useLinkProps, useNavigation } from '@react-navigation/native';
 
 import { getNewsPath, SCREENS, TABS } from '../constants/screens';
+import { findRoute } from '../utils/routes';
 
 const PLACES = {
     news: { tab: TABS.news, screen: SCREENS.newsItem, getPath: getNewsPath },
@@ -11,12 +12,9 @@ const PLACES = {
     },
 };
 
-/** Props that open, in its own tab, what `readForumLink` found. */
+/** Props that open what `readForumLink` found. */
 export const useForumLink = ({ kind, id }) => {
     const { tab, screen, getPath } = PLACES[kind];
-    return useLinkProps({
-        screen: tab,
-        params: { screen, params: { id }, initial: false, pop: true },
-        href: getPath(id),
-    });
+    const route = findRoute(useNavigation(), tab, screen, { id });
+    return useLinkProps({ action: CommonActions.navigate(...route), href: getPath(id) });
 };

@@ -26,6 +26,8 @@ const CHAT_LINKS = {
         [SCREENS.generalRoom]: 'chat',
         [SCREENS.pollComposer]: 'chat/poll',
         [SCREENS.savedMessages]: 'chat/saved',
+        [SCREENS.newsItem]: 'chat/news/:id',
+        [SCREENS.coverage]: 'chat/gathering/:id',
     },
 };
 

@@ -39,6 +39,12 @@ const createTabStack = (screens) =>
 // A link to another item opens a screen of its own.
 const getItemId = ({ params }) => params?.id;
 
+const newsItem = {
+    load: () => require('../screens/news/NewsItemScreen'),
+    title: 'common.tabs.news',
+    getId: getItemId,
+};
+
 const coverage = {
     load: () => require('../screens/gatherings/CoverageScreen'),
     title: 'gatherings.coverage',
@@ -46,11 +52,7 @@ const coverage = {
 
 export const NewsNavigator = createTabStack({
     newsList: { load: () => require('../screens/news/NewsListScreen'), title: 'common.tabs.news' },
-    newsItem: {
-        load: () => require('../screens/news/NewsItemScreen'),
-        title: 'common.tabs.news',
-        getId: getItemId,
-    },
+    newsItem,
     // So that Back returns from an album to its article.
     coverage,
     newsEditor: {
@@ -86,6 +88,9 @@ export const ChatNavigator = createTabStack({
         title: 'chat.poll.create',
     },
     savedMessages: { load: () => require('../screens/chat/SavedMessagesScreen') },
+    // So that Back returns from what a message links to.
+    newsItem,
+    coverage,
 });
 
 export const RemindersNavigator = createTabStack({

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { SCREENS } from '../../constants/screens';
 import { useNotices } from '../../hooks/useNotices';
 import { getDraftName } from '../../store/news/newsDraftsSlice';
 import { deleteNewsItem } from '../../store/news/newsList';
@@ -18,7 +17,7 @@ const NewsDeletionDialog = ({ id, onClose }) => {
     const remove = async () => {
         try {
             await dispatch(deleteNewsItem(id));
-            if (navigation.isFocused()) navigation.popTo(SCREENS.newsList);
+            if (navigation.isFocused()) navigation.popToTop();
             dispatch(discardNewsDraft(getDraftName(id)));
             notify(t('news.deleted'));
         } catch (failure) {

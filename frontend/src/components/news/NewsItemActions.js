@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { getNewsPath, SCREENS } from '../../constants/screens';
+import { getNewsPath, SCREENS, TABS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
 import { useNotices } from '../../hooks/useNotices';
 import { SERVER_URL } from '../../services/device/serverAddress';
 import { LINK_SHARING, shareLink } from '../../services/device/sharing/linkSharing';
 import { selectIsEditor } from '../../store/account/accountSlice';
+import { findRoute } from '../../utils/routes';
 import GlyphButton from '../ui/buttons/GlyphButton';
 
 import NewsDeletionDialog from './NewsDeletionDialog';
@@ -31,7 +32,10 @@ const NewsItemActions = ({ item: { id, title } }) => {
         isEditor && {
             icon: 'pencil-outline',
             label: t('common.edit'),
-            onPress: () => navigation.navigate(SCREENS.newsEditor, { id }),
+            onPress: () =>
+                navigation.navigate(
+                    ...findRoute(navigation, TABS.news, SCREENS.newsEditor, { id })
+                ),
         },
         isEditor && {
             icon: 'trash-can-outline',

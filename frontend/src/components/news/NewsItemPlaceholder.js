@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SCREENS } from '../../constants/screens';
+import { SCREENS, TABS } from '../../constants/screens';
+import { findRoute } from '../../utils/routes';
 import ListPlaceholder from '../lists/ListPlaceholder';
 import PillButton from '../ui/buttons/PillButton';
 
@@ -21,7 +22,9 @@ const NewsItemPlaceholder = ({ isGone, failure, reload }) => {
             <PillButton
                 look="outlined"
                 label={t('news.seeAll')}
-                onPress={() => navigation.popTo(SCREENS.newsList)}
+                onPress={() =>
+                    navigation.navigate(...findRoute(navigation, TABS.news, SCREENS.newsList))
+                }
             />
         </ListPlaceholder>
     );

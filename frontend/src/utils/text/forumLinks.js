@@ -4,7 +4,7 @@ import { cutAt } from './textRanges';
 const MOST_CARDS = 3;
 const NO_CARDS = [];
 const KINDS = { news: 'news', 'news/album': 'gathering', gathering: 'gathering' };
-const OWN_PATH = /^\/app\/(news|news\/album|gathering)\/([\da-f-]{36})\/?(?:[?#]|$)/;
+const OWN_PATH = /^\/app\/(?:chat\/)?(news|news\/album|gathering)\/([\da-f-]{36})\/?(?:[?#]|$)/;
 
 const dropScheme = (url) => url.toLowerCase().replace(/^https?:\/\//, '');
 
