@@ -122,6 +122,27 @@ describe('the outbox', () => {
     });
 });
 
+test('all of a member’s messages leave a connected phone and one that was away', async () => {
+    const away = await startPhone(forum, await forum.addMember());
+    const [first] = await sendMany(friend, 600, 'Advert');
+    await eventually(() => expect(away.getRows().at(-1).text).toBe('Advert 600'));
+    await away.act('queueText', { text: 'Stop it', replyToId: first.id });
+    await away.settle();
+    away.setNetwork(false);
+
+    const editor = await forum.addEditor();
+    await editor.delete(`/members/${friend.id}/messages`).expect(204);
+    away.setNetwork(true);
+    for (const each of [phone, away]) {
+        await eventually(() => {
+            expect(each.getRows().at(-1).text).toBe('Stop it');
+            expect(JSON.stringify(each.getRows())).not.toContain('Advert');
+        });
+        await each.flushCache();
+        expect([...each.hardware.values.values()].join()).not.toContain('Advert');
+    }
+});
+
 describe('blocks and reports', () => {
     const readBlockedIds = async () => (await member.get('/blocks')).body.items.map(({ id }) => id);
 
