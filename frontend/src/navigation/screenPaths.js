@@ -49,6 +49,7 @@ const MORE_LINKS = {
         [SCREENS.communityRules]: 'rules',
         [SCREENS.claimEditor]: 'become-editor',
         [SCREENS.memberList]: 'members',
+        [SCREENS.invitations]: 'invitations',
         [SCREENS.openReports]: 'reports',
         [SCREENS.forumSettings]: 'forum',
     },

@@ -115,6 +115,10 @@ export const MoreNavigator = createTabStack({
     communityRules: { load: () => require('../screens/more/CommunityRulesScreen') },
     claimEditor: { load: () => require('../screens/more/ClaimEditorScreen') },
     memberList: { load: () => require('../screens/more/MemberListScreen'), forEditors: true },
+    invitations: {
+        load: () => require('../screens/more/InvitationsScreen'),
+        forEditors: true,
+    },
     openReports: { load: () => require('../screens/more/OpenReportsScreen'), forEditors: true },
     forumSettings: { load: () => require('../screens/more/ForumSettingsScreen'), forEditors: true },
 });

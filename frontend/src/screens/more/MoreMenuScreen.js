@@ -59,6 +59,7 @@ const MoreMenuScreen = ({ navigation }) => {
                         <Panel>
                             {link('openReports', 'flag-outline', openReportCount)}
                             {link('memberList', 'account-multiple-outline')}
+                            {link('invitations', 'ticket-outline')}
                             {link('forumSettings', 'tune-variant')}
                         </Panel>
                         <HostPanel />
