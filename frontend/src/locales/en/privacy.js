@@ -30,7 +30,7 @@ export default [
         paragraphs: [
             'If the organisers have set up maps, Google Maps gets your internet address and details of your device whenever a map is shown.',
             'If they have set up crash reports, the phone app sends them to Google’s Firebase Crashlytics: the kind of error, where in the app it happened, details of your device, and a code for that installation. The app adds neither your name nor your messages.',
-            'If the forum sends mail, its mail provider handles your email address and the links sent to you. The server’s hosting company holds the machine that it runs on.',
+            'If the forum sends mail, its mail provider handles your email address and what is sent to you: links, and changes to gatherings that you have a reminder for. The server’s hosting company holds the machine that it runs on.',
         ],
     },
     {
