@@ -33,6 +33,7 @@ let member;
 let suspended;
 let evidence;
 let picture;
+let scheduled;
 let backup;
 
 const succeed = async (...args) => {
@@ -56,6 +57,20 @@ const fillForum = async () => {
         startsAt: '2030-01-01T18:00:00Z',
         endsAt: '2030-01-01T20:00:00Z',
     });
+    scheduled = (
+        await post('/news', {
+            title: 'Scheduled',
+            body: '**Example**',
+            language: 'en',
+            translation: { title: 'مثال', body: AWKWARD_TEXT },
+            format: 'markdown',
+            imageUrls: [(await uploadPicture(editor)).url],
+            captions: ['A caption'],
+            coverFocus: { x: 0.1 + 0.2, y: 1 },
+            gatheringId: gathering.id,
+            publishAt: '2999-01-01T00:00:00Z',
+        })
+    ).body;
     const reminder = { title: 'Example', repeat: 'weekly', timeZone: 'Africa/Cairo' };
     await member
         .put(`/reminders/${randomUUID()}`)
@@ -236,3 +251,11 @@ test('a running server goes back to a backup, with a new epoch, and carries on',
     expect(seq).toBe(6);
     await device.hear('message.created', (message) => message.id === id);
 }, 120_000);
+
+test('after a restore a scheduled item is whole and still hidden, and search finds the rest', async () => {
+    await editor.get(`/news/${scheduled.id}`).expect(200, scheduled);
+    await member.get(`/news/${scheduled.id}`).expect(404);
+    await member.get(scheduled.imageUrls[0]).expect(404);
+    const { body } = await member.get('/news?q=example').expect(200);
+    expect(body.items).toMatchObject([{ title: 'Example' }]);
+});
