@@ -13,9 +13,11 @@ import {
     markMoved,
     updateGathering,
 } from '../models/gatherings.js';
+import { listNewsOfGathering } from '../models/news.js';
 import { announceToAll } from '../services/announcer.js';
 import { acceptEdit } from '../services/edits.js';
 import { hasMoved } from '../services/gatheringMoves.js';
+import { announceNewsChange } from '../services/news/announcements.js';
 import { toPage } from '../utils/paging.js';
 import Refusal from '../utils/Refusal.js';
 
@@ -98,7 +100,12 @@ export const editGathering = async (req, res) => {
 // Editor
 export const removeGathering = async (req, res) => {
     const { id } = req.params;
-    if (!(await asMember(req.member.id, (db) => deleteGathering(db, id)))) throw Refusal.notFound();
+    const unlinkedNews = await asMember(req.member.id, async (db) => {
+        const news = await listNewsOfGathering(db, id);
+        if (!(await deleteGathering(db, id))) throw Refusal.notFound();
+        return news;
+    });
+    for (const item of unlinkedNews) announceNewsChange(item);
     announceToAll(RECEIVED_EVENTS.gatheringChanged, { id });
     res.status(204).end();
 };

@@ -141,6 +141,14 @@ export const updateNewsItem = async (db, item) => {
 export const deleteNewsItem = (db, id) =>
     db.deleteFrom('news').where('id', '=', id).returning(['id', PUBLISH_AT]).executeTakeFirst();
 
+/** The `{ id, publishAt }` of each item that links to this gathering. */
+export const listNewsOfGathering = (db, gatheringId) =>
+    db
+        .selectFrom('news')
+        .select(['id', PUBLISH_AT])
+        .where('gatheringId', '=', gatheringId)
+        .execute();
+
 /** The scheduled items whose time has come. Each is given once, however many servers ask. */
 export const claimDueNews = (db) =>
     db

@@ -8,6 +8,8 @@ import { runAs } from '../support/runAs.js';
 import { uploadPicture } from '../support/uploads.js';
 import { useStaffedForum } from '../support/useForum.js';
 
+import { announceGathering } from './helpers.js';
+
 const { forum, editor, member } = useStaffedForum();
 const HOUR_MS = 3_600_000;
 const translation = { title: 'عنوان', body: 'نص' };
@@ -96,19 +98,14 @@ describe('fields', () => {
     });
 
     test('a deleted gathering is unlinked', async () => {
-        const { body: gathering } = await editor.post('/gatherings').send({
-            title: 'Title',
-            topic: 'Topic',
-            startsAt: fromNow(0),
-            endsAt: fromNow(HOUR_MS),
-            placeName: 'Hall',
-            lat: 0,
-            lng: 0,
-        });
+        const gathering = await announceGathering(editor);
         const item = await publish({ gatheringId: gathering.id });
         expect(item.gatheringId).toBe(gathering.id);
 
+        const device = await connectDevice(forum.url, member);
         await editor.delete(`/gatherings/${gathering.id}`).expect(204);
+        await device.hear('news.changed', ({ id }) => id === item.id);
+        device.socket.close();
 
         await member.get(`/news/${item.id}`).expect(200, { ...item, gatheringId: null });
     });
@@ -118,8 +115,7 @@ describe('a scheduled item', () => {
     test('is out of reach for a member, by policy, with its pictures', async () => {
         const { url, previewUrl } = await uploadPicture(editor);
         const published = await publish();
-        const readVersion = async () => (await member.get('/summary')).body.versions.news;
-        const version = await readVersion();
+        const { body: summary } = await member.get('/summary');
         const publishAt = fromNow(HOUR_MS);
         const item = await publish({ title: 'Surprise', imageUrls: [url, first], publishAt });
         const other = await forum.addEditor();
@@ -134,7 +130,8 @@ describe('a scheduled item', () => {
         expect(await listIds({ scheduled: true })).toEqual([]);
         expect((await listIds({}, other))[0]).toBe(published.id);
         expect(await listIds({ q: 'surprise' })).toEqual([]);
-        expect(await readVersion()).toBe(version);
+        await member.get('/summary').expect(200, summary);
+        await member.put(`/news/${item.id}/reaction`).send({ emoji: '👍' }).expect(404);
         const refusal = await send({ id: randomUUID() }, member).expect(403);
         await send({ id: item.id }, member).expect(403, refusal.body);
 

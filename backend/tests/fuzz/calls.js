@@ -8,6 +8,15 @@ const CREDENTIALS = { email: 'nobody@example.org', password: PASSWORD };
 const TOKEN = { refreshToken: 'a.b.c', cookie: false };
 
 export const NEWS = { title: 'Title', body: 'Body' };
+const ARTICLE = {
+    language: 'en',
+    translation: NEWS,
+    format: 'markdown',
+    captions: ['Caption'],
+    coverFocus: { x: 0.5, y: 0.5 },
+    gatheringId: null,
+    publishAt: '2020-01-01T00:00:00Z',
+};
 
 /**
  * A well-formed call of every route, which the fuzzer then spoils. `known` holds what the forum
@@ -79,16 +88,18 @@ export const CALLS = {
     }),
     'GET /media/:name': ({ url }) => ({ params: { name: url.split('/').pop() } }),
 
-    'GET /news': () => ({ query: PAGE }),
+    'GET /news': () => ({ query: { ...PAGE, q: 'title', scheduled: 'false' } }),
     'GET /news/:id': ({ newsId }) => ({ params: { id: newsId } }),
     'GET /news/unread': () => ({}),
     'PUT /news/read': () => ({ body: { upTo: '2026-01-01T00:00:00.000Z' } }),
     'PUT /news/:id/read': ({ newsId }) => ({ params: { id: newsId } }),
     'PUT /news/:id/reaction': ({ newsId }) => ({ params: { id: newsId }, body: { emoji: '👍' } }),
-    'POST /news': ({ url }) => ({ body: { id: randomUUID(), ...NEWS, imageUrls: [url] } }),
+    'POST /news': ({ url }) => ({
+        body: { id: randomUUID(), ...NEWS, ...ARTICLE, imageUrls: [url] },
+    }),
     'PATCH /news/:id': ({ newsId, url }) => ({
         params: { id: newsId },
-        body: { ...NEWS, imageUrls: [url], expected: NEWS },
+        body: { ...NEWS, ...ARTICLE, imageUrls: [url], expected: NEWS },
     }),
     'DELETE /news/:id': () => ({ params: { id: randomUUID() } }),
 

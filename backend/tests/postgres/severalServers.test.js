@@ -15,7 +15,7 @@ import {
 } from '../support/devices.js';
 import { createInbox } from '../support/inbox.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { drawPicture } from '../support/uploads.js';
+import { drawPicture, uploadPicture } from '../support/uploads.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const inbox = createInbox();
@@ -119,6 +119,32 @@ test('a sign-out or a suspension on one server closes sockets on both', async ()
         expect(await member.disconnected).toBe('io server disconnect');
         expect(await otherDevice.disconnected).toBe('io server disconnect');
     }
+});
+
+test('a scheduled item is announced once, also if the server that took it has restarted', async () => {
+    const imageUrls = [(await uploadPicture(eastern)).url];
+    const publish = async (url, publishAt) => {
+        const request = createClient(url, eastern.accessToken).post('/news');
+        const item = { title: 'Title', body: 'Body', imageUrls, publishAt };
+        return (await request.send(item).expect(201)).body.id;
+    };
+    const listener = await connectDevice(east.url, western);
+    const earlier = await publish(west.url, new Date(Date.now() + 1000));
+    await west.restart();
+    await waitUntil(() => western.get(`/news/${earlier}`).expect(200));
+    const devices = [listener, await connectDevice(west.url, western)];
+
+    const publishAt = new Date(Date.now() + 1000);
+    const due = await Promise.all(countFrom(1, 5).map(() => publish(west.url, publishAt)));
+    // Each server looks once a second, so both have looked again by the time of this one.
+    const last = await publish(east.url, new Date(Date.now() + 3000));
+
+    for (const device of devices) {
+        await device.hear('news.changed', ({ id }) => id === last);
+        const heard = device.heard.map(({ payload }) => payload.id);
+        expect(heard.filter((id) => due.includes(id)).sort()).toEqual(due.sort());
+    }
+    await listener.hear('news.changed', ({ id }) => id === earlier);
 });
 
 test('when one dies, the other misses nothing and its members catch up there', async () => {

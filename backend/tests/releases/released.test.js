@@ -18,6 +18,7 @@ import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
 import { createStorage } from '../support/testData.js';
 import { download } from '../support/uploads.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 test.each(Object.entries(readReleased('migrations')))('%s is as released', async (file, hash) => {
     const bytes = await readFile(path.join(BACKEND, 'migrations', file));
@@ -59,6 +60,8 @@ test.each([
                 }
             }
             const editor = await signInToReleased(forum, 'editor@example.org');
+            const findNews = async () => (await editor.get('/news?q=اول')).body.items[0];
+            expect(await waitUntil(findNews)).toMatchObject({ format: 'plain', translation: null });
             const media = await readReleasedMedia();
             expect(media.size).toBe(15);
             for (const [url, bytes] of media) {
