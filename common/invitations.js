@@ -2,10 +2,12 @@ import { MOST_INVITATION_USES } from './limits.js';
 import { accept, chain, instant, integerWithin, laterThanNow, optional } from './rules.js';
 import { toWesternDigits } from './text.js';
 
-const IN_LINK = /[?&]invitation=([\w-]*)/;
+const IN_LINK = /[#?&]invitation=([\w-]*)/;
 
 // More than a code has, so that cutting a text here never makes one.
 const MOST_GROUPS = 10;
+
+export const holdsInvitation = (link) => IN_LINK.test(link);
 
 /** The code in what was typed or pasted, or null: a code in any spelling, or a text with its link. */
 export const readInvitationCode = (text) =>
@@ -16,7 +18,8 @@ export const readInvitationCode = (text) =>
         ?.slice(0, MOST_GROUPS)
         .join('-') ?? null;
 
-export const toInvitationPath = (code) => `/app/register?invitation=${code}`;
+// A browser sends no fragment, so the code reaches no proxy's log, link preview or Referer.
+export const toInvitationPath = (code) => `/app/register#invitation=${code}`;
 
 // It refuses nothing, since a bad code must not stop a registration that needs none.
 export const INVITED_FIELDS = {

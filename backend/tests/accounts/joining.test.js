@@ -41,11 +41,15 @@ describe('an invitation', () => {
         const device = await connectDevice(forum.url, editor);
         const invitation = await invite();
         const { code, url } = invitation;
-        expect(url).toBe(`${PUBLIC_URL}/app/register?invitation=${code}`);
+        expect(url).toBe(`${PUBLIC_URL}/app/register#invitation=${code}`);
         expect(await listInvitations()).toContainEqual(invitation);
 
         const typed = `\u200f ${code.toLowerCase().replaceAll('-', ' ')}\n`;
-        for (const text of [typed, `انضم إلينا: ${url}&fbclid=1 أهلًا`, `${url}.`]) {
+        for (const text of [
+            typed,
+            `انضم إلينا: ${url.replace('#', '?fbclid=1#')} أهلًا`,
+            `${url}.`,
+        ]) {
             await check(text).expect(204);
         }
         expect(await countUses(invitation)).toBe(0);
@@ -169,7 +173,7 @@ test("the forum's name is text in the page, its preview and the manifest, until 
     expect(page).toContain(`<title>${escaped}</title>`);
     expect(page).toContain(`<meta property="og:title" content="${escaped}" />`);
     expect(page).toContain(`<meta property="og:image" content="${PUBLIC_URL}/icon-512.png" />`);
-    expect(await readPage(`/app/news/${member.id}?invitation=A`)).toBe(page);
+    expect(await readPage(`/app/news/${member.id}`)).toBe(page);
 
     await editor.patch('/forum').send({ name: '' }).expect(200);
     expect([await readPage('/'), await readManifest()]).toEqual([unnamedPage, unnamedManifest]);

@@ -24,7 +24,7 @@ jest.mock('../../src/services/api/forumService');
 jest.mock('../../src/services/api/invitationService');
 
 const CODE = 'ABCD-EFGH-JKMN';
-const URL = `https://forum.example.org/app/register?invitation=${CODE}`;
+const URL = `https://forum.example.org/app/register#invitation=${CODE}`;
 const FORUM = { name: 'Safi {{name}}', rules: null, registrationOpen: false };
 
 const refuseAs = (reason) => new Failure({ code: 'forbidden', reason });

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { readInvitationCode } from '../../../../common/invitations';
 import { useForumName } from '../../hooks/joining/useForumName';
+import { dropFragment } from '../../services/device/sharing/linkFragment';
 import { selectForum } from '../../store/forumSlice';
 import { invitationHeld } from '../../store/joining/joiningSlice';
 import { describeFailure } from '../../utils/failures';
@@ -15,14 +16,15 @@ import LabelledField from '../ui/inputs/LabelledField';
 import OutlinedInput from '../ui/inputs/OutlinedInput';
 import Panel from '../ui/Panel';
 
-const InvitationEntry = ({ onEntered }) => {
+const InvitationEntry = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const [text, setText] = useState('');
     const code = readInvitationCode(text);
     const enter = () => {
         if (!code) return;
-        onEntered();
+        // Or a reload would bring back the link that this replaces.
+        dropFragment();
         dispatch(invitationHeld(code));
     };
     return (
@@ -49,7 +51,7 @@ const InvitationEntry = ({ onEntered }) => {
 };
 
 /** Above the form: welcomes the holder of an `invitation`, or says why one is needed and takes it. */
-const InvitationNote = ({ invitation: { code, isValid, refusal }, onEntered }) => {
+const InvitationNote = ({ invitation: { code, isValid, refusal } }) => {
     const { t } = useTranslation();
     const name = isolate(useForumName());
     const { registrationOpen, needsEditor } = useSelector(selectForum);
@@ -67,7 +69,7 @@ const InvitationNote = ({ invitation: { code, isValid, refusal }, onEntered }) =
                 </Callout>
             )}
             {/* A host would take it for the place of the set-up code. */}
-            {!needsEditor && <InvitationEntry onEntered={onEntered} />}
+            {!needsEditor && <InvitationEntry />}
         </>
     );
 };

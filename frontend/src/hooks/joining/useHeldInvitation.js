@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { readInvitationCode } from '../../../../common/invitations';
+import { holdsInvitation, readInvitationCode } from '../../../../common/invitations';
 import { checkInvitation } from '../../services/api/invitationService';
+import { readFragment, watchFragment } from '../../services/device/sharing/linkFragment';
 import { selectHasNetwork } from '../../store/connectionSlice';
 import { invitationHeld, selectHeldInvitation } from '../../store/joining/joiningSlice';
 import { isTransient } from '../../utils/failures';
@@ -11,7 +12,10 @@ import { isTransient } from '../../utils/failures';
  * The visitor's invitation: the one in the link that they opened, or the last that they held.
  * `isValid` and `refusal` are both unset until the server has answered about `code`.
  */
-export const useHeldInvitation = (linked) => {
+export const useHeldInvitation = (param) => {
+    // It stays in the address, for whoever moves on to another browser with it.
+    const fragment = useSyncExternalStore(watchFragment, readFragment);
+    const linked = holdsInvitation(fragment) ? fragment : param;
     const dispatch = useDispatch();
     const code = useSelector(selectHeldInvitation);
     const hasNetwork = useSelector(selectHasNetwork);

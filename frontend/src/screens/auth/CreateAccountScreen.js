@@ -29,7 +29,6 @@ const CreateAccountScreen = ({ navigation, route }) => {
     // A pause that has ended must not keep the button off.
     useFreshForum();
     const { registrationOpen, needsEditor } = useSelector(selectForum);
-    // The code stays in the address, for whoever moves on to another browser with it.
     const invitation = useHeldInvitation(route.params?.invitation);
     const isAdmitted = registrationOpen || Boolean(invitation.code && !invitation.refusal);
     const takesCode = !registrationOpen && needsEditor;
@@ -57,10 +56,7 @@ const CreateAccountScreen = ({ navigation, route }) => {
 
     return (
         <ScrollPage>
-            <InvitationNote
-                invitation={invitation}
-                onEntered={() => navigation.setParams({ invitation: undefined })}
-            />
+            <InvitationNote invitation={invitation} />
             <Panel isPadded>
                 <FormField
                     form={form}
