@@ -60,7 +60,9 @@ test('a newcomer finds no news, becomes the editor and publishes two pictures fo
     await button(page, 'Publish').dblclick();
     await expect(cards(page).first()).toContainText('Spring hike');
 
-    await expect(cards(reader)).toHaveAccessibleName(/^Spring hike, Today, .+, 2 pictures$/);
+    await expect(cards(reader)).toHaveAccessibleName(
+        /^Spring hike, unread, Today, .+, 2 pictures$/
+    );
     await cards(reader).click();
     const [item, ...others] = await listNews(member);
     expect(others).toEqual([]);

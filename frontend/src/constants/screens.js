@@ -20,6 +20,8 @@ export const SCREENS = {
     newsList: 'NewsList',
     newsItem: 'NewsItem',
     newsEditor: 'NewsEditor',
+    newsPreview: 'NewsPreview',
+    newsDrafts: 'NewsDrafts',
 
     gatherings: 'Gatherings',
     coverage: 'Coverage',

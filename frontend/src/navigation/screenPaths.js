@@ -8,6 +8,8 @@ export const NEWS_LINKS = {
         [SCREENS.newsItem]: 'news/:id',
         [SCREENS.coverage]: 'news/album/:id',
         [SCREENS.newsEditor]: 'news-editor/:id?',
+        [SCREENS.newsPreview]: 'news-preview/:draft',
+        [SCREENS.newsDrafts]: 'news-drafts',
     },
 };
 

@@ -62,6 +62,16 @@ export const NewsNavigator = createTabStack({
         forEditors: true,
         getId: getItemId,
     },
+    newsPreview: {
+        load: () => require('../screens/news/NewsPreviewScreen'),
+        title: 'newsEditor.preview.title',
+        forEditors: true,
+    },
+    newsDrafts: {
+        load: () => require('../screens/news/NewsDraftsScreen'),
+        title: 'newsEditor.drafts.title',
+        forEditors: true,
+    },
 });
 
 export const GatheringNavigator = createTabStack({

@@ -41,7 +41,10 @@ beforeEach(() => {
     jest.clearAllMocks();
     disk.clear();
     published = [];
-    fetchNews.mockImplementation(async () => ({ items: published, nextCursor: null }));
+    fetchNews.mockImplementation(async ({ scheduled }) => ({
+        items: scheduled ? [] : published,
+        nextCursor: null,
+    }));
     fetchNewsItem.mockImplementation(async (id) => published.find((item) => item.id === id));
 });
 
@@ -89,7 +92,9 @@ test('a draft waits offline, and uploads again what the server has dropped', asy
     );
     postNewsItem
         .mockRejectedValueOnce(new Failure({ code: 'invalid', reason: 'media_gone' }))
-        .mockImplementationOnce(async (item) => makeNewsItem(1, item));
+        .mockImplementationOnce(async (item) =>
+            makeNewsItem(1, { ...item, images: ['b1', 'a1'].map(makeMedia) })
+        );
     await press('Publish');
     expect(await screen.findByRole('link', { name: /^x+😀/ })).toBeOnTheScreen();
 
@@ -119,13 +124,15 @@ test('an edit builds on another editor’s changes and sends only its own, and d
     patchNewsItem.mockImplementation(async (_, changes) => ({ ...retitled, ...changes }));
     await press('Save changes');
     expect(await screen.findByRole('heading', { name: retitled.title })).toBeOnTheScreen();
+    const details = { captions: ['', ''], coverFocus: null };
     expect(patchNewsItem.mock.calls).toEqual([
         [
             item.id,
             {
                 body: 'Corrected text',
                 imageUrls: ['/media/added.jpg', '/media/1.jpg'],
-                expected: { body: item.body, imageUrls: retitled.imageUrls },
+                ...details,
+                expected: { body: item.body, imageUrls: retitled.imageUrls, ...details },
             },
         ],
     ]);

@@ -15,7 +15,12 @@ import { control, press, settle, type } from '../support/steps';
 jest.mock('../../src/services/api/newsService');
 
 const withPictures = (names, details) =>
-    makeNewsItem(1, { images: [...names].map(makeMedia), ...details });
+    makeNewsItem(1, {
+        images: [...names].map(makeMedia),
+        captions: [...names].map(() => ''),
+        coverFocus: null,
+        ...details,
+    });
 const toUrls = (names) => withPictures(names).imageUrls;
 const ITEM = withPictures('ab');
 
@@ -32,8 +37,8 @@ const edit = async () => {
 
 beforeEach(() => {
     published = ITEM;
-    server.fetchNews.mockImplementation(async () => ({
-        items: published ? [published] : [],
+    server.fetchNews.mockImplementation(async ({ scheduled }) => ({
+        items: published && !scheduled ? [published] : [],
         nextCursor: null,
     }));
     server.fetchNewsItem.mockImplementation(async () => {
@@ -88,6 +93,20 @@ describe('after another editor adds a photo', () => {
         expect(published.imageUrls).toEqual(toUrls('ba'));
     });
 
+    test('a caption is refused once, and then stays with its picture beside their captions', async () => {
+        const store = open();
+        await edit();
+        await settle(() => type('Caption of picture 1', 'Mine'));
+        const captions = ['', 'Theirs', 'New'];
+        published = withPictures('abc', { captions, updatedAt: '2025-01-03T12:00:00.000Z' });
+        await settle(() => store.dispatch(putNewsItem(published)));
+        await expectRefusal();
+
+        await press('Keep their changes too');
+        await press('Save changes');
+        expect(published.captions).toEqual(['Mine', 'Theirs', 'New']);
+    });
+
     test('pictures that were moved and moved back replace nothing', async () => {
         const store = open();
         await edit();
@@ -107,8 +126,9 @@ test('a draft that is on its way shows as publishing, and its failure is announc
         drafts: { 'news:new': { value: { title: 'Slow', body: 'Text' } } },
         newsDrafts: { 'news:new': { id: 'slow', pictures: [{ key: 'a', media: makeMedia('a') }] } },
     });
+    await press(/Drafts and scheduled/);
     const publishAndLeave = async () => {
-        await press('Add news');
+        await press(/^Slow/);
         await press('Publish');
         await press('Back');
         await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
@@ -119,13 +139,16 @@ test('a draft that is on its way shows as publishing, and its failure is announc
     expect(selectNotice(store.getState())).toMatch(/^That wasn’t saved.*Can’t reach the server/);
 
     await publishAndLeave();
-    await press('Add news');
+    await press(/^Slow/);
     expect(await screen.findByText(/^Publishing…/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true);
     await press('Publish');
     await settle(() =>
-        second.resolve(withPictures('a', { id: 'slow', title: 'Slow', body: 'Text' }))
+        second.resolve(
+            withPictures('a', { id: 'slow', title: 'Slow', body: 'Text', language: 'en' })
+        )
     );
+    await press('See all news');
     expect(await screen.findByRole('link', { name: /^Slow/ })).toBeOnTheScreen();
     expect(server.postNewsItem).toHaveBeenCalledTimes(2);
 });
@@ -149,7 +172,8 @@ describe('what was written for an item that is deleted', () => {
         await press('Discard draft');
         await press('Discard');
         await press('See all news');
-        await press('Add news');
+        await press(/Drafts and scheduled/);
+        await press(/^Another draft/);
         expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Another draft');
         expect(
             screen.queryByText('Open as a new draft', { includeHiddenElements: true })

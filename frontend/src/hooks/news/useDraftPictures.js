@@ -2,7 +2,12 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsConnected } from '../../store/connectionSlice';
 import { addPictures, removePictureWithUndo, uploadPicture } from '../../store/news/draftPictures';
-import { pictureMoved, selectNewsDraft, toDraftPictures } from '../../store/news/newsDraftsSlice';
+import {
+    pictureChanged,
+    pictureMoved,
+    selectNewsDraft,
+    toDraftPictures,
+} from '../../store/news/newsDraftsSlice';
 import { startNewsDraft } from '../../store/news/publishing';
 import { selectItems, selectProgressById } from '../../store/room/outbox/outboxSlice';
 
@@ -24,7 +29,7 @@ export const useDraftPictures = (name, original) => {
     const progress = useSelector(selectProgressById);
     const isConnected = useSelector(selectIsConnected);
 
-    const describe = (picture) => {
+    const addStatus = (picture) => {
         const item = items.find(({ id }) => id === picture.key);
         const status = getStatus(picture, item, isConnected);
         return {
@@ -44,9 +49,10 @@ export const useDraftPictures = (name, original) => {
 
     return {
         name,
-        pictures: (draft?.pictures ?? toDraftPictures(original)).map(describe),
+        pictures: (draft?.pictures ?? toDraftPictures(original)).map(addStatus),
         add: (files) => change(addPictures(name, files)),
         move: (from, to) => change(pictureMoved({ name, from, to })),
+        describe: (key, details) => change(pictureChanged({ key, ...details })),
         remove: (key) => change(removePictureWithUndo(key)),
         retry: (key) => dispatch(uploadPicture(key)),
     };

@@ -5,6 +5,7 @@ import joining from './joining';
 import links from './links';
 import more from './more';
 import news from './news';
+import newsEditor from './newsEditor';
 import newsSearch from './newsSearch';
 import notifications from './notifications';
 import reminders from './reminders';
@@ -18,6 +19,7 @@ export default {
     joining,
     more,
     news,
+    newsEditor,
     newsSearch,
     notifications,
     reminders,

@@ -16,6 +16,11 @@ export default {
     past_time: 'Choose a later time',
     link_without_place:
         'This link holds no coordinates. Open it in a browser and copy the long address, or copy the pin’s coordinates.',
+    schedule_passed:
+        'That time has passed. Choose a later one, or turn scheduling off to publish now.',
+    schedule_unfinished: 'Enter a date and a time, or turn scheduling off to publish now.',
+    half_version: 'A version needs a title and a body. Fill this in, or remove the version.',
+    link: 'Enter a web address like example.org, or an email address',
     coordinates: 'Enter latitude and longitude, like 30.0444, 31.2357',
     after_start: 'Choose a time before the session starts',
     ends_before_start: 'The end must come after the start',

@@ -9,6 +9,7 @@ import ConnectionStrip from '../../components/common/ConnectionStrip';
 import InstallOffer from '../../components/joining/InstallOffer';
 import ListFoot from '../../components/lists/ListFoot';
 import RefreshableList from '../../components/lists/RefreshableList';
+import DraftsRow from '../../components/news/editor/DraftsRow';
 import OrphanedDrafts from '../../components/news/editor/OrphanedDrafts';
 import NewsCard from '../../components/news/NewsCard';
 import NoNews from '../../components/news/NoNews';
@@ -21,6 +22,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useList } from '../../hooks/useList';
 import { useSettledValue } from '../../hooks/useSettledValue';
 import { selectIsEditor } from '../../store/account/accountSlice';
+import { createDraftKey } from '../../store/news/newsDraftsSlice';
 import { newsList } from '../../store/news/newsList';
 import { styles } from '../../styles/screens/news/NewsListScreenStyles';
 
@@ -81,7 +83,14 @@ const NewsListScreen = ({ navigation }) => {
                     onScroll={onScroll}
                     scrollEventThrottle={50}
                     onEndReached={news.hasMore ? news.loadMore : undefined}
-                    ListHeaderComponent={isEditor ? <OrphanedDrafts style={styles.offer} /> : null}
+                    ListHeaderComponent={
+                        isEditor ? (
+                            <>
+                                <DraftsRow style={styles.offer} />
+                                <OrphanedDrafts style={styles.offer} />
+                            </>
+                        ) : null
+                    }
                     ListEmptyComponent={
                         <NoNews
                             isLoading={news.isLoading}
@@ -104,7 +113,9 @@ const NewsListScreen = ({ navigation }) => {
             {isEditor && search === null && (
                 <AddButton
                     label={t('news.add')}
-                    onPress={() => navigation.navigate(SCREENS.newsEditor)}
+                    onPress={() =>
+                        navigation.navigate(SCREENS.newsEditor, { draft: createDraftKey() })
+                    }
                 />
             )}
         </View>

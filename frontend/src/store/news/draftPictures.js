@@ -19,6 +19,7 @@ import { cancelItem, discardMessage, queuePicture, retryMessage } from '../room/
 import { waitForState } from '../watching';
 
 import {
+    isStorable,
     pictureChanged,
     pictureMoved,
     pictureRemoved,
@@ -40,7 +41,7 @@ export const uploadPicture = (key) => async (dispatch, getState) => {
     await dispatch(queuePicture({ id: key, event, file: kept, needsPreparing }));
 };
 
-/** Gives the URLs of a draft's pictures once all are uploaded. Throws as soon as one cannot be. */
+/** Gives a draft's pictures once all are uploaded. Throws as soon as one cannot be. */
 export const uploadDraftPictures = (name) => async (dispatch, getState) => {
     const getPictures = () => selectNewsDraft(getState(), name)?.pictures;
     const listItems = () => getPictures()?.flatMap(({ key }) => selectItem(getState(), key) ?? []);
@@ -55,8 +56,7 @@ export const uploadDraftPictures = (name) => async (dispatch, getState) => {
     );
     await dispatch(waitForState(() => !listItems()?.length || findFailure() || isCutOff()));
     if (!getPictures()) throw new Failure({ code: 'cancelled' });
-    if (getPictures().every(({ media }) => media))
-        return getPictures().map(({ media }) => media.url);
+    if (getPictures().every(({ media }) => media)) return getPictures();
     throw new Failure(findFailure() ?? { code: 'unreachable' });
 };
 
@@ -123,20 +123,28 @@ const describeRemoval = () => i18n.t('common.undoable.picture');
 
 export const endPictureUndo = () => offerWithdrawn(describeRemoval());
 
+/** Stops the uploads of `pictures` that were removed, and keeps their files while Undo is offered. */
+export const offerPicturesBack = (pictures, notice, undo) => async (dispatch, getState) => {
+    const accountId = selectAccountId(getState());
+    const items = pictures.flatMap(({ key }) => selectItem(getState(), key) ?? []);
+    const [isUndone] = await Promise.all([
+        dispatch(offerUndo(notice)),
+        ...items.map(({ id }) => dispatch(discardMessage(id))),
+    ]);
+    if (isUndone) await undo();
+    await releaseFiles(accountId, [
+        ...pictures.map(({ kept }) => kept),
+        ...items.map(({ attachment }) => attachment.file),
+    ]);
+};
+
 /** Ends when the offer to undo does. */
 export const removePictureWithUndo = (key) => async (dispatch, getState) => {
-    const accountId = selectAccountId(getState());
     const place = findPlace(getState(), key);
     const picture = selectDraftPicture(getState(), key);
-    const item = selectItem(getState(), key);
     dispatch(pictureRemoved(key));
     // One that is still being copied has nothing to put back.
-    if (!picture?.kept && !picture?.media) return;
-
-    const [isUndone] = await Promise.all([
-        dispatch(offerUndo(describeRemoval())),
-        item && dispatch(discardMessage(key)),
-    ]);
-    if (isUndone) await putBack(picture, place, dispatch, getState);
-    await releaseFiles(accountId, [picture.kept, item?.attachment.file]);
+    if (!picture || !isStorable(picture)) return;
+    const undo = () => putBack(picture, place, dispatch, getState);
+    await dispatch(offerPicturesBack([picture], describeRemoval(), undo));
 };

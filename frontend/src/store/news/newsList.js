@@ -7,6 +7,7 @@ import { changeLists, patchList, withItem, withoutItem } from '../lists/listChan
 import { defineList, listsApi, selectItem } from '../lists/listsApi';
 import { subjectsChanged } from '../lists/listVersionsSlice';
 
+import { toDraftText } from './draftText';
 import {
     getDraftName,
     getEditedId,
@@ -89,8 +90,8 @@ const keepAsNewDraft = (id) => (dispatch, getState) => {
     const name = getDraftName(id);
     const [text, pictures] = [selectDraft(state, name), selectNewsDraft(state, name)];
     if (!(text || pictures) || pictures?.isOrphan) return;
-    const { title = '', body = '' } = { ...selectNewsItem(state, id), ...text };
-    dispatch(draftChanged({ name, value: { title, body } }));
+    const { expected: _, ...value } = { ...toDraftText(selectNewsItem(state, id)), ...text };
+    dispatch(draftChanged({ name, value }));
     dispatch(newsDraftOrphaned(id));
 };
 

@@ -1,4 +1,4 @@
-import { toEdit } from '../../../../common/edits';
+import { isSame, toEdit } from '../../../../common/edits';
 import { patchNewsItem, postNewsItem } from '../../services/api/newsService';
 import { createRandomId } from '../../services/device/randomId';
 import { passOnCurrent } from '../../utils/failures';
@@ -6,13 +6,16 @@ import { draftDiscarded } from '../draftsSlice';
 import { flushStoredState } from '../persistence';
 
 import { endPictureUndo, removePicture, uploadDraftPictures } from './draftPictures';
+import { toItemText, toDraftText } from './draftText';
 import {
+    getPictureFields,
     newsDraftDropped,
     newsDraftStarted,
     pictureChanged,
     selectNewsDraft,
     toDraftPictures,
     toPictureEdit,
+    toPictureFields,
 } from './newsDraftsSlice';
 import { forgetNewsItems, putNewsItem, selectNewsItem } from './newsList';
 
@@ -22,7 +25,7 @@ export const startNewsDraft = (name, item) =>
         name,
         id: item?.id ?? createRandomId(),
         updatedAt: item?.updatedAt,
-        imageUrls: item?.imageUrls,
+        ...(item && getPictureFields(item)),
         pictures: toDraftPictures(item),
     });
 
@@ -35,26 +38,47 @@ export const discardNewsDraft = (name) => (dispatch, getState) => {
     flushStoredState();
 };
 
-const patchChanges = (item, content, began) => {
-    const edit = toEdit(content, item, began);
-    return edit ? patchNewsItem(item.id, edit) : item;
+// The pictures' fields go together, or a caption could land on a picture that another editor moved.
+const toWholePictureEdit = (pictures, item, began) => {
+    const current = getPictureFields(item);
+    if (!pictures || isSame(pictures, current)) return null;
+    const { imageUrls, captions, coverFocus } = { ...current, ...began };
+    return { ...pictures, expected: { imageUrls, captions, coverFocus } };
 };
+
+// `began` has the form's fields, or the item's once a save has been refused with it.
+const toTextEdit = (text, item, began) => {
+    const current = toDraftText(item);
+    const { translation } = toItemText({ ...current, ...began });
+    return toEdit(toItemText(text), toItemText(current), { translation, ...began });
+};
+
+const patchChanges = (item, { text, pictures }, began) => {
+    const edits = [toTextEdit(text, item, began), toWholePictureEdit(pictures, item, began)];
+    if (!edits.some(Boolean)) return item;
+    const expected = Object.assign({}, ...edits.map((edit) => edit?.expected));
+    return patchNewsItem(item.id, Object.assign({}, ...edits, { expected }));
+};
+
+const uploadPictures = async (name, dispatch) =>
+    toPictureFields(await dispatch(uploadDraftPictures(name)));
 
 const sendChanges = async ({ name, text, original, began }, dispatch, getState) => {
     const { expected } = toPictureEdit(selectNewsDraft(getState(), name), original);
     // Pictures that this editor left as they were go on following what others do to them.
-    const pictures = expected && { imageUrls: await dispatch(uploadDraftPictures(name)) };
-    return patchChanges(original, { ...text, ...pictures }, { ...expected, ...began });
+    const pictures = expected && (await uploadPictures(name, dispatch));
+    return patchChanges(original, { text, pictures }, { ...expected, ...began });
 };
 
 const sendNew = async ({ name, text }, dispatch, getState) => {
     dispatch(startNewsDraft(name));
-    const content = { ...text, imageUrls: await dispatch(uploadDraftPictures(name)) };
+    const pictures = await uploadPictures(name, dispatch);
 
     // The id is on disk first. If an answer was lost, the server gives that try's item again.
     await flushStoredState();
-    const item = await postNewsItem({ id: selectNewsDraft(getState(), name).id, ...content });
-    return patchChanges(item, content);
+    const { id } = selectNewsDraft(getState(), name);
+    const item = await postNewsItem({ id, ...toItemText(text), ...pictures });
+    return patchChanges(item, { text, pictures });
 };
 
 // The server drops an upload that nothing holds after a while, and a picture that was edited out.
@@ -91,3 +115,6 @@ export const publishNewsDraft = (draft) => async (dispatch, getState) => {
     dispatch(putNewsItem(item));
     dispatch(discardNewsDraft(name));
 };
+
+export const publishScheduledItem = (id) => async (dispatch) =>
+    dispatch(putNewsItem(await patchNewsItem(id, { publishAt: null })));

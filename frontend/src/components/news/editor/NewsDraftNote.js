@@ -10,9 +10,8 @@ import Callout from '../../ui/Callout';
 import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 
 const hasDraft = (state, name, original) => {
-    const { title, body } = selectDraft(state, name) ?? {};
     const pictures = selectNewsDraft(state, name)?.pictures;
-    return Boolean(title || body || (original ? pictures : pictures?.length));
+    return Boolean(selectDraft(state, name) || (original ? pictures : pictures?.length));
 };
 
 /** Tells of a draft from an earlier visit, and of an item that changed behind the editor's back. */

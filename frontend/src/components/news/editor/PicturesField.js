@@ -5,21 +5,22 @@ import { View } from 'react-native';
 import { NEWS_PICTURES } from '../../../../../common/limits';
 import { colors } from '../../../constants/theme';
 import { usePickerActions } from '../../../hooks/media/usePickerActions';
+import { getEditedId } from '../../../store/news/newsDraftsSlice';
 import { styles } from '../../../styles/components/news/editor/PicturesFieldStyles';
 import { describeFailure } from '../../../utils/failures';
 import { isolate } from '../../../utils/text/bidi';
+import SortableList from '../../lists/sorting/SortableList';
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/buttons/Tappable';
 import Callout from '../../ui/Callout';
 import Glyph from '../../ui/Glyph';
 import LabelledField from '../../ui/inputs/LabelledField';
 import ActionSheet from '../../ui/overlays/ActionSheet';
-import Thumbnail from '../Thumbnail';
 
-import ChosenPicture from './ChosenPicture';
-import DraftPicture from './DraftPicture';
+import CoverField from './CoverField';
+import PictureRow from './PictureRow';
 
-/** Adds, orders and removes the pictures that `useDraftPictures` gives as `draft`. */
+/** Adds, captions, orders and removes the pictures that `useDraftPictures` gives as `draft`. */
 const PicturesField = ({ draft, error, isLocked }) => {
     const { t } = useTranslation();
     const { pictures } = draft;
@@ -40,7 +41,8 @@ const PicturesField = ({ draft, error, isLocked }) => {
     };
 
     const sources = usePickerActions({
-        name: draft.name,
+        // A blank draft has no name yet after a restart, so any new one takes the pick.
+        name: getEditedId(draft.name) || 'newNews',
         limit: room,
         onPicked: (picked) => draft.add(picked.map(({ file }) => file)).then(setRefusals),
     });
@@ -52,11 +54,21 @@ const PicturesField = ({ draft, error, isLocked }) => {
 
     const failedCount = pictures.filter(({ failure }) => failure).length;
     const isWaiting = pictures.some(({ status }) => status === 'waiting');
-    const describe = ({ status }, at) =>
-        t('news.draftPicture', {
-            position: t('pictures.position', { number: at + 1, total }),
-            status: t(`news.status.${status}`),
-        });
+    const renderRow = ({ key }, handle) => {
+        const index = pictures.findIndex((each) => each.key === key);
+        // A phone's list may draw a picture once more after it has gone.
+        if (index < 0) return null;
+        return (
+            <PictureRow
+                draft={{ ...draft, move }}
+                index={index}
+                handle={handle}
+                isChosen={key === chosen.key}
+                isLocked={isLocked}
+                onChoose={() => setChosenKey(key)}
+            />
+        );
+    };
 
     return (
         <LabelledField
@@ -65,40 +77,39 @@ const PicturesField = ({ draft, error, isLocked }) => {
             hint={t(isWaiting ? 'news.uploadsWait' : 'news.picturesHint')}
             tally={`${total} / ${NEWS_PICTURES.max}`}
         >
-            {chosen ? (
-                <>
-                    <ChosenPicture
-                        draft={{ ...draft, move }}
-                        index={pictures.indexOf(chosen)}
-                        isLocked={isLocked}
-                    />
-                    <View role="radiogroup" aria-label={t('news.pictures')} style={styles.grid}>
-                        {pictures.map((picture, at) => (
-                            <Thumbnail
-                                key={picture.key}
-                                label={describe(picture, at)}
-                                isChosen={picture === chosen}
-                                onPress={() => setChosenKey(picture.key)}
-                                style={styles.cell}
-                            >
-                                <DraftPicture picture={picture} />
-                            </Thumbnail>
-                        ))}
-                        {room > 0 && (
-                            <Tappable {...adding} style={[styles.cell, styles.addCell]}>
-                                <View style={[styles.invitation, styles.addSquare]}>
-                                    <Glyph name="plus" color={colors.primary} />
-                                </View>
-                            </Tappable>
-                        )}
-                    </View>
-                </>
-            ) : (
+            {total > 0 && (
+                <CoverField
+                    key={pictures[0].key}
+                    picture={pictures[0]}
+                    isLocked={isLocked}
+                    onFocusChange={(focus) => draft.describe(pictures[0].key, { focus })}
+                />
+            )}
+            <View
+                role={total > 0 ? 'radiogroup' : undefined}
+                aria-label={total > 0 ? t('news.pictures') : undefined}
+            >
+                <SortableList
+                    items={pictures}
+                    renderItem={renderRow}
+                    isLocked={isLocked}
+                    onMove={move}
+                />
+            </View>
+            {room > 0 && (
                 <Tappable
                     {...adding}
-                    style={[styles.invitation, styles.first, error && styles.invalid]}
+                    style={[
+                        styles.invitation,
+                        total > 0 ? styles.more : styles.first,
+                        total === 0 && error && styles.invalid,
+                    ]}
                 >
-                    <Glyph name="image-plus-outline" size={40} color={colors.primary} />
+                    <Glyph
+                        name="image-plus-outline"
+                        size={total > 0 ? 24 : 40}
+                        color={colors.primary}
+                    />
                     <AppText variant="strong" tone="primary">
                         {t('pictures.add')}
                     </AppText>

@@ -19,6 +19,7 @@ const OutlinedInput = ({
     direction,
     isInvalid,
     wraps,
+    onFocus,
     onBlur,
     style,
     children,
@@ -47,7 +48,10 @@ const OutlinedInput = ({
                 aria-invalid={isInvalid}
                 value={value}
                 placeholderTextColor={colors.textMuted}
-                onFocus={() => setFocused(true)}
+                onFocus={(event) => {
+                    setFocused(true);
+                    onFocus?.(event);
+                }}
                 onBlur={() => {
                     setFocused(false);
                     onBlur?.();

@@ -4,7 +4,7 @@ import { colors, radii, spacing } from '../../../../constants/theme';
 import { COVER_SHAPE } from '../NewsCardStyles';
 
 export const styles = StyleSheet.create({
-    chosen: { gap: spacing.xs },
+    cover: { gap: spacing.xs },
     preview: {
         aspectRatio: COVER_SHAPE,
         alignItems: 'center',
@@ -13,13 +13,16 @@ export const styles = StyleSheet.create({
         borderRadius: radii.sm,
         backgroundColor: colors.border,
     },
+
+    row: { paddingVertical: 2, borderRadius: radii.md, backgroundColor: colors.surface },
+    line: { flexDirection: 'row', alignItems: 'center' },
+    thumbnail: { width: 68, marginStart: -spacing.xs, marginEnd: spacing.xs },
+    caption: { flex: 1 },
     tools: { flexDirection: 'row', alignItems: 'center' },
     makeCover: { flex: 1, paddingHorizontal: spacing.xs },
 
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-    cell: { width: '20%' },
-    addCell: { padding: spacing.xs },
-    addSquare: { aspectRatio: 1 },
+    cell: { width: '20%', padding: spacing.xs },
     theirs: { aspectRatio: 1, borderRadius: radii.sm },
     invitation: {
         alignItems: 'center',
@@ -31,5 +34,6 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.background,
     },
     first: { minHeight: 136, gap: spacing.xs },
+    more: { minHeight: 48, flexDirection: 'row', gap: spacing.sm },
     invalid: { borderColor: colors.error },
 });

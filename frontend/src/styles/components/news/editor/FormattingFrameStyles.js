@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+
+/** How far above the keyboard a phone keeps the caret, so that the toolbar does not cover it. */
+export const CARET_CLEARANCE = TOUCH_TARGET + spacing.xxl;
+
+export const styles = StyleSheet.create({
+    bar: {
+        flexDirection: 'row',
+        justifyContent: 'space-evenly',
+        paddingVertical: 2,
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
+        backgroundColor: colors.surface,
+    },
+    tool: { borderRadius: radii.sm },
+    pressed: { backgroundColor: colors.navy },
+});
