@@ -44,6 +44,7 @@ const MORE_LINKS = {
         [SCREENS.moreMenu]: 'more',
         [SCREENS.myProfile]: 'profile',
         [SCREENS.changeEmail]: 'profile/email',
+        [SCREENS.changePassword]: 'profile/password',
         [SCREENS.deleteAccount]: 'profile/delete',
         [SCREENS.savedMessages]: 'saved',
         [SCREENS.settings]: 'settings',

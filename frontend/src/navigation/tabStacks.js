@@ -118,6 +118,7 @@ export const MoreNavigator = createTabStack({
     moreMenu: { load: () => require('../screens/more/MoreMenuScreen'), title: 'common.tabs.more' },
     myProfile: { load: () => require('../screens/more/MyProfileScreen') },
     changeEmail: { load: () => require('../screens/more/ChangeEmailScreen') },
+    changePassword: { load: () => require('../screens/more/ChangePasswordScreen') },
     deleteAccount: { load: () => require('../screens/more/DeleteAccountScreen') },
     savedMessages: { load: () => require('../screens/chat/SavedMessagesScreen') },
     settings: { load: () => require('../screens/more/SettingsScreen') },

@@ -48,6 +48,7 @@ const MyProfileScreen = ({ navigation }) => {
                     form={form}
                     name="displayName"
                     label={t('auth.displayName')}
+                    hint={t('more.seenBy.members')}
                     submitsForm
                 />
                 <FormField
@@ -55,13 +56,14 @@ const MyProfileScreen = ({ navigation }) => {
                     name="phone"
                     kind="phone"
                     label={t('auth.phone')}
-                    hint={t('auth.contactPrivacy')}
+                    hint={t('more.seenBy.editors')}
                     submitsForm
                 />
                 <FormField
                     form={form}
                     name="bio"
                     label={t('more.bio')}
+                    hint={t('more.seenBy.editors')}
                     max={TEXT_LIMITS.bio.max}
                     multiline
                 />
@@ -71,8 +73,13 @@ const MyProfileScreen = ({ navigation }) => {
                 <MenuRow
                     icon="email-outline"
                     label={t('more.changeEmail')}
-                    hint={isolate(account?.email)}
+                    hint={`${isolate(account?.email)}\n${t('more.seenBy.editors')}`}
                     onPress={() => navigation.navigate(SCREENS.changeEmail)}
+                />
+                <MenuRow
+                    icon="lock-outline"
+                    label={t('more.changePassword')}
+                    onPress={() => navigation.navigate(SCREENS.changePassword)}
                 />
                 <SignOutRow />
                 <MenuRow
