@@ -174,8 +174,8 @@ const converse = async (people) => {
     await editor.send({ text: '@Example member please bring the keys.', mentionIds: [member.id] });
 };
 
-/** Fills a new forum through its own API, and gives the accounts that it made. */
-export const fillForum = async (forum) => {
+/** Fills a new forum through its own API, and gives its accounts. People will open it at `url`. */
+export const fillForum = async (forum, url) => {
     const join = async (add, displayName, email) => {
         const account = await add({ displayName, email, password: PASSWORD });
         return { ...account, ...(await connectDevice(forum.url, account)) };
@@ -192,7 +192,7 @@ export const fillForum = async (forum) => {
     const gatherings = await Promise.all(GATHERINGS.map((each) => announceGathering(editor, each)));
     const news = await publishNews(editor, gatherings);
     await remindOf(member, gatherings.at(-1));
-    await people.friend.send(`${forum.url}/app/news/${news.at(-1).id}\nمثال على رابط خبر`);
+    await people.friend.send(`${url}/app/news/${news.at(-1).id}\nمثال على رابط خبر`);
     await converse(people);
     await editor.patch(`/members/${people.stranger.id}`).send({ suspended: true }).expect(200);
 

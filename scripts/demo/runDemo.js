@@ -10,9 +10,9 @@ const stopRequested = new Promise((resolve) =>
 console.log('Making an example forum…');
 const forum = await spawnForum({ clusterUrl: null });
 try {
-    const { editor, member } = await fillForum(forum);
     // Cookies ignore ports, so another host name keeps a real forum's sign-in apart.
     const url = forum.url.replace('127.0.0.1', 'localhost');
+    const { editor, member } = await fillForum(forum, url);
     console.log(`
 The demo is at ${url}
 
