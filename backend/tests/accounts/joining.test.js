@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { sql } from 'kysely';
 
-import { getDatabase } from '../../config/database.js';
+import { asServer, getDatabase } from '../../config/database.js';
 import { createClient, describeNewMember, SETUP_CODE } from '../support/clients.js';
 import { connectDevice } from '../support/devices.js';
 import { runAs } from '../support/runAs.js';
@@ -174,6 +174,11 @@ test("the forum's name is text in the page, its preview and the manifest, until 
     expect(page).toContain(`<meta property="og:title" content="${escaped}" />`);
     expect(page).toContain(`<meta property="og:image" content="${PUBLIC_URL}/icon-512.png" />`);
     expect(await readPage(`/app/news/${member.id}`)).toBe(page);
+
+    await asServer(async (db) => {
+        await sql`LOCK TABLE forum`.execute(db);
+        expect(await readPage('/')).toBe(unnamedPage);
+    });
 
     await editor.patch('/forum').send({ name: '' }).expect(200);
     expect([await readPage('/'), await readManifest()]).toEqual([unnamedPage, unnamedManifest]);
