@@ -96,6 +96,16 @@ describe('the toolbar’s rules', () => {
         expect(linkAddress(typed).value).toBe(address);
     });
 
+    test.each([
+        ['our si|te', 'site', 'our [x](https://a.org)|'],
+        ['see |', '', 'see [x](https://a.org)|'],
+        ['**‹our›** site', 'our', '**[x](https://a.org)|** site'],
+        ['‹our **web› site**', 'our web', '[x](https://a.org)| **site**'],
+    ])('a link in %j starts with the name %j', (before, name, after) => {
+        expect(readLink(toBody(before)).name).toBe(name);
+        expect(show(setLink(toBody(before), { name: 'x', address: 'https://a.org' }))).toBe(after);
+    });
+
     test('a link takes any name, and can be read back and removed', () => {
         const link = { name: 'a [b] *c*', address: 'https://example.org/' };
         const body = setLink(toBody('Look!‹here ›now'), link);

@@ -1,7 +1,7 @@
 import { escapeMarkdown, toPlainText } from '../../../../common/markdown';
 import { accept, chain, email, opaque, refuse } from '../../../../common/rules';
 
-import { LINK } from './emphasis';
+import { findWord, isVisible, LINK, readAtoms, writeAtoms } from './emphasis';
 import { readLines, replaceRange } from './lines';
 
 const WEB_ADDRESS = /^(https?:\/\/)?[^\s/:@.]+(\.[^\s/:@.]+)+(:\d+)?([/?#].*)?$/i;
@@ -32,14 +32,19 @@ export const findLink = ({ text, start, end }) =>
             (link) => link.start <= start && end <= link.end && start < link.end && end > link.start
         );
 
-// A link cannot leave its line, and the spaces and asterisks around its words stay outside it.
+// A link cannot leave its line, and the spaces around its words stay outside it. A caret stands for
+// the word that it is in, unless that is one just typed.
 const findWords = (body) => {
     const line = readLines(body).find(({ isSelected }) => isSelected);
-    const from = Math.max(body.start, line.at);
-    const selected = body.text.slice(from, Math.max(from, Math.min(body.end, line.end)));
-    const [, before, label] = /^([\s*]*)(.*?)(?:\s|(?<!\\)\*)*$/s.exec(selected);
-    const start = from + before.length;
-    return { start, end: start + label.length, label };
+    const [from, to] = [body.start - line.at, body.end - line.at];
+    const atoms = readAtoms(line.content);
+    const word = findWord(atoms, from);
+    const isInWord = from === to && word.at(-1)?.end > from;
+    const chosen = isInWord ? word : atoms.filter(({ start, end }) => end > from && start < to);
+    const [first, last] = [chosen.find(isVisible), chosen.findLast(isVisible)];
+    const at = first ? atoms.indexOf(first) : atoms.filter(({ end }) => end <= to).length;
+    const words = atoms.slice(at, first ? atoms.indexOf(last) + 1 : at);
+    return { line, atoms, at, words, label: words.map(({ text }) => text).join('') };
 };
 
 /** The `name` and `address` of the link at the selection, or those that a new one starts from. */
@@ -56,13 +61,20 @@ const put = (body, range, inserted) => {
 };
 
 export const setLink = (body, { name, address }) => {
-    const range = findLink(body) ?? findWords(body);
     const label = escapeMarkdown(name ?? address.replace(/^mailto:/, '')).replaceAll(']', '\\]');
-    const link = `[${label}](${address})`;
+    const text = `[${label}](${address})`;
+    const existing = findLink(body);
+    if (existing) return put(body, existing, text);
+
+    const { line, atoms, at, words } = findWords(body);
+    const link = { ...words[0], text };
     // Straight after "!" it would be read as a picture.
-    return body.text[range.start - 1] === '!'
-        ? put(body, { ...range, start: range.start - 1 }, `\\!${link}`)
-        : put(body, range, link);
+    if (atoms[at - 1]?.text === '!') atoms[at - 1].text = '\\!';
+    atoms.splice(at, words.length, link);
+    const written = writeAtoms(atoms);
+    const caret = line.at + written.places.get(link).end;
+    const range = { start: line.at, end: line.end };
+    return { text: replaceRange(body.text, range, written.line), start: caret, end: caret };
 };
 
 export const removeLink = (body) => {
