@@ -10,10 +10,12 @@ import { useMentionSuggestions } from '../../../hooks/chat/useMentionSuggestions
 import { useDirection } from '../../../hooks/useDirection';
 import { useNotices } from '../../../hooks/useNotices';
 import { getInputFlow } from '../../../services/device/interaction/textFlow';
+import { SERVER_URL } from '../../../services/device/serverAddress';
 import { selectDraftText, selectEdit, selectRepliedQuote } from '../../../store/room/roomDraft';
 import { styles } from '../../../styles/components/chat/composer/RoomComposerStyles';
 import { getEditLabel } from '../../../utils/chat/editing';
 import { describeProblem } from '../../../utils/failures';
+import { splitOffCards } from '../../../utils/text/forumLinks';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import LabelledField from '../../ui/inputs/LabelledField';
 import AttachButton from '../attachments/AttachButton';
@@ -80,7 +82,9 @@ const RoomComposer = ({ ref, draft, onSent, onSendAttachment, onCreatePoll }) =>
     const isTooLong = length > max;
     const hasText = !isBlank(text);
     const canSend = !isTooLong && (hasText || (edited && edited.type !== 'text'));
-    const flow = getInputFlow(findTextDirection(text) ?? layoutDirection);
+    // Arabic that follows a card's address still runs from the right.
+    const { words } = splitOffCards(text, SERVER_URL);
+    const flow = getInputFlow(findTextDirection(words) ?? layoutDirection);
 
     const send = () => {
         input.current.focus();
