@@ -1,20 +1,17 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 
+import { createWatchers } from '../utils/watchers';
+
 // The sheets, dialogs and viewers that are open, the lowest first.
 let openIds = [];
-const listeners = new Set();
+const watchers = createWatchers();
 
 const replace = (ids) => {
     openIds = ids;
-    listeners.forEach((listener) => listener());
+    watchers.tell();
 };
 
-const subscribe = (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-};
-
-export const useHasOverlay = () => useSyncExternalStore(subscribe, () => openIds.length > 0);
+export const useHasOverlay = () => useSyncExternalStore(watchers.watch, () => openIds.length > 0);
 
 /** Counts the caller as an open overlay while it is mounted. Says whether it is the one on top. */
 export const useOverlayLayer = () => {
@@ -23,5 +20,5 @@ export const useOverlayLayer = () => {
         replace([...openIds, id]);
         return () => replace(openIds.filter((each) => each !== id));
     }, [id]);
-    return useSyncExternalStore(subscribe, () => openIds.at(-1) === id);
+    return useSyncExternalStore(watchers.watch, () => openIds.at(-1) === id);
 };

@@ -1,8 +1,8 @@
+import { reloadAppAsync } from 'expo';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import ListPlaceholder from '../components/lists/ListPlaceholder';
-import { restartApp } from '../services/device/restart';
 import { selectConnectionStatus } from '../store/connectionSlice';
 
 const UNREACHABLE = { code: 'unreachable' };
@@ -17,7 +17,7 @@ const ScreenLoader = ({ load, onLoad }) => {
     if (!error) return <ListPlaceholder isLoading />;
     if (error.name !== 'AsyncRequireError') throw error;
     // A server that answers but lacks the file has a newer version of the app.
-    const retry = status === 'connected' ? restartApp : () => setAttempt(attempt + 1);
+    const retry = () => (status === 'connected' ? reloadAppAsync() : setAttempt(attempt + 1));
     return <ListPlaceholder failure={UNREACHABLE} onRetry={retry} />;
 };
 

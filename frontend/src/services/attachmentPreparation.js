@@ -4,7 +4,7 @@ import { findBrokenMediaLimit } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
 import { toVoiceAttachment } from './audioFiles';
-import { dropScratchFile } from './device/files/scratchFiles';
+import { dropScratchFile } from './device/files/localFiles';
 import { canCompress, compressVideo, inspectVideo } from './device/media/videoCompression';
 import { compressPicture } from './pictureCompression';
 

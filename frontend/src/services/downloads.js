@@ -1,13 +1,10 @@
+import { createWatchers } from '../utils/watchers';
+
 // The downloads under way, by Media URL. They outlive their rows, which a list drops as it scrolls.
 const downloads = new Map();
-const listeners = new Set();
+const watchers = createWatchers();
 
-const announce = () => listeners.forEach((listener) => listener());
-
-export const watchDownloads = (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-};
+export const watchDownloads = watchers.watch;
 
 /** From 0 to 1 in hundredths, or null when `url` is not being downloaded. */
 export const getDownloadProgress = (url) => downloads.get(url)?.progress ?? null;
@@ -15,7 +12,7 @@ export const getDownloadProgress = (url) => downloads.get(url)?.progress ?? null
 export const cancelDownload = (url) => {
     downloads.get(url)?.controller.abort();
     downloads.delete(url);
-    announce();
+    watchers.tell();
 };
 
 /** Runs `work({ signal, onProgress })` unless `url` is under way. Once cancelled, it fails no more. */
@@ -26,17 +23,17 @@ export const runDownload = async (url, work) => {
     const onProgress = ({ bytesWritten, totalBytes }) => {
         if (totalBytes <= 0) return;
         download.progress = Math.min(Math.floor((100 * bytesWritten) / totalBytes) / 100, 1);
-        announce();
+        watchers.tell();
     };
 
     downloads.set(url, download);
-    announce();
+    watchers.tell();
     try {
         await work({ signal, onProgress });
     } catch (error) {
         if (!signal.aborted) throw error;
     } finally {
         if (!signal.aborted) downloads.delete(url);
-        announce();
+        watchers.tell();
     }
 };

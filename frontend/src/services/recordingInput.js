@@ -1,12 +1,10 @@
-import { Failure } from '../utils/failures';
+import { failAsUnreachable } from '../utils/failures';
 
 import { readRange } from './device/files/fileRanges';
 
 /** Runs `work(mediabunny, input)` on a local file that is in one of the named formats. */
 export const withRecording = async (file, formatNames, work) => {
-    const bunny = await import('mediabunny').catch(() => {
-        throw new Failure({ code: 'unreachable' });
-    });
+    const bunny = await import('mediabunny').catch(failAsUnreachable);
     const input = new bunny.Input({
         formats: formatNames.map((name) => bunny[name]),
         source: new bunny.CustomSource({

@@ -4,7 +4,7 @@ import { MB } from '../../../common/limits';
 import { Failure } from '../utils/failures';
 
 import { startScratchFile } from './device/files/fileRanges';
-import { dropScratchFile } from './device/files/scratchFiles';
+import { dropScratchFile } from './device/files/localFiles';
 import { withRecording } from './recordingInput';
 
 const CLOSEST_STARTS_SEC = 0.9;

@@ -3,6 +3,7 @@
 // the room also has its `seq` and `isOwn`.
 import { Failure } from '../utils/failures';
 import { isOnServer } from '../utils/media/mediaUrls';
+import { createWatchers } from '../utils/watchers';
 
 import { getAccessToken, peekAccessToken } from './api/signInKeeper';
 import { takeAudioFocus } from './audioFocus';
@@ -12,14 +13,14 @@ import { openSound } from './device/media/voiceAudio';
 const RATES = [1, 1.5, 2];
 const SILENCE = { note: null, isPlaying: false, isWaiting: false };
 
-const listeners = new Set();
+const watchers = createWatchers();
 let playback = { ...SILENCE, rate: RATES[0], positions: {} };
 let sound = null;
 let findNext = null;
 
 const update = (changes) => {
     playback = { ...playback, ...changes };
-    listeners.forEach((listener) => listener());
+    watchers.tell();
 };
 
 const withPosition = ({ key }, seconds) => ({
@@ -30,10 +31,7 @@ const isLoaded = ({ key }) => playback.note?.key === key;
 
 export const getPlayback = () => playback;
 
-export const watchPlayback = (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-};
+export const watchPlayback = watchers.watch;
 
 /** Frees the player. The note's position is remembered. */
 export const stopVoice = () => {

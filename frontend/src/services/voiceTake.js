@@ -5,7 +5,7 @@ import { Failure } from '../utils/failures';
 import { buildWaveform } from '../utils/media/waveform';
 
 import { takeAudioFocus } from './audioFocus';
-import { dropScratchFile } from './device/files/scratchFiles';
+import { dropScratchFile } from './device/files/localFiles';
 import { watchForeground } from './device/foreground';
 import { openRecorder } from './device/media/voiceAudio';
 import { keepScreenAwake } from './device/screenWake';

@@ -1,15 +1,14 @@
+import { createWatchers } from '../utils/watchers';
+
 // The path that a visitor asked for, which opens once they have signed in.
-const listeners = new Set();
+const watchers = createWatchers();
 let waitingPath = null;
 
 export const getWaitingPath = () => waitingPath;
 
 export const setWaitingPath = (path) => {
     waitingPath = path;
-    listeners.forEach((listener) => listener());
+    watchers.tell();
 };
 
-export const watchWaitingPath = (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-};
+export const watchWaitingPath = watchers.watch;

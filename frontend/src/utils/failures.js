@@ -11,6 +11,11 @@ const TRANSIENT_CODES = ['unreachable', 'unavailable', 'internal', 'rate_limited
 /** Whether the same call may succeed later. */
 export const isTransient = (failure) => TRANSIENT_CODES.includes(failure.code);
 
+/** For `.catch` on an `import()`, which in a browser is a download. */
+export const failAsUnreachable = () => {
+    throw new Failure({ code: 'unreachable' });
+};
+
 export const describeProblem = (t, { code, ...values }) =>
     t([`problems.${code}`, 'problems.malformed'], values);
 

@@ -1,8 +1,8 @@
+import { reloadAppAsync } from 'expo';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { reportCrash } from '../../services/device/crashReports';
-import { restartApp } from '../../services/device/restart';
 import BlankSlate from '../lists/BlankSlate';
 import PillButton from '../ui/buttons/PillButton';
 
@@ -14,7 +14,7 @@ const CrashGuard = ({ children }) => {
             title={t('common.crashed')}
             help={t('common.crashedHelp')}
         >
-            <PillButton label={t('common.restart')} onPress={restartApp} />
+            <PillButton label={t('common.restart')} onPress={() => reloadAppAsync()} />
         </BlankSlate>
     );
     return (

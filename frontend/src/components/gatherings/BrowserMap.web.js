@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useScheme } from '../../hooks/useScheme';
 import i18n from '../../locales/i18n';
 import { styles } from '../../styles/components/gatherings/PinMapStyles';
+import { createWatchers } from '../../utils/watchers';
 import LabelledField from '../ui/inputs/LabelledField';
 
 const STREET_ZOOM = 15;
@@ -21,14 +22,10 @@ const LOADER_OPTIONS = { language: i18n.language, libraries: [] };
 
 // Google tells of a refused key by calling this global, once for the page.
 let isKeyRefused = false;
-const refusalWatchers = new Set();
+const refusalWatchers = createWatchers();
 window.gm_authFailure = () => {
     isKeyRefused = true;
-    refusalWatchers.forEach((tell) => tell());
-};
-const watchRefusal = (tell) => {
-    refusalWatchers.add(tell);
-    return () => refusalWatchers.delete(tell);
+    refusalWatchers.tell();
 };
 
 // A script that fails never counts as loaded, so nothing is drawn.
@@ -51,7 +48,7 @@ const Pin = ({ lat, lng, onPlace }) => {
 
 const FramedMap = ({ pin, around = pin, label, onPlace }) => {
     const isLoaded = useApiIsLoaded();
-    const isRefused = useSyncExternalStore(watchRefusal, () => isKeyRefused);
+    const isRefused = useSyncExternalStore(refusalWatchers.watch, () => isKeyRefused);
     const scheme = useScheme();
 
     if (!isLoaded || isRefused) return null;

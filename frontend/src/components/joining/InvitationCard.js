@@ -8,7 +8,7 @@ import { useLinkCopying } from '../../hooks/joining/useLinkCopying';
 import { useDates } from '../../hooks/useDates';
 import { useNotices } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
-import { openShareSheet } from '../../services/device/sharing/shareSheet';
+import { openShareSheet } from '../../services/device/sharing/linkSharing';
 import { revokeInvitation } from '../../store/joining/invitationList';
 import { styles } from '../../styles/components/joining/InvitationStyles';
 import { isolate } from '../../utils/text/bidi';

@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
 import { useLatest } from '../../hooks/useLatest';
-import { watchViewerKeys } from '../../services/device/interaction/viewerKeys';
+import { watchViewerKeys } from '../../services/device/interaction/modeKeys';
 import { styles } from '../../styles/components/pictures/PictureViewerStyles';
 import { isLongPicture } from '../../utils/media/pictureSizes';
 import OverlayHost from '../ui/overlays/OverlayHost';

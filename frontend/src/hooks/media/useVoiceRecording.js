@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MEDIA_LIMITS } from '../../../../common/limits';
 import { silenceSound } from '../../services/audioFocus';
 import { askBeforeClosing } from '../../services/device/closingGuard';
-import { dropScratchFile } from '../../services/device/files/scratchFiles';
+import { dropScratchFile } from '../../services/device/files/localFiles';
 import { createRandomId } from '../../services/device/randomId';
 import { beginVoiceTake } from '../../services/voiceTake';
 import { FILE_DRAFTS } from '../../store/fileDrafts';

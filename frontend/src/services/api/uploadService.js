@@ -1,4 +1,4 @@
-import { Failure } from '../../utils/failures';
+import { failAsUnreachable, Failure } from '../../utils/failures';
 import { keepsName } from '../../utils/media/shownMedia';
 import { withStallLimit } from '../../utils/stallLimit';
 import { readRange } from '../device/files/fileRanges';
@@ -49,9 +49,7 @@ const toFailure = ({ causingError, originalResponse: response }, uploadId) => {
 /** Sends the bytes that the server lacks. Sets `upload.id` if the upload is new. */
 const sendBytes = async (upload, signal, onActivity) => {
     const { attachment, onCreated, onOffset, onProgress } = upload;
-    const { Upload } = await import('tus-js-client').catch(() => {
-        throw new Failure({ code: 'unreachable' });
-    });
+    const { Upload } = await import('tus-js-client').catch(failAsUnreachable);
     await new Promise((resolve, reject) => {
         const transfer = new Upload(attachment.file, {
             // Given both, tus would start afresh after any failed HEAD, even a 502.

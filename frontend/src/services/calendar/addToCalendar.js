@@ -1,5 +1,5 @@
 import i18n from '../../locales/i18n';
-import { Failure } from '../../utils/failures';
+import { failAsUnreachable } from '../../utils/failures';
 import { describeStart, getGatheringStart } from '../../utils/gatheringTexts';
 import { openText } from '../device/files/fileOpening';
 
@@ -7,9 +7,7 @@ const GATHERING_ALARM_MINUTES = 60;
 const REMINDER_LENGTH_MS = 15 * 60_000;
 
 const addToCalendar = async (event) => {
-    const { writeCalendarFile } = await import('./calendarFile').catch(() => {
-        throw new Failure({ code: 'unreachable' });
-    });
+    const { writeCalendarFile } = await import('./calendarFile').catch(failAsUnreachable);
     const text = writeCalendarFile(event);
     await openText({ text, fileName: `${event.title}.ics`, type: 'text/calendar' });
 };

@@ -2,7 +2,7 @@ import { createContext, useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useNotices } from '../../../hooks/useNotices';
-import { dropScratchFile } from '../../../services/device/files/scratchFiles';
+import { dropScratchFile } from '../../../services/device/files/localFiles';
 import { openUnsentFile, replaceVideo } from '../../../store/room/outbox/outboxTask';
 
 /** `trim(Trimmer, clientId)`, with what TrimButton loads. */

@@ -11,3 +11,5 @@ export const toLocalFile = (blob, name = blob.name) => ({
 export const isStillThere = () => false;
 
 export const appendFile = (form, field, { blob, name }) => form.append(field, blob, name);
+
+export const dropScratchFile = ({ uri }) => URL.revokeObjectURL(uri);

@@ -1,18 +1,17 @@
+import { createWatchers } from '../../../utils/watchers';
+
 // Loaded with the first screen, since a browser makes its offer once, soon after the page loads.
-const listeners = new Set();
+const watchers = createWatchers();
 
 /** `prompt` is the browser's offer while it can be used. */
 export const installation = { prompt: null, isDone: false };
 
 export const noteInstallation = (changes) => {
     Object.assign(installation, changes);
-    listeners.forEach((listener) => listener());
+    watchers.tell();
 };
 
-export const watchInstallation = (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-};
+export const watchInstallation = watchers.watch;
 
 window.addEventListener('beforeinstallprompt', (prompt) => {
     // The browser's own bar would cover the form that a visitor is filling in.

@@ -5,7 +5,7 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { POSTER_QUALITY, VIDEO_EDGE_PX } from '../../../constants/video';
 import { Failure } from '../../../utils/failures';
 import { chooseVideoBitrate } from '../../../utils/media/videoBitrate';
-import { dropScratchFile } from '../files/scratchFiles';
+import { dropScratchFile } from '../files/localFiles';
 
 /** The video with its upright size and duration, and its poster. */
 export const inspectVideo = async (file) => {

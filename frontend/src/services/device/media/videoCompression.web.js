@@ -1,6 +1,7 @@
 import { VIDEO_EDGE_PX } from '../../../constants/video';
 import { Failure } from '../../../utils/failures';
 import { chooseVideoBitrate } from '../../../utils/media/videoBitrate';
+import { withStallLimit } from '../../../utils/stallLimit';
 import { withTimeLimit } from '../../../utils/timeLimit';
 import { toLocalFile } from '../files/localFiles.web';
 import { drawPoster } from '../videoPoster.web';
@@ -118,32 +119,13 @@ const encode = async (file, { onProgress, signal }) => {
 };
 
 /** H.264 where the browser can encode it. Otherwise, or if its encoder stalls, the original. */
-export const compressVideo = (file, { onProgress, signal }) =>
-    new Promise((resolve) => {
-        if (!window.VideoEncoder) return resolve(file);
-
-        const encoding = new AbortController();
-        let timer;
-        const finish = (result) => {
-            clearTimeout(timer);
-            resolve(result);
-        };
-        const giveUp = () => {
-            encoding.abort();
-            finish(file);
-        };
-        const awaitProgress = () => {
-            clearTimeout(timer);
-            timer = setTimeout(giveUp, SILENCE_LIMIT_MS);
-        };
+export const compressVideo = async (file, { onProgress, signal: cancelled }) => {
+    if (!window.VideoEncoder) return file;
+    return withStallLimit(cancelled, (signal, onActivity) => {
         const report = (progress) => {
-            awaitProgress();
+            onActivity();
             onProgress(progress);
         };
-
-        signal.addEventListener('abort', giveUp);
-        awaitProgress();
-        encode(file, { onProgress: report, signal: encoding.signal }).then(finish, () =>
-            finish(file)
-        );
-    });
+        return encode(file, { onProgress: report, signal });
+    }).catch(() => file);
+};

@@ -8,3 +8,5 @@ export const shareLink = async ({ title, url }) => {
     await Share.share({ message: `${title}\n${url}` });
     return null;
 };
+
+export const openShareSheet = shareLink;

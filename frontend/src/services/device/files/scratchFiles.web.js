@@ -1,1 +1,0 @@
-export const dropScratchFile = ({ uri }) => URL.revokeObjectURL(uri);

@@ -1,1 +1,0 @@
-export { shareLink as openShareSheet } from './linkSharing';
