@@ -4,7 +4,7 @@ import { RECEIVED_EVENTS } from '../../../common/events';
 import { fetchGathering } from '../../src/services/api/gatheringService';
 import { onServerEvent } from '../../src/services/forumSocket';
 import { draftChanged, selectDraft } from '../../src/store/draftsSlice';
-import { dropWithdrawnDrafts } from '../../src/store/gatherings/withdrawnDrafts';
+import { dropWithdrawnDrafts } from '../../src/store/gatherings/gatheringsFeature';
 import { Failure } from '../../src/utils/failures';
 import { createOpenStore } from '../support/renderScreen';
 

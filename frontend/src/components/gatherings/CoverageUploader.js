@@ -1,16 +1,39 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { useCoverageUploads } from '../../hooks/gatherings/useCoverageUploads';
 import { usePickerActions } from '../../hooks/media/usePickerActions';
-import { styles } from '../../styles/components/gatherings/CoverageUploaderStyles';
+import { PICTURE_EVENTS } from '../../store/room/outbox/outboxItems';
+import { selectItems } from '../../store/room/outbox/outboxSlice';
+import { cancelItem, queuePicture, retryMessage } from '../../store/room/outbox/outboxTask';
+import { styles } from '../../styles/components/ui/CalloutStyles';
 import { describeFailure } from '../../utils/failures';
 import PillButton from '../ui/buttons/PillButton';
 import Callout from '../ui/Callout';
 import ActionSheet from '../ui/overlays/ActionSheet';
 
 const MOST_AT_ONCE = 30;
+
+const event = PICTURE_EVENTS.coverage;
+
+/** The photos on their way to a gathering's coverage. */
+const useCoverageUploads = (gatheringId) => {
+    const dispatch = useDispatch();
+    const photos = useSelector(selectItems).filter(
+        (item) => item.event === event && item.payload.gatheringId === gatheringId
+    );
+    const failed = photos.filter(({ failure }) => failure);
+    const queue = ({ file }) => dispatch(queuePicture({ event, payload: { gatheringId }, file }));
+
+    return {
+        failed,
+        waitingCount: photos.length - failed.length,
+        add: (picked) => Promise.all(picked.map(queue)),
+        retry: () => failed.forEach(({ id }) => dispatch(retryMessage(id))),
+        discard: () => failed.forEach(({ id }) => dispatch(cancelItem(id))),
+    };
+};
 
 const CoverageUploader = ({ gatheringId }) => {
     const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useInstallWay } from '../../hooks/joining/useInstallWay';
-import { useLinkCopying } from '../../hooks/joining/useLinkCopying';
+import { useCopying } from '../../hooks/useCopying';
 import { useNotices } from '../../hooks/useNotices';
 import { showInstallPrompt } from '../../services/device/installing/installing';
 import { SERVER_URL } from '../../services/device/serverAddress';
@@ -15,7 +15,7 @@ import BottomSheet from '../ui/overlays/BottomSheet';
 
 const InstallSteps = ({ way, onClose }) => {
     const { t } = useTranslation();
-    const copyLink = useLinkCopying();
+    const copyLink = useCopying('news.linkCopied');
     const steps = t(`joining.install.steps.${way}`).split('\n');
     return (
         <BottomSheet title={t('joining.install.title')} onClose={onClose}>

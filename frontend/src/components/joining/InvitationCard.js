@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useForumName } from '../../hooks/joining/useForumName';
-import { useLinkCopying } from '../../hooks/joining/useLinkCopying';
+import { useCopying } from '../../hooks/useCopying';
 import { useDates } from '../../hooks/useDates';
 import { useNotices } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
@@ -26,7 +26,7 @@ const InvitationCard = ({ invitation }) => {
     const dispatch = useDispatch();
     const { dayAndTime } = useDates();
     const { notifyFailure } = useNotices();
-    const copyLink = useLinkCopying();
+    const copyLink = useCopying('news.linkCopied');
     const title = t('auth.invited', { name: isolate(useForumName()) });
     const [overlay, setOverlay] = useState(null);
     const close = () => setOverlay(null);

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH } from '../../constants/theme';
 import { useAfterSwipe } from '../../hooks/news/useAfterSwipe';
@@ -8,12 +8,14 @@ import { useDirection } from '../../hooks/useDirection';
 import { useIsWide } from '../../hooks/useIsWide';
 import { convertScrollOffset, PAGE_STOP } from '../../services/device/interaction/sideScrolling';
 import { styles } from '../../styles/components/news/NewsGalleryStyles';
+import { fitInside, isLongPicture, MOST_ENLARGEMENT } from '../../utils/media/pictureSizes';
+import Picture from '../pictures/Picture';
 import PictureStepButtons from '../pictures/PictureStepButtons';
+import PictureSurface from '../pictures/PictureSurface';
 import PictureViewer from '../pictures/PictureViewer';
 import Tappable from '../ui/buttons/Tappable';
 import WrittenText from '../ui/WrittenText';
 
-import FramedPicture from './FramedPicture';
 import GalleryThumbnails from './GalleryThumbnails';
 import PictureTag from './PictureTag';
 
@@ -26,6 +28,28 @@ const getHeight = (width, cover, windowHeight) => {
     const ownShape = cover.width / cover.height || SHAPES.tallest;
     const shape = Math.min(SHAPES.widest, Math.max(SHAPES.tallest, ownShape));
     return Math.round(Math.min(width / shape, windowHeight * LARGEST_SHARE_OF_WINDOW));
+};
+
+// A sliver of blur at each side looks like a mistake, so such a picture is cropped instead.
+const NEARLY_SAME_SHAPE = 1.15;
+
+const nearlyFills = (shown, box) =>
+    Math.max(box.width / shown.width, box.height / shown.height) <= NEARLY_SAME_SHAPE;
+
+/** A whole picture, or the top of a long one, in a box of this `size`. Its blur fills what it leaves. */
+const FramedPicture = ({ media, isFull, size }) => {
+    const shown = fitInside(media, size, MOST_ENLARGEMENT);
+    if (!media.width || isLongPicture(media) || nearlyFills(shown, size)) {
+        return <Picture media={media} isFull={isFull} style={size} />;
+    }
+    return (
+        <View style={[styles.frame, size]}>
+            <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+                <PictureSurface thumbhash={media.placeholder} fit="cover" />
+            </View>
+            <Picture media={media} isFull={isFull} style={shown} />
+        </View>
+    );
 };
 
 /** An item's pictures, swiped in the direction of reading. A tap opens one full screen. */

@@ -14,7 +14,7 @@ import {
     selectIsAlarmTipDue,
     selectNotificationPermission,
 } from '../../store/reminders/remindersSlice';
-import { styles } from '../../styles/components/reminders/NotificationAdviceStyles';
+import { styles } from '../../styles/components/ui/CalloutStyles';
 import AppText from '../ui/AppText';
 import CalloutButton from '../ui/buttons/CalloutButton';
 import Callout from '../ui/Callout';

@@ -6,9 +6,11 @@ import { getNow } from '../../../../common/clock';
 import { coordinates, formatCoordinates } from '../../../../common/coordinates';
 import { GATHERING_FIELDS } from '../../../../common/fields';
 import { findScheduleProblems } from '../../../../common/gatherings';
+import { findNextTime } from '../../../../common/reminders';
 import { optional, uuid } from '../../../../common/rules';
 import { createRandomId } from '../../services/device/randomId';
-import { selectGathering } from '../../store/gatherings/gatheringLists';
+import { selectDraft } from '../../store/draftsSlice';
+import { gatheringList, selectGathering } from '../../store/gatherings/gatheringLists';
 import {
     announceGathering,
     editGathering,
@@ -16,14 +18,41 @@ import {
 } from '../../store/gatherings/gatheringThunks';
 import { Failure } from '../../utils/failures';
 import { useCheckedForm } from '../forms/useCheckedForm';
-
-import { useNextWeeksGathering } from './useNextWeeksGathering';
+import { useList } from '../useList';
 
 const { lat, lng, ...TYPED_FIELDS } = GATHERING_FIELDS;
 
 // Nobody types `newId`. As a field it is part of the draft, and so outlives a restart.
 const FIELDS = { ...TYPED_FIELDS, location: coordinates, newId: optional(uuid) };
 const BLANK = { title: '', topic: '', startsAt: null, endsAt: null, placeName: '', location: '' };
+
+/** The same weekday and time on the device's clocks: the first that is later, and still to come. */
+const toNextWeek = (last) => {
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const lastStart = Date.parse(last.startsAt);
+    const weekly = { fireAt: last.startsAt, repeat: 'weekly', timeZone };
+    const start = findNextTime(weekly, Math.max(lastStart, getNow()));
+    return {
+        ...last,
+        startsAt: new Date(start).toISOString(),
+        endsAt: new Date(start + Date.parse(last.endsAt) - lastStart).toISOString(),
+    };
+};
+
+/**
+ * What a new gathering starts from, if there was one before it. It is chosen once, until
+ * `chooseAgain`, so that an open form does not change by itself.
+ */
+const useNextWeeksGathering = () => {
+    const { items } = useList(gatheringList);
+    // The draft's own gathering is there already if the answer to announcing it was lost.
+    const ownId = useSelector((state) => selectDraft(state, getGatheringDraftName())?.newId);
+    const [chosen, setChosen] = useState(null);
+    const last = items.find(({ id }) => id !== ownId);
+    const suggestion = chosen ?? (last && toNextWeek(last));
+    if (suggestion && !chosen) setChosen(suggestion);
+    return { suggestion, chooseAgain: () => setChosen(null) };
+};
 
 const toFormValues = ({ title, topic, startsAt, endsAt, placeName, ...place }) => ({
     title,

@@ -9,6 +9,7 @@ import { dropScratchFile } from '../../services/device/files/localFiles';
 import { createRandomId } from '../../services/device/randomId';
 import { beginVoiceTake } from '../../services/voiceTake';
 import { FILE_DRAFTS } from '../../store/fileDrafts';
+import { useLatest } from '../useLatest';
 import { useNotices } from '../useNotices';
 import { useThemeHold } from '../useThemeHold';
 
@@ -36,7 +37,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
     const [state, setState] = useState(IDLE);
     const [progress, setProgress] = useState(NOTHING_HEARD);
     const take = useRef(null);
-    const latestKeep = useRef(null);
+
     const isOnlyInMemory = state !== IDLE && !state.isStored;
 
     const endTake = () => {
@@ -72,7 +73,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
             () => {}
         );
     };
-    const keep = () => finishTake(keepAttachment);
+    const keep = useLatest(() => finishTake(keepAttachment));
 
     const sendAttachment = async (attachment) => {
         if (state.attachment) silenceSound();
@@ -97,7 +98,7 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
             onMustEnd: (why) => {
                 const minutes = MEDIA_LIMITS.voice.seconds / 60;
                 if (why === 'limit') notify(t('attachments.voice.limitReached', { minutes }));
-                latestKeep.current();
+                keep();
             },
             onFailure: ({ code }) => {
                 if (take.current === thisTake) discard();
@@ -107,11 +108,8 @@ export const useVoiceRecording = ({ onSend, onProblem }) => {
         take.current = thisTake;
     };
 
-    useEffect(() => {
-        latestKeep.current = keep;
-    });
     useEffect(() => stored.watchDrops((id) => id === state.id && discard()));
-    useEffect(() => navigation.addListener('blur', () => latestKeep.current()), [navigation]);
+    useEffect(() => navigation.addListener('blur', () => keep()), [keep, navigation]);
     useEffect(() => () => void dropTake(take.current?.end()), []);
     useEffect(() => (isOnlyInMemory ? askBeforeClosing() : undefined), [isOnlyInMemory]);
     useThemeHold(isOnlyInMemory);

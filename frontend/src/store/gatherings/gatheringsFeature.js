@@ -1,4 +1,35 @@
-import { dropWithdrawnDrafts } from './withdrawnDrafts';
+import { RECEIVED_EVENTS } from '../../../../common/events';
+import { fetchGathering } from '../../services/api/gatheringService';
+import { draftDiscarded, draftsSlice } from '../draftsSlice';
+import { startServerJob } from '../serverJob';
+
+import { getGatheringDraftName } from './gatheringThunks';
+
+const PREFIX = getGatheringDraftName('');
+
+const listEditedIds = (state) =>
+    Object.entries(draftsSlice.selectSlice(state))
+        .filter(
+            ([name, { value }]) =>
+                value && name.startsWith(PREFIX) && name !== getGatheringDraftName()
+        )
+        .map(([name]) => name.slice(PREFIX.length));
+
+const isWithdrawn = (id) =>
+    fetchGathering(id).then(
+        ({ status }) => status === 'cancelled',
+        (failure) => failure.code === 'not_found' || Promise.reject(failure)
+    );
+
+/** Changes to a cancelled or deleted gathering can never be saved. An open form keeps its text. */
+export const dropWithdrawnDrafts = (store) => {
+    const drop = async () => {
+        for (const id of listEditedIds(store.getState())) {
+            if (await isWithdrawn(id)) store.dispatch(draftDiscarded(getGatheringDraftName(id)));
+        }
+    };
+    return startServerJob(store, drop, [RECEIVED_EVENTS.gatheringChanged]).stop;
+};
 
 export const gatheringsFeature = {
     tasks: [dropWithdrawnDrafts],

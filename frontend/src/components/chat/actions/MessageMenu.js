@@ -4,8 +4,7 @@ import { useSelector } from 'react-redux';
 import { quoteMessage } from '../../../../../common/messageWords';
 import { isPollClosed } from '../../../../../common/polls';
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
-import { useNotices } from '../../../hooks/useNotices';
-import { copyText } from '../../../services/device/sharing/clipboard';
+import { useCopying } from '../../../hooks/useCopying';
 import { selectIsEditor } from '../../../store/account/accountSlice';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
 import { getWordsToCopy } from '../../../utils/chat/copying';
@@ -21,14 +20,13 @@ import ReactionPicker from './ReactionPicker';
  */
 const MessageMenu = ({ row, onReply, onEdit, onSelect, onAsk, onClose }) => {
     const { t } = useTranslation();
-    const { notify } = useNotices();
+    const copy = useCopying();
     const actions = useRoomActions();
     const isEditor = useSelector(selectIsEditor);
     const { id, poll, saved, isOwn, pinnedAt } = row;
     const isLive = Boolean(id) && !row.deletedAt;
     const words = getWordsToCopy(row);
 
-    const copy = async () => notify(t((await copyText(words)) ? 'chat.copied' : 'chat.copyFailed'));
     const react = (emoji) => {
         onClose();
         actions.react(id, emoji);
@@ -47,7 +45,7 @@ const MessageMenu = ({ row, onReply, onEdit, onSelect, onAsk, onClose }) => {
             label: t(saved ? 'chat.unsave' : 'chat.save'),
             onPress: () => actions.setSaved(id, !saved),
         },
-        words && { icon: 'content-copy', label: t('chat.copy'), onPress: copy },
+        words && { icon: 'content-copy', label: t('chat.copy'), onPress: () => copy(words) },
         isLive &&
             onSelect && {
                 icon: 'check-circle-outline',

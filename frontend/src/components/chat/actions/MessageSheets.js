@@ -1,17 +1,46 @@
 import { useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { View, Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useBlocking } from '../../../hooks/chat/useBlocking';
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { selectRowById } from '../../../store/room/roomSelectors';
+import { styles } from '../../../styles/components/chat/albums/AlbumStyles';
 import { isolate } from '../../../utils/text/bidi';
+import Tappable from '../../ui/buttons/Tappable';
+import BottomSheet from '../../ui/overlays/BottomSheet';
 import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
-import PartChooser from '../albums/PartChooser';
+import { Thumbnail } from '../albums/MediaTile';
 
 import MessageMenu from './MessageMenu';
 import ReportSheet from './ReportSheet';
+
+/** Asks which message of an album an action is for. */
+const PartChooser = ({ parts, onChoose, onClose }) => {
+    const { t } = useTranslation();
+    return (
+        <BottomSheet title={t('chat.album.choose')} onClose={onClose}>
+            <View style={styles.choices}>
+                {parts.map((part, index) => (
+                    <Tappable
+                        key={part.key}
+                        aria-label={t(`chat.album.${part.type}`, {
+                            number: index + 1,
+                            total: parts.length,
+                        })}
+                        onPress={() => onChoose(part)}
+                        style={styles.choice}
+                    >
+                        <View style={[styles.tile, styles.square]}>
+                            <Thumbnail row={part} />
+                        </View>
+                    </Tappable>
+                ))}
+            </View>
+        </BottomSheet>
+    );
+};
 
 /** A message's menu and the questions that follow from it. `ref.current.open(row)` opens it. */
 const MessageSheets = ({ ref, onReply, onEdit, onSelect }) => {

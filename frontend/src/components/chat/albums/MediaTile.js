@@ -11,8 +11,8 @@ import Picture from '../../pictures/Picture';
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import CancelUploadButton from '../media/CancelUploadButton';
 import { OpenMediaContext } from '../media/mediaContexts';
+import { CancelUploadButton } from '../media/TransferButton';
 
 /** A photo's preview or a video's poster, which fills its parent. */
 export const Thumbnail = ({ row }) => {

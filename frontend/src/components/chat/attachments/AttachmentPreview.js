@@ -1,23 +1,47 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TEXT_LIMITS } from '../../../../../common/limits';
 import { optional, paragraphs } from '../../../../../common/rules';
 import { colors } from '../../../constants/theme';
 import { isSendable } from '../../../hooks/media/useAttachmentDrafts';
+import { canGoAsFile } from '../../../store/room/outbox/outboxItems';
+import { styles } from '../../../styles/components/chat/attachments/AttachmentPreviewStyles';
 import { describeProblem } from '../../../utils/failures';
 import GlyphButton from '../../ui/buttons/GlyphButton';
+import PillButton from '../../ui/buttons/PillButton';
 import Callout from '../../ui/Callout';
 import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 
 import CaptionBar from './CaptionBar';
-import DraftChoices from './DraftChoices';
 import DraftStage from './DraftStage';
 import DraftStrip from './DraftStrip';
 import PreviewFrame from './PreviewFrame';
+import TrimButton from './TrimButton';
 
 const checkCaption = optional(paragraphs(TEXT_LIMITS.message));
 const hasCaption = ({ caption }) => caption.trim() !== '';
+
+const canTrim = ({ failure }) => !['unsupported', 'media_gone'].includes(failure?.code);
+
+/** What else can be done with a video's draft. `onTrim` gets VideoTrimmer, once that has loaded. */
+const DraftChoices = ({ draft, onTrim, onSendAsFile }) => {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.choices}>
+            {canTrim(draft) && <TrimButton look="onNavy" onLoaded={onTrim} />}
+            {canGoAsFile({ attachment: draft, failure: draft.failure }) && (
+                <PillButton
+                    look="onNavy"
+                    icon="file-document-outline"
+                    label={t('attachments.trim.asFile')}
+                    onPress={onSendAsFile}
+                />
+            )}
+        </View>
+    );
+};
 
 /** Full screen while it is mounted. It takes what useAttachmentDrafts gives. */
 const AttachmentPreview = ({

@@ -15,7 +15,7 @@ import GlyphButton from '../../ui/buttons/GlyphButton';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
-import QuotedPicture from '../message/QuotedPicture';
+import { QuotedPicture } from '../message/MessageQuote';
 
 /** Shows one pinned message, the latest at first. A tap jumps to it and shows the next older one. */
 const PinBar = ({ onJump }) => {

@@ -26,8 +26,7 @@ import GridLine from '../albums/GridLine';
 import { FullScreenContext } from '../media/mediaContexts';
 import MessageRow from '../message/MessageRow';
 
-import LatestButton from './LatestButton';
-import MentionsButton from './MentionsButton';
+import { LatestButton, MentionsButton } from './CornerButtons';
 import MessageScroller from './MessageScroller';
 import PageProgress from './PageProgress';
 

@@ -10,9 +10,9 @@ import { getShownMedia } from '../../../utils/media/shownMedia';
 import Picture from '../../pictures/Picture';
 import Tappable from '../../ui/buttons/Tappable';
 
-import CancelUploadButton from './CancelUploadButton';
 import FileCard from './FileCard';
 import { OpenMediaContext } from './mediaContexts';
+import { CancelUploadButton } from './TransferButton';
 import VideoClip from './VideoClip';
 import VoiceNote from './VoiceNote';
 

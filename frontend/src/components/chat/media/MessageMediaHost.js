@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLoadedNote } from '../../../hooks/media/useVoicePlayback';
@@ -8,10 +9,12 @@ import { playOnWith } from '../../../services/voicePlayback';
 import { styles } from '../../../styles/components/chat/media/MessageMediaStyles';
 import { getShownMedia, toNote } from '../../../utils/media/shownMedia';
 import PictureViewer from '../../pictures/PictureViewer';
+import WrittenText from '../../ui/WrittenText';
+import PreviewFrame from '../attachments/PreviewFrame';
 
 import { FullScreenContext, OpenMediaContext } from './mediaContexts';
 import NowPlayingBar from './NowPlayingBar';
-import VideoViewer from './VideoViewer';
+import VideoClip from './VideoClip';
 
 const isShown = (row) => !row.deletedAt && !row.isBlocked;
 
@@ -33,6 +36,26 @@ const PhotoViewer = ({ rows, firstKey, onClose }) => {
         <PictureViewer pictures={pictures} startIndex={keys.indexOf(firstKey)} onClose={onClose} />
     );
 };
+
+/** Plays a video whose tile is too small for a player. */
+const VideoViewer = ({ row, onClose }) => (
+    <PreviewFrame
+        label={useTranslation().t('attachments.video.name')}
+        foot={
+            row.text && (
+                <WrittenText
+                    text={row.text}
+                    tone="inverse"
+                    numberOfLines={4}
+                    style={styles.caption}
+                />
+            )
+        }
+        onClose={onClose}
+    >
+        <VideoClip media={getShownMedia(row)} fit="contain" playsAtOnce style={styles.stage} />
+    </PreviewFrame>
+);
 
 const Viewer = ({ rows, firstKey, onClose }) => {
     const row = rows.find(({ key }) => key === firstKey);

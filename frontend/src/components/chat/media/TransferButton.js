@@ -1,5 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
+import { useRoomActions } from '../../../hooks/chat/useRoomActions';
+import { selectUploadProgress } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/media/MessageMediaStyles';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 
@@ -24,5 +28,25 @@ const TransferButton = ({ progress, progressLabel, color, style, ...button }) =>
         <GlyphButton size={20} color={color} {...button} />
     </View>
 );
+
+/** A cross, ringed by the progress of preparing, and then of uploading. */
+export const CancelUploadButton = ({ clientId, isPreparing, color, backgroundColor, style }) => {
+    const { t } = useTranslation();
+    const { discard } = useRoomActions();
+    const progress = useSelector((state) => selectUploadProgress(state, clientId));
+    return (
+        <TransferButton
+            icon="close"
+            label={t('attachments.cancelUpload')}
+            progress={progress}
+            progressLabel={t(
+                isPreparing ? 'attachments.preview.preparing' : 'attachments.uploading'
+            )}
+            color={color}
+            onPress={() => discard(clientId)}
+            style={[{ backgroundColor }, style]}
+        />
+    );
+};
 
 export default TransferButton;

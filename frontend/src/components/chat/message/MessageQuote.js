@@ -1,15 +1,29 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { colors } from '../../../constants/theme';
 import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
+import { selectRowById } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
+import { isPictured } from '../../../utils/chat/albums';
 import { summariseQuote } from '../../../utils/chat/quoteSummary';
 import PersonName from '../../accounts/PersonName';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
+import { Thumbnail } from '../albums/MediaTile';
 
-import QuotedPicture from './QuotedPicture';
+/** Shows which photo or video a quote means. A quote has no media, so its message must be loaded. */
+export const QuotedPicture = ({ quote }) => {
+    const isWanted = isPictured(quote) && !quote.isBlocked && !quote.deletedAt;
+    const row = useSelector((state) => isWanted && selectRowById(state, quote.id));
+    if (!row) return null;
+    return (
+        <View aria-hidden testID="quoted-picture" style={styles.picture}>
+            <Thumbnail row={row} />
+        </View>
+    );
+};
 
 /** A message in brief. `quote` has the shape of a `replyTo`; `phrase` is PersonName's, and a `title` replaces the name. */
 const MessageQuote = ({ quote, phrase, title, isOnNavy, style }) => {

@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, memo } from 'react';
+import { Animated, View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
 import { AVATAR_SIZE, styles } from '../../../styles/components/chat/message/MessageRowStyles';
@@ -9,7 +9,6 @@ import SwipeTrack from '../../ui/SwipeTrack';
 import { BlockedFold, DayPill, UnreadDivider } from '../list/RoomMarkers';
 import SelectionBox from '../selection/SelectionBox';
 
-import JumpGlow from './JumpGlow';
 import MessageBubble from './MessageBubble';
 import MessagePress from './MessagePress';
 import ReactionTally from './ReactionTally';
@@ -21,6 +20,24 @@ const REPLY_BACKDROP = (
         <Glyph name="reply" color={colors.primary} />
     </View>
 );
+
+const FADE = { toValue: 0, delay: 1500, duration: 1000, useNativeDriver: false };
+
+// A row is mounted anew each time that a scroll returns to it.
+const fadedJumps = new WeakSet();
+
+/** Lights up the row that a `jump` has led to, then fades. */
+const JumpGlow = ({ jump }) => {
+    const [opacity] = useState(() => new Animated.Value(fadedJumps.has(jump) ? 0 : 1));
+    useEffect(() => {
+        if (fadedJumps.has(jump)) return;
+        opacity.setValue(1);
+        const fade = Animated.timing(opacity, FADE);
+        fade.start(({ finished }) => finished && fadedJumps.add(jump));
+        return fade.stop;
+    }, [jump, opacity]);
+    return <Animated.View style={[styles.glow, { opacity }]} />;
+};
 
 // On a voice note or a video, a tap or a sideways drag seeks.
 const seeks = ({ type }) => type === 'voice' || type === 'video';

@@ -1,6 +1,8 @@
+import { useEffect, useReducer } from 'react';
 import { View } from 'react-native';
 
-import { usePollClosed } from '../../../hooks/chat/usePollClosed';
+import { getNow, watchClock } from '../../../../../common/clock';
+import { isPollClosed } from '../../../../../common/polls';
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { useDates } from '../../../hooks/useDates';
@@ -9,6 +11,26 @@ import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
 
 import PollChoice from './PollChoice';
+
+// Android warns of long timers, and a browser fires a very long one at once.
+const LONGEST_WAIT_MS = 60_000;
+
+/** Turns true by itself at the poll's closing time. */
+const usePollClosed = (poll) => {
+    const [checks, checkAgain] = useReducer((count) => count + 1, 0);
+    const isClosed = isPollClosed(poll);
+    const { closesAt } = poll;
+
+    useEffect(() => watchClock(checkAgain), []);
+    useEffect(() => {
+        if (!closesAt || isClosed) return;
+        const wait = Math.min(Date.parse(closesAt) - getNow(), LONGEST_WAIT_MS);
+        const timer = setTimeout(checkAgain, wait);
+        return () => clearTimeout(timer);
+    }, [checks, closesAt, isClosed]);
+
+    return isClosed;
+};
 
 const toggle = ({ multiple, myOptionIds }, id) => {
     if (myOptionIds.includes(id)) return myOptionIds.filter((each) => each !== id);

@@ -1,16 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { colors } from '../../../constants/theme';
 import { CANCEL_DISTANCE } from '../../../hooks/media/useHoldGesture';
+import { countBars } from '../../../styles/components/chat/media/WaveformBarsStyles';
 import { styles } from '../../../styles/components/chat/recorder/RecordingBarStyles';
 import { formatClock } from '../../../utils/media/mediaFormats';
+import { toLoudness } from '../../../utils/media/waveform';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import Glyph from '../../ui/Glyph';
 import VoicePlayer from '../media/VoicePlayer';
-
-import LiveLevel from './LiveLevel';
+import WaveformBars from '../media/WaveformBars';
 
 const Timer = ({ seconds }) => {
     const { t } = useTranslation();
@@ -26,6 +28,22 @@ const Timer = ({ seconds }) => {
             <AppText variant="strong" numberOfLines={1} style={styles.clock}>
                 {clock}
             </AppText>
+        </View>
+    );
+};
+
+/** The last moments of a recording, the newest at the right. */
+const LiveLevel = ({ amplitudes, style }) => {
+    const [count, setCount] = useState(1);
+    const heights = Array.from({ length: count }, (_, bar) =>
+        toLoudness(amplitudes[amplitudes.length - count + bar] ?? 0)
+    );
+    return (
+        <View
+            style={style}
+            onLayout={({ nativeEvent }) => setCount(countBars(nativeEvent.layout.width))}
+        >
+            <WaveformBars heights={heights} color={colors.primary} />
         </View>
     );
 };

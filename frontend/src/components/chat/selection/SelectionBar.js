@@ -7,9 +7,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { colors } from '../../../constants/theme';
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useNotices } from '../../../hooks/useNotices';
+import { useCopying } from '../../../hooks/useCopying';
 import { watchModeKeys } from '../../../services/device/interaction/modeKeys';
-import { copyText } from '../../../services/device/sharing/clipboard';
 import { selectIsEditor } from '../../../store/account/accountSlice';
 import { selectionEnded, selectSelectedRows } from '../../../store/room/selectionSlice';
 import { styles } from '../../../styles/components/chat/selection/SelectionBarStyles';
@@ -25,7 +24,7 @@ const listIds = (rows) => rows.map(({ id }) => id);
 const SelectionBar = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const { notify } = useNotices();
+    const copyWords = useCopying();
     const actions = useRoomActions();
     const isEditor = useSelector(selectIsEditor);
     const rows = useSelector(selectSelectedRows);
@@ -48,9 +47,7 @@ const SelectionBar = () => {
         actions.setAllSaved(listIds(saves ? unsaved : rows), saves);
     };
     const copy = async () => {
-        const isCopied = await copyText(words);
-        notify(t(isCopied ? 'chat.copied' : 'chat.copyFailed'));
-        if (isCopied) end();
+        if (await copyWords(words)) end();
     };
     const remove = () => {
         end();

@@ -1,11 +1,34 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useSelector } from 'react-redux';
 
-import { useNewsSearch } from '../../../hooks/news/useNewsSearch';
+import { foldText } from '../../../../../common/folding';
+import { toSearchText } from '../../../../../common/newsSearch';
+import { useList } from '../../../hooks/useList';
+import { selectHasNetwork } from '../../../store/connectionSlice';
+import { foundNews, newsList } from '../../../store/news/newsList';
 import { styles } from '../../../styles/screens/news/NewsListScreenStyles';
 import ListFoot from '../../lists/ListFoot';
 import ListPlaceholder from '../../lists/ListPlaceholder';
 import Callout from '../../ui/Callout';
+
+const getSearchText = weakMapMemoize(toSearchText);
+
+/** The server's matches, and until they come those on the device. `isPartial` if they cannot come. */
+const useNewsSearch = (query) => {
+    const hasNetwork = useSelector(selectHasNetwork);
+    const found = useList(foundNews, query);
+    const { items: kept } = useList(newsList);
+    const items = useMemo(() => {
+        if (found.isLoaded) return found.items;
+        const wanted = foldText(query).trim();
+        return kept.filter((item) => getSearchText(item).includes(wanted));
+    }, [found.isLoaded, found.items, kept, query]);
+
+    return { ...found, items, isPartial: !found.isLoaded && (!hasNetwork || !found.isLoading) };
+};
 
 const NewsResults = ({ query, renderCard }) => {
     const { t } = useTranslation();

@@ -15,5 +15,6 @@ export const LOOKS = {
 export const styles = StyleSheet.create({
     callout: { flexDirection: 'row', gap: spacing.sm, padding: 12, borderRadius: radii.sm },
     content: { flex: 1, gap: spacing.xs },
+    actions: { flexDirection: 'row', flexWrap: 'wrap' },
     button: { minHeight: TOUCH_TARGET, alignSelf: 'flex-start', marginTop: spacing.xs },
 });

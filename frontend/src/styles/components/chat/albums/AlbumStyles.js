@@ -39,6 +39,4 @@ export const styles = StyleSheet.create({
     disc: { padding: 6, borderRadius: radii.pill, backgroundColor: colors.scrim },
     choices: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.md },
     choice: { width: '25%', padding: TILE_GAP / 2 },
-    stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-    caption: { padding: spacing.md },
 });

@@ -8,4 +8,11 @@ export const styles = StyleSheet.create({
     heading: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
     title: { flex: 1, marginHorizontal: spacing.sm },
     foot: { gap: spacing.sm, padding: 12 },
+    choices: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        gap: spacing.sm,
+        paddingTop: 12,
+    },
 });

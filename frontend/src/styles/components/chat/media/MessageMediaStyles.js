@@ -25,6 +25,8 @@ const centred = { alignItems: 'center', justifyContent: 'center' };
 
 export const styles = StyleSheet.create({
     host: { flex: 1 },
+    stage: { flex: 1, ...centred },
+    caption: { padding: spacing.md },
     frame: {
         ...centred,
         maxWidth: '100%',
