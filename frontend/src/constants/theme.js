@@ -60,6 +60,17 @@ export const SOFT_SHADOW = '0 1px 4px rgba(17, 24, 39, 0.1)';
 /** A `boxShadow` that outlines a box without moving its content. */
 export const ring = (color) => [{ offsetX: 0, offsetY: 0, spreadDistance: 1, color }];
 
+const centred = { alignItems: 'center', justifyContent: 'center' };
+
+/** Arrangements that many styles begin with. */
+export const layout = {
+    centred,
+    row: { flexDirection: 'row', alignItems: 'center' },
+    wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+    circle: (size) => ({ ...centred, width: size, height: size, borderRadius: radii.pill }),
+    column: (maxWidth) => ({ width: '100%', maxWidth, alignSelf: 'center' }),
+};
+
 // Every role is set, or Paper's lavender shows through.
 export const paperTheme = {
     ...DefaultTheme,

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { layout } from '../../../constants/theme';
+
 export const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center' },
+    card: layout.row,
     texts: { flex: 1 },
 });

@@ -1,15 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
+import { layout, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    card: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
-        padding: 12,
-        paddingEnd: spacing.xs,
-    },
+    card: { ...layout.row, gap: 12, padding: 12, paddingEnd: spacing.xs },
     texts: { flex: 1, alignItems: 'flex-start' },
     bio: { marginVertical: spacing.xs },
     // The row has padding of its own, and must line up with the dialog's text.

@@ -1,14 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, PERSON_HUES, plainColors } from '../../../constants/theme';
+import { colors, layout, PERSON_HUES, plainColors } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    circle: {
-        alignItems: 'center',
-        justifyContent: 'center',
-        overflow: 'hidden',
-        backgroundColor: colors.outline,
-    },
+    circle: { ...layout.centred, overflow: 'hidden', backgroundColor: colors.outline },
 });
 
 // The deep shades in both themes, since the initial is white.

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+    line: { ...layout.row, gap: 6, maxWidth: '100%' },
     name: { flexShrink: 1 },
     badge: {
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...layout.row,
         gap: 2,
         paddingStart: spacing.xs,
         paddingEnd: 6,

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes, spacing } from '../../../constants/theme';
+import { colors, fontSizes, layout, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     strip: {
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...layout.row,
         justifyContent: 'center',
         gap: spacing.sm,
         paddingHorizontal: spacing.md,

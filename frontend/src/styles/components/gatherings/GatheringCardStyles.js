@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
+import { layout, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    buttons: { ...layout.wrappingRow, gap: spacing.sm },
     button: { flexGrow: 1, paddingHorizontal: 12 },
 });

@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
     badge: {
+        ...layout.centred,
         width: 60,
         height: 60,
-        alignItems: 'center',
-        justifyContent: 'center',
         borderRadius: radii.md,
         backgroundColor: colors.navy,
     },

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../constants/theme';
 
 // What the poster's edges and texts take of the window, and the code's size in a low one.
 export const POSTER_MARGINS = { across: 4 * spacing.sm, down: 240, leastCode: 200 };
@@ -8,7 +8,7 @@ export const POSTER_MARGINS = { across: 4 * spacing.sm, down: 240, leastCode: 20
 export const styles = StyleSheet.create({
     top: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     facts: { flex: 1, alignItems: 'flex-start' },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    buttons: { ...layout.wrappingRow, gap: spacing.sm },
     button: { flexGrow: 1 },
     posterPlace: { alignItems: 'center', padding: spacing.sm },
     poster: {

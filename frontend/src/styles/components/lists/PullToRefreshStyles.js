@@ -1,20 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, SOFT_SHADOW, spacing } from '../../../constants/theme';
+import { colors, layout, SOFT_SHADOW, spacing } from '../../../constants/theme';
 
 const DISC_SIZE = 40;
 
 export const styles = StyleSheet.create({
     area: { flex: 1, overflow: 'hidden' },
     disc: {
+        ...layout.circle(DISC_SIZE),
         position: 'absolute',
         top: -DISC_SIZE,
         alignSelf: 'center',
-        width: DISC_SIZE,
-        height: DISC_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radii.pill,
         backgroundColor: colors.surface,
         boxShadow: SOFT_SHADOW,
         pointerEvents: 'none',

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../../constants/theme';
+import { colors, layout, spacing } from '../../../constants/theme';
 
 export const THUMBNAIL_SIZE = 60;
 export const STRIP_PADDING = 12;
 
 export const styles = StyleSheet.create({
     slides: { backgroundColor: colors.border },
-    frame: { alignItems: 'center', justifyContent: 'center' },
+    frame: layout.centred,
     backdrop: { opacity: 0.55, pointerEvents: 'none' },
     strip: { flexGrow: 1, paddingHorizontal: STRIP_PADDING, paddingTop: spacing.sm },
     caption: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },

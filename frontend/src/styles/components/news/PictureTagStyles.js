@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     tag: {
+        ...layout.row,
         position: 'absolute',
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: spacing.xs,
         paddingHorizontal: 10,
         paddingVertical: 3,

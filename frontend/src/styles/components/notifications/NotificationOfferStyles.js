@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { layout } from '../../../constants/theme';
+
 export const styles = StyleSheet.create({
     offer: { borderRadius: 0 },
-    actions: { flexDirection: 'row', flexWrap: 'wrap' },
+    actions: layout.wrappingRow,
 });

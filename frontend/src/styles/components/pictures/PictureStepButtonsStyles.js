@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../../constants/theme';
+import { colors, layout, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     row: {
         ...StyleSheet.absoluteFill,
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...layout.row,
         justifyContent: 'space-between',
         paddingHorizontal: spacing.sm,
         pointerEvents: 'box-none',

@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     frame: {
-        alignItems: 'center',
-        justifyContent: 'center',
+        ...layout.centred,
         overflow: 'hidden',
         // A browser would drag the picture instead of the gallery.
         pointerEvents: 'none',
     },
-    centred: { alignItems: 'center', justifyContent: 'center' },
+    centred: layout.centred,
     // Out of the flow, so that it never holds its room open.
     floating: { position: 'absolute' },
     missing: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.scrim },

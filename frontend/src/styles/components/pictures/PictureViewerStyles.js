@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../../constants/theme';
+import { colors, layout, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     viewer: StyleSheet.absoluteFill,
     backdrop: { backgroundColor: colors.black },
     stage: { flex: 1, zIndex: 0 },
     page: {
+        ...layout.centred,
         flexGrow: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
         // A browser would take a sideways swipe for Back.
         touchAction: 'pan-y pinch-zoom',
     },
@@ -17,12 +16,7 @@ export const styles = StyleSheet.create({
         ...StyleSheet.absoluteFill,
         pointerEvents: 'box-none',
     },
-    bar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingHorizontal: spacing.xs,
-        backgroundColor: colors.scrim,
-    },
+    bar: { ...layout.row, paddingHorizontal: spacing.xs, backgroundColor: colors.scrim },
     position: { flex: 1, marginHorizontal: spacing.sm, marginVertical: spacing.md },
     middle: { flex: 1, pointerEvents: 'box-none' },
     underThumb: { alignItems: 'flex-end', marginBottom: spacing.sm },

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
 
 export const LOOKS = {
     info: {
@@ -15,6 +15,6 @@ export const LOOKS = {
 export const styles = StyleSheet.create({
     callout: { flexDirection: 'row', gap: spacing.sm, padding: 12, borderRadius: radii.sm },
     content: { flex: 1, gap: spacing.xs },
-    actions: { flexDirection: 'row', flexWrap: 'wrap' },
+    actions: layout.wrappingRow,
     button: { minHeight: TOUCH_TARGET, alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { layout } from '../../../constants/theme';
+
 export const styles = StyleSheet.create({
-    box: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    box: { ...layout.centred, pointerEvents: 'none' },
     flipped: { transform: [{ scaleX: -1 }] },
 });

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing } from '../../../constants/theme';
+import { layout, radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     screen: { flex: 1 },
     body: {
+        ...layout.column(420),
         flexGrow: 1,
-        width: '100%',
-        maxWidth: 420,
-        alignSelf: 'center',
         justifyContent: 'center',
         gap: spacing.lg,
         paddingBottom: spacing.lg,

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
+import { layout, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     search: { padding: spacing.md, paddingBottom: spacing.xs, gap: spacing.xs },
-    filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    filters: { ...layout.wrappingRow, columnGap: spacing.sm },
     list: { flexGrow: 1, padding: spacing.md, paddingTop: spacing.sm },
 });

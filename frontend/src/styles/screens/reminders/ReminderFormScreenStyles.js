@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
+import { layout, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    choices: { ...layout.wrappingRow, columnGap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     note: { marginTop: spacing.sm },
@@ -10,10 +10,10 @@ export const styles = StyleSheet.create({
         borderRadius: radii.md,
         backgroundColor: colors.background,
     },
-    sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    sender: { ...layout.row, gap: spacing.sm },
     name: { flex: 1, alignItems: 'flex-start' },
     option: { flexDirection: 'row', gap: spacing.sm },
     optionLabel: { flexShrink: 1 },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    buttons: { ...layout.wrappingRow, gap: spacing.sm },
     button: { flexGrow: 1, paddingHorizontal: 12 },
 });

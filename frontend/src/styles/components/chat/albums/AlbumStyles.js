@@ -1,26 +1,24 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const TILE_GAP = 2;
 export const WIDEST_MOSAIC = 360;
 
 export const styles = StyleSheet.create({
     mosaic: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
+        ...layout.wrappingRow,
         gap: TILE_GAP,
         borderRadius: radii.bubble,
         overflow: 'hidden',
     },
     tile: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.charcoal },
     marks: {
+        ...layout.wrappingRow,
         position: 'absolute',
         top: 6,
         start: 6,
         maxWidth: '88%',
-        flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
         alignContent: 'center',
         columnGap: spacing.xs,
@@ -37,6 +35,6 @@ export const styles = StyleSheet.create({
     square: { aspectRatio: 1 },
     showInChat: { position: 'absolute', bottom: 0, end: 0, padding: spacing.sm },
     disc: { padding: 6, borderRadius: radii.pill, backgroundColor: colors.scrim },
-    choices: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.md },
+    choices: { ...layout.wrappingRow, paddingHorizontal: spacing.md },
     choice: { width: '25%', padding: TILE_GAP / 2 },
 });

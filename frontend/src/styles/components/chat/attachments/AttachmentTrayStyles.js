@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     tray: { flex: 1 },
     dropZone: {
         ...StyleSheet.absoluteFill,
+        ...layout.centred,
         margin: spacing.sm,
-        alignItems: 'center',
-        justifyContent: 'center',
         gap: spacing.sm,
         borderWidth: 2,
         borderStyle: 'dashed',

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes, radii, spacing } from '../../../../constants/theme';
+import { colors, fontSizes, layout, radii, spacing } from '../../../../constants/theme';
 
 const HEIGHT = 48;
 
@@ -19,14 +19,7 @@ export const styles = StyleSheet.create({
         outlineColor: colors.secondary,
         backgroundColor: colors.surface,
     },
-    send: {
-        width: HEIGHT,
-        height: HEIGHT,
-        borderRadius: radii.pill,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors.secondary,
-    },
+    send: { ...layout.circle(HEIGHT), backgroundColor: colors.secondary },
     count: {
         position: 'absolute',
         top: -spacing.xs,

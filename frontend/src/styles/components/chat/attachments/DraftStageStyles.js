@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     stage: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
@@ -15,11 +15,10 @@ export const styles = StyleSheet.create({
     },
     refusal: { marginHorizontal: 12, marginTop: spacing.sm },
     progress: {
+        ...layout.row,
         position: 'absolute',
         bottom: spacing.md,
         alignSelf: 'center',
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: spacing.sm,
         paddingHorizontal: spacing.md,
         paddingVertical: spacing.sm,

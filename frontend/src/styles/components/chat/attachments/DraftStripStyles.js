@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     strip: { flexGrow: 0, flexShrink: 0 },
     tiles: { gap: spacing.sm, paddingHorizontal: 12, paddingTop: 12 },
     tile: {
+        ...layout.centred,
         width: 56,
         height: 56,
-        alignItems: 'center',
-        justifyContent: 'center',
         overflow: 'hidden',
         borderWidth: 2,
         borderColor: colors.black,

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     list: { paddingBottom: spacing.xs },
     person: {
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...layout.row,
         gap: spacing.sm,
         minHeight: TOUCH_TARGET,
         paddingHorizontal: spacing.sm,

@@ -1,6 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes, radii, ring, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import {
+    colors,
+    fontSizes,
+    layout,
+    radii,
+    ring,
+    spacing,
+    TOUCH_TARGET,
+} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     composer: {
@@ -9,12 +17,7 @@ export const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    replyBar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.sm,
-        paddingBottom: spacing.xs,
-    },
+    replyBar: { ...layout.row, gap: spacing.sm, paddingBottom: spacing.xs },
     quote: { flex: 1 },
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     field: {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, LARGEST_TEXT_SCALE, radii, spacing } from '../../../../constants/theme';
+import { colors, LARGEST_TEXT_SCALE, layout, radii, spacing } from '../../../../constants/theme';
 
 export const WIDEST_CARD = 320;
 export const COVER_WIDTH = 80;
@@ -21,6 +21,6 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.background,
     },
     cover: { width: COVER_WIDTH, height: '100%' },
-    blank: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.border },
+    blank: { ...layout.centred, backgroundColor: colors.border },
     texts: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

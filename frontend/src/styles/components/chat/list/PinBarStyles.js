@@ -1,21 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     bar: {
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...layout.row,
         paddingEnd: spacing.sm,
         borderBottomWidth: 1,
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
     pin: {
+        ...layout.row,
         flex: 1,
         minHeight: TOUCH_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: spacing.sm,
         paddingStart: spacing.md,
         paddingVertical: 2,

@@ -1,6 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, SOFT_SHADOW, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import {
+    colors,
+    layout,
+    radii,
+    SOFT_SHADOW,
+    spacing,
+    TOUCH_TARGET,
+} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     progress: { alignSelf: 'center' },
@@ -27,11 +34,7 @@ export const styles = StyleSheet.create({
     unreadBar: { borderRadius: 0, backgroundColor: colors.primarySoft },
     mentions: { bottom: 72 },
     latest: {
-        width: TOUCH_TARGET,
-        height: TOUCH_TARGET,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radii.pill,
+        ...layout.circle(TOUCH_TARGET),
         position: 'absolute',
         bottom: 12,
         end: 12,

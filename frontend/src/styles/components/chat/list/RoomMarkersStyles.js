@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     dayPill: {
@@ -19,9 +19,8 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.primarySoft,
     },
     fold: {
+        ...layout.row,
         minHeight: TOUCH_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
         justifyContent: 'center',
         gap: 6,
         paddingHorizontal: spacing.md,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 const INKS = {
     onNavy: {
@@ -21,20 +21,18 @@ const INKS = {
 
 export const getInks = (isOwn) => (isOwn ? INKS.onNavy : INKS.onWhite);
 
-const centred = { alignItems: 'center', justifyContent: 'center' };
-
 export const styles = StyleSheet.create({
     host: { flex: 1 },
-    stage: { flex: 1, ...centred },
+    stage: { flex: 1, ...layout.centred },
     caption: { padding: spacing.md },
     frame: {
-        ...centred,
+        ...layout.centred,
         maxWidth: '100%',
         borderRadius: radii.bubble,
         overflow: 'hidden',
         backgroundColor: colors.border,
     },
-    cover: { ...StyleSheet.absoluteFill, ...centred },
+    cover: { ...StyleSheet.absoluteFill, ...layout.centred },
     // Away from the middle, where a member taps to open or play it.
     corner: { position: 'absolute', top: spacing.sm, end: spacing.sm },
     disc: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radii.pill },

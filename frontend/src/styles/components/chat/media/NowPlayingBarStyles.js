@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, SOFT_SHADOW, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, SOFT_SHADOW, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     bar: {
+        ...layout.row,
         position: 'absolute',
         top: spacing.sm,
         start: spacing.sm,
         end: spacing.sm,
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: spacing.xs,
         borderRadius: radii.pill,
         borderWidth: StyleSheet.hairlineWidth,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const WEB_VIDEO_STYLE = { width: '100%', height: '100%' };
 
@@ -8,11 +8,10 @@ export const styles = StyleSheet.create({
     screen: { backgroundColor: colors.black },
     playMark: { padding: 12, borderRadius: radii.pill, backgroundColor: colors.scrim },
     duration: {
+        ...layout.row,
         position: 'absolute',
         bottom: spacing.sm,
         start: spacing.sm,
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: spacing.xs,
         paddingHorizontal: spacing.sm,
         paddingVertical: 2,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 const DOT = 14;
 
@@ -8,15 +8,14 @@ const DOT = 14;
 export const getSeekWidth = ({ width }) => (width ? width - 2 * (TOUCH_TARGET + spacing.sm) : 0);
 
 export const styles = StyleSheet.create({
-    player: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    player: { ...layout.row, gap: spacing.sm },
     named: { gap: spacing.xs },
     unmirrored: { flexDirection: 'row-reverse' },
     side: {
+        ...layout.centred,
         minWidth: TOUCH_TARGET,
         height: TOUCH_TARGET,
         borderRadius: radii.pill,
-        alignItems: 'center',
-        justifyContent: 'center',
     },
     // On the corner of Play. It takes no room, so nothing moves when it goes.
     unheard: {

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { layout } from '../../../../constants/theme';
+
 export const BAR = { width: 3, gap: 2, tallest: 26 };
 
 export const countBars = (width) => Math.max(Math.floor(width / (BAR.width + BAR.gap)), 1);
@@ -20,9 +22,8 @@ export const browserStyles = {
 
 export const styles = StyleSheet.create({
     bars: {
+        ...layout.row,
         height: BAR.tallest,
-        flexDirection: 'row',
-        alignItems: 'center',
         justifyContent: 'space-between',
         pointerEvents: 'none',
     },

@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import {
     colors,
     LARGEST_TEXT_SCALE,
+    layout,
     radii,
     ring,
     spacing,
@@ -63,13 +64,8 @@ export const styles = StyleSheet.create({
     inset: { paddingHorizontal: BUBBLE_PADDING },
     emoji: { fontSize: 40, lineHeight: 52 },
     foldButton: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-    removedLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    removedLine: { ...layout.row, gap: 6 },
     removedText: { flexShrink: 1 },
-    stamp: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        gap: spacing.xs,
-    },
+    stamp: { ...layout.row, justifyContent: 'flex-end', gap: spacing.xs },
     time: { flexShrink: 1 },
 });

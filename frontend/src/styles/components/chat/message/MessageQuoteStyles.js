@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     quote: {
+        ...layout.row,
         minHeight: TOUCH_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: spacing.sm,
         marginVertical: 2,
         paddingHorizontal: spacing.sm,
@@ -26,6 +25,6 @@ export const styles = StyleSheet.create({
         overflow: 'hidden',
         backgroundColor: colors.charcoal,
     },
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    line: { ...layout.row, gap: spacing.xs },
     words: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, COLUMN_WIDTH, layout, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const AVATAR_SIZE = 32;
 const ROW_PADDING = 2;
@@ -27,20 +27,14 @@ export const styles = StyleSheet.create({
     avatar: { marginEnd: spacing.sm },
     indented: { paddingStart: AVATAR_COLUMN },
     beside: {
+        ...layout.wrappingRow,
         flex: 1,
         minWidth: TOUCH_TARGET,
         // A row of one line is just as tall as its button.
         marginVertical: -ROW_PADDING,
         alignSelf: 'center',
-        flexDirection: 'row',
-        flexWrap: 'wrap',
     },
-    actions: {
-        width: TOUCH_TARGET,
-        height: TOUCH_TARGET,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
+    actions: { ...layout.centred, width: TOUCH_TARGET, height: TOUCH_TARGET },
     reactions: { paddingStart: AVATAR_COLUMN + spacing.sm },
     ownReactions: { justifyContent: 'flex-end', paddingEnd: spacing.sm },
     failure: {
@@ -50,18 +44,7 @@ export const styles = StyleSheet.create({
         gap: spacing.xs,
         paddingVertical: spacing.xs,
     },
-    failureButtons: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'flex-end',
-        gap: spacing.xs,
-    },
-    replyBackdrop: {
-        width: 72,
-        height: '100%',
-        alignSelf: 'flex-end',
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
+    failureButtons: { ...layout.wrappingRow, justifyContent: 'flex-end', gap: spacing.xs },
+    replyBackdrop: { ...layout.centred, width: 72, height: '100%', alignSelf: 'flex-end' },
     glow: { ...StyleSheet.absoluteFill, backgroundColor: colors.glow },
 });

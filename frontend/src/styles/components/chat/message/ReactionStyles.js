@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     // The chips overlap the bubble's edge, and their targets are taller than they are.
     tally: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
+        ...layout.wrappingRow,
         columnGap: spacing.xs,
         marginTop: -12,
         marginBottom: -6,
@@ -14,8 +13,7 @@ export const styles = StyleSheet.create({
     },
     target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
     chip: {
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...layout.row,
         gap: spacing.xs,
         paddingHorizontal: spacing.sm,
         paddingVertical: 2,
@@ -31,14 +29,6 @@ export const styles = StyleSheet.create({
         paddingHorizontal: 12,
         paddingVertical: spacing.sm,
     },
-    choice: {
-        width: 48,
-        height: 48,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radii.pill,
-        borderWidth: 1,
-        borderColor: colors.transparent,
-    },
+    choice: { ...layout.circle(48), borderWidth: 1, borderColor: colors.transparent },
     mine: { borderColor: colors.secondary, backgroundColor: colors.primarySoft },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { COLUMN_WIDTH, layout, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 /** What is left inside a card once the list's margins, its padding and its button are taken. */
 export const getContentWidth = (windowWidth) =>
@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
     card: { gap: spacing.xs, paddingStart: spacing.md, paddingTop: spacing.xs },
     // Balances the button at the card's end.
     fold: { paddingVertical: spacing.xs, paddingStart: TOUCH_TARGET + spacing.sm },
-    byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    byline: { ...layout.row, gap: spacing.sm },
     names: { flex: 1 },
     jump: { minHeight: TOUCH_TARGET, alignSelf: 'flex-start', justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const POLL_WIDTH = 340;
 
@@ -16,12 +16,7 @@ export const styles = StyleSheet.create({
     },
     unavailable: { opacity: 0.3 },
     result: { flex: 1, gap: spacing.xs },
-    labels: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        columnGap: spacing.sm,
-    },
+    labels: { ...layout.wrappingRow, alignItems: 'baseline', columnGap: spacing.sm },
     label: { flexShrink: 1 },
     tally: { marginStart: 'auto' },
     track: { height: 6, borderRadius: radii.xs, backgroundColor: colors.border },

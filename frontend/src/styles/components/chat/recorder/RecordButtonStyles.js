@@ -1,6 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, SOFT_SHADOW, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import {
+    colors,
+    layout,
+    radii,
+    SOFT_SHADOW,
+    spacing,
+    TOUCH_TARGET,
+} from '../../../../constants/theme';
 
 const circle = { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radii.pill };
 
@@ -17,7 +24,7 @@ export const BROWSER_BUTTON_STYLE = {
 };
 
 export const styles = StyleSheet.create({
-    face: { ...circle, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    face: { ...circle, ...layout.centred, pointerEvents: 'none' },
     disc: { ...circle, position: 'absolute', backgroundColor: colors.navy },
     halo: { backgroundColor: colors.primarySoft },
     blocked: { backgroundColor: colors.border },

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
+import { colors, layout, radii, spacing, TOUCH_TARGET } from '../../../../constants/theme';
 
 const GRIP_WIDTH = 16;
 const RAIL_INSET = 6;
@@ -22,9 +22,8 @@ export const styles = StyleSheet.create({
     startHandle: { justifyContent: 'flex-end' },
     endHandle: { justifyContent: 'flex-start' },
     grip: {
+        ...layout.centred,
         width: GRIP_WIDTH,
-        alignItems: 'center',
-        justifyContent: 'center',
         borderRadius: radii.xs,
         backgroundColor: colors.onPrimary,
     },

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { TOUCH_TARGET } from '../../../../constants/theme';
+import { layout, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    grip: { width: TOUCH_TARGET, height: 60, alignItems: 'center', justifyContent: 'center' },
+    grip: { ...layout.centred, width: TOUCH_TARGET, height: 60 },
 });

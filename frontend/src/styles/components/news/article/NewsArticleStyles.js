@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes, radii, spacing } from '../../../../constants/theme';
+import { colors, fontSizes, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     article: { gap: spacing.md },
     head: { gap: spacing.xs, paddingHorizontal: spacing.md },
     versions: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
+        ...layout.wrappingRow,
         alignItems: 'center',
         gap: spacing.sm,
         marginVertical: -spacing.sm,

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../../../constants/theme';
+import { colors, layout, spacing } from '../../../../constants/theme';
 
 // With its buttons, it fits a card on a screen 320 wide.
 export const WHOLE_BOX = { width: 200, height: 220 };
 
 export const styles = StyleSheet.create({
     chooser: { gap: spacing.sm, paddingTop: spacing.sm },
-    stage: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+    stage: { ...layout.centred, gap: spacing.sm },
     upright: { flexDirection: 'row' },
     whole: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' },
     layers: { flex: 1, pointerEvents: 'none' },

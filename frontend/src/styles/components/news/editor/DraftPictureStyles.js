@@ -1,14 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii } from '../../../../constants/theme';
+import { colors, layout, radii } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    veil: {
-        ...StyleSheet.absoluteFill,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors.scrim,
-    },
+    veil: { ...StyleSheet.absoluteFill, ...layout.centred, backgroundColor: colors.scrim },
     track: {
         width: '64%',
         height: 4,

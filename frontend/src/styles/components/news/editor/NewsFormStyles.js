@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../../constants/theme';
+import { layout, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     head: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
+        ...layout.wrappingRow,
         alignItems: 'center',
         columnGap: spacing.sm,
         marginVertical: -spacing.sm,

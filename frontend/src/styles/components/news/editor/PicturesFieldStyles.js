@@ -1,32 +1,30 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 import { COVER_SHAPE } from '../NewsCardStyles';
 
 export const styles = StyleSheet.create({
     cover: { gap: spacing.xs },
     preview: {
+        ...layout.centred,
         aspectRatio: COVER_SHAPE,
-        alignItems: 'center',
-        justifyContent: 'center',
         overflow: 'hidden',
         borderRadius: radii.sm,
         backgroundColor: colors.border,
     },
 
     row: { paddingVertical: 2, borderRadius: radii.md, backgroundColor: colors.surface },
-    line: { flexDirection: 'row', alignItems: 'center' },
+    line: layout.row,
     thumbnail: { width: 68, marginStart: -spacing.xs, marginEnd: spacing.xs },
     caption: { flex: 1 },
-    tools: { flexDirection: 'row', alignItems: 'center' },
+    tools: layout.row,
     makeCover: { flex: 1, paddingHorizontal: spacing.xs },
 
-    grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+    grid: { ...layout.wrappingRow, marginHorizontal: -spacing.xs },
     cell: { width: '20%', padding: spacing.xs },
     theirs: { aspectRatio: 1, borderRadius: radii.sm },
     invitation: {
-        alignItems: 'center',
-        justifyContent: 'center',
+        ...layout.centred,
         borderWidth: 1.5,
         borderStyle: 'dashed',
         borderColor: colors.outline,

@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
-    opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+    card: { ...layout.row, paddingEnd: spacing.xs },
+    opener: { ...layout.row, flex: 1, gap: 12, padding: 12 },
     cover: {
+        ...layout.centred,
         width: 56,
         height: 56,
-        alignItems: 'center',
-        justifyContent: 'center',
         overflow: 'hidden',
         borderRadius: radii.sm,
         backgroundColor: colors.background,

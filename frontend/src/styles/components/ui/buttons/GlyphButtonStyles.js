@@ -1,13 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, TOUCH_TARGET } from '../../../../constants/theme';
+import { layout, TOUCH_TARGET } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    button: {
-        width: TOUCH_TARGET,
-        height: TOUCH_TARGET,
-        borderRadius: radii.pill,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
+    button: layout.circle(TOUCH_TARGET),
 });

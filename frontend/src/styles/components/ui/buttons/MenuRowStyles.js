@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../../constants/theme';
+import { layout, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     row: {
+        ...layout.row,
         minHeight: 54,
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: spacing.md,
         paddingHorizontal: spacing.md,
         paddingVertical: 12,

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     pill: {
+        ...layout.row,
         minHeight: 48,
-        flexDirection: 'row',
-        alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fontSizes, radii, ring } from '../../../../constants/theme';
+import { colors, fontSizes, layout, radii, ring } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     outline: {
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...layout.row,
         borderWidth: 1,
         borderColor: colors.outline,
         borderRadius: radii.sm,

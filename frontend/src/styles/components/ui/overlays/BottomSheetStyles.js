@@ -1,15 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, COLUMN_WIDTH, radii, spacing } from '../../../../constants/theme';
+import { colors, COLUMN_WIDTH, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xxl },
     sheet: {
-        width: '100%',
-        maxWidth: COLUMN_WIDTH,
+        ...layout.column(COLUMN_WIDTH),
         // Not a maxHeight in percent: on iOS Paper would take that of the sheet's own height.
         flexShrink: 1,
-        alignSelf: 'center',
         backgroundColor: colors.surface,
         borderTopStartRadius: radii.xl,
         borderTopEndRadius: radii.xl,

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../../constants/theme';
+import { colors, layout, radii, spacing } from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
     wrapper: { padding: spacing.lg },
     dialog: {
-        width: '100%',
-        maxWidth: 420,
+        ...layout.column(420),
         maxHeight: '100%',
-        alignSelf: 'center',
         backgroundColor: colors.surface,
         borderRadius: radii.xl,
     },

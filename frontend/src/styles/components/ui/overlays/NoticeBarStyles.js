@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, COLUMN_WIDTH, radii, spacing } from '../../../../constants/theme';
+import { colors, COLUMN_WIDTH, layout, radii, spacing } from '../../../../constants/theme';
 
 const HEADER_HEIGHT = 56;
 
@@ -15,10 +15,9 @@ export const styles = StyleSheet.create({
         pointerEvents: 'box-none',
     },
     bar: {
+        ...layout.row,
         width: '100%',
         maxWidth: COLUMN_WIDTH - 2 * spacing.sm,
-        flexDirection: 'row',
-        alignItems: 'center',
         paddingStart: spacing.md,
         borderRadius: radii.md,
         // Sets it apart from the black of a viewer.
