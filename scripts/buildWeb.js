@@ -14,6 +14,7 @@ const FRONTEND_SOURCES = [
     'app.config.js',
     'babel.config.js',
     'metro.config.js',
+    'metro.minifier.js',
 ];
 const SOURCES = [
     ...FRONTEND_SOURCES.map((entry) => path.join(FRONTEND, entry)),
