@@ -17,7 +17,7 @@ import { useScheme } from '../hooks/useScheme';
 import { addUnreadCount } from '../services/device/notifications/unreadBadge';
 import { selectAccountId } from '../store/account/accountSlice';
 
-import { Stack, STACK_PROPS } from './featureStack';
+import { renderScreen, Stack, STACK_PROPS } from './featureStack';
 import { lazyScreen } from './lazyScreen';
 import { useForumLinks } from './useForumLinks';
 import VisitorNavigator from './VisitorNavigator';
@@ -81,21 +81,13 @@ const ForumNavigation = ({ placeRef }) => {
                         options={HEADLESS}
                     />
                 )}
-                <Stack.Screen
-                    name={SCREENS.newPassword}
-                    component={NewPasswordScreen}
-                    options={{ title: t('auth.newPasswordTitle') }}
-                />
-                <Stack.Screen
-                    name={SCREENS.confirmEmail}
-                    component={ConfirmEmailScreen}
-                    options={{ title: t('auth.confirmEmailTitle') }}
-                />
-                <Stack.Screen
-                    name={SCREENS.privacy}
-                    component={PrivacyScreen}
-                    options={{ title: t('more.privacy') }}
-                />
+                {renderScreen('newPassword', NewPasswordScreen, {
+                    title: t('auth.newPasswordTitle'),
+                })}
+                {renderScreen('confirmEmail', ConfirmEmailScreen, {
+                    title: t('auth.confirmEmailTitle'),
+                })}
+                {renderScreen('privacy', PrivacyScreen, { title: t('more.privacy') })}
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { SCREENS } from '../constants/screens';
 import { useFreshForum } from '../hooks/useFreshForum';
 import SignInScreen from '../screens/auth/SignInScreen';
 import CommunityRulesScreen from '../screens/more/CommunityRulesScreen';
 
-import { Stack, STACK_PROPS } from './featureStack';
+import { renderScreen, Stack, STACK_PROPS } from './featureStack';
 import { lazyScreen } from './lazyScreen';
 
 const CreateAccountScreen = lazyScreen(() => import('../screens/auth/CreateAccountScreen'));
@@ -17,26 +16,12 @@ const VisitorNavigator = () => {
 
     return (
         <Stack.Navigator {...STACK_PROPS}>
-            <Stack.Screen
-                name={SCREENS.signIn}
-                component={SignInScreen}
-                options={{ title: t('auth.signIn'), headerShown: false }}
-            />
-            <Stack.Screen
-                name={SCREENS.createAccount}
-                component={CreateAccountScreen}
-                options={{ title: t('auth.register') }}
-            />
-            <Stack.Screen
-                name={SCREENS.forgotPassword}
-                component={ForgotPasswordScreen}
-                options={{ title: t('auth.forgot') }}
-            />
-            <Stack.Screen
-                name={SCREENS.communityRules}
-                component={CommunityRulesScreen}
-                options={{ title: t('more.communityRules') }}
-            />
+            {renderScreen('signIn', SignInScreen, { title: t('auth.signIn'), headerShown: false })}
+            {renderScreen('createAccount', CreateAccountScreen, { title: t('auth.register') })}
+            {renderScreen('forgotPassword', ForgotPasswordScreen, { title: t('auth.forgot') })}
+            {renderScreen('communityRules', CommunityRulesScreen, {
+                title: t('more.communityRules'),
+            })}
         </Stack.Navigator>
     );
 };

@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
 import StackHeading from '../components/common/StackHeading';
+import { SCREENS } from '../constants/screens';
 import { styles } from '../styles/navigation/FeatureStackStyles';
 
 export const Stack = createStackNavigator();
@@ -13,3 +14,8 @@ export const STACK_PROPS = {
         cardStyle: styles.card,
     },
 };
+
+/** A child of a Stack.Navigator, by its `key` in `SCREENS`. */
+export const renderScreen = (key, component, options) => (
+    <Stack.Screen name={SCREENS[key]} component={component} options={options} />
+);

@@ -11,6 +11,12 @@ const TRANSIENT_CODES = ['unreachable', 'unavailable', 'internal', 'rate_limited
 /** Whether the same call may succeed later. */
 export const isTransient = (failure) => TRANSIENT_CODES.includes(failure.code);
 
+/** For `.catch`: gives `value` if the server has no such thing, and passes on any other failure. */
+export const ifNotFound = (value) => (failure) => {
+    if (failure.code !== 'not_found') throw failure;
+    return value;
+};
+
 /** For `.catch` on an `import()`, which in a browser is a download. */
 export const failAsUnreachable = () => {
     throw new Failure({ code: 'unreachable' });

@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import KeyboardScroll from '../../src/components/ui/KeyboardScroll';
+import { KeyboardScroll } from '../../src/components/ui/keyboardViews';
 import { callAsVisitor } from '../../src/services/api/transport';
 import { Failure } from '../../src/utils/failures';
 import { server } from '../support/fakeForumSocket';

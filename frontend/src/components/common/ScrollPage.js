@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { useHasTabBar } from '../../hooks/useHasTabBar';
 import { styles } from '../../styles/components/common/ScrollPageStyles';
-import KeyboardScroll from '../ui/KeyboardScroll';
+import { KeyboardScroll } from '../ui/keyboardViews';
 
 /** A padded, scrolling screen body that stays clear of the keyboard and the phone's own buttons. */
 const ScrollPage = (props) => {

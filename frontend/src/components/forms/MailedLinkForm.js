@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import ScrollPage from '../common/ScrollPage';
 import BlankSlate from '../lists/BlankSlate';
-import AppText from '../ui/AppText';
-import Panel from '../ui/Panel';
 
-import SubmitButton from './SubmitButton';
+import FormPage from './FormPage';
 
 /** A form that ends in a link sent by mail. `texts` is the key of its `help` and `sent`. */
 const MailedLinkForm = ({ form, texts, children }) => {
@@ -20,13 +17,9 @@ const MailedLinkForm = ({ form, texts, children }) => {
         );
     }
     return (
-        <ScrollPage>
-            <Panel isPadded>
-                <AppText tone="muted">{t(`${texts}.help`)}</AppText>
-                {children}
-                <SubmitButton form={form} label={t('auth.sendLink')} />
-            </Panel>
-        </ScrollPage>
+        <FormPage form={form} label={t('auth.sendLink')} help={t(`${texts}.help`)}>
+            {children}
+        </FormPage>
     );
 };
 

@@ -9,7 +9,6 @@ import { offerSettled, selectIsOfferSettled } from '../../store/joining/joiningS
 import { isolate } from '../../utils/text/bidi';
 import MenuRow from '../ui/buttons/MenuRow';
 import PillButton from '../ui/buttons/PillButton';
-import Glyph from '../ui/Glyph';
 import Panel from '../ui/Panel';
 import SectionTitle from '../ui/SectionTitle';
 
@@ -35,9 +34,8 @@ const NewEditorCard = () => {
                     label={t('joining.nameIt')}
                     hint={t('joining.presentName', { name: isolate(name) })}
                     onPress={() => navigation.navigate(SCREENS.forumSettings)}
-                >
-                    <Glyph name="chevron-right" />
-                </MenuRow>
+                    hasChevron
+                />
                 <PillButton
                     look="plain"
                     label={t('joining.setUpDone')}

@@ -9,7 +9,7 @@ import { addDraftLink, selectEdit } from '../../store/room/roomDraft';
 import PillButton from '../ui/buttons/PillButton';
 
 /** Opens the chat with the item's link in the composer. Members cannot open a scheduled item. */
-const DiscussButton = ({ item, style }) => {
+const DiscussButton = ({ item }) => {
     const { t } = useTranslation();
     const store = useStore();
     const navigation = useNavigation();
@@ -32,7 +32,6 @@ const DiscussButton = ({ item, style }) => {
             icon="forum-outline"
             label={t('links.discuss')}
             onPress={discuss}
-            style={style}
         />
     );
 };

@@ -16,7 +16,7 @@ import MessageMediaHost from '../../components/chat/media/MessageMediaHost';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import NotificationOffer from '../../components/notifications/NotificationOffer';
-import AboveKeyboard from '../../components/ui/AboveKeyboard';
+import { AboveKeyboard } from '../../components/ui/keyboardViews';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS } from '../../constants/screens';
 import { useReadMark } from '../../hooks/chat/useReadMark';

@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { CREDENTIAL_FIELDS } from '../../../../common/fields';
-import ScrollPage from '../../components/common/ScrollPage';
 import CredentialFields from '../../components/forms/CredentialFields';
+import FormPage from '../../components/forms/FormPage';
 import MailedLinkForm from '../../components/forms/MailedLinkForm';
-import SubmitButton from '../../components/forms/SubmitButton';
 import BlankSlate from '../../components/lists/BlankSlate';
-import AppText from '../../components/ui/AppText';
-import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { requestEmailChange } from '../../services/api/accountService';
 import { changeEmail } from '../../store/account/accountThunks';
@@ -46,13 +43,9 @@ const ChangeEmailScreen = () => {
         );
     }
     return (
-        <ScrollPage>
-            <Panel isPadded>
-                <AppText tone="muted">{t('more.emailChange.help')}</AppText>
-                {fields}
-                <SubmitButton form={form} label={t('more.changeEmail')} />
-            </Panel>
-        </ScrollPage>
+        <FormPage form={form} label={t('more.changeEmail')} help={t('more.emailChange.help')}>
+            {fields}
+        </FormPage>
     );
 };
 

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { PASSWORD_CHANGE_FIELDS } from '../../../../common/fields';
-import ScrollPage from '../../components/common/ScrollPage';
 import FormField from '../../components/forms/FormField';
+import FormPage from '../../components/forms/FormPage';
 import NewPasswordField from '../../components/forms/NewPasswordField';
-import SubmitButton from '../../components/forms/SubmitButton';
 import BlankSlate from '../../components/lists/BlankSlate';
 import AppText from '../../components/ui/AppText';
-import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useLostAnswer } from '../../hooks/forms/useLostAnswer';
 import { putPassword } from '../../services/api/accountService';
@@ -41,20 +39,21 @@ const ChangePasswordScreen = () => {
         </AppText>
     );
     return (
-        <ScrollPage>
-            <Panel isPadded>
-                <AppText tone="muted">{t('more.passwordChange.help')}</AppText>
-                <FormField
-                    form={form}
-                    name="password"
-                    kind="password"
-                    label={t('more.passwordChange.current')}
-                    leadsTo="newPassword"
-                />
-                <NewPasswordField form={form} name="newPassword" label={t('auth.newPassword')} />
-                <SubmitButton form={form} advice={advice} label={t('more.changePassword')} />
-            </Panel>
-        </ScrollPage>
+        <FormPage
+            form={form}
+            advice={advice}
+            label={t('more.changePassword')}
+            help={t('more.passwordChange.help')}
+        >
+            <FormField
+                form={form}
+                name="password"
+                kind="password"
+                label={t('more.passwordChange.current')}
+                leadsTo="newPassword"
+            />
+            <NewPasswordField form={form} name="newPassword" label={t('auth.newPassword')} />
+        </FormPage>
     );
 };
 

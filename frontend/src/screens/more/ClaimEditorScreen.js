@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { EDITOR_CLAIM_FIELDS } from '../../../../common/fields';
-import ScrollPage from '../../components/common/ScrollPage';
 import FormField from '../../components/forms/FormField';
-import SubmitButton from '../../components/forms/SubmitButton';
-import AppText from '../../components/ui/AppText';
-import Panel from '../../components/ui/Panel';
+import FormPage from '../../components/forms/FormPage';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNotices } from '../../hooks/useNotices';
 import { claimEditorRole } from '../../store/account/accountThunks';
@@ -25,19 +22,15 @@ const ClaimEditorScreen = ({ navigation }) => {
         },
     });
     return (
-        <ScrollPage>
-            <Panel isPadded>
-                <AppText tone="muted">{t('more.claimEditorHelp')}</AppText>
-                <FormField
-                    form={form}
-                    name="code"
-                    kind="code"
-                    label={t('more.setUpCode')}
-                    submitsForm
-                />
-                <SubmitButton form={form} label={t('auth.confirm')} />
-            </Panel>
-        </ScrollPage>
+        <FormPage form={form} label={t('auth.confirm')} help={t('more.claimEditorHelp')}>
+            <FormField
+                form={form}
+                name="code"
+                kind="code"
+                label={t('more.setUpCode')}
+                submitsForm
+            />
+        </FormPage>
     );
 };
 

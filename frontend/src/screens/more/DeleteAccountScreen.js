@@ -2,12 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ACCOUNT_DELETION_FIELDS } from '../../../../common/fields';
-import ScrollPage from '../../components/common/ScrollPage';
 import FormField from '../../components/forms/FormField';
-import SubmitButton from '../../components/forms/SubmitButton';
+import FormPage from '../../components/forms/FormPage';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import Callout from '../../components/ui/Callout';
-import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useList } from '../../hooks/useList';
 import { deleteAccount } from '../../store/account/accountLifecycle';
@@ -24,14 +22,11 @@ const DeletionForm = ({ isOnlyEditor }) => {
         onSubmit: (proof) => dispatch(deleteAccount(proof)).catch(blamePassword),
     });
     return (
-        <ScrollPage>
-            <Panel isPadded>
-                {isOnlyEditor && <Callout look="error" text={t('more.onlyEditor')} />}
-                <Callout look="warning" text={t('more.deleteAccountHelp')} />
-                <FormField form={form} name="password" kind="password" label={t('auth.password')} />
-                <SubmitButton form={form} look="danger" label={t('more.deleteForGood')} />
-            </Panel>
-        </ScrollPage>
+        <FormPage form={form} look="danger" label={t('more.deleteForGood')}>
+            {isOnlyEditor && <Callout look="error" text={t('more.onlyEditor')} />}
+            <Callout look="warning" text={t('more.deleteAccountHelp')} />
+            <FormField form={form} name="password" kind="password" label={t('auth.password')} />
+        </FormPage>
     );
 };
 

@@ -10,7 +10,7 @@ import ListFoot from '../../components/lists/ListFoot';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import PillButton from '../../components/ui/buttons/PillButton';
 import CardGap from '../../components/ui/CardGap';
-import ChoicePill from '../../components/ui/inputs/ChoicePill';
+import ChoicePills from '../../components/ui/inputs/ChoicePills';
 import OutlinedInput from '../../components/ui/inputs/OutlinedInput';
 import { useList } from '../../hooks/useList';
 import { useNotices } from '../../hooks/useNotices';
@@ -61,20 +61,14 @@ const MemberListScreen = ({ navigation, route }) => {
                             value={search}
                             onChangeText={setSearch}
                         />
-                        <View
-                            role="radiogroup"
-                            aria-label={t('more.memberFilter.label')}
+                        <ChoicePills
+                            label={t('more.memberFilter.label')}
+                            texts="more.memberFilter"
+                            choices={['all', 'suspended']}
+                            chosen={shown}
+                            onChoose={setShown}
                             style={styles.filters}
-                        >
-                            {['all', 'suspended'].map((each) => (
-                                <ChoicePill
-                                    key={each}
-                                    label={t(`more.memberFilter.${each}`)}
-                                    isChosen={each === shown}
-                                    onPress={() => setShown(each)}
-                                />
-                            ))}
-                        </View>
+                        />
                     </>
                 )}
             </View>

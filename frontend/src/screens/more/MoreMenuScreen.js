@@ -11,7 +11,6 @@ import HostWarnings from '../../components/host/HostWarnings';
 import InstallRow from '../../components/joining/InstallRow';
 import NewEditorCard from '../../components/joining/NewEditorCard';
 import MenuRow from '../../components/ui/buttons/MenuRow';
-import Glyph from '../../components/ui/Glyph';
 import Panel from '../../components/ui/Panel';
 import SectionTitle from '../../components/ui/SectionTitle';
 import { SCREENS } from '../../constants/screens';
@@ -31,9 +30,9 @@ const MoreMenuScreen = ({ navigation }) => {
             icon={icon}
             label={t(`more.${id}`)}
             onPress={() => navigation.navigate(SCREENS[id])}
+            hasChevron
         >
             {count > 0 && <Badge style={styles.badge}>{count}</Badge>}
-            <Glyph name="chevron-right" />
         </MenuRow>
     );
 

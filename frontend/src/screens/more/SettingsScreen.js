@@ -5,7 +5,6 @@ import { LANGUAGES } from '../../../../common/vocabulary';
 import ScrollPage from '../../components/common/ScrollPage';
 import NotificationAdvice from '../../components/reminders/NotificationAdvice';
 import MenuRow from '../../components/ui/buttons/MenuRow';
-import Glyph from '../../components/ui/Glyph';
 import ChoiceRow from '../../components/ui/inputs/ChoiceRow';
 import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
@@ -124,9 +123,8 @@ const SettingsScreen = ({ navigation }) => {
                     icon="account-cancel-outline"
                     label={t('more.blockedMembers')}
                     onPress={() => navigation.navigate(SCREENS.blockedMembers)}
-                >
-                    <Glyph name="chevron-right" />
-                </MenuRow>
+                    hasChevron
+                />
             </Panel>
         </ScrollPage>
     );

@@ -1,21 +1,18 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { REMINDER_FIELDS } from '../../../../common/fields';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import { chain, laterThanNow } from '../../../../common/rules';
 import { REPEATS } from '../../../../common/vocabulary';
-import ScrollPage from '../../components/common/ScrollPage';
 import DateTimeField from '../../components/forms/DateTimeField';
 import FormField from '../../components/forms/FormField';
+import FormPage from '../../components/forms/FormPage';
 import ResumedDraftNote from '../../components/forms/ResumedDraftNote';
-import SubmitButton from '../../components/forms/SubmitButton';
-import ChoicePill from '../../components/ui/inputs/ChoicePill';
+import ChoicePills from '../../components/ui/inputs/ChoicePills';
 import LabelledField from '../../components/ui/inputs/LabelledField';
-import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { addReminder } from '../../store/reminders/reminderThunks';
 import { styles } from '../../styles/screens/reminders/ReminderFormScreenStyles';
@@ -40,42 +37,33 @@ const ReminderFormScreen = ({ navigation }) => {
     const { field: repeatField } = useController({ control: form.control, name: 'repeat' });
 
     return (
-        <ScrollPage>
-            <Panel isPadded>
-                <ResumedDraftNote form={form} />
-                <FormField
-                    form={form}
-                    name="title"
-                    label={t('reminders.title')}
-                    max={TEXT_LIMITS.reminderTitle.max}
+        <FormPage form={form} label={t('common.save')} disabled={form.isDone}>
+            <ResumedDraftNote form={form} />
+            <FormField
+                form={form}
+                name="title"
+                label={t('reminders.title')}
+                max={TEXT_LIMITS.reminderTitle.max}
+            />
+            <DateTimeField form={form} name="fireAt" label={t('reminders.when')} />
+            <LabelledField label={t('reminders.repeat')}>
+                <ChoicePills
+                    label={t('reminders.repeat')}
+                    texts="reminders.repeats"
+                    choices={REPEATS}
+                    chosen={repeatField.value}
+                    onChoose={repeatField.onChange}
+                    style={styles.choices}
                 />
-                <DateTimeField form={form} name="fireAt" label={t('reminders.when')} />
-                <LabelledField label={t('reminders.repeat')}>
-                    <View
-                        role="radiogroup"
-                        aria-label={t('reminders.repeat')}
-                        style={styles.choices}
-                    >
-                        {REPEATS.map((choice) => (
-                            <ChoicePill
-                                key={choice}
-                                label={t(`reminders.repeats.${choice}`)}
-                                isChosen={choice === repeatField.value}
-                                onPress={() => repeatField.onChange(choice)}
-                            />
-                        ))}
-                    </View>
-                </LabelledField>
-                <FormField
-                    form={form}
-                    name="note"
-                    label={t('reminders.note')}
-                    max={TEXT_LIMITS.reminderNote.max}
-                    multiline
-                />
-                <SubmitButton form={form} label={t('common.save')} disabled={form.isDone} />
-            </Panel>
-        </ScrollPage>
+            </LabelledField>
+            <FormField
+                form={form}
+                name="note"
+                label={t('reminders.note')}
+                max={TEXT_LIMITS.reminderNote.max}
+                multiline
+            />
+        </FormPage>
     );
 };
 

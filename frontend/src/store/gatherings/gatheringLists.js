@@ -5,6 +5,7 @@ import {
     fetchGatherings,
     fetchNextGathering,
 } from '../../services/api/gatheringService';
+import { ifNotFound } from '../../utils/failures';
 import { patchList } from '../lists/listChanges';
 import { defineList, selectItem, selectList } from '../lists/listsApi';
 
@@ -20,7 +21,7 @@ export const coverageList = defineList('coverage', {
     fetchPage: (_, id) =>
         Promise.all([fetchGathering(id), fetchCoveragePhotos(id)]).then(
             ([gathering, items]) => ({ gathering, items }),
-            (failure) => (failure.code === 'not_found' ? NO_COVERAGE : Promise.reject(failure))
+            ifNotFound(NO_COVERAGE)
         ),
     isStored: true,
     listPictures: (photo) => photo,
@@ -50,10 +51,7 @@ export const gatheringList = defineList('gatherings', {
 export const linkedGatherings = defineList('linkedGatherings', {
     subject: 'gatherings',
     fetchPage: (_, id) =>
-        fetchGathering(id).then(
-            (gathering) => ({ items: [gathering] }),
-            (failure) => (failure.code === 'not_found' ? { items: [] } : Promise.reject(failure))
-        ),
+        fetchGathering(id).then((gathering) => ({ items: [gathering] }), ifNotFound({ items: [] })),
     isStored: true,
     listPictures: ({ cover }) => cover ?? [],
 });

@@ -5,7 +5,7 @@ import {
     patchGathering,
     postGathering,
 } from '../../services/api/gatheringService';
-import { passOnCurrent } from '../../utils/failures';
+import { ifNotFound, passOnCurrent } from '../../utils/failures';
 import { draftDiscarded } from '../draftsSlice';
 import { dropListItem, putListItem } from '../lists/listChanges';
 import { flushStoredState } from '../persistence';
@@ -44,9 +44,7 @@ export const cancelGathering = (id) => async (dispatch) => {
 };
 
 export const deleteGathering = (id) => async (dispatch) => {
-    await destroyGathering(id).catch((failure) => {
-        if (failure.code !== 'not_found') throw failure;
-    });
+    await destroyGathering(id).catch(ifNotFound());
     dispatch(forgetGathering(id));
     dispatch(draftDiscarded(getGatheringDraftName(id)));
 };

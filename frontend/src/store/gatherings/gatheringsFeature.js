@@ -1,5 +1,6 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchGathering } from '../../services/api/gatheringService';
+import { ifNotFound } from '../../utils/failures';
 import { draftDiscarded, draftsSlice } from '../draftsSlice';
 import { startServerJob } from '../serverJob';
 
@@ -16,10 +17,7 @@ const listEditedIds = (state) =>
         .map(([name]) => name.slice(PREFIX.length));
 
 const isWithdrawn = (id) =>
-    fetchGathering(id).then(
-        ({ status }) => status === 'cancelled',
-        (failure) => failure.code === 'not_found' || Promise.reject(failure)
-    );
+    fetchGathering(id).then(({ status }) => status === 'cancelled', ifNotFound(true));
 
 /** Changes to a cancelled or deleted gathering can never be saved. An open form keeps its text. */
 export const dropWithdrawnDrafts = (store) => {

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { PAGE_SIZES } from '../../../../common/limits';
 import { destroyNewsItem, fetchNews, fetchNewsItem } from '../../services/api/newsService';
+import { ifNotFound } from '../../utils/failures';
 import { draftChanged, draftsSlice, selectDraft } from '../draftsSlice';
 import { changeLists, patchList, withItem, withoutItem } from '../lists/listChanges';
 import { defineList, listsApi, selectItem } from '../lists/listsApi';
@@ -136,8 +137,6 @@ export const loadEditedNews = () => (dispatch, getState) => {
 };
 
 export const deleteNewsItem = (id) => async (dispatch) => {
-    await destroyNewsItem(id).catch((failure) => {
-        if (failure.code !== 'not_found') throw failure;
-    });
+    await destroyNewsItem(id).catch(ifNotFound());
     dispatch(fileNewsItem(id));
 };

@@ -1,5 +1,6 @@
 import { fetchReportedMessages, postResolution } from '../../services/api/safetyService';
 import { forgetCachedMedia } from '../../services/device/media/mediaCache';
+import { ifNotFound } from '../../utils/failures';
 import { getMediaUrls } from '../../utils/media/mediaUrls';
 import { dropListItem } from '../lists/listChanges';
 import { defineList } from '../lists/listsApi';
@@ -25,10 +26,8 @@ export const resolveReports =
     ({ id, messageId, reports, copies }, action) =>
     async (dispatch) => {
         const resolution = { action, messageId, upTo: reports[0].createdAt };
-        await postResolution(id, resolution).catch((failure) => {
-            // Another editor got there first.
-            if (failure.code !== 'not_found') throw failure;
-        });
+        // Another editor may have got there first.
+        await postResolution(id, resolution).catch(ifNotFound());
         const [{ media }] = copies;
         if (media) forgetCachedMedia(getMediaUrls(media));
         dispatch(dropListItem(reportList, id));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { ROOM_FILTERS } from '../../../store/room/roomFilters';
 import { styles } from '../../../styles/components/chat/list/RoomHeadingStyles';
-import ChoicePill from '../../ui/inputs/ChoicePill';
+import ChoicePills from '../../ui/inputs/ChoicePills';
 
 const FilterChips = ({ filter, onChange }) => {
     const { t } = useTranslation();
@@ -14,16 +14,14 @@ const FilterChips = ({ filter, onChange }) => {
             keyboardShouldPersistTaps="handled"
             style={styles.chipBar}
         >
-            <View role="radiogroup" aria-label={t('chat.filterBy')} style={styles.chips}>
-                {ROOM_FILTERS.map((each) => (
-                    <ChoicePill
-                        key={each}
-                        label={t(`chat.filters.${each}`)}
-                        isChosen={each === filter}
-                        onPress={() => onChange(each)}
-                    />
-                ))}
-            </View>
+            <ChoicePills
+                label={t('chat.filterBy')}
+                texts="chat.filters"
+                choices={ROOM_FILTERS}
+                chosen={filter}
+                onChoose={onChange}
+                style={styles.chips}
+            />
         </ScrollView>
     );
 };

@@ -12,7 +12,6 @@ import ListFoot from '../../lists/ListFoot';
 import ListPlaceholder from '../../lists/ListPlaceholder';
 import MenuRow from '../../ui/buttons/MenuRow';
 import Callout from '../../ui/Callout';
-import Glyph from '../../ui/Glyph';
 import ChoiceRow from '../../ui/inputs/ChoiceRow';
 import BottomSheet from '../../ui/overlays/BottomSheet';
 
@@ -80,9 +79,8 @@ const AlbumField = ({ form }) => {
                 hint={id ? title : t('newsEditor.album.none')}
                 disabled={form.isSubmitting}
                 onPress={() => setChoosing(true)}
-            >
-                <Glyph name="chevron-right" />
-            </MenuRow>
+                hasChevron
+            />
             {id && (fieldState.error || gathering === null) && (
                 <View style={styles.inset}>
                     <Callout look="error" text={t('newsEditor.album.gone')} />

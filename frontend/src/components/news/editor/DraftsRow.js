@@ -7,7 +7,6 @@ import { useList } from '../../../hooks/useList';
 import { selectNewDrafts } from '../../../store/news/draftList';
 import { scheduledNews } from '../../../store/news/newsList';
 import MenuRow from '../../ui/buttons/MenuRow';
-import Glyph from '../../ui/Glyph';
 import Panel from '../../ui/Panel';
 
 /** Leads an editor to their drafts and the scheduled items, if there are any. */
@@ -30,9 +29,8 @@ const DraftsRow = ({ style }) => {
                 label={t('newsEditor.drafts.title')}
                 hint={hint}
                 onPress={() => navigation.navigate(SCREENS.newsDrafts)}
-            >
-                <Glyph name="chevron-right" />
-            </MenuRow>
+                hasChevron
+            />
         </Panel>
     );
 };

@@ -11,7 +11,7 @@ import { hasBlock, toggleBlock } from '../../../utils/formatting/lines';
 import { findLink, readLink } from '../../../utils/formatting/links';
 import { hasMark, toggleMark } from '../../../utils/formatting/marks';
 import GlyphButton from '../../ui/buttons/GlyphButton';
-import KeyboardDock from '../../ui/KeyboardDock';
+import { KeyboardDock } from '../../ui/keyboardViews';
 
 import LinkSheet from './LinkSheet';
 

@@ -17,7 +17,7 @@ import FormField from '../../forms/FormField';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import MenuRow from '../../ui/buttons/MenuRow';
-import ChoicePill from '../../ui/inputs/ChoicePill';
+import ChoicePills from '../../ui/inputs/ChoicePills';
 import Panel from '../../ui/Panel';
 
 import { Formatting } from './FormattingFrame';
@@ -82,19 +82,18 @@ const VersionFields = ({ form }) => {
     return (
         <>
             <Panel isPadded>
-                <View role="radiogroup" aria-label={t('newsEditor.writtenIn')} style={styles.head}>
+                <ChoicePills
+                    label={t('newsEditor.writtenIn')}
+                    texts="newsEditor.languages"
+                    choices={NEWS_LANGUAGES}
+                    chosen={language}
+                    onChoose={(each) => form.isSubmitting || form.setValue('language', each)}
+                    style={styles.head}
+                >
                     <AppText variant="label" style={styles.grow}>
                         {t('newsEditor.writtenIn')}
                     </AppText>
-                    {NEWS_LANGUAGES.map((each) => (
-                        <ChoicePill
-                            key={each}
-                            label={t(`newsEditor.languages.${each}`)}
-                            isChosen={each === language}
-                            onPress={() => form.isSubmitting || form.setValue('language', each)}
-                        />
-                    ))}
-                </View>
+                </ChoicePills>
                 <Version
                     form={form}
                     names={FIRST}

@@ -8,7 +8,7 @@ import Glyph from '../Glyph';
 import Tappable from './Tappable';
 
 /** `children` sit at the row's end. */
-const MenuRow = ({ icon, label, hint, isDestructive, children, ...rest }) => (
+const MenuRow = ({ icon, label, hint, isDestructive, hasChevron, children, ...rest }) => (
     <Tappable style={styles.row} {...rest}>
         {icon && <Glyph name={icon} color={isDestructive ? colors.error : colors.primary} />}
         <View style={styles.texts}>
@@ -20,6 +20,7 @@ const MenuRow = ({ icon, label, hint, isDestructive, children, ...rest }) => (
             ) : null}
         </View>
         {children}
+        {hasChevron && <Glyph name="chevron-right" />}
     </Tappable>
 );
 

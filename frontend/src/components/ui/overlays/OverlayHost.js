@@ -3,7 +3,7 @@ import { Portal } from 'react-native-paper';
 
 import { useOverlayLayer } from '../../../hooks/useOverlayStack';
 import { styles } from '../../../styles/components/ui/overlays/OverlayHostStyles';
-import AboveKeyboard from '../AboveKeyboard';
+import { AboveKeyboard } from '../keyboardViews';
 
 import ShownNotice from './ShownNotice';
 

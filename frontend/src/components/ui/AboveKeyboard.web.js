@@ -1,2 +1,0 @@
-// The whole page shrinks for the keyboard: see useVisibleArea.
-export { View as default } from 'react-native';

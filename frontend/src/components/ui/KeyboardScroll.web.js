@@ -1,2 +1,0 @@
-// The browser, or else useVisibleArea, keeps the focused field above the keyboard.
-export { ScrollView as default } from 'react-native';
