@@ -35,6 +35,18 @@ const publishNews = async (editor, gatherings) => {
     return published;
 };
 
+// The member has read all but the newest item.
+const readNews = async ({ member, friend, stranger }, news) => {
+    const [earlier, newest] = news.slice(-2);
+    const react = (reader, { id }, emoji) =>
+        reader.put(`/news/${id}/reaction`).send({ emoji }).expect(200);
+    await member.put('/news/read').send({ upTo: earlier.publishedAt }).expect(204);
+    await react(member, earlier, '❤️');
+    await react(friend, earlier, '❤️');
+    await react(friend, newest, '👍');
+    await react(stranger, newest, '🙏');
+};
+
 const announceGathering = async (editor, { inDays, scenes, ...details }) => {
     const startsAt = set(addDays(new Date(), inDays), {
         hours: 18,
@@ -191,6 +203,7 @@ export const fillForum = async (forum, url) => {
     await editor.patch('/forum').send({ contact: 'organisers@example.org' }).expect(200);
     const gatherings = await Promise.all(GATHERINGS.map((each) => announceGathering(editor, each)));
     const news = await publishNews(editor, gatherings);
+    await readNews(people, news);
     await remindOf(member, gatherings.at(-1));
     await people.friend.send(`${url}/app/news/${news.at(-1).id}\nمثال على رابط خبر`);
     await converse(people);
