@@ -47,11 +47,9 @@ export const PICTURE_EDGE_PX = 2048;
 // A voice note's waveform is this many whole numbers from 0 to `peak`.
 export const WAVEFORM = { bars: 48, peak: 100 };
 
-// The server stops counting a member's unread messages here, however long they were away.
+// The server stops counting a member's unread messages, and listing their unread news, here,
+// however long they were away.
 export const MOST_UNREAD = 1000;
-
-/** How many unread news items are listed by id. A badge shows no more than "99+". */
-export const MOST_UNREAD_NEWS = 100;
 
 export const PAGE_SIZES = { news: 20, messages: 50, standard: 50, max: 100 };
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { MOST_UNREAD_NEWS, PAGE_SIZES } from '../../common/limits.js';
+import { MOST_UNREAD, PAGE_SIZES } from '../../common/limits.js';
 
 /** How many items the member has not read, and the newest of them. */
 export const findUnreadNews = async (db) => {
@@ -10,7 +10,7 @@ export const findUnreadNews = async (db) => {
             AND is_published(news)
             AND author_id IS DISTINCT FROM (SELECT current_member_id())
             AND id NOT IN (SELECT news_id FROM news_reads)
-        ORDER BY published_at DESC, id DESC LIMIT ${MOST_UNREAD_NEWS}
+        ORDER BY published_at DESC, id DESC LIMIT ${MOST_UNREAD}
     `.execute(db);
     return {
         count: rows[0]?.total ?? 0,

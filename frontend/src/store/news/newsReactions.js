@@ -3,14 +3,19 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { RECEIVED_EVENTS } from '../../../../common/events';
+import { PAGE_SIZES } from '../../../../common/limits';
 import { fetchSummary } from '../../services/api/summaryService';
 import { onServerEvent } from '../../services/forumSocket';
 import { accountOpened } from '../account/accountActions';
+import { selectList } from '../lists/listsApi';
+import { subjectsChanged } from '../lists/listVersionsSlice';
 import { NEWS_EVENTS } from '../room/outbox/outboxItems';
 import { selectItems } from '../room/outbox/outboxSlice';
 import { withReaction } from '../room/pendingChanges';
 import { startServerJob } from '../serverJob';
 import { stopAll } from '../watching';
+
+import { newsList } from './newsList';
 
 const NONE = { reactions: [], reactedAt: '', myReaction: null, chosenAt: '' };
 
@@ -36,12 +41,13 @@ export const newsReactionsSlice = createSlice({
             for (const each of payload)
                 byId[each.id] = merge(byId[each.id] ?? NONE, toRecord(each));
         },
+        reactionsDropped: () => ({}),
     },
     extraReducers: (builder) =>
         builder.addCase(accountOpened, (byId, { payload }) => payload.stored.newsReactions ?? byId),
 });
 
-export const { reactionsReceived } = newsReactionsSlice.actions;
+export const { reactionsReceived, reactionsDropped } = newsReactionsSlice.actions;
 
 const listQueued = (state) => selectItems(state).filter(({ event }) => event === NEWS_EVENTS.react);
 
@@ -59,11 +65,28 @@ export const showReactions = (item, { received, queued }) => {
     return queued ? withReaction(known, queued) : known;
 };
 
+// A summary has only the latest changes. If even its oldest is new here, others were left out.
+const leavesGap = (state, latest) => {
+    const oldest = latest[PAGE_SIZES.news - 1];
+    return (
+        oldest && oldest.reactedAt !== newsReactionsSlice.selectSlice(state)[oldest.id]?.reactedAt
+    );
+};
+
 export const followNewsReactions = (store) => {
-    const receive = (changes) => store.dispatch(reactionsReceived(changes));
-    const take = ({ newsReactions }) => Boolean(receive(newsReactions));
+    const { dispatch, getState } = store;
+    const take = ({ newsReactions, versions }) => {
+        // The list is about to be read again, and after a restore its totals are the older ones.
+        const isOutdated = selectList(getState(), newsList)?.version !== versions.news;
+        if (isOutdated) dispatch(reactionsDropped());
+        else if (leavesGap(getState(), newsReactions)) dispatch(subjectsChanged(['news']));
+        dispatch(reactionsReceived(newsReactions));
+        return true;
+    };
     return stopAll([
         startServerJob(store, async () => take(await fetchSummary()), [], take).stop,
-        onServerEvent(RECEIVED_EVENTS.newsReacted, (change) => receive([change])),
+        onServerEvent(RECEIVED_EVENTS.newsReacted, (change) =>
+            dispatch(reactionsReceived([change]))
+        ),
     ]);
 };

@@ -4,6 +4,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchUnreadNews } from '../../services/api/newsService';
 import { accountOpened } from '../account/accountActions';
+import { socketChanged } from '../connectionSlice';
 import { keepingLastList } from '../memoizing';
 import { NEWS_EVENTS } from '../room/outbox/outboxItems';
 import { selectItems } from '../room/outbox/outboxSlice';
@@ -14,7 +15,7 @@ const withoutRead = (items, { id, upTo }) =>
 
 export const unreadNewsSlice = createSlice({
     name: 'unreadNews',
-    // `delivered` are the readings since the start, which a slower list must not bring back.
+    // `delivered` are the readings of this connection, which a slower list must not bring back.
     initialState: { items: [], delivered: [] },
     reducers: {
         unreadNewsListed: (state, { payload }) => {
@@ -26,9 +27,13 @@ export const unreadNewsSlice = createSlice({
         },
     },
     extraReducers: (builder) =>
-        builder.addCase(accountOpened, (state, { payload }) => {
-            state.items = payload.stored.unreadNews ?? [];
-        }),
+        builder
+            .addCase(accountOpened, (state, { payload }) => {
+                state.items = payload.stored.unreadNews ?? [];
+            })
+            .addCase(socketChanged, (state) => {
+                state.delivered = [];
+            }),
     selectors: { selectListedUnread: (state) => state.items },
 });
 
