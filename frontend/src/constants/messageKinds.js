@@ -9,3 +9,6 @@ export const KIND_ICONS = {
     poll: 'poll',
     mine: 'account-outline',
 };
+
+/** The icon of each kind of thing that a message can show as a card. */
+export const LINK_ICONS = { news: 'newspaper-variant-outline', gathering: 'calendar-outline' };

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import MessageContent from '../../src/components/chat/message/MessageContent';
+import MessageQuote from '../../src/components/chat/message/MessageQuote';
 import { fetchGathering } from '../../src/services/api/gatheringService';
 import { fetchNews, fetchNewsItem } from '../../src/services/api/newsService';
 import { versionsReceived } from '../../src/store/lists/listVersionsSlice';
@@ -70,4 +71,17 @@ test('cards read only what the device lacks, once, and follow edits and deletion
     expect(fetchNewsItem.mock.calls).toEqual([[older.id]]);
     expect(fetchGathering).toHaveBeenCalledTimes(1);
     expect(fetchNews).not.toHaveBeenCalled();
+});
+
+test('a quote names what its message links to, and shows no address', async () => {
+    const lists = [{ name: 'news', items: [makeNewsItem(1, { id: toId(1) })] }];
+    const texts = [toLink(1), `${toLink(1)}\nWho is coming?`, toLink(2, 'gathering')];
+    const Quotes = () =>
+        texts.map((text) => (
+            <MessageQuote key={text} title="Reply" quote={{ type: 'text', text }} />
+        ));
+    await showScreen(Quotes, { stored: { lists } });
+    for (const words of ['Item 1', 'Who is coming?', 'A gathering']) {
+        expect(screen.getByText(words)).toBeOnTheScreen();
+    }
 });

@@ -6,6 +6,7 @@ import NewsArticle from '../../src/components/news/NewsArticle';
 import NewsCardFace from '../../src/components/news/NewsCardFace';
 import { NewsNavigator } from '../../src/navigation/tabStacks';
 import {
+    fetchNews,
     fetchUnreadNews,
     putNewsMark,
     putNewsReaction,
@@ -13,6 +14,8 @@ import {
 } from '../../src/services/api/newsService';
 import { fetchSummary } from '../../src/services/api/summaryService';
 import { networkChanged, socketChanged } from '../../src/store/connectionSlice';
+import { selectList } from '../../src/store/lists/listsApi';
+import { newsList } from '../../src/store/news/newsList';
 import { followNewsReactions } from '../../src/store/news/newsReactions';
 import { followUnreadNews, selectUnreadNewsCount } from '../../src/store/news/unreadNews';
 import { selectNotice } from '../../src/store/noticeSlice';
@@ -22,7 +25,8 @@ import { selectUnsentWork } from '../../src/store/unsentWork';
 import { stopAll } from '../../src/store/watching';
 import { Failure } from '../../src/utils/failures';
 import { getCropPosition, getUsualFocus } from '../../src/utils/media/pictureSizes';
-import { asStoredNews, makeMedia, makeNewsItem } from '../support/exampleNews';
+import { excerptNews } from '../../src/utils/text/newsExcerpt';
+import { makeMedia, makeNewsItem } from '../support/exampleNews';
 import { server } from '../support/fakeForumSocket';
 import { showScreen } from '../support/renderScreen';
 import { control, press, settle } from '../support/steps';
@@ -83,6 +87,24 @@ describe('an article', () => {
     });
 
     test.each([
+        [undefined, 'Plan · Come early, see the map · وأهلا بكم · One · ثان · <b>Hi</b>'],
+        ['اهلا', '… see the map وأهلا بكم One ثان <b>Hi</b>'],
+        ['HALL', 'The hall'],
+        ['نص', 'نص الخبر'],
+    ])('has an excerpt that shows why %s found it', (query, excerpt) => {
+        expect(excerptNews(item, item, query)).toBe(excerpt);
+    });
+
+    test('marks a match in its card, whatever the marks on its letters', async () => {
+        const found = makeNewsItem(1, { title: 'مَرَّاكُش', body: `${'كلمة '.repeat(90)}إلى مراكش` });
+        await showScreen(() => <NewsCardFace item={found} query="مراكش" />);
+        expect(screen.getAllByTestId('match').map(({ children }) => children[0])).toEqual([
+            'مَرَّاكُش',
+            'مراكش',
+        ]);
+    });
+
+    test.each([
         [{ width: 900, height: 1200 }, null, { left: '50%', top: '7%' }],
         [
             { width: 900, height: 1200 },
@@ -110,7 +132,8 @@ describe('a reader', () => {
     let stop;
 
     const startOffline = async () => {
-        store = await showScreen(NewsNavigator, { stored: { ...asStoredNews(items), unreadNews } });
+        const lists = [{ name: 'news', items, version: 'a', updatedAt: Date.UTC(2025, 0, 2) }];
+        store = await showScreen(NewsNavigator, { stored: { lists, unreadNews } });
         await settle(() => {
             store.dispatch(networkChanged(false));
             const tasks = [runOutbox, followUnreadNews, followNewsReactions];
@@ -122,6 +145,7 @@ describe('a reader', () => {
         fetchSummary.mockResolvedValue({
             unreadNews: { items: [] },
             newsReactions: [],
+            versions: { news: 'a' },
             ...summary,
         });
         await settle(() => [networkChanged(true), socketChanged('connected')].map(store.dispatch));
@@ -182,6 +206,38 @@ describe('a reader', () => {
         await waitFor(() => expect(putNewsReaction).toHaveBeenCalledWith('item-1', null));
         await waitFor(() => expect(selectItems(store.getState())).toEqual([]));
         expect(selectNotice(store.getState())).toBeFalsy();
+    });
+
+    test('goes back to the totals and unread items of a restored backup', async () => {
+        await startOffline();
+        await press(/^Item 1/, 'link');
+        const latest = { id: 'item-1', reactions: thumbs(4), reactedAt: at(4), myReaction: '👍' };
+        await connect({ newsReactions: [latest] });
+        expect(control('👍 4 reactions', 'checkbox')).toBeChecked();
+
+        const restored = { ...latest, reactions: thumbs(1), reactedAt: at(1), myReaction: null };
+        await connect({
+            newsReactions: [restored],
+            versions: { news: 'b' },
+            unreadNews: { items: unreadNews },
+        });
+        expect(control('👍 1 reaction', 'checkbox')).not.toBeChecked();
+        expect(putNewsRead.mock.calls).toEqual([['item-1'], ['item-1']]);
+    });
+
+    test('reads the list again when more reactions changed than a summary holds', async () => {
+        await startOffline();
+        fetchNews.mockResolvedValue({
+            items: [{ ...items[0], reactions: thumbs(7), reactedAt: at(1) }],
+        });
+        const newsReactions = Array.from({ length: 20 }, (_, id) => ({ id, reactedAt: at(2) }));
+        await connect({ newsReactions });
+        await screen.findByText('👍 7', { includeHiddenElements: true });
+
+        fetchNews.mockClear();
+        const { version } = selectList(store.getState(), newsList);
+        await connect({ newsReactions, versions: { news: version } });
+        expect(fetchNews).not.toHaveBeenCalled();
     });
 
     test('clears what they know of, and follows their other devices', async () => {

@@ -26,7 +26,7 @@ const summariseReactions = (reactions) => {
 };
 
 /** A card that opens its item. */
-const NewsCard = ({ item, isWide }) => {
+const NewsCard = ({ item, isWide, query }) => {
     const { t } = useTranslation();
     const dates = useDates();
     const isUnread = useSelector((state) => selectIsNewsUnread(state, item.id));
@@ -44,7 +44,7 @@ const NewsCard = ({ item, isWide }) => {
     const tags = (
         <>
             {isUnread && <PictureTag text={t('news.new')} style={styles.unread} />}
-            {reactions.length > 0 && (
+            {reactions.length > 0 && !query && (
                 <PictureTag text={summariseReactions(reactions)} style={styles.reactions} />
             )}
         </>
@@ -52,7 +52,7 @@ const NewsCard = ({ item, isWide }) => {
 
     return (
         <Tappable {...link} aria-label={label} style={styles.card}>
-            <NewsCardFace item={item} isWide={isWide} tags={tags} />
+            <NewsCardFace item={item} isWide={isWide} query={query} tags={tags} />
         </Tappable>
     );
 };

@@ -1,51 +1,60 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { toPlainText } from '../../../../common/markdown';
 import { pickVersion } from '../../../../common/newsVersions';
-import { clipText } from '../../../../common/text';
 import { useLanguage } from '../../hooks/useLanguage';
-import { SIDE_COVER_SHAPE, styles } from '../../styles/components/news/NewsCardStyles';
+import { LAYOUTS, styles } from '../../styles/components/news/NewsCardStyles';
+import { excerptNews } from '../../utils/text/newsExcerpt';
+import LinkedText from '../common/LinkedText';
 import Panel from '../ui/Panel';
-import WrittenText from '../ui/WrittenText';
 
 import CoverPicture from './CoverPicture';
 import NewsDate from './NewsDate';
 import PictureTag from './PictureTag';
 
-// Enough characters to fill the card's two lines at any width.
-const EXCERPT_LENGTH = 260;
-
 /**
  * How an item's card looks, in the reader's `language` unless given. `isWide` puts the cover beside
- * the text, and `tags` lie on the cover.
+ * the text, and `tags` lie on the cover. With a `query` it is a search's result.
  */
-const NewsCardFace = ({ item, language, isWide, tags }) => {
+const NewsCardFace = ({ item, language, isWide, query, tags }) => {
     const ownLanguage = useLanguage();
     const { title, body } = pickVersion(item, language ?? ownLanguage);
     const excerpt = useMemo(
-        () => clipText(toPlainText(body, item.format).replace(/\s+/g, ' '), EXCERPT_LENGTH),
-        [body, item.format]
+        () => excerptNews(item, { title, body }, query),
+        [item, title, body, query]
     );
+    const layout = (query && LAYOUTS.found) || (isWide ? LAYOUTS.wide : LAYOUTS.tall);
+    const marks = { highlight: query, hasLinks: false };
     const count = item.images.length;
 
     return (
-        <Panel style={isWide && styles.sideBySide}>
+        <Panel style={layout.card}>
             {count > 0 && (
-                <View style={isWide && styles.side}>
+                <View style={layout.frame}>
                     <CoverPicture
                         media={item.images[0]}
                         focus={item.coverFocus}
-                        shape={isWide ? SIDE_COVER_SHAPE : undefined}
-                        style={isWide ? styles.sideCover : styles.cover}
+                        shape={layout.shape}
+                        style={layout.cover}
                     />
-                    {count > 1 && <PictureTag icon="image-multiple" text={count} />}
+                    {count > 1 && !query && <PictureTag icon="image-multiple" text={count} />}
                     {tags}
                 </View>
             )}
-            <View style={[styles.texts, isWide && styles.sideTexts]}>
-                <WrittenText text={title} variant="subtitle" numberOfLines={3} />
-                <WrittenText text={excerpt} tone="muted" numberOfLines={2} />
+            <View style={[styles.texts, layout.texts]}>
+                <LinkedText
+                    text={title}
+                    variant={query ? 'strong' : 'subtitle'}
+                    numberOfLines={3}
+                    {...marks}
+                />
+                <LinkedText
+                    text={excerpt}
+                    variant={query ? 'small' : 'body'}
+                    tone="muted"
+                    numberOfLines={2}
+                    {...marks}
+                />
                 <NewsDate item={item} title={title} variant="caption" style={styles.date} />
             </View>
         </Panel>

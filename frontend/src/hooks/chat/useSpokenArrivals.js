@@ -4,11 +4,11 @@ import { useStore } from 'react-redux';
 
 import { quoteMessage } from '../../../../common/messageWords';
 import { announce } from '../../services/device/interaction/screenReader';
+import { summariseQuote } from '../../store/room/quoteSummary';
 import { selectRowById } from '../../store/room/roomSelectors';
 import { selectIsCaughtUp, selectRoom } from '../../store/room/roomSlice';
 import { findBySeq } from '../../store/room/roomTables';
 import { watchState } from '../../store/watching';
-import { summariseQuote } from '../../utils/chat/quoteSummary';
 import { getSenderName } from '../../utils/chat/roomLayout';
 
 const selectLatestId = (state) => findBySeq(selectRoom(state), selectRoom(state).lastSeq)?.id;

@@ -69,7 +69,7 @@ const NewsListScreen = ({ navigation }) => {
             <NewsHeading search={search} onSearch={setSearch} onRefresh={refresh} />
             <ConnectionStrip updatedAt={updatedAt} />
             <InstallOffer />
-            {showsResults && <NewsResults key={query} query={query} renderCard={renderCard} />}
+            {showsResults && <NewsResults key={query} query={query} />}
             <View style={[styles.screen, showsResults && styles.putAway]}>
                 <RefreshableList
                     ref={list}

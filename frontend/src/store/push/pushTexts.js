@@ -2,10 +2,10 @@
 import { quoteMessage } from '../../../../common/messageWords';
 import { pickVersion } from '../../../../common/newsVersions';
 import i18n from '../../locales/i18n';
-import { summariseQuote } from '../../utils/chat/quoteSummary';
 import { describeCancellation, describeFullTime } from '../../utils/gatheringTexts';
 import { PREFIXES } from '../../utils/notificationIds';
 import { isolate } from '../../utils/text/bidi';
+import { summariseQuote } from '../room/quoteSummary';
 
 const MOST_LINES = 3;
 

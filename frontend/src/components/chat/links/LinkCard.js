@@ -2,6 +2,7 @@ import { PixelRatio, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { pickVersion } from '../../../../../common/newsVersions';
+import { LINK_ICONS } from '../../../constants/messageKinds';
 import { colors } from '../../../constants/theme';
 import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { useDates } from '../../../hooks/useDates';
@@ -22,8 +23,6 @@ import AppText from '../../ui/AppText';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
-
-const ICONS = { news: 'newspaper-variant-outline', gathering: 'calendar-outline' };
 
 /**
  * `content` is `{ title, facts, cover, focus }`, once the device has it. The card's size never depends
@@ -60,7 +59,7 @@ const LinkCardFace = ({ link, content, isKnown, width, onLongPress }) => {
                 />
             ) : (
                 <View style={[styles.cover, styles.blank]}>
-                    <Glyph name={ICONS[kind]} size={28} color={colors.primary} />
+                    <Glyph name={LINK_ICONS[kind]} size={28} color={colors.primary} />
                 </View>
             )}
             <View style={styles.texts}>
@@ -89,7 +88,7 @@ const useLinkedItem = (list, byId, id) => {
     return { item, isKnown: Boolean(item) || linked.isLoaded };
 };
 
-const NewsLinkCard = (face) => {
+const NewsLinkCard = ({ Face, ...face }) => {
     const language = useLanguage();
     const dates = useDates();
     const { item, isKnown } = useLinkedItem(newsList, linkedNews, face.link.id);
@@ -103,10 +102,10 @@ const NewsLinkCard = (face) => {
                   focus: item.coverFocus,
               }
             : null;
-    return <LinkCardFace {...face} content={content} isKnown={isKnown} />;
+    return <Face {...face} content={content} isKnown={isKnown} />;
 };
 
-const GatheringLinkCard = (face) => {
+const GatheringLinkCard = ({ Face, ...face }) => {
     const { t } = useRowTranslation();
     const dates = useDates();
     const { item, isKnown } = useLinkedItem(gatheringList, linkedGatherings, face.link.id);
@@ -123,11 +122,15 @@ const GatheringLinkCard = (face) => {
         ],
         cover: item.cover,
     };
-    return <LinkCardFace {...face} content={content} isKnown={isKnown} />;
+    return <Face {...face} content={content} isKnown={isKnown} />;
 };
 
-/** One of the forum's own news items or gatherings, which a message links to. */
-const LinkCard = (face) =>
-    face.link.kind === 'news' ? <NewsLinkCard {...face} /> : <GatheringLinkCard {...face} />;
+const CARDS = { news: NewsLinkCard, gathering: GatheringLinkCard };
+
+/** One of the forum's own news items or gatherings, which a message links to, drawn by `Face`. */
+const LinkCard = ({ Face = LinkCardFace, ...face }) => {
+    const Card = CARDS[face.link.kind];
+    return <Card Face={Face} {...face} />;
+};
 
 export default LinkCard;

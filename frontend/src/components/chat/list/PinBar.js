@@ -7,15 +7,14 @@ import { colors } from '../../../constants/theme';
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { useIsKeyboardUp } from '../../../hooks/useIsKeyboardUp';
 import { selectIsEditor } from '../../../store/account/accountSlice';
+import { summariseQuote } from '../../../store/room/quoteSummary';
 import { selectPins } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/list/PinBarStyles';
-import { summariseQuote } from '../../../utils/chat/quoteSummary';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
-import WrittenText from '../../ui/WrittenText';
-import { QuotedPicture } from '../message/MessageQuote';
+import { QuotedPicture, QuotedWords } from '../message/MessageQuote';
 
 /** Shows one pinned message, the latest at first. A tap jumps to it and shows the next older one. */
 const PinBar = ({ onJump }) => {
@@ -43,12 +42,7 @@ const PinBar = ({ onJump }) => {
                     <AppText variant="caption" tone="primary" numberOfLines={1}>
                         {t(pins.length > 1 ? 'chat.pins.oneOfSeveral' : 'chat.pins.only', place)}
                     </AppText>
-                    <WrittenText
-                        text={summariseQuote(t, pin).words.replace(/\s+/g, ' ')}
-                        variant="small"
-                        numberOfLines={1}
-                        style={styles.words}
-                    />
+                    <QuotedWords {...summariseQuote(t, pin)} style={styles.words} />
                 </View>
                 <QuotedPicture quote={pin} />
             </Tappable>

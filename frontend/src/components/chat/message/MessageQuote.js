@@ -3,15 +3,16 @@ import { useSelector } from 'react-redux';
 
 import { colors } from '../../../constants/theme';
 import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
+import { summariseQuote } from '../../../store/room/quoteSummary';
 import { selectRowById } from '../../../store/room/roomSelectors';
 import { styles } from '../../../styles/components/chat/message/MessageQuoteStyles';
 import { isPictured } from '../../../utils/chat/albums';
-import { summariseQuote } from '../../../utils/chat/quoteSummary';
 import PersonName from '../../accounts/PersonName';
 import AppText from '../../ui/AppText';
 import Glyph from '../../ui/Glyph';
 import WrittenText from '../../ui/WrittenText';
 import { Thumbnail } from '../albums/MediaTile';
+import LinkCard from '../links/LinkCard';
 
 /** Shows which photo or video a quote means. A quote has no media, so its message must be loaded. */
 export const QuotedPicture = ({ quote }) => {
@@ -25,10 +26,24 @@ export const QuotedPicture = ({ quote }) => {
     );
 };
 
+const Line = ({ content, words, tone, style }) => (
+    <WrittenText
+        text={(content?.title ?? words).replace(/\s+/g, ' ')}
+        variant="small"
+        tone={tone}
+        numberOfLines={1}
+        style={style}
+    />
+);
+
+/** What `summariseQuote` gave, on one line. A `link` shows its title once the device has that. */
+export const QuotedWords = (summary) =>
+    summary.link ? <LinkCard Face={Line} {...summary} /> : <Line {...summary} />;
+
 /** A message in brief. `quote` has the shape of a `replyTo`; `phrase` is PersonName's, and a `title` replaces the name. */
 const MessageQuote = ({ quote, phrase, title, isOnNavy, style }) => {
     const { t } = useRowTranslation();
-    const { icon, words } = summariseQuote(t, quote);
+    const { icon, ...summary } = summariseQuote(t, quote);
     return (
         <View style={[styles.quote, isOnNavy && styles.onNavy, style]}>
             <View style={styles.lines}>
@@ -52,11 +67,9 @@ const MessageQuote = ({ quote, phrase, title, isOnNavy, style }) => {
                             color={isOnNavy ? colors.onPrimaryMuted : colors.textMuted}
                         />
                     )}
-                    <WrittenText
-                        text={words.replace(/\s+/g, ' ')}
-                        variant="small"
+                    <QuotedWords
+                        {...summary}
                         tone={isOnNavy ? 'inverseMuted' : 'muted'}
-                        numberOfLines={1}
                         style={styles.words}
                     />
                 </View>

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { quoteMessage } from '../../../../../common/messageWords';
 import { colors } from '../../../constants/theme';
 import { useSelectionFocus } from '../../../hooks/chat/useSelectionFocus';
+import { summariseQuote } from '../../../store/room/quoteSummary';
 import {
     canBeSelected,
     messagesDeselected,
@@ -13,7 +14,6 @@ import {
     selectIsSelecting,
 } from '../../../store/room/selectionSlice';
 import { styles } from '../../../styles/components/chat/selection/SelectionBoxStyles';
-import { summariseQuote } from '../../../utils/chat/quoteSummary';
 import { getSenderName } from '../../../utils/chat/roomLayout';
 import { isolate } from '../../../utils/text/bidi';
 import Tappable from '../../ui/buttons/Tappable';

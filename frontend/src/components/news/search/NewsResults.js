@@ -13,6 +13,7 @@ import { styles } from '../../../styles/screens/news/NewsListScreenStyles';
 import ListFoot from '../../lists/ListFoot';
 import ListPlaceholder from '../../lists/ListPlaceholder';
 import Callout from '../../ui/Callout';
+import NewsCard from '../NewsCard';
 
 const getSearchText = weakMapMemoize(toSearchText);
 
@@ -30,7 +31,7 @@ const useNewsSearch = (query) => {
     return { ...found, items, isPartial: !found.isLoaded && (!hasNetwork || !found.isLoading) };
 };
 
-const NewsResults = ({ query, renderCard }) => {
+const NewsResults = ({ query }) => {
     const { t } = useTranslation();
     const { items, isPartial, ...results } = useNewsSearch(query);
 
@@ -38,8 +39,8 @@ const NewsResults = ({ query, renderCard }) => {
         <FlatList
             testID="news-results"
             data={items}
-            renderItem={renderCard}
-            initialNumToRender={5}
+            renderItem={({ item }) => <NewsCard item={item} query={query} />}
+            initialNumToRender={7}
             windowSize={7}
             keyboardShouldPersistTaps="handled"
             onEndReached={results.hasMore ? results.loadMore : undefined}

@@ -4,18 +4,29 @@ import { colors, radii, spacing } from '../../../constants/theme';
 
 export const COVER_SHAPE = 16 / 9;
 
-const SIDE = { width: 264, minHeight: 164 };
-export const SIDE_COVER_SHAPE = SIDE.width / SIDE.minHeight;
-
 export const styles = StyleSheet.create({
     card: { marginBottom: spacing.md, borderRadius: radii.md },
-    cover: { aspectRatio: COVER_SHAPE, backgroundColor: colors.border },
     texts: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 12 },
-    sideBySide: { flexDirection: 'row' },
-    side: { ...SIDE, backgroundColor: colors.border },
-    sideCover: { flex: 1 },
-    sideTexts: { flex: 1, justifyContent: 'center' },
     unread: { top: 12, start: 12, backgroundColor: colors.danger },
     reactions: { start: 12, bottom: 12 },
     date: { marginTop: spacing.xs, fontWeight: '600' },
 });
+
+const placeCoverBeside = (width, minHeight) => ({
+    shape: width / minHeight,
+    ...StyleSheet.create({
+        card: { flexDirection: 'row' },
+        frame: { width, minHeight, backgroundColor: colors.border },
+        cover: { flex: 1 },
+        texts: { flex: 1, justifyContent: 'center' },
+    }),
+});
+
+export const LAYOUTS = {
+    tall: StyleSheet.create({
+        cover: { aspectRatio: COVER_SHAPE, backgroundColor: colors.border },
+    }),
+    wide: placeCoverBeside(264, 164),
+    // Low enough for a few results, and their matches, to show above a keyboard.
+    found: placeCoverBeside(96, 128),
+};
