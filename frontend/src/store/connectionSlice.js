@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { accountClosed } from './account/accountActions';
+import { setField } from './setField';
 
 export const connectionSlice = createSlice({
     name: 'connection',
@@ -9,9 +10,7 @@ export const connectionSlice = createSlice({
         networkChanged: (state, { payload: hasNetwork }) => {
             if (hasNetwork !== state.hasNetwork) return { hasNetwork, socket: 'connecting' };
         },
-        socketChanged: (state, { payload }) => {
-            state.socket = payload;
-        },
+        socketChanged: setField('socket'),
     },
     extraReducers: (builder) =>
         builder.addCase(accountClosed, (state) => {

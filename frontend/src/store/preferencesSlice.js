@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import { accountClosed, accountOpened, accountUpdated } from './account/accountActions';
+import { setField } from './setField';
 
 export const preferencesSlice = createSlice({
     name: 'preferences',
@@ -19,18 +20,10 @@ export const preferencesSlice = createSlice({
             state.language = payload;
             state.isLanguageUnsent = true;
         },
-        themeChosen: (state, { payload }) => {
-            state.theme = payload;
-        },
-        notificationsToggled: (state, { payload }) => {
-            state.notificationsEnabled = payload;
-        },
-        chatLevelChosen: (state, { payload }) => {
-            state.chatLevel = payload;
-        },
-        messageTextToggled: (state, { payload }) => {
-            state.showsMessageText = payload;
-        },
+        themeChosen: setField('theme'),
+        notificationsToggled: setField('notificationsEnabled'),
+        chatLevelChosen: setField('chatLevel'),
+        messageTextToggled: setField('showsMessageText'),
         notificationOfferClosed: (state) => {
             state.isNotificationOfferClosed = true;
         },

@@ -6,11 +6,11 @@ import { watchForeground } from '../../services/device/foreground';
 import { selectConnectionStatus } from '../../store/connectionSlice';
 import { selectFirstToRead, selectFirstUnread } from '../../store/room/readMark';
 import {
-    selectIsCaughtUp,
     selectLastReadSeq,
     selectLastSeq,
     selectUnreadCount,
 } from '../../store/room/roomSelectors';
+import { selectIsCaughtUp } from '../../store/room/roomSlice';
 import { watchState } from '../../store/watching';
 
 import { useRoomActions } from './useRoomActions';

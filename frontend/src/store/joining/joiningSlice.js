@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { accountOpened } from '../account/accountActions';
+import { setField } from '../setField';
 
 /** Kept on the device, whoever is signed in. */
 export const joiningSlice = createSlice({
@@ -13,9 +14,7 @@ export const joiningSlice = createSlice({
     },
     reducers: {
         joiningRestored: (state, { payload }) => ({ ...state, ...payload }),
-        invitationHeld: (state, { payload }) => {
-            state.invitation = payload;
-        },
+        invitationHeld: setField('invitation'),
         offerSettled: (state, { payload }) => {
             state.settled[payload] = true;
         },

@@ -1,5 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
+import { setField } from '../setField';
+
 export const remindersSlice = createSlice({
     name: 'reminders',
     initialState: {
@@ -11,21 +13,11 @@ export const remindersSlice = createSlice({
         isAlarmTipDue: false,
     },
     reducers: {
-        recordsRead: (state, { payload }) => {
-            state.records = payload;
-        },
-        firstPageArrived: (state, { payload }) => {
-            state.firstPage = payload;
-        },
-        syncFailed: (state, { payload: failure }) => {
-            state.failure = failure;
-        },
-        permissionRead: (state, { payload }) => {
-            state.permission = payload;
-        },
-        alarmTipChanged: (state, { payload }) => {
-            state.isAlarmTipDue = payload;
-        },
+        recordsRead: setField('records'),
+        firstPageArrived: setField('firstPage'),
+        syncFailed: setField('failure'),
+        permissionRead: setField('permission'),
+        alarmTipChanged: setField('isAlarmTipDue'),
     },
     selectors: {
         selectReminderRecords: (state) => state.records,

@@ -14,9 +14,6 @@ import { selectRoom, selectSyncFailure } from './roomSlice';
 import { byLatestSave, findById, listMessages, listPinnedIds } from './roomTables';
 import { findRange } from './roomViews';
 
-export { selectUploadProgress } from './outbox/outboxSlice';
-export { selectIsCaughtUp } from './roomSlice';
-
 const selectChangesById = createSelector(selectItems, (items) => {
     const changes = {};
     for (const item of items) {

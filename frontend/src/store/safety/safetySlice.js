@@ -2,6 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { fetchBlocks } from '../../services/api/safetyService';
 import { accountOpened } from '../account/accountActions';
+import { setField } from '../setField';
 
 /** The list of people after a block or an unblock. */
 export const applyBlock = (people, { person, blocked }) => [
@@ -31,9 +32,7 @@ export const safetySlice = createSlice({
             state.blocksVersion = null;
             state.deliveredBlockCount += 1;
         },
-        reportsCounted: (state, { payload }) => {
-            state.openReportCount = payload;
-        },
+        reportsCounted: setField('openReportCount'),
     },
     extraReducers: (builder) =>
         builder.addCase(accountOpened, (state, { payload }) => {
@@ -50,14 +49,11 @@ export const safetySlice = createSlice({
     },
 });
 
-export const { blocksLoaded, blockDelivered, reportsCounted } = safetySlice.actions;
-export const {
-    selectBlockList,
-    selectBlocksVersion,
-    selectDeliveredBlockCount,
-    selectFormerSeqs,
-    selectOpenReportCount,
-} = safetySlice.selectors;
+export const { blockDelivered, reportsCounted } = safetySlice.actions;
+const { blocksLoaded } = safetySlice.actions;
+export const { selectBlockList, selectBlocksVersion, selectFormerSeqs, selectOpenReportCount } =
+    safetySlice.selectors;
+const { selectDeliveredBlockCount } = safetySlice.selectors;
 
 export const loadBlocks = () => async (dispatch, getState) => {
     const before = selectDeliveredBlockCount(getState());

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
-import { selectUploadProgress } from '../../../store/room/roomSelectors';
+import { selectUploadProgress } from '../../../store/room/outbox/outboxSlice';
 import { styles } from '../../../styles/components/chat/media/MessageMediaStyles';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 
