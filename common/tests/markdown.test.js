@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { escapeMarkdown, parseMarkdown, toPlainText } from '../markdown.js';
+import { escapeMarkdown, getBlockText, parseMarkdown, toPlainText } from '../markdown.js';
 import { pickVersion } from '../newsVersions.js';
 
 const read = (body) => toPlainText(body, 'markdown');
@@ -20,7 +20,7 @@ test('parses headings, emphasis, lists, quotes and named links', () => {
                 { text: 'ten', isItalic: true, href: 'https://a.example/x' },
             ],
         },
-        { type: 'list', start: 3, blocks: [{ blocks: [{}, { type: 'list', start: null }] }] },
+        { type: 'list', blocks: [{ number: 3, blocks: [{}, { blocks: [{ number: null }] }] }] },
         { type: 'quote', blocks: [{ spans: [{ text: 'said\nso' }] }] },
     ]);
     expect(read(body)).toBe('Plan\nوغدا at ten\none\ntwo\nsaid\nso');
@@ -33,10 +33,38 @@ test.each([
     '[tap](javascript:alert(1)) [file](file:///a) [here](/news) [call](tel:123)',
     '`code` and a #tag',
     'A line\n---',
+    '* * *',
+    '2*3*4 and ٢*٣*٤',
+    'https://a.example/_youth_forum_/ a.example/__init__ @_name_ ^_^ -_- ^_^',
 ])('%s stays text', (text) => {
     expect(parseMarkdown(text)).toEqual([
         { type: 'paragraph', spans: [{ text, isBold: false, isItalic: false, href: null }] },
     ]);
+});
+
+test.each([
+    ['و**«نص»** هنا', '«نص»'],
+    ['**الموعد:**غدا', 'الموعد:'],
+    ['**word ** next', 'word '],
+    ['(_word_), next', 'word'],
+])('%s marks %s', (body, marked) => {
+    const [{ spans }] = parseMarkdown(body);
+    expect(spans.filter(({ isBold, isItalic }) => isBold || isItalic)).toMatchObject([
+        { text: marked },
+    ]);
+});
+
+test.each([
+    ['3. March\n7. April', [3, 7]],
+    ['1. a\n2. new\n2. b\n3. c', [1, 2, 3, 4]],
+])('%j is numbered %j', (body, numbers) => {
+    expect(parseMarkdown(body)[0].blocks.map(({ number }) => number)).toEqual(numbers);
+});
+
+test('a line with no mark ends a list or a quote, unless it is indented', () => {
+    const blocks = parseMarkdown('- a\n  more\nThanks\n> said\nBye');
+    expect(blocks.map(({ type }) => type)).toEqual(['list', 'paragraph', 'quote', 'paragraph']);
+    expect(getBlockText(blocks[0])).toBe('a\nmore');
 });
 
 test.each(['*a ', '[', '[a](', '![', '> ', '- ', '1. ', '*_', '- a\n '])(

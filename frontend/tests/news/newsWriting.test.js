@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import fc from 'fast-check';
 
 import { getNow } from '../../../common/clock';
 import { parseMarkdown, toPlainText } from '../../../common/markdown';
@@ -8,7 +9,7 @@ import * as gatherings from '../../src/services/api/gatheringService';
 import * as server from '../../src/services/api/newsService';
 import { selectNotice, undoPressed } from '../../src/store/noticeSlice';
 import { Failure } from '../../src/utils/failures';
-import { continueBlock, toggleBlock } from '../../src/utils/formatting/lines';
+import { breakLine, toggleBlock } from '../../src/utils/formatting/lines';
 import { linkAddress, readLink, removeLink, setLink } from '../../src/utils/formatting/links';
 import { toggleMark } from '../../src/utils/formatting/marks';
 import { asStoredNews, makeMedia, makeNewsItem } from '../support/exampleNews';
@@ -45,6 +46,9 @@ describe('the toolbar’s rules', () => {
         ['‹a **b** c›', '**‹a b c›**', ['a b c']],
         ['‹2 * 3›', '**‹2 \\* 3›**', ['2 * 3']],
         ['*one ‹two* three›', '*one* ***‹two* three›**', ['two', ' three']],
+        ['‹a› 2*3*4', '**‹a›** 2\\*3\\*4', ['a']],
+        ['**a ** ‹b›', '**a**  **‹b›**', ['a', 'b']],
+        ['‹1.\ta›', '1.\t**‹a›**', ['a']],
         ['a wo|rd', 'a **wo|rd**', ['word']],
         ['a |', 'a **‹text›**', ['text']],
         ['a **typed |**', 'a **typed** |', ['typed']],
@@ -58,15 +62,28 @@ describe('the toolbar’s rules', () => {
         expect(spans.map(({ text }) => text)).toEqual(bold);
     });
 
-    test('italic that meets bold inside a word shows no asterisk', () => {
-        const { text } = toggleMark(toBody('**a‹b**c d›'), 'italic');
-        expect(toPlainText(text, 'markdown')).toBe('abc d');
+    test('bold and italic show no asterisk, however they overlap', () => {
+        const words = 'one two, قال: «أهلًا» و(غدا)';
+        const place = fc.nat(words.length + 6);
+        const step = fc.tuple(place, place, fc.constantFrom('bold', 'italic'));
+        const format = (text, [one, other, mark]) => {
+            const [start, end] = [Math.min(one, other), Math.max(one, other)];
+            const hasLetter = /\p{L}/u.test(text.slice(start, end));
+            return hasLetter ? toggleMark({ text, start, end }, mark).text : text;
+        };
+        fc.assert(
+            fc.property(fc.array(step), (steps) => {
+                expect(toPlainText(steps.reduce(format, words), 'markdown')).toBe(words);
+            }),
+            { numRuns: 300, seed: 1 }
+        );
     });
 
     test.each([
         ['heading', 'Ti|tle\ntext', '## Ti|tle\ntext'],
         ['heading', '## Ti|tle', 'Ti|tle'],
         ['bullets', '|', '- |'],
+        ['bullets', '‹•\ta\n•\tb›', '- ‹a\n- b›'],
         ['bullets', '‹a\nb\n›after', '- ‹a\n- b\n\n›after'],
         ['numbers', '- ‹a\n\n- b›', '1. ‹a\n\n2. b›'],
         ['bullets', '- a\n- b|\n- c', '- a\n\nb|\n- c'],
@@ -81,8 +98,10 @@ describe('the toolbar’s rules', () => {
         ['- a\n- |', '- a\n\n|'],
         ['- a\n|', null],
         ['## a|', null],
+        ['**Title|**\nb', '**Title**\n|\nb'],
+        ['- *a|*', '- *a*\n- |'],
     ])('Enter in %j gives %j', (before, after) => {
-        const body = continueBlock(toBody(before), before.replace('|', '\n'));
+        const body = breakLine(toBody(before), before.replace('|', '\n'));
         expect(body && show(body)).toBe(after);
     });
 

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { escapeMarkdown } from '../../../../common/markdown';
 import { readSelection } from '../../services/device/textSelection';
-import { continueBlock } from '../../utils/formatting/lines';
+import { breakLine } from '../../utils/formatting/lines';
 import { toMarkdownBody } from '../../utils/formatting/plainBodies';
 
 const BODIES = ['body', 'translatedBody'];
@@ -54,7 +54,7 @@ export const useFormatting = (form) => {
     const findContinued = (typed) => {
         const caret = readNow()?.start - 1;
         return [reported[name], { start: caret, end: caret }]
-            .map((selection) => selection?.start >= 0 && continueBlock(toBody(selection), typed))
+            .map((selection) => selection?.start >= 0 && breakLine(toBody(selection), typed))
             .find(Boolean);
     };
 

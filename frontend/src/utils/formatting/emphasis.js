@@ -1,6 +1,6 @@
 // Bold and italic within one line of Markdown. The line is read into atoms, their marks are
 // changed, and it is written again, so that the asterisks stand only where Markdown accepts them.
-import { toPlainText } from '../../../../common/markdown';
+import { isTimesSign, toPlainText } from '../../../../common/markdown';
 
 const STARS = { bold: 2, italic: 1 };
 const MARKS = Object.keys(STARS);
@@ -23,19 +23,20 @@ const isLink = (text) => text.length > 1 && text.startsWith('[');
 
 const listMarks = (run) => MARKS.filter((mark) => run.length & STARS[mark]);
 
-// A pair that typing has left as "**word **" counts too, if the `caret` is still there.
-const pairRuns = (parts, caret) => {
+// A pair that typing has left as "*word *" counts too, if the `caret` is still there.
+const pairRuns = (line, parts, caret) => {
     const opened = {};
     parts.forEach((part, at) => {
-        if (!/^\*{1,3}$/.test(part.text)) return;
-        const closes = !isSpace(parts[at - 1]?.text) || part.start === caret;
+        if (!/^\*{1,3}$/.test(part.text) || isTimesSign(line, part.start)) return;
+        const isFree = part.text === '**';
+        const closes = isFree || !isSpace(parts[at - 1]?.text) || part.start === caret;
         for (const mark of listMarks(part.text)) {
             const from = opened[mark];
             if (from !== undefined && closes) {
                 parts.slice(from + 1, at).forEach((inner) => (inner[mark] = true));
                 parts[from].isMarker = part.isMarker = true;
                 delete opened[mark];
-            } else if (!isSpace(parts[at + 1]?.text)) opened[mark] = at;
+            } else if (isFree || !isSpace(parts[at + 1]?.text)) opened[mark] = at;
         }
     });
 };
@@ -47,7 +48,7 @@ export const readAtoms = (line, caret) => {
         start: index,
         end: index + text.length,
     }));
-    pairRuns(parts, caret);
+    pairRuns(line, parts, caret);
     return parts.filter(({ isMarker }) => !isMarker);
 };
 
@@ -139,5 +140,5 @@ export const writeAtoms = (atoms) => {
     const bare = atoms.map(({ text }) => text).join('');
     // Markdown cannot tell every meeting of bold and italic inside one word.
     const showsStars = countStars(toPlainText(written.line, 'markdown')) > countStars(bare);
-    return showsStars ? write(markWholeWords(atoms)) : written;
+    return showsStars || written.line.includes('****') ? write(markWholeWords(atoms)) : written;
 };

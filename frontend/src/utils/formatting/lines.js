@@ -2,14 +2,17 @@
 
 const PREFIXES = {
     heading: /^ *#{1,6} +/,
-    bullets: /^ *[-+*] +/,
-    numbers: /^ *\d{1,9}[.)] +/,
+    bullets: /^ *[-+*][ \t]+/,
+    numbers: /^ *\d{1,9}[.)][ \t]+/,
     quote: /^ *> */,
 };
 
+// As a word processor's list is pasted. It is no list yet, but makes way for one.
+const PASTED_BULLET = /^ *[•·▪][ \t]+/;
+
 const toLine = (text, start) => {
     const block = Object.keys(PREFIXES).find((name) => PREFIXES[name].test(text));
-    const prefix = block ? PREFIXES[block].exec(text)[0] : '';
+    const prefix = (PREFIXES[block] ?? PASTED_BULLET).exec(text)?.[0] ?? '';
     const content = text.slice(prefix.length);
     return { block, prefix, content, start, at: start + prefix.length, end: start + text.length };
 };
@@ -45,7 +48,7 @@ const getPrefix = (block, before) => {
     return `${before?.block === 'numbers' ? parseInt(before.prefix, 10) + 1 : 1}. `;
 };
 
-// Markdown would draw a plain line into the list or quote above it.
+// Other readers of Markdown would draw a plain line into the list or quote above it.
 const needsGap = (above, below) =>
     above?.block && above.block !== 'heading' && !below.block && below.content.trim();
 
@@ -76,17 +79,24 @@ export const toggleBlock = (body, wanted) => {
     return result;
 };
 
-/**
- * The body if `text` is it with Enter pressed in a list or a quote, or else null. The next line
- * takes the same mark, and Enter on an empty one ends the list.
- */
-export const continueBlock = (body, text) => {
-    if (text !== replaceRange(body.text, body, '\n')) return null;
-    const line = readLines(body).find(({ end }) => end >= body.start);
-    if (!line.block || line.block === 'heading' || body.start < line.at) return null;
-    const [range, inserted] = line.content.trim()
-        ? [body, `\n${getPrefix(line.block, line)}`]
-        : [line, '\n'];
+/** Puts `inserted` in place of a `range` of the body, with the caret after it. */
+export const insert = (body, range, inserted) => {
     const caret = range.start + inserted.length;
     return { text: replaceRange(body.text, range, inserted), start: caret, end: caret };
+};
+
+/**
+ * The body if `text` is it with Enter pressed where that takes more than a line break, or else null.
+ * A list or a quote goes on, and ends on an empty line. Bold and italic end with their line.
+ */
+export const breakLine = (body, text) => {
+    if (text !== replaceRange(body.text, body, '\n')) return null;
+    const line = readLines(body).find(({ end }) => end >= body.start);
+    const goesOn = line.block && line.block !== 'heading' && body.start >= line.at;
+    const next = `\n${goesOn ? getPrefix(line.block, line) : ''}`;
+    const rest = body.start === body.end ? body.text.slice(body.end, line.end) : '';
+    const isClosing = body.start > line.at && /^\*+$/.test(rest);
+    if (isClosing) return insert(body, { start: line.end, end: line.end }, next);
+    if (!goesOn) return null;
+    return line.content.trim() ? insert(body, body, next) : insert(body, line, '\n');
 };

@@ -2,7 +2,7 @@ import { escapeMarkdown, toPlainText } from '../../../../common/markdown';
 import { accept, chain, email, opaque, refuse } from '../../../../common/rules';
 
 import { findWord, isVisible, LINK, readAtoms, writeAtoms } from './emphasis';
-import { readLines, replaceRange } from './lines';
+import { insert, readLines, replaceRange } from './lines';
 
 const WEB_ADDRESS = /^(https?:\/\/)?[^\s/:@.]+(\.[^\s/:@.]+)+(:\d+)?([/?#].*)?$/i;
 
@@ -55,16 +55,11 @@ export const readLink = (body) => {
     return { ...(linkAddress(name).value ? { name: '', address: name } : { name }), isNew: true };
 };
 
-const put = (body, range, inserted) => {
-    const caret = range.start + inserted.length;
-    return { text: replaceRange(body.text, range, inserted), start: caret, end: caret };
-};
-
 export const setLink = (body, { name, address }) => {
     const label = escapeMarkdown(name ?? address.replace(/^mailto:/, '')).replaceAll(']', '\\]');
     const text = `[${label}](${address})`;
     const existing = findLink(body);
-    if (existing) return put(body, existing, text);
+    if (existing) return insert(body, existing, text);
 
     const { line, atoms, at, words } = findWords(body);
     const link = { ...words[0], text };
@@ -79,5 +74,5 @@ export const setLink = (body, { name, address }) => {
 
 export const removeLink = (body) => {
     const link = findLink(body);
-    return put(body, link, link.label);
+    return insert(body, link, link.label);
 };

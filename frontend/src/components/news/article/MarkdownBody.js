@@ -48,18 +48,18 @@ const Quote = ({ block, ...text }) => (
     </MarkedRow>
 );
 
-const List = ({ block: { start, blocks }, ...text }) => (
+const List = ({ block: { blocks }, ...text }) => (
     <View role="list" style={styles.list}>
         {blocks.map((item, index) => {
             const direction = findTextDirection(getBlockText(item)) ?? text.direction;
             const marker = (
                 <AppText
-                    aria-hidden={start === null}
+                    aria-hidden={item.number === null}
                     direction={direction}
                     tone="muted"
                     style={[styles.text, styles.marker]}
                 >
-                    {start === null ? BULLET : `${start + index}.`}
+                    {item.number === null ? BULLET : `${item.number}.`}
                 </AppText>
             );
             return (
