@@ -8,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('../../src/services/device/serverAddress', () => ({ SERVER_URL: mockDevice.url }));
 jest.mock('../../src/services/device/notifications/presence', () => ({
     isMemberPresent: () => true,
+    areTimersStopped: () => false,
 }));
 jest.mock('expo-secure-store', () => ({
     getItem: () => mockDevice.refreshToken,

@@ -1,6 +1,6 @@
 import { getNowAsIso } from '../../../../common/clock';
 import { RECEIVED_EVENTS, SENT_EVENTS } from '../../../../common/events';
-import { isMemberPresent } from '../../services/device/notifications/presence';
+import { areTimersStopped } from '../../services/device/notifications/presence';
 import { onServerEvent } from '../../services/forumSocket';
 import { stopAll } from '../watching';
 
@@ -49,8 +49,7 @@ export const followLiveEvents = (store) => {
         ...Object.entries(TO_UPDATES).map(([name, toUpdates]) =>
             onServerEvent(name, (event) => {
                 waiting.push(...toUpdates(event));
-                // Android stops the timers of an app in the background.
-                if (timer === null || !isMemberPresent()) flush();
+                if (timer === null || areTimersStopped()) flush();
             })
         ),
         () => clearTimeout(timer),

@@ -69,7 +69,10 @@ export const replaceDeviceModules = ({ values, secrets, files, forgottenUrls }, 
     replace('services/device/media/voiceAudio', {});
     replace('services/device/networkStatus', { watchNetwork: run.watchNetwork });
     replace('services/device/foreground', { watchForeground: () => () => {} });
-    replace('services/device/notifications/presence', { isMemberPresent: () => true });
+    replace('services/device/notifications/presence', {
+        isMemberPresent: () => true,
+        areTimersStopped: () => false,
+    });
     replace('services/device/randomId', { createRandomId: randomUUID });
     replace('services/device/serverAddress', { SERVER_URL: run.cable.url });
 
