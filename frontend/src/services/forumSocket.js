@@ -56,10 +56,16 @@ export const reachServer = () =>
         const finish = () => {
             [start, limit].forEach(clearTimeout);
             socket.off('connect', finish).off('connect_error', finish);
+            socket.io.off('close', finish);
             resolve(socket.connected);
         };
+        const connect = () => {
+            connectSocket();
+            // Without a token the try ends with no error.
+            socket.io.on('close', finish);
+        };
         // Not at once: Socket.IO may be in the middle of closing the last connection.
-        const start = setTimeout(() => (socket.connected ? finish() : connectSocket()));
+        const start = setTimeout(() => (socket.connected ? finish() : connect()));
         const limit = setTimeout(finish, ACKNOWLEDGEMENT_TIMEOUT_MS);
         socket.on('connect', finish).on('connect_error', finish);
     });
