@@ -83,11 +83,11 @@ export const editGathering = async (req, res) => {
         await updateGathering(db, id, { ...changes, cancelled });
         const isMoved = hasMoved(before, await findGathering(db, id));
         if (isMoved) await markMoved(db, id);
-        return {
-            gathering: await findGathering(db, id),
-            isMoved,
-            isNewlyCancelled: cancelled && !wasCancelled,
-        };
+        const isNewlyCancelled = cancelled && !wasCancelled;
+        if (isMoved || isNewlyCancelled) {
+            await updateGathering(db, id, { planChangedBy: req.member.id });
+        }
+        return { gathering: await findGathering(db, id), isMoved, isNewlyCancelled };
     });
 
     if (isMoved) announceToAll(RECEIVED_EVENTS.gatheringMoved, gathering);

@@ -26,7 +26,8 @@ const selectGatherings = (db) =>
     db
         .selectFrom('gatherings')
         .select(['id', 'title', 'topic', 'startsAt', 'endsAt', 'placeName', 'lat', 'lng'])
-        .select([STATUS.as('status'), COVER.as('cover'), PHOTO_COUNT.as('photoCount'), 'movedAt']);
+        .select([STATUS.as('status'), COVER.as('cover'), PHOTO_COUNT.as('photoCount')])
+        .select(['movedAt', 'planChangedBy']);
 
 const toGathering = (row) => row && { ...row, coverUrl: row.cover?.url ?? null };
 

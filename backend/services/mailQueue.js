@@ -45,7 +45,7 @@ const writeLinkMail = async ({ tokenHash }, member, forumName) => {
 const writeGatheringMail = ({ gatheringId, gathering, timeZone }, member, forumName) => {
     const isNews = Date.parse(gathering.endsAt) > getNow() && (gathering.cancelled || gatheringId);
     if (!settings.smtpUrl || member.suspended || !isNews) return null;
-    const link = `${settings.publicUrl}/app/gathering`;
+    const link = `${settings.publicUrl}/app/gathering${gatheringId ? `/${gatheringId}` : ''}`;
     return {
         address: member.email,
         ...composeGatheringMail(gathering, link, {

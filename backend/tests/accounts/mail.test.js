@@ -267,14 +267,21 @@ describe('a change to a gathering', () => {
         await edit(past, { placeName: 'The old hall' });
         await edit(past, { status: 'cancelled' });
         expect(await query('SELECT FROM mail_queue')).toEqual([]);
-        await edit(gathering, { ...JULY, placeName: 'قاعة <أ>' });
+        // Its mail waits for corrections.
+        for (const changes of [JULY, { placeName: 'Mistyped' }, { placeName: 'قاعة <أ>' }]) {
+            await edit(gathering, changes);
+            const soon = await query("SELECT FROM mail_queue WHERE due_at < now() + '2 minutes'");
+            expect(soon).toEqual([]);
+        }
         await emptyQueue();
 
         expect(inbox.received).toHaveLength(2);
         const [[inEnglish], [inArabic]] = [english, arabic].map(({ email }) => inbox.listTo(email));
         expect(inEnglish.subject).toBe(`“${title}” has a new time or place`);
         expect(inEnglish.text).toMatch(new RegExp(`When: \\w+,? 1 July ${YEAR} at 16:00`));
-        expect(inEnglish.text).toContain(`Where: قاعة <أ>\n\n${PUBLIC_URL}/app/gathering`);
+        expect(inEnglish.text).toContain(
+            `Where: قاعة <أ>\n\n${PUBLIC_URL}/app/gathering/${gathering.id}`
+        );
         expect(inEnglish.html).toContain('&lt;b&gt;Tea&lt;/b&gt; &amp; $&amp;');
         expect(inEnglish.html).toContain('قاعة &lt;أ&gt;');
         expect(inArabic.subject).toBe(`تغيّر موعد أو مكان لقاء «${title}»`);

@@ -29,6 +29,7 @@ test('one at latitude 0, longitude 0 is created once, however often it is sent',
         cover: null,
         photoCount: 0,
         movedAt: null,
+        planChangedBy: null,
     };
 
     await send({ id }).expect(201, gathering);
@@ -91,7 +92,10 @@ test('members hear of a cancellation once, and editing does not undo it', async 
     device.socket.close();
     expect(body).toMatchObject({ title: 'Renamed', status: 'cancelled' });
     expect(device.heard.filter(({ event }) => event === 'gathering.cancelled')).toEqual([
-        { event: 'gathering.cancelled', payload: { ...gathering, status: 'cancelled' } },
+        {
+            event: 'gathering.cancelled',
+            payload: { ...gathering, status: 'cancelled', planChangedBy: editor.id },
+        },
     ]);
 });
 
@@ -119,7 +123,7 @@ test('a new start or place is a move, which a device hears of now or on its retu
     );
     expect(heard).toHaveLength(4);
     expect(new Set(moves.map(({ movedAt }) => movedAt)).size).toBe(3);
-    expect((await read('/summary')).moves).toEqual([moves.at(-1)]);
+    expect((await read('/summary')).moves).toEqual([{ ...moves.at(-1), planChangedBy: editor.id }]);
 });
 
 test('coverage is added once, gives the cover, and goes when it is removed', async () => {
