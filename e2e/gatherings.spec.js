@@ -62,7 +62,7 @@ test('an editor announces, changes and cancels gatherings, and a member follows'
     await button(page, 'Cancel gathering').click();
     await expect(page.getByText(/only when they next open it/)).toBeVisible();
     await button(page, 'Cancel it').click();
-    await expect(reader.getByText(/^Cancelled: .Open debate/)).toBeVisible();
+    await expect(reader.getByText(/Cancelled: .Open debate/)).toBeVisible();
     await expect(text(reader, 'Cancelled')).toBeVisible();
     await expect(text(reader, 'Volunteering')).toBeVisible();
 

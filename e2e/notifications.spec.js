@@ -4,9 +4,9 @@ import { row, sendNotes } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 import { announce, daysAhead } from './support/gatherings.js';
 import { publish } from './support/news.js';
-import { button, expectAccessible, openTab, text } from './support/steps.js';
+import { button, expectAccessible, openTab, text, waitUntilKeptOffline } from './support/steps.js';
 
-// Playwright keeps every page focused and visible. The browser's own Notification still runs.
+// Playwright keeps every page focused and visible. The browser's own notifications still show.
 const watchNotifications = () => {
     let isInFront = false;
     document.hasFocus = () => isInFront;
@@ -16,26 +16,26 @@ const watchNotifications = () => {
     };
     navigator.setAppBadge = async (count) => (window.badge = count);
     window.notified = [];
-    window.tray = new Map();
-    window.Notification = class extends Notification {
-        constructor(title, options) {
-            super(title, options);
-            window.notified.push(`${title}: ${options.body}`.replace(/\p{Cf}/gu, ''));
-            window.tray.set(this.tag, this);
-        }
-
-        close() {
-            super.close();
-            window.tray.delete(this.tag);
-        }
+    const worker = window.ServiceWorkerRegistration?.prototype ?? {};
+    const { showNotification } = worker;
+    worker.showNotification = function (title, options) {
+        window.notified.push(`${title}: ${options.body}`.replace(/\p{Cf}/gu, ''));
+        return showNotification.call(this, title, options);
     };
 };
 
 const setInFront = (page, value) => page.evaluate((is) => window.setInFront(is), value);
 const getNotified = (page) => page.evaluate(() => window.notified);
-const getTray = (page) => page.evaluate(() => [...window.tray.keys()]);
-const tap = (page, tag) =>
-    page.evaluate((id) => window.tray.get(id).dispatchEvent(new Event('click')), tag);
+const getWorker = (page) => page.context().serviceWorkers()[0];
+const getTray = (page) =>
+    getWorker(page).evaluate(async () =>
+        (await self.registration.getNotifications()).map(({ tag }) => tag)
+    );
+const tap = (page, id) =>
+    getWorker(page).evaluate(async (tag) => {
+        const [notification] = await self.registration.getNotifications({ tag });
+        self.dispatchEvent(new self.NotificationEvent('notificationclick', { notification }));
+    }, id);
 
 test('one tab notifies of what concerns a member who is away, and a tap opens it', async ({
     forum,
@@ -52,6 +52,7 @@ test('one tab notifies of what concerns a member who is away, and a tap opens it
     const first = await openApp({
         as: member,
         path: '/app/more',
+        serviceWorkers: 'allow',
         prepare: (page) => page.context().addInitScript(watchNotifications),
     });
     await expect(first).toHaveTitle(/^\(1\) More/);
@@ -66,6 +67,7 @@ test('one tab notifies of what concerns a member who is away, and a tap opens it
     await expect(first).toHaveTitle(/^Chat/);
     await openTab(first, 'More');
 
+    await waitUntilKeptOffline(first);
     const second = await first.context().newPage();
     await second.goto('/app/settings');
     await expect(second.getByRole('radio', { name: 'Mentions and replies' })).toBeChecked();
@@ -84,20 +86,22 @@ test('one tab notifies of what concerns a member who is away, and a tap opens it
     await mention(stranger, 'Unwanted');
     await sendNotes(friend, 1, 20);
     const wanted = await mention(friend, 'Are you coming?');
-    await sendNotes(friend, 21, 40);
-    await expectUnread(42);
-    expect(await first.evaluate(() => window.badge)).toBe(42);
+    // React gives up on a burst that is drawn message by message.
+    await sendNotes(friend, 21, 95);
+    await expectUnread(97);
+    expect(await first.evaluate(() => window.badge)).toBe(97);
     await expect
         .poll(() => getNotified(second))
         .toEqual(['Example friend mentioned you: Are you coming?']);
     expect(await getNotified(first)).toEqual([]);
 
-    await tap(second, `chat:${wanted.seq}`);
-    await expect(row(second, 'Are you coming?')).toBeInViewport();
-    await openTab(second, 'More');
-
-    // The tab that is left takes over. Reading on another device clears its notification.
+    // A notification outlives its tab, and the one that is left takes over.
     await second.close();
+    await tap(first, `chat:${wanted.seq}`);
+    await expect(row(first, 'Are you coming?')).toBeInViewport();
+    await openTab(first, 'More');
+
+    // Reading on another device clears a notification, also one from before a reload.
     const item = await publish(editor, { title: 'New hall', body: 'Soon' });
     await editor.patch(`/gatherings/${gathering.id}`).send({ placeName: 'Library' }).expect(200);
     await member.put('/messages/read').send({ seq: wanted.seq }).expect(204);
@@ -105,10 +109,11 @@ test('one tab notifies of what concerns a member who is away, and a tap opens it
     const [newsTag, moveTag] = [`news:${item.id}`, `moved:${gathering.id}`];
     const getSortedTray = async () => (await getTray(first)).sort();
     await expect.poll(getSortedTray).toEqual([`chat:${last.seq}`, moveTag, newsTag]);
+    expect((await getNotified(first)).join()).not.toContain(missed.text);
+    await first.reload();
     await member.put('/messages/read').send({ seq: last.seq }).expect(204);
     await expect(first).toHaveTitle(/^\(1\) More/);
     await expect.poll(getSortedTray).toEqual([moveTag, newsTag]);
-    expect((await getNotified(first)).join()).not.toContain(missed.text);
 
     await tap(first, newsTag);
     await expect(first).toHaveURL(new RegExp(`/app/news/${item.id}$`));

@@ -102,12 +102,11 @@ test('a gathering’s reminder fires an hour before, moves with it and says when
     await editor.patch(`/gatherings/${id}`).send({ status: 'cancelled' });
     await page.context().setOffline(false);
     await expect(deleteButton(page, 'Open debate').locator('..')).toContainText('Cancelled');
-    await expect.poll(() => getNotified(page)).toEqual(['Open debate', 'Cancelled: Open debate']);
+    const told = ['Open debate', 'New time or place: Open debate', 'Cancelled: Open debate'];
+    await expect.poll(() => getNotified(page)).toEqual(told);
 
     await jumpTo(page, moved - HOUR);
-    await expect
-        .poll(() => getNotified(page))
-        .toEqual(['Open debate', 'Cancelled: Open debate', 'Cancelled: Open debate']);
+    await expect.poll(() => getNotified(page)).toEqual([...told, 'Cancelled: Open debate']);
 });
 
 test('a past time is refused; a weekly reminder fires each week until it is swiped away', async ({
@@ -211,7 +210,9 @@ test('a reminder that its gathering’s move overtakes fires at once, under the 
 
     const changes = { title: 'Early debate', startsAt: toIso(Date.now() + HOUR / 2) };
     await editor.patch(`/gatherings/${id}`).send(changes).expect(200);
-    await expect.poll(() => getNotified(page)).toEqual(['Early debate']);
+    await expect
+        .poll(async () => (await getNotified(page)).sort())
+        .toEqual(['Early debate', 'New time or place: Early debate']);
     await page.reload();
     await expect(deleteButton(page, 'Early debate')).toBeVisible();
     expect(await getNotified(page)).toEqual([]);

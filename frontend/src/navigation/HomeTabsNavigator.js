@@ -31,7 +31,7 @@ import {
     NewsNavigator,
     RemindersNavigator,
 } from './tabStacks';
-import { useNotificationTaps, useSeenPlanChanges } from './useNotificationTaps';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator();
 
@@ -86,7 +86,6 @@ const HomeTabsNavigator = ({ navigation }) => {
     const isKeyboardUp = useIsKeyboardUp();
     const [openTab, setOpenTab] = useState(null);
     const isInChat = openTab === TABS.chat;
-    useSeenPlanChanges(openTab === TABS.gathering);
     const counts = {
         news: useSelector(selectUnreadNewsCount),
         // The room shows its own count, and a badge would blink for each message as it is read.

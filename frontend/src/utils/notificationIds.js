@@ -4,8 +4,8 @@ export const PREFIXES = { chat: 'chat:', news: 'news:', moved: 'moved:', cancell
 const PATHS = {
     [PREFIXES.chat]: (seq) => `chat?seq=${seq}`,
     [PREFIXES.news]: (id) => (id ? `news/${id}` : 'news'),
-    [PREFIXES.moved]: () => 'gathering',
-    [PREFIXES.cancelled]: () => 'gathering',
+    [PREFIXES.moved]: (id) => `gathering/${id}`,
+    [PREFIXES.cancelled]: (id) => `gathering/${id}`,
 };
 
 /** A reminder's id has no prefix. */

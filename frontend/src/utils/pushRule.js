@@ -52,12 +52,14 @@ const followNews = ({ news, accountId, blocked, isInFront }, heard) => {
     return { heard: { time: findLatest(unread, since), shown }, messages };
 };
 
+const isByOther = (accountId) => (gathering) => gathering.planChangedBy !== accountId;
+
 // A change of plan is told in front too, since no screen but Gathering shows it.
-const followMoves = ({ moves }, heard) => {
+const followMoves = ({ moves, accountId }, heard) => {
     const times = Object.fromEntries(moves.map(({ id, movedAt }) => [id, movedAt]));
-    const moved = moves.filter(({ id, movedAt, isLive }) =>
-        heard ? movedAt > (heard[id] ?? '') : isLive
-    );
+    const moved = moves
+        .filter(isByOther(accountId))
+        .filter(({ id, movedAt, isLive }) => (heard ? movedAt > (heard[id] ?? '') : isLive));
     const overIds = Object.keys(heard ?? {}).filter((id) => !(id in times));
     return {
         heard: times,
@@ -68,11 +70,12 @@ const followMoves = ({ moves }, heard) => {
     };
 };
 
-const followCancellations = ({ cancellations }, heard) => {
+const followCancellations = ({ cancellations, accountId }, heard) => {
     const unheard = cancellations.filter(({ id }) => !heard?.includes(id));
     return {
         heard: [...(heard ?? []), ...unheard.map(({ id }) => id)],
         messages: unheard
+            .filter(isByOther(accountId))
             .filter(({ isLive }) => heard || isLive)
             .map((gathering) => ({ type: 'gatheringCancelled', gathering })),
     };

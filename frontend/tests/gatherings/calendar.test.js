@@ -2,13 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import ical from 'node-ical';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import GatheringsScreen from '../../src/screens/gatherings/GatheringsScreen';
 import ReminderListScreen from '../../src/screens/reminders/ReminderListScreen';
 import { fetchGatherings } from '../../src/services/api/gatheringService';
 import { addReminderToCalendar } from '../../src/services/calendar/addToCalendar';
-import { noticeDismissed, selectNotice } from '../../src/store/noticeSlice';
+import { noticeDismissed, noticeShown, selectNotice } from '../../src/store/noticeSlice';
 import { showDueReminders } from '../../src/store/reminders/dueReminders';
 import { permissionRead, recordsRead } from '../../src/store/reminders/remindersSlice';
 import { Failure } from '../../src/utils/failures';
@@ -127,32 +127,48 @@ test.each([
     expect(text).toContain(`BEGIN:VTIMEZONE\r\nTZID:${/DTSTART;TZID=([^:]+)/.exec(text)[1]}\r\n`);
 });
 
-test('with notifications off, a reminder that comes due shows in the app, once', () => {
+test('with notifications off, a due reminder shows in the app once, when the member is there', async () => {
     jest.useFakeTimers({ now: Date.parse(fromNow(0)) });
     const store = createOpenStore();
-    const takeNoticeAfter = (milliseconds) => {
-        jest.advanceTimersByTime(milliseconds);
+    const takeNoticeAfter = async (milliseconds) => {
+        await jest.advanceTimersByTimeAsync(milliseconds);
         const notice = selectNotice(store.getState());
         store.dispatch(noticeDismissed());
         return notice?.replace(/\p{Cf}/gu, '');
     };
     const at = (title, hours) => ({ ...CALL, id: title, title, fireAt: fromNow(hours * HOUR) });
     const kept = [
-        at('Old', -0.1),
+        at('Old', -7),
+        at('Just missed', -0.1),
         at('Tea', 1),
         { ...at('Walk', 1), gatheringCancelled: true },
+        at('Study', 2),
         at('Bus', 3),
     ];
-    store.dispatch(permissionRead('denied'));
     setReminders(store, ...kept, at('Deleted', 1));
-    const stop = showDueReminders(store);
+    let stop = showDueReminders(store);
+    expect(await takeNoticeAfter(0)).toBeUndefined();
+    store.dispatch(permissionRead('denied'));
+    await jest.advanceTimersByTimeAsync(0);
+    store.dispatch(noticeShown('Copied'));
+    expect(await takeNoticeAfter(0)).toBe('Copied');
+    expect(await takeNoticeAfter(HOUR - 1)).toBe('Reminder: Just missed');
 
-    expect(takeNoticeAfter(HOUR - 1)).toBeUndefined();
     setReminders(store, ...kept);
-    expect(takeNoticeAfter(1)).toBe('Reminder: Tea\nCancelled: Walk');
-    setReminders(store, ...kept);
-    expect(takeNoticeAfter(HOUR)).toBeUndefined();
+    expect(await takeNoticeAfter(1)).toBe('Reminder: Tea\nCancelled: Walk');
+
+    // It waits for the member, also across a restart.
+    AppState.currentState = 'background';
+    expect(await takeNoticeAfter(HOUR)).toBeUndefined();
+    stop();
+    AppState.currentState = 'active';
+    stop = showDueReminders(store);
+    expect(await takeNoticeAfter(0)).toBe('Reminder: Study');
+
+    // What the system has told is not told again.
     store.dispatch(permissionRead('granted'));
-    expect(takeNoticeAfter(2 * HOUR)).toBeUndefined();
+    expect(await takeNoticeAfter(2 * HOUR)).toBeUndefined();
+    store.dispatch(permissionRead('denied'));
+    expect(await takeNoticeAfter(0)).toBeUndefined();
     stop();
 });

@@ -222,7 +222,7 @@ test('a draft from before another editor’s save shows their text, and replaces
 });
 
 test('coverage shows a grid of photos', async () => {
-    server.fetchGathering.mockResolvedValue(GATHERING);
+    server.fetchGathering.mockResolvedValue({ ...GATHERING, endsAt: fromNow(-DAY) });
     server.fetchCoveragePhotos.mockResolvedValue(
         ['a', 'b'].map((id) => ({ id, url: `/media/${id}.jpg`, width: 4, height: 3 }))
     );

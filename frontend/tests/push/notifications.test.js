@@ -105,7 +105,7 @@ describe('the rule', () => {
         expect(decide({ news: [toItem(2, { isUnread: false }), old] })).toEqual(['news']);
     });
 
-    test('each move is told once, and a cancellation takes its place', () => {
+    test('each move of another’s is told once, and a cancellation takes its place', () => {
         const toMove = (movedAt) => ({ moves: [{ id: 'debate', movedAt }] });
         const decide = startDevice({ ...toMove('2030-01-01'), cancellations: [{ id: 'old' }] });
         expect(decide(toMove('2030-01-02'))).toEqual(['gatheringMoved debate']);
@@ -113,6 +113,9 @@ describe('the rule', () => {
         const cancelled = { moves: [], cancellations: [{ id: 'old' }, { id: 'debate' }] };
         expect(decide(cancelled)).toEqual(['moveWithdrawn debate', 'gatheringCancelled debate']);
         expect(decide(cancelled)).toEqual([]);
+
+        const own = { id: 'picnic', movedAt: '2030-01-03', planChangedBy: 'me' };
+        expect(decide({ moves: [own], cancellations: [{ ...own, id: 'film' }] })).toEqual([]);
 
         const duringSignIn = { cancellations: [{ id: 'old' }, { id: 'debate', isLive: true }] };
         expect(startDevice({})(duringSignIn)).toEqual(['gatheringCancelled debate']);

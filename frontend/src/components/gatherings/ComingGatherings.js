@@ -14,7 +14,7 @@ import LaterGathering from './LaterGathering';
 import WithdrawGatheringButton from './WithdrawGatheringButton';
 
 /** The next session, those that were called off, and the later ones. */
-const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
+const ComingGatherings = ({ next, later, cancelled }) => {
     const { t } = useTranslation();
     const isEditor = useSelector(selectIsEditor);
 
@@ -22,7 +22,7 @@ const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
         <View style={styles.sections}>
             <SectionTitle text={t('gatherings.next')} />
             {next ? (
-                <GatheringCard key={next.id} gathering={next} onReminderSet={onReminderSet} />
+                <GatheringCard key={next.id} gathering={next} />
             ) : (
                 <BlankSlate
                     icon="calendar-blank-outline"
@@ -38,11 +38,7 @@ const ComingGatherings = ({ next, later, cancelled, onReminderSet }) => {
             ))}
             {later.length > 0 && <SectionTitle text={t('gatherings.later')} />}
             {later.map((gathering) => (
-                <LaterGathering
-                    key={gathering.id}
-                    gathering={gathering}
-                    onReminderSet={onReminderSet}
-                />
+                <LaterGathering key={gathering.id} gathering={gathering} />
             ))}
         </View>
     );

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SCREENS, TABS } from '../../constants/screens';
 import { useNotices } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
 import { addGatheringToCalendar } from '../../services/calendar/addToCalendar';
@@ -16,11 +18,15 @@ import EditGatheringButton from './EditGatheringButton';
 import GatheringHeading from './GatheringHeading';
 import PinMap from './PinMap';
 
-const GatheringCard = ({ gathering, onReminderSet }) => {
+const GatheringCard = ({ gathering }) => {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const { notify, notifyFailure } = useNotices();
     const [isChoosingLead, setChoosingLead] = useState(false);
     const isToCome = useNow() < Date.parse(gathering.startsAt);
+
+    const openReminders = () =>
+        navigation.navigate(TABS.reminders, { screen: SCREENS.reminderList, pop: true });
 
     return (
         <Panel isPadded>
@@ -59,7 +65,7 @@ const GatheringCard = ({ gathering, onReminderSet }) => {
             {isChoosingLead && isToCome && (
                 <RemindMeSheet
                     gathering={gathering}
-                    onSet={onReminderSet}
+                    onSet={openReminders}
                     onClose={() => setChoosingLead(false)}
                 />
             )}

@@ -10,11 +10,11 @@ import GatheringCard from './GatheringCard';
 import GatheringHeading from './GatheringHeading';
 
 /** A session after the next: its heading, which opens into the whole card. */
-const LaterGathering = ({ gathering, onReminderSet }) => {
+const LaterGathering = ({ gathering }) => {
     const { t } = useTranslation();
     const [isOpen, setOpen] = useState(false);
 
-    if (isOpen) return <GatheringCard gathering={gathering} onReminderSet={onReminderSet} />;
+    if (isOpen) return <GatheringCard gathering={gathering} />;
     return (
         <Panel isPadded>
             <GatheringHeading gathering={gathering}>

@@ -1,32 +1,57 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { getGatheringStatus } from '../../../../common/gatherings';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import CoverageUploader from '../../components/gatherings/CoverageUploader';
 import CoverageViewer from '../../components/gatherings/CoverageViewer';
 import EditGatheringButton from '../../components/gatherings/EditGatheringButton';
+import GatheringCard from '../../components/gatherings/GatheringCard';
 import GatheringHeading from '../../components/gatherings/GatheringHeading';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import Picture from '../../components/pictures/Picture';
 import Tappable from '../../components/ui/buttons/Tappable';
 import Panel from '../../components/ui/Panel';
 import WrittenText from '../../components/ui/WrittenText';
+import { useSeenPlanChanges } from '../../hooks/gatherings/useSeenPlanChanges';
 import { useList } from '../../hooks/useList';
+import { useNow } from '../../hooks/useNow';
 import { selectIsEditor } from '../../store/account/accountSlice';
 import { coverageList, selectGathering } from '../../store/gatherings/gatheringLists';
 import { COLUMN_COUNT, styles } from '../../styles/screens/gatherings/CoverageScreenStyles';
 
 const DELETED = { code: 'not_found' };
 
-const CoverageScreen = ({ route }) => {
+const Summary = ({ gathering, status }) => {
+    const isEditor = useSelector(selectIsEditor);
+    if (status === 'upcoming') return <GatheringCard gathering={gathering} />;
+    return (
+        <Panel isPadded>
+            <GatheringHeading gathering={gathering}>
+                <EditGatheringButton gathering={gathering} />
+            </GatheringHeading>
+            <WrittenText text={gathering.topic} />
+            {isEditor && status === 'past' && <CoverageUploader gatheringId={gathering.id} />}
+        </Panel>
+    );
+};
+
+/** One session and its photos. Links and notifications also open one that is to come, or cancelled. */
+const CoverageScreen = ({ navigation, route }) => {
     const { id } = route.params;
     const { t } = useTranslation();
-    const isEditor = useSelector(selectIsEditor);
+    const now = useNow();
     const gathering = useSelector((state) => selectGathering(state, id));
     const { items: photos, ...coverage } = useList(coverageList, id);
     const [openIndex, setOpenIndex] = useState(null);
+    const status = gathering && getGatheringStatus(gathering, now);
+    const isAlbum = !gathering || status === 'past';
+    useSeenPlanChanges(id);
+
+    const title = t(isAlbum ? 'gatherings.coverage' : 'common.tabs.gathering');
+    useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
     const renderPhoto = ({ item, index }) => (
         <Tappable
@@ -46,26 +71,19 @@ const CoverageScreen = ({ route }) => {
                 numColumns={COLUMN_COUNT}
                 renderItem={renderPhoto}
                 contentContainerStyle={styles.list}
-                ListHeaderComponent={
-                    gathering && (
-                        <Panel isPadded style={styles.summary}>
-                            <GatheringHeading gathering={gathering}>
-                                <EditGatheringButton gathering={gathering} />
-                            </GatheringHeading>
-                            <WrittenText text={gathering.topic} />
-                            {isEditor && <CoverageUploader gatheringId={id} />}
-                        </Panel>
-                    )
-                }
+                ListHeaderComponentStyle={styles.summary}
+                ListHeaderComponent={gathering && <Summary gathering={gathering} status={status} />}
                 ListEmptyComponent={
-                    <ListPlaceholder
-                        isLoading={coverage.isLoading}
-                        failure={coverage.gathering === null ? DELETED : coverage.failure}
-                        onRetry={coverage.failure && coverage.retry}
-                        icon="image-multiple-outline"
-                        title={t('gatherings.noCoverage')}
-                        help={t('gatherings.noPhotosHelp')}
-                    />
+                    isAlbum && (
+                        <ListPlaceholder
+                            isLoading={coverage.isLoading}
+                            failure={coverage.gathering === null ? DELETED : coverage.failure}
+                            onRetry={coverage.failure && coverage.retry}
+                            icon="image-multiple-outline"
+                            title={t('gatherings.noCoverage')}
+                            help={t('gatherings.noPhotosHelp')}
+                        />
+                    )
                 }
             />
             {openIndex !== null && (

@@ -14,7 +14,8 @@ import RefreshButton from '../../components/lists/RefreshButton';
 import AddButton from '../../components/ui/buttons/AddButton';
 import CardGap from '../../components/ui/CardGap';
 import SectionTitle from '../../components/ui/SectionTitle';
-import { SCREENS, TABS } from '../../constants/screens';
+import { SCREENS } from '../../constants/screens';
+import { useSeenPlanChanges } from '../../hooks/gatherings/useSeenPlanChanges';
 import { useList } from '../../hooks/useList';
 import { useNow } from '../../hooks/useNow';
 import { selectIsEditor } from '../../store/account/accountSlice';
@@ -27,9 +28,7 @@ const GatheringsScreen = ({ navigation }) => {
     const isEditor = useSelector(selectIsEditor);
     const list = useList(gatheringList);
     const { past, ...coming } = useMemo(() => groupGatherings(list.items, now), [list.items, now]);
-
-    const openReminders = () =>
-        navigation.navigate(TABS.reminders, { screen: SCREENS.reminderList, pop: true });
+    useSeenPlanChanges();
 
     return (
         <>
@@ -53,7 +52,7 @@ const GatheringsScreen = ({ navigation }) => {
                     ListHeaderComponentStyle={styles.header}
                     ListHeaderComponent={
                         <>
-                            <ComingGatherings {...coming} onReminderSet={openReminders} />
+                            <ComingGatherings {...coming} />
                             <SectionTitle text={t('gatherings.past')} />
                         </>
                     }

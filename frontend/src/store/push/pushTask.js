@@ -5,17 +5,13 @@ import {
     isNotificationShown,
     showNotification,
 } from '../../services/device/notifications/notifications';
-import { isMemberPresent } from '../../services/device/notifications/presence';
 import { createLocalPushService } from '../../services/pushService';
 import { PREFIXES } from '../../utils/notificationIds';
-import { selectAccountId, selectIsEditor } from '../account/accountSlice';
-import { gatheringList } from '../gatherings/gatheringLists';
-import { selectList } from '../lists/listsApi';
-import { noticeShown } from '../noticeSlice';
+import { selectAccountId } from '../account/accountSlice';
 import { selectShowsMessageText } from '../preferencesSlice';
 import { notifyNow, selectCanNotify } from '../reminders/notificationThunks';
 import { startServerJob } from '../serverJob';
-import { stopAll, watchState } from '../watching';
+import { stopAll } from '../watching';
 
 import { createPushSource } from './pushSource';
 import { describeCancelled, describeChat, describeMoved, describeNews } from './pushTexts';
@@ -41,42 +37,15 @@ const showGroup =
         await dismissNotifications(prefix, notification.id);
     };
 
-const showMove =
-    ({ gathering }) =>
-    (dispatch, getState) => {
-        const notification = describeMoved(gathering);
-        if (!isMemberPresent()) return dispatch(notifyNow({ ...notification, alert: 'again' }));
-        // An editor in front has most likely just moved it.
-        if (!selectIsEditor(getState())) dispatch(noticeShown(notification.title));
-    };
-
-const withdrawMove = (id) => dismissNotifications(PREFIXES.moved + id);
-
 const THUNKS = {
     chat: showGroup(describeChat),
     news: showGroup(describeNews),
-    gatheringMoved: showMove,
+    gatheringMoved: ({ gathering }) => notifyNow({ ...describeMoved(gathering), alert: 'again' }),
     moveWithdrawn:
         ({ gathering }) =>
         () =>
-            withdrawMove(gathering.id),
+            dismissNotifications(PREFIXES.moved + gathering.id),
     gatheringCancelled: ({ gathering }) => notifyNow(describeCancelled(gathering)),
-};
-
-const selectGatheringData = (state) => gatheringList.endpoint.select()(state).data;
-
-// A deletion has no event of its own: the gathering just leaves the list.
-const withdrawDeletedMoves = (store) => {
-    const listMovedIds = () =>
-        (selectList(store.getState(), gatheringList)?.items ?? [])
-            .filter(({ movedAt }) => movedAt)
-            .map(({ id }) => id);
-    let knownIds = listMovedIds();
-    return watchState(store, selectGatheringData, () => {
-        const ids = listMovedIds();
-        Promise.allSettled(knownIds.filter((id) => !ids.includes(id)).map(withdrawMove));
-        knownIds = ids;
-    });
 };
 
 export const listenForPush = (store) => {
@@ -93,7 +62,6 @@ export const listenForPush = (store) => {
     return stopAll([
         startServerJob(store, register, [], isRegistered).stop,
         push.onMessage(show),
-        withdrawDeletedMoves(store),
         () => services.delete(store.getState),
     ]);
 };

@@ -1,56 +1,74 @@
 import { getNow, watchClock } from '../../../../common/clock';
 import { findNextTime } from '../../../../common/reminders';
 import i18n from '../../locales/i18n';
+import { isMemberPresent, watchPresence } from '../../services/device/notifications/presence';
+import { cacheKey, readValue, writeValue } from '../../services/device/storage/keyValueStore';
+import { withTabLock } from '../../services/device/storage/otherTabs';
 import { describeCancellation } from '../../utils/gatheringTexts';
 import { isolate } from '../../utils/text/bidi';
+import { selectAccountId } from '../account/accountSlice';
 import { lastingNoticeShown } from '../noticeSlice';
 import { stopAll, watchState } from '../watching';
 
 import { selectCanNotify } from './notificationThunks';
-import { selectReminders } from './remindersSlice';
+import { selectNotificationPermission, selectReminders } from './remindersSlice';
 
 // A long timer overflows, and stands still while the device sleeps.
 const LONGEST_WAIT_MS = 30_000;
+const WORTH_TELLING_MS = 6 * 3_600_000;
 
 const describe = ({ title, gatheringCancelled }) =>
     gatheringCancelled
         ? describeCancellation(i18n, title)
         : i18n.t('reminders.due', { title: isolate(title) });
 
-/** Where the system may not notify, a reminder that comes due while the app is open shows in it. */
+const listDue = (reminders, now) =>
+    reminders.flatMap((reminder) => {
+        const time = findNextTime(reminder, now - WORTH_TELLING_MS);
+        return time !== null && time <= now ? { reminder, id: `${reminder.id}@${time}` } : [];
+    });
+
+/** Where the system may not notify, a due reminder shows in the app, once the member is there. */
 export const showDueReminders = (store) => {
-    const shown = new Set();
-    let waiting = [];
+    const key = cacheKey(selectAccountId(store.getState()), 'toldReminders');
     let timer;
 
-    const check = () => {
+    const tell = async () => {
+        const toldIds = (await readValue(key)) ?? [];
         const state = store.getState();
-        const now = getNow();
-        const reminders = selectCanNotify(state) ? [] : selectReminders(state);
-        const due = waiting.filter(
-            ({ reminder, key, time }) =>
-                time <= now && !shown.has(key) && reminders.some(({ id }) => id === reminder.id)
-        );
-        due.forEach(({ key }) => shown.add(key));
-
-        waiting = reminders.flatMap((reminder) => {
-            const time = findNextTime(reminder, now);
-            return time === null ? [] : { reminder, time, key: `${reminder.id}@${time}` };
-        });
-        clearTimeout(timer);
-        if (waiting.length > 0) {
-            const wait = Math.min(LONGEST_WAIT_MS, ...waiting.map(({ time }) => time - now));
-            timer = setTimeout(check, wait);
+        const due = listDue(selectReminders(state), getNow());
+        const untold = due.filter(({ id }) => !toldIds.includes(id));
+        if (untold.length === 0 || !selectNotificationPermission(state)) return;
+        if (!selectCanNotify(state)) {
+            if (!isMemberPresent()) return;
+            untold.forEach(({ reminder }) =>
+                store.dispatch(lastingNoticeShown(describe(reminder)))
+            );
         }
+        await writeValue(
+            key,
+            due.map(({ id }) => id)
+        );
+    };
 
-        const lines = due.map(({ reminder }) => describe(reminder));
-        if (lines.length > 0) store.dispatch(lastingNoticeShown(lines.join('\n')));
+    const check = () => {
+        const now = getNow();
+        const times = selectReminders(store.getState()).flatMap(
+            (one) => findNextTime(one, now) ?? []
+        );
+        clearTimeout(timer);
+        if (times.length > 0) {
+            timer = setTimeout(check, Math.min(LONGEST_WAIT_MS, Math.min(...times) - now));
+        }
+        // If it cannot be stored, the worst is that it is told twice.
+        withTabLock(key, tell).catch(() => {});
     };
 
     check();
     return stopAll([
         watchState(store, selectReminders, check),
-        watchState(store, selectCanNotify, check),
+        watchState(store, selectNotificationPermission, check),
+        watchPresence(check),
         watchClock(check),
         () => clearTimeout(timer),
     ]);

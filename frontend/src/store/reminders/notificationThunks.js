@@ -6,7 +6,7 @@ import {
 } from '../../services/device/notifications/notifications';
 import { mayDelayAlarms } from '../../services/device/notifications/notificationSettings';
 import { deviceKey, readValue, writeValue } from '../../services/device/storage/keyValueStore';
-import { noticeShown } from '../noticeSlice';
+import { lastingNoticeShown, noticeShown } from '../noticeSlice';
 import { selectNotificationsEnabled } from '../preferencesSlice';
 
 import { alarmTipChanged, permissionRead, selectNotificationPermission } from './remindersSlice';
@@ -31,9 +31,9 @@ export const askForNotifications = () => async (dispatch, getState) => {
     await dispatch(readPermission());
 };
 
-/** One notice: the system's where that is allowed, or else the app's own. */
+/** One notice: the system's where that is allowed, or else the app's own, which waits to be seen. */
 export const notifyNow = (notification) => async (dispatch, getState) => {
-    const showInApp = () => dispatch(noticeShown(notification.title));
+    const showInApp = () => dispatch(lastingNoticeShown(notification.title));
     if (selectCanNotify(getState())) await showNotification(notification).catch(showInApp);
     else showInApp();
 };

@@ -9,9 +9,8 @@ const WORKER_LIMIT_MS = 10_000;
 
 const PERMISSIONS = { default: 'unasked', granted: 'granted', denied: 'denied' };
 
-// By id. Only the tab that made one can close it, so the tabs tell each other what to dismiss.
-const shown = new Map();
-const otherTabs = window.BroadcastChannel && new BroadcastChannel('dismissed-notifications');
+// By id, those that this page showed without the service worker.
+const ofPage = new Map();
 let scheduled = [];
 let timer = null;
 let reportTap = null;
@@ -26,7 +25,32 @@ export const getNotificationPermission = async () =>
 
 export const requestNotificationPermission = async () => Notification.requestPermission();
 
-// The tag makes one notification of those from several tabs.
+const findWorker = async () => {
+    const registration = await navigator.serviceWorker?.getRegistration();
+    // In an iPhone's Safari tab, a worker has no notifications.
+    return registration?.active && registration.getNotifications ? registration : null;
+};
+
+const showFromPage = async (title, options) => {
+    try {
+        const notification = new Notification(title, options);
+        const { tag } = notification;
+        notification.onclick = () => {
+            window.focus();
+            notification.close();
+            reportTap?.(tag);
+        };
+        notification.onclose = () => ofPage.get(tag) === notification && ofPage.delete(tag);
+        ofPage.set(tag, notification);
+    } catch {
+        // Phones' browsers let only a service worker notify.
+        const worker = await withTimeLimit(navigator.serviceWorker.ready, WORKER_LIMIT_MS);
+        await worker.showNotification(title, options);
+    }
+};
+
+// The worker's notifications outlive a page, and any tab can clear them. The tag makes one of those
+// from several tabs.
 export const showNotification = async ({ id, title, body, alert }) => {
     const options = {
         body,
@@ -36,20 +60,8 @@ export const showNotification = async ({ id, title, body, alert }) => {
         ...(alert === 'none' && { silent: true }),
         data: { path: getNotificationPath(id) },
     };
-    try {
-        const notification = new Notification(title, options);
-        notification.onclick = () => {
-            window.focus();
-            notification.close();
-            reportTap?.(id);
-        };
-        notification.onclose = () => shown.get(id) === notification && shown.delete(id);
-        shown.set(id, notification);
-    } catch {
-        // Phones' browsers let only a service worker notify.
-        const worker = await withTimeLimit(navigator.serviceWorker.ready, WORKER_LIMIT_MS);
-        await worker.showNotification(title, options);
-    }
+    const worker = await findWorker();
+    await (worker ? worker.showNotification(title, options) : showFromPage(title, options));
 };
 
 const showWhatIsDue = () => {
@@ -70,25 +82,17 @@ export const replaceScheduledNotifications = async (notifications) => {
     showWhatIsDue();
 };
 
-const listOwn = (prefix) => [...shown.values()].filter(({ tag }) => tag.startsWith(prefix));
-
 const listShown = async (prefix) => {
-    const registration = await navigator.serviceWorker?.getRegistration();
-    // In a Safari tab, a worker has no notifications.
-    const ofWorker = (await registration?.getNotifications?.()) ?? [];
-    return [...listOwn(prefix), ...ofWorker.filter(({ tag }) => tag.startsWith(prefix))];
+    const ofWorker = (await (await findWorker())?.getNotifications()) ?? [];
+    return [...ofPage.values(), ...ofWorker].filter(({ tag }) => tag.startsWith(prefix));
 };
-
-const close = (notifications, keptId) =>
-    notifications.forEach((notification) => notification.tag === keptId || notification.close());
-
-otherTabs?.addEventListener('message', ({ data }) => close(listOwn(data.prefix), data.keptId));
 
 export const isNotificationShown = async (prefix) => (await listShown(prefix)).length > 0;
 
 export const dismissNotifications = async (prefix, keptId) => {
-    otherTabs?.postMessage({ prefix, keptId });
-    close(await listShown(prefix), keptId);
+    for (const notification of await listShown(prefix)) {
+        if (notification.tag !== keptId) notification.close();
+    }
 };
 
 export const dismissShownNotifications = () => dismissNotifications('');
