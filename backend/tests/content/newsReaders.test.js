@@ -51,6 +51,17 @@ describe('unread news', () => {
         await reader.put(`/news/${third.id}/read`).expect(404);
     });
 
+    test('names each of 150 items, since a device marks only those that are named', async () => {
+        const reader = await forum.addMember();
+        const db = getDatabase();
+        await sql`
+            INSERT INTO news (title, body, author_id)
+            SELECT 'One of many', 'Body', ${editor.id} FROM generate_series(1, 150)
+        `.execute(db);
+        expect(await listUnread(reader)).toHaveLength(150);
+        await db.deleteFrom('news').where('title', '=', 'One of many').execute();
+    });
+
     test('is cleared up to a time, which moves neither back nor into the future', async () => {
         const reader = await forum.addMember();
         const clear = (upTo) => reader.put('/news/read').send({ upTo }).expect(204);

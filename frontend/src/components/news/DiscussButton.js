@@ -8,7 +8,7 @@ import { SERVER_URL } from '../../services/device/serverAddress';
 import { addDraftLink, selectEdit } from '../../store/room/roomDraft';
 import PillButton from '../ui/buttons/PillButton';
 
-/** Opens the chat with the item's link in the composer. Members cannot open a scheduled item. */
+/** Opens the chat with the item's link in the composer. */
 const DiscussButton = ({ item }) => {
     const { t } = useTranslation();
     const store = useStore();
@@ -25,7 +25,6 @@ const DiscussButton = ({ item }) => {
         });
     };
 
-    if (item.publishAt) return null;
     return (
         <PillButton
             look="outlined"

@@ -28,7 +28,7 @@ export default {
     copyLink: 'Copy link',
     linkCopied: 'Link copied',
     gone: 'This news item isn’t here',
-    goneHelp: 'It was deleted, or its link is incomplete.',
+    goneHelp: 'It was deleted or isn’t published yet, or its link is incomplete.',
     seeAll: 'See all news',
 
     add: 'Add news',

@@ -1,4 +1,4 @@
-import { findMatches } from '../../../../common/folding';
+import { findMatches, foldText } from '../../../../common/folding';
 import { toPlainText } from '../../../../common/markdown';
 import { listNewsTexts } from '../../../../common/newsSearch';
 import { clipText } from '../../../../common/text';
@@ -12,7 +12,8 @@ const UNFINISHED_LINE = /([^\p{P}\s])\s*\n\s*(?=\S)/gu;
 
 const toOneLine = (text) => clipText(text.replace(/\s+/g, ' '), EXCERPT_LENGTH);
 
-const startNear = (text, { start }) => {
+const startNear = (text, query) => {
+    const start = findMatches(text, query)[0]?.start ?? 0;
     if (start <= LEAD_LENGTH) return text;
     const gap = text.slice(start - LEAD_LENGTH, start).search(/\s/);
     return `… ${text.slice(gap < 0 ? start : start - LEAD_LENGTH + gap)}`;
@@ -24,9 +25,9 @@ const startNear = (text, { start }) => {
  */
 export const excerptNews = (item, { title, body }, query) => {
     const own = toPlainText(body, item.format);
-    const hasMatch = (text) => findMatches(text, query).length > 0;
+    const hasMatch = (text) => foldText(text).includes(foldText(query).trim());
     const found = query && [own, title, ...listNewsTexts(item)].find(hasMatch);
-    if (found && found !== title) return toOneLine(startNear(found, findMatches(found, query)[0]));
+    if (found && found !== title) return toOneLine(startNear(found, query));
     // Without the dots, a heading or a list would run into the next sentence.
     return toOneLine(item.format === 'markdown' ? own.replace(UNFINISHED_LINE, '$1 · ') : own);
 };
