@@ -2,6 +2,7 @@ import { Server } from 'socket.io';
 
 import { settings } from '../config/settings.js';
 import { attachAnnouncer } from '../services/announcer.js';
+import { finishClearings } from '../services/room/clearing.js';
 import { openFeed } from '../services/room/feed.js';
 import { indexNewMessages, indexOlderPolls } from '../services/room/searchIndexer.js';
 import { finishWrites } from '../services/room/writer.js';
@@ -51,6 +52,7 @@ export const startSockets = async (httpServer) => {
         repeat(signal, 1000, () => dropStalledReaders(io.engine)),
         repeat(signal, 1000, () => indexNewMessages(signal)),
         repeat(signal, 3_600_000, () => indexOlderPolls(signal)),
+        repeat(signal, 60_000, () => finishClearings(signal)),
         // A server can die, or lose its connection, between a commit and telling anyone.
         repeat(signal, 2000, feed.catchUp),
         repeat(signal, 5000, () => recheckSignIns(io)),

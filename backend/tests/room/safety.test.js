@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { getDatabase } from '../../config/database.js';
+import { insertClearing, listClearings } from '../../models/room/clearings.js';
+import { finishClearings } from '../../services/room/clearing.js';
 import {
     connectDevice,
     countFrom,
@@ -266,6 +269,37 @@ describe("removing all of a member's messages", () => {
         await clear(stranger).expect(204);
         expect((await readHistory(reporter)).rev).toBe(rev + 162);
     });
+
+    test('is taken up after a restart, and spares what was written since', async () => {
+        const stranger = await seatMember(forum);
+        const spam = await stranger.send('Spam');
+        await insertClearing(getDatabase(), { senderId: stranger.id, editorId: editor.id });
+        await stranger.send('Sorry');
+
+        await finishClearings();
+        await reporter.hear('message.deleted', (removal) => removal.rev > spam.rev);
+        const { items } = await readHistory(reporter, { limit: 2 });
+        expect(items.map(({ text }) => text)).toEqual(['Sorry', null]);
+        expect(await listClearings(getDatabase())).toEqual([]);
+    });
+
+    test.each([{ role: 'member' }, { suspended: true }])(
+        'stops, and says so, when its editor gets %j',
+        async (change) => {
+            const [stranger, rash] = [await seatMember(forum), await forum.addEditor()];
+            const sent = await Promise.all(countFrom(1, 300).map(() => stranger.send('Kept')));
+            const { rev, seq } = sent.at(-1);
+            const answer = clear(stranger, rash).then(({ status }) => status);
+            await reporter.reachRev(rev + 1);
+            await editor.patch(`/members/${rash.id}`).send(change).expect(200);
+
+            expect(await answer).toBe(403);
+            const { items } = await readHistory(reporter, { before: seq - 298, limit: 1 });
+            expect(items[0].text).toBe('Kept');
+            expect(await listClearings(getDatabase())).toEqual([]);
+            await editor.patch(`/members/${rash.id}`).send({ role: 'member' }).expect(200);
+        }
+    );
 
     test('needs an editor and a member', async () => {
         await clear(sender, reporter).expect(403);
