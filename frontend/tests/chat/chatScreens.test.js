@@ -15,7 +15,7 @@ import { caughtUp } from '../../src/store/room/roomSlice';
 import { Failure } from '../../src/utils/failures';
 import { examplePoll, exampleRoom, NEIGHBOUR } from '../support/exampleRoom';
 import { EDITOR, MEMBER, renderScreen } from '../support/renderScreen';
-import { serverMessage } from '../support/serverMessages';
+import { serverMessage, serverMessages, serverPage } from '../support/serverMessages';
 import { press, type } from '../support/steps';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -32,6 +32,7 @@ const ACTIONS = [
     'retry',
     'markRead',
 ];
+const REMOVED = { text: null, deletedAt: '2027-01-02T12:00:00.000Z' };
 let actions;
 
 beforeEach(() => {
@@ -138,6 +139,23 @@ test('a blocked member’s messages, and quotes of them, fold away', async () =>
     );
     expect(screen.getAllByText('From a member you blocked')).toHaveLength(2);
     expect(screen.queryByText(/One|Two|Example neighbour/)).toBeNull();
+});
+
+test('a long run of removed messages takes one line, and a short one keeps its rows', async () => {
+    const removed = (length) => Array(length).fill(REMOVED);
+    await openRoom([...removed(150), { text: 'Between' }, ...removed(4)]);
+    expect(screen.getAllByText('Several messages were removed')).toHaveLength(1);
+    expect(screen.getByText('Between')).toBeOnTheScreen();
+    expect(screen.getAllByText('Message removed')).toHaveLength(4);
+});
+
+test('pages that only lengthen a folded line are passed through with no scrolling', async () => {
+    const listBefore = (seq) =>
+        serverMessages(seq - 10, seq - 1, (each) => (each > 2 ? REMOVED : { text: `Old ${each}` }));
+    fetchMessages.mockImplementation(async ({ before }) => serverPage(listBefore(before)));
+    await openRoom(listBefore(41), { room: { tailStart: 31, lastReadSeq: 40 } });
+    await settle();
+    await waitFor(() => expect(screen.getByText('Old 2')).toBeOnTheScreen());
 });
 
 test('a screen reader says what arrives live from others, and nothing else', async () => {

@@ -15,6 +15,7 @@ export default {
     goesWhenBack: 'تعذّر الوصول إلى الخادم. ستُرسل عند عودة الاتصال.',
     resendAll: 'إعادة إرسال الكل',
     removed: 'حُذفت الرسالة',
+    manyRemoved: 'حُذفت عدة رسائل',
     blocked: 'من عضو حظرته',
     kinds: {
         image: 'صورة',

@@ -11,6 +11,7 @@ export default {
     goesWhenBack: 'Can’t reach the server. It will go when the connection is back.',
     resendAll: 'Resend all',
     removed: 'Message removed',
+    manyRemoved: 'Several messages were removed',
     blocked: 'From a member you blocked',
     kinds: {
         image: 'Photo',

@@ -71,6 +71,17 @@ const MessageScroller = ({
         if (view.current.last >= 0) onViewChange(view.current);
     };
 
+    // A page that only lengthens a folded line brings no new row into view, so FlashList is silent.
+    const rowCount = useRef(null);
+    const reportAgain = useLatest(() => report({}));
+    useEffect(() => {
+        const isSameCount = rowCount.current === rows.length;
+        rowCount.current = rows.length;
+        if (!isSameCount) return;
+        const frame = requestAnimationFrame(reportAgain);
+        return () => cancelAnimationFrame(frame);
+    }, [reportAgain, rows]);
+
     const reportRows = ({ viewableItems }) => {
         const indexes = viewableItems.map(({ index }) => index);
         if (indexes.length === 0) return;

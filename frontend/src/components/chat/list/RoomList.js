@@ -18,7 +18,7 @@ import {
     findLastSeqThrough,
     findRowIndex,
     findSeqAt,
-    foldBlocked,
+    foldHidden,
     opensDay,
     opensRun,
 } from '../../../utils/chat/roomLayout';
@@ -62,7 +62,7 @@ const RoomList = ({ view, readMark, handlers }) => {
     const isTarget = (oldest.seqs ?? [oldest.seq]).includes(target.seq);
     const hiddenOldest = hasOlder && !showsResults && second && !isTarget ? oldest : null;
     const rows = useMemo(
-        () => foldBlocked(hiddenOldest ? folded.slice(1) : folded),
+        () => foldHidden(hiddenOldest ? folded.slice(1) : folded),
         [folded, hiddenOldest]
     );
     const targetIndex = target.seq ? findRowIndex(rows, target.seq) : -1;
@@ -124,10 +124,10 @@ const RoomList = ({ view, readMark, handlers }) => {
         [hasNewer, hasOlder, showsResults, loadNewer, loadOlder, moves, onSeen, origin, rows]
     );
 
-    // The list holds its place by its top row, which a block can fold away.
+    // The list holds its place by its top row, which a block or a removal can fold away.
     useLayoutEffect(() => {
         const holder = topSeq.current && rows[findRowIndex(rows, topSeq.current)];
-        if (holder?.isBlocked && holder.seq !== topSeq.current) moves.returnToPlace();
+        if (holder?.fold && holder.seq !== topSeq.current) moves.returnToPlace();
     }, [moves, rows]);
 
     useEffect(() => () => onSeen({ seq: 0 }), [onSeen]);

@@ -28,11 +28,16 @@ export const UnreadDivider = () => (
     </View>
 );
 
-export const BlockedFold = () => (
+const FOLDS = {
+    blocked: { icon: 'eye-off-outline', words: 'chat.blocked' },
+    removed: { icon: 'cancel', words: 'chat.manyRemoved' },
+};
+
+export const FoldLine = ({ fold }) => (
     <View style={styles.fold}>
-        <Glyph name="eye-off-outline" size={16} />
+        <Glyph name={FOLDS[fold].icon} size={16} />
         <AppText variant="caption" tone="muted" style={styles.foldText}>
-            {useTranslation().t('chat.blocked')}
+            {useTranslation().t(FOLDS[fold].words)}
         </AppText>
     </View>
 );

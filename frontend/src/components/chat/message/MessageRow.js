@@ -6,7 +6,7 @@ import { AVATAR_SIZE, styles } from '../../../styles/components/chat/message/Mes
 import PersonAvatar from '../../accounts/PersonAvatar';
 import Glyph from '../../ui/Glyph';
 import SwipeTrack from '../../ui/SwipeTrack';
-import { BlockedFold, DayPill, UnreadDivider } from '../list/RoomMarkers';
+import { DayPill, FoldLine, UnreadDivider } from '../list/RoomMarkers';
 import SelectionBox from '../selection/SelectionBox';
 
 import MessageBubble from './MessageBubble';
@@ -84,8 +84,8 @@ const MessageRow = ({ row, hasDayPill, hasUnreadDivider, jump, handlers, ...bubb
         <>
             {hasDayPill && <DayPill when={row.createdAt} />}
             {hasUnreadDivider && <UnreadDivider />}
-            {row.isBlocked ? (
-                <BlockedFold />
+            {row.fold ? (
+                <FoldLine fold={row.fold} />
             ) : (
                 <SwipeToReply row={row} onReply={handlers.reply}>
                     <View style={[styles.row, opensRun && styles.runOpener]}>
