@@ -47,7 +47,7 @@ export const setSecurityHeaders = ({ mapsKey }) => {
         },
         // The development server shows this server's pictures from another port.
         crossOriginResourcePolicy: { policy: 'same-site' },
-        // Google checks a Maps key against the origin. Paths, and the tokens in them, stay private.
+        // Google checks a Maps key against the origin. No other host sees a path or its token.
         referrerPolicy: { policy: 'strict-origin' },
         strictTransportSecurity: { includeSubDomains: false },
     });
