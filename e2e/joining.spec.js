@@ -88,6 +88,13 @@ test('an editor names the forum and shows an invitation, with which a visitor jo
     await installRow(visitor).click();
     await expect(installRow(visitor)).toBeHidden();
 
+    await openTab(editor, 'News');
+    await offerInstall(editor);
+    await expect(installRow(editor)).toBeHidden();
+    await openTab(editor, 'Chat');
+    await openTab(editor, 'News');
+    await expect(installRow(editor)).toBeVisible();
+
     const invite = async () => (await account.post('/invitations').expect(201)).body;
     const latecomer = await openApp({ path: url, userAgent: INSTAGRAM });
     await expect(latecomer.getByText('This invitation has been used up.')).toBeVisible();

@@ -56,6 +56,21 @@ describe('Register', () => {
         expect(control('Create account')).toBeDisabled();
     });
 
+    test('welcomes the holder of a link at once, and keeps a mistyped code', async () => {
+        let refuse;
+        checkInvitation.mockImplementation(() => new Promise((_, reject) => (refuse = reject)));
+        await open(CODE);
+        expect(screen.getByText(/invited to join/)).toBeOnTheScreen();
+        expect(screen.queryByLabelText('Invitation link or code')).toBeNull();
+
+        await settle(() => refuse(refuseAs('invitation_expired')));
+        type('Invitation link or code', 'typo');
+        await press('Use this invitation');
+        expect(screen.queryByText(/invited to join/)).toBeNull();
+        await settle(() => refuse(refuseAs('invitation_unknown')));
+        expect(screen.getByLabelText('Invitation link or code')).toHaveDisplayValue('typo');
+    });
+
     test('takes a pasted message in place of a link that failed', async () => {
         checkInvitation.mockRejectedValueOnce(refuseAs('invitation_expired')).mockResolvedValue('');
         await open('OLD');

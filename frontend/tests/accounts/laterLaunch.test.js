@@ -49,7 +49,7 @@ const LINKS = {
     saved: 'Minutes.pdf',
     rules: 'Example rules',
     'become-editor': 'more.setUpCode',
-    forum: 'more.registrationOpen',
+    forum: 'joining.forumName',
     settings: 'more.languages.system',
 };
 

@@ -54,6 +54,13 @@ describe('Members', () => {
         expect(selectNotice(store.getState())).toMatch(/^All messages of .*were removed/);
     });
 
+    test('says that an editor who is stood down still knows the invitations', async () => {
+        showMember({ ...MEMBER, role: 'editor' });
+        await press('Manage Example member');
+        await press('Remove editor role');
+        expect(await screen.findByText(/have seen the invitations/)).toBeOnTheScreen();
+    });
+
     test('lists the suspended with their bio, and says when a later removal was cut short', async () => {
         const store = showMember({ ...SUSPENDED, bio: 'Likes chess' });
         await press('Suspended members', 'radio');

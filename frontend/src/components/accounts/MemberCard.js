@@ -39,6 +39,9 @@ const StepDialog = ({ member, step, onChange, onClose }) => {
             onConfirm={() => onChange(member, { changes, clearsMessages })}
             onClose={onClose}
         >
+            {member.role === 'editor' && !member.suspended && (
+                <AppText tone="muted">{t('joining.knowsInvitations')}</AppText>
+            )}
             {step === 'suspend' && (
                 <View style={styles.option}>
                     <SwitchRow

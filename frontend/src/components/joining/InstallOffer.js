@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,7 +19,14 @@ const InstallOffer = () => {
     const dispatch = useDispatch();
     const way = useInstallWay();
     const isSettled = useSelector((state) => selectIsOfferSettled(state, OFFER));
-    if (!way || way === 'menu' || isSettled) return null;
+    const isDue = Boolean(way) && way !== 'menu' && !isSettled;
+
+    // A browser makes its offer when it likes, and the strip must not push the page under a finger.
+    const isInView = useIsFocused();
+    const [hasPlace, setHasPlace] = useState(isDue);
+    if (isDue && !hasPlace && !isInView) setHasPlace(true);
+
+    if (!isDue || !hasPlace) return null;
     return (
         <View style={styles.offer}>
             <View style={styles.fill}>

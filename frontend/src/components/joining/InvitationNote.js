@@ -16,10 +16,9 @@ import LabelledField from '../ui/inputs/LabelledField';
 import OutlinedInput from '../ui/inputs/OutlinedInput';
 import Panel from '../ui/Panel';
 
-const InvitationEntry = () => {
+const InvitationEntry = ({ text, onChange }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const [text, setText] = useState('');
     const code = readInvitationCode(text);
     const enter = () => {
         if (!code) return;
@@ -36,7 +35,7 @@ const InvitationEntry = () => {
                     autoCapitalize="none"
                     autoCorrect={false}
                     value={text}
-                    onChangeText={setText}
+                    onChangeText={onChange}
                     onSubmitEditing={enter}
                 />
             </LabelledField>
@@ -55,13 +54,18 @@ const InvitationNote = ({ invitation: { code, isValid, refusal } }) => {
     const { t } = useTranslation();
     const name = isolate(useForumName());
     const { registrationOpen, needsEditor } = useSelector(selectForum);
+    const [typed, setTyped] = useState('');
+    const isUnchecked = code && !isValid && !refusal;
 
-    if (isValid) return <Callout icon="ticket-outline" text={t('auth.invited', { name })} />;
+    // A link is trusted until it is refused, so that a slow check moves no field under a finger.
+    if (isValid || (isUnchecked && !typed)) {
+        return <Callout icon="ticket-outline" text={t('auth.invited', { name })} />;
+    }
     if (registrationOpen) return null;
     const why = refusal ? describeFailure(t, refusal) : t('failures.registration_closed');
     return (
         <>
-            {code && !refusal ? (
+            {isUnchecked ? (
                 <Callout text={t('auth.invitationUnchecked')} />
             ) : (
                 <Callout look="warning" text={why}>
@@ -69,7 +73,7 @@ const InvitationNote = ({ invitation: { code, isValid, refusal } }) => {
                 </Callout>
             )}
             {/* A host would take it for the place of the set-up code. */}
-            {!needsEditor && <InvitationEntry />}
+            {!needsEditor && <InvitationEntry text={typed} onChange={setTyped} />}
         </>
     );
 };

@@ -34,7 +34,7 @@ const InvitationPoster = ({ invitation: { url, code }, onClose }) => {
                 label={t('joining.scanToJoin')}
                 size={Math.min(width - across, Math.max(height - down, leastCode))}
             />
-            <AppText tone="muted" isCentred>
+            <AppText tone="muted" isCentred style={styles.posterText}>
                 {t('joining.scanOrType', { address: isolate(url.split('/')[2]) })}
             </AppText>
             <AppText variant="title" direction="ltr" isCentred selectable>

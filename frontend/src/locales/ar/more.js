@@ -64,8 +64,6 @@ export default {
     contactHint: 'بريد إلكتروني أو رقم هاتف يمكن للجميع رؤيته',
     rulesHint: 'اتركها فارغة لاستخدام القواعد الافتراضية. ما تكتبه يحلّ محلها في اللغتين.',
     startFromBuiltIn: 'ابدأ من القواعد الافتراضية',
-    registrationOpen: 'استقبال أعضاء جدد',
-    registrationOpenHint: 'أوقفه ليقتصر الانضمام على أصحاب الدعوات',
     invitations: 'الدعوات',
     searchMembers: 'ابحث بالاسم أو البريد أو الهاتف',
     allMembers: 'عرض كل الأعضاء',

@@ -45,7 +45,8 @@ export default {
     media_gone: 'The attachment is no longer there. Add it again.',
     registration_closed: 'To join, you need an invitation from the organisers.',
     invitation_expired: 'This invitation has expired. Ask the organisers for a new one.',
-    invitation_used_up: 'This invitation has been used up. Ask the organisers for a new one.',
+    invitation_used_up:
+        'This invitation has been used up. If you have registered, go back and sign in. If not, ask the organisers for a new one.',
     invitation_revoked: 'This invitation was revoked. Ask the organisers for a new one.',
     invitation_unknown: 'There is no such invitation. Check its link or code.',
     wrong_setup_code: 'That isn’t the set-up code.',

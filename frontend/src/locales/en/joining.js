@@ -31,6 +31,7 @@ export default {
     revokeCode: 'Revoke {{code}}',
     revokeQuestion: 'Revoke this invitation?',
     revokeEffect: 'Its link and QR code stop working. Those who joined with it stay.',
+    knowsInvitations: 'They have seen the invitations, which keep working until you revoke them.',
     install: {
         title: 'Install the app',
         why: 'Open it from your home screen, even offline',

@@ -61,8 +61,6 @@ export default {
     rulesHint:
         'Leave this empty to use the built-in rules. Your own replace them in both languages.',
     startFromBuiltIn: 'Start from the built-in rules',
-    registrationOpen: 'Open to new members',
-    registrationOpenHint: 'Switch off to let in only those with an invitation',
     invitations: 'Invitations',
     searchMembers: 'Search by name, email or phone',
     allMembers: 'Show all members',

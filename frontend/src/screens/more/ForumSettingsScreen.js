@@ -11,9 +11,10 @@ import EditConflictNote from '../../components/forms/EditConflictNote';
 import FormField from '../../components/forms/FormField';
 import ResumedDraftNote from '../../components/forms/ResumedDraftNote';
 import SubmitButton from '../../components/forms/SubmitButton';
+import JoiningChoice from '../../components/joining/JoiningChoice';
 import PillButton from '../../components/ui/buttons/PillButton';
-import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
+import SectionTitle from '../../components/ui/SectionTitle';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNotices } from '../../hooks/useNotices';
 import { saveForum, selectForum } from '../../store/forumSlice';
@@ -22,8 +23,8 @@ import { styles } from '../../styles/screens/more/ForumSettingsScreenStyles';
 const ForumSettings = () => {
     const { t, i18n } = useTranslation();
     const dispatch = useDispatch();
-    const { notify, notifyFailure } = useNotices();
-    const { name, rules, contact, registrationOpen } = useSelector(selectForum);
+    const { notify } = useNotices();
+    const { name, rules, contact } = useSelector(selectForum);
     const isBuiltIn = (text) =>
         Object.keys(i18n.options.resources).some((lng) => text === t('more.builtInRules', { lng }));
     const form = useCheckedForm({
@@ -47,16 +48,9 @@ const ForumSettings = () => {
 
     return (
         <ScrollPage>
+            <SectionTitle text={t('joining.whoJoins')} />
             <Panel>
-                <SwitchRow
-                    icon="account-plus-outline"
-                    label={t('more.registrationOpen')}
-                    hint={t('more.registrationOpenHint')}
-                    isOn={registrationOpen}
-                    onChange={(isOn) =>
-                        dispatch(saveForum({ registrationOpen: isOn })).catch(notifyFailure)
-                    }
-                />
+                <JoiningChoice />
             </Panel>
             <Panel isPadded>
                 <ResumedDraftNote form={form} />

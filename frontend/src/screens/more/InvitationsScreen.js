@@ -10,6 +10,7 @@ import ListFoot from '../../components/lists/ListFoot';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import PillButton from '../../components/ui/buttons/PillButton';
 import Panel from '../../components/ui/Panel';
+import SectionTitle from '../../components/ui/SectionTitle';
 import { useList } from '../../hooks/useList';
 import { invitationList } from '../../store/joining/invitationList';
 
@@ -22,6 +23,7 @@ const InvitationsScreen = () => {
         <>
             <ConnectionStrip updatedAt={invitations.updatedAt} />
             <ScrollPage>
+                <SectionTitle text={t('joining.whoJoins')} />
                 <Panel>
                     <JoiningChoice />
                 </Panel>

@@ -17,5 +17,6 @@ export const styles = StyleSheet.create({
         borderRadius: radii.lg,
         backgroundColor: colors.surface,
     },
+    posterText: { paddingHorizontal: spacing.sm },
     posterContent: { gap: spacing.sm, padding: spacing.sm, paddingTop: spacing.md },
 });
