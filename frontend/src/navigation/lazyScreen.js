@@ -14,11 +14,11 @@ const ScreenLoader = ({ load, onLoad }) => {
     const [attempt, setAttempt] = useState(0);
     useEffect(() => void load().then(onLoad, setError), [attempt, load, onLoad, status]);
 
-    if (!error) return <ListPlaceholder isLoading />;
+    if (!error) return <ListPlaceholder list={{ isLoading: true }} />;
     if (error.name !== 'AsyncRequireError') throw error;
     // A server that answers but lacks the file has a newer version of the app.
     const retry = () => (status === 'connected' ? reloadAppAsync() : setAttempt(attempt + 1));
-    return <ListPlaceholder failure={UNREACHABLE} onRetry={retry} />;
+    return <ListPlaceholder list={{ failure: UNREACHABLE, retry }} />;
 };
 
 /**

@@ -6,7 +6,7 @@ import ListPlaceholder from '../lists/ListPlaceholder';
 
 const ForumLoader = () => {
     const { failure, reload } = useFreshForum();
-    return <ListPlaceholder isLoading={!failure} failure={failure} onRetry={reload} />;
+    return <ListPlaceholder list={{ isLoading: !failure, failure, retry: reload }} />;
 };
 
 /** Holds `children` back until the device has the forum's details, and not just their defaults. */

@@ -10,8 +10,8 @@ import Spinner from '../ui/Spinner';
 
 import BlankSlate from './BlankSlate';
 
-/** What a list with no rows shows: loading, offline, a failure, or else its own BlankSlate props. */
-const ListPlaceholder = ({ isLoading, failure, onRetry, ...empty }) => {
+/** What a `list` with no rows shows: loading, offline, a failure, or else its own BlankSlate props. */
+const ListPlaceholder = ({ list: { isLoading, failure, retry }, ...empty }) => {
     const { t } = useTranslation();
     const hasNetwork = useSelector(selectHasNetwork);
 
@@ -29,9 +29,7 @@ const ListPlaceholder = ({ isLoading, failure, onRetry, ...empty }) => {
             title={t(hasNetwork ? 'common.loadFailed' : 'common.offline')}
             help={hasNetwork ? describeFailure(t, failure) : t('common.offlineHelp')}
         >
-            {onRetry && (
-                <PillButton look="outlined" label={t('common.tryAgain')} onPress={onRetry} />
-            )}
+            {retry && <PillButton look="outlined" label={t('common.tryAgain')} onPress={retry} />}
         </BlankSlate>
     );
 };

@@ -12,9 +12,11 @@ const NewsItemPlaceholder = ({ isGone, failure, reload }) => {
     const navigation = useNavigation();
     return (
         <ListPlaceholder
-            isLoading={!isGone && !failure}
-            failure={isGone ? null : failure}
-            onRetry={reload}
+            list={{
+                isLoading: !isGone && !failure,
+                failure: isGone ? null : failure,
+                retry: reload,
+            }}
             icon="newspaper-remove"
             title={t('news.gone')}
             help={t('news.goneHelp')}

@@ -9,7 +9,7 @@ import ListPlaceholder from '../lists/ListPlaceholder';
 import PillButton from '../ui/buttons/PillButton';
 
 /** The list before it has loaded, or with nothing in it. */
-const NoNews = (loading) => {
+const NoNews = ({ list }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isEditor = useSelector(selectIsEditor);
@@ -18,7 +18,7 @@ const NoNews = (loading) => {
 
     return (
         <ListPlaceholder
-            {...loading}
+            list={list}
             icon="newspaper-variant-outline"
             title={t('news.empty')}
             help={t(`news.emptyHelp.${isEditor ? 'editor' : reader}`)}

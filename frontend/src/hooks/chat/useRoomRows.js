@@ -77,7 +77,7 @@ export const useRoomRows = ({ filter = 'all', query = '', aroundSeq = null } = {
         isLoading: !failure && (!hasRoom || needsPage || isBusy),
         loadOlder: useCallback(() => load('older'), [load]),
         loadNewer: useCallback(() => load('newer'), [load]),
-        reload: useCallback(() => {
+        retry: useCallback(() => {
             dispatch(retryNow());
             failedPage.current?.();
         }, [dispatch]),

@@ -51,7 +51,7 @@ export const useSavedRows = (filter) => {
             if (!isWhole || entries.length <= count) return;
             setExtent({ filter, count: count + PAGE_SIZES.messages });
         },
-        reload: () => {
+        retry: () => {
             dispatch(retryNow());
             load();
         },

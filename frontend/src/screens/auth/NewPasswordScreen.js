@@ -67,7 +67,7 @@ const LinkCheck = ({ token }) => {
     const failure = check?.failure;
     if (failure?.code === 'invalid') return <Ending name="linkFailed" />;
     if (check && !failure) return <NewPasswordForm token={token} />;
-    return <ListPlaceholder isLoading={!check} failure={failure} onRetry={() => setCheck(null)} />;
+    return <ListPlaceholder list={{ isLoading: !check, failure, retry: () => setCheck(null) }} />;
 };
 
 const NewPasswordScreen = ({ route: { params } }) => (

@@ -29,14 +29,13 @@ import { selectUnreadCount } from '../../store/room/roomSelectors';
 import { messagesSelected, selectionEnded } from '../../store/room/selectionSlice';
 import { styles } from '../../styles/screens/chat/GeneralRoomScreenStyles';
 
-const EmptyRoom = ({ view: { filter, query, isLoading, failure, reload } }) => {
+const EmptyRoom = ({ view }) => {
     const { t } = useTranslation();
+    const { filter, query } = view;
     return (
         <ScrollView contentContainerStyle={styles.empty} keyboardShouldPersistTaps="handled">
             <ListPlaceholder
-                isLoading={isLoading}
-                failure={failure}
-                onRetry={reload}
+                list={view}
                 icon={query ? 'text-search' : KIND_ICONS[filter]}
                 title={t(query ? 'chat.noMatches' : `chat.empty.${filter}`)}
                 help={t(query ? 'chat.noMatchesHelp' : `chat.emptyHelp.${filter}`)}

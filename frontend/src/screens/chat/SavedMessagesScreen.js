@@ -18,7 +18,7 @@ import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
 const SavedMessagesScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const [filter, setFilter] = useState('all');
-    const { rows, isLoading, failure, loadMore, reload } = useSavedRows(filter);
+    const { rows, ...saved } = useSavedRows(filter);
     const contentWidth = getContentWidth(useWindowDimensions().width);
     const sheets = useRef(null);
 
@@ -50,13 +50,11 @@ const SavedMessagesScreen = ({ navigation }) => {
                     )}
                     contentContainerStyle={styles.list}
                     ItemSeparatorComponent={CardGap}
-                    onEndReached={loadMore}
+                    onEndReached={saved.loadMore}
                     ListFooterComponent={
-                        (rows.length === 0 || isLoading || failure) && (
+                        (rows.length === 0 || saved.isLoading || saved.failure) && (
                             <ListPlaceholder
-                                isLoading={isLoading}
-                                failure={failure}
-                                onRetry={reload}
+                                list={saved}
                                 icon={filter === 'all' ? 'bookmark-outline' : KIND_ICONS[filter]}
                                 title={t(`chat.noneSaved.${filter}`)}
                                 help={t('chat.noneSavedHelp')}

@@ -76,9 +76,11 @@ const CoverageScreen = ({ navigation, route }) => {
                 ListEmptyComponent={
                     isAlbum && (
                         <ListPlaceholder
-                            isLoading={coverage.isLoading}
-                            failure={coverage.gathering === null ? DELETED : coverage.failure}
-                            onRetry={coverage.failure && coverage.retry}
+                            list={{
+                                isLoading: coverage.isLoading,
+                                failure: coverage.gathering === null ? DELETED : coverage.failure,
+                                retry: coverage.failure && coverage.retry,
+                            }}
                             icon="image-multiple-outline"
                             title={t('gatherings.noCoverage')}
                             help={t('gatherings.noPhotosHelp')}

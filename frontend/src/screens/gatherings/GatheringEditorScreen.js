@@ -29,8 +29,7 @@ const GatheringEditorScreen = ({ navigation, route }) => {
     if (id && !original) {
         return (
             <ListPlaceholder
-                isLoading={isLoading}
-                failure={failure}
+                list={{ isLoading, failure }}
                 icon="calendar-blank-outline"
                 title={t('failures.not_found')}
             />

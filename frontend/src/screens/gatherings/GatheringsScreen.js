@@ -66,11 +66,7 @@ const GatheringsScreen = ({ navigation }) => {
                     ListFooterComponent={<ListFoot list={list} label={t('gatherings.showOlder')} />}
                 />
             ) : (
-                <ListPlaceholder
-                    isLoading={list.isLoading}
-                    failure={list.failure}
-                    onRetry={list.retry}
-                />
+                <ListPlaceholder list={list} />
             )}
             {isEditor && (
                 <AddButton

@@ -42,9 +42,11 @@ const BlockedMembersScreen = () => {
             ItemSeparatorComponent={CardGap}
             ListEmptyComponent={
                 <ListPlaceholder
-                    isLoading={!blocked && !failure}
-                    failure={failure}
-                    onRetry={() => dispatch(retryNow())}
+                    list={{
+                        isLoading: !blocked && !failure,
+                        failure,
+                        retry: () => dispatch(retryNow()),
+                    }}
                     icon="account-check-outline"
                     title={t('safety.noBlocks')}
                     help={t('safety.noBlocksHelp')}

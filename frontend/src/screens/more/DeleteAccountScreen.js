@@ -31,9 +31,8 @@ const DeletionForm = ({ isOnlyEditor }) => {
 };
 
 const EditorDeletion = () => {
-    const { items, isLoading, failure, retry } = useList(memberList, { role: 'editor' });
-    if (isLoading || failure)
-        return <ListPlaceholder isLoading={isLoading} failure={failure} onRetry={retry} />;
+    const { items, ...list } = useList(memberList, { role: 'editor' });
+    if (!list.isLoaded) return <ListPlaceholder list={list} />;
     return <DeletionForm isOnlyEditor={items.filter(({ suspended }) => !suspended).length === 1} />;
 };
 

@@ -41,9 +41,7 @@ const InvitationsScreen = () => {
                 ))}
                 {invitations.items.length === 0 && !isAdding && (
                     <ListPlaceholder
-                        isLoading={invitations.isLoading}
-                        failure={invitations.failure}
-                        onRetry={invitations.retry}
+                        list={invitations}
                         icon="ticket-outline"
                         title={t('joining.none')}
                         help={t('joining.noneHelp')}

@@ -82,9 +82,7 @@ const MemberListScreen = ({ navigation, route }) => {
                 ListFooterComponent={<ListFoot list={members} />}
                 ListEmptyComponent={
                     <ListPlaceholder
-                        isLoading={members.isLoading}
-                        failure={members.failure}
-                        onRetry={members.retry}
+                        list={members}
                         icon="account-search-outline"
                         title={t('more.noMembers')}
                         help={t(id ? 'more.memberHasLeft' : emptyHelp)}

@@ -46,9 +46,7 @@ const OpenReportsScreen = ({ navigation }) => {
                 ListFooterComponent={<ListFoot list={list} />}
                 ListEmptyComponent={
                     <ListPlaceholder
-                        isLoading={list.isLoading}
-                        failure={list.failure}
-                        onRetry={list.retry}
+                        list={list}
                         icon="shield-check-outline"
                         title={t('safety.noReports')}
                         help={t('safety.noReportsHelp')}

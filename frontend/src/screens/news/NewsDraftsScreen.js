@@ -36,9 +36,7 @@ const NewsDraftsScreen = ({ navigation }) => {
                 ))}
                 {(!scheduled.isLoaded || drafts.length + soonestFirst.length === 0) && (
                     <ListPlaceholder
-                        isLoading={scheduled.isLoading}
-                        failure={scheduled.failure}
-                        onRetry={scheduled.retry}
+                        list={scheduled}
                         icon="file-document-edit-outline"
                         title={t('newsEditor.drafts.empty')}
                         help={t('newsEditor.drafts.emptyHelp')}

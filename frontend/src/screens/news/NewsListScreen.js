@@ -91,13 +91,7 @@ const NewsListScreen = ({ navigation }) => {
                             </>
                         ) : null
                     }
-                    ListEmptyComponent={
-                        <NoNews
-                            isLoading={news.isLoading}
-                            failure={news.failure}
-                            onRetry={news.retry}
-                        />
-                    }
+                    ListEmptyComponent={<NoNews list={news} />}
                     ListFooterComponent={<ListFoot list={news} />}
                     contentContainerStyle={[styles.content, isEditor && styles.clearOfButton]}
                 />

@@ -58,9 +58,11 @@ const ReminderListScreen = ({ navigation }) => {
                 ListFooterComponent={
                     (sections.length === 0 || isPartial) && (
                         <ListPlaceholder
-                            isLoading={!hasSynced && !failure}
-                            failure={hasSynced ? null : failure}
-                            onRetry={() => dispatch(retryNow())}
+                            list={{
+                                isLoading: !hasSynced && !failure,
+                                failure: hasSynced ? null : failure,
+                                retry: () => dispatch(retryNow()),
+                            }}
                             icon="bell-outline"
                             title={t('reminders.none')}
                             help={t('reminders.noneHelp')}

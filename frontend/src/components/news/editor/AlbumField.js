@@ -46,9 +46,7 @@ const AlbumSheet = ({ chosenId, onChoose, onClose }) => {
             </View>
             {choices.length === 1 && (
                 <ListPlaceholder
-                    isLoading={list.isLoading}
-                    failure={list.failure}
-                    onRetry={list.retry}
+                    list={list}
                     icon="calendar-blank-outline"
                     title={t('newsEditor.album.empty')}
                     help={t('newsEditor.album.emptyHelp')}

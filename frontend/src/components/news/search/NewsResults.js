@@ -51,9 +51,7 @@ const NewsResults = ({ query }) => {
             }
             ListEmptyComponent={
                 <ListPlaceholder
-                    isLoading={results.isLoading}
-                    failure={results.failure}
-                    onRetry={results.retry}
+                    list={results}
                     icon="text-search"
                     title={t('chat.noMatches')}
                     help={t('newsSearch.noMatchesHelp')}
