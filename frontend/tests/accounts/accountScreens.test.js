@@ -56,7 +56,7 @@ test.each([
     ['رمز الإعداد', ClaimEditorScreen],
     [/كن لطيفًا/, CommunityRulesScreen],
     ['احذف حسابي', DeleteAccountScreen],
-    ['استقبال أعضاء جدد', ForumSettingsScreen],
+    ['من يمكنه الانضمام؟', ForumSettingsScreen],
     ['للمحرّرين', MoreMenuScreen],
     ['نبذة', MyProfileScreen],
     ['لغة النظام', SettingsScreen],
