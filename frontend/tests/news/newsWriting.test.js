@@ -7,6 +7,7 @@ import DateTimeInput from '../../src/components/ui/inputs/DateTimeInput';
 import { NewsNavigator } from '../../src/navigation/tabStacks';
 import * as gatherings from '../../src/services/api/gatheringService';
 import * as server from '../../src/services/api/newsService';
+import { draftsChangedElsewhere, selectDraft } from '../../src/store/draftsSlice';
 import { selectNotice, undoPressed } from '../../src/store/noticeSlice';
 import { Failure } from '../../src/utils/failures';
 import { breakLine, toggleBlock } from '../../src/utils/formatting/lines';
@@ -259,6 +260,19 @@ test('an item is written in two languages, formatted, captioned, previewed and p
             gatheringId: outing.id,
         },
     ]);
+});
+
+test('what another tab types shows in the form, and outlives typing here', async () => {
+    const name = 'news:new-1';
+    const store = open(toDraft(name, { title: 'Here' }));
+    await resume(/^Here/);
+    const elsewhere = { value: { title: 'There', body: 'Long' }, changedAt: 2 };
+    await settle(() => store.dispatch(draftsChangedElsewhere({ [name]: elsewhere })));
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('There');
+    expect(store.getState().drafts[name]).toEqual(elsewhere);
+
+    await write('Body', 'Longer');
+    expect(selectDraft(store.getState(), name)).toMatchObject({ title: 'There', body: 'Longer' });
 });
 
 test('an item from before stays plain until it is formatted, and then reads the same', async () => {

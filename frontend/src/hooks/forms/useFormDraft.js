@@ -2,13 +2,14 @@ import { useEffect, useRef } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { draftChanged, draftDiscarded, selectDraft } from '../../store/draftsSlice';
+import { stopAll, watchState } from '../../store/watching';
 
 const isSame = (a, b) => JSON.stringify(a ?? '') === JSON.stringify(b ?? '');
 
 /**
  * Keeps the fields of `form` that differ from `original` as the draft `name`, and in its `expected`
  * what each held when typing began. The others follow `original`, so that saving never undoes what
- * was changed elsewhere in the meantime.
+ * was changed elsewhere in the meantime. What another browser tab types shows here too.
  */
 export const useFormDraft = (form, name, original) => {
     const dispatch = useDispatch();
@@ -27,6 +28,21 @@ export const useFormDraft = (form, name, original) => {
 
     useEffect(() => {
         if (!name) return;
+        // While the form and its draft are made alike, neither answers the other.
+        let isCopying = false;
+        const unlessCopying = (copy) => (source) => {
+            if (isCopying) return;
+            isCopying = true;
+            copy(source);
+            isCopying = false;
+        };
+        const show = (draft) => {
+            if (!draft) return;
+            const { expected: _, ...values } = { ...followed.current, ...draft };
+            for (const [field, value] of Object.entries(values)) {
+                if (!isSame(value, form.getValues(field))) form.setValue(field, value);
+            }
+        };
         const keep = (values) => {
             const changes = Object.entries(values).filter(
                 ([field, value]) => !isSame(value, followed.current[field])
@@ -37,6 +53,9 @@ export const useFormDraft = (form, name, original) => {
             const value = JSON.parse(JSON.stringify({ ...Object.fromEntries(changes), expected }));
             dispatch(changes.length > 0 ? draftChanged({ name, value }) : draftDiscarded(name));
         };
-        return form.watch(keep).unsubscribe;
+        return stopAll([
+            form.watch(unlessCopying(keep)).unsubscribe,
+            watchState(store, (state) => selectDraft(state, name), unlessCopying(show)),
+        ]);
     }, [dispatch, form, name, store]);
 };
