@@ -31,11 +31,16 @@ test('an editor formats two versions, arranges pictures, previews and schedules,
     await page.keyboard.type('water\nhat\n\nSign up');
     await select(body, ' these ');
     await button(page, 'Bold').click();
+    await page.keyboard.press('Control+z');
+    await expect(body).toHaveValue(/^Bring these things:\n- water/);
+    await select(body, 'these');
+    await button(page, 'Bold').click();
     await expect(body).toBeFocused();
     await expect(button(page, 'Bold')).toHaveAttribute('aria-pressed', 'true');
     await page.keyboard.type('both');
     await select(body, 'Sign up');
     await page.keyboard.press('Control+k');
+    await expect(field(page, 'Address')).toBeFocused();
     await field(page, 'Address').fill('example.org/hike');
     await button(page, 'Add link').click();
     await expect(body).toBeFocused();
@@ -45,6 +50,7 @@ test('an editor formats two versions, arranges pictures, previews and schedules,
     );
 
     await button(page, 'Add an Arabic version').click();
+    await expect(field(page, 'Title in Arabic')).toBeFocused();
     await field(page, 'Title in Arabic').fill('رحلة الربيع');
     await field(page, 'Body in Arabic').fill('أهلًا،بكم');
     await select(field(page, 'Body in Arabic'), 'أهلًا،');
@@ -88,6 +94,7 @@ test('an editor formats two versions, arranges pictures, previews and schedules,
     await page.goBack();
 
     await page.getByRole('switch', { name: 'Schedule for later' }).click();
+    await expect(page.getByRole('toolbar')).toBeHidden();
     await field(page, 'Appears at').fill('2020-01-01T10:00');
     await button(page, 'Schedule').click();
     await expect(page.getByText('That time has passed.')).toBeVisible();
@@ -99,7 +106,7 @@ test('an editor formats two versions, arranges pictures, previews and schedules,
     await page.getByRole('button', { name: 'Actions for' }).click();
     await button(page, 'Publish now').click();
 
-    await expect(cards(reader)).toContainText('Bring both things: water hat Sign up.');
+    await expect(cards(reader)).toContainText('Bring both things: water · hat · Sign up.');
     await expect(cards(reader).locator('img')).toHaveCSS('object-position', '50% 100%');
     expect((await editor.get('/news')).body.items).toMatchObject([
         {

@@ -13,9 +13,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
     require('@react-native-community/netinfo/jest/netinfo-mock')
 );
-jest.mock('react-native-keyboard-controller', () =>
-    require('react-native-keyboard-controller/jest')
-);
+jest.mock('react-native-keyboard-controller', () => {
+    const mock = require('react-native-keyboard-controller/jest');
+    // A drag follows the scroller by its native tag, which a phone would give it.
+    mock.KeyboardAwareScrollView.prototype.getScrollableNode = () => 1;
+    return mock;
+});
 jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { escapeMarkdown } from '../../../../common/markdown';
-import { readSelection } from '../../services/device/textSelection';
+import { keepUndoable, readSelection } from '../../services/device/textSelection';
 import { breakLine } from '../../utils/formatting/lines';
 import { toMarkdownBody } from '../../utils/formatting/plainBodies';
 
@@ -34,6 +34,7 @@ export const useFormatting = (form) => {
         form.setValue(field, value, { shouldValidate: form.formState.isSubmitted });
 
     const put = ({ text: written, start, end }) => {
+        keepUndoable(elements.current[name], written);
         setText(name, written);
         select(name, { start, end });
         setPlaced({ start, end });

@@ -2,6 +2,9 @@ import { Fragment, lazy, Suspense } from 'react';
 
 import Grip from './Grip';
 
+// In a browser the library finds the page that scrolls by itself.
+export { useRef as useScrollerRef } from 'react';
+
 const StillList = ({ items, renderItem, grip }) =>
     items.map((item) => <Fragment key={item.key}>{renderItem(item, grip)}</Fragment>);
 

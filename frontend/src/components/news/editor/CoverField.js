@@ -32,12 +32,12 @@ const CoverField = ({ picture, isLocked, onFocusChange }) => {
             {canCrop && isCropping && !isLocked && (
                 <CropChooser media={media} focus={picture.focus} onChange={onFocusChange} />
             )}
-            {canCrop && (
+            {(canCrop || !media) && (
                 <PillButton
                     look="plain"
                     icon={isCropping ? 'check' : 'crop'}
                     label={t(isCropping ? 'newsEditor.crop.done' : 'newsEditor.crop.open')}
-                    disabled={isLocked}
+                    disabled={isLocked || !media}
                     onPress={() => setCropping(!isCropping)}
                 />
             )}

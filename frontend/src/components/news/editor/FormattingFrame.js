@@ -17,7 +17,7 @@ import LinkSheet from './LinkSheet';
 
 // `code` is the key that does it with Ctrl or Command, whatever the keyboard's language.
 const TOOLS = [
-    { name: 'heading', icon: 'format-header-1' },
+    { name: 'heading', icon: 'format-title' },
     { name: 'bold', icon: 'format-bold', isMark: true, code: 'KeyB' },
     { name: 'italic', icon: 'format-italic', isMark: true, code: 'KeyI' },
     { name: 'bullets', icon: 'format-list-bulleted' },
@@ -34,12 +34,16 @@ const isOn = (body, { name, isMark }) => {
 /** Gives `getFieldProps(name)` for a body's field, and `release()` for when the second one goes. */
 export const Formatting = createContext(null);
 
-/** A news form with the toolbar for its bodies beneath it, where the keyboard cannot hide it. */
-const FormattingFrame = ({ form, children }) => {
+/**
+ * A news form with the toolbar for its bodies beneath it, where the keyboard cannot hide it. Once
+ * the page `isPastBodies` it is put away, or a stray tap would change text that is out of sight.
+ */
+const FormattingFrame = ({ form, isPastBodies, children }) => {
     const { t } = useTranslation();
     const { body, isFocused, readBody, apply, getFieldProps, release } = useFormatting(form);
     const [link, setLink] = useState(null);
-    const isTypingElsewhere = useIsKeyboardUp() && !isFocused;
+    const isKeyboardUp = useIsKeyboardUp();
+    const hasToolbar = isKeyboardUp ? isFocused : !isPastBodies;
 
     const runTool = ({ name, isMark }) => {
         if (form.isSubmitting) return;
@@ -81,7 +85,7 @@ const FormattingFrame = ({ form, children }) => {
         >
             {children}
             <KeyboardDock>
-                {!isTypingElsewhere && (
+                {hasToolbar && (
                     <View
                         role="toolbar"
                         aria-label={t('newsEditor.formatting')}

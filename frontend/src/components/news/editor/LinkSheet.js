@@ -34,6 +34,7 @@ const LinkSheet = ({ link: { name, address = '', isNew }, onChange, onClose }) =
                     name="name"
                     label={t('newsEditor.link.name')}
                     leadsTo="address"
+                    autoFocus={!name}
                 />
                 <FormField
                     form={form}
@@ -42,6 +43,7 @@ const LinkSheet = ({ link: { name, address = '', isNew }, onChange, onClose }) =
                     inputMode="url"
                     label={t('newsEditor.link.address')}
                     submitsForm
+                    autoFocus={Boolean(name)}
                 />
                 <SubmitButton
                     form={form}

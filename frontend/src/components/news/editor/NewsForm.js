@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDraftPictures } from '../../../hooks/news/useDraftPictures';
 import { checkPictures, useNewsForm } from '../../../hooks/news/useNewsForm';
 import { getDraftName } from '../../../store/news/newsDraftsSlice';
 import { CARET_CLEARANCE } from '../../../styles/components/news/editor/FormattingFrameStyles';
+import { styles } from '../../../styles/components/news/editor/NewsFormStyles';
 import { describeProblem } from '../../../utils/failures';
 import ScrollPage from '../../common/ScrollPage';
 import SubmitButton from '../../forms/SubmitButton';
+import { useScrollerRef } from '../../lists/sorting/SortableList';
 import PillButton from '../../ui/buttons/PillButton';
 import Panel from '../../ui/Panel';
 import NewsDeletionDialog from '../NewsDeletionDialog';
@@ -22,6 +25,9 @@ import PicturesField from './PicturesField';
 import ScheduleField from './ScheduleField';
 import TextClashNote from './TextClashNote';
 import VersionFields from './VersionFields';
+
+// About the height of what follows the last body in its part of the form.
+const BENEATH_BODY = 120;
 
 const getSubmitLabel = (original, isForLater) => {
     if (!original) return isForLater ? 'newsEditor.schedule.submit' : 'news.publish';
@@ -38,6 +44,9 @@ const NewsForm = ({ draftKey, original, onDiscard }) => {
     const { isDone, isSubmitting: isBusy } = form;
     const isForLater = useWatch({ control: form.control, name: 'publishAt' }) !== null;
     const [isDeleting, setDeleting] = useState(false);
+    const scrollerRef = useScrollerRef();
+    const versionsEnd = useRef(Infinity);
+    const [isPastVersions, setPastVersions] = useState(false);
 
     const problem = form.formState.isSubmitted && !isBusy && checkPictures(draft.pictures).problem;
     const describePictureProblem = () => {
@@ -53,20 +62,35 @@ const NewsForm = ({ draftKey, original, onDiscard }) => {
 
     if (isDone) return null;
     return (
-        <FormattingFrame form={form}>
-            <ScrollPage bottomOffset={CARET_CLEARANCE}>
+        <FormattingFrame form={form} isPastBodies={isPastVersions}>
+            <ScrollPage
+                ref={scrollerRef}
+                bottomOffset={CARET_CLEARANCE}
+                scrollEventThrottle={100}
+                onScroll={({ nativeEvent }) =>
+                    setPastVersions(nativeEvent.contentOffset.y > versionsEnd.current)
+                }
+            >
                 <NewsDraftNote
                     name={name}
                     original={original}
                     isBusy={isBusy}
                     onDiscard={onDiscard}
                 />
-                <VersionFields form={form} />
+                <View
+                    style={styles.versions}
+                    onLayout={({ nativeEvent: { layout } }) => {
+                        versionsEnd.current = layout.y + layout.height - BENEATH_BODY;
+                    }}
+                >
+                    <VersionFields form={form} />
+                </View>
                 <Panel isPadded>
                     <PicturesField
                         draft={draft}
                         error={problem && describePictureProblem()}
                         isLocked={isBusy}
+                        scrollerRef={scrollerRef}
                     />
                 </Panel>
                 <Panel>
@@ -86,6 +110,7 @@ const NewsForm = ({ draftKey, original, onDiscard }) => {
                         onPress={() => setDeleting(true)}
                     />
                 )}
+                {isPastVersions && <View style={styles.toolbarRoom} />}
                 {isDeleting && (
                     <NewsDeletionDialog id={original.id} onClose={() => setDeleting(false)} />
                 )}

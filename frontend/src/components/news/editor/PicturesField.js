@@ -21,7 +21,7 @@ import CoverField from './CoverField';
 import PictureRow from './PictureRow';
 
 /** Adds, captions, orders and removes the pictures that `useDraftPictures` gives as `draft`. */
-const PicturesField = ({ draft, error, isLocked }) => {
+const PicturesField = ({ draft, error, isLocked, scrollerRef }) => {
     const { t } = useTranslation();
     const { pictures } = draft;
     const [chosenKey, setChosenKey] = useState(null);
@@ -93,6 +93,7 @@ const PicturesField = ({ draft, error, isLocked }) => {
                     items={pictures}
                     renderItem={renderRow}
                     isLocked={isLocked}
+                    scrollerRef={scrollerRef}
                     onMove={move}
                 />
             </View>

@@ -25,7 +25,7 @@ import { Formatting } from './FormattingFrame';
 const FIRST = ['title', 'body'];
 const SECOND = ['translatedTitle', 'translatedBody'];
 
-const Version = ({ form, names: [title, body], labels, language }) => {
+const Version = ({ form, names: [title, body], labels, language, autoFocus }) => {
     const { getFieldProps } = useContext(Formatting);
     const shared = { form, direction: LANGUAGE_DIRECTIONS[language], readOnly: form.isSubmitting };
     return (
@@ -36,6 +36,7 @@ const Version = ({ form, names: [title, body], labels, language }) => {
                 label={labels[0]}
                 max={TEXT_LIMITS.newsTitle.max}
                 leadsTo={body}
+                autoFocus={autoFocus}
                 style={styles.title}
             />
             <FormField
@@ -120,6 +121,7 @@ const VersionFields = ({ form }) => {
                         names={SECOND}
                         labels={[say('title'), say('body')]}
                         language={other}
+                        autoFocus={!hasSecond}
                     />
                 </Panel>
             ) : (

@@ -2,7 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { layout, spacing } from '../../../../constants/theme';
 
+import { TOOLBAR_HEIGHT } from './FormattingFrameStyles';
+
 export const styles = StyleSheet.create({
+    versions: { gap: spacing.md },
+    // In place of the toolbar that is put away, so that the page's end does not jump.
+    toolbarRoom: { height: TOOLBAR_HEIGHT - spacing.md },
     head: {
         ...layout.wrappingRow,
         alignItems: 'center',
