@@ -77,7 +77,11 @@ test('an editor formats two versions, arranges pictures, previews and schedules,
     await touch([...(await findCentre(grip(1))), ...(await findCentre(grip(2)))]);
     await expect(caption(2)).toHaveValue('B');
 
-    await button(page, 'Adjust the crop').click();
+    // For 50 ms after a drop, dnd-kit swallows every click.
+    await expect(async () => {
+        await button(page, 'Adjust the crop').click();
+        await expect(page.getByTestId('crop')).toBeVisible({ timeout: 2000 });
+    }).toPass({ timeout: 20_000 });
     await page.getByTestId('crop').hover();
     const [x, y] = await findCentre(page.getByTestId('crop'));
     await touch([x, y, x, y + 105]);
