@@ -41,6 +41,7 @@ const loadApp = (hardware, run) => {
         ...require('../../../src/store/room/readMark'),
         ...require('../../../src/store/room/roomFilters'),
         ...require('../../../src/store/room/roomSelectors'),
+        ...require('../../../src/store/room/roomSlice'),
         ...require('../../../src/store/room/roomViews'),
         ...require('../../../src/store/noticeSlice'),
         ...require('../../../src/store/safety/blockSelectors'),
