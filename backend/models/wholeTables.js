@@ -106,6 +106,13 @@ export const refillTables = async (db, fill) => {
             WHERE schemaname = 'public' AND tablename = ANY (${tables})
                 AND indexname NOT IN (SELECT conname FROM pg_constraint)`
     );
+    // An index's definition leaves these out.
+    const statistics = await select(
+        db,
+        sql`SELECT format('ALTER INDEX %s ALTER %s SET STATISTICS %s', indexrelid::regclass, attnum,
+                attstattarget) AS definition
+            FROM pg_index JOIN pg_attribute ON attrelid = indexrelid WHERE attstattarget >= 0`
+    );
     const alter = (table, change) => sql`ALTER TABLE ${sql.id(table)} ${change}`.execute(db);
 
     for (const { table, name } of keys) await alter(table, sql`DROP CONSTRAINT ${sql.id(name)}`);
@@ -115,7 +122,9 @@ export const refillTables = async (db, fill) => {
 
     await fill();
 
-    for (const { definition } of indexes) await sql.raw(definition).execute(db);
+    for (const { definition } of [...indexes, ...statistics]) {
+        await sql.raw(definition).execute(db);
+    }
     for (const table of tables) await sql`ANALYZE ${sql.id(table)}`.execute(db);
     for (const table of tables) await alter(table, sql`ENABLE TRIGGER USER`);
     for (const { table, name, definition } of keys) {

@@ -2,8 +2,11 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import { jest } from '@jest/globals';
+import { sql } from 'kysely';
 
+import { getDatabase } from '../../config/database.js';
 import { createClusterCopier } from '../../config/embedded/copyCluster.js';
+import { refillTables } from '../../models/wholeTables.js';
 import { readSnapshot } from '../../services/backup/snapshot.js';
 import { seatMember } from '../support/devices.js';
 import { useForum } from '../support/useForum.js';
@@ -72,4 +75,17 @@ test('a second pass over a folder brings what was changed, added and removed', a
 
     expect((await fs.readdir(target)).sort()).toEqual(['added', 'changed']);
     expect(await fs.readFile(path.join(target, 'changed'), 'utf8')).toBe('new');
+});
+
+test('ANALYZE leaves out the search keys, also once a restore has built their indexes anew', async () => {
+    const restore = await getDatabase().startTransaction().execute();
+    try {
+        await refillTables(restore, () => {});
+        const { rows } = await sql`
+            SELECT attstattarget AS target FROM pg_attribute WHERE attname = 'search_keys'
+        `.execute(restore);
+        expect(rows).toEqual([{ target: 0 }, { target: 0 }]);
+    } finally {
+        await restore.rollback().execute();
+    }
 });
