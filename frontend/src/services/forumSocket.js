@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 
 import { Failure } from '../utils/failures';
+import { createWatchers } from '../utils/watchers';
 
 import { getAccessToken } from './api/signInKeeper';
 import { SERVER_URL } from './device/serverAddress';
@@ -12,6 +13,7 @@ const BACK_OFF = { reconnectionDelay: 500, reconnectionDelayMax: 10_000 };
 let refusedToken = null;
 let presentedToken = null;
 let restart = null;
+const tokenFailures = createWatchers();
 
 // Closing the engine makes Socket.IO try again by itself, with its back-off.
 const presentToken = (present) => {
@@ -21,7 +23,10 @@ const presentToken = (present) => {
             presentedToken = token;
             if (engine === socket.io.engine) present({ token });
         },
-        () => engine.close()
+        () => {
+            engine.close();
+            if (engine === socket.io.engine) tokenFailures.tell();
+        }
     );
 };
 
@@ -56,17 +61,13 @@ export const reachServer = () =>
         const finish = () => {
             [start, limit].forEach(clearTimeout);
             socket.off('connect', finish).off('connect_error', finish);
-            socket.io.off('close', finish);
+            stopWatching();
             resolve(socket.connected);
         };
-        const connect = () => {
-            connectSocket();
-            // Without a token the try ends with no error.
-            socket.io.on('close', finish);
-        };
         // Not at once: Socket.IO may be in the middle of closing the last connection.
-        const start = setTimeout(() => (socket.connected ? finish() : connect()));
+        const start = setTimeout(() => (socket.connected ? finish() : connectSocket()));
         const limit = setTimeout(finish, ACKNOWLEDGEMENT_TIMEOUT_MS);
+        const stopWatching = tokenFailures.watch(finish);
         socket.on('connect', finish).on('connect_error', finish);
     });
 
