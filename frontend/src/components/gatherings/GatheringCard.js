@@ -11,11 +11,8 @@ import { openInMaps } from '../../services/device/sharing/mapsApp';
 import { styles } from '../../styles/components/gatherings/GatheringCardStyles';
 import RemindMeSheet from '../reminders/RemindMeSheet';
 import PillButton from '../ui/buttons/PillButton';
-import Panel from '../ui/Panel';
-import WrittenText from '../ui/WrittenText';
 
-import EditGatheringButton from './EditGatheringButton';
-import GatheringHeading from './GatheringHeading';
+import GatheringPanel from './GatheringPanel';
 import PinMap from './PinMap';
 
 const GatheringCard = ({ gathering }) => {
@@ -29,11 +26,7 @@ const GatheringCard = ({ gathering }) => {
         navigation.navigate(TABS.reminders, { screen: SCREENS.reminderList, pop: true });
 
     return (
-        <Panel isPadded>
-            <GatheringHeading gathering={gathering}>
-                <EditGatheringButton gathering={gathering} />
-            </GatheringHeading>
-            <WrittenText text={gathering.topic} />
+        <GatheringPanel gathering={gathering}>
             <PinMap pin={gathering} label={t('gatherings.map')} />
             <View style={styles.buttons}>
                 <PillButton
@@ -69,7 +62,7 @@ const GatheringCard = ({ gathering }) => {
                     onClose={() => setChoosingLead(false)}
                 />
             )}
-        </Panel>
+        </GatheringPanel>
     );
 };
 

@@ -7,14 +7,11 @@ import { getGatheringStatus } from '../../../../common/gatherings';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
 import CoverageUploader from '../../components/gatherings/CoverageUploader';
 import CoverageViewer from '../../components/gatherings/CoverageViewer';
-import EditGatheringButton from '../../components/gatherings/EditGatheringButton';
 import GatheringCard from '../../components/gatherings/GatheringCard';
-import GatheringHeading from '../../components/gatherings/GatheringHeading';
+import GatheringPanel from '../../components/gatherings/GatheringPanel';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import Picture from '../../components/pictures/Picture';
 import Tappable from '../../components/ui/buttons/Tappable';
-import Panel from '../../components/ui/Panel';
-import WrittenText from '../../components/ui/WrittenText';
 import { useSeenPlanChanges } from '../../hooks/gatherings/useSeenPlanChanges';
 import { useList } from '../../hooks/useList';
 import { useNow } from '../../hooks/useNow';
@@ -28,13 +25,9 @@ const Summary = ({ gathering, status }) => {
     const isEditor = useSelector(selectIsEditor);
     if (status === 'upcoming') return <GatheringCard gathering={gathering} />;
     return (
-        <Panel isPadded>
-            <GatheringHeading gathering={gathering}>
-                <EditGatheringButton gathering={gathering} />
-            </GatheringHeading>
-            <WrittenText text={gathering.topic} />
+        <GatheringPanel gathering={gathering}>
             {isEditor && status === 'past' && <CoverageUploader gatheringId={gathering.id} />}
-        </Panel>
+        </GatheringPanel>
     );
 };
 
