@@ -6,14 +6,17 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders.push(path.resolve(__dirname, '../common'));
 
-config.transformer.minifierPath = require.resolve('./metro.minifier');
-// Up to this size, Metro gives every module's parameters the same names, which compress well. It
-// walks the module once for each, and a large module gains nothing by it.
-config.transformer.optimizationSizeLimit = 10_000;
-
 // The web build supplies an icon font, and its glyph map, cut down to the icons in use.
 const { ICON_SUBSET_DIR } = process.env;
 const ICON_FILE = /\/(MaterialCommunityIcons\.(?:ttf|json))$/;
+
+const isWebBuild = Boolean(ICON_SUBSET_DIR);
+if (isWebBuild) {
+    config.transformer.minifierPath = require.resolve('./metro.minifier');
+    // Up to this size, Metro gives every module's parameters the same names, which compress well.
+    // It walks the module once for each, and a large module gains nothing by it.
+    config.transformer.optimizationSizeLimit = 10_000;
+}
 
 // Otherwise the app would build, install, and never reach its server. Phones refuse plain HTTP
 // outside development.
