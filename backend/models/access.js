@@ -10,6 +10,8 @@ export const readAccess = async (db) => {
         SELECT
             (SELECT jsonb_agg(members)::text FROM members) AS members,
             (SELECT jsonb_agg(sign_ins)::text FROM sign_ins) AS sign_ins,
+            (SELECT jsonb_agg(invitations)::text FROM invitations) AS invitations,
+            (SELECT registration_open FROM forum) AS registration_open,
             ARRAY(
                 SELECT subject_id FROM room_log WHERE event = 'person.updated'
                 EXCEPT SELECT id FROM members
@@ -66,9 +68,23 @@ const keepSignInsEnded = async (db, { members, signIns }) => {
     `.execute(db);
 };
 
+const keepRegistrationClosed = async (db, { invitations, registrationOpen }) => {
+    if (!registrationOpen) await sql`UPDATE forum SET registration_open = false`.execute(db);
+    const known = asTable('invitations', invitations);
+    // A revoked one that the backup lacks is kept too, or a later backup would bring it back.
+    await sql`
+        INSERT INTO invitations
+        SELECT * FROM ${known} WHERE revoked OR id IN (SELECT id FROM invitations)
+        ON CONFLICT (id) DO UPDATE SET
+            revoked = invitations.revoked OR excluded.revoked,
+            uses = greatest(invitations.uses, excluded.uses)
+    `.execute(db);
+};
+
 /** Applies what `readAccess` gave. Members whom that forum never had stay as they are. */
 export const keepAccess = async (db, access) => {
     await keepDeletions(db, access.deletedIds);
     await keepLaterChanges(db, access.members);
     await keepSignInsEnded(db, access);
+    await keepRegistrationClosed(db, access);
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { readHistory } from '../support/devices.js';
@@ -38,6 +39,19 @@ const resetPassword = (token) =>
 
 const changeMember = ({ id }, change) => editor.patch(`/members/${id}`).send(change).expect(200);
 
+const invite = async (details = {}) =>
+    (await editor.post('/invitations').send(details).expect(201)).body;
+
+const revoke = ({ id }) => editor.delete(`/invitations/${id}`).expect(204);
+
+const register = (target, invitation) =>
+    target.visitor.post('/auth/register').send({
+        displayName: 'Example guest',
+        email: `${randomUUID()}@example.org`,
+        password: NEW_PASSWORD,
+        invitation: invitation?.code,
+    });
+
 const deleteAccount = (member) =>
     member.delete('/account').send({ password: member.password }).expect(204);
 
@@ -61,6 +75,7 @@ test('a restore lets nobody back in, whichever of the two forums is the older', 
     );
     await changeMember(demoted, { role: 'editor' });
     const token = await createResetToken(reset);
+    const [revoked, spent, valid] = [await invite(), await invite({ maxUses: 1 }), await invite()];
     const earlier = await backUp('earlier.tar.gz');
 
     await forum.visitor.post('/auth/logout').send({ refreshToken: signedOut.refreshToken });
@@ -70,7 +85,12 @@ test('a restore lets nobody back in, whichever of the two forums is the older', 
     await deleteAccount(deleted);
     const { body: renewed } = await refresh(forum, (await refresh(forum, staying)).body);
     const [newcomer, passerBy] = [await add(), await add()];
+    await revoke(revoked);
+    await register(forum, spent).expect(201);
+    const revokedLast = await invite();
+    await editor.patch('/forum').send({ registrationOpen: false }).expect(200);
     const later = await backUp('later.tar.gz');
+    await revoke(revokedLast);
     await deleteAccount(passerBy);
 
     const expectNobodyBack = async (target) => {
@@ -83,6 +103,8 @@ test('a restore lets nobody back in, whichever of the two forums is the older', 
         expect((await logIn(target, demoted).expect(200)).body.user.role).toBe('member');
         await refresh(target, staying).expect(401);
         await refresh(target, renewed).expect(200);
+        for (const code of [null, revoked, spent]) await register(target, code).expect(403);
+        await register(target, valid).expect(201);
     };
 
     await replaceWith(earlier);
@@ -93,6 +115,7 @@ test('a restore lets nobody back in, whichever of the two forums is the older', 
     await replaceWith(later);
     await refresh(forum, newcomer).expect(200);
     await logIn(forum, passerBy).expect(401);
+    await register(forum, revokedLast).expect(403);
 
     const rehearsal = await spawnRestored(earlier);
     try {
