@@ -38,6 +38,9 @@ test('the list follows past a waiting video, which stays in sight when refused a
     const mark = text(page.getByRole('tab', { name: 'Chat' }), '!');
     await openTab(page, 'News');
     await expect(mark).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Chat' })).toHaveAccessibleDescription(
+        '1 message wasn’t sent'
+    );
     await openTab(page, 'Chat');
 
     await button(page, 'Send as a file').click();

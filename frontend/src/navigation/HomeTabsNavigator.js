@@ -92,23 +92,24 @@ const HomeTabsNavigator = ({ navigation }) => {
         chat: useSelector((state) => (isInChat ? 0 : selectUnreadCount(state))),
         more: useSelector(selectOpenReportCount),
     };
+    const failedCount = useSelector(selectFailedCount);
+    const needsCare = useSelector(selectHostNeedsCare);
     const alerts = {
-        chat: useSelector(selectFailedCount) > 0,
+        chat: failedCount > 0 && t('chat.notSent', { count: failedCount }),
         // Reports lead an editor to the same screen.
-        more: useSelector(selectHostNeedsCare) && counts.more === 0,
+        more: needsCare && counts.more === 0 && t('more.host.needsCare'),
     };
 
     const getOptions = ({ id, icons: [filled, outline] }) => {
         const title = t(`common.tabs.${id}`);
-        const isAlert = alerts[id];
-        const count = isAlert ? 0 : counts[id];
-        const counted = count > 0 ? COUNT_TEXTS[id](t, count) : '';
-        const description = isAlert && id === 'more' ? t('more.host.needsCare') : counted;
+        const alert = alerts[id];
+        const count = alert ? 0 : counts[id];
+        const description = alert || (count > 0 ? COUNT_TEXTS[id](t, count) : '');
         return {
             title,
             tabBarAccessibilityLabel: title,
             tabBarButton: (button) => <DescribedTab {...button} description={description} />,
-            tabBarBadge: isAlert ? '!' : shortenCount(count) || undefined,
+            tabBarBadge: alert ? '!' : shortenCount(count) || undefined,
             tabBarBadgeStyle: [styles.badge, count > 9 && styles.wideBadge],
             tabBarIcon: ({ focused, color }) => (
                 <Glyph name={focused ? filled : outline} color={color} />
