@@ -1,7 +1,8 @@
 import { compress } from '@bsky.app/video-compressor';
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { MB } from '../../../common/limits';
@@ -12,9 +13,12 @@ import { findBlockedSources, pickMedia } from '../../src/services/device/media/m
 import { compressPicture } from '../../src/services/pictureCompression';
 import { dropFileDrafts, FILE_DRAFTS } from '../../src/store/fileDrafts';
 import { selectNotice } from '../../src/store/noticeSlice';
+import { applyUpdates } from '../../src/store/room/roomFeed';
 import { Failure } from '../../src/utils/failures';
+import { NEIGHBOUR } from '../support/exampleRoom';
 import { disk, listKept } from '../support/fakeFileSystem';
 import { endApp, renderScreen, showScreen } from '../support/renderScreen';
+import { serverMessage, serverPage } from '../support/serverMessages';
 import { control, press, settle, type } from '../support/steps';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -183,13 +187,30 @@ test('a removed item’s copy goes when the offer to undo ends', async () => {
     expect(listKept()).toHaveLength(1);
 });
 
-test('the caption’s field keeps what is typed before its draft has heard of it', () => {
-    const bar = (draft) => <CaptionBar draft={draft} count={1} onChange={() => {}} />;
-    render(bar({ id: 'a', caption: '' }));
+test('the caption’s field keeps what is typed before its draft has heard of it', async () => {
+    renderScreen(() => {
+        const [draft, setDraft] = useState({ id: 'a', caption: '' });
+        const showAnother = () => setDraft({ id: 'b', caption: 'Another' });
+        return <CaptionBar draft={draft} count={1} onChange={() => {}} onSend={showAnother} />;
+    });
     type('Caption', 'Hello');
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Hello');
-    screen.update(bar({ id: 'b', caption: 'Another' }));
+    await press('Send');
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Another');
+});
+
+test('a caption mentions a member, also after the app has ended', async () => {
+    const store = await pick(photo('park.jpg'), photo('hall.jpg'));
+    const page = serverPage([serverMessage(1, { sender: NEIGHBOUR })]);
+    await settle(() => applyUpdates(store, [{ kind: 'freshStart', ...page }]));
+    type('Caption', 'With @neigh');
+    await press(/Example neighbour/, 'menuitem');
+    await showScreen(Room, { stored: endApp(store) });
+    await press('Send');
+    expect(onSend.mock.calls.map(([sent]) => sent)).toMatchObject([
+        { caption: 'With @Example neighbour', mentionIds: [NEIGHBOUR.id] },
+        { caption: null, mentionIds: [] },
+    ]);
 });
 
 test('a caption over the limit is refused beside the field', async () => {

@@ -4,7 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 import { foldText } from '../../../../common/folding';
 import { fetchWriters } from '../../services/api/roomService';
 import { canMention, listKnownWriters } from '../../store/room/mentions';
-import { selectDraftMentions } from '../../store/room/roomDraft';
+import { toMention } from '../../store/room/roomDraft';
 import { selectIsCaughtUp } from '../../store/room/roomSlice';
 import { completeMention, findMentions, findTypedMention } from '../../utils/text/mentions';
 import { useSettledValue } from '../useSettledValue';
@@ -45,9 +45,11 @@ const useWriters = (query) => {
         .slice(0, MOST_SUGGESTIONS);
 };
 
-/** The people for the "@" that is being typed in the composer, whose field takes `fieldProps`. */
-export const useMentionSuggestions = (text, draft) => {
-    const mentioned = useSelector(selectDraftMentions);
+/**
+ * The people for the "@" that is being typed in a field, which takes `fieldProps`. `mentioned` are
+ * those already chosen, and `onChange(text, added)` gets the text with any that are new.
+ */
+export const useMentionSuggestions = (text, mentioned, onChange) => {
     // `isPlaced` until the field has moved its caret there.
     const [caret, setCaret] = useState({ at: Infinity });
     const [dismissedAt, setDismissedAt] = useState(null);
@@ -66,7 +68,7 @@ export const useMentionSuggestions = (text, draft) => {
 
     const choose = (person) => {
         const completed = completeMention(text, typed, person);
-        draft.mention(person, completed.text);
+        onChange(completed.text, [toMention(person)]);
         placeCaret(completed.caret);
         setActive(null);
     };
@@ -96,7 +98,7 @@ export const useMentionSuggestions = (text, draft) => {
                 ),
             onChangeText: (changed) => {
                 if (caret.isPlaced) setCaret({ at: caret.at + changed.length - text.length });
-                draft.setText(changed);
+                onChange(changed, []);
             },
         },
     };

@@ -14,7 +14,6 @@ import {
     selectEdit,
     selectRepliedQuote,
     textChanged,
-    toMention,
 } from '../../store/room/roomDraft';
 import { selectRowById } from '../../store/room/roomSelectors';
 import { isTooOldToEdit } from '../../utils/chat/editing';
@@ -82,8 +81,7 @@ export const useRoomDraft = () => {
         // One at a time, so that a double tap finds the field already empty.
         const inTurn = pLimit(1);
         return {
-            setText: (text) => setText(text),
-            mention: (person, text) => setText(text, [toMention(person)]),
+            setText,
             cancelReply,
             cancelEdit,
             replyTo: (row) => {

@@ -26,8 +26,8 @@ const release = (draft) => {
 
 /**
  * What was picked and is not yet sent, also before a restart. A draft is `{ id, kind, file,
- * caption }`, and gains `poster`, `isKept` once it is copied, and `attachment` or `failure` once it
- * is checked. The outbox compresses a video, and prepares a picture that is sent before its check ends.
+ * caption }`, and gains `mentions`, `poster`, `isKept` once it is copied, and `attachment` or `failure`
+ * once it is checked. The outbox compresses a video, and prepares a picture that is sent before its check ends.
  */
 export const useAttachmentDrafts = (onSend) => {
     const { t } = useTranslation();
@@ -77,7 +77,7 @@ export const useAttachmentDrafts = (onSend) => {
     };
 
     const prepare = useCallback(
-        ({ id, kind, file, caption, kept }) => {
+        ({ id, kind, file, caption, mentions, kept }) => {
             const preparation = new AbortController();
             const { signal } = preparation;
             // A file over the limit can never go. With no room for a copy, Send says so.
@@ -99,7 +99,17 @@ export const useAttachmentDrafts = (onSend) => {
                 (attachment) => report({ attachment }),
                 (failure) => report({ failure })
             );
-            return { id, kind, file, caption, preparation, copied, checked, isKept: !needsCopy };
+            return {
+                id,
+                kind,
+                file,
+                caption,
+                mentions,
+                preparation,
+                copied,
+                checked,
+                isKept: !needsCopy,
+            };
         },
         [change, stored]
     );
@@ -122,7 +132,7 @@ export const useAttachmentDrafts = (onSend) => {
         const old = latest.current.find((draft) => draft.id === id);
         if (!old) return;
         const kept = file === old.file ? stored.find(id)?.kept : undefined;
-        const item = { id, kind, file, kept, caption: old.caption };
+        const item = { id, kind, file, kept, caption: old.caption, mentions: old.mentions };
         release(old);
         stored.note(item);
         replaceAll(latest.current.map((draft) => (draft === old ? prepare(item) : draft)));
@@ -133,6 +143,7 @@ export const useAttachmentDrafts = (onSend) => {
         kind,
         file,
         caption,
+        mentions = [],
         attachment = { kind, file, needsPreparing: true },
     }) => {
         // With the id of the draft's copy, the outbox makes no second one.
@@ -143,6 +154,7 @@ export const useAttachmentDrafts = (onSend) => {
                 ? { ...attachment, file: { ...attachment.file, id: keptId } }
                 : attachment,
             caption: caption.trim() || null,
+            mentionIds: mentions.map((person) => person.id),
         };
     };
 
@@ -209,7 +221,7 @@ export const useAttachmentDrafts = (onSend) => {
     return {
         drafts: listShown(drafts),
         add,
-        setCaption: (id, caption) => edit(id, { caption }),
+        setCaption: (id, { caption, mentions }) => edit(id, { caption, mentions }),
         replace,
         removeWithUndo,
         removeAll,

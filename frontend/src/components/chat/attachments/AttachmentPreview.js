@@ -86,7 +86,7 @@ const AttachmentPreview = ({
             <CaptionBar
                 draft={shown}
                 count={drafts.filter(isSendable).length}
-                onChange={(caption) => setCaption(shown.id, caption)}
+                onChange={(written) => setCaption(shown.id, written)}
                 onSend={send}
             />
         </>

@@ -4,14 +4,17 @@ import { View } from 'react-native';
 
 import { findTextDirection } from '../../../../../common/text';
 import { colors } from '../../../constants/theme';
+import { useMentionSuggestions } from '../../../hooks/chat/useMentionSuggestions';
 import { useDirection } from '../../../hooks/useDirection';
 import { isTouchFirst } from '../../../services/device/interaction/pointer';
 import { getInputFlow } from '../../../services/device/interaction/textFlow';
 import { styles } from '../../../styles/components/chat/attachments/CaptionBarStyles';
+import { keepNamed } from '../../../utils/text/mentions';
 import AppText from '../../ui/AppText';
 import Tappable from '../../ui/buttons/Tappable';
 import Glyph from '../../ui/Glyph';
 import ComposerInput from '../composer/ComposerInput';
+import MentionSuggestions, { describeSuggestions } from '../composer/MentionSuggestions';
 
 /** The shown draft's caption, and the button that sends all `count` of them. */
 const CaptionBar = ({ draft, count, onChange, onSend }) => {
@@ -20,7 +23,7 @@ const CaptionBar = ({ draft, count, onChange, onSend }) => {
     const input = useRef(null);
     // On phones `draft` comes through a portal, a render late, and a late value resets the field.
     const [typed, setTyped] = useState(draft);
-    const { caption } = typed.id === draft.id ? typed : draft;
+    const { caption, mentions = [] } = typed.id === draft.id ? typed : draft;
     const flow = getInputFlow(findTextDirection(caption) ?? layoutDirection);
 
     // A frame late, so that the overlay first notes where to return the focus when it closes.
@@ -30,39 +33,48 @@ const CaptionBar = ({ draft, count, onChange, onSend }) => {
         return () => cancelAnimationFrame(frame);
     }, []);
 
-    const change = (text) => {
-        setTyped({ id: draft.id, caption: text });
-        onChange(text);
-    };
+    const suggestions = useMentionSuggestions(caption, mentions, (text, added) => {
+        const written = { caption: text, mentions: keepNamed(text, [...mentions, ...added]) };
+        setTyped({ id: draft.id, ...written });
+        onChange(written);
+    });
 
     return (
-        <View style={styles.bar}>
-            <View style={styles.field}>
-                <ComposerInput
-                    {...flow}
-                    ref={input}
-                    onSend={onSend}
-                    aria-label={t('attachments.preview.caption')}
-                    placeholder={t('attachments.preview.addCaption')}
-                    placeholderTextColor={colors.textMuted}
-                    value={caption}
-                    onChangeText={change}
-                    style={[styles.input, flow.style]}
-                />
+        <View>
+            {suggestions.people.length > 0 && (
+                <View style={styles.suggestions}>
+                    <MentionSuggestions suggestions={suggestions} />
+                </View>
+            )}
+            <View style={styles.bar}>
+                <View style={styles.field}>
+                    <ComposerInput
+                        {...flow}
+                        {...suggestions.fieldProps}
+                        {...describeSuggestions(suggestions)}
+                        ref={input}
+                        onSend={onSend}
+                        aria-label={t('attachments.preview.caption')}
+                        placeholder={t('attachments.preview.addCaption')}
+                        placeholderTextColor={colors.textMuted}
+                        value={caption}
+                        style={[styles.input, flow.style]}
+                    />
+                </View>
+                <Tappable
+                    aria-label={t('attachments.preview.send')}
+                    disabled={count === 0}
+                    onPress={onSend}
+                    style={styles.send}
+                >
+                    <Glyph name="send" size={22} color={colors.onPrimary} />
+                    {count > 1 && (
+                        <AppText variant="caption" tone="primary" isCentred style={styles.count}>
+                            {count}
+                        </AppText>
+                    )}
+                </Tappable>
             </View>
-            <Tappable
-                aria-label={t('attachments.preview.send')}
-                disabled={count === 0}
-                onPress={onSend}
-                style={styles.send}
-            >
-                <Glyph name="send" size={22} color={colors.onPrimary} />
-                {count > 1 && (
-                    <AppText variant="caption" tone="primary" isCentred style={styles.count}>
-                        {count}
-                    </AppText>
-                )}
-            </Tappable>
         </View>
     );
 };

@@ -10,6 +10,8 @@ const LIST_ID = 'mention-suggestions';
 
 const getOptionId = ({ id }) => `mention-${id}`;
 
+export const keepFocusInField = (event) => event.preventDefault();
+
 /** The focus stays in the field, so these tell a screen reader which person is offered. */
 export const describeSuggestions = ({ activePerson }) =>
     activePerson && {
@@ -18,7 +20,7 @@ export const describeSuggestions = ({ activePerson }) =>
     };
 
 /** `suggestions` is from useMentionSuggestions. */
-const MentionSuggestions = ({ suggestions: { people, activePerson, choose }, onMouseDown }) => {
+const MentionSuggestions = ({ suggestions: { people, activePerson, choose } }) => {
     const { t } = useTranslation();
     if (people.length === 0) return null;
     return (
@@ -28,7 +30,7 @@ const MentionSuggestions = ({ suggestions: { people, activePerson, choose }, onM
                     key={person.id}
                     id={getOptionId(person)}
                     role="menuitem"
-                    onMouseDown={onMouseDown}
+                    onMouseDown={keepFocusInField}
                     onPress={() => choose(person)}
                     style={[styles.person, person === activePerson && styles.active]}
                 >

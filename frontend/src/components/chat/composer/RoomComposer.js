@@ -11,7 +11,12 @@ import { useDirection } from '../../../hooks/useDirection';
 import { useNotices } from '../../../hooks/useNotices';
 import { getInputFlow } from '../../../services/device/interaction/textFlow';
 import { SERVER_URL } from '../../../services/device/serverAddress';
-import { selectDraftText, selectEdit, selectRepliedQuote } from '../../../store/room/roomDraft';
+import {
+    selectDraftMentions,
+    selectDraftText,
+    selectEdit,
+    selectRepliedQuote,
+} from '../../../store/room/roomDraft';
 import { styles } from '../../../styles/components/chat/composer/RoomComposerStyles';
 import { getEditLabel } from '../../../utils/chat/editing';
 import { describeProblem } from '../../../utils/failures';
@@ -23,12 +28,10 @@ import MessageQuote from '../message/MessageQuote';
 import VoiceRecorder from '../recorder/VoiceRecorder';
 
 import ComposerInput from './ComposerInput';
-import MentionSuggestions, { describeSuggestions } from './MentionSuggestions';
+import MentionSuggestions, { describeSuggestions, keepFocusInField } from './MentionSuggestions';
 
 const { max } = TEXT_LIMITS.message;
 const TALLY_FROM = max - 200;
-
-const keepFocusInField = (event) => event.preventDefault();
 
 const ReplyBar = ({ quote, onCancel }) => {
     const { t } = useTranslation();
@@ -61,7 +64,8 @@ const RoomComposer = ({ ref, draft, onSent, onSendAttachment, onCreatePoll }) =>
     const [isRecording, setRecording] = useState(false);
     const [hasFocus, setFocus] = useState(false);
     const input = useRef(null);
-    const suggestions = useMentionSuggestions(text, draft);
+    const mentioned = useSelector(selectDraftMentions);
+    const suggestions = useMentionSuggestions(text, mentioned, draft.setText);
 
     // A reply or an edit that was restored with the draft does not raise the keyboard.
     const subjectId = edited?.clientId ?? repliedQuote?.id;
@@ -98,7 +102,7 @@ const RoomComposer = ({ ref, draft, onSent, onSendAttachment, onCreatePoll }) =>
             isOverLimit={isTooLong}
             style={styles.composer}
         >
-            <MentionSuggestions suggestions={suggestions} onMouseDown={keepFocusInField} />
+            <MentionSuggestions suggestions={suggestions} />
             {edited && <EditBar message={edited} onCancel={draft.cancelEdit} />}
             {repliedQuote && !edited && (
                 <ReplyBar quote={repliedQuote} onCancel={draft.cancelReply} />

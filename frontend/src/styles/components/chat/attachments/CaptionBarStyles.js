@@ -6,6 +6,13 @@ const HEIGHT = 48;
 
 export const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    suggestions: {
+        marginBottom: spacing.sm,
+        padding: spacing.xs,
+        paddingBottom: 0,
+        borderRadius: radii.lg,
+        backgroundColor: colors.surface,
+    },
     field: { flex: 1 },
     input: {
         minHeight: HEIGHT,
