@@ -280,8 +280,9 @@ test('filters narrow the chat and the saved messages, and lead back to the room'
     await page.mouse.move(120, card.y + 10, { steps: 5 });
     await page.mouse.up();
     await expect(text(page, 'No saved videos')).toBeVisible();
-    await button(page, 'Hide notice').click();
+    // The offer to undo leaves the chips free.
     await chooseFilter(page, 'Text');
+    await button(page, 'Hide notice').click();
     await button(page, 'Show in chat').click();
     await expect(row(page, 'A plain text')).toBeInViewport();
 });

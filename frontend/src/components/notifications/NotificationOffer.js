@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
 import { notificationOfferClosed, selectMayOfferNotifications } from '../../store/preferencesSlice';
 import { askForNotifications } from '../../store/reminders/notificationThunks';
 import { selectNotificationPermission } from '../../store/reminders/remindersSlice';
@@ -18,13 +19,15 @@ const NotificationOffer = ({ isReading }) => {
     const dispatch = useDispatch();
     const mayOffer = useSelector(selectMayOfferNotifications);
     const isUnasked = useSelector(selectNotificationPermission) === 'unasked';
+    // Above a keyboard it would leave no room for the message that is being answered.
+    const isKeyboardUp = useIsKeyboardUp();
     const [hasMissedOne, setMissedOne] = useState(false);
 
     useEffect(() => {
         if (isReading && selectUnreadToMe(store.getState()).length > 0) setMissedOne(true);
     }, [isReading, store]);
 
-    if (!hasMissedOne || !mayOffer || !isUnasked) return null;
+    if (!hasMissedOne || !mayOffer || !isUnasked || isKeyboardUp) return null;
     return (
         <Callout icon="bell-outline" text={t('notifications.offer')} style={styles.offer}>
             <View style={styles.actions}>

@@ -17,6 +17,7 @@ import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import NotificationOffer from '../../components/notifications/NotificationOffer';
 import { AboveKeyboard } from '../../components/ui/keyboardViews';
+import AboveNotices from '../../components/ui/overlays/AboveNotices';
 import { KIND_ICONS } from '../../constants/messageKinds';
 import { SCREENS } from '../../constants/screens';
 import { useReadMark } from '../../hooks/chat/useReadMark';
@@ -129,9 +130,11 @@ const GeneralRoomScreen = ({ navigation, route }) => {
                     moves={moves}
                     onOpenSaved={commands.openSaved}
                 />
-                <ConnectionStrip note={offlineNote} />
-                {!showsResults && <PinBar onJump={moves.jumpTo} />}
-                <NotificationOffer isReading={readMark.isReading} />
+                <AboveNotices>
+                    <ConnectionStrip note={offlineNote} />
+                    {!showsResults && <PinBar onJump={moves.jumpTo} />}
+                    <NotificationOffer isReading={readMark.isReading} />
+                </AboveNotices>
                 <MessageMediaHost rows={rows}>
                     {rows.length > 0 ? (
                         <RoomList

@@ -17,6 +17,7 @@ import NewsHeading from '../../components/news/search/NewsHeading';
 import NewsResults from '../../components/news/search/NewsResults';
 import AddButton from '../../components/ui/buttons/AddButton';
 import PillButton from '../../components/ui/buttons/PillButton';
+import AboveNotices from '../../components/ui/overlays/AboveNotices';
 import { SCREENS } from '../../constants/screens';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useList } from '../../hooks/useList';
@@ -67,8 +68,10 @@ const NewsListScreen = ({ navigation }) => {
     return (
         <View style={styles.screen}>
             <NewsHeading search={search} onSearch={setSearch} onRefresh={refresh} />
-            <ConnectionStrip updatedAt={updatedAt} />
-            <InstallOffer />
+            <AboveNotices>
+                <ConnectionStrip updatedAt={updatedAt} />
+                <InstallOffer />
+            </AboveNotices>
             {showsResults && <NewsResults key={query} query={query} />}
             <View style={[styles.screen, showsResults && styles.putAway]}>
                 <RefreshableList

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useNoticeOffset } from '../../../hooks/useNoticeOffset';
+import { useHasOverlay } from '../../../hooks/useOverlayStack';
 import { styles } from '../../../styles/components/ui/overlays/NoticeBarStyles';
 import AppText from '../AppText';
 import GlyphButton from '../buttons/GlyphButton';
@@ -16,10 +18,12 @@ import PillButton from '../buttons/PillButton';
 const NoticeBar = ({ text, action, onDismiss, ...rest }) => {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
+    const offset = useNoticeOffset();
+    const hasOverlay = useHasOverlay();
     useAnnouncement(action ? `${text} ${action.label}` : text);
 
     return (
-        <View style={[styles.layer, { top }]}>
+        <View style={[styles.layer, { top: hasOverlay ? top : top + offset }]}>
             <View style={styles.bar} {...rest}>
                 <AppText role="status" variant="small" tone="inverse" style={styles.text}>
                     {text}
