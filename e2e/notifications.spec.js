@@ -52,6 +52,7 @@ test('one tab notifies of what concerns a member who is away, and a tap opens it
     const first = await openApp({
         as: member,
         path: '/app/more',
+        hasTouch: true,
         serviceWorkers: 'allow',
         prepare: (page) => page.context().addInitScript(watchNotifications),
     });
@@ -61,6 +62,12 @@ test('one tab notifies of what concerns a member who is away, and a tap opens it
     await openTab(first, 'Chat');
     await expect(first.getByText(/Get a notification next time/)).toBeVisible();
     await expectAccessible(first);
+    // The offer gives way to a keyboard.
+    const size = first.viewportSize();
+    await first.getByRole('textbox', { name: 'Message' }).focus();
+    await first.setViewportSize({ ...size, height: 480 });
+    await expect(button(first, 'Turn on')).toBeHidden();
+    await first.setViewportSize(size);
     await first.context().grantPermissions(['notifications']);
     await button(first, 'Turn on').click();
     await expect(button(first, 'Turn on')).toBeHidden();

@@ -76,6 +76,9 @@ test('the room gives its space to the messages', async ({ forum, openApp }) => {
     });
 
     await test.step('the tabs and chips go away for a keyboard, not for the focus', async () => {
+        for (const number of [5, 6, 7, 8, 9]) await other.send(`ملاحظة ${number}`);
+        const latest = text(page, 'ملاحظة 9');
+        await expect(latest).toBeInViewport();
         await field(page, 'Message').fill('On my way');
         await expect(tabs).toBeVisible();
         await page.setViewportSize({ ...PHONE, height: 480 });
@@ -85,6 +88,7 @@ test('the room gives its space to the messages', async ({ forum, openApp }) => {
         await page.setViewportSize(PHONE);
         await expect(tabs).toBeVisible();
         await expect(chips).toBeVisible();
+        await expect(latest).toBeInViewport({ ratio: 1 });
     });
 
     await test.step('a wide window has the tabs at its side, and the list keeps its place', async () => {
@@ -96,6 +100,6 @@ test('the room gives its space to the messages', async ({ forum, openApp }) => {
             expect(rail.x + rail.width).toBeLessThanOrEqual(list.x);
         }).toPass();
         await expect(field(page, 'Message')).toHaveValue('On my way');
-        await expect(text(page, 'ملاحظة 4')).toBeInViewport();
+        await expect(text(page, 'ملاحظة 9')).toBeInViewport();
     });
 });

@@ -69,12 +69,12 @@ const MessageScroller = ({
     useListTarget({ list, scroller, target, targetIndex });
     const keyProps = useListKeys({ list, scroller, inheritsFocus: target.isJump });
 
-    // The latest message stays in view when the keyboard or the composer takes some of the room,
-    // and when the window turns. A screen that another covers has no size.
+    // The latest message stays in view at any new size. A larger one counts too: as a keyboard
+    // closes, the list grows and then loses room to the bars that return, all in one frame.
+    // A screen that another covers has no size.
     useElementSize(scroller, (now) => {
         const before = lastSize.current;
-        const hasChanged = now.height < before?.height || now.width !== before?.width;
-        if (before?.height && now.height && hasChanged && wasAtEnd()) list.scrollToEnd();
+        if (before?.height && now.height && wasAtEnd()) list.scrollToEnd();
         lastSize.current = now;
     });
 
