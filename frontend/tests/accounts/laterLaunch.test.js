@@ -6,7 +6,7 @@ import i18n from '../../src/locales/i18n';
 import { callAsVisitor } from '../../src/services/api/transport';
 import { cacheKey, deviceKey, writeValue } from '../../src/services/device/storage/keyValueStore';
 import { Failure } from '../../src/utils/failures';
-import { GATHERING, storeGatherings } from '../support/exampleGathering';
+import { DAY, fromNow, GATHERING, storeGatherings } from '../support/exampleGathering';
 import { asStoredNews, makeMedia, makeNewsItem } from '../support/exampleNews';
 import { examplePoll, exampleRoom } from '../support/exampleRoom';
 import { EDITOR } from '../support/renderScreen';
@@ -18,10 +18,17 @@ jest.mock('../../src/services/api/transport');
 jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
 
 const media = { ...makeMedia('a'), durationSec: 10, fileName: 'Minutes.pdf', fileSize: 2000 };
+const PAST = {
+    ...GATHERING,
+    id: 'past-1',
+    startsAt: fromNow(-2 * DAY),
+    endsAt: fromNow(-DAY),
+    status: 'past',
+};
 const CACHES = {
     lists: [
         ...asStoredNews([makeNewsItem(1, { images: [makeMedia(1), makeMedia(2)] })]).lists,
-        ...storeGatherings(GATHERING).lists,
+        ...storeGatherings(GATHERING, PAST).lists,
     ],
     room: exampleRoom(
         [
@@ -38,7 +45,7 @@ const LINKS = {
     'news/item-1': 'Example text',
     'news-editor': 'news.publish',
     gathering: 'gatherings.remindMe',
-    [`gathering/${GATHERING.id}`]: 'gatherings.addPhotos',
+    [`gathering/${PAST.id}`]: 'gatherings.addPhotos',
     'gathering/editor': 'gatherings.announce',
     chat: 'See you there',
     'chat/poll': 'chat.poll.addOption',
