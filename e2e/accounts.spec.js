@@ -202,7 +202,7 @@ test('an editor appoints, suspends and restores a member, and pauses registratio
     await expect(notice('status')).toBeVisible();
 
     await editor.goto('/app/forum');
-    await editor.getByRole('switch').press('Space');
+    await editor.getByRole('radio', { name: /By invitation only/ }).press('Space');
     await field(editor, 'Contact the organisers').fill('organisers@example.org');
     await field(editor, 'Community rules').fill('Example rule: see example.org/rules');
     await button(editor, 'Save').click();

@@ -299,3 +299,11 @@ test('saved messages are filtered and unsaved', async () => {
     await press('Voice', 'radio');
     expect(screen.getByText('No saved voice messages')).toBeOnTheScreen();
 });
+
+test('a saved message of a blocked member folds away', () => {
+    const savedAt = { m1: '2027-01-05T12:00:00.000Z' };
+    const room = exampleRoom([{ text: 'Kept', senderId: NEIGHBOUR.id }], { savedAt });
+    renderScreen(SavedMessagesScreen, { stored: { room, blocked: [NEIGHBOUR] } });
+    expect(screen.getByText('From a member you blocked')).toBeOnTheScreen();
+    expect(screen.queryByText('Kept')).toBeNull();
+});

@@ -12,7 +12,7 @@ import SwipeToRemove from '../../lists/SwipeToRemove';
 import AppText from '../../ui/AppText';
 import GlyphButton from '../../ui/buttons/GlyphButton';
 import Tappable from '../../ui/buttons/Tappable';
-import { BlockedFold } from '../list/RoomMarkers';
+import { FoldLine } from '../list/RoomMarkers';
 
 import MessageContent from './MessageContent';
 
@@ -29,7 +29,7 @@ const SavedCard = ({ row, contentWidth, handlers }) => {
         >
             {row.isBlocked ? (
                 <View style={styles.fold}>
-                    <BlockedFold />
+                    <FoldLine fold="blocked" />
                 </View>
             ) : (
                 <View style={styles.card}>
