@@ -118,7 +118,8 @@ describe('a reaction', () => {
         const mine = { id, reactions, reactedAt, myReaction: '👍' };
         expect(await other.hear('news.reacted', isLast)).toEqual({ id, reactions, reactedAt });
         expect(await own.hear('news.reacted', isLast)).toEqual(mine);
-        expect(other.heard.map(({ event }) => event)).not.toContain('news.changed');
+        const aboutItem = other.heard.filter(({ payload }) => payload?.id === id);
+        expect(new Set(aboutItem.map(({ event }) => event))).toEqual(new Set(['news.reacted']));
         [own, other].forEach(({ socket }) => socket.close());
 
         const summary = await read(member, '/summary');
