@@ -27,9 +27,9 @@ const CORES = Math.min(os.availableParallelism(), 4);
 const JEST_WORKERS = isAlone ? CORES : Math.ceil(CORES / 2);
 
 const tool = (file) => path.join(MODULES, file);
-const JEST = [
+const jest = (workers = JEST_WORKERS) => [
     tool('jest/bin/jest.js'),
-    `--maxWorkers=${JEST_WORKERS}`,
+    `--maxWorkers=${workers}`,
     '--workerIdleMemoryLimit=1GB',
 ];
 const JEST_FILES = values.all ? [] : ['--testPathPattern=(?<![.]long)[.]test[.]js$'];
@@ -45,7 +45,7 @@ const STAGES = {
         node([
             '--experimental-vm-modules',
             '--disable-warning=ExperimentalWarning',
-            ...JEST,
+            ...jest(),
             ...JEST_FILES,
         ]),
     // See frontend/tests/support/jest/platformReads.js.
@@ -54,12 +54,13 @@ const STAGES = {
         const list = path.join(folder, 'platform-tests');
         try {
             const env = { ...process.env, PLATFORM_TESTS_LIST: list };
-            await node([...JEST, ...JEST_FILES, '--ignoreProjects=android'], {
+            await node([...jest(), ...JEST_FILES, '--ignoreProjects=android'], {
                 cwd: FRONTEND,
                 env,
             });
             const files = fs.readFileSync(list, 'utf8').trim().split('\n');
-            await node([...JEST, '--selectProjects=android', '--runTestsByPath', ...files], {
+            // This run ends last, when the other stages have left their cores free.
+            await node([...jest(CORES), '--selectProjects=android', '--runTestsByPath', ...files], {
                 cwd: FRONTEND,
             });
         } finally {
