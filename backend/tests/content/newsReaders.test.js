@@ -87,10 +87,12 @@ describe('unread news', () => {
             expect(await listUnread(reader)).toEqual([]);
         }
 
+        const device = await connectDevice(forum.url, readers[0]);
         await sql`UPDATE news SET published_at = now() + interval '1 ms' WHERE id = ${id}`.execute(
             getDatabase()
         );
-        await sql`SELECT pg_sleep(0.002)`.execute(getDatabase());
+        await device.hear('news.changed', (changed) => changed.id === id);
+        device.socket.close();
         for (const reader of readers) expect(await listUnread(reader)).toEqual([id]);
     });
 });
@@ -118,8 +120,7 @@ describe('a reaction', () => {
         const mine = { id, reactions, reactedAt, myReaction: '👍' };
         expect(await other.hear('news.reacted', isLast)).toEqual({ id, reactions, reactedAt });
         expect(await own.hear('news.reacted', isLast)).toEqual(mine);
-        const aboutItem = other.heard.filter(({ payload }) => payload?.id === id);
-        expect(new Set(aboutItem.map(({ event }) => event))).toEqual(new Set(['news.reacted']));
+        expect(other.heard.map(({ event }) => event)).not.toContain('news.changed');
         [own, other].forEach(({ socket }) => socket.close());
 
         const summary = await read(member, '/summary');
