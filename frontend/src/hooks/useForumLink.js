@@ -1,20 +1,16 @@
 import { CommonActions, useLinkProps, useNavigation } from '@react-navigation/native';
 
-import { getNewsPath, SCREENS, TABS } from '../constants/screens';
 import { findRoute } from '../utils/routes';
+import { getForumPath } from '../utils/text/forumLinks';
 
-const PLACES = {
-    news: { tab: TABS.news, screen: SCREENS.newsItem, getPath: getNewsPath },
-    gathering: {
-        tab: TABS.gathering,
-        screen: SCREENS.coverage,
-        getPath: (id) => `/app/gathering/${id}`,
-    },
-};
+// Each kind has a tab of its name.
+const SCREENS_BY_KIND = { news: 'newsItem', gathering: 'coverage' };
 
 /** Props that open what `readForumLink` found. */
 export const useForumLink = ({ kind, id }) => {
-    const { tab, screen, getPath } = PLACES[kind];
-    const route = findRoute(useNavigation(), tab, screen, { id });
-    return useLinkProps({ action: CommonActions.navigate(...route), href: getPath(id) });
+    const route = findRoute(useNavigation(), kind, SCREENS_BY_KIND[kind], { id });
+    return useLinkProps({
+        action: CommonActions.navigate(...route),
+        href: getForumPath({ kind, id }),
+    });
 };

@@ -5,10 +5,8 @@ import {
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { SCREENS } from '../constants/screens';
 import { colors, plainColors } from '../constants/theme';
 import { useForumName } from '../hooks/joining/useForumName';
 import { useDirection } from '../hooks/useDirection';
@@ -17,17 +15,17 @@ import { useScheme } from '../hooks/useScheme';
 import { addUnreadCount } from '../services/device/notifications/unreadBadge';
 import { selectAccountId } from '../store/account/accountSlice';
 
-import { renderScreen, Stack, STACK_PROPS } from './featureStack';
-import { lazyScreen } from './lazyScreen';
+import { ScreenStack } from './featureStack';
 import { useForumLinks } from './useForumLinks';
-import VisitorNavigator from './VisitorNavigator';
+import { OPEN_SCREENS, VisitorApp } from './visitorStacks';
 
-const MemberApp = lazyScreen(() => import('./memberApp'));
-const NewPasswordScreen = lazyScreen(() => import('../screens/auth/NewPasswordScreen'));
-const ConfirmEmailScreen = lazyScreen(() => import('../screens/auth/ConfirmEmailScreen'));
-const PrivacyScreen = lazyScreen(() => import('../screens/auth/PrivacyScreen'));
+// An account opens only once this has loaded.
+let memberApp = null;
 
-export const loadMemberStore = async () => (await MemberApp.load()).memberStore;
+export const loadMemberStore = async () => {
+    memberApp = await import('./memberApp');
+    return memberApp.memberStore;
+};
 
 const toNavigationTheme = (scheme) => {
     const { primary, background, surface, text, border } = plainColors[scheme];
@@ -41,15 +39,37 @@ const THEMES = { light: toNavigationTheme('light'), dark: toNavigationTheme('dar
 
 const HEADLESS = { headerShown: false };
 
+// A navigator's `params` say where a link once led, and a new container would go there again.
+const withoutOldLinks = (state) =>
+    state && {
+        ...state,
+        routes: state.routes.map((route) =>
+            route.state
+                ? { ...route, params: undefined, state: withoutOldLinks(route.state) }
+                : route
+        ),
+    };
+
 /** Opens at the navigation state in `placeRef`, and keeps it there as it changes. */
 const ForumNavigation = ({ placeRef }) => {
-    const [initialState] = useState(() => placeRef.current);
+    const [initialState] = useState(() => withoutOldLinks(placeRef.current));
     const scheme = useScheme();
-    const { t } = useTranslation();
     const forumName = useForumName();
     const accountId = useSelector(selectAccountId);
     const navigationRef = useNavigationContainerRef();
     useInterfaceLanguage(navigationRef);
+    const { linking, homeParams } = useForumLinks(accountId, memberApp?.HOME_LINKS);
+
+    const home = accountId
+        ? {
+              homeTabs: {
+                  component: memberApp.HomeTabsNavigator,
+                  navigationKey: accountId,
+                  initialParams: homeParams,
+                  options: HEADLESS,
+              },
+          }
+        : { visitor: { component: VisitorApp, options: HEADLESS } };
 
     const formatTitle = (options) =>
         addUnreadCount([options?.title, forumName].filter(Boolean).join(' · '));
@@ -59,36 +79,13 @@ const ForumNavigation = ({ placeRef }) => {
             ref={navigationRef}
             theme={THEMES[scheme]}
             direction={useDirection()}
-            linking={useForumLinks(Boolean(accountId))}
+            linking={linking}
             initialState={initialState}
             onStateChange={(state) => (placeRef.current = state)}
             documentTitle={{ formatter: formatTitle }}
         >
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            {/* A link that needs a sign-in opens once the member has signed in. */}
-            <Stack.Navigator {...STACK_PROPS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
-                {accountId ? (
-                    <Stack.Screen
-                        name={SCREENS.homeTabs}
-                        navigationKey={accountId}
-                        component={MemberApp}
-                        options={HEADLESS}
-                    />
-                ) : (
-                    <Stack.Screen
-                        name={SCREENS.visitor}
-                        component={VisitorNavigator}
-                        options={HEADLESS}
-                    />
-                )}
-                {renderScreen('newPassword', NewPasswordScreen, {
-                    title: t('auth.newPasswordTitle'),
-                })}
-                {renderScreen('confirmEmail', ConfirmEmailScreen, {
-                    title: t('auth.confirmEmailTitle'),
-                })}
-                {renderScreen('privacy', PrivacyScreen, { title: t('more.privacy') })}
-            </Stack.Navigator>
+            <ScreenStack screens={{ ...home, ...OPEN_SCREENS }} />
         </NavigationContainer>
     );
 };

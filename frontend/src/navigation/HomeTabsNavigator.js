@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import Glyph from '../components/ui/Glyph';
-import { TABS } from '../constants/screens';
 import { APP_WIDTH, colors } from '../constants/theme';
 import { HasTabBar } from '../hooks/useHasTabBar';
 import { useIsKeyboardUp } from '../hooks/useIsKeyboardUp';
@@ -51,6 +50,10 @@ const HOME_TABS = [
     },
 ];
 
+export const HOME_LINKS = {
+    screens: Object.fromEntries(HOME_TABS.map(({ id, stack }) => [id, stack.links])),
+};
+
 const COUNT_TEXTS = {
     news: (t, count) => t('news.unreadCount', { count }),
     chat: (t, count) => describeUnread(t, 'newMessages', count),
@@ -85,7 +88,7 @@ const HomeTabsNavigator = ({ navigation }) => {
     const hasRail = width >= APP_WIDTH && height >= RAIL_HEIGHT;
     const isKeyboardUp = useIsKeyboardUp();
     const [openTab, setOpenTab] = useState(null);
-    const isInChat = openTab === TABS.chat;
+    const isInChat = openTab === 'chat';
     const counts = {
         news: useSelector(selectUnreadNewsCount),
         // The room shows its own count, and a badge would blink for each message as it is read.
@@ -140,7 +143,7 @@ const HomeTabsNavigator = ({ navigation }) => {
             {HOME_TABS.map((tab) => (
                 <Tab.Screen
                     key={tab.id}
-                    name={TABS[tab.id]}
+                    name={tab.id}
                     component={tab.stack}
                     options={getOptions(tab)}
                 />

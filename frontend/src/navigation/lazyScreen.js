@@ -22,14 +22,14 @@ const ScreenLoader = ({ load, onLoad }) => {
 };
 
 /**
- * A screen that the web loads when it is first opened, or on `load()`. With React's `lazy`,
- * Suspense would hold its spinner for 300 ms, however soon the code came.
+ * A screen that the web loads when it is first opened. With React's `lazy`, Suspense would hold
+ * its spinner for 300 ms, however soon the code came.
  */
 export const lazyScreen = (importScreen) => {
     let imported = null;
     const load = async () => (imported = await importScreen());
 
-    const LazyScreen = (props) => {
+    return function LazyScreen(props) {
         const [loaded, setLoaded] = useState(imported);
         return loaded ? (
             <loaded.default {...props} />
@@ -37,6 +37,4 @@ export const lazyScreen = (importScreen) => {
             <ScreenLoader load={load} onLoad={setLoaded} />
         );
     };
-    LazyScreen.load = load;
-    return LazyScreen;
 };

@@ -2,4 +2,4 @@
 // moves whatever two such files share into the code that every visitor loads.
 export * as memberStore from '../store/memberStore';
 
-export { default } from './HomeTabsNavigator';
+export { HOME_LINKS, default as HomeTabsNavigator } from './HomeTabsNavigator';

@@ -1,40 +1,5 @@
-// Each tab's stack of screens. A screen is listed under its key in `SCREENS`, with:
-//   load        requires its code, which therefore runs only when the screen is first opened
-//   title       the key of its title, by default `more.<key>`
-//   editTitle   the same, when it is opened with an `id`
-//   forEditors  whether only editors have it
-//   getId       as for React Navigation's screens
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-
-import { SCREENS } from '../constants/screens';
-import { selectIsEditor } from '../store/account/accountSlice';
-
-import { Stack, STACK_PROPS } from './featureStack';
-
-/** The first screen draws its own heading. */
-const createTabStack = (screens) =>
-    function TabStack() {
-        const { t } = useTranslation();
-        const isEditor = useSelector(selectIsEditor);
-        const allowed = Object.entries(screens).filter(([, each]) => isEditor || !each.forEditors);
-        return (
-            <Stack.Navigator {...STACK_PROPS}>
-                {allowed.map(([key, { load, title = `more.${key}`, editTitle, getId }], index) => (
-                    <Stack.Screen
-                        key={key}
-                        name={SCREENS[key]}
-                        getComponent={() => load().default}
-                        getId={getId}
-                        options={({ route }) => ({
-                            title: t((route.params?.id && editTitle) || title),
-                            headerShown: index > 0,
-                        })}
-                    />
-                ))}
-            </Stack.Navigator>
-        );
-    };
+// Each tab's table of screens, in the form that featureStack.js describes.
+import { createStack } from './featureStack';
 
 // A link to another item opens a screen of its own.
 const getItemId = ({ params }) => params?.id;
@@ -50,12 +15,17 @@ const coverage = {
     title: 'gatherings.coverage',
 };
 
-export const NewsNavigator = createTabStack({
-    newsList: { load: () => require('../screens/news/NewsListScreen'), title: 'common.tabs.news' },
-    newsItem,
+export const NewsNavigator = createStack({
+    newsList: {
+        path: 'news',
+        load: () => require('../screens/news/NewsListScreen'),
+        title: 'common.tabs.news',
+    },
+    newsItem: { ...newsItem, path: 'news/:id' },
     // So that Back returns from an album to its article.
-    coverage,
+    coverage: { ...coverage, path: 'news/album/:id' },
     newsEditor: {
+        path: 'news-editor/:id?',
         load: () => require('../screens/news/NewsEditorScreen'),
         title: 'news.add',
         editTitle: 'news.edit',
@@ -63,24 +33,28 @@ export const NewsNavigator = createTabStack({
         getId: getItemId,
     },
     newsPreview: {
+        path: 'news-preview/:draft',
         load: () => require('../screens/news/NewsPreviewScreen'),
         title: 'newsEditor.preview.title',
         forEditors: true,
     },
     newsDrafts: {
+        path: 'news-drafts',
         load: () => require('../screens/news/NewsDraftsScreen'),
         title: 'newsEditor.drafts.title',
         forEditors: true,
     },
 });
 
-export const GatheringNavigator = createTabStack({
+export const GatheringNavigator = createStack({
     gatherings: {
+        path: 'gathering',
         load: () => require('../screens/gatherings/GatheringsScreen'),
         title: 'common.tabs.gathering',
     },
-    coverage,
+    coverage: { ...coverage, path: 'gathering/:id' },
     gatheringEditor: {
+        path: 'gathering/editor',
         load: () => require('../screens/gatherings/GatheringEditorScreen'),
         title: 'gatherings.add',
         editTitle: 'gatherings.edit',
@@ -88,48 +62,87 @@ export const GatheringNavigator = createTabStack({
     },
 });
 
-export const ChatNavigator = createTabStack({
+export const ChatNavigator = createStack({
     generalRoom: {
+        path: 'chat',
         load: () => require('../screens/chat/GeneralRoomScreen'),
         title: 'common.tabs.chat',
     },
     pollComposer: {
+        path: 'chat/poll',
         load: () => require('../screens/chat/PollComposerScreen'),
         title: 'chat.poll.create',
     },
-    savedMessages: { load: () => require('../screens/chat/SavedMessagesScreen') },
+    savedMessages: {
+        path: 'chat/saved',
+        load: () => require('../screens/chat/SavedMessagesScreen'),
+    },
     // So that Back returns from what a message links to.
-    newsItem,
-    coverage,
+    newsItem: { ...newsItem, path: 'chat/news/:id' },
+    coverage: { ...coverage, path: 'chat/gathering/:id' },
 });
 
-export const RemindersNavigator = createTabStack({
+export const RemindersNavigator = createStack({
     reminderList: {
+        path: 'reminders',
         load: () => require('../screens/reminders/ReminderListScreen'),
         title: 'common.tabs.reminders',
     },
     reminderForm: {
+        path: 'reminders/new',
         load: () => require('../screens/reminders/ReminderFormScreen'),
         title: 'reminders.newTitle',
     },
 });
 
-export const MoreNavigator = createTabStack({
-    moreMenu: { load: () => require('../screens/more/MoreMenuScreen'), title: 'common.tabs.more' },
-    myProfile: { load: () => require('../screens/more/MyProfileScreen') },
-    changeEmail: { load: () => require('../screens/more/ChangeEmailScreen') },
-    changePassword: { load: () => require('../screens/more/ChangePasswordScreen') },
-    deleteAccount: { load: () => require('../screens/more/DeleteAccountScreen') },
-    savedMessages: { load: () => require('../screens/chat/SavedMessagesScreen') },
-    settings: { load: () => require('../screens/more/SettingsScreen') },
-    blockedMembers: { load: () => require('../screens/more/BlockedMembersScreen') },
-    communityRules: { load: () => require('../screens/more/CommunityRulesScreen') },
-    claimEditor: { load: () => require('../screens/more/ClaimEditorScreen') },
-    memberList: { load: () => require('../screens/more/MemberListScreen'), forEditors: true },
+export const MoreNavigator = createStack({
+    moreMenu: {
+        path: 'more',
+        load: () => require('../screens/more/MoreMenuScreen'),
+        title: 'common.tabs.more',
+    },
+    myProfile: { path: 'profile', load: () => require('../screens/more/MyProfileScreen') },
+    changeEmail: {
+        path: 'profile/email',
+        load: () => require('../screens/more/ChangeEmailScreen'),
+    },
+    changePassword: {
+        path: 'profile/password',
+        load: () => require('../screens/more/ChangePasswordScreen'),
+    },
+    deleteAccount: {
+        path: 'profile/delete',
+        load: () => require('../screens/more/DeleteAccountScreen'),
+    },
+    savedMessages: { path: 'saved', load: () => require('../screens/chat/SavedMessagesScreen') },
+    settings: { path: 'settings', load: () => require('../screens/more/SettingsScreen') },
+    blockedMembers: {
+        path: 'settings/blocked',
+        load: () => require('../screens/more/BlockedMembersScreen'),
+    },
+    communityRules: { path: 'rules', load: () => require('../screens/more/CommunityRulesScreen') },
+    claimEditor: {
+        path: 'become-editor',
+        load: () => require('../screens/more/ClaimEditorScreen'),
+    },
+    memberList: {
+        path: 'members',
+        load: () => require('../screens/more/MemberListScreen'),
+        forEditors: true,
+    },
     invitations: {
+        path: 'invitations',
         load: () => require('../screens/more/InvitationsScreen'),
         forEditors: true,
     },
-    openReports: { load: () => require('../screens/more/OpenReportsScreen'), forEditors: true },
-    forumSettings: { load: () => require('../screens/more/ForumSettingsScreen'), forEditors: true },
+    openReports: {
+        path: 'reports',
+        load: () => require('../screens/more/OpenReportsScreen'),
+        forEditors: true,
+    },
+    forumSettings: {
+        path: 'forum',
+        load: () => require('../screens/more/ForumSettingsScreen'),
+        forEditors: true,
+    },
 });

@@ -1,43 +1,45 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { SCREENS } from '../constants/screens';
 import { redirectHistory } from '../services/device/interaction/backButton';
 import { getWaitingPath, setWaitingPath } from '../services/waitingLink';
 
-import { HOME_LINKS, NEWS_LINKS, VISITOR_LINKS } from './screenPaths';
+import { listPaths } from './featureStack';
+import { OPEN_SCREENS, VisitorNavigator } from './visitorStacks';
 
-const LINKING = {
+const createLinking = (memberScreens) => ({
     prefixes: ['youthforum://'],
     config: {
         path: 'app',
-        screens: {
-            [SCREENS.visitor]: VISITOR_LINKS,
-            [SCREENS.homeTabs]: HOME_LINKS,
-            [SCREENS.newPassword]: 'reset-password',
-            [SCREENS.confirmEmail]: 'confirm-email',
-            [SCREENS.privacy]: 'privacy',
-        },
+        screens: { visitor: VisitorNavigator.links, ...memberScreens, ...listPaths(OPEN_SCREENS) },
     },
-};
+});
 
-const getFirstPath = ({ screens, initialRouteName }) =>
-    `/${LINKING.config.path}/${screens[initialRouteName]}`;
+const OPEN_LINKING = createLinking();
 
-const getRootScreen = (path) => getStateFromPath(path, LINKING.config)?.routes[0].name;
+const getFirstPath = ({ screens, initialRouteName }) => `/app/${screens[initialRouteName]}`;
 
-const needsSignIn = (path) => getRootScreen(path) === SCREENS.homeTabs;
+const getRootRoute = (path, { config }) => getStateFromPath(path, config)?.routes[0];
 
-const MEMBER_LINKING = {
-    linking: LINKING,
-    // The browser's history still has the steps from before the sign-in.
-    redirect: (path) => getRootScreen(path) === SCREENS.visitor && getFirstPath(NEWS_LINKS),
+// The members' paths come with their code, so for a visitor any other path in the app is one.
+const needsSignIn = (path) => /^\/?app\/\w/.test(path) && !getRootRoute(path, OPEN_LINKING);
+
+const createMemberLinks = (homeLinks) => {
+    const linking = createLinking({ homeTabs: homeLinks });
+    const waitingPath = getWaitingPath();
+    return {
+        linking,
+        homeParams: waitingPath ? { state: getRootRoute(waitingPath, linking)?.state } : undefined,
+        // The browser's history still has the steps from before the sign-in.
+        redirect: (path) =>
+            getRootRoute(path, linking)?.name === 'visitor' && getFirstPath(homeLinks.screens.news),
+    };
 };
 
 // A link that waits for a sign-in stays in the address bar, and so outlives a reload.
-const VISITOR_LINKING = {
+const VISITOR_LINKS = {
     linking: {
-        ...LINKING,
+        ...OPEN_LINKING,
         getStateFromPath: (path, config) => {
             if (needsSignIn(path)) setWaitingPath(path);
             return getStateFromPath(path, config);
@@ -46,15 +48,21 @@ const VISITOR_LINKING = {
     },
     // The browser's history still has the steps of the member who signed out.
     redirect: (path) =>
-        path !== getWaitingPath() && needsSignIn(path) && getFirstPath(VISITOR_LINKS),
+        path !== getWaitingPath() && needsSignIn(path) && getFirstPath(VisitorNavigator.links),
 };
 
-/** NavigationContainer's `linking`. */
-export const useForumLinks = (isSignedIn) => {
-    const { linking, redirect } = isSignedIn ? MEMBER_LINKING : VISITOR_LINKING;
+/**
+ * NavigationContainer's `linking`, which for a member includes the tabs' `homeLinks`.
+ * `homeParams` open the tabs at the link that waited for this sign-in.
+ */
+export const useForumLinks = (accountId, homeLinks) => {
+    const { linking, homeParams, redirect } = useMemo(
+        () => (accountId ? createMemberLinks(homeLinks) : VISITOR_LINKS),
+        [accountId, homeLinks]
+    );
     useEffect(() => {
-        if (isSignedIn) setWaitingPath(null);
-    }, [isSignedIn]);
+        if (accountId) setWaitingPath(null);
+    }, [accountId]);
     useEffect(() => redirectHistory(redirect), [redirect]);
-    return linking;
+    return { linking, homeParams };
 };

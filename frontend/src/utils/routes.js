@@ -6,3 +6,6 @@ export const findRoute = (navigation, tab, screen, params) =>
     navigation.getState().routeNames.includes(screen)
         ? [screen, params, { pop: true }]
         : [tab, { screen, params, initial: false, pop: true }];
+
+export const openInTab = (navigation, tab, screen, params) =>
+    navigation.navigate(...findRoute(navigation, tab, screen, params));

@@ -16,13 +16,16 @@ jest.mock('../../src/services/api/transport');
 jest.mock('../../src/services/forumSocket', () => require('../support/fakeForumSocket'));
 
 const claims = Buffer.from(JSON.stringify({ sub: MEMBER.id, iat: 0, exp: 900 }));
+const SIGN_IN = {
+    user: MEMBER,
+    accessToken: `header.${claims.toString('base64url')}.signature`,
+    refreshToken: 'example-token',
+};
 const ANSWERS = {
     '/invitations/check': '',
-    '/auth/register': {
-        user: MEMBER,
-        accessToken: `header.${claims.toString('base64url')}.signature`,
-        refreshToken: 'example-token',
-    },
+    '/auth/register': SIGN_IN,
+    '/auth/login': SIGN_IN,
+    '/auth/logout': '',
     '/auth/password-reset/check': {},
     '/news': { items: [], nextCursor: null },
 };
@@ -60,5 +63,15 @@ test('a fresh install opens on Sign in, and registering leads to the empty news'
     await act(async () => server.emit('connect'));
     expect(await screen.findByText('No news yet')).toBeOnTheScreen();
     expect(SecureStore.setItem.mock.lastCall[1]).toBe('example-token');
+    await signOut();
+
+    // A link that needs a sign-in waits for it, and has its tab's first screen beneath it.
+    await openLink('settings', 'Register');
+    type('Email', MEMBER.email);
+    type('Password', 'a long password');
+    await press('Sign in');
+    expect(await screen.findByText('Theme')).toBeOnTheScreen();
+    await press('Back');
+    expect(await screen.findByText('Saved messages')).toBeOnTheScreen();
     await signOut();
 });

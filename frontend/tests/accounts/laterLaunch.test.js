@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, I18nManager } from 'react-native';
@@ -69,6 +71,8 @@ const OFFLINE_LINKS = [
     ['profile/delete', 'more.deleteAccount', 'more/DeleteAccountScreen'],
 ];
 
+const OPENED_SCREEN = /(?<=(\.navigate|\.popTo|\{link)\('|openInTab\(navigation, '\w+', ')\w+/g;
+
 beforeAll(() => {
     callAsVisitor.mockRejectedValue(new Failure({ code: 'unreachable' }));
     NetInfo.addEventListener.mockImplementation((listener) => listener({ isConnected: false }));
@@ -94,6 +98,20 @@ test.each(OFFLINE_LINKS)('with no network, in Arabic, %s says so', async (path, 
     expect(screen.getByRole('heading', { name: i18n.t(title) })).toBeOnTheScreen();
     const body = screen.UNSAFE_getByType(require(`../../src/screens/${file}`).default);
     expect(within(body).getByText(i18n.t('common.offlineHelp'))).toBeOnTheScreen();
+});
+
+test('each screen that the code opens by name is in a table', () => {
+    const { HOME_LINKS } = require('../../src/navigation/memberApp');
+    const { OPEN_SCREENS, VisitorNavigator } = require('../../src/navigation/visitorStacks');
+    const declared = [...Object.values(HOME_LINKS.screens), VisitorNavigator.links]
+        .flatMap(({ screens }) => Object.keys(screens))
+        .concat(Object.keys(OPEN_SCREENS));
+    const source = `${__dirname}/../../src`;
+    const opened = readdirSync(source, { recursive: true })
+        .filter((file) => file.endsWith('.js'))
+        .flatMap((file) => readFileSync(`${source}/${file}`, 'utf8').match(OPENED_SCREEN) ?? []);
+    expect(opened).toEqual(expect.arrayContaining(['newsEditor', 'claimEditor', 'invitations']));
+    expect(opened.filter((name) => !declared.includes(name))).toEqual([]);
 });
 
 test('a sheet hides its screen from screen readers, until Back closes it', async () => {

@@ -3,7 +3,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 
 import PlatformRoot from '../../src/components/common/PlatformRoot';
-import ForumNavigation from '../../src/navigation/ForumNavigation';
+import ForumNavigation, { loadMemberStore } from '../../src/navigation/ForumNavigation';
 import { showNotification } from '../../src/services/device/notifications/notifications';
 import { networkChanged } from '../../src/store/connectionSlice';
 import { DAY, fromNow, GATHERING, storeGatherings } from '../support/exampleGathering';
@@ -27,6 +27,7 @@ test('a tapped notification opens its place, also when it starts the app', async
     };
     const store = createOpenStore({ stored: storeGatherings(later, GATHERING) });
     store.dispatch(networkChanged(false));
+    await loadMemberStore();
     tapNotification('example-reminder@0');
     render(
         <Provider store={store}>

@@ -21,7 +21,9 @@ test('a phone takes the chosen theme on the same screen, and makes room for its 
     await screen.findByRole('heading', { name: 'News' });
     expect(setScheme).toHaveBeenLastCalledWith('unspecified');
 
-    await openLink('settings', 'Theme');
+    // Not by its own link, which must not be followed again when Android makes new views.
+    await openLink('more', 'Settings');
+    await press('Settings');
     await press('Dark', 'radio');
     expect(setScheme).toHaveBeenLastCalledWith('dark');
     const title = screen.getByText('Theme');

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { SCREENS, TABS } from '../../constants/screens';
 import { selectIsEditor } from '../../store/account/accountSlice';
 import { styles } from '../../styles/components/gatherings/EditGatheringButtonStyles';
+import { openInTab } from '../../utils/routes';
 import { isolate } from '../../utils/text/bidi';
 import GlyphButton from '../ui/buttons/GlyphButton';
 
@@ -13,12 +13,7 @@ const EditGatheringButton = ({ gathering: { id, title } }) => {
     const navigation = useNavigation();
     if (!useSelector(selectIsEditor)) return null;
     // By way of its tab, since an album also opens from the news.
-    const edit = () =>
-        navigation.navigate(TABS.gathering, {
-            screen: SCREENS.gatheringEditor,
-            params: { id },
-            initial: false,
-        });
+    const edit = () => openInTab(navigation, 'gathering', 'gatheringEditor', { id });
     return (
         <GlyphButton
             icon="pencil-outline"

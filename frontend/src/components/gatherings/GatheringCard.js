@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SCREENS, TABS } from '../../constants/screens';
 import { useNotices } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
 import { addGatheringToCalendar } from '../../services/calendar/addToCalendar';
 import { openInMaps } from '../../services/device/sharing/mapsApp';
 import { styles } from '../../styles/components/gatherings/GatheringCardStyles';
+import { openInTab } from '../../utils/routes';
 import RemindMeSheet from '../reminders/RemindMeSheet';
 import PillButton from '../ui/buttons/PillButton';
 
@@ -22,8 +22,7 @@ const GatheringCard = ({ gathering }) => {
     const [isChoosingLead, setChoosingLead] = useState(false);
     const isToCome = useNow() < Date.parse(gathering.startsAt);
 
-    const openReminders = () =>
-        navigation.navigate(TABS.reminders, { screen: SCREENS.reminderList, pop: true });
+    const openReminders = () => openInTab(navigation, 'reminders', 'reminderList');
 
     return (
         <GatheringPanel gathering={gathering}>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { SCREENS } from '../../constants/screens';
 import { useForumName } from '../../hooks/joining/useForumName';
 import { selectAccountId, selectIsEditor } from '../../store/account/accountSlice';
 import { offerSettled, selectIsOfferSettled } from '../../store/joining/joiningSlice';
@@ -33,7 +32,7 @@ const NewEditorCard = () => {
                 <MenuRow
                     label={t('joining.nameIt')}
                     hint={t('joining.presentName', { name: isolate(name) })}
-                    onPress={() => navigation.navigate(SCREENS.forumSettings)}
+                    onPress={() => navigation.navigate('forumSettings')}
                     hasChevron
                 />
                 <PillButton

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { getNewsPath, SCREENS, TABS } from '../../constants/screens';
 import { useNotices } from '../../hooks/useNotices';
 import { SERVER_URL } from '../../services/device/serverAddress';
 import { addDraftLink, selectEdit } from '../../store/room/roomDraft';
+import { openInTab } from '../../utils/routes';
+import { getForumPath } from '../../utils/text/forumLinks';
 import PillButton from '../ui/buttons/PillButton';
 
 /** Opens the chat with the item's link in the composer. */
@@ -16,13 +17,9 @@ const DiscussButton = ({ item }) => {
     const { notify } = useNotices();
 
     const discuss = () => {
-        store.dispatch(addDraftLink(SERVER_URL + getNewsPath(item.id)));
+        store.dispatch(addDraftLink(SERVER_URL + getForumPath({ kind: 'news', id: item.id })));
         if (selectEdit(store.getState())) notify(t('links.waitsForEdit'));
-        navigation.navigate(TABS.chat, {
-            screen: SCREENS.generalRoom,
-            params: { compose: true },
-            pop: true,
-        });
+        openInTab(navigation, 'chat', 'generalRoom', { compose: true });
     };
 
     return (

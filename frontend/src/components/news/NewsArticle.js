@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { pickVersion } from '../../../../common/newsVersions';
-import { SCREENS } from '../../constants/screens';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useList } from '../../hooks/useList';
 import { getLanguageProps } from '../../services/device/interaction/textFlow';
@@ -35,7 +34,7 @@ const LinkedAlbum = ({ gatheringId: id }) => {
             </AppText>
             <PastGatheringCard
                 gathering={gathering}
-                onPress={() => navigation.navigate(SCREENS.coverage, { id })}
+                onPress={() => navigation.navigate('coverage', { id })}
             />
         </View>
     );

@@ -1,12 +1,11 @@
-import { useLinkProps } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { pickVersion } from '../../../../common/newsVersions';
-import { getNewsPath, SCREENS } from '../../constants/screens';
 import { useNewsReactions } from '../../hooks/news/useNewsReactions';
 import { useDates } from '../../hooks/useDates';
+import { useForumLink } from '../../hooks/useForumLink';
 import { useLanguage } from '../../hooks/useLanguage';
 import { selectIsNewsUnread } from '../../store/news/unreadNews';
 import { styles } from '../../styles/components/news/NewsCardStyles';
@@ -31,11 +30,7 @@ const NewsCard = ({ item, isWide, query }) => {
     const dates = useDates();
     const isUnread = useSelector((state) => selectIsNewsUnread(state, item.id));
     const { reactions } = useNewsReactions(item);
-    const link = useLinkProps({
-        screen: SCREENS.newsItem,
-        params: { id: item.id },
-        href: getNewsPath(item.id),
-    });
+    const link = useForumLink({ kind: 'news', id: item.id });
     const label = t(isUnread ? 'news.unreadCard' : 'news.card', {
         title: pickVersion(item, useLanguage()).title,
         when: dates.dayAndTime(item.publishedAt),

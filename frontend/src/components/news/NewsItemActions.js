@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { getNewsPath, SCREENS, TABS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
 import { useNotices } from '../../hooks/useNotices';
 import { SERVER_URL } from '../../services/device/serverAddress';
 import { LINK_SHARING, shareLink } from '../../services/device/sharing/linkSharing';
 import { selectIsEditor } from '../../store/account/accountSlice';
-import { findRoute } from '../../utils/routes';
+import { openInTab } from '../../utils/routes';
+import { getForumPath } from '../../utils/text/forumLinks';
 import GlyphButton from '../ui/buttons/GlyphButton';
 
 import NewsDeletionDialog from './NewsDeletionDialog';
@@ -23,7 +23,7 @@ const NewsItemActions = ({ item: { id, title } }) => {
     const [isDeleting, setDeleting] = useState(false);
 
     const share = () =>
-        shareLink({ title, url: SERVER_URL + getNewsPath(id) }).then(
+        shareLink({ title, url: SERVER_URL + getForumPath({ kind: 'news', id }) }).then(
             (noticeKey) => noticeKey && notify(t(noticeKey)),
             notifyFailure
         );
@@ -32,10 +32,7 @@ const NewsItemActions = ({ item: { id, title } }) => {
         isEditor && {
             icon: 'pencil-outline',
             label: t('common.edit'),
-            onPress: () =>
-                navigation.navigate(
-                    ...findRoute(navigation, TABS.news, SCREENS.newsEditor, { id })
-                ),
+            onPress: () => openInTab(navigation, 'news', 'newsEditor', { id }),
         },
         isEditor && {
             icon: 'trash-can-outline',

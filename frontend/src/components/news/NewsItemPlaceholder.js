@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SCREENS, TABS } from '../../constants/screens';
-import { findRoute } from '../../utils/routes';
+import { openInTab } from '../../utils/routes';
 import ListPlaceholder from '../lists/ListPlaceholder';
 import PillButton from '../ui/buttons/PillButton';
 
@@ -24,9 +23,7 @@ const NewsItemPlaceholder = ({ isGone, failure, reload }) => {
             <PillButton
                 look="outlined"
                 label={t('news.seeAll')}
-                onPress={() =>
-                    navigation.navigate(...findRoute(navigation, TABS.news, SCREENS.newsList))
-                }
+                onPress={() => openInTab(navigation, 'news', 'newsList')}
             />
         </ListPlaceholder>
     );

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { SCREENS, TABS } from '../../constants/screens';
 import { selectIsEditor } from '../../store/account/accountSlice';
 import { selectForum } from '../../store/forumSlice';
+import { openInTab } from '../../utils/routes';
 import ListPlaceholder from '../lists/ListPlaceholder';
 import PillButton from '../ui/buttons/PillButton';
 
@@ -27,12 +27,7 @@ const NoNews = ({ list }) => {
                 <PillButton
                     look="outlined"
                     label={t('news.enterSetUpCode')}
-                    onPress={() =>
-                        navigation.navigate(TABS.more, {
-                            screen: SCREENS.claimEditor,
-                            initial: false,
-                        })
-                    }
+                    onPress={() => openInTab(navigation, 'more', 'claimEditor')}
                 />
             )}
         </ListPlaceholder>

@@ -13,7 +13,6 @@ import CalloutButton from '../../components/ui/buttons/CalloutButton';
 import PillButton from '../../components/ui/buttons/PillButton';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
-import { SCREENS } from '../../constants/screens';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
 import { useLostAnswer } from '../../hooks/forms/useLostAnswer';
@@ -77,7 +76,7 @@ const CreateAccountScreen = ({ navigation, route }) => {
                     <Callout text={t('auth.mayBeRegistered')}>
                         <CalloutButton
                             label={t('auth.goToSignIn')}
-                            onPress={() => navigation.popTo(SCREENS.signIn)}
+                            onPress={() => navigation.popTo('signIn')}
                         />
                     </Callout>
                 )}
@@ -108,13 +107,13 @@ const CreateAccountScreen = ({ navigation, route }) => {
                         look="plain"
                         icon="shield-check-outline"
                         label={t('more.communityRules')}
-                        onPress={() => navigation.navigate(SCREENS.communityRules)}
+                        onPress={() => navigation.navigate('communityRules')}
                     />
                     <PillButton
                         look="plain"
                         icon="lock-outline"
                         label={t('more.privacy')}
-                        onPress={() => navigation.navigate(SCREENS.privacy)}
+                        onPress={() => navigation.navigate('privacy')}
                     />
                 </View>
                 <SubmitButton

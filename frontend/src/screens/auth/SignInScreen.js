@@ -18,7 +18,6 @@ import PillButton from '../../components/ui/buttons/PillButton';
 import Callout from '../../components/ui/Callout';
 import Panel from '../../components/ui/Panel';
 import WrittenText from '../../components/ui/WrittenText';
-import { SCREENS } from '../../constants/screens';
 import { plainColors } from '../../constants/theme';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
@@ -85,13 +84,13 @@ const SignInScreen = ({ navigation }) => {
                         <PillButton
                             look="outlined"
                             label={t('auth.register')}
-                            onPress={() => navigation.navigate(SCREENS.createAccount)}
+                            onPress={() => navigation.navigate('createAccount')}
                         />
                         <PillButton
                             look="plain"
                             label={t('auth.forgot')}
                             style={styles.forgot}
-                            onPress={() => navigation.navigate(SCREENS.forgotPassword)}
+                            onPress={() => navigation.navigate('forgotPassword')}
                         />
                     </Panel>
                 </View>

@@ -19,7 +19,6 @@ import NotificationOffer from '../../components/notifications/NotificationOffer'
 import { AboveKeyboard } from '../../components/ui/keyboardViews';
 import AboveNotices from '../../components/ui/overlays/AboveNotices';
 import { KIND_ICONS } from '../../constants/messageKinds';
-import { SCREENS } from '../../constants/screens';
 import { useReadMark } from '../../hooks/chat/useReadMark';
 import { useRoomDraft } from '../../hooks/chat/useRoomDraft';
 import { useRoomView } from '../../hooks/chat/useRoomView';
@@ -96,8 +95,8 @@ const GeneralRoomScreen = ({ navigation, route }) => {
             // Of several attachments only the first quotes, but together they are one reply.
             sendAttachment: (content, previous) =>
                 draft.sendAttachment(content).then((sent) => showSent(previous ?? sent)),
-            createPoll: () => navigation.navigate(SCREENS.pollComposer),
-            openSaved: () => navigation.navigate(SCREENS.savedMessages),
+            createPoll: () => navigation.navigate('pollComposer'),
+            openSaved: () => navigation.navigate('savedMessages'),
         };
     }, [clearDivider, draft, moves, navigation, notify, store, t]);
 

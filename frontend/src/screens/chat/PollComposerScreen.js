@@ -11,7 +11,6 @@ import FormField from '../../components/forms/FormField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
-import { SCREENS } from '../../constants/screens';
 import { useRoomDraft } from '../../hooks/chat/useRoomDraft';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 
@@ -30,7 +29,7 @@ const PollComposerScreen = ({ navigation }) => {
         draftName: 'poll',
         onSubmit: async (poll) => {
             const sent = await sendPoll({ poll });
-            navigation.popTo(SCREENS.generalRoom, { sent });
+            navigation.popTo('generalRoom', { sent });
         },
     });
     const { field: multiple } = useController({ control: form.control, name: 'multiple' });

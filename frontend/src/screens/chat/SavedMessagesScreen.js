@@ -10,10 +10,10 @@ import ConnectionStrip from '../../components/common/ConnectionStrip';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import CardGap from '../../components/ui/CardGap';
 import { KIND_ICONS } from '../../constants/messageKinds';
-import { SCREENS, TABS } from '../../constants/screens';
 import { useSavedRows } from '../../hooks/chat/useSavedRows';
 import { getContentWidth } from '../../styles/components/chat/message/SavedCardStyles';
 import { styles } from '../../styles/screens/chat/SavedMessagesScreenStyles';
+import { openInTab } from '../../utils/routes';
 
 const SavedMessagesScreen = ({ navigation }) => {
     const { t } = useTranslation();
@@ -25,12 +25,7 @@ const SavedMessagesScreen = ({ navigation }) => {
     const handlers = useMemo(
         () => ({
             openActions: (row) => sheets.current.open(row),
-            jumpTo: (seq) =>
-                navigation.navigate(TABS.chat, {
-                    screen: SCREENS.generalRoom,
-                    params: { seq },
-                    pop: true,
-                }),
+            jumpTo: (seq) => openInTab(navigation, 'chat', 'generalRoom', { seq }),
         }),
         [navigation]
     );

@@ -7,7 +7,6 @@ import ScrollPage from '../../components/common/ScrollPage';
 import GatheringForm from '../../components/gatherings/GatheringForm';
 import WithdrawGatheringButton from '../../components/gatherings/WithdrawGatheringButton';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
-import { SCREENS } from '../../constants/screens';
 import { useList } from '../../hooks/useList';
 import { gatheringList, selectGathering } from '../../store/gatherings/gatheringLists';
 
@@ -24,7 +23,7 @@ const GatheringEditorScreen = ({ navigation, route }) => {
 
     // The editor may have left while the server was answering.
     const leave = () => navigation.isFocused() && navigation.goBack();
-    const showList = () => navigation.isFocused() && navigation.popTo(SCREENS.gatherings);
+    const showList = () => navigation.isFocused() && navigation.popTo('gatherings');
 
     if (id && !original) {
         return (

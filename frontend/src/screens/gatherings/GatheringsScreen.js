@@ -14,7 +14,6 @@ import RefreshButton from '../../components/lists/RefreshButton';
 import AddButton from '../../components/ui/buttons/AddButton';
 import CardGap from '../../components/ui/CardGap';
 import SectionTitle from '../../components/ui/SectionTitle';
-import { SCREENS } from '../../constants/screens';
 import { useSeenPlanChanges } from '../../hooks/gatherings/useSeenPlanChanges';
 import { useList } from '../../hooks/useList';
 import { useNow } from '../../hooks/useNow';
@@ -43,7 +42,7 @@ const GatheringsScreen = ({ navigation }) => {
                     renderItem={({ item }) => (
                         <PastGatheringCard
                             gathering={item}
-                            onPress={() => navigation.navigate(SCREENS.coverage, { id: item.id })}
+                            onPress={() => navigation.navigate('coverage', { id: item.id })}
                         />
                     )}
                     onRefresh={list.refresh}
@@ -71,7 +70,7 @@ const GatheringsScreen = ({ navigation }) => {
             {isEditor && (
                 <AddButton
                     label={t('gatherings.add')}
-                    onPress={() => navigation.navigate(SCREENS.gatheringEditor)}
+                    onPress={() => navigation.navigate('gatheringEditor')}
                 />
             )}
         </>

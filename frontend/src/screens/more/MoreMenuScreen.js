@@ -13,7 +13,6 @@ import NewEditorCard from '../../components/joining/NewEditorCard';
 import MenuRow from '../../components/ui/buttons/MenuRow';
 import Panel from '../../components/ui/Panel';
 import SectionTitle from '../../components/ui/SectionTitle';
-import { SCREENS } from '../../constants/screens';
 import { selectIsEditor } from '../../store/account/accountSlice';
 import { selectForum } from '../../store/forumSlice';
 import { selectOpenReportCount } from '../../store/safety/safetySlice';
@@ -29,7 +28,7 @@ const MoreMenuScreen = ({ navigation }) => {
         <MenuRow
             icon={icon}
             label={t(`more.${id}`)}
-            onPress={() => navigation.navigate(SCREENS[id])}
+            onPress={() => navigation.navigate(id)}
             hasChevron
         >
             {count > 0 && <Badge style={styles.badge}>{count}</Badge>}

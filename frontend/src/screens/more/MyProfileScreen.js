@@ -11,7 +11,6 @@ import ResumedDraftNote from '../../components/forms/ResumedDraftNote';
 import SubmitButton from '../../components/forms/SubmitButton';
 import MenuRow from '../../components/ui/buttons/MenuRow';
 import Panel from '../../components/ui/Panel';
-import { SCREENS } from '../../constants/screens';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNotices } from '../../hooks/useNotices';
 import { selectAccount } from '../../store/account/accountSlice';
@@ -74,19 +73,19 @@ const MyProfileScreen = ({ navigation }) => {
                     icon="email-outline"
                     label={t('more.changeEmail')}
                     hint={`${isolate(account?.email)}\n${t('more.seenBy.editors')}`}
-                    onPress={() => navigation.navigate(SCREENS.changeEmail)}
+                    onPress={() => navigation.navigate('changeEmail')}
                 />
                 <MenuRow
                     icon="lock-outline"
                     label={t('more.changePassword')}
-                    onPress={() => navigation.navigate(SCREENS.changePassword)}
+                    onPress={() => navigation.navigate('changePassword')}
                 />
                 <SignOutRow />
                 <MenuRow
                     icon="account-remove-outline"
                     label={t('more.deleteAccount')}
                     isDestructive
-                    onPress={() => navigation.navigate(SCREENS.deleteAccount)}
+                    onPress={() => navigation.navigate('deleteAccount')}
                 />
             </Panel>
         </ScrollPage>

@@ -10,7 +10,6 @@ import ListFoot from '../../components/lists/ListFoot';
 import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import CardGap from '../../components/ui/CardGap';
 import ConfirmDialog from '../../components/ui/overlays/ConfirmDialog';
-import { SCREENS } from '../../constants/screens';
 import { useList } from '../../hooks/useList';
 import { useNotices } from '../../hooks/useNotices';
 import { reportList, resolveReports } from '../../store/safety/reportList';
@@ -27,7 +26,7 @@ const OpenReportsScreen = ({ navigation }) => {
     // another editor dismisses its report.
     const [question, setQuestion] = useState(null);
     // By id: an email would stay in the browser's history.
-    const showMember = (id) => navigation.navigate(SCREENS.memberList, { id });
+    const showMember = (id) => navigation.navigate('memberList', { id });
     return (
         <MessageMediaHost rows={reports.flatMap(({ copies }) => copies)}>
             <ConnectionStrip updatedAt={list.updatedAt} />

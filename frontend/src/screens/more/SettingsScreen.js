@@ -9,7 +9,6 @@ import ChoiceRow from '../../components/ui/inputs/ChoiceRow';
 import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
 import SectionTitle from '../../components/ui/SectionTitle';
-import { SCREENS } from '../../constants/screens';
 import {
     chatLevelChosen,
     languageChosen,
@@ -122,7 +121,7 @@ const SettingsScreen = ({ navigation }) => {
                 <MenuRow
                     icon="account-cancel-outline"
                     label={t('more.blockedMembers')}
-                    onPress={() => navigation.navigate(SCREENS.blockedMembers)}
+                    onPress={() => navigation.navigate('blockedMembers')}
                     hasChevron
                 />
             </Panel>

@@ -8,7 +8,6 @@ import ListPlaceholder from '../../components/lists/ListPlaceholder';
 import { DraftCard, ScheduledCard } from '../../components/news/editor/WaitingCards';
 import PillButton from '../../components/ui/buttons/PillButton';
 import SectionTitle from '../../components/ui/SectionTitle';
-import { SCREENS } from '../../constants/screens';
 import { useList } from '../../hooks/useList';
 import { selectNewDrafts } from '../../store/news/draftList';
 import { scheduledNews } from '../../store/news/newsList';
@@ -44,7 +43,7 @@ const NewsDraftsScreen = ({ navigation }) => {
                         <PillButton
                             look="outlined"
                             label={t('news.seeAll')}
-                            onPress={() => navigation.popTo(SCREENS.newsList)}
+                            onPress={() => navigation.popTo('newsList')}
                         />
                     </ListPlaceholder>
                 )}

@@ -9,7 +9,6 @@ import NewsItemPlaceholder from '../../components/news/NewsItemPlaceholder';
 import AppText from '../../components/ui/AppText';
 import Tappable from '../../components/ui/buttons/Tappable';
 import Glyph from '../../components/ui/Glyph';
-import { SCREENS } from '../../constants/screens';
 import { colors } from '../../constants/theme';
 import { useNewsItem } from '../../hooks/news/useNewsItem';
 import { selectNewDrafts } from '../../store/news/draftList';
@@ -50,7 +49,7 @@ const NewsEditorScreen = ({ navigation, route }) => {
     useLayoutEffect(() => {
         const preview = () => {
             Keyboard.dismiss();
-            navigation.navigate(SCREENS.newsPreview, { draft: draftKey });
+            navigation.navigate('newsPreview', { draft: draftKey });
         };
         navigation.setOptions({
             headerRight: () =>

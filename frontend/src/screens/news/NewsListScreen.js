@@ -18,7 +18,6 @@ import NewsResults from '../../components/news/search/NewsResults';
 import AddButton from '../../components/ui/buttons/AddButton';
 import PillButton from '../../components/ui/buttons/PillButton';
 import AboveNotices from '../../components/ui/overlays/AboveNotices';
-import { SCREENS } from '../../constants/screens';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useList } from '../../hooks/useList';
 import { useSettledValue } from '../../hooks/useSettledValue';
@@ -110,9 +109,7 @@ const NewsListScreen = ({ navigation }) => {
             {isEditor && search === null && (
                 <AddButton
                     label={t('news.add')}
-                    onPress={() =>
-                        navigation.navigate(SCREENS.newsEditor, { draft: createDraftKey() })
-                    }
+                    onPress={() => navigation.navigate('newsEditor', { draft: createDraftKey() })}
                 />
             )}
         </View>

@@ -11,7 +11,6 @@ import ReminderCard from '../../components/reminders/ReminderCard';
 import AddButton from '../../components/ui/buttons/AddButton';
 import CardGap from '../../components/ui/CardGap';
 import SectionTitle from '../../components/ui/SectionTitle';
-import { SCREENS } from '../../constants/screens';
 import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
 import { selectConnectionStatus } from '../../store/connectionSlice';
@@ -72,7 +71,7 @@ const ReminderListScreen = ({ navigation }) => {
             />
             <AddButton
                 label={t('reminders.add')}
-                onPress={() => navigation.navigate(SCREENS.reminderForm)}
+                onPress={() => navigation.navigate('reminderForm')}
             />
         </>
     );

@@ -15,6 +15,8 @@ export const readForumLink = (href, serverUrl) => {
     return match ? { kind: KINDS[match[1]], id: match[2] } : null;
 };
 
+export const getForumPath = ({ kind, id }) => `/app/${kind}/${id}`;
+
 const standsAlone = (text, { start, end }) =>
     /(^|\n)\s*$/.test(text.slice(0, start)) && /^\s*(\n|$)/.test(text.slice(end));
 

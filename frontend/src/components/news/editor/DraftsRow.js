@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { SCREENS } from '../../../constants/screens';
 import { useList } from '../../../hooks/useList';
 import { selectNewDrafts } from '../../../store/news/draftList';
 import { scheduledNews } from '../../../store/news/newsList';
@@ -28,7 +27,7 @@ const DraftsRow = ({ style }) => {
                 icon="file-document-edit-outline"
                 label={t('newsEditor.drafts.title')}
                 hint={hint}
-                onPress={() => navigation.navigate(SCREENS.newsDrafts)}
+                onPress={() => navigation.navigate('newsDrafts')}
                 hasChevron
             />
         </Panel>

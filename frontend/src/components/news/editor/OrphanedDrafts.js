@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { SCREENS } from '../../../constants/screens';
 import { selectDraft } from '../../../store/draftsSlice';
 import { getDraftName, selectOrphanIds } from '../../../store/news/newsDraftsSlice';
 import { isolate } from '../../../utils/text/bidi';
@@ -23,7 +22,7 @@ const Offer = ({ id, style }) => {
         >
             <CalloutButton
                 label={t('news.orphan.open')}
-                onPress={() => navigation.navigate(SCREENS.newsEditor, { id })}
+                onPress={() => navigation.navigate('newsEditor', { id })}
             />
         </Callout>
     );

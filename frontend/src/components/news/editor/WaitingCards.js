@@ -6,7 +6,6 @@ import { useDispatch } from 'react-redux';
 
 import { pickVersion } from '../../../../../common/newsVersions';
 import { clipText } from '../../../../../common/text';
-import { SCREENS } from '../../../constants/screens';
 import { colors } from '../../../constants/theme';
 import { useDraftPictures } from '../../../hooks/news/useDraftPictures';
 import { useDates } from '../../../hooks/useDates';
@@ -72,7 +71,7 @@ export const DraftCard = ({ draft: { key, text = {}, changedAt } }) => {
                 label: t('newsEditor.drafts.delete', { title: isolate(title) }),
                 onPress: () => dispatch(deleteDraftWithUndo(key)).catch(notifyFailure),
             }}
-            onPress={() => navigation.navigate(SCREENS.newsEditor, { draft: key })}
+            onPress={() => navigation.navigate('newsEditor', { draft: key })}
         />
     );
 };
@@ -86,7 +85,7 @@ export const ScheduledCard = ({ item }) => {
     const [overlay, setOverlay] = useState(null);
     const { title } = pickVersion(item, useLanguage());
     const close = () => setOverlay(null);
-    const edit = () => navigation.navigate(SCREENS.newsEditor, { id: item.id });
+    const edit = () => navigation.navigate('newsEditor', { id: item.id });
     const publish = () =>
         dispatch(publishScheduledItem(item.id)).then(
             () => notify(t('news.published')),
