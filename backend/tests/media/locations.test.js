@@ -15,9 +15,14 @@ import { readFixture } from './helpers.js';
 const FILE = { kind: 'file' };
 const XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
 <rdf:Description xmlns:exif="http://ns.adobe.com/exif/1.0/" xmlns:photoshop="http://ns.adobe.com/photoshop/1.0/"
- xmlns:GCamera="http://ns.google.com/photos/1.0/camera/" exif:GPSLatitude="31,57.234N" GCamera:MotionPhoto="1">
+ xmlns:GCamera="http://ns.google.com/photos/1.0/camera/" exif:GPSLatitude="31,57.234N" GCamera:MotionPhoto="1"
+ xmlns:dc="http://purl.org/dc/elements/1.1/" dc:coverage="Amman">
 <photoshop:City>Amman</photoshop:City></rdf:Description></rdf:RDF></x:xmpmeta>`;
-const LOCATION_IN_TEXT = /GPS|Amman|31[.,]\d\d|48\.858|loci|©xyz/;
+// A TIFF of one tag, LocationInfo.
+const NIKON_NOTE = Buffer.from(
+    'Nikon\0\x02\x10\0\0MM\0*\0\0\0\x08\0\x01\0\x39\0\x07\0\0\0\x05\0\0\0\x1a\0\0\0\0Amman'
+);
+const LOCATION_IN_TEXT = /GPS|Amman|31[.,]\d\d|48\.858|loci|©xyz|MCC_Data\d/;
 
 const forum = useForum();
 let member;
@@ -74,6 +79,17 @@ test.each(['jpeg', 'png', 'webp'])(
     }
 );
 
+test("a photo loses a place that only its maker's own tags have", async () => {
+    // sharp writes no text into a note, so the place stands beside it.
+    const exif = { IFD0: { Make: 'Panasonic', Model: 'Amman' }, IFD2: { MakerNote: 'Amman' } };
+    const photo = await drawPicture().withExif(exif).jpeg().toBuffer();
+    expect(photo.toString('latin1')).toMatch(LOCATION_IN_TEXT);
+
+    const served = await sendAsFile(Buffer.concat([photo, Buffer.from('MCC_Data416')]));
+
+    expect(served.toString('latin1')).not.toMatch(LOCATION_IN_TEXT);
+});
+
 test('a HEIC loses its location, and still opens', async () => {
     const photo = await readFixture('red-with-location.heic');
     expect(await listLocationTags(photo)).toEqual(
@@ -89,7 +105,7 @@ test('a HEIC loses its location, and still opens', async () => {
 test.each(['with-location.tiff', 'with-location.dng'])(
     '%s loses its location, and keeps its pixels',
     async (name) => {
-        const photo = await readFixture(name);
+        const photo = Buffer.concat([await readFixture(name), NIKON_NOTE]);
         expect(await listLocationTags(photo)).toEqual(
             expect.arrayContaining(['GPSLatitudeRef', 'City'])
         );

@@ -2,7 +2,7 @@
 // pixels, the size and every offset in the file stay as they are.
 import { readFile, writeFile } from 'node:fs/promises';
 
-import { blankPictureLocation, blankXmpLocation } from './pictureLocation.js';
+import { blankPictureLocation, blankTextLocation } from './pictureLocation.js';
 import { blankTiffLocation } from './tiffLocation.js';
 import { blankMatroskaLocation, blankVideoLocation } from './videoLocation.js';
 
@@ -32,7 +32,7 @@ export default async ({ source, target }) => {
     for (const at of findAll(bytes, MP4_START.text, MP4_START.offset)) {
         blankVideoLocation(bytes.subarray(at - MP4_START.offset));
     }
-    blankXmpLocation(bytes);
+    blankTextLocation(bytes);
     await writeFile(target, bytes);
     return {};
 };

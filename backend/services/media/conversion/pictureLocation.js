@@ -6,8 +6,10 @@ const READING = { expanded: true, includeOffsets: true, async: true, excludeTags
 
 // The names of GPS tags, and of the place names that galleries work out from them.
 const LOCATION_WORDS =
-    'GPS|[Gg]ps|[Ll]atitude|[Ll]ongitude|Location|Sub-?location|City|State|Country';
+    'GPS|[Gg]ps|[Ll]atitude|[Ll]ongitude|Location|Sub-?location|City|State|Country|CiAdr|coverage';
 const LOCATION_NAME = new RegExp(LOCATION_WORDS);
+// Their cameras write place names in a maker's note, which ExifReader does not open.
+const NAMES_PLACES = /casio|leica|nikon|panasonic|pentax|ricoh|samsung/i;
 
 const XMP_NAME = `[\\w-]{1,40}:\\w{0,40}?(?:${LOCATION_WORDS})\\w{0,40}`;
 // A zero byte is never XMP: it is the head of a JPEG's next segment, which has to stay.
@@ -15,6 +17,8 @@ const XMP_LOCATION = new RegExp(
     `\\s${XMP_NAME}\\s*=\\s*(["'])[^\\0<]*?\\1|<(${XMP_NAME})(?:\\s[^\\0<>]*?)?(?:/>|>[^\\0]*?</\\2>)`,
     'g'
 );
+// Samsung's phones put the mobile network's country after the picture.
+const NETWORK_COUNTRY = /(?<=MCC_Data)\d{3}/g;
 
 const TIFF_HEADER = /II\*\0|MM\0\*/;
 const ORIENTATION_ONLY = Buffer.from('4d4d002a00000008000101120003000000010001000000000000', 'hex');
@@ -32,6 +36,7 @@ const isLocationName = (name) =>
 
 const hasLocation = ({ exif, iptc, xmp, pngText }) =>
     Object.keys({ ...exif, ...iptc, ...pngText }).some(isLocationName) ||
+    (exif?.MakerNote && NAMES_PLACES.test(exif.Make?.description)) ||
     [xmp?._raw, pngText?.['XML:com.adobe.xmp']?.value].some(
         (text) => text?.search(XMP_LOCATION) >= 0
     );
@@ -45,12 +50,17 @@ const blankExif = (block, orientation) => {
     tiff[ORIENTATION_OFFSET] = orientation;
 };
 
-/** Turns XMP's location properties into spaces. The rest can be needed, as by HDR and motion photos. */
-export const blankXmpLocation = (bytes) => {
-    const start = bytes.indexOf('<rdf:RDF');
-    if (start < 0) return;
-    for (const { index, 0: property } of bytes.toString('latin1', start).matchAll(XMP_LOCATION)) {
-        bytes.fill(' ', start + index, start + index + property.length);
+/** Turns a location in plain text into spaces. The rest of XMP can be needed, as by HDR and motion photos. */
+export const blankTextLocation = (bytes) => {
+    for (const [opening, pattern] of [
+        ['<rdf:RDF', XMP_LOCATION],
+        ['MCC_Data', NETWORK_COUNTRY],
+    ]) {
+        const start = bytes.indexOf(opening);
+        if (start < 0) continue;
+        for (const { index, 0: text } of bytes.toString('latin1', start).matchAll(pattern)) {
+            bytes.fill(' ', start + index, start + index + text.length);
+        }
     }
 };
 

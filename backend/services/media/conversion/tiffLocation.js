@@ -4,6 +4,8 @@ const HEADER = /^(II(\*\0|R[OS]|U\0)|MM(\0\*|OR))/;
 const GPS_DIRECTORY = 0x8825;
 // IPTC, and Photoshop's copy of it.
 const PLACE_NAME_TAGS = [0x83bb, 0x8649];
+// Nikon's note is a TIFF of its own, and a raw needs most of it. These tags hold the place and more IPTC.
+const NIKON_NOTE = { text: 'Nikon\0\x02', offset: 10, placeTags: [0x0039, 0x0e01] };
 const ENTRY_BYTES = 12;
 const BYTES_BY_TYPE = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 
@@ -35,18 +37,22 @@ const openTiff = (bytes) => {
         for (const { value } of entries) value.fill(0);
         bytes.subarray(at, at + 2 + entries.length * ENTRY_BYTES).fill(0);
     };
-    return { firstDirectory: read(4, 4), listEntries, blankGps };
+    const firstDirectory = read(4, 4);
+    const find = (wanted) => listEntries(firstDirectory).find(({ tag }) => tag === wanted);
+    const blankTags = (tags) => tags.forEach((tag) => find(tag)?.value.fill(0));
+    return { firstDirectory, find, blankTags, blankGps };
 };
 
 /** Blanks the location of a TIFF or camera raw, all but its XMP. Anything else is left alone. */
 export const blankTiffLocation = (bytes) => {
     const head = bytes.toString('latin1', 0, CR3_HEAD_BYTES);
     if (HEADER.test(head)) {
-        const { firstDirectory, listEntries, blankGps } = openTiff(bytes);
-        const entries = listEntries(firstDirectory);
-        const find = (wanted) => entries.find(({ tag }) => tag === wanted);
+        const { find, blankTags, blankGps } = openTiff(bytes);
         blankGps(find(GPS_DIRECTORY)?.offset);
-        for (const tag of PLACE_NAME_TAGS) find(tag)?.value.fill(0);
+        blankTags(PLACE_NAME_TAGS);
+        const note = bytes.indexOf(NIKON_NOTE.text);
+        if (note > 0)
+            openTiff(bytes.subarray(note + NIKON_NOTE.offset)).blankTags(NIKON_NOTE.placeTags);
     } else if (head.startsWith('ftypcrx ', 4) && head.includes(CR3_GPS_BOX)) {
         const { firstDirectory, blankGps } = openTiff(
             bytes.subarray(head.indexOf(CR3_GPS_BOX) + CR3_GPS_BOX.length)

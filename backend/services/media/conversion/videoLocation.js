@@ -3,7 +3,7 @@ import { createFile, MP4BoxBuffer } from 'mp4box';
 import { blankBox, isForPlaying, listLeaves, listTrackKinds } from './boxes.js';
 
 const TAG_BOXES = ['udta', 'meta'];
-const LOCATION_TAG = /©xyz|loci|location|gps/i;
+const LOCATION_TAG = /©xyz|loci|location|gps|city|country/i;
 
 // Action cameras keep their route in a data track, and drones in subtitles.
 const DATA_TRACKS = ['meta', 'camm'];
@@ -11,9 +11,9 @@ const TEXT_TRACKS = ['sbtl', 'subt', 'text'];
 const POSITION_IN_TEXT = /GPS ?[(:]|latitude ?:|\$G[NP](RMC|GGA)/;
 
 const MATROSKA_START = '\x1a\x45\xdf\xa3';
-// A tag's name, perhaps its language, and the id and size of its text. Sizes under 128 take a byte.
+// A tag's name, perhaps its language, and the id and size of its text. A size takes one byte or two.
 const MATROSKA_LOCATION =
-    /\x45\xa3[\x80-\xfe][\w.-]{0,40}(?:location|gps).{0,80}?\x44\x87[\x80-\xfe]/gis;
+    /\x45\xa3[\x80-\xfe][\w.-]{0,40}(?:location|gps|city|country).{0,80}?\x44\x87([\x80-\xfe]|[\x40-\x7f].)/gis;
 
 const readTracks = (clip) => {
     // MP4Box gives up at some tags, so it is shown a copy with none.
@@ -55,8 +55,11 @@ export const blankVideoLocation = (clip) => {
 /** The same for a WebM or MKV. */
 export const blankMatroskaLocation = (bytes) => {
     if (bytes.toString('latin1', 0, MATROSKA_START.length) !== MATROSKA_START) return;
-    for (const { index, 0: head } of bytes.toString('latin1').matchAll(MATROSKA_LOCATION)) {
+    for (const { index, 0: head, 1: size } of bytes
+        .toString('latin1')
+        .matchAll(MATROSKA_LOCATION)) {
         const start = index + head.length;
-        bytes.subarray(start, start + (bytes[start - 1] & 0x7f)).fill(0);
+        const length = bytes.readUIntBE(start - size.length, size.length) % 128 ** size.length;
+        bytes.subarray(start, start + length).fill(0);
     }
 };

@@ -1,0 +1,2 @@
+-- Some place names were left in, so each file is looked at again.
+UPDATE media SET location_removed = NULL WHERE kind = 'file';
