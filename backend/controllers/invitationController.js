@@ -1,7 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { toInvitationPath } from '../../common/invitations.js';
 import { asMember, getDatabase } from '../config/database.js';
 import { settings } from '../config/settings.js';
-import { insertInvitation, listInvitations, markRevoked } from '../models/accounts/invitations.js';
+import {
+    findInvitation,
+    insertInvitation,
+    listInvitations,
+    markRevoked,
+} from '../models/accounts/invitations.js';
 import { announceInvitations, checkInvitation } from '../services/registration.js';
 import { toPage } from '../utils/paging.js';
 import { createReadableCode } from '../utils/readableCode.js';
@@ -12,10 +19,11 @@ const withUrl = (row) => ({ ...row, url: settings.publicUrl + toInvitationPath(r
 // POST /invitations
 // Editor
 export const createInvitation = async (req, res) => {
-    const values = { ...req.input, code: createReadableCode() };
-    const row = await asMember(req.member.id, (db) => insertInvitation(db, values));
-    announceInvitations();
-    res.status(201).json(withUrl(row));
+    const values = { ...req.input, id: req.input.id ?? randomUUID(), code: createReadableCode() };
+    const made = await asMember(req.member.id, (db) => insertInvitation(db, values));
+    const row = made ?? (await asMember(req.member.id, (db) => findInvitation(db, values.id)));
+    if (made) announceInvitations();
+    res.status(made ? 201 : 200).json(withUrl(row));
 };
 
 // GET /invitations

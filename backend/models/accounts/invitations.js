@@ -11,8 +11,17 @@ const state = sql`CASE
     ELSE 'valid'
 END`;
 
+/** Gives nothing if the id is there already. */
 export const insertInvitation = (db, values) =>
-    db.insertInto('invitations').values(values).returning(COLUMNS).executeTakeFirstOrThrow();
+    db
+        .insertInto('invitations')
+        .values(values)
+        .onConflict((conflict) => conflict.column('id').doNothing())
+        .returning(COLUMNS)
+        .executeTakeFirst();
+
+export const findInvitation = (db, id) =>
+    db.selectFrom('invitations').select(COLUMNS).where('id', '=', id).executeTakeFirst();
 
 export const listInvitations = (db, page) =>
     fetchNewestFirst(

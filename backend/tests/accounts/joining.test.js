@@ -42,6 +42,7 @@ describe('an invitation', () => {
         const invitation = await invite();
         const { code, url } = invitation;
         expect(url).toBe(`${PUBLIC_URL}/app/register#invitation=${code}`);
+        await editor.post('/invitations').send({ id: invitation.id }).expect(200, invitation);
         expect(await listInvitations()).toContainEqual(invitation);
 
         const typed = `\u200f ${code.toLowerCase().replaceAll('-', ' ')}\n`;

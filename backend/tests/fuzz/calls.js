@@ -29,7 +29,7 @@ export const CALLS = {
         body: { name: 'Name', rules: 'Be kind', contact: 'Desk', registrationOpen: true },
     }),
 
-    'POST /invitations': () => ({ body: { expiresAt: inHours(1), maxUses: 5 } }),
+    'POST /invitations': () => ({ body: { id: randomUUID(), expiresAt: inHours(1), maxUses: 5 } }),
     'GET /invitations': () => ({ query: PAGE }),
     'DELETE /invitations/:id': () => ({ params: { id: randomUUID() } }),
     'POST /invitations/check': () => ({ body: { invitation: 'a' } }),

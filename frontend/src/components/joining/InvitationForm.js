@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -5,6 +6,7 @@ import { INVITATION_FIELDS } from '../../../../common/invitations';
 import { accept, chain, optional } from '../../../../common/rules';
 import { toWesternDigits } from '../../../../common/text';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { createRandomId } from '../../services/device/randomId';
 import { createInvitation } from '../../store/joining/invitationList';
 import DateTimeField from '../forms/DateTimeField';
 import FormField from '../forms/FormField';
@@ -22,11 +24,14 @@ const FIELDS = {
 const InvitationForm = ({ onClose }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
+    // By terms: a retry gets the same invitation, but never one with terms that were since changed.
+    const ids = useRef({});
     const form = useCheckedForm({
         fields: FIELDS,
         defaultValues: { expiresAt: null, maxUses: '' },
         onSubmit: async (terms) => {
-            await dispatch(createInvitation(terms));
+            const id = (ids.current[JSON.stringify(terms)] ??= createRandomId());
+            await dispatch(createInvitation({ id, ...terms }));
             onClose();
         },
     });
