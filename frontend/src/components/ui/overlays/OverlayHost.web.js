@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Modal } from 'react-native';
 
 import { useLatest } from '../../../hooks/useLatest';
@@ -13,8 +13,20 @@ const OverlayHost = ({ label, onClose, children }) => {
     const close = useLatest(onClose);
     useEffect(() => interceptBrowserBack(close), [close]);
 
+    // The modal acts as Escape comes up. A field or an input method may have used it going down.
+    const keyDown = useRef(null);
+    const closeOnEscape = () => {
+        if (!keyDown.current?.defaultPrevented && !keyDown.current?.isComposing) onClose();
+        keyDown.current = null;
+    };
+
     return (
-        <Modal transparent aria-label={label} onRequestClose={onClose}>
+        <Modal
+            transparent
+            aria-label={label}
+            onKeyDownCapture={({ nativeEvent }) => (keyDown.current = nativeEvent)}
+            onRequestClose={closeOnEscape}
+        >
             {children}
             {isOnTop && <ShownNotice />}
         </Modal>
