@@ -8,6 +8,7 @@ import { NewsNavigator } from '../../src/navigation/tabStacks';
 import * as gatherings from '../../src/services/api/gatheringService';
 import * as server from '../../src/services/api/newsService';
 import { draftsChangedElsewhere, selectDraft } from '../../src/store/draftsSlice';
+import { putNewsItem } from '../../src/store/news/newsList';
 import { selectNotice, undoPressed } from '../../src/store/noticeSlice';
 import { Failure } from '../../src/utils/failures';
 import { breakLine, toggleBlock } from '../../src/utils/formatting/lines';
@@ -277,8 +278,8 @@ test('what another tab types shows in the form, and outlives typing here', async
 
 test('an item from before stays plain until it is formatted, and then reads the same', async () => {
     const body = '# 1 team\n- *not* a list\n1. Bring water';
-    items = [makeNewsItem(1, { body })];
-    open();
+    items = [makeNewsItem(1, { body, format: 'plain' })];
+    const store = open();
     await press(/^Item 1/, 'link');
     await press('Edit');
     await write('Title', 'Corrected');
@@ -291,12 +292,31 @@ test('an item from before stays plain until it is formatted, and then reads the 
     await press('Edit');
     await select('Body', body.indexOf('water'), body.length);
     await press('Bold');
+    const translation = { title: 'عنوان', body: '# ١ *فريق*' };
+    const saveElsewhere = (edit) =>
+        settle(() => store.dispatch(putNewsItem(keep({ ...items[0], ...edit }))));
+    const readTranslation = () => toPlainText(items[0].translation.body, items[0].format);
+    await saveElsewhere({ language: 'en', translation });
     await press('Save changes');
-    expect(items[0].format).toBe('markdown');
+    expect([items[0].format, readTranslation()]).toEqual(['markdown', translation.body]);
     expect(readSpans(items[0].body)).toMatchObject([
         { text: body.replace('water', ''), isBold: false, isItalic: false },
         { text: 'water', isBold: true },
     ]);
+
+    // The other way round, and first without word of the other editor's save.
+    await saveElsewhere({ format: 'plain', body, translation });
+    await press('Edit');
+    await write('Body in Arabic', '# ٢ *فريق*');
+    server.patchNewsItem.mockRejectedValueOnce(new Failure({ code: 'conflict' }));
+    await press('Save changes');
+    expect(server.patchNewsItem.mock.lastCall[1]).toMatchObject({
+        format: 'plain',
+        expected: { format: 'plain' },
+    });
+    await saveElsewhere({ format: 'markdown', body: '**Theirs**' });
+    await press('Save changes');
+    expect([items[0].body, readTranslation()]).toEqual(['**Theirs**', '# ٢ *فريق*']);
 });
 
 test('an earlier release’s draft is listed beside a new one, comes back on Undo, and stays plain', async () => {

@@ -21,7 +21,14 @@ const toErrors = (problems) =>
  * `onSubmit` also gets `began`, for `toEdit`: what the changed fields held when typing began, or
  * the other editor's version once a save has been refused with it.
  */
-export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName, onSubmit }) => {
+export const useCheckedForm = ({
+    fields,
+    findProblems,
+    defaultValues,
+    draftName,
+    anchor,
+    onSubmit,
+}) => {
     const store = useStore();
     const [failure, setFailure] = useState(null);
     const [isDone, setDone] = useState(false);
@@ -39,7 +46,7 @@ export const useCheckedForm = ({ fields, findProblems, defaultValues, draftName,
         },
     });
 
-    useFormDraft(form, draftName, defaultValues);
+    useFormDraft(form, draftName, defaultValues, anchor);
     useThemeHold(!draftName && form.formState.isDirty);
 
     const startOver = () => {

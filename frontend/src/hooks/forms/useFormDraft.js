@@ -10,8 +10,9 @@ const isSame = (a, b) => JSON.stringify(a ?? '') === JSON.stringify(b ?? '');
  * Keeps the fields of `form` that differ from `original` as the draft `name`, and in its `expected`
  * what each held when typing began. The others follow `original`, so that saving never undoes what
  * was changed elsewhere in the meantime. What another browser tab types shows here too.
+ * The field `anchor` says how the others are to be read, so it is kept along with any change.
  */
-export const useFormDraft = (form, name, original) => {
+export const useFormDraft = (form, name, original, anchor) => {
     const dispatch = useDispatch();
     const store = useStore();
     const followed = useRef(original);
@@ -19,12 +20,14 @@ export const useFormDraft = (form, name, original) => {
     useEffect(() => {
         const before = followed.current;
         followed.current = original;
+        const held = selectDraft(store.getState(), name) && anchor;
         for (const [field, value] of Object.entries(original)) {
+            if (field === held) continue;
             if (!isSame(value, before[field]) && isSame(form.getValues(field), before[field])) {
                 form.setValue(field, value);
             }
         }
-    }, [form, original]);
+    }, [anchor, form, name, original, store]);
 
     useEffect(() => {
         if (!name) return;
@@ -47,6 +50,7 @@ export const useFormDraft = (form, name, original) => {
             const changes = Object.entries(values).filter(
                 ([field, value]) => !isSame(value, followed.current[field])
             );
+            if (anchor && changes.length > 0) changes.push([anchor, values[anchor]]);
             const began = { ...followed.current, ...selectDraft(store.getState(), name)?.expected };
             const expected = Object.fromEntries(changes.map(([field]) => [field, began[field]]));
             // A copy, since the store freezes what it holds.
@@ -57,5 +61,5 @@ export const useFormDraft = (form, name, original) => {
             form.watch(unlessCopying(keep)).unsubscribe,
             watchState(store, (state) => selectDraft(state, name), unlessCopying(show)),
         ]);
-    }, [dispatch, form, name, store]);
+    }, [anchor, dispatch, form, name, store]);
 };

@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { escapeMarkdown } from '../../../../common/markdown';
 import { keepUndoable, readSelection } from '../../services/device/textSelection';
 import { breakLine } from '../../utils/formatting/lines';
 import { toMarkdownBody } from '../../utils/formatting/plainBodies';
 
-const BODIES = ['body', 'translatedBody'];
+import { switchToMarkdown } from './useNewsForm';
+
 const AT_END = { start: Infinity, end: Infinity };
 
 /**
@@ -42,11 +42,7 @@ export const useFormatting = (form) => {
 
     const apply = (change) => {
         const changed = change(toBody(readNow()));
-        // One format covers both versions, so the other's symbols are escaped now too.
-        if (format !== 'markdown') {
-            BODIES.forEach((field) => setText(field, escapeMarkdown(form.getValues(field))));
-            form.setValue('format', 'markdown');
-        }
+        if (format !== 'markdown') switchToMarkdown(form);
         put(changed);
         form.setFocus(name);
     };

@@ -1,8 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { NEWS_FIELDS } from '../../../../common/fields';
+import { escapeMarkdown } from '../../../../common/markdown';
 import { accept, chain, instant, laterThanNow, optional, refuse } from '../../../../common/rules';
+import { selectDraft } from '../../store/draftsSlice';
 import { findLanguage, getStartingText } from '../../store/news/draftText';
 import { getDraftName, toPictureFields } from '../../store/news/newsDraftsSlice';
 import { publishNewsDraft } from '../../store/news/publishing';
@@ -44,6 +47,26 @@ export const checkPictures = (pictures) => {
     return chain(NEWS_FIELDS.imageUrls, () => NEWS_FIELDS.captions(captions))(imageUrls);
 };
 
+/** One format covers both bodies, so each that `isPlain` has its symbols escaped. */
+export const switchToMarkdown = ({ getValues, setValue }, isPlain = () => true) => {
+    for (const field of ['body', 'translatedBody'].filter(isPlain)) {
+        setValue(field, escapeMarkdown(getValues(field)));
+    }
+    setValue('format', 'markdown');
+};
+
+// Another editor may format the item while plain text is typed here, or the other way round.
+const useSharedFormat = ({ draftName, original, getValues, setValue }) => {
+    const store = useStore();
+    const { format, body, translatedBody } = original;
+    useEffect(() => {
+        const draft = selectDraft(store.getState(), draftName);
+        if (!draft?.format || draft.format === format) return;
+        const isPlain = (field) => (field in draft ? draft.format : format) === 'plain';
+        switchToMarkdown({ getValues, setValue }, isPlain);
+    }, [body, draftName, format, getValues, setValue, store, translatedBody]);
+};
+
 /** The form of the draft `draftKey`, which has these `pictures` and may change `original`. */
 export const useNewsForm = ({ draftKey, original, pictures }) => {
     const { t } = useTranslation();
@@ -60,7 +83,7 @@ export const useNewsForm = ({ draftKey, original, pictures }) => {
         return t(original && !original.publishAt ? 'common.saved' : 'news.published');
     };
 
-    return useCheckedForm({
+    const form = useCheckedForm({
         fields: {
             ...TEXT_FIELDS,
             publishAt: checkSchedule,
@@ -69,6 +92,7 @@ export const useNewsForm = ({ draftKey, original, pictures }) => {
         findProblems: findHalfVersion,
         defaultValues: getStartingText(draftKey, original),
         draftName: name,
+        anchor: 'format',
         onSubmit: async ({ pictures: _, ...text }, began) => {
             // An item from before may hold both languages, so an edit alone gives it none.
             if (!original || text.translatedTitle) {
@@ -78,4 +102,6 @@ export const useNewsForm = ({ draftKey, original, pictures }) => {
             notify(describeResult(text));
         },
     });
+    useSharedFormat(form);
+    return form;
 };

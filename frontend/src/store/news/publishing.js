@@ -50,7 +50,14 @@ const toWholePictureEdit = (pictures, item, began) => {
 const toTextEdit = (text, item, began) => {
     const current = toDraftText(item);
     const { translation } = toItemText({ ...current, ...began });
-    return toEdit(toItemText(text), toItemText(current), { translation, ...began });
+    const saved = toItemText(current);
+    const edit = toEdit(toItemText(text), saved, { translation, ...began });
+    if (item.format !== 'plain' || !(edit?.format || edit?.body || edit?.translation)) return edit;
+    // One format covers both bodies, so a save of either is refused if the other changed unseen.
+    const tied = edit.format
+        ? { body: saved.body, translation: saved.translation }
+        : { format: 'plain' };
+    return { ...tied, ...edit, expected: { ...tied, ...edit.expected } };
 };
 
 const patchChanges = (item, { text, pictures }, began) => {
