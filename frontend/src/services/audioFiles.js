@@ -1,7 +1,7 @@
 import { findBrokenMediaLimit } from '../../../common/limits';
 import { getExtension } from '../utils/media/fileNames';
 
-import { withRecording } from './recordingInput';
+import { withMediaInput } from './mediaInput';
 
 const EXTENSIONS = ['opus', 'm4a', 'mp3'];
 
@@ -13,7 +13,7 @@ const canBeStored = async (sound) => {
 };
 
 const measureSound = (file) =>
-    withRecording(file, ['MP4', 'OGG', 'MP3'], async (_, input) => {
+    withMediaInput(file, ['MP4', 'OGG', 'MP3'], async (_, input) => {
         const sound = await input.getPrimaryAudioTrack();
         if (!sound || !(await canBeStored(sound))) return 0;
         return (await sound.computeDuration()) - Math.max(await sound.getFirstTimestamp(), 0);

@@ -5,12 +5,12 @@ import { Failure } from '../utils/failures';
 
 import { startScratchFile } from './device/files/fileRanges';
 import { dropScratchFile } from './device/files/localFiles';
-import { withRecording } from './recordingInput';
+import { convertInput, withMediaInput } from './mediaInput';
 
 const CLOSEST_STARTS_SEC = 0.9;
 
 const withInput = (file, work) =>
-    withRecording(file, ['MP4', 'QTFF', 'WEBM', 'MATROSKA'], work).catch((error) => {
+    withMediaInput(file, ['MP4', 'QTFF', 'WEBM', 'MATROSKA'], work).catch((error) => {
         throw error instanceof Failure ? error : new Failure({ code: 'untrimmable' });
     });
 
@@ -59,23 +59,15 @@ export const trimVideo = (file, { start, end }, { signal, onProgress }) =>
         const name = `video${format.fileExtension}`;
         const scratch = startScratchFile({ name, mimeType: format.mimeType });
         try {
-            const conversion = await bunny.Conversion.init({
+            const options = {
                 input,
                 output: new bunny.Output({ format, target: toTarget(bunny, scratch) }),
-                tracks: 'primary',
                 trim: { start, end },
                 // Any other policy leaves hidden frames of what the member has cut off.
                 copy: { mode: 'forced', boundaryPolicy: 'shrink' },
                 tags: {},
-                showWarnings: false,
-            });
-            if (conversion.discardedTracks.some(({ reason }) => reason !== 'discarded_by_user')) {
-                throw new Error('The picture or the sound would be lost');
-            }
-            conversion.onProgress = (progress) => onProgress(progress);
-            signal.addEventListener('abort', () => conversion.cancel());
-            if (!signal.aborted) await conversion.execute();
-            if (signal.aborted) throw new Error('Cancelled');
+            };
+            await convertInput(bunny, options, { signal, onProgress });
         } catch (error) {
             dropScratchFile(scratch.finish());
             throw signal.aborted ? new Failure({ code: 'cancelled' }) : error;

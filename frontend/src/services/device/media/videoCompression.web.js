@@ -3,6 +3,7 @@ import { Failure } from '../../../utils/failures';
 import { chooseVideoBitrate } from '../../../utils/media/videoBitrate';
 import { withStallLimit } from '../../../utils/stallLimit';
 import { withTimeLimit } from '../../../utils/timeLimit';
+import { convertInput, withMediaInput } from '../../mediaInput';
 import { toLocalFile } from '../files/localFiles.web';
 import { drawPoster } from '../videoPoster.web';
 
@@ -12,9 +13,6 @@ const PLAYER_LIMIT_MS = 10_000;
 const SILENCE_LIMIT_MS = 30_000;
 
 const getScale = ({ width, height }) => Math.min(VIDEO_EDGE_PX / Math.max(width, height), 1);
-
-const openInput = ({ Input, BlobSource, ALL_FORMATS }, { blob }) =>
-    new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
 
 const nextEvent = (video, event) =>
     new Promise((resolve, reject) => {
@@ -58,12 +56,15 @@ const inspectByPlaying = (file) => {
 };
 
 // Other members' devices may well play what this browser cannot, so it goes without a poster.
-const inspectContainer = async (file) => {
-    const input = openInput(await import('mediabunny'), file);
-    const track = await input.getPrimaryVideoTrack();
-    const size = { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() };
-    return { file: { ...file, ...size, durationSec: await input.computeDuration() } };
-};
+const inspectContainer = (file) =>
+    withMediaInput(file, null, async (_, input) => {
+        const track = await input.getPrimaryVideoTrack();
+        const size = {
+            width: await track.getDisplayWidth(),
+            height: await track.getDisplayHeight(),
+        };
+        return { file: { ...file, ...size, durationSec: await input.computeDuration() } };
+    });
 
 export const inspectVideo = (file) =>
     inspectByPlaying(file)
@@ -72,51 +73,41 @@ export const inspectVideo = (file) =>
             throw new Failure({ code: 'unsupported' });
         });
 
-const hasCodecs = async (file) => {
-    const bunny = await import('mediabunny');
-    const track = await openInput(bunny, file).getPrimaryVideoTrack();
-    return (await track.canDecode()) && bunny.canEncodeVideo('avc');
-};
+const hasCodecs = (file) =>
+    withMediaInput(file, null, async (bunny, input) => {
+        const track = await input.getPrimaryVideoTrack();
+        return (await track.canDecode()) && bunny.canEncodeVideo('avc');
+    });
 
 /** Whether this browser can decode the video, and encode H.264. */
 export const canCompress = (file) =>
     withTimeLimit(hasCodecs(file), SILENCE_LIMIT_MS).catch(() => false);
 
-const encode = async (file, { onProgress, signal }) => {
-    const bunny = await import('mediabunny');
-    const input = openInput(bunny, file);
-    const isH264 = (await (await input.getPrimaryVideoTrack()).getCodec()) === 'avc';
-    const bitrate = chooseVideoBitrate({ ...file, isH264 });
-    if (!bitrate) return file;
+const encode = (file, progress) =>
+    withMediaInput(file, null, async (bunny, input) => {
+        const isH264 = (await (await input.getPrimaryVideoTrack()).getCodec()) === 'avc';
+        const bitrate = chooseVideoBitrate({ ...file, isH264 });
+        if (!bitrate) return file;
 
-    const output = new bunny.Output({
-        format: new bunny.Mp4OutputFormat(),
-        target: new bunny.BufferTarget(),
+        const output = new bunny.Output({
+            format: new bunny.Mp4OutputFormat(),
+            target: new bunny.BufferTarget(),
+        });
+        const options = {
+            input,
+            output,
+            video: {
+                codec: 'avc',
+                width: 2 * Math.round((file.width * getScale(file)) / 2),
+                quality: new bunny.Quality({ bitrate }),
+            },
+            // Where the browser has no AAC encoder, the sound goes as it is and the server converts it.
+            audio: (await bunny.canEncodeAudio('aac')) ? { codec: 'aac' } : {},
+        };
+        await convertInput(bunny, options, progress);
+        const blob = new Blob([output.target.buffer], { type: 'video/mp4' });
+        return { ...file, ...toLocalFile(blob, 'video.mp4') };
     });
-    const conversion = await bunny.Conversion.init({
-        input,
-        output,
-        tracks: 'primary',
-        showWarnings: false,
-        video: {
-            codec: 'avc',
-            width: 2 * Math.round((file.width * getScale(file)) / 2),
-            quality: new bunny.Quality({ bitrate }),
-        },
-        // Where the browser has no AAC encoder, the sound goes as it is and the server converts it.
-        audio: (await bunny.canEncodeAudio('aac')) ? { codec: 'aac' } : {},
-    });
-    const losesTrack = conversion.discardedTracks.some(
-        ({ reason }) => reason !== 'discarded_by_user'
-    );
-    if (losesTrack || signal.aborted) return file;
-
-    conversion.onProgress = (progress) => onProgress(progress);
-    signal.addEventListener('abort', () => conversion.cancel());
-    await conversion.execute();
-    const blob = new Blob([output.target.buffer], { type: 'video/mp4' });
-    return { ...file, ...toLocalFile(blob, 'video.mp4') };
-};
 
 /** H.264 where the browser can encode it. Otherwise, or if its encoder stalls, the original. */
 export const compressVideo = async (file, { onProgress, signal: cancelled }) => {
