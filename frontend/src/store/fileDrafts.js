@@ -1,13 +1,11 @@
-import pLimit from 'p-limit';
-
 import { isStillThere } from '../services/device/files/localFiles';
-import { keepFile, openKeptFile } from '../services/device/storage/keptFiles';
+import { openKeptFile } from '../services/device/storage/keptFiles';
 import { Failure } from '../utils/failures';
 
 import { selectAccountId } from './account/accountSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
-import { releaseFiles } from './fileRelease';
 import { flushStoredState } from './persistence';
+import { afterCopies, keepForDraft, releaseFiles } from './waitingFiles';
 import { watchState } from './watching';
 
 export const FILE_DRAFTS = {
@@ -16,9 +14,6 @@ export const FILE_DRAFTS = {
 };
 
 const NONE = [];
-
-// A copy takes much memory in a browser, and a drop must not overtake it.
-const inTurn = pLimit(1);
 
 export const selectFileDrafts = (state, name) => selectDraft(state, name) ?? NONE;
 
@@ -42,11 +37,9 @@ export const openFileDrafts = ({ dispatch, getState, subscribe }, name) => {
 
     /** Notes an item with a copy of its file. Throws a Failure. */
     const keep = (item) =>
-        inTurn(async () => {
-            if (!isOpen()) return;
-            const kept = await keepFile(accountId, item.file);
-            note({ ...item, kept });
-            await (isOpen() ? flushStoredState() : releaseFiles(accountId, [kept]));
+        keepForDraft(accountId, item.file, {
+            isWanted: isOpen,
+            onKept: (kept) => note({ ...item, kept }),
         });
 
     /** Gives the item's local file. Before it is copied, that is the one that was picked. */
@@ -56,8 +49,9 @@ export const openFileDrafts = ({ dispatch, getState, subscribe }, name) => {
         return file;
     };
 
+    // A drop must not overtake the item's copy.
     const drop = (id) =>
-        inTurn(async () => {
+        afterCopies(async () => {
             const item = find(id);
             if (!item) return;
             store(list().filter((each) => each !== item));

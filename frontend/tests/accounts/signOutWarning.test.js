@@ -50,10 +50,10 @@ test('nothing else reaches a member’s storage behind the warning’s back', ()
         .filter((file) => /\baccountKey\b/.test(fs.readFileSync(path.join(source, file), 'utf8')));
     expect(files.map((file) => path.basename(file, '.js')).sort()).toEqual([
         'accountLifecycle',
-        'fileRelease',
         'keyValueStore',
         'outboxStorage',
         'pushService',
         'reminderRecords',
+        'waitingFiles',
     ]);
 });

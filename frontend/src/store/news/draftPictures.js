@@ -1,21 +1,16 @@
 // A picture of a news draft that has a `kept` file and no `media` is uploaded by the outbox, as the
 // item whose id is its key.
-import pLimit from 'p-limit';
-
 import { NEWS_PICTURES } from '../../../../common/limits';
 import i18n from '../../locales/i18n';
-import { askBeforeClosing } from '../../services/device/closingGuard';
 import { createRandomId } from '../../services/device/randomId';
-import { keepFile } from '../../services/device/storage/keptFiles';
 import { Failure } from '../../utils/failures';
 import { selectAccountId } from '../account/accountSlice';
 import { selectConnectionStatus, selectHasNetwork } from '../connectionSlice';
-import { releaseFiles } from '../fileRelease';
 import { offerUndo, offerWithdrawn } from '../noticeSlice';
-import { flushStoredState } from '../persistence';
 import { PICTURE_EVENTS } from '../room/outbox/outboxItems';
 import { selectItem } from '../room/outbox/outboxSlice';
 import { cancelItem, discardMessage, queuePicture, retryMessage } from '../room/outbox/outboxTask';
+import { afterCopies, keepForDraft, releaseFiles } from '../waitingFiles';
 import { waitForState } from '../watching';
 
 import {
@@ -28,9 +23,6 @@ import {
     selectNewsDraft,
     selectNewsDrafts,
 } from './newsDraftsSlice';
-
-// A copy takes much memory in a browser.
-const inTurn = pLimit(1);
 
 /** Queues a picture that needs uploading, or retries it if it has failed. */
 export const uploadPicture = (key) => async (dispatch, getState) => {
@@ -47,11 +39,10 @@ export const uploadDraftPictures = (name) => async (dispatch, getState) => {
     const listItems = () => getPictures()?.flatMap(({ key }) => selectItem(getState(), key) ?? []);
     const findFailure = () => listItems().find(({ failure }) => failure)?.failure;
     // A link that drops meanwhile is waited for, as long as the uploads have retries.
-    const isHopeless = selectConnectionStatus(getState()) === 'unreachable';
-    const isCutOff = () => isHopeless || !selectHasNetwork(getState());
+    const wasUnreachable = selectConnectionStatus(getState()) === 'unreachable';
+    const isCutOff = () => wasUnreachable || !selectHasNetwork(getState());
 
-    // After the copies that are being made.
-    await inTurn(() =>
+    await afterCopies(() =>
         Promise.all(getPictures()?.map(({ key }) => dispatch(uploadPicture(key))) ?? [])
     );
     await dispatch(waitForState(() => !listItems()?.length || findFailure() || isCutOff()));
@@ -69,16 +60,12 @@ export const removePicture = (key) => async (dispatch, getState) => {
 };
 
 const addPicture = async (key, file, dispatch, getState) => {
-    const accountId = selectAccountId(getState());
-    await inTurn(async () => {
-        const kept = await keepFile(accountId, file);
-        if (!selectDraftPicture(getState(), key)) return releaseFiles(accountId, [kept]);
-        dispatch(pictureChanged({ key, kept, needsPreparing: true }));
-    })
-        .then(flushStoredState)
-        .finally(askBeforeClosing());
+    await keepForDraft(selectAccountId(getState()), file, {
+        isWanted: () => selectDraftPicture(getState(), key),
+        onKept: (kept) => dispatch(pictureChanged({ key, kept, needsPreparing: true })),
+    });
     // Behind the other copies: compressing would slow them, and only they outlive a restart.
-    await inTurn(() => dispatch(uploadPicture(key)));
+    await afterCopies(() => dispatch(uploadPicture(key)));
 
     const findUnprepared = () => {
         const item = selectItem(getState(), key);

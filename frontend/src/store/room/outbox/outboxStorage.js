@@ -9,7 +9,7 @@ import {
 } from '../../../services/device/storage/keyValueStore';
 import { watchOtherTabs } from '../../../services/device/storage/otherTabs';
 import { Failure } from '../../../utils/failures';
-import { releaseFiles } from '../../fileRelease';
+import { keepOnce, releaseFiles } from '../../waitingFiles';
 
 const getKey = (accountId, id = '') => accountKey(accountId, `outbox:${id}`);
 
@@ -37,12 +37,6 @@ export const eraseRecord = (accountId, id) => removeValue(getKey(accountId, id))
 export const eraseItem = async (accountId, { id, attachment }) => {
     await eraseRecord(accountId, id);
     await releaseAttachment(accountId, attachment);
-};
-
-// A file with an `id` is kept already, by the draft that it comes from.
-const keepOnce = (accountId, file) => {
-    const { uri: _uri, blob: _blob, ...kept } = file;
-    return kept.id ? kept : keepFile(accountId, file);
 };
 
 export const keepAttachment = async (accountId, { file, poster, ...details }) => ({
