@@ -7,7 +7,7 @@ import { fetchSummary } from '../services/api/summaryService';
 import { selectIsEditor } from './account/accountSlice';
 import { selectIsConnected } from './connectionSlice';
 import { startServerJob } from './serverJob';
-import { stopAll, watchState } from './watching';
+import { stopAll } from './watching';
 
 const FRESH_FOR_MS = 10_000;
 // A connection can last for days.
@@ -46,21 +46,17 @@ export const refreshHost = () => (dispatch, getState) => {
 };
 
 const followHost = (store) => {
-    const takeSummary = ({ host }) => {
-        store.dispatch(hostChecked(host));
-        return true;
-    };
-    const job = startServerJob(store, () => store.dispatch(checkHost()), [], takeSummary);
+    const job = startServerJob(store, {
+        work: () => store.dispatch(checkHost()),
+        dueWhen: [selectIsEditor],
+        takeSummary: ({ host }) => store.dispatch(hostChecked(host)),
+    });
     const checkAgain = () => {
         job.request();
         timer = setTimeout(checkAgain, CHECK_EVERY_MS);
     };
     let timer = setTimeout(checkAgain, CHECK_EVERY_MS);
-    return stopAll([
-        job.stop,
-        watchState(store, selectIsEditor, job.request),
-        () => clearTimeout(timer),
-    ]);
+    return stopAll([job.stop, () => clearTimeout(timer)]);
 };
 
 export const hostFeature = { slices: [hostSlice], tasks: [followHost] };

@@ -3,7 +3,7 @@ import { connectSocket, onServerEvent } from '../services/forumSocket';
 import { coalesce } from '../utils/coalesce';
 
 import { selectHasNetwork, selectIsConnected } from './connectionSlice';
-import { stopAll } from './watching';
+import { stopAll, watchState } from './watching';
 
 const RETRY_DELAYS_MS = [1000, 3000, 10_000];
 
@@ -22,11 +22,18 @@ export const whenJobsRest = async () => {
 };
 
 /**
- * Runs `work` on each connection, on each of `events` and on `request()`, one run at a time:
- * requests made during a run share one more. While connected, a failed run is made again.
- * `takeSummary` gets the connection's `GET /summary`, and gives true if that makes `work` needless.
+ * Runs `work` on each connection and on `request()`, one run at a time: requests made during a run
+ * share one more. While connected, a failed run is made again.
+ *
+ * `events`       the server's events that ask for a run
+ * `dueWhen`      selectors that ask for a run whenever they give a new value that is truthy
+ * `isUpToDate`   whether a connection's `GET /summary` makes that connection's run needless
+ * `takeSummary`  takes from that summary what the run would have fetched
  */
-export const startServerJob = (store, work, events = [], takeSummary = null) => {
+export const startServerJob = (
+    store,
+    { work, events = [], dueWhen = [], isUpToDate, takeSummary }
+) => {
     let isStopped = false;
     let failures = 0;
     let timer = null;
@@ -38,7 +45,9 @@ export const startServerJob = (store, work, events = [], takeSummary = null) => 
         const summary = await asked;
         // A later connection has a run of its own.
         if (isStopped || asked !== latestSummary) return true;
-        return summary && takeSummary(summary);
+        if (!summary || (isUpToDate && !(await isUpToDate(summary)))) return false;
+        takeSummary?.(summary);
+        return true;
     };
 
     const runOnce = async () => {
@@ -70,8 +79,9 @@ export const startServerJob = (store, work, events = [], takeSummary = null) => 
 
     jobs.add(request);
     const stop = stopAll([
-        onServerEvent('connect', takeSummary ? checkSummary : request),
+        onServerEvent('connect', isUpToDate || takeSummary ? checkSummary : request),
         ...events.map((event) => onServerEvent(event, request)),
+        ...dueWhen.map((select) => watchState(store, select, (due) => due && requestIfConnected())),
         () => {
             isStopped = true;
             jobs.delete(request);

@@ -12,7 +12,7 @@ import { forumLoaded, loadForum } from '../forumSlice';
 import { noticeShown } from '../noticeSlice';
 import { selectUnsentLanguage } from '../preferencesSlice';
 import { startServerJob } from '../serverJob';
-import { stopAll, watchState } from '../watching';
+import { stopAll } from '../watching';
 
 import { accountUpdated } from './accountActions';
 import {
@@ -78,33 +78,17 @@ export const keepAccountFresh = (store) => {
         if (language || selectUnsentProfile(getState())) await dispatch(sendProfile({ language }));
         else dispatch(accountUpdated(await fetchAccount()));
     };
-    const takeAccount = (summary) => {
-        if (selectUnsentLanguage(getState()) || selectUnsentProfile(getState())) return false;
-        dispatch(accountUpdated(summary.account));
-        return true;
-    };
-    const takeForum = (summary) => {
-        dispatch(forumLoaded(summary.forum));
-        return true;
-    };
-    const account = startServerJob(
-        store,
-        syncAccount,
-        [RECEIVED_EVENTS.accountChanged],
-        takeAccount
-    );
-    const forum = startServerJob(
-        store,
-        () => dispatch(loadForum()),
-        [RECEIVED_EVENTS.forumChanged],
-        takeForum
-    );
-
-    return stopAll([
-        account.stop,
-        forum.stop,
-        ...[selectUnsentLanguage, selectUnsentProfile].map((select) =>
-            watchState(store, select, (unsent) => unsent && account.request())
-        ),
-    ]);
+    const account = startServerJob(store, {
+        work: syncAccount,
+        events: [RECEIVED_EVENTS.accountChanged],
+        dueWhen: [selectUnsentLanguage, selectUnsentProfile],
+        isUpToDate: () => !selectUnsentLanguage(getState()) && !selectUnsentProfile(getState()),
+        takeSummary: (summary) => dispatch(accountUpdated(summary.account)),
+    });
+    const forum = startServerJob(store, {
+        work: () => dispatch(loadForum()),
+        events: [RECEIVED_EVENTS.forumChanged],
+        takeSummary: (summary) => dispatch(forumLoaded(summary.forum)),
+    });
+    return stopAll([account.stop, forum.stop]);
 };

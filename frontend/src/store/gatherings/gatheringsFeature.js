@@ -26,7 +26,7 @@ export const dropWithdrawnDrafts = (store) => {
             if (await isWithdrawn(id)) store.dispatch(draftDiscarded(getGatheringDraftName(id)));
         }
     };
-    return startServerJob(store, drop, [RECEIVED_EVENTS.gatheringChanged]).stop;
+    return startServerJob(store, { work: drop, events: [RECEIVED_EVENTS.gatheringChanged] }).stop;
 };
 
 export const gatheringsFeature = {

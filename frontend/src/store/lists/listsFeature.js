@@ -36,7 +36,6 @@ export const followListVersions = (store) => {
             if (version !== versions[definition.subject]) continue;
             dispatch(patchList(definition, arg, () => ({ updatedAt: getNow() })));
         }
-        return true;
     };
     // Removals can come by the thousand, so they cost nothing unless the reports are being shown.
     const followRemoval = () => {
@@ -47,7 +46,8 @@ export const followListVersions = (store) => {
     };
     return stopAll([
         onServerEvent(RECEIVED_EVENTS.messageDeleted, followRemoval),
-        startServerJob(store, () => dispatch(subjectsChanged(SUBJECTS)), [], takeSummary).stop,
+        startServerJob(store, { work: () => dispatch(subjectsChanged(SUBJECTS)), takeSummary })
+            .stop,
         ...Object.entries(SUBJECTS_BY_EVENT).map(([event, subjects]) =>
             onServerEvent(event, () => dispatch(subjectsChanged(subjects)))
         ),

@@ -75,16 +75,16 @@ const leavesGap = (state, latest) => {
 
 export const followNewsReactions = (store) => {
     const { dispatch, getState } = store;
-    const take = ({ newsReactions, versions }) => {
+    const takeSummary = ({ newsReactions, versions }) => {
         // The list is about to be read again, and after a restore its totals are the older ones.
         const isOutdated = selectList(getState(), newsList)?.version !== versions.news;
         if (isOutdated) dispatch(reactionsDropped());
         else if (leavesGap(getState(), newsReactions)) dispatch(subjectsChanged(['news']));
         dispatch(reactionsReceived(newsReactions));
-        return true;
     };
+    const work = async () => takeSummary(await fetchSummary());
     return stopAll([
-        startServerJob(store, async () => take(await fetchSummary()), [], take).stop,
+        startServerJob(store, { work, takeSummary }).stop,
         onServerEvent(RECEIVED_EVENTS.newsReacted, (change) =>
             dispatch(reactionsReceived([change]))
         ),

@@ -37,7 +37,8 @@ export const unreadNewsSlice = createSlice({
     selectors: { selectListedUnread: (state) => state.items },
 });
 
-export const { unreadNewsListed, readingDelivered } = unreadNewsSlice.actions;
+export const { readingDelivered } = unreadNewsSlice.actions;
+const { unreadNewsListed } = unreadNewsSlice.actions;
 export const { selectListedUnread } = unreadNewsSlice.selectors;
 
 /** `{ id, publishedAt }` of each, newest first. */
@@ -57,10 +58,9 @@ export const selectIsNewsUnread = (state, id) =>
 
 export const followUnreadNews = (store) => {
     const take = ({ items }) => store.dispatch(unreadNewsListed(items));
-    return startServerJob(
-        store,
-        async () => take(await fetchUnreadNews()),
-        [RECEIVED_EVENTS.newsChanged, RECEIVED_EVENTS.unreadNewsChanged],
-        ({ unreadNews }) => Boolean(take(unreadNews))
-    ).stop;
+    return startServerJob(store, {
+        work: async () => take(await fetchUnreadNews()),
+        events: [RECEIVED_EVENTS.newsChanged, RECEIVED_EVENTS.unreadNewsChanged],
+        takeSummary: ({ unreadNews }) => take(unreadNews),
+    }).stop;
 };

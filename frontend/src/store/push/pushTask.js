@@ -60,7 +60,7 @@ export const listenForPush = (store) => {
     const show = (message) => Promise.allSettled([store.dispatch(THUNKS[message.type](message))]);
 
     return stopAll([
-        startServerJob(store, register, [], isRegistered).stop,
+        startServerJob(store, { work: register, isUpToDate: isRegistered }).stop,
         push.onMessage(show),
         () => services.delete(store.getState),
     ]);

@@ -5,7 +5,7 @@ import { watchOtherTabs, withTabLock } from '../../services/device/storage/other
 import { onServerEvent } from '../../services/forumSocket';
 import { selectAccountId } from '../account/accountSlice';
 import { startServerJob } from '../serverJob';
-import { stopAll, watchState } from '../watching';
+import { stopAll } from '../watching';
 
 import { toNotification } from './notificationSchedule';
 import { notifyNow } from './notificationThunks';
@@ -101,12 +101,12 @@ export const keepRemindersSynced = (store) => {
         const { version, added, deleted } = await readRecords(accountId);
         return version === versions.reminders && added.length + deleted.length === 0;
     };
-    const { request, stop } = startServerJob(
-        store,
-        sync,
-        [RECEIVED_EVENTS.remindersChanged],
-        isUpToDate
-    );
+    const { request, stop } = startServerJob(store, {
+        work: sync,
+        events: [RECEIVED_EVENTS.remindersChanged],
+        dueWhen: [selectUnsentIds],
+        isUpToDate,
+    });
 
     const followGathering = ({ id }) =>
         selectReminders(store.getState()).some(({ gatheringId }) => gatheringId === id) &&
@@ -116,7 +116,6 @@ export const keepRemindersSynced = (store) => {
     return stopAll([
         stop,
         onServerEvent(RECEIVED_EVENTS.gatheringChanged, followGathering),
-        watchState(store, selectUnsentIds, (ids) => ids && request()),
         watchOtherTabs(prefix, mirror),
         () => {
             isOpen = false;

@@ -2,7 +2,7 @@ import { putReadMark } from '../../services/api/roomService';
 import { selectAccountId } from '../account/accountSlice';
 import { isFromBlocked, selectBlockedById } from '../safety/blockSelectors';
 import { startServerJob } from '../serverJob';
-import { stopAll, watchState } from '../watching';
+import { stopAll } from '../watching';
 
 import { applyUpdates } from './roomFeed';
 import { selectIsCaughtUp, selectRoom } from './roomSlice';
@@ -57,16 +57,15 @@ const selectUnsharedMark = (state) => {
 
 export const shareReadMark = (store) => {
     let pause = null;
-    const job = startServerJob(store, async () => {
+    const work = async () => {
         const seq = selectUnsharedMark(store.getState());
         if (seq === null) return;
         await putReadMark(seq);
         applyUpdates(store, [{ kind: 'read', seq, isShared: true }]);
         await new Promise((resolve) => (pause = setTimeout(resolve, SHARING_PAUSE_MS)));
-    });
+    };
     return stopAll([
-        job.stop,
-        watchState(store, selectUnsharedMark, job.request),
+        startServerJob(store, { work, dueWhen: [selectUnsharedMark] }).stop,
         () => clearTimeout(pause),
     ]);
 };

@@ -6,7 +6,7 @@ import { onServerEvent } from '../../services/forumSocket';
 import { selectIsConnected } from '../connectionSlice';
 import { loadBlocks, selectBlockList } from '../safety/safetySlice';
 import { startServerJob } from '../serverJob';
-import { stopAll, watchState } from '../watching';
+import { stopAll } from '../watching';
 
 import { followLiveEvents } from './liveEvents';
 import { isUnreadBeyondTail } from './readMark';
@@ -86,7 +86,7 @@ export const keepRoomInStep = (store) => {
     const saved = followSaves(store);
     // A catch-up does not count if the socket reconnected meanwhile: events may have been missed.
     let isOnSameConnection = false;
-    const sync = startServerJob(store, async () => {
+    const work = async () => {
         isOnSameConnection = selectIsConnected(store.getState());
         try {
             if (!(await catchUp(store))) {
@@ -98,7 +98,8 @@ export const keepRoomInStep = (store) => {
             if (failure.code !== 'cancelled') store.dispatch(syncFailed({ code: failure.code }));
             throw failure;
         }
-    });
+    };
+    const sync = startServerJob(store, { work, dueWhen: [selectRevPastGap] });
     const recountUnread = () => isUnreadBeyondTail(getRoom()) && sync.request();
 
     forgetCachedMedia(getRoom().trimmedUrls);
@@ -106,7 +107,6 @@ export const keepRoomInStep = (store) => {
         sync.stop,
         saved.stop,
         followLiveEvents(store),
-        watchState(store, selectRevPastGap, (rev) => rev !== null && sync.request()),
         watchForeground((isInFront) => isInFront && sync.request()),
         onServerEvent('disconnect', () => {
             isOnSameConnection = false;

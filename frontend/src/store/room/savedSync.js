@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { PAGE_SIZES } from '../../../../common/limits';
 import { fetchSavedMarks, fetchSavedMessages } from '../../services/api/roomService';
 import { startServerJob } from '../serverJob';
-import { stopAll, watchState } from '../watching';
+import { stopAll } from '../watching';
 
 import { MAX_MESSAGES } from './roomCache';
 import { askAndApply } from './roomFeed';
@@ -56,16 +56,13 @@ const loadLatest = async (store) => {
 
 /** Gives `{ request, stop }`. */
 export const followSaves = (store) => {
-    const marks = startServerJob(
-        store,
-        () => refreshMarks(store),
-        [],
-        ({ versions }) => versions.saves === selectRoom(store.getState()).savedVersion
-    );
-    const latest = startServerJob(store, () => loadLatest(store));
-    const selectSavedAt = (state) => selectRoom(state).savedAt;
-    return {
-        request: marks.request,
-        stop: stopAll([marks.stop, latest.stop, watchState(store, selectSavedAt, latest.request)]),
-    };
+    const marks = startServerJob(store, {
+        work: () => refreshMarks(store),
+        isUpToDate: ({ versions }) => versions.saves === selectRoom(store.getState()).savedVersion,
+    });
+    const latest = startServerJob(store, {
+        work: () => loadLatest(store),
+        dueWhen: [(state) => selectRoom(state).savedAt],
+    });
+    return { request: marks.request, stop: stopAll([marks.stop, latest.stop]) };
 };

@@ -16,27 +16,28 @@ import {
 
 const followBlocks = (store) => {
     const { dispatch, getState } = store;
-    const job = startServerJob(
-        store,
-        () => dispatch(loadBlocks()),
-        [RECEIVED_EVENTS.blocksChanged],
-        ({ versions }) => versions.blocks === selectBlocksVersion(getState())
-    );
+    const job = startServerJob(store, {
+        work: () => dispatch(loadBlocks()),
+        events: [RECEIVED_EVENTS.blocksChanged],
+        isUpToDate: ({ versions }) => versions.blocks === selectBlocksVersion(getState()),
+    });
     const followPerson = ({ id }) =>
         selectBlockList(getState())?.some((person) => person.id === id) && job.request();
     return stopAll([job.stop, onServerEvent(RECEIVED_EVENTS.personUpdated, followPerson)]);
 };
 
 const countReports = (store) => {
-    const take = ({ openReportCount }) => {
-        store.dispatch(reportsCounted(openReportCount));
-        return true;
-    };
-    const count = async () => {
+    const takeSummary = ({ openReportCount }) => store.dispatch(reportsCounted(openReportCount));
+    const work = async () => {
         const isEditor = selectIsEditor(store.getState());
-        take({ openReportCount: isEditor ? (await fetchOpenReports({ limit: 1 })).openCount : 0 });
+        const count = isEditor ? (await fetchOpenReports({ limit: 1 })).openCount : 0;
+        store.dispatch(reportsCounted(count));
     };
-    const job = startServerJob(store, count, [RECEIVED_EVENTS.reportsChanged], take);
+    const job = startServerJob(store, {
+        work,
+        events: [RECEIVED_EVENTS.reportsChanged],
+        takeSummary,
+    });
     return stopAll([job.stop, watchState(store, selectIsEditor, job.request)]);
 };
 
