@@ -3,14 +3,11 @@ import { access, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { prepareDataDir } from '../config/dataFolder.js';
-import { listMigrations } from '../config/migrate.js';
-import { pauseServer } from '../control/caller.js';
 import { findRunningServers } from '../control/registry.js';
-import { openStorageForRestore } from '../lifecycle/storage.js';
 import { packFolder, unpackFile } from '../services/backup/archive.js';
-import { importForum, refuseToReplace } from '../services/backup/importForum.js';
 import { recordBackup } from '../services/backup/lastBackup.js';
 import { getWorkFolder } from '../services/backup/layout.js';
+import { refuseToReplace } from '../services/backup/refuseToReplace.js';
 import { lockFile } from '../utils/lockFile.js';
 import OperatorError from '../utils/OperatorError.js';
 
@@ -68,16 +65,6 @@ export const backUp = async (settings, file, { replace }) => {
     });
 };
 
-const whilePaused = async (servers, work) => {
-    const resumes = [];
-    try {
-        for (const server of servers) resumes.push(await pauseServer(server));
-        await work();
-    } finally {
-        resumes.forEach((resume) => resume());
-    }
-};
-
 export const restore = async (settings, file, { replace }) => {
     if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
         throw new OperatorError(`There is no file ${file}.`);
@@ -92,14 +79,9 @@ export const restore = async (settings, file, { replace }) => {
 
     await inWorkFolder(settings, async (folder) => {
         const manifest = await unpackFile(file, folder, printProgress);
-        const known = await listMigrations();
-        if (!manifest.migrations.every((name) => known.includes(name))) {
-            throw new OperatorError(`${file} is from a newer release. Update Youth Forum first.`);
-        }
-        await whilePaused(servers, async () => {
-            const { close } = await openStorageForRestore(settings);
-            await importForum(folder, manifest, { replace, report: printProgress }).finally(close);
-        });
+        // The database's libraries load only once there is something to restore.
+        const { loadBackup } = await import('./loadBackup.js');
+        await loadBackup(settings, { file, folder, manifest }, { servers, replace });
         await tellEditors(settings, manifest);
         console.log(`Restored the forum of ${manifest.createdAt} (${summarise(manifest)}).`);
     });

@@ -3,8 +3,6 @@ import { statSync } from 'node:fs';
 import { hasForum } from '../config/dataFolder.js';
 import { callServer } from '../control/caller.js';
 import { findRunningServers } from '../control/registry.js';
-import { openStorage } from '../lifecycle/storage.js';
-import { HOST_OPERATIONS } from '../services/hostOperations.js';
 import OperatorError from '../utils/OperatorError.js';
 
 /** Files that root made would keep the server's own user from starting the forum again. */
@@ -29,6 +27,9 @@ export const runOperation = async (settings, name, input, report) => {
     const [server] = await findRunningServers(settings.dataDir);
     if (server) return callServer(server, name, input, report);
 
+    // The database's libraries take longer to load than most commands take to run.
+    const { openStorage } = await import('../lifecycle/storage.js');
+    const { HOST_OPERATIONS } = await import('../services/hostOperations.js');
     const { close } = await openStorage(settings, { mustExist: true });
     return HOST_OPERATIONS[name](input, report).finally(close);
 };

@@ -6,7 +6,6 @@ import path from 'node:path';
 
 import OperatorError from '../utils/OperatorError.js';
 
-import { getEmbeddedFolder } from './embedded/index.js';
 import { SECRET_FILE } from './secret.js';
 
 export const MEDIA = 'media';
@@ -19,6 +18,8 @@ export const listMedia = async (folder) => {
 
 /** The secret is made only once a database has opened. */
 export const hasForum = (dataDir) => existsSync(path.join(dataDir, SECRET_FILE));
+
+export const getEmbeddedFolder = (dataDir) => path.join(dataDir, 'database');
 
 export const hasEmbeddedDatabase = (dataDir) => existsSync(getEmbeddedFolder(dataDir));
 

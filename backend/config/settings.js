@@ -3,7 +3,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import dotenv from 'dotenv';
-import express from 'express';
+import proxyAddr from 'proxy-addr';
 
 import OperatorError from '../utils/OperatorError.js';
 
@@ -43,10 +43,11 @@ const origin = {
 const proxyTrust = {
     expected: 'true, false, a number of proxies, or a list of addresses such as loopback',
     parse: (value) => {
-        const trust = /^(true|false|\d+)$/.test(value) ? JSON.parse(value) : value;
+        if (/^(true|false|\d+)$/.test(value)) return JSON.parse(value);
         try {
-            express().set('trust proxy', trust);
-            return trust;
+            // As Express will, which the CLI has no other reason to load.
+            proxyAddr.compile(value.split(',').map((entry) => entry.trim()));
+            return value;
         } catch {
             return null;
         }

@@ -8,6 +8,7 @@ import { promisify } from 'node:util';
 import { lockFile } from '../../utils/lockFile.js';
 import OperatorError from '../../utils/OperatorError.js';
 import { syncPath, syncTree } from '../../utils/syncTree.js';
+import { getEmbeddedFolder } from '../dataFolder.js';
 import { log } from '../log.js';
 
 import EngineSocket from './EngineSocket.js';
@@ -35,8 +36,6 @@ const checkVersion = async (folder) => {
             'Take a backup with the release that made it, and restore that into a new DATA_DIR.'
     );
 };
-
-export const getEmbeddedFolder = (dataDir) => path.join(dataDir, 'database');
 
 /** Takes the embedded database for this process. Gives `pg`'s pool options, and how to let go. */
 export const claimEmbeddedDatabase = async (dataDir) => {

@@ -6,8 +6,12 @@ import { createGunzip } from 'node:zlib';
 import splitLines from 'split2';
 
 import { getPatientDatabase } from '../../config/database.js';
-import { hasEmbeddedDatabase, listMedia, MEDIA } from '../../config/dataFolder.js';
-import { getEmbeddedFolder } from '../../config/embedded/index.js';
+import {
+    getEmbeddedFolder,
+    hasEmbeddedDatabase,
+    listMedia,
+    MEDIA,
+} from '../../config/dataFolder.js';
 import { listMigrations, runMigration } from '../../config/migrate.js';
 import { SECRET_FILE } from '../../config/secret.js';
 import { settings } from '../../config/settings.js';
@@ -25,13 +29,11 @@ import OperatorError from '../../utils/OperatorError.js';
 import { syncPath, syncTree } from '../../utils/syncTree.js';
 
 import { getTableFile } from './layout.js';
+import { refuseToReplace } from './refuseToReplace.js';
 
 const BATCH_CHARACTERS = 1_000_000;
 const ADVICE =
     'Check DATA_DIR and DATABASE_URL, or restore into a new DATA_DIR and an empty database.';
-
-export const refuseToReplace = () =>
-    new OperatorError('There is already a forum here. Add --replace to erase it and restore.');
 
 // Even with --replace, which is meant for one forum and would erase a part of two.
 const checkPair = ({ isInUse, outgoing }) => {

@@ -2,8 +2,8 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { asServer, getPatientDatabase, openEmbeddedCopy } from '../../config/database.js';
+import { getEmbeddedFolder } from '../../config/dataFolder.js';
 import { createClusterCopier, measureCluster } from '../../config/embedded/copyCluster.js';
-import { getEmbeddedFolder } from '../../config/embedded/index.js';
 import { settings } from '../../config/settings.js';
 import { listTables } from '../../models/wholeTables.js';
 import { withDiskRoom } from '../media/diskReserve.js';
