@@ -9,6 +9,7 @@ import { startHousekeeping } from './embedded/housekeeping.js';
 import { claimEmbeddedDatabase } from './embedded/index.js';
 import { migrate } from './migrate.js';
 import { createPool, createPostgresPools, PREPARED } from './pools.js';
+import { settings } from './settings.js';
 
 // Counts and positions stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -19,7 +20,6 @@ const MEMBER_SHARE_OF_POOL = 1 / 4;
 
 let pool;
 let memberLines;
-let mostWaiting;
 let database;
 let patientDatabase;
 
@@ -37,12 +37,11 @@ const createDatabase = (from) =>
     });
 
 /** Connects, and migrates with these options. Gives `{ isNew, close }`. */
-export const openDatabase = async (settings, migration) => {
+export const openDatabase = async (migration) => {
     const embedded = settings.databaseUrl ? null : await claimEmbeddedDatabase(settings.dataDir);
     const pools = embedded ? [createPool(embedded.poolOptions)] : createPostgresPools(settings);
     [pool] = pools;
     memberLines = createLines(Math.ceil(pool.options.max * MEMBER_SHARE_OF_POOL));
-    mostWaiting = settings.rateLimits ? MOST_WAITING_PER_MEMBER : Infinity;
     database = createDatabase(pool);
     patientDatabase = createDatabase(pools.at(-1));
 
@@ -93,7 +92,7 @@ const confineTo = (db, memberId) =>
  * transactions wait in a line of their own, so that however many there are, others' pass between.
  */
 export const asMember = async (memberId, work) => {
-    if (memberLines.countJobs(memberId) >= mostWaiting) {
+    if (settings.rateLimits && memberLines.countJobs(memberId) >= MOST_WAITING_PER_MEMBER) {
         throw new Refusal('rate_limited', 'Too many at once. Wait a moment.', {
             retryAfterMs: 1000,
         });

@@ -11,8 +11,6 @@ import { startNewsUpkeep } from '../services/news/upkeep.js';
 import { startSockets } from '../socket/index.js';
 import { listen } from '../utils/listen.js';
 
-import { openStorage } from './storage.js';
-
 const GRACE_MS = 3000;
 // Longer than a reverse proxy keeps an idle connection, so that it never reuses a closed one.
 const KEEP_ALIVE_MS = 125_000;
@@ -30,7 +28,7 @@ const closeServer = async (server, stopSockets) => {
     clearTimeout(graceTimer);
 };
 
-/** Opens a forum and serves its API, sockets and web app. Gives `{ url, port, stop }`. */
+/** Serves the open forum's API, sockets and web app. Gives `{ url, port, stop }`. */
 export const startHttpServer = async (chosen) => {
     const undoSteps = [];
     const stop = async () => {
@@ -38,8 +36,7 @@ export const startHttpServer = async (chosen) => {
     };
 
     try {
-        const { isNew, close } = await openStorage(chosen);
-        undoSteps.push(close, finishDeliveries, await startMediaUpkeep());
+        undoSteps.push(finishDeliveries, await startMediaUpkeep());
 
         const server = createServer(
             { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
@@ -48,7 +45,6 @@ export const startHttpServer = async (chosen) => {
         const stopSockets = await startSockets(server);
         undoSteps.push(() => closeServer(server, stopSockets), startNewsUpkeep());
 
-        log.info(`${isNew ? 'Created a new forum in' : 'Using the forum in'} ${settings.dataDir}`);
         await offerSetupCode();
         const url = await listen(server, settings);
         settings.publicUrl = chosen.publicUrl ?? url;

@@ -6,7 +6,7 @@ import { settings } from '../config/settings.js';
 import { formatUrl } from '../utils/listen.js';
 import OperatorError from '../utils/OperatorError.js';
 
-const adoptSettings = (chosen) => {
+export const adoptSettings = (chosen) => {
     Object.assign(settings, chosen, { publicUrl: chosen.publicUrl ?? formatUrl(chosen) });
     log.level = settings.logLevel;
     return prepareDataDir(settings);
@@ -25,7 +25,7 @@ export const openStorage = async (chosen, { mustExist = false } = {}) => {
         );
     }
     const hasMedia = (await listMedia(dataDir)).length > 0;
-    const database = await openDatabase(settings, { mustExist: mustExist || hasMedia });
+    const database = await openDatabase({ mustExist: mustExist || hasMedia });
     try {
         await loadSecret(dataDir);
     } catch (error) {
@@ -38,5 +38,5 @@ export const openStorage = async (chosen, { mustExist = false } = {}) => {
 /** Opens only the database, whether or not it belongs with DATA_DIR: the restore checks that. */
 export const openStorageForRestore = async (chosen) => {
     await adoptSettings(chosen);
-    return openDatabase(settings);
+    return openDatabase();
 };

@@ -8,6 +8,19 @@ import { exitWithError } from '../utils/exitWithError.js';
 import { checkAddress } from '../utils/listen.js';
 
 import { startHttpServer } from './httpServer.js';
+import { openStorage } from './storage.js';
+
+const openAndServe = async (settings) => {
+    const { isNew, close } = await openStorage(settings);
+    log.info(`${isNew ? 'Created a new forum in' : 'Using the forum in'} ${settings.dataDir}`);
+    try {
+        const server = await startHttpServer(settings);
+        return { ...server, stop: () => server.stop().then(close) };
+    } catch (error) {
+        await close();
+        throw error;
+    }
+};
 
 /**
  * Runs a forum with the settings that `readSettings` gave, and lets the CLI reach it.
@@ -24,7 +37,7 @@ export const startForum = async (settings) => {
         await serving.stop();
         report('paused');
         await left;
-        serving = await startHttpServer({ ...settings, port: serving.port }).catch(exitWithError);
+        serving = await openAndServe({ ...settings, port: serving.port }).catch(exitWithError);
     };
 
     // Before anything is made, so that a start that cannot succeed leaves no empty forum behind.
@@ -42,7 +55,7 @@ export const startForum = async (settings) => {
         });
 
     try {
-        await inTurn(async () => (serving = await startHttpServer(settings)));
+        await inTurn(async () => (serving = await openAndServe(settings)));
     } catch (error) {
         await stop();
         throw error;

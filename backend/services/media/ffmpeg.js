@@ -41,11 +41,14 @@ const run = async (program, args, signal) => {
     return (await running).stdout;
 };
 
+let isInstalled;
+
+/** Asks once in a process's life. */
 export const hasFfmpeg = () =>
-    run('ffprobe', ['-version']).then(
+    (isInstalled ??= run('ffprobe', ['-version']).then(
         () => true,
         () => false
-    );
+    ));
 
 /** Gives ffprobe's account of the video's `picture` and `sound`, and its `container`. */
 export const probeVideo = async (path, signal) => {

@@ -1,7 +1,5 @@
 import fs from 'node:fs/promises';
 
-import { jest } from '@jest/globals';
-
 import { MB } from '../../../common/limits.js';
 import { getDatabase } from '../../config/database.js';
 import { recordBackup } from '../../services/backup/lastBackup.js';

@@ -5,15 +5,14 @@ import { sql } from 'kysely';
 
 import { getDatabase } from '../../config/database.js';
 import { tidyDatabase } from '../../config/embedded/housekeeping.js';
-import { readSettings } from '../../config/settings.js';
-import { openStorage } from '../../lifecycle/storage.js';
 import { draftMessage, seatMember, readHistory } from '../support/devices.js';
 import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
 import { expectRefusal } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
-import { createStorage, createTempDir, removeDir } from '../support/testData.js';
+import { createTempDir, removeDir } from '../support/testData.js';
 import { sendUpload } from '../support/uploads.js';
+import { useForum } from '../support/useForum.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 describe('a server on the embedded database', () => {
@@ -85,24 +84,21 @@ describe('a server on the embedded database', () => {
     });
 });
 
-test('housekeeping keeps a table that is rewritten from growing', async () => {
-    const storage = await createStorage(null);
-    const { close } = await openStorage(readSettings(storage.env));
-    const run = (text) => sql.raw(text).execute(getDatabase());
-    const rewrite = async () => {
-        await run('UPDATE churn SET number = number + 1');
-        await tidyDatabase(getDatabase());
-        return (await run("SELECT pg_relation_size('churn') AS size")).rows[0].size;
-    };
+describe('housekeeping', () => {
+    useForum();
 
-    try {
+    test('keeps a table that is rewritten from growing', async () => {
+        const run = (text) => sql.raw(text).execute(getDatabase());
+        const rewrite = async () => {
+            await run('UPDATE churn SET number = number + 1');
+            await tidyDatabase(getDatabase());
+            return (await run("SELECT pg_relation_size('churn') AS size")).rows[0].size;
+        };
+
         await run('CREATE TABLE churn AS SELECT generate_series(1, 5000) AS number');
         const settled = await rewrite();
         for (let round = 0; round < 5; round++) {
             expect(await rewrite()).toBeLessThanOrEqual(settled * 1.1);
         }
-    } finally {
-        await close();
-        await storage.dispose();
-    }
+    });
 });

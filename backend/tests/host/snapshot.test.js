@@ -1,7 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { jest } from '@jest/globals';
 import { sql } from 'kysely';
 
 import { getDatabase } from '../../config/database.js';

@@ -2,8 +2,6 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { jest } from '@jest/globals';
-
 import { MB } from '../../../common/limits.js';
 import { readSnapshot } from '../../services/backup/snapshot.js';
 import { download, sendUpload, upload } from '../support/uploads.js';

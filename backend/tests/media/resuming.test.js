@@ -3,7 +3,6 @@ import fs from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
 
-import { jest } from '@jest/globals';
 import Tinypool from 'tinypool';
 
 import { MB } from '../../../common/limits.js';

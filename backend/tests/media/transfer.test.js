@@ -2,8 +2,6 @@ import fs from 'node:fs';
 import { open } from 'node:fs/promises';
 import { Writable } from 'node:stream';
 
-import { jest } from '@jest/globals';
-
 import { MB } from '../../../common/limits.js';
 import { getDatabase } from '../../config/database.js';
 import { download, sendUpload, upload } from '../support/uploads.js';

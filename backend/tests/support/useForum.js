@@ -1,16 +1,13 @@
-import { readSettings } from '../../config/settings.js';
-import { startForum } from '../../lifecycle/supervisor.js';
 import { appointEditor } from '../../services/editors.js';
 
 import { createClient, registerMember, TEST_ENV } from './clients.js';
-import { createStorage } from './testData.js';
+import { serveEmptyForum } from './sharedStorage.js';
 
 /**
- * Gives the test file a new forum, served from the test's own process, so that `asMember` and
+ * Gives the test file an empty forum, served from the test's own process, so that `asMember` and
  * `asServer` reach its database. `env` holds settings, or is a function that gives them.
  */
 export const useForum = (env = {}) => {
-    let storage;
     let running;
 
     const forum = {
@@ -22,19 +19,15 @@ export const useForum = (env = {}) => {
     };
 
     beforeAll(async () => {
-        storage = await createStorage();
         const chosen = typeof env === 'function' ? await env() : env;
-        forum.env = { ...TEST_ENV, LOG_LEVEL: 'error', ...storage.env, ...chosen };
-        running = await startForum(readSettings(forum.env));
+        running = await serveEmptyForum({ ...TEST_ENV, LOG_LEVEL: 'error', ...chosen });
+        forum.env = running.env;
         forum.url = running.url;
         forum.dataDir = forum.env.DATA_DIR;
         forum.visitor = createClient(running.url);
     }, 180_000);
 
-    afterAll(async () => {
-        await running?.stop();
-        await storage?.dispose();
-    });
+    afterAll(() => running?.stop());
 
     return forum;
 };
