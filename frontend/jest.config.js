@@ -14,15 +14,14 @@ const UNBUILT = [
     'mediabunny',
     'p-limit',
     'yocto-queue',
+    'react-freeze',
     'react-redux',
     'react-error-boundary',
     'thumbhash',
     'uuid',
 ];
 
-const babelFor = (platform) => ({
-    '\\.[cm]?[jt]sx?$': [require.resolve('./tests/support/jest/sharedTransform'), { platform }],
-});
+const transform = { '\\.[cm]?[jt]sx?$': require.resolve('./tests/support/jest/transform') };
 
 const phoneProject = (platform) => ({
     displayName: platform,
@@ -30,12 +29,13 @@ const phoneProject = (platform) => ({
     rootDir: __dirname,
     testMatch: ['<rootDir>/tests/**/*.test.js'],
     testPathIgnorePatterns: ['/tests/live/'],
-    transform: babelFor(platform),
+    transform,
     transformIgnorePatterns: [
         `/node_modules/(?!${UNBUILT.join('|')})`,
         '/react-native-reanimated/plugin/',
     ],
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/tests/support/jest/resolver.js',
+    testEnvironment: '<rootDir>/tests/support/jest/environment.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
         '<rootDir>/tests/support/jest/platformReads.js',
@@ -49,13 +49,13 @@ const liveProject = {
     rootDir: ROOT,
     roots: ['<rootDir>/frontend/tests'],
     testMatch: ['**/live/*.test.js'],
-    transform: babelFor('ios'),
+    transform,
     transformIgnorePatterns: ['/node_modules/(?!expo/|p-limit/|yocto-queue/)'],
 };
 
 module.exports = {
     projects: [phoneProject('ios'), phoneProject('android'), liveProject],
     testTimeout: 120_000,
-    // Workers grow with each file, but a new one takes seconds to load Babel and the libraries.
+    // Workers grow with each file, but a new one takes seconds to load the libraries.
     workerIdleMemoryLimit: '1GB',
 };

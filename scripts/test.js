@@ -58,11 +58,19 @@ const STAGES = {
                 cwd: FRONTEND,
                 env,
             });
-            const files = fs.readFileSync(list, 'utf8').trim().split('\n');
-            // This run ends last, when the other stages have left their cores free.
-            await node([...jest(CORES), '--selectProjects=android', '--runTestsByPath', ...files], {
-                cwd: FRONTEND,
-            });
+            const tests = fs.readFileSync(list, 'utf8').trim().split('\n').map(JSON.parse);
+            const names = tests.map(({ name }) => name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
+            await node(
+                [
+                    // This run ends last, when the other stages have left their cores free.
+                    ...jest(2),
+                    '--selectProjects=android',
+                    `--testNamePattern=^(${names.join('|')})$`,
+                    '--runTestsByPath',
+                    ...new Set(tests.map(({ file }) => file)),
+                ],
+                { cwd: FRONTEND }
+            );
         } finally {
             fs.rmSync(folder, { recursive: true });
         }

@@ -16,7 +16,7 @@ const changePhone = (change) => {
     if (getScheme() !== before) phone.listener({ colorScheme: getScheme() });
 };
 const setSun = () => settle(() => changePhone({ system: 'dark' }));
-const WHILE_HELD = Platform.select({ android: 'light', ios: 'dark' });
+const getHeldScheme = () => Platform.select({ android: 'light', ios: 'dark' });
 
 const show = (Screen, props) =>
     showScreen((screenProps) => (
@@ -51,7 +51,7 @@ test('a recording goes on through a change of the system’s theme', async () =>
     await touch('Grant');
     await hear(2);
     await setSun();
-    expect(getScheme()).toBe(WHILE_HELD);
+    expect(getScheme()).toBe(getHeldScheme());
 
     await hear(5);
     await touch('Release');
@@ -66,7 +66,7 @@ test('a form with no draft keeps what is typed, and the theme follows once it is
     await type('new@example.org');
     await setSun();
     expect(screen.getByDisplayValue('new@example.org')).toBeOnTheScreen();
-    expect(getScheme()).toBe(WHILE_HELD);
+    expect(getScheme()).toBe(getHeldScheme());
 
     await type('');
     expect(getScheme()).toBe('dark');

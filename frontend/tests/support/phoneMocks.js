@@ -3,6 +3,7 @@ import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import React from 'react';
 import { Platform, ReactNativeVersion } from 'react-native';
 
 import { expectFitForPhone } from './nativeRules';
@@ -22,11 +23,6 @@ jest.mock('react-native-keyboard-controller', () => {
 jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default
-);
-
-// Metro takes this from source. In the built copy, Babel does not find its worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-    require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
 );
 
 // Neither has a stand-in for its Android half.
@@ -75,7 +71,14 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
 const { major, minor, patch } = ReactNativeVersion;
 Platform.constants.reactNativeVersion = { major, minor, patch };
 
-// React captures a stack for each element, and Jest asks for a hundred frames.
+// React captures a stack for each element until this count reaches 10,000, and clears it each second.
+Object.defineProperty(
+    React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+    'recentlyCreatedOwnerStacks',
+    { get: () => Infinity, set: () => {} }
+);
+
+// Jest asks for a hundred frames, and maps each to its source.
 Error.stackTraceLimit = 15;
 
 // The preset's is a mock, which would record each of React's millions of calls.

@@ -1,17 +1,23 @@
-// Lists the test files that name `Platform`, or whose tests reach app code that reads it.
-// scripts/test.js runs every file as iOS, and then those on the list as Android.
-import { appendFileSync, readFileSync } from 'node:fs';
+// Lists the tests that read `Platform`, themselves or in the app. scripts/test.js runs every test
+// as iOS, and then those on the list as Android.
+import { appendFileSync } from 'node:fs';
 
 const LIST = process.env.PLATFORM_TESTS_LIST;
+
+let isReadBySetUp = false;
 
 // What was read so far was read by imports, which nearly every file shares.
 beforeAll(() => {
     globalThis.hasReadPlatform = false;
 });
 
-afterAll(() => {
-    const { testPath } = expect.getState();
-    const dependsOnPlatform =
-        globalThis.hasReadPlatform || /\bPlatform\b/.test(readFileSync(testPath, 'utf8'));
-    if (LIST && dependsOnPlatform) appendFileSync(LIST, `${testPath}\n`);
+beforeEach(() => {
+    isReadBySetUp ||= globalThis.hasReadPlatform;
+});
+
+afterEach(() => {
+    const { testPath, currentTestName } = expect.getState();
+    if (LIST && (isReadBySetUp || globalThis.hasReadPlatform))
+        appendFileSync(LIST, `${JSON.stringify({ file: testPath, name: currentTestName })}\n`);
+    globalThis.hasReadPlatform = false;
 });
