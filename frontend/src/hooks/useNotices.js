@@ -18,6 +18,9 @@ export const useNotices = () => {
             void dispatch(offerUndo(text))
                 .then((isUndone) => (isUndone ? onUndo() : onLapse?.()))
                 .catch(notifyFailure);
-        return { notify, notifyFailure, notifyWithUndo };
+        /** Dispatches a thunk, and then shows its failure or any `doneText`. It never rejects. */
+        const attempt = (thunk, doneText) =>
+            dispatch(thunk).then(() => doneText && notify(doneText), notifyFailure);
+        return { attempt, notify, notifyFailure, notifyWithUndo };
     }, [dispatch]);
 };

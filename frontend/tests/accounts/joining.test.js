@@ -13,7 +13,7 @@ import {
     postInvitation,
 } from '../../src/services/api/invitationService';
 import { accountClosed, accountOpened } from '../../src/store/account/accountActions';
-import { invitationHeld, selectHeldInvitation } from '../../src/store/joining/joiningSlice';
+import { invitationReceived, selectVisitorInvitation } from '../../src/store/joining/joiningSlice';
 import { Failure } from '../../src/utils/failures';
 import { expectFitForPhone } from '../support/nativeRules';
 import { createOpenStore, EDITOR, MEMBER, showScreen } from '../support/renderScreen';
@@ -94,9 +94,9 @@ describe('Register', () => {
 
 test('the device forgets an invitation once somebody is in', () => {
     const store = createOpenStore({ account: null });
-    store.dispatch(invitationHeld(CODE));
+    store.dispatch(invitationReceived(CODE));
     store.dispatch(accountOpened({ account: MEMBER, stored: {} }));
-    expect(selectHeldInvitation(store.getState())).toBeNull();
+    expect(selectVisitorInvitation(store.getState())).toBeNull();
 });
 
 test('an editor makes, shares, shows and revokes an invitation', async () => {

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { colors } from '../../constants/theme';
 import { usePickerActions } from '../../hooks/media/usePickerActions';
-import { useNotices } from '../../hooks/useNotices';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectAccount } from '../../store/account/accountSlice';
 import { replaceAvatar } from '../../store/account/accountThunks';
 import { selectIsAvatarQueued } from '../../store/room/outbox/outboxSlice';
@@ -22,22 +22,13 @@ import PersonAvatar from './PersonAvatar';
 const AvatarEditor = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const { notifyFailure } = useNotices();
     const account = useSelector(selectAccount);
     const [isChoosing, setChoosing] = useState(false);
-    const [isSaving, setSaving] = useState(false);
+    const [isSaving, replaceWith] = useBusyAction(async (file) => {
+        await dispatch(queueAvatar(file));
+        if (!file) await dispatch(replaceAvatar(null));
+    });
     const isBusy = useSelector(selectIsAvatarQueued) || isSaving;
-
-    const replaceWith = async (file) => {
-        setSaving(true);
-        try {
-            await dispatch(queueAvatar(file));
-            if (!file) await dispatch(replaceAvatar(null));
-        } catch (failure) {
-            notifyFailure(failure);
-        }
-        setSaving(false);
-    };
 
     const sources = usePickerActions({
         name: 'avatar',

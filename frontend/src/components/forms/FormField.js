@@ -39,7 +39,6 @@ const FormField = ({
     const isPassword = kind === 'password' || kind === 'newPassword';
     const problem = fieldState.error?.problem;
     const value = field.value ?? '';
-    const length = countCharacters(value.trim());
     const onward = leadsTo && {
         enterKeyHint: 'next',
         onSubmitEditing: () => form.setFocus(leadsTo),
@@ -50,8 +49,7 @@ const FormField = ({
             label={label}
             hint={hint}
             error={problem && describeProblem(t, problem)}
-            tally={max && `${length} / ${max}`}
-            isOverLimit={length > max}
+            tally={max && { count: countCharacters(value.trim()), max }}
         >
             <OutlinedInput
                 {...KINDS[kind]}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { colors } from '../../constants/theme';
 import { useNotices } from '../../hooks/useNotices';
@@ -13,14 +13,13 @@ import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 /** The full-screen viewer, in which an editor can also remove a photo. */
 const CoverageViewer = ({ photos, startIndex, onClose }) => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
-    const { notifyFailure } = useNotices();
+    const { attempt } = useNotices();
     const isEditor = useSelector(selectIsEditor);
     const [unwanted, setUnwanted] = useState(null);
 
     const remove = () => {
         onClose();
-        dispatch(removeCoveragePhoto(unwanted)).catch(notifyFailure);
+        attempt(removeCoveragePhoto(unwanted));
     };
     const renderRemoval = (photo) => (
         <GlyphButton

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { useNotices } from '../../hooks/useNotices';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { cancelGathering, deleteGathering } from '../../store/gatherings/gatheringThunks';
 import PillButton from '../ui/buttons/PillButton';
 import ConfirmDialog from '../ui/overlays/ConfirmDialog';
@@ -13,15 +13,8 @@ const WAYS = { cancel: cancelGathering, delete: deleteGathering };
 const WithdrawGatheringButton = ({ id, way, onDone }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const { notifyFailure } = useNotices();
     const [isAsking, setAsking] = useState(false);
-    const [isBusy, setBusy] = useState(false);
-
-    const withdraw = async () => {
-        setBusy(true);
-        await dispatch(WAYS[way](id)).then(onDone, notifyFailure);
-        setBusy(false);
-    };
+    const [isBusy, withdraw] = useBusyAction(() => dispatch(WAYS[way](id)).then(onDone));
 
     return (
         <>

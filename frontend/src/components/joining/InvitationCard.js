@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { useForumName } from '../../hooks/joining/useForumName';
 import { useCopying } from '../../hooks/useCopying';
@@ -23,9 +22,8 @@ import InvitationPoster from './InvitationPoster';
 const InvitationCard = ({ invitation }) => {
     const { id, code, url, uses, maxUses, expiresAt } = invitation;
     const { t } = useTranslation();
-    const dispatch = useDispatch();
     const { dayAndTime } = useDates();
-    const { notifyFailure } = useNotices();
+    const { attempt, notifyFailure } = useNotices();
     const copyLink = useCopying('news.linkCopied');
     const title = t('auth.invited', { name: isolate(useForumName()) });
     const [overlay, setOverlay] = useState(null);
@@ -84,7 +82,7 @@ const InvitationCard = ({ invitation }) => {
                     text={t('joining.revokeEffect')}
                     confirmLabel={t('joining.revoke')}
                     isDestructive
-                    onConfirm={() => dispatch(revokeInvitation(id)).catch(notifyFailure)}
+                    onConfirm={() => attempt(revokeInvitation(id))}
                     onClose={close}
                 />
             )}

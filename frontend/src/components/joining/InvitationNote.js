@@ -6,7 +6,7 @@ import { readInvitationCode } from '../../../../common/invitations';
 import { useForumName } from '../../hooks/joining/useForumName';
 import { dropFragment } from '../../services/device/sharing/linkFragment';
 import { selectForum } from '../../store/forumSlice';
-import { invitationHeld } from '../../store/joining/joiningSlice';
+import { invitationReceived } from '../../store/joining/joiningSlice';
 import { describeFailure } from '../../utils/failures';
 import { isolate } from '../../utils/text/bidi';
 import ForumContact from '../common/ForumContact';
@@ -24,7 +24,7 @@ const InvitationEntry = ({ text, onChange }) => {
         if (!code) return;
         // Or a reload would bring back the link that this replaces.
         dropFragment();
-        dispatch(invitationHeld(code));
+        dispatch(invitationReceived(code));
     };
     return (
         <Panel isPadded>

@@ -1,31 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { useNotices } from '../../hooks/useNotices';
 import { saveForum, selectForum } from '../../store/forumSlice';
-import ChoiceRow from '../ui/inputs/ChoiceRow';
+import ChoiceRows from '../ui/inputs/ChoiceRows';
 
 const CHOICES = { open: true, invited: false };
 
 /** Whether anyone may register, or only the invited. A choice is saved at once. */
 const JoiningChoice = () => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
-    const { notifyFailure } = useNotices();
+    const { attempt } = useNotices();
     const forum = useSelector(selectForum);
+    const choices = Object.entries(CHOICES).map(([id, value]) => ({
+        value,
+        label: t(`joining.choices.${id}`),
+        hint: t(`joining.choices.${id}Hint`),
+    }));
     return (
-        <View role="radiogroup" aria-label={t('joining.whoJoins')}>
-            {Object.entries(CHOICES).map(([id, registrationOpen]) => (
-                <ChoiceRow
-                    key={id}
-                    label={t(`joining.choices.${id}`)}
-                    hint={t(`joining.choices.${id}Hint`)}
-                    isChosen={forum.registrationOpen === registrationOpen}
-                    onPress={() => dispatch(saveForum({ registrationOpen })).catch(notifyFailure)}
-                />
-            ))}
-        </View>
+        <ChoiceRows
+            label={t('joining.whoJoins')}
+            choices={choices}
+            chosen={forum.registrationOpen}
+            onChoose={(registrationOpen) => attempt(saveForum({ registrationOpen }))}
+        />
     );
 };
 

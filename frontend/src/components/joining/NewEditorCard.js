@@ -13,7 +13,7 @@ import SectionTitle from '../ui/SectionTitle';
 
 import JoiningChoice from './JoiningChoice';
 
-/** Shows an editor who may join and what the forum is called, until they put it away. */
+/** Shows an editor who may join and what the forum is called, until they close it. */
 const NewEditorCard = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { styles } from '../../styles/components/ui/buttons/GlyphButtonStyles';
 import Tappable from '../ui/buttons/Tappable';
 import Glyph from '../ui/Glyph';
@@ -10,7 +10,7 @@ import Spinner from '../ui/Spinner';
 /** What a mouse or keyboard has in place of pulling a RefreshableList. */
 const RefreshButton = ({ onRefresh }) => {
     const { t } = useTranslation();
-    const { isRefreshing, refresh } = useRefresh(onRefresh);
+    const [isRefreshing, refresh] = useBusyAction(() => onRefresh());
     return (
         <Tappable
             aria-label={t('pictures.refresh')}

@@ -1,13 +1,13 @@
 import { FlatList } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useBusyAction } from '../../hooks/useBusyAction';
 
 import PullToRefresh from './PullToRefresh';
 
 /** A FlatList that is pulled down to run `onRefresh`, which gives a promise. */
 const RefreshableList = ({ onRefresh, ...list }) => {
-    const { isRefreshing, refresh } = useRefresh(onRefresh);
+    const [isRefreshing, refresh] = useBusyAction(() => onRefresh());
     return (
         <FlatList
             {...list}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { useNewsReactions } from '../../hooks/news/useNewsReactions';
 import { useNotices } from '../../hooks/useNotices';
@@ -9,15 +8,14 @@ import ReactionPicker from '../chat/actions/ReactionPicker';
 
 const NewsReactions = ({ item, style }) => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
-    const { notifyFailure } = useNotices();
+    const { attempt } = useNotices();
     const { reactions, myReaction } = useNewsReactions(item);
     return (
         <View role="group" aria-label={t('news.reactions')}>
             <ReactionPicker
                 chosen={myReaction}
                 reactions={reactions}
-                onPick={(emoji) => dispatch(queueNewsReaction(item.id, emoji)).catch(notifyFailure)}
+                onPick={(emoji) => attempt(queueNewsReaction(item.id, emoji))}
                 style={style}
             />
         </View>

@@ -8,14 +8,13 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { SAVING, saveMedia } from '../../services/device/media/mediaSaving';
 import { styles } from '../../styles/components/pictures/PictureViewerStyles';
 import { describeFailure } from '../../utils/failures';
+import { toNamedFile } from '../../utils/media/fileNames';
 import AppText from '../ui/AppText';
 import GlyphButton from '../ui/buttons/GlyphButton';
 import Callout from '../ui/Callout';
 import WrittenText from '../ui/WrittenText';
 
 import PictureStepButtons from './PictureStepButtons';
-
-const getFileName = ({ url, fileName }) => fileName ?? `youth-forum-${url.split('/').pop()}`;
 
 const ViewerControls = ({ picture, index, total, actions, onStep, onClose }) => {
     const { t } = useTranslation();
@@ -28,7 +27,7 @@ const ViewerControls = ({ picture, index, total, actions, onStep, onClose }) => 
     const save = async () => {
         const { url } = picture;
         setSaving({ isBusy: true });
-        await saveMedia({ url, fileName: getFileName(picture) }).then(
+        await saveMedia(toNamedFile(picture)).then(
             () => setSaving({}),
             (error) => setSaving({ url, failure: error })
         );

@@ -101,9 +101,9 @@ const ZoomablePictures = ({ ref, pictures, index, onIndexChange, onStep, onTap, 
         if (!isZoomedOut()) return;
         const across = Math.abs(translationX);
         const side = Math.sign(translationX);
-        const reach = across + velocityX * side * COASTING_SEC;
+        const coastedTo = across + velocityX * side * COASTING_SEC;
         if (translationY > Math.max(across, CLOSING_PULL)) leave();
-        else if (across > Math.abs(translationY) && reach > width * TURNING_SHARE)
+        else if (across > Math.abs(translationY) && coastedTo > width * TURNING_SHARE)
             onStep(-side * forward);
     });
 

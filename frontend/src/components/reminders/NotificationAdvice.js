@@ -26,7 +26,7 @@ import Callout from '../ui/Callout';
 const NotificationAdvice = ({ topic = 'reminders' }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const { notifyFailure } = useNotices();
+    const { attempt, notifyFailure } = useNotices();
     const isEnabled = useSelector(selectNotificationsEnabled);
     const permission = useSelector(selectNotificationPermission);
     const isAlarmTipDue = useSelector(selectIsAlarmTipDue);
@@ -35,7 +35,7 @@ const NotificationAdvice = ({ topic = 'reminders' }) => {
         dispatch(notificationsToggled(true));
         dispatch(askForNotifications());
     };
-    const closeTip = () => dispatch(dismissAlarmTip()).catch(notifyFailure);
+    const closeTip = () => attempt(dismissAlarmTip());
 
     if (!permission) return null;
     if (!isEnabled || permission !== 'granted') {

@@ -29,7 +29,7 @@ import { useNotices } from '../useNotices';
 /** Those that send or edit reject with a Failure, so that the draft can be kept. The rest never do. */
 export const useRoomActions = () => {
     const { dispatch, getState } = useStore();
-    const { notifyFailure, notifyWithUndo } = useNotices();
+    const { attempt, notifyFailure, notifyWithUndo } = useNotices();
 
     return useMemo(() => {
         const bind =
@@ -39,7 +39,7 @@ export const useRoomActions = () => {
         const bindWithNotice =
             (thunk) =>
             (...args) =>
-                dispatch(thunk(...args)).catch(notifyFailure);
+                attempt(thunk(...args));
         const queueSavings = (ids, isSaved) =>
             Promise.all(ids.map((id) => dispatch(queueSaving(id, isSaved))));
         const setSaved = async (ids, isSaved) => {
@@ -85,5 +85,5 @@ export const useRoomActions = () => {
             discard: (clientId) => discard(clientId).catch(notifyFailure),
             markRead: bind(markRead),
         };
-    }, [dispatch, getState, notifyFailure, notifyWithUndo]);
+    }, [attempt, dispatch, getState, notifyFailure, notifyWithUndo]);
 };

@@ -16,7 +16,7 @@ import Panel from '../../components/ui/Panel';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useExpectedSignIn } from '../../hooks/forms/useExpectedSignIn';
 import { useLostAnswer } from '../../hooks/forms/useLostAnswer';
-import { useHeldInvitation } from '../../hooks/joining/useHeldInvitation';
+import { useVisitorInvitation } from '../../hooks/joining/useVisitorInvitation';
 import { useFreshForum } from '../../hooks/useFreshForum';
 import { createAccount, signIn } from '../../store/account/accountLifecycle';
 import { selectForum } from '../../store/forumSlice';
@@ -28,7 +28,7 @@ const CreateAccountScreen = ({ navigation, route }) => {
     // A pause that has ended must not keep the button off.
     useFreshForum();
     const { registrationOpen, needsEditor } = useSelector(selectForum);
-    const invitation = useHeldInvitation(route.params?.invitation);
+    const invitation = useVisitorInvitation(route.params?.invitation);
     const isAdmitted = registrationOpen || Boolean(invitation.code && !invitation.refusal);
     const takesCode = !registrationOpen && needsEditor;
     const language = useSelector(selectLanguageChoice);

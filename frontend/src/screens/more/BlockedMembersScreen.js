@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import PersonAvatar from '../../components/accounts/PersonAvatar';
 import PersonName from '../../components/accounts/PersonName';
-import ListPlaceholder from '../../components/lists/ListPlaceholder';
+import CardList from '../../components/lists/CardList';
 import PillButton from '../../components/ui/buttons/PillButton';
-import CardGap from '../../components/ui/CardGap';
 import Panel from '../../components/ui/Panel';
 import { useBlocking } from '../../hooks/chat/useBlocking';
 import { selectRoomFailure } from '../../store/room/roomSelectors';
@@ -35,23 +33,19 @@ const BlockedMembersScreen = () => {
     );
 
     return (
-        <FlatList
-            data={blocked}
+        <CardList
+            list={{
+                items: blocked,
+                isLoading: !blocked && !failure,
+                failure,
+                retry: () => dispatch(retryNow()),
+            }}
             renderItem={renderPerson}
-            contentContainerStyle={styles.list}
-            ItemSeparatorComponent={CardGap}
-            ListEmptyComponent={
-                <ListPlaceholder
-                    list={{
-                        isLoading: !blocked && !failure,
-                        failure,
-                        retry: () => dispatch(retryNow()),
-                    }}
-                    icon="account-check-outline"
-                    title={t('safety.noBlocks')}
-                    help={t('safety.noBlocksHelp')}
-                />
-            }
+            empty={{
+                icon: 'account-check-outline',
+                title: t('safety.noBlocks'),
+                help: t('safety.noBlocksHelp'),
+            }}
         />
     );
 };

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { TEXT_LIMITS } from '../../../../common/limits';
 import MemberCard from '../../components/accounts/MemberCard';
 import ConnectionStrip from '../../components/common/ConnectionStrip';
-import ListFoot from '../../components/lists/ListFoot';
-import ListPlaceholder from '../../components/lists/ListPlaceholder';
+import CardList from '../../components/lists/CardList';
 import PillButton from '../../components/ui/buttons/PillButton';
-import CardGap from '../../components/ui/CardGap';
 import ChoicePills from '../../components/ui/inputs/ChoicePills';
 import OutlinedInput from '../../components/ui/inputs/OutlinedInput';
 import { useList } from '../../hooks/useList';
@@ -72,22 +70,15 @@ const MemberListScreen = ({ navigation, route }) => {
                     </>
                 )}
             </View>
-            <FlatList
-                data={members.items}
+            <CardList
+                list={members}
                 renderItem={({ item }) => <MemberCard member={item} onChange={change} />}
                 contentContainerStyle={styles.list}
-                ItemSeparatorComponent={CardGap}
-                keyboardShouldPersistTaps="handled"
-                onEndReached={members.loadMore}
-                ListFooterComponent={<ListFoot list={members} />}
-                ListEmptyComponent={
-                    <ListPlaceholder
-                        list={members}
-                        icon="account-search-outline"
-                        title={t('more.noMembers')}
-                        help={t(id ? 'more.memberHasLeft' : emptyHelp)}
-                    />
-                }
+                empty={{
+                    icon: 'account-search-outline',
+                    title: t('more.noMembers'),
+                    help: t(id ? 'more.memberHasLeft' : emptyHelp),
+                }}
             />
         </>
     );

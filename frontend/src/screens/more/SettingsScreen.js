@@ -5,7 +5,7 @@ import { LANGUAGES } from '../../../../common/vocabulary';
 import ScrollPage from '../../components/common/ScrollPage';
 import NotificationAdvice from '../../components/reminders/NotificationAdvice';
 import MenuRow from '../../components/ui/buttons/MenuRow';
-import ChoiceRow from '../../components/ui/inputs/ChoiceRow';
+import ChoiceRows from '../../components/ui/inputs/ChoiceRows';
 import SwitchRow from '../../components/ui/inputs/SwitchRow';
 import Panel from '../../components/ui/Panel';
 import SectionTitle from '../../components/ui/SectionTitle';
@@ -26,20 +26,17 @@ import { CHAT_LEVELS } from '../../utils/pushRule';
 
 const THEMES = ['system', 'light', 'dark'];
 
-const Choices = ({ name, choices, chosen, onChoose }) => {
+const Choices = ({ name, choices, ...choosing }) => {
     const { t } = useTranslation();
     return (
         <>
             <SectionTitle text={t(name)} />
-            <Panel role="radiogroup" aria-label={t(name)}>
-                {choices.map((choice) => (
-                    <ChoiceRow
-                        key={choice}
-                        label={t(`${name}s.${choice}`)}
-                        isChosen={choice === chosen}
-                        onPress={() => onChoose(choice)}
-                    />
-                ))}
+            <Panel>
+                <ChoiceRows
+                    label={t(name)}
+                    choices={choices.map((value) => ({ value, label: t(`${name}s.${value}`) }))}
+                    {...choosing}
+                />
             </Panel>
         </>
     );

@@ -14,7 +14,7 @@ export const joiningSlice = createSlice({
     },
     reducers: {
         joiningRestored: (state, { payload }) => ({ ...state, ...payload }),
-        invitationHeld: setField('invitation'),
+        invitationReceived: setField('invitation'),
         offerSettled: (state, { payload }) => {
             state.settled[payload] = true;
         },
@@ -24,10 +24,10 @@ export const joiningSlice = createSlice({
             state.invitation = null;
         }),
     selectors: {
-        selectHeldInvitation: (state) => state.invitation,
+        selectVisitorInvitation: (state) => state.invitation,
         selectIsOfferSettled: (state, name) => Boolean(state.settled[name]),
     },
 });
 
-export const { joiningRestored, invitationHeld, offerSettled } = joiningSlice.actions;
-export const { selectHeldInvitation, selectIsOfferSettled } = joiningSlice.selectors;
+export const { joiningRestored, invitationReceived, offerSettled } = joiningSlice.actions;
+export const { selectVisitorInvitation, selectIsOfferSettled } = joiningSlice.selectors;

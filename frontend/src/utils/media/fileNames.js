@@ -26,3 +26,9 @@ export const getFileIcon = (name) => {
     const entry = ICONS.find(([, extensions]) => extensions.split(' ').includes(extension));
     return entry?.[0] ?? 'file-outline';
 };
+
+/** A photo or a video as saving takes it. Most have no name of their own. */
+export const toNamedFile = ({ url, fileName }) => ({
+    url,
+    fileName: fileName ?? `youth-forum-${url.split('/').pop()}`,
+});

@@ -1,7 +1,7 @@
 import { findMatches } from '../../../../common/folding';
 import { clipText } from '../../../../common/text';
 
-const REACH = { characters: 100, lines: 2 };
+const AROUND_MATCH = { characters: 100, lines: 2 };
 const SPACE = /\s/;
 
 // The gap between the two keeps "Read more" from hiding just a line.
@@ -14,7 +14,7 @@ const findEdge = (text, from, step) => {
     let [at, lines] = [from, 0];
     for (; text[at] !== undefined; at += step) {
         if (text[at] === '\n') lines += 1;
-        const isFar = lines > REACH.lines || Math.abs(at - from) > REACH.characters;
+        const isFar = lines > AROUND_MATCH.lines || Math.abs(at - from) > AROUND_MATCH.characters;
         if (isFar && SPACE.test(text[at])) break;
     }
     return at;

@@ -18,7 +18,7 @@ import SubmitButton from '../../forms/SubmitButton';
 import AppText from '../../ui/AppText';
 import PillButton from '../../ui/buttons/PillButton';
 import Callout from '../../ui/Callout';
-import ChoiceRow from '../../ui/inputs/ChoiceRow';
+import ChoiceRows from '../../ui/inputs/ChoiceRows';
 import BottomSheet from '../../ui/overlays/BottomSheet';
 import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 import MessageQuote from '../message/MessageQuote';
@@ -49,16 +49,15 @@ const ReportSheet = ({ message, onClose }) => {
                 <AppText variant="small" tone="muted" style={styles.line}>
                     {t('safety.reportHelp')}
                 </AppText>
-                <View role="radiogroup" aria-label={t('safety.reason')}>
-                    {REPORT_REASONS.map((reason) => (
-                        <ChoiceRow
-                            key={reason}
-                            label={t(`safety.reasons.${reason}`)}
-                            isChosen={field.value === reason}
-                            onPress={() => field.onChange(reason)}
-                        />
-                    ))}
-                </View>
+                <ChoiceRows
+                    label={t('safety.reason')}
+                    choices={REPORT_REASONS.map((value) => ({
+                        value,
+                        label: t(`safety.reasons.${value}`),
+                    }))}
+                    chosen={field.value}
+                    onChoose={field.onChange}
+                />
                 {fieldState.error && (
                     <AppText role="alert" variant="small" tone="error" style={styles.line}>
                         {t('safety.chooseReason')}

@@ -1,23 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNotices } from '../../../hooks/useNotices';
+import { useBusyAction } from '../../../hooks/useBusyAction';
+import { failAsUnreachable } from '../../../utils/failures';
 import PillButton from '../../ui/buttons/PillButton';
 
 /** `onLoaded` gets VideoTrimmer, which browsers load on first use. */
 const TrimButton = ({ look, onLoaded }) => {
     const { t } = useTranslation();
-    const { notifyFailure } = useNotices();
-    const [isLoading, setLoading] = useState(false);
-
-    const load = async () => {
-        setLoading(true);
-        await import('../trimmer/VideoTrimmer').then(
-            (loaded) => onLoaded(loaded.default),
-            () => notifyFailure({ code: 'unreachable' })
-        );
-        setLoading(false);
-    };
+    const [isLoading, load] = useBusyAction(async () => {
+        const loaded = await import('../trimmer/VideoTrimmer').catch(failAsUnreachable);
+        onLoaded(loaded.default);
+    });
 
     return (
         <PillButton

@@ -11,7 +11,7 @@ export const TrimUnsentContext = createContext(null);
 /** Trims a refused video for the rows in `children`, which a list may recycle meanwhile. */
 const UnsentVideoTrimming = ({ children }) => {
     const dispatch = useDispatch();
-    const { notifyFailure } = useNotices();
+    const { attempt, notifyFailure } = useNotices();
     const [{ Trimmer, clientId, file }, setTrimming] = useState({});
     const close = () => setTrimming({});
 
@@ -25,7 +25,7 @@ const UnsentVideoTrimming = ({ children }) => {
     );
 
     const send = async (part) => {
-        await dispatch(replaceVideo(clientId, part)).catch(notifyFailure);
+        await attempt(replaceVideo(clientId, part));
         dropScratchFile(part);
         close();
     };

@@ -33,25 +33,13 @@ import MentionSuggestions, { describeSuggestions, keepFocusInField } from './Men
 const { max } = TEXT_LIMITS.message;
 const TALLY_FROM = max - 200;
 
-const ReplyBar = ({ quote, onCancel }) => {
-    const { t } = useTranslation();
-    return (
-        <View style={styles.replyBar}>
-            <MessageQuote quote={quote} phrase="chat.replyingTo" style={styles.quote} />
-            <GlyphButton icon="close" label={t('chat.cancelReply')} onPress={onCancel} />
-        </View>
-    );
-};
-
-const EditBar = ({ message, onCancel }) => {
-    const { t } = useTranslation();
-    return (
-        <View style={styles.replyBar}>
-            <MessageQuote quote={message} title={t(getEditLabel(message))} style={styles.quote} />
-            <GlyphButton icon="close" label={t('chat.edit.cancel')} onPress={onCancel} />
-        </View>
-    );
-};
+/** The message that is being answered or edited. The other props are MessageQuote's. */
+const QuoteBar = ({ cancelLabel, onCancel, ...quote }) => (
+    <View style={styles.replyBar}>
+        <MessageQuote {...quote} style={styles.quote} />
+        <GlyphButton icon="close" label={cancelLabel} onPress={onCancel} />
+    </View>
+);
 
 /** `draft` is from useRoomDraft. `onSent` follows each text that the outbox has stored. */
 const RoomComposer = ({ ref, draft, onSent, onSendAttachment, onCreatePoll }) => {
@@ -98,14 +86,25 @@ const RoomComposer = ({ ref, draft, onSent, onSendAttachment, onCreatePoll }) =>
     return (
         <LabelledField
             error={isTooLong && describeProblem(t, { code: 'too_many_characters', count: max })}
-            tally={length >= TALLY_FROM && `${length} / ${max}`}
-            isOverLimit={isTooLong}
+            tally={length >= TALLY_FROM && { count: length, max }}
             style={styles.composer}
         >
             <MentionSuggestions suggestions={suggestions} />
-            {edited && <EditBar message={edited} onCancel={draft.cancelEdit} />}
+            {edited && (
+                <QuoteBar
+                    quote={edited}
+                    title={t(getEditLabel(edited))}
+                    cancelLabel={t('chat.edit.cancel')}
+                    onCancel={draft.cancelEdit}
+                />
+            )}
             {repliedQuote && !edited && (
-                <ReplyBar quote={repliedQuote} onCancel={draft.cancelReply} />
+                <QuoteBar
+                    quote={repliedQuote}
+                    phrase="chat.replyingTo"
+                    cancelLabel={t('chat.cancelReply')}
+                    onCancel={draft.cancelReply}
+                />
             )}
             <View style={styles.row}>
                 <View

@@ -11,6 +11,7 @@ import { SAVING, saveMedia } from '../../../services/device/media/mediaSaving';
 import { selectConnectionStatus } from '../../../store/connectionSlice';
 import { styles as shared } from '../../../styles/components/chat/media/MessageMediaStyles';
 import { styles } from '../../../styles/components/chat/media/VideoClipStyles';
+import { toNamedFile } from '../../../utils/media/fileNames';
 import { formatDuration } from '../../../utils/media/mediaFormats';
 import { isOnServer } from '../../../utils/media/mediaUrls';
 import Picture from '../../pictures/Picture';
@@ -23,12 +24,10 @@ import { FullScreenContext } from './mediaContexts';
 import TransferButton from './TransferButton';
 import VideoSurface from './VideoSurface';
 
-const toSaved = (url) => ({ url, fileName: `youth-forum-${url.split('/').pop()}` });
-
 /** Nothing, unless the video is being saved. */
 const Saving = ({ url }) => {
     const { t } = useRowTranslation();
-    const { isBusy, progress, cancel } = useFileAction(toSaved(url));
+    const { isBusy, progress, cancel } = useFileAction(toNamedFile({ url }));
     return (
         isBusy && (
             <TransferButton
@@ -48,7 +47,7 @@ const Saving = ({ url }) => {
 const Unplayable = ({ url, onRetry }) => {
     const { t } = useRowTranslation();
     const isCutOff = useSelector(selectConnectionStatus) !== 'connected' && isOnServer(url);
-    const { isBusy, run } = useFileAction(toSaved(url));
+    const { isBusy, run } = useFileAction(toNamedFile({ url }));
     const action = isCutOff
         ? { label: t('common.tryAgain'), onPress: onRetry }
         : { label: t(SAVING.labelKey), icon: SAVING.icon, onPress: () => run(saveMedia) };

@@ -45,8 +45,7 @@ const PollOptionFields = ({ form }) => {
                 key={index}
                 label={label}
                 error={error}
-                tally={length >= TALLY_FROM && `${length} / ${max}`}
-                isOverLimit={length > max}
+                tally={length >= TALLY_FROM && { count: length, max }}
             >
                 <OutlinedInput
                     ref={error ? field.ref : undefined}

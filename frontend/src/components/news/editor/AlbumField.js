@@ -12,7 +12,7 @@ import ListFoot from '../../lists/ListFoot';
 import ListPlaceholder from '../../lists/ListPlaceholder';
 import MenuRow from '../../ui/buttons/MenuRow';
 import Callout from '../../ui/Callout';
-import ChoiceRow from '../../ui/inputs/ChoiceRow';
+import ChoiceRows from '../../ui/inputs/ChoiceRows';
 import BottomSheet from '../../ui/overlays/BottomSheet';
 
 const AlbumSheet = ({ chosenId, onChoose, onClose }) => {
@@ -20,30 +20,26 @@ const AlbumSheet = ({ chosenId, onChoose, onClose }) => {
     const dates = useDates();
     const list = useList(gatheringList);
     const describe = ({ id, title, startsAt, photoCount: count }) => ({
-        id,
+        value: id,
         label: isolate(title),
         hint: `${dates.date(startsAt)} · ${t('gatherings.photoCount', { count })}`,
     });
     const choices = [
-        { id: null, label: t('newsEditor.album.none') },
+        { value: null, label: t('newsEditor.album.none') },
         ...list.items.filter(({ status }) => status !== 'cancelled').map(describe),
     ];
 
     return (
         <BottomSheet title={t('newsEditor.album.label')} onClose={onClose}>
-            <View role="radiogroup" aria-label={t('newsEditor.album.label')}>
-                {choices.map(({ id, ...row }) => (
-                    <ChoiceRow
-                        key={id}
-                        {...row}
-                        isChosen={id === chosenId}
-                        onPress={() => {
-                            onChoose(id);
-                            onClose();
-                        }}
-                    />
-                ))}
-            </View>
+            <ChoiceRows
+                label={t('newsEditor.album.label')}
+                choices={choices}
+                chosen={chosenId}
+                onChoose={(id) => {
+                    onChoose(id);
+                    onClose();
+                }}
+            />
             {choices.length === 1 && (
                 <ListPlaceholder
                     list={list}

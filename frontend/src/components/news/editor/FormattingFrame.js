@@ -36,7 +36,7 @@ export const Formatting = createContext(null);
 
 /**
  * A news form with the toolbar for its bodies beneath it, where the keyboard cannot hide it. Once
- * the page `isPastBodies` it is put away, or a stray tap would change text that is out of sight.
+ * the page `isPastBodies` it is hidden, or a stray tap would change text that is out of sight.
  */
 const FormattingFrame = ({ form, isPastBodies, children }) => {
     const { t } = useTranslation();

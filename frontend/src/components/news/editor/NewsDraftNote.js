@@ -22,7 +22,7 @@ const NewsDraftNote = ({ name, original, isBusy, onDiscard }) => {
     const [isAsking, setAsking] = useState(false);
     const [updatedAtOnOpening] = useState(original?.updatedAt);
 
-    const surprise = useSelector((state) => {
+    const warning = useSelector((state) => {
         const draft = selectNewsDraft(state, name);
         if (original) {
             const isOvertaken = (draft?.updatedAt ?? updatedAtOnOpening) !== original.updatedAt;
@@ -33,7 +33,7 @@ const NewsDraftNote = ({ name, original, isBusy, onDiscard }) => {
         return draft?.isOrphan && 'deleted';
     });
 
-    const note = surprise || (wasRestored && 'restored');
+    const note = warning || (wasRestored && 'restored');
     if (!note) return null;
     if (isBusy) return <Callout text={t('news.draft.sending')} />;
     return (

@@ -89,10 +89,11 @@ const PictureRow = ({ draft, index, handle, isChosen, isLocked, onChoose }) => {
                 <LabelledField
                     error={problem && describeProblem(t, problem)}
                     tally={
-                        problem &&
-                        `${countCharacters(caption.trim())} / ${TEXT_LIMITS.newsCaption.max}`
+                        problem && {
+                            count: countCharacters(caption.trim()),
+                            max: TEXT_LIMITS.newsCaption.max,
+                        }
                     }
-                    isOverLimit
                     style={styles.caption}
                 >
                     <OutlinedInput

@@ -75,7 +75,7 @@ const PicturesField = ({ draft, error, isLocked, scrollerRef }) => {
             label={t('news.pictures')}
             error={error || (failedCount > 0 && t('news.notUploaded', { count: failedCount }))}
             hint={t(isWaiting ? 'news.uploadsWait' : 'news.picturesHint')}
-            tally={`${total} / ${NEWS_PICTURES.max}`}
+            tally={{ count: total, max: NEWS_PICTURES.max }}
         >
             {total > 0 && (
                 <CoverField

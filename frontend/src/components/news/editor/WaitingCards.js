@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { pickVersion } from '../../../../../common/newsVersions';
 import { clipText } from '../../../../../common/text';
@@ -53,10 +52,9 @@ const LONGEST_NAME = 120;
 /** `draft` is one of `selectNewDrafts`. */
 export const DraftCard = ({ draft: { key, text = {}, changedAt } }) => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
     const navigation = useNavigation();
     const dates = useDates();
-    const { notifyFailure } = useNotices();
+    const { attempt } = useNotices();
     const [cover] = useDraftPictures(getDraftName(key)).pictures;
     const words = [text.title, text.translatedTitle, text.body].find((each) => each?.trim());
     const title = words ? clipText(words.trim(), LONGEST_NAME) : t('newsEditor.untitled');
@@ -69,7 +67,7 @@ export const DraftCard = ({ draft: { key, text = {}, changedAt } }) => {
             action={{
                 icon: 'trash-can-outline',
                 label: t('newsEditor.drafts.delete', { title: isolate(title) }),
-                onPress: () => dispatch(deleteDraftWithUndo(key)).catch(notifyFailure),
+                onPress: () => attempt(deleteDraftWithUndo(key)),
             }}
             onPress={() => navigation.navigate('newsEditor', { draft: key })}
         />
@@ -78,19 +76,14 @@ export const DraftCard = ({ draft: { key, text = {}, changedAt } }) => {
 
 export const ScheduledCard = ({ item }) => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
     const navigation = useNavigation();
     const dates = useDates();
-    const { notify, notifyFailure } = useNotices();
+    const { attempt } = useNotices();
     const [overlay, setOverlay] = useState(null);
     const { title } = pickVersion(item, useLanguage());
     const close = () => setOverlay(null);
     const edit = () => navigation.navigate('newsEditor', { id: item.id });
-    const publish = () =>
-        dispatch(publishScheduledItem(item.id)).then(
-            () => notify(t('news.published')),
-            notifyFailure
-        );
+    const publish = () => attempt(publishScheduledItem(item.id), t('news.published'));
 
     const actions = [
         { icon: 'pencil-outline', label: t('newsEditor.schedule.change'), onPress: edit },

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { colors } from '../../../constants/theme';
 import { useNotices } from '../../../hooks/useNotices';
@@ -15,16 +15,12 @@ import CardGap from '../../ui/CardGap';
 /** Clears only what this device knows of, so an item that came while it was offline stays unread. */
 const MarkAllReadButton = () => {
     const { t } = useTranslation();
-    const dispatch = useDispatch();
-    const { notify, notifyFailure } = useNotices();
+    const { attempt } = useNotices();
     const [newest] = useSelector(selectUnreadNews);
     if (!newest) return null;
 
     const markAll = () =>
-        dispatch(queueNewsReading({ upTo: newest.publishedAt })).then(
-            () => notify(t('news.allRead')),
-            notifyFailure
-        );
+        attempt(queueNewsReading({ upTo: newest.publishedAt }), t('news.allRead'));
     return (
         <GlyphButton
             icon="check-all"

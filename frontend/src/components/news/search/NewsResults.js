@@ -1,7 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { foldText } from '../../../../../common/folding';
@@ -10,8 +9,7 @@ import { useList } from '../../../hooks/useList';
 import { selectHasNetwork } from '../../../store/connectionSlice';
 import { foundNews, newsList } from '../../../store/news/newsList';
 import { styles } from '../../../styles/screens/news/NewsListScreenStyles';
-import ListFoot from '../../lists/ListFoot';
-import ListPlaceholder from '../../lists/ListPlaceholder';
+import CardList from '../../lists/CardList';
 import Callout from '../../ui/Callout';
 import NewsCard from '../NewsCard';
 
@@ -33,31 +31,26 @@ const useNewsSearch = (query) => {
 
 const NewsResults = ({ query }) => {
     const { t } = useTranslation();
-    const { items, isPartial, ...results } = useNewsSearch(query);
+    const results = useNewsSearch(query);
 
     return (
-        <FlatList
+        <CardList
             testID="news-results"
-            data={items}
+            list={results}
             renderItem={({ item }) => <NewsCard item={item} query={query} />}
             initialNumToRender={7}
             windowSize={7}
-            keyboardShouldPersistTaps="handled"
-            onEndReached={results.hasMore ? results.loadMore : undefined}
+            ItemSeparatorComponent={null}
             ListHeaderComponent={
-                isPartial && items.length > 0 ? (
+                results.isPartial && results.items.length > 0 ? (
                     <Callout text={t('chat.partialResults')} style={styles.offer} />
                 ) : null
             }
-            ListEmptyComponent={
-                <ListPlaceholder
-                    list={results}
-                    icon="text-search"
-                    title={t('chat.noMatches')}
-                    help={t('newsSearch.noMatchesHelp')}
-                />
-            }
-            ListFooterComponent={<ListFoot list={results} />}
+            empty={{
+                icon: 'text-search',
+                title: t('chat.noMatches'),
+                help: t('newsSearch.noMatchesHelp'),
+            }}
             contentContainerStyle={styles.content}
         />
     );

@@ -4,8 +4,8 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { styles } from '../../../styles/components/ui/inputs/LabelledFieldStyles';
 import AppText from '../AppText';
 
-/** A label above any control, with its error or hint, and a `tally`, beneath. */
-const LabelledField = ({ label, error, hint, tally, isOverLimit, style, children }) => {
+/** A label above any control, with its error or hint, and a `tally` of `{ count, max }`, beneath. */
+const LabelledField = ({ label, error, hint, tally, style, children }) => {
     useAnnouncement(error);
 
     return (
@@ -25,11 +25,9 @@ const LabelledField = ({ label, error, hint, tally, isOverLimit, style, children
                     {tally ? (
                         <AppText
                             variant="caption"
-                            tone={isOverLimit ? 'error' : 'muted'}
+                            tone={tally.count > tally.max ? 'error' : 'muted'}
                             direction="ltr"
-                        >
-                            {tally}
-                        </AppText>
+                        >{`${tally.count} / ${tally.max}`}</AppText>
                     ) : null}
                 </View>
             ) : null}

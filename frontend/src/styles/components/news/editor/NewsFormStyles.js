@@ -6,7 +6,7 @@ import { TOOLBAR_HEIGHT } from './FormattingFrameStyles';
 
 export const styles = StyleSheet.create({
     versions: { gap: spacing.md },
-    // In place of the toolbar that is put away, so that the page's end does not jump.
+    // In place of the hidden toolbar, so that the page's end does not jump.
     toolbarRoom: { height: TOOLBAR_HEIGHT - spacing.md },
     head: {
         ...layout.wrappingRow,

@@ -5,25 +5,25 @@ import { holdsInvitation, readInvitationCode } from '../../../../common/invitati
 import { checkInvitation } from '../../services/api/invitationService';
 import { readFragment, watchFragment } from '../../services/device/sharing/linkFragment';
 import { selectHasNetwork } from '../../store/connectionSlice';
-import { invitationHeld, selectHeldInvitation } from '../../store/joining/joiningSlice';
+import { invitationReceived, selectVisitorInvitation } from '../../store/joining/joiningSlice';
 import { isTransient } from '../../utils/failures';
 
 /**
- * The visitor's invitation: the one in the link that they opened, or the last that they held.
+ * The visitor's invitation: the one in the link that they opened, or the last that they entered.
  * `isValid` and `refusal` are both unset until the server has answered about `code`.
  */
-export const useHeldInvitation = (param) => {
+export const useVisitorInvitation = (param) => {
     // It stays in the address, for whoever moves on to another browser with it.
     const fragment = useSyncExternalStore(watchFragment, readFragment);
     const linked = holdsInvitation(fragment) ? fragment : param;
     const dispatch = useDispatch();
-    const code = useSelector(selectHeldInvitation);
+    const code = useSelector(selectVisitorInvitation);
     const hasNetwork = useSelector(selectHasNetwork);
     const [answer, setAnswer] = useState({});
     const isAnswered = answer.code === code;
 
     useEffect(() => {
-        if (linked) dispatch(invitationHeld(readInvitationCode(String(linked))));
+        if (linked) dispatch(invitationReceived(readInvitationCode(String(linked))));
     }, [dispatch, linked]);
 
     useEffect(() => {
