@@ -152,6 +152,12 @@ test('an animated GIF still moves, at its own pace', async () => {
             delay,
         });
     }
+
+    const noise = await drawNoise(200, 400, 3).raw().toBuffer();
+    const raw = { width: 200, height: 400, channels: 3, pageHeight: 200 };
+    const heavy = await upload(member, await sharp(noise, { raw }).gif().toBuffer());
+    expect([heavy.animated, heavy.fileSize > 42_000]).toEqual([true, true]);
+    expect((await fetchBytes(heavy.previewUrl)).length).toBeLessThanOrEqual(42_000);
 });
 
 const drawHugePng = async () => {

@@ -3,10 +3,9 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { readPixels, shrinkToBox } from './pixels.js';
-import { makePlaceholder, makePreview } from './preview.js';
+import { makePlaceholder, makePreview, PREVIEW_BYTES } from './preview.js';
 
 const CAMERA_FORMATS = ['jpg', 'heic'];
-const MOVING_PREVIEW_BYTES = 110_000;
 
 // sharp writes no metadata unless asked to, so none of these carries EXIF or XMP.
 const encode = (source, { format, frames, width, height, toImage }) => {
@@ -27,7 +26,7 @@ export default async ({ source, target, previewTarget }) => {
     const { extension, image } = encode(source, pixels);
     const picture = await image.toBuffer();
     const animated = pixels.frames > 1;
-    const isOwnPreview = animated && picture.length <= MOVING_PREVIEW_BYTES;
+    const isOwnPreview = animated && picture.length <= PREVIEW_BYTES;
 
     await writeFile(target, picture);
     await writeFile(previewTarget, isOwnPreview ? picture : await makePreview(pixels));

@@ -1,7 +1,7 @@
 import { rgbaToThumbHash } from 'thumbhash';
 
 // Twenty of these are a page of news, which has to stay well under 1 MB.
-const BUDGET_BYTES = 42_000;
+export const PREVIEW_BYTES = 42_000;
 
 // Tried in turn. The first is 960×720 for a 4:3 photo, and the last fits even pure noise. Quality
 // gives way before size: on a phone's dense screen, too few pixels show more than coarse ones.
@@ -26,7 +26,7 @@ export const makePreview = async ({ width, height, toImage }) => {
             .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
             .webp({ quality, alphaQuality: 80, effort: 5 })
             .toBuffer();
-        if (preview.length <= BUDGET_BYTES) break;
+        if (preview.length <= PREVIEW_BYTES) break;
     }
     return preview;
 };
