@@ -205,6 +205,17 @@ describe('races', () => {
         expect(listSeqs()).toEqual([1, 2, 3]);
     });
 
+    test('one step back passes a run of removed messages', async () => {
+        await connect(serverPage([serverMessage(4)]));
+        for (const message of [removedMessage(3), serverMessage(2)]) {
+            service.fetchMessages.mockResolvedValueOnce(
+                serverPage([message], { nextCursor: 'next' })
+            );
+        }
+        await store.dispatch(loadPage(TAIL, 'older'));
+        expect(listSeqs()).toEqual([2, 3, 4]);
+    });
+
     test('a page read before a removal and a rename does not undo them', async () => {
         await connect(serverPage([serverMessage(3)]));
         const answer = answerLater(service.fetchMessages);

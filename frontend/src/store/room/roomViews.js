@@ -10,6 +10,8 @@ import { findBySeq, findEndOfRun } from './roomTables';
 
 // A window opens once this many messages are loaded on each side of its own.
 const WINDOW_MARGIN = 10;
+// A failure loses the pages that were fetched together.
+const MOST_PAGES_TOGETHER = 8;
 
 const findWindow = (room, seq) => {
     if (!findBySeq(room, seq)) return null;
@@ -36,6 +38,17 @@ const findBound = (room, view, side) => {
     return range.from > 1 && { before: range.from };
 };
 
+// Removed messages fold into one row, so drawing each page of them would cost time and show nothing.
+const fetchPastRemoved = async (params) => {
+    const pages = [await fetchMessages(params)];
+    while (pages.length < MOST_PAGES_TOGETHER) {
+        const { items, nextCursor: cursor } = pages.at(-1);
+        if (!cursor || items.some(({ deletedAt }) => !deletedAt)) break;
+        pages.push(await fetchMessages({ ...params, cursor, limit: PAGE_SIZES.max }));
+    }
+    return pages;
+};
+
 /** Loads a view's next page on the 'older' or 'newer' side, or opens its window. */
 export const loadPage = (view, side) => async (dispatch, getState) => {
     const room = selectRoom(getState());
@@ -43,11 +56,12 @@ export const loadPage = (view, side) => async (dispatch, getState) => {
     if (!bound) return;
     await askAndApply(
         { dispatch, getState },
-        () => fetchMessages({ ...view.criteria?.params, ...bound }),
-        (page) => {
-            // The catch-up that follows a restore starts the room afresh.
-            if (page.epoch !== room.epoch) throw new Failure({ code: 'unavailable' });
-            return [{ ...page, kind: 'page', criteriaKey: view.criteria?.key }];
-        }
+        () => fetchPastRemoved({ ...view.criteria?.params, ...bound }),
+        (pages) =>
+            pages.map((page) => {
+                // The catch-up that follows a restore starts the room afresh.
+                if (page.epoch !== room.epoch) throw new Failure({ code: 'unavailable' });
+                return { ...page, kind: 'page', criteriaKey: view.criteria?.key };
+            })
     );
 };
