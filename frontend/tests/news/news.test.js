@@ -56,7 +56,8 @@ test('a member pulls the list, reads an item in Arabic, scrolls its gallery and 
 
     published = [makeNewsItem(1, { images: ['a', 'b'].map(makeMedia) })];
     await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-    await press(/^Item 1، .+، صورتان$/, 'link');
+    await screen.findByLabelText('صورتان');
+    await press(/^Item 1/, 'link');
 
     // A mirrored scroller starts at its far end, so 0 is the last picture.
     const gallery = await screen.findByTestId('news-gallery');

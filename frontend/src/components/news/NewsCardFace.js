@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { pickVersion } from '../../../../common/newsVersions';
@@ -17,6 +18,7 @@ import PictureTag from './PictureTag';
  * the text, and `tags` lie on the cover. With a `query` it is a search's result.
  */
 const NewsCardFace = ({ item, language, isWide, query, tags }) => {
+    const { t } = useTranslation();
     const ownLanguage = useLanguage();
     const { title, body } = pickVersion(item, language ?? ownLanguage);
     const excerpt = useMemo(
@@ -29,18 +31,6 @@ const NewsCardFace = ({ item, language, isWide, query, tags }) => {
 
     return (
         <Panel style={layout.card}>
-            {count > 0 && (
-                <View style={layout.frame}>
-                    <CoverPicture
-                        media={item.images[0]}
-                        focus={item.coverFocus}
-                        shape={layout.shape}
-                        style={layout.cover}
-                    />
-                    {count > 1 && !query && <PictureTag icon="image-multiple" text={count} />}
-                    {tags}
-                </View>
-            )}
             <View style={[styles.texts, layout.texts]}>
                 <LinkedText
                     text={title}
@@ -57,6 +47,24 @@ const NewsCardFace = ({ item, language, isWide, query, tags }) => {
                 />
                 <NewsDate item={item} title={title} variant="caption" style={styles.date} />
             </View>
+            {count > 0 && (
+                <View style={layout.frame}>
+                    <CoverPicture
+                        media={item.images[0]}
+                        focus={item.coverFocus}
+                        shape={layout.shape}
+                        style={layout.cover}
+                    />
+                    {tags}
+                    {count > 1 && !query && (
+                        <PictureTag
+                            icon="image-multiple"
+                            text={count}
+                            label={t('news.pictureCount', { count })}
+                        />
+                    )}
+                </View>
+            )}
         </Panel>
     );
 };

@@ -5,9 +5,9 @@ import { styles } from '../../styles/components/news/PictureTagStyles';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 
-/** A few words in the corner of a picture, which its control's name also says. */
-const PictureTag = ({ icon, text, style = styles.usualCorner }) => (
-    <View aria-hidden style={[styles.tag, style]}>
+/** A few words in the corner of a picture. Screen readers get only its `label`, if any. */
+const PictureTag = ({ icon, text, label, style = styles.usualCorner }) => (
+    <View role="img" aria-label={label} aria-hidden={!label} style={[styles.tag, style]}>
         {icon && <Glyph name={icon} size={14} color={colors.onPrimary} />}
         <AppText variant="caption" tone="inverse" style={styles.text}>
             {text}

@@ -15,15 +15,17 @@ export const styles = StyleSheet.create({
 const placeCoverBeside = (width, minHeight) => ({
     shape: width / minHeight,
     ...StyleSheet.create({
-        card: { flexDirection: 'row' },
+        card: { flexDirection: 'row-reverse' },
         frame: { width, minHeight, backgroundColor: colors.border },
         cover: { flex: 1 },
         texts: { flex: 1, justifyContent: 'center' },
     }),
 });
 
+// Each is reversed: the cover is seen first, but the title is read out first.
 export const LAYOUTS = {
     tall: StyleSheet.create({
+        card: { flexDirection: 'column-reverse' },
         cover: { aspectRatio: COVER_SHAPE, backgroundColor: colors.border },
     }),
     wide: placeCoverBeside(264, 164),
