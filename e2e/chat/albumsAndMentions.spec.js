@@ -57,6 +57,11 @@ test('an album and a mention reach a second member', async ({ forum, openApp }) 
         const buffer = await fs.readFile(new URL('../videos/4-seconds.webm', import.meta.url));
         const video = { name: 'clip.webm', mimeType: 'video/webm', buffer };
         const preview = await attach(own, 'Choose from library', [...photos, video]);
+        await preview.getByRole('textbox').pressSequentially('@');
+        await expect(preview.getByRole('menu')).toBeVisible();
+        await own.keyboard.press('Escape');
+        await expect(preview.getByRole('menu')).toBeHidden();
+        await expect(own.getByRole('dialog')).toHaveAccessibleName('Preview');
         await own.context().setOffline(true);
         await button(preview, 'Send').click();
         await expect(listTiles(own)).toHaveCount(4);
