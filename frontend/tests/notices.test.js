@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import AppNotices from '../src/components/common/AppNotices';
 import BehindOverlays from '../src/components/ui/overlays/BehindOverlays';
 import ConfirmDialog from '../src/components/ui/overlays/ConfirmDialog';
+import { useBarsSize, useCountedBar } from '../src/hooks/useBarSizes';
 import { noticeShown, offerUndo } from '../src/store/noticeSlice';
 
 import { renderScreen } from './support/renderScreen';
@@ -39,6 +41,28 @@ test('an offer to undo comes back after a notice that covered it', async () => {
     act(() => jest.advanceTimersByTime(5000));
     fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
     expect(await taken).toBe(true);
+});
+
+test('a notice over the tabs lies above their bar, in room that they make for it', () => {
+    const Tabs = () => {
+        useCountedBar('tabs', 60);
+        return <Text>Room for {useBarsSize('notice') ?? 'nothing'}</Text>;
+    };
+    const store = renderScreen(() => (
+        <>
+            <Tabs />
+            <AppNotices />
+        </>
+    ));
+    offer(store);
+    const strip = screen.root.find(
+        ({ type, props }) =>
+            type === 'View' && props.onLayout && StyleSheet.flatten(props.style)?.bottom === 60
+    );
+    fireEvent(strip, 'layout', { nativeEvent: { layout: { height: 72 } } });
+    expect(screen.getByText('Room for 72')).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', { name: 'Hide notice' }));
+    expect(screen.getByText('Room for nothing')).toBeOnTheScreen();
 });
 
 test('a screen reader finds a notice while a dialog hides the screen', () => {

@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import Glyph from '../components/ui/Glyph';
-import { APP_WIDTH, colors } from '../constants/theme';
+import { APP_WIDTH, colors, RAIL_WIDTH } from '../constants/theme';
+import { useBarsSize, useCountedBar } from '../hooks/useBarSizes';
 import { HasTabBar } from '../hooks/useHasTabBar';
 import { useIsKeyboardUp } from '../hooks/useIsKeyboardUp';
 import { useList } from '../hooks/useList';
@@ -71,11 +72,18 @@ const RAIL = {
 };
 
 /** A tab that was left stays in the page, where a keyboard could otherwise still reach it. */
-const FocusBoundary = ({ children }) => (
-    <View inert={!useIsFocused()} style={styles.fill}>
-        {children}
-    </View>
-);
+const TabScene = ({ children }) => {
+    const isFocused = useIsFocused();
+    const noticeHeight = useBarsSize('notice');
+    return (
+        <View
+            inert={!isFocused}
+            style={[styles.fill, isFocused && { paddingBottom: noticeHeight }]}
+        >
+            {children}
+        </View>
+    );
+};
 
 const HomeTabsNavigator = ({ navigation }) => {
     useNotificationTaps(navigation);
@@ -120,14 +128,18 @@ const HomeTabsNavigator = ({ navigation }) => {
         };
     };
 
-    const bar = { tabBarStyle: isKeyboardUp ? styles.away : { height: TAB_BAR_HEIGHT + bottom } };
+    const barHeight = TAB_BAR_HEIGHT + bottom;
+    const isFocused = useIsFocused();
+    useCountedBar('tabs', isFocused ? (hasRail ? bottom : barHeight) : null);
+    useCountedBar('rail', isFocused && hasRail ? RAIL_WIDTH : null);
+    const bar = { tabBarStyle: isKeyboardUp ? styles.away : { height: barHeight } };
 
     return (
         <Tab.Navigator
             backBehavior={TAB_BACK_BEHAVIOUR}
             screenLayout={({ children }) => (
                 <HasTabBar value={!hasRail}>
-                    <FocusBoundary>{children}</FocusBoundary>
+                    <TabScene>{children}</TabScene>
                 </HasTabBar>
             )}
             screenListeners={({ route }) => ({ focus: () => setOpenTab(route.name) })}

@@ -17,7 +17,6 @@ import NewsHeading from '../../components/news/search/NewsHeading';
 import NewsResults from '../../components/news/search/NewsResults';
 import AddButton from '../../components/ui/buttons/AddButton';
 import PillButton from '../../components/ui/buttons/PillButton';
-import AboveNotices from '../../components/ui/overlays/AboveNotices';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useList } from '../../hooks/useList';
 import { useSettledValue } from '../../hooks/useSettledValue';
@@ -67,10 +66,8 @@ const NewsListScreen = ({ navigation }) => {
     return (
         <View style={styles.screen}>
             <NewsHeading search={search} onSearch={setSearch} onRefresh={refresh} />
-            <AboveNotices>
-                <ConnectionStrip updatedAt={updatedAt} />
-                <InstallOffer />
-            </AboveNotices>
+            <ConnectionStrip updatedAt={updatedAt} />
+            <InstallOffer />
             {showsResults && <NewsResults key={query} query={query} />}
             <View style={[styles.screen, showsResults && styles.putAway]}>
                 <RefreshableList

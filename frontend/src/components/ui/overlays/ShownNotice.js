@@ -9,7 +9,7 @@ import NoticeBar from './NoticeBar';
 const READING_TIME_MS = 5000;
 const UNDOING_TIME_MS = 10_000;
 
-const TimedNotice = ({ notice }) => {
+const TimedNotice = ({ notice, canDock }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const [hasFocus, setFocus] = useState(false);
@@ -25,6 +25,7 @@ const TimedNotice = ({ notice }) => {
     return (
         <NoticeBar
             text={notice.text}
+            canDock={canDock}
             action={notice.hasUndo && undo}
             onDismiss={() => dispatch(noticeDismissed())}
             onFocus={() => setFocus(true)}
@@ -34,9 +35,9 @@ const TimedNotice = ({ notice }) => {
 };
 
 /** The store's notice. The top layer draws it, since focus and screen readers stay in that layer. */
-const ShownNotice = () => {
+const ShownNotice = ({ canDock }) => {
     const notice = useSelector(selectShownNotice);
-    return notice && <TimedNotice key={notice.text} notice={notice} />;
+    return notice && <TimedNotice key={notice.text} notice={notice} canDock={canDock} />;
 };
 
 export default ShownNotice;

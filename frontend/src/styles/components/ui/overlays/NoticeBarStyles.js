@@ -5,15 +5,9 @@ import { colors, COLUMN_WIDTH, layout, radii, spacing } from '../../../../consta
 const HEADER_HEIGHT = 56;
 
 export const styles = StyleSheet.create({
-    layer: {
-        position: 'absolute',
-        start: 0,
-        end: 0,
-        alignItems: 'center',
-        paddingTop: HEADER_HEIGHT,
-        paddingHorizontal: spacing.sm,
-        pointerEvents: 'box-none',
-    },
+    layer: { alignItems: 'center', padding: spacing.sm, pointerEvents: 'box-none' },
+    over: { position: 'absolute', start: 0, end: 0 },
+    floating: { marginTop: HEADER_HEIGHT - spacing.sm },
     bar: {
         ...layout.row,
         width: '100%',
