@@ -25,8 +25,12 @@ export const draftsSlice = createSlice({
     },
     extraReducers: (builder) =>
         builder.addCase(accountOpened, (_, { payload }) => payload.stored.drafts ?? {}),
-    selectors: { selectDraft: (state, name) => state[name]?.value },
+    selectors: {
+        selectDraft: (state, name) => state[name]?.value,
+        /** The names of those that have not been discarded. */
+        selectDraftNames: (state) => Object.keys(state).filter((name) => state[name].value),
+    },
 });
 
 export const { draftChanged, draftDiscarded, draftsChangedElsewhere } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+export const { selectDraft, selectDraftNames } = draftsSlice.selectors;

@@ -69,7 +69,7 @@ const NewsListScreen = ({ navigation }) => {
             <ConnectionStrip updatedAt={updatedAt} />
             <InstallOffer />
             {showsResults && <NewsResults key={query} query={query} />}
-            <View style={[styles.screen, showsResults && styles.putAway]}>
+            <View style={[styles.screen, showsResults && styles.hidden]}>
                 <RefreshableList
                     ref={list}
                     testID="news-list"

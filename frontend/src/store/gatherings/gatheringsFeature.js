@@ -1,7 +1,7 @@
 import { RECEIVED_EVENTS } from '../../../../common/events';
 import { fetchGathering } from '../../services/api/gatheringService';
 import { ifNotFound } from '../../utils/failures';
-import { draftDiscarded, draftsSlice } from '../draftsSlice';
+import { draftDiscarded, selectDraftNames } from '../draftsSlice';
 import { startServerJob } from '../serverJob';
 
 import { getGatheringDraftName } from './gatheringThunks';
@@ -9,12 +9,9 @@ import { getGatheringDraftName } from './gatheringThunks';
 const PREFIX = getGatheringDraftName('');
 
 const listEditedIds = (state) =>
-    Object.entries(draftsSlice.selectSlice(state))
-        .filter(
-            ([name, { value }]) =>
-                value && name.startsWith(PREFIX) && name !== getGatheringDraftName()
-        )
-        .map(([name]) => name.slice(PREFIX.length));
+    selectDraftNames(state)
+        .filter((name) => name.startsWith(PREFIX) && name !== getGatheringDraftName())
+        .map((name) => name.slice(PREFIX.length));
 
 const isWithdrawn = (id) =>
     fetchGathering(id).then(({ status }) => status === 'cancelled', ifNotFound(true));

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { PAGE_SIZES } from '../../../../common/limits';
 import { destroyNewsItem, fetchNews, fetchNewsItem } from '../../services/api/newsService';
 import { ifNotFound } from '../../utils/failures';
-import { draftChanged, draftsSlice, selectDraft } from '../draftsSlice';
+import { draftChanged, selectDraft, selectDraftNames } from '../draftsSlice';
 import { changeLists, patchList, withItem, withoutItem } from '../lists/listChanges';
 import { defineList, listsApi, selectItem } from '../lists/listsApi';
 import { subjectsChanged } from '../lists/listVersionsSlice';
@@ -124,10 +124,8 @@ export const loadNewsItem = (id) => (dispatch) =>
 /** Finds out whether items that are being edited, and lie beyond the list, have been deleted. */
 export const loadEditedNews = () => (dispatch, getState) => {
     const state = getState();
-    const typed = Object.keys(draftsSlice.selectSlice(state)).filter((name) =>
-        selectDraft(state, name)
-    );
-    const ids = new Set([...typed, ...Object.keys(selectNewsDrafts(state))].map(getEditedId));
+    const names = [...selectDraftNames(state), ...Object.keys(selectNewsDrafts(state))];
+    const ids = new Set(names.map(getEditedId));
     const isUnchecked = (id) =>
         id &&
         !selectListedNewsItem(state, id) &&

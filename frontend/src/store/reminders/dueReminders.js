@@ -6,6 +6,7 @@ import { cacheKey, readValue, writeValue } from '../../services/device/storage/k
 import { withTabLock } from '../../services/device/storage/otherTabs';
 import { describeCancellation } from '../../utils/gatheringTexts';
 import { isolate } from '../../utils/text/bidi';
+import { setTimeoutUntil } from '../../utils/timeoutUntil';
 import { selectAccountId } from '../account/accountSlice';
 import { lastingNoticeShown } from '../noticeSlice';
 import { stopAll, watchState } from '../watching';
@@ -13,8 +14,6 @@ import { stopAll, watchState } from '../watching';
 import { selectCanNotify } from './notificationThunks';
 import { selectNotificationPermission, selectReminders } from './remindersSlice';
 
-// A long timer overflows, and stands still while the device sleeps.
-const LONGEST_WAIT_MS = 30_000;
 const WORTH_TELLING_MS = 6 * 3_600_000;
 
 const describe = ({ title, gatheringCancelled }) =>
@@ -57,9 +56,7 @@ export const showDueReminders = (store) => {
             (one) => findNextTime(one, now) ?? []
         );
         clearTimeout(timer);
-        if (times.length > 0) {
-            timer = setTimeout(check, Math.min(LONGEST_WAIT_MS, Math.min(...times) - now));
-        }
+        timer = setTimeoutUntil(times, check);
         // If it cannot be stored, the worst is that it is told twice.
         withTabLock(key, tell).catch(() => {});
     };

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { foldText } from '../../../../common/folding';
 import { TEXT_LIMITS } from '../../../../common/limits';
 import { getSearchableText } from '../../../../common/messageWords';
@@ -5,12 +7,7 @@ import { clipText } from '../../../../common/text';
 
 export const ROOM_FILTERS = ['all', 'text', 'voice', 'video', 'image', 'file', 'poll', 'mine'];
 
-const searchableTexts = new WeakMap();
-
-const contains = (row, wanted) => {
-    if (!searchableTexts.has(row)) searchableTexts.set(row, getSearchableText(row));
-    return searchableTexts.get(row).includes(wanted);
-};
+const getCachedText = weakMapMemoize(getSearchableText);
 
 /**
  * A chip and a search as `matches(row)` for the device and `params` for the server, with a `key`
@@ -31,6 +28,6 @@ export const createCriteria = (filter, query = '') => {
             !row.isBlocked &&
             (!type || row.type === type) &&
             (!mine || row.isOwn) &&
-            (!wanted || contains(row, wanted)),
+            (!wanted || getCachedText(row).includes(wanted)),
     };
 };

@@ -1,19 +1,17 @@
 import { useEffect, useReducer } from 'react';
 import { View } from 'react-native';
 
-import { getNow, watchClock } from '../../../../../common/clock';
+import { watchClock } from '../../../../../common/clock';
 import { isPollClosed } from '../../../../../common/polls';
 import { useRoomActions } from '../../../hooks/chat/useRoomActions';
 import { useRowTranslation } from '../../../hooks/chat/useRowTranslation';
 import { useDates } from '../../../hooks/useDates';
 import { POLL_WIDTH, styles } from '../../../styles/components/chat/polls/PollStyles';
+import { setTimeoutUntil } from '../../../utils/timeoutUntil';
 import LinkedText from '../../common/LinkedText';
 import AppText from '../../ui/AppText';
 
 import PollChoice from './PollChoice';
-
-// Android warns of long timers, and a browser fires a very long one at once.
-const LONGEST_WAIT_MS = 60_000;
 
 /** Turns true by itself at the poll's closing time. */
 const usePollClosed = (poll) => {
@@ -24,8 +22,7 @@ const usePollClosed = (poll) => {
     useEffect(() => watchClock(checkAgain), []);
     useEffect(() => {
         if (!closesAt || isClosed) return;
-        const wait = Math.min(Date.parse(closesAt) - getNow(), LONGEST_WAIT_MS);
-        const timer = setTimeout(checkAgain, wait);
+        const timer = setTimeoutUntil([Date.parse(closesAt)], checkAgain);
         return () => clearTimeout(timer);
     }, [checks, closesAt, isClosed]);
 

@@ -1,9 +1,8 @@
 import { getNow } from '../../../../../common/clock';
 import { getNotificationPath } from '../../../utils/notificationIds';
 import { withTimeLimit } from '../../../utils/timeLimit';
+import { setTimeoutUntil } from '../../../utils/timeoutUntil';
 
-// A long timer overflows, and stands still while the computer sleeps.
-const LONGEST_WAIT_MS = 30_000;
 // A browser that has refused the service worker never says so.
 const WORKER_LIMIT_MS = 10_000;
 
@@ -70,9 +69,8 @@ const showWhatIsDue = () => {
     scheduled = scheduled.filter(({ time }) => time > now);
 
     clearTimeout(timer);
-    if (scheduled.length === 0) return;
-    const wait = Math.min(LONGEST_WAIT_MS, ...scheduled.map(({ time }) => time - now));
-    timer = setTimeout(showWhatIsDue, wait);
+    const times = scheduled.map(({ time }) => time);
+    timer = setTimeoutUntil(times, showWhatIsDue);
 };
 
 /** One whose time has come shows only if it was already waiting, as in a tab that was asleep. */

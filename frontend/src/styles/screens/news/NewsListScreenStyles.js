@@ -4,7 +4,7 @@ import { ADD_BUTTON_CLEARANCE, SOFT_SHADOW, spacing, TOUCH_TARGET } from '../../
 
 export const styles = StyleSheet.create({
     screen: { flex: 1 },
-    putAway: { display: 'none' },
+    hidden: { display: 'none' },
     content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md },
     clearOfButton: { paddingBottom: ADD_BUTTON_CLEARANCE - spacing.md },
     offer: { marginBottom: spacing.md },
