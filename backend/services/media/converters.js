@@ -20,36 +20,45 @@ const TIMEOUT_MS = 120_000;
 const sharedLine = pLimit(WORKERS);
 const memberLines = createLines(WORKERS);
 let pool;
+let isStarted = false;
 
 const queueJob = (memberId, work) => memberLines.run(memberId, () => sharedLine(work));
 
 const refuseForNow = () =>
     new Refusal('unavailable', 'That file could not be processed. Try again.');
 
-/** Gives the function that stops them. */
-export const startConverters = () => {
+const createPool = () =>
     // Processes, not threads: the decoders' native memory is only given back when a process ends,
     // and a decoder that crashes takes nothing else with it.
-    pool = new Tinypool({
+    new Tinypool({
         runtime: 'child_process',
         filename: new URL('./conversion/worker.js', import.meta.url).href,
         execArgv: ['--require', LOW_PRIORITY],
         minThreads: 0,
         maxThreads: WORKERS,
         idleTimeout: IDLE_MS,
-    });
-    pool.on('error', (error) => log.warn(`A media worker failed while idle: ${error.message}`));
-    return () => {
-        const stopped = pool;
+    }).on('error', (error) => log.warn(`A media worker failed while idle: ${error.message}`));
+
+/** Gives the function that stops them. Idle workers hold nothing, and are left to end by themselves. */
+export const startConverters = () => {
+    pool ??= createPool();
+    isStarted = true;
+    return async () => {
+        isStarted = false;
+        if (sharedLine.activeCount === 0) return;
+        const busy = pool;
         pool = null;
-        return stopped.destroy();
+        await busy.destroy();
     };
 };
 
 const run = (job, signal) => {
-    if (!pool || signal?.aborted) throw refuseForNow();
+    if (!isStarted || signal?.aborted) throw refuseForNow();
     return pool.run(job, { signal: AbortSignal.timeout(TIMEOUT_MS) }).catch((error) => {
-        log.error(`A media worker failed on an upload of kind ${job.kind}: ${error.stack}`);
+        // A stop ends the jobs that are under way.
+        if (isStarted) {
+            log.error(`A media worker failed on an upload of kind ${job.kind}: ${error.stack}`);
+        }
         throw refuseForNow();
     });
 };
