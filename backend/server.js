@@ -1,6 +1,5 @@
 import { log } from './config/log.js';
 import { loadSettings } from './config/settings.js';
-import { startForum } from './lifecycle/supervisor.js';
 import { exitWithError } from './utils/exitWithError.js';
 
 const stopRequested = new Promise((resolve) => {
@@ -14,7 +13,10 @@ process.on('unhandledRejection', (error) => log.error(error?.stack ?? error));
 for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
 
 try {
-    const forum = await startForum(loadSettings());
+    // A wrong setting is named at once, before the rest of the server loads.
+    const settings = loadSettings();
+    const { startForum } = await import('./lifecycle/supervisor.js');
+    const forum = await startForum(settings);
     await stopRequested;
     await forum.stop();
     log.info('Stopped.');

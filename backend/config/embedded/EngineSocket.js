@@ -7,7 +7,7 @@ const REST_AFTER_FAILURE_MS = 1000;
 /**
  * Stands in for `pg`'s TCP socket. The embedded database runs in a thread for as long as the
  * connection lasts, so the pool's ordinary reconnecting is also what restarts it after a failure.
- * `engine` is shared by successive sockets: `{ folder, stopped, failure, failedAt }`.
+ * `engine` is shared by successive sockets: `{ folder, wasm, stopped, failure, failedAt }`.
  */
 export default class EngineSocket extends Duplex {
     #engine;
@@ -31,7 +31,8 @@ export default class EngineSocket extends Duplex {
             return;
         }
 
-        this.#thread = new Worker(THREAD, { workerData: { folder: engine.folder }, execArgv: [] });
+        const { folder, wasm } = engine;
+        this.#thread = new Worker(THREAD, { workerData: { folder, wasm }, execArgv: [] });
         this.#thread.on('error', (error) => this.#fail(error.message));
         this.#thread.on('message', ({ parts, failure }) => {
             if (failure) this.#fail(failure);
