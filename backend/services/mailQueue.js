@@ -100,7 +100,7 @@ export const queueLinkMail = async (link) => {
     return { firstTry };
 };
 
-const sendDueMail = async (signal) => {
+export const sendDueMail = async (signal) => {
     const givenUp = await deleteMailOlderThan(getDatabase(), RETRY_HOURS);
     if (givenUp > 0) log.error(`Mails given up after ${RETRY_HOURS} hours: ${givenUp}`);
     while (!signal.aborted) {

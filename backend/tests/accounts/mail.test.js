@@ -8,7 +8,7 @@ import { simpleParser } from 'mailparser';
 import { getDatabase } from '../../config/database.js';
 import { log } from '../../config/log.js';
 import { settings } from '../../config/settings.js';
-import { finishDeliveries } from '../../services/mailQueue.js';
+import { finishDeliveries, sendDueMail } from '../../services/mailQueue.js';
 import { announceGathering } from '../content/helpers.js';
 import { seatMember } from '../support/devices.js';
 import { createInbox } from '../support/inbox.js';
@@ -45,11 +45,19 @@ const whileMailFails = async (work) => {
     return query('SELECT * FROM mail_queue');
 };
 
-const emptyQueue = () =>
-    waitUntil(async () => {
-        inbox.isBusy = false;
-        return (await query('UPDATE mail_queue SET due_at = now() RETURNING id')).length === 0;
-    });
+const makeMailDue = () => {
+    inbox.isBusy = false;
+    return query('UPDATE mail_queue SET due_at = now()');
+};
+
+const isQueueEmpty = async () => (await query('SELECT FROM mail_queue')).length === 0;
+
+// Sooner than the server's next look at the queue.
+const emptyQueue = async () => {
+    await makeMailDue();
+    await sendDueMail(new AbortController().signal);
+    await waitUntil(isQueueEmpty);
+};
 
 const askForReset = (email) =>
     forum.visitor
@@ -273,7 +281,8 @@ describe('a change to a gathering', () => {
             const soon = await query("SELECT FROM mail_queue WHERE due_at < now() + '2 minutes'");
             expect(soon).toEqual([]);
         }
-        await emptyQueue();
+        await makeMailDue();
+        await waitUntil(isQueueEmpty);
 
         expect(inbox.received).toHaveLength(2);
         const [[inEnglish], [inArabic]] = [english, arabic].map(({ email }) => inbox.listTo(email));

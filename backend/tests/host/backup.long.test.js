@@ -6,6 +6,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import * as tar from 'tar';
 
 import { findLastBackupTime } from '../../services/backup/lastBackup.js';
+import OperatorError from '../../utils/OperatorError.js';
 import { createClient } from '../support/clients.js';
 import {
     connectDevice,
@@ -14,6 +15,7 @@ import {
     readHistory,
     uploadFile,
 } from '../support/devices.js';
+import { backUpInProcess, restoreInProcess } from '../support/inProcess.js';
 import { runCli } from '../support/runCli.js';
 import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
@@ -169,11 +171,11 @@ test('a restore never replaces a forum unasked, nor with a damaged file', async 
 test('every row and file survives a move to a new folder', async () => {
     const env = { DATA_DIR: path.join(folder, 'new') };
     const moved = path.join(folder, 'moved.tar.gz');
-    await succeed(env, 'restore', backup);
-    expect((await runCli(env, 'restore', backup)).stderr).toMatch(/Add --replace/);
+    await restoreInProcess(env, backup);
+    await expect(restoreInProcess(env, backup)).rejects.toThrow(/Add --replace/);
     const restoredFrom = await findLastBackupTime(env.DATA_DIR);
     expect(restoredFrom).toEqual(await findLastBackupTime(forum.dataDir));
-    await succeed(env, 'backup', moved);
+    await backUpInProcess(env, moved);
     expect((await findLastBackupTime(env.DATA_DIR)) - restoredFrom).toBeGreaterThan(0);
 
     expect(await readBackup(moved)).toEqual(await readBackup(backup));
@@ -195,8 +197,9 @@ test('a restore that fails half-way leaves the forum as it was', async () => {
         writeFile(path.join(unpacked, 'tables', 'reminders.jsonl.gz'), gzipSync(''))
     );
 
-    const { stderr } = await runCli(forum.env, 'restore', '--replace', incomplete);
-    expect(stderr).toBe('The backup lacks rows of reminders.\n');
+    const restoring = restoreInProcess(forum.env, incomplete, { replace: true });
+    await expect(restoring).rejects.toThrow(OperatorError);
+    await expect(restoring).rejects.toThrow(/^The backup lacks rows of reminders\.$/);
     await waitUntil(() => forum.visitor.get('/health').expect(200));
     expect(await readHistory(member)).toEqual(before);
     member = { ...member, ...(await connectDevice(forum.url, member)) };

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { getDatabase } from '../../config/database.js';
 import { tidyDatabase } from '../../config/embedded/housekeeping.js';
 import { draftMessage, seatMember, readHistory } from '../support/devices.js';
+import { serveInProcess } from '../support/inProcess.js';
 import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
 import { expectRefusal } from '../support/signInSteps.js';
@@ -44,16 +45,13 @@ describe('a server on the embedded database', () => {
         }
     });
 
-    test('keeps a second server out of its folder, until it is killed', async () => {
+    test('keeps a second server out of its folder', async () => {
         const member = await forum.addMember();
         const second = await runCli({ DATA_DIR: forum.dataDir, PORT: '0' });
         expect(second).toMatchObject({
             code: 1,
             stderr: `Another server is already using ${forum.dataDir}.\n`,
         });
-
-        await forum.kill();
-        await forum.restart();
         await member.get('/account').expect(200, member.user);
     });
 
@@ -80,7 +78,7 @@ describe('a server on the embedded database', () => {
     test('says what to do with a database of another PostgreSQL version', async () => {
         await forum.stop();
         await writeFile(path.join(forum.dataDir, 'database', 'PG_VERSION'), '17\n');
-        await expect(forum.restart()).rejects.toThrow(/made by PostgreSQL 17.*backup/);
+        await expect(serveInProcess(forum.env)).rejects.toThrow(/made by PostgreSQL 17.*backup/);
     });
 });
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { HOST_OPERATIONS } from '../../services/hostOperations.js';
 import { readHistory } from '../support/devices.js';
+import { backUpInProcess, restoreInProcess, serveInProcess } from '../support/inProcess.js';
 import { readReleased, RELEASED_BACKUP, signInToReleased } from '../support/release.js';
-import { runCli } from '../support/runCli.js';
 import { findLinkToken, logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
 import { createStorage } from '../support/testData.js';
@@ -14,25 +15,19 @@ const NEW_PASSWORD = 'a replacement password';
 let forum;
 let editor;
 
-const succeed = async (env, ...args) => {
-    const { code, stdout, stderr } = await runCli(env, ...args);
-    expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
-    return stdout;
-};
-
 const backUp = async (name) => {
     const file = path.join(forum.dataDir, name);
-    await succeed(forum.env, 'backup', file);
+    await backUpInProcess(forum.env, file);
     return file;
 };
 
 const replaceWith = async (file, target = forum) => {
-    await succeed(target.env, 'restore', '--replace', file);
+    await restoreInProcess(target.env, file, { replace: true });
     await waitUntil(() => target.visitor.get('/health').expect(200));
 };
 
 const createResetToken = async ({ email }) =>
-    findLinkToken(await succeed(forum.env, 'reset-link', email));
+    findLinkToken(await HOST_OPERATIONS.createResetLink({ email }));
 
 const resetPassword = (token) =>
     forum.visitor.post('/auth/password-reset/confirm').send({ token, password: NEW_PASSWORD });
@@ -57,8 +52,8 @@ const deleteAccount = (member) =>
 
 const spawnRestored = async (file) => {
     const storage = await createStorage();
-    await succeed(storage.env, 'restore', file);
-    return spawnForum({ storage });
+    await restoreInProcess(storage.env, file);
+    return spawnForum({ storage, serve: serveInProcess });
 };
 
 beforeAll(async () => {
@@ -117,12 +112,14 @@ test('a restore lets nobody back in, whichever of the two forums is the older', 
     await logIn(forum, passerBy).expect(401);
     await register(forum, revokedLast).expect(403);
 
+    await forum.stop();
     const rehearsal = await spawnRestored(earlier);
     try {
         await replaceWith(later, rehearsal);
         await expectNobodyBack(rehearsal);
     } finally {
         await rehearsal.dispose();
+        await forum.restart();
     }
 }, 300_000);
 

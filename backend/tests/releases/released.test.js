@@ -5,6 +5,7 @@ import path from 'node:path';
 import * as tar from 'tar';
 
 import { connectDevice } from '../support/devices.js';
+import { restoreInProcess, serveInProcess } from '../support/inProcess.js';
 import {
     readReleased,
     RELEASED_BACKUP,
@@ -12,7 +13,6 @@ import {
     signInToReleased,
     spawnReleasedForum,
 } from '../support/release.js';
-import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
 import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
@@ -36,13 +36,12 @@ const readReleasedMedia = async () => {
 // On PostgreSQL where TEST_DATABASE_URL is set.
 const spawnRestoredForum = async () => {
     const storage = await createStorage();
-    const restored = await runCli(storage.env, 'restore', RELEASED_BACKUP);
-    expect(restored).toMatchObject({ code: 0, stderr: '' });
-    return spawnForum({ storage });
+    await restoreInProcess(storage.env, RELEASED_BACKUP);
+    return spawnForum({ storage, serve: serveInProcess });
 };
 
 test.each([
-    ['data folder', spawnReleasedForum],
+    ['data folder', () => spawnReleasedForum({}, serveInProcess)],
     ['backup', spawnRestoredForum],
 ])(
     'the released %s opens whole, and its forum carries on',

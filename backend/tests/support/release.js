@@ -18,11 +18,11 @@ export const RELEASED_PASSWORD = 'a long example password';
 export const readReleased = (name) => JSON.parse(readFileSync(path.join(FOLDER, `${name}.json`)));
 
 /** Starts today's server on a copy of the released DATA_DIR. */
-export const spawnReleasedForum = async (env) => {
+export const spawnReleasedForum = async (env, serve) => {
     const dataDir = await createTempDir();
     await tar.extract({ file: path.join(FOLDER, 'data.tar.br'), cwd: dataDir });
     const storage = { env: { DATA_DIR: dataDir }, dispose: () => removeDir(dataDir) };
-    return spawnForum({ env, storage });
+    return spawnForum({ env, storage, serve });
 };
 
 export const signInToReleased = async (forum, email) => {

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { sql } from 'kysely';
 
 import { asServer, getDatabase } from '../../config/database.js';
-import { readSettings } from '../../config/settings.js';
+import { readSettings, settings } from '../../config/settings.js';
 import { startControl } from '../../control/listener.js';
 import { startHttpServer } from '../../lifecycle/httpServer.js';
 import { adoptSettings, openStorage } from '../../lifecycle/storage.js';
@@ -25,6 +25,16 @@ const readSchemaVersion = async () => {
     return (await query.execute(getDatabase())).rows[0].version;
 };
 
+// TRUNCATE makes new files, which is slow in the embedded database. There the server is a superuser,
+// and so can delete with no trigger firing.
+const toEmptying = (tables) =>
+    settings.databaseUrl
+        ? `TRUNCATE ${tables.join()}`
+        : [
+              'SET LOCAL session_replication_role = replica',
+              ...tables.map((table) => `DELETE FROM ${table}`),
+          ].join(';');
+
 /** Gives the function that brings every table back to the rows that it has now. */
 const rememberRows = async () => {
     const tables = await listTables(getDatabase());
@@ -36,7 +46,7 @@ const rememberRows = async () => {
     });
     return () =>
         asServer(async (db) => {
-            await sql`TRUNCATE ${sql.join(tables.map((table) => sql.id(table)))}`.execute(db);
+            await sql.raw(toEmptying(tables)).execute(db);
             for (const { table, lines } of batches) {
                 const insert = await prepareInsert(db, table);
                 await insert(lines);
@@ -71,9 +81,9 @@ export const closeSharedStorage = async () => {
 /** Serves the forum as the last server left it. Gives `{ url, env, stop }`. */
 export const serveSharedForum = async (chosenEnv) => {
     const env = { ...shared.env, ...chosenEnv };
-    const settings = readSettings(env);
-    await adoptSettings(settings);
-    const server = await startHttpServer(settings);
+    const chosen = readSettings(env);
+    await adoptSettings(chosen);
+    const server = await startHttpServer(chosen);
     const stopControl = await startControl(settings.dataDir, (name, input, { report }) =>
         HOST_OPERATIONS[name](input, report)
     );

@@ -1,7 +1,8 @@
 import { appointEditor } from '../../services/editors.js';
 
-import { createClient, registerMember, TEST_ENV } from './clients.js';
-import { serveEmptyForum } from './sharedStorage.js';
+import { createClient, TEST_ENV } from './clients.js';
+import { createMember } from './createMember.js';
+import { serveEmptyForum, serveSharedForum } from './sharedStorage.js';
 
 /**
  * Gives the test file an empty forum, served from the test's own process, so that `asMember` and
@@ -11,10 +12,15 @@ export const useForum = (env = {}) => {
     let running;
 
     const forum = {
-        addMember: (details) => registerMember(forum.url, details),
+        addMember: (details) => createMember(forum.url, details),
         addEditor: async (details) => {
             const member = await forum.addMember({ displayName: 'Example editor', ...details });
             return { ...member, user: await appointEditor(member.id) };
+        },
+        /** Serves the same rows on the same port, with the settings that `env` now holds. */
+        restart: async () => {
+            await running.stop();
+            running = await serveSharedForum({ ...forum.env, PORT: new URL(forum.url).port });
         },
     };
 
