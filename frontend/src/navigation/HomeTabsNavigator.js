@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
@@ -13,6 +13,7 @@ import { HasTabBar } from '../hooks/useHasTabBar';
 import { useIsKeyboardUp } from '../hooks/useIsKeyboardUp';
 import { useList } from '../hooks/useList';
 import { TAB_BACK_BEHAVIOUR } from '../services/device/interaction/backButton';
+import { toTabLabel } from '../services/device/interaction/screenReader';
 import { gatheringList } from '../store/gatherings/gatheringLists';
 import { selectHostNeedsCare } from '../store/hostFeature';
 import { newsList } from '../store/news/newsList';
@@ -115,12 +116,13 @@ const HomeTabsNavigator = ({ navigation }) => {
         const title = t(`common.tabs.${id}`);
         const alert = alerts[id];
         const count = alert ? 0 : counts[id];
+        const badge = alert ? '!' : shortenCount(count);
         const description = alert || (count > 0 ? COUNT_TEXTS[id](t, count) : '');
         return {
             title,
-            tabBarAccessibilityLabel: title,
+            tabBarAccessibilityLabel: toTabLabel(title),
             tabBarButton: (button) => <DescribedTab {...button} description={description} />,
-            tabBarBadge: alert ? '!' : shortenCount(count) || undefined,
+            tabBarBadge: badge ? <Text aria-hidden>{badge}</Text> : undefined,
             tabBarBadgeStyle: [styles.badge, count > 9 && styles.wideBadge],
             tabBarIcon: ({ focused, color }) => (
                 <Glyph name={focused ? filled : outline} color={color} />

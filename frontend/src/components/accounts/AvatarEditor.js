@@ -44,14 +44,13 @@ const AvatarEditor = () => {
     return (
         <>
             <Tappable
-                aria-label={t('more.changePhoto')}
                 aria-busy={isBusy}
                 onPress={() => setChoosing(!isSaving)}
                 style={styles.editor}
             >
                 <View>
                     <PersonAvatar person={account} size={AVATAR_SIZE} />
-                    <View style={styles.badge}>
+                    <View aria-hidden style={styles.badge}>
                         {isBusy ? (
                             <Spinner color={colors.onPrimary} />
                         ) : (

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { REMINDER_FIELDS } from '../../../../common/fields';
@@ -60,14 +60,17 @@ const RemindMeSheet = ({ gathering, onSet, onClose }) => {
             form.setValue('fireAt', fireAt);
             form.submit();
         };
-        const label = t(`reminders.leads.${name}`);
         return (
             <MenuRow
                 key={name}
                 icon="bell-outline"
-                label={label}
-                aria-label={label}
-                hint={dates.dayAndTime(fireAt)}
+                label={t(`reminders.leads.${name}`)}
+                aria-describedby={`lead-${name}`}
+                hint={
+                    <Text id={`lead-${name}`} aria-hidden>
+                        {dates.dayAndTime(fireAt)}
+                    </Text>
+                }
                 onPress={choose}
             />
         );

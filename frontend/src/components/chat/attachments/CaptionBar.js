@@ -61,19 +61,21 @@ const CaptionBar = ({ draft, count, onChange, onSend }) => {
                         style={[styles.input, flow.style]}
                     />
                 </View>
-                <Tappable
-                    aria-label={t('attachments.preview.send')}
-                    disabled={count === 0}
-                    onPress={onSend}
-                    style={styles.send}
-                >
-                    <Glyph name="send" size={22} color={colors.onPrimary} />
+                <View>
+                    <Tappable
+                        aria-label={t('attachments.preview.send')}
+                        disabled={count === 0}
+                        onPress={onSend}
+                        style={styles.send}
+                    >
+                        <Glyph name="send" size={22} color={colors.onPrimary} />
+                    </Tappable>
                     {count > 1 && (
                         <AppText variant="caption" tone="primary" isCentred style={styles.count}>
                             {count}
                         </AppText>
                     )}
-                </Tappable>
+                </View>
             </View>
         </View>
     );

@@ -35,6 +35,7 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.xs,
         borderRadius: radii.pill,
         overflow: 'hidden',
+        pointerEvents: 'none',
         fontWeight: '700',
         backgroundColor: colors.surface,
     },
