@@ -22,17 +22,15 @@ export const describeNewMember = (overrides) => ({
     ...overrides,
 });
 
-/** A member's tokens and `user`, with a client that is signed in as them. */
-export const toMember = (url, signIn, password) => ({
-    ...signIn,
-    ...createClient(url, signIn.accessToken),
-    id: signIn.user.id,
-    email: signIn.user.email,
-    password,
-});
-
 export const registerMember = async (url, overrides) => {
     const details = describeNewMember(overrides);
     const { body } = await createClient(url).post('/auth/register').send(details).expect(201);
-    return toMember(url, body, details.password);
+    const { id, email } = body.user;
+    return {
+        ...body,
+        ...createClient(url, body.accessToken),
+        id,
+        email,
+        password: details.password,
+    };
 };

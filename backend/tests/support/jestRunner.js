@@ -8,6 +8,7 @@ import circus from 'jest-circus';
 import { formatResultsErrors } from 'jest-message-util';
 import { ModuleMocker } from 'jest-mock';
 
+import './cheapHashes.js';
 import { closeSharedStorage } from './sharedStorage.js';
 
 const { describe, test, beforeAll, beforeEach, afterEach, afterAll } = circus;

@@ -1,7 +1,6 @@
 import { appointEditor } from '../../services/editors.js';
 
-import { createClient, TEST_ENV } from './clients.js';
-import { createMember } from './createMember.js';
+import { createClient, registerMember, TEST_ENV } from './clients.js';
 import { serveEmptyForum, serveSharedForum } from './sharedStorage.js';
 
 /**
@@ -12,7 +11,7 @@ export const useForum = (env = {}) => {
     let running;
 
     const forum = {
-        addMember: (details) => createMember(forum.url, details),
+        addMember: (details) => registerMember(forum.url, details),
         addEditor: async (details) => {
             const member = await forum.addMember({ displayName: 'Example editor', ...details });
             return { ...member, user: await appointEditor(member.id) };
