@@ -34,10 +34,13 @@ const phoneProject = (platform) => ({
         `/node_modules/(?!${UNBUILT.join('|')})`,
         '/react-native-reanimated/plugin/',
     ],
+    // Jest adds `.ios` and `.native` itself. The preset's list has them too, and triples the search.
+    moduleFileExtensions: ['ts', 'tsx', 'js', 'jsx', 'json'],
     resolver: '<rootDir>/tests/support/jest/resolver.js',
     testEnvironment: '<rootDir>/tests/support/jest/environment.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
+        '<rootDir>/tests/support/jest/shortcuts.js',
         '<rootDir>/tests/support/jest/platformReads.js',
         '<rootDir>/tests/support/phoneMocks.js',
     ],

@@ -3,7 +3,6 @@ import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import React from 'react';
 import { Platform, ReactNativeVersion } from 'react-native';
 
 import { expectFitForPhone } from './nativeRules';
@@ -70,19 +69,6 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => {
 // The preset claims version 1000, and libraries choose their code by it.
 const { major, minor, patch } = ReactNativeVersion;
 Platform.constants.reactNativeVersion = { major, minor, patch };
-
-// React captures a stack for each element until this count reaches 10,000, and clears it each second.
-Object.defineProperty(
-    React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
-    'recentlyCreatedOwnerStacks',
-    { get: () => Infinity, set: () => {} }
-);
-
-// Jest asks for a hundred frames, and maps each to its source.
-Error.stackTraceLimit = 15;
-
-// The preset's is a mock, which would record each of React's millions of calls.
-performance.now = Date.now;
 
 // A screen's first render compiles its modules.
 configure({ asyncUtilTimeout: 60_000 });
