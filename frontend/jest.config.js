@@ -22,6 +22,7 @@ const UNBUILT = [
 ];
 
 const transform = { '\\.[cm]?[jt]sx?$': require.resolve('./tests/support/jest/transform') };
+const testEnvironment = require.resolve('./tests/support/jest/environment');
 
 const phoneProject = (platform) => ({
     displayName: platform,
@@ -37,7 +38,7 @@ const phoneProject = (platform) => ({
     // Jest adds `.ios` and `.native` itself. The preset's list has them too, and triples the search.
     moduleFileExtensions: ['ts', 'tsx', 'js', 'jsx', 'json'],
     resolver: '<rootDir>/tests/support/jest/resolver.js',
-    testEnvironment: '<rootDir>/tests/support/jest/environment.js',
+    testEnvironment,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
         '<rootDir>/tests/support/jest/shortcuts.js',
@@ -52,6 +53,8 @@ const liveProject = {
     rootDir: ROOT,
     roots: ['<rootDir>/frontend/tests'],
     testMatch: ['**/live/*.test.js'],
+    testEnvironment,
+    testEnvironmentOptions: { customExportConditions: ['node'] },
     transform,
     transformIgnorePatterns: ['/node_modules/(?!expo/|p-limit/|yocto-queue/)'],
 };

@@ -29,10 +29,10 @@ beforeEach(() => {
 });
 afterEach(() => fs.rmSync(project, { recursive: true }));
 
-const runNode = (args, env) =>
-    promisify(execFile)(process.execPath, args, {
+const runNode = (args) =>
+    promisify(execFile)(process.execPath, [...process.execArgv, ...args], {
         cwd: project,
-        env: { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+        env: { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     });
 const askTool = async (tool, ...args) =>
     JSON.parse((await runNode([require.resolve(tool), ...args, '--json'])).stdout);
@@ -163,13 +163,23 @@ test('the Maps keys and the Firebase files reach the build', async () => {
     });
 });
 
-test.each(PLATFORMS)('a store build for %s must name an HTTPS server', async (platform) => {
-    const resolveAddress = `require(${JSON.stringify(path.join(FRONTEND, 'metro.config.js'))})
-        .resolver.resolveRequest({ dev: false, resolveRequest() {} }, './serverAddress', '${platform}')`;
-    const bundle = (url) => runNode(['--eval', resolveAddress], { EXPO_PUBLIC_SERVER_URL: url });
+test('a store build for either platform must name an HTTPS server', async () => {
+    const addresses = ['https://forum.example.org/', undefined, 'http://forum.example.org'];
+    const script = `
+        const { resolver } = require(${JSON.stringify(path.join(FRONTEND, 'metro.config.js'))});
+        const bundle = (platform) => (url) => {
+            process.env = url ? { EXPO_PUBLIC_SERVER_URL: url } : {};
+            const context = { dev: false, resolveRequest: () => 'resolved' };
+            try {
+                return resolver.resolveRequest(context, './serverAddress', platform);
+            } catch (error) {
+                return error.message;
+            }
+        };
+        const addresses = ${JSON.stringify(addresses)};
+        JSON.stringify(${JSON.stringify(PLATFORMS)}.map((platform) => addresses.map(bundle(platform))));`;
 
-    await bundle('https://forum.example.org/');
-    for (const url of [undefined, 'http://forum.example.org']) {
-        await expect(bundle(url)).rejects.toThrow('Set EXPO_PUBLIC_SERVER_URL');
-    }
+    const refused = expect.stringContaining('Set EXPO_PUBLIC_SERVER_URL');
+    const { stdout } = await runNode(['--print', script]);
+    expect(JSON.parse(stdout)).toEqual(PLATFORMS.map(() => ['resolved', refused, refused]));
 });

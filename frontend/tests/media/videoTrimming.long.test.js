@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -19,12 +19,13 @@ const folder = mkdtempSync(join(tmpdir(), 'trimming-'));
 const run = (program, words) =>
     execFileSync(program, `-v error ${words}`.split(' '), { cwd: folder });
 
-/** 90 seconds with a key frame every two, and a location. */
+/** 90 seconds with a key frame every two, and a location. Each name is filmed once. */
 const film = (name, options = '') => {
-    run(
-        'ffmpeg',
-        `-y -f lavfi -i testsrc=s=64x48:r=5 -f lavfi -i sine=r=8000 -t 90 -g 10 -keyint_min 10 -pix_fmt yuv420p -metadata location=${LOCATION} ${options}${name}`
-    );
+    if (!existsSync(join(folder, name)))
+        run(
+            'ffmpeg',
+            `-f lavfi -i testsrc=s=64x48:r=5 -f lavfi -i sine=r=8000 -t 90 -g 10 -keyint_min 10 -threads 1 -pix_fmt yuv420p -metadata location=${LOCATION} ${options}${name}`
+        );
     const bytes = readFileSync(join(folder, name));
     const file = putFile(name, { size: bytes.length });
     disk.set(file.uri, bytes);
@@ -46,7 +47,7 @@ describe('cutting', () => {
     test.each([
         ['a.mp4', '', 'video/mp4'],
         ['a.mov', '', 'video/quicktime'],
-        ['a.webm', '-c:v libvpx ', 'video/webm'],
+        ['a.webm', '-c:v libvpx -deadline realtime ', 'video/webm'],
     ])('%s keeps the part and its sound, with no location', async (name, options, mimeType) => {
         const file = film(name, options);
         expect(JSON.stringify(probe(file))).toContain('12.345');
@@ -67,7 +68,7 @@ describe('cutting', () => {
     test('it refuses what is no video, and a video whose sound it would lose', async () => {
         const refusal = { code: 'untrimmable' };
         await expect(readOutline(putFile('a.avi'))).rejects.toMatchObject(refusal);
-        const file = film('a.mov', '-c:a adpcm_ima_qt ');
+        const file = film('adpcm.mov', '-c:a adpcm_ima_qt ');
         const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
         await expect(cut(file, { start: 0, end: 5 })).rejects.toMatchObject(refusal);
         expect(warn.mock.lastCall[0]).toMatch(/Unsupported audio codec/);

@@ -28,7 +28,23 @@ export const fileAttachment = (name) => {
     };
 };
 
-// A fresh copy of every module, as after a real start.
+// These keep nothing of a phone's, so all the runs share them.
+const LIBRARIES = [
+    '@reduxjs/toolkit',
+    '@reduxjs/toolkit/query/react',
+    'axios',
+    'markdown-it',
+    'react-i18next',
+    'react-redux',
+    'socket.io-client',
+    'tus-js-client',
+];
+for (const name of LIBRARIES) {
+    const library = require(name);
+    jest.doMock(name, () => library);
+}
+
+// A fresh copy of every other module, as after a real start.
 const loadApp = (hardware, run) => {
     jest.resetModules();
     replaceDeviceModules(hardware, run);
@@ -51,10 +67,6 @@ const loadApp = (hardware, run) => {
 };
 
 const phones = new Set();
-
-// A killed run cannot clear its timers, which would keep Jest's worker from exiting.
-const timers = jest.spyOn(globalThis, 'setTimeout');
-afterAll(() => timers.mock.results.forEach(({ value }) => value.unref()));
 
 export const switchOffPhones = () => {
     phones.forEach((phone) => phone.kill());
