@@ -287,6 +287,8 @@ test.each(SEEDS)(
             );
             await eventually(async () => {
                 await phone.loadOlder();
+                // This fails until the last page, and more cheaply than a comparison of the rows.
+                expect(phone.getRows().length).toBe(room.length);
                 expect(phone.getRows().map(summarise)).toEqual(room);
                 const { body } = await phone.member.get('/messages').query({ limit: 1 });
                 expect(phone.read('selectUnreadCount')).toBe(body.unreadCount);

@@ -24,7 +24,7 @@ const film = (name, options = '') => {
     if (!existsSync(join(folder, name)))
         run(
             'ffmpeg',
-            `-f lavfi -i testsrc=s=64x48:r=5 -f lavfi -i sine=r=8000 -t 90 -g 10 -keyint_min 10 -threads 1 -pix_fmt yuv420p -metadata location=${LOCATION} ${options}${name}`
+            `-f lavfi -i testsrc=s=64x48:r=5 -f lavfi -i sine=r=8000 -t 90 -g 10 -keyint_min 10 -threads 1 -aac_coder fast -pix_fmt yuv420p -metadata location=${LOCATION} ${options}${name}`
         );
     const bytes = readFileSync(join(folder, name));
     const file = putFile(name, { size: bytes.length });
