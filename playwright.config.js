@@ -3,7 +3,9 @@ import { defineConfig } from '@playwright/test';
 import { BROWSER_OPTIONS } from './scripts/browser.js';
 
 // A page lives for seconds: too short to repay optimising its code.
-const FOR_SHORT_LIVES = ['--js-flags=--no-turbofan --no-maglev --min-semi-space-size=32'];
+const FOR_SHORT_LIVES = [
+    '--js-flags=--no-turbofan --no-maglev --min-semi-space-size=32 --no-flush-bytecode --initial-old-space-size=256 --single-threaded-gc',
+];
 
 export default defineConfig({
     testDir: 'e2e',

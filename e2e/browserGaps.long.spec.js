@@ -107,20 +107,7 @@ test('with no optional API and no storage, controls say why and the rest works',
     await expect(button(page, 'Sign in')).toBeVisible();
 });
 
-test('in a WebView with no Permissions API, a voice note is recorded', async ({
-    forum,
-    openApp,
-}) => {
-    const prepare = (page) =>
-        page.addInitScript(removeApis, ['Navigator.permissions', 'Navigator.wakeLock']);
-    const page = await openApp({ as: await forum.addMember(), path: CHAT, prepare });
-    await button(page, 'Record voice').press('Enter');
-    await expect(page.getByRole('timer')).toHaveText(/0:(?!00)/);
-    await button(page, 'Send recording').click();
-    await expect(sentMarks(page)).toHaveCount(1);
-});
-
-test('a sign-in outlives cleared storage, and so does a sign-out made offline', async ({
+test('in a WebView, a voice note is recorded, and a sign-in and a sign-out made offline outlive cleared storage', async ({
     forum,
     openApp,
 }) => {
@@ -130,6 +117,7 @@ test('a sign-in outlives cleared storage, and so does a sign-out made offline', 
             'request',
             (request) => request.url().endsWith('/refresh') && refreshes.push(request)
         );
+        await page.addInitScript(removeApis, ['Navigator.permissions', 'Navigator.wakeLock']);
         await page.addInitScript(() => {
             navigator.storage.persist = async () => (window.isPersisted = true);
         });
@@ -157,6 +145,13 @@ test('a sign-in outlives cleared storage, and so does a sign-out made offline', 
         await page.waitForFunction(() => window.isPersisted);
         await page.context().setOffline(false);
         await expect(sentMarks(page)).toHaveCount(1);
+    });
+
+    await test.step('recording needs no Permissions API', async () => {
+        await button(page, 'Record voice').press('Enter');
+        await expect(page.getByRole('timer')).toHaveText(/0:(?!00)/);
+        await button(page, 'Send recording').click();
+        await expect(sentMarks(page)).toHaveCount(2);
     });
 
     await page.route('**/auth/logout', (route) => route.abort());

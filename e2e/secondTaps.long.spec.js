@@ -84,28 +84,25 @@ test('a double tap is one action, and a deletion can be undone', async ({ forum,
     await button(page, 'Open photo').last().tap();
     await tapTwice(page, button(page, 'Previous picture'));
     await expect(text(page, 'Picture 2 of 4')).toBeVisible();
-});
+    await button(page.getByRole('dialog'), 'Close').tap();
 
-test('a waiting photo opens and outlives a cancel, and a notice shows over the preview', async ({
-    forum,
-    openApp,
-}) => {
-    const page = await openApp({ as: await forum.addMember(), path: '/app/chat' });
-    const preview = await attach(page, 'Choose from library', await makePhotos(1));
-    await field(page, 'Caption').fill('At the park');
-    await page.context().setOffline(true);
-    await button(preview, 'Send').click();
-    await button(page, 'Open photo').click();
-    await button(page.getByRole('dialog'), 'Close').click();
-    await button(page, 'Cancel upload').click();
-    await expect(rows(page)).toHaveCount(0);
-    await button(page, 'Undo').click();
-    await page.context().setOffline(false);
-    await expect(row(page, 'At the park').getByRole('img', { name: 'Sent' })).toBeVisible();
+    await test.step('a waiting photo opens and outlives a cancel, and a notice shows over the preview', async () => {
+        await attach(page, 'Choose from library', await makePhotos(1));
+        await field(page, 'Caption').fill('At the park');
+        await page.context().setOffline(true);
+        await button(preview, 'Send').click();
+        await button(row(page, 'At the park'), 'Open photo').click();
+        await button(page.getByRole('dialog'), 'Close').click();
+        await button(page, 'Cancel upload').click();
+        await expect(row(page, 'At the park')).toBeHidden();
+        await button(page, 'Undo').click();
+        await page.context().setOffline(false);
+        await expect(row(page, 'At the park').getByRole('img', { name: 'Sent' })).toBeVisible();
 
-    await attach(page, /^File/, await makePhotos(22));
-    await button(preview, 'Hide notice').focus();
-    await expect(preview.getByRole('status')).toContainText('room for only 20');
-    await button(preview, 'Hide notice').click();
-    await expect(preview.getByRole('status')).toBeHidden();
+        await attach(page, /^File/, await makePhotos(22));
+        await button(preview, 'Hide notice').focus();
+        await expect(preview.getByRole('status')).toContainText('room for only 20');
+        await button(preview, 'Hide notice').click();
+        await expect(preview.getByRole('status')).toBeHidden();
+    });
 });

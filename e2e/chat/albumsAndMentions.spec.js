@@ -3,9 +3,9 @@ import fs from 'node:fs/promises';
 import { seatMember } from '../../backend/tests/support/devices.js';
 import { drawPicture } from '../../backend/tests/support/uploads.js';
 import { attach } from '../support/attachments.js';
-import { chooseFilter, rows, sendNotes } from '../support/conversation.js';
+import { chooseFilter, conversation, rows, sendNotes } from '../support/conversation.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, expectAccessible, field } from '../support/steps.js';
+import { button, expectAccessible, expectAccessibleAround, field } from '../support/steps.js';
 
 const path = '/app/chat';
 
@@ -32,7 +32,7 @@ test('an album and a mention reach a second member', async ({ forum, openApp }) 
         for (let left = ' first'.length; left > 0; left -= 1) await own.keyboard.press('ArrowLeft');
         await own.keyboard.type('@امين');
         await expect(own.getByRole('menuitem')).toContainText(['أَمين المنتدى']);
-        await expectAccessible(own);
+        await expectAccessibleAround(own, conversation(own));
         await own.keyboard.press('Enter');
         await own.keyboard.type('about it ');
         await own.keyboard.press('Enter');
@@ -68,7 +68,7 @@ test('an album and a mention reach a second member', async ({ forum, openApp }) 
         await own.context().setOffline(false);
         await expect(listTiles(other)).toHaveCount(4);
         await expect(listTiles(other).last()).toBeInViewport();
-        await expectAccessible(other);
+        await expectAccessible(other, rows(other).last());
     });
 
     await test.step('its video plays over the whole screen', async () => {

@@ -40,44 +40,6 @@ const downloadBy = async (page, control) => {
     return { name: saved.suggestedFilename(), bytes: await fs.readFile(await saved.path()) };
 };
 
-test('photos and captions outlive a reload, go compressed, and open in the viewer', async ({
-    forum,
-    openApp,
-}) => {
-    const { own, other, reader } = await openForTwo({ forum, openApp });
-    const preview = await attach(own, LIBRARY, [
-        await makePhoto('tall.jpg', { width: 300, height: 400 }),
-        await makePhoto('wide.jpg', { width: 3000, height: 1500 }),
-    ]);
-    await field(own, 'Caption').fill('The first');
-    await button(preview, 'Item 2 of 2').click();
-    await field(own, 'Caption').fill('الثانية');
-    await waitForKeptFiles(own, 2);
-    await own.reload();
-    await expect(field(own, 'Caption')).toHaveValue('The first');
-    await expect(preview.getByRole('img', { name: 'tall.jpg' })).toBeVisible();
-    await expectAccessible(own);
-    await own.keyboard.press('Escape');
-    await button(own, 'Keep editing').click();
-    await goBackInPlace(own);
-    await goBackFrom(own, 'Discard without sending?');
-    const secondTab = await own.context().newPage();
-    await secondTab.goto('/app/chat');
-    await expect(button(secondTab, 'Item 2 of 2')).toBeVisible();
-    await button(preview, 'Send').click();
-
-    await expect(rows(other)).toHaveText([/1\. The first\s*2\. الثانية/]);
-    await expect(secondTab.getByRole('dialog')).toBeHidden();
-    expect((await readLatest(reader)).media.width).toBe(PICTURE_EDGE_PX);
-    await waitForKeptFiles(own, 0);
-    await expect(rows(other).locator('img[src*="/media/"]').first()).toHaveJSProperty(
-        'naturalWidth',
-        300
-    );
-    await button(other, 'Open photo').last().click();
-    await expect(text(other, 'Picture 2 of 2')).toBeVisible();
-});
-
 test('videos show a poster, play on demand, and offer a download if they cannot', async ({
     forum,
     openApp,
@@ -100,7 +62,7 @@ test('videos show a poster, play on demand, and offer a download if they cannot'
     expect((await readLatest(reader)).media).toMatchObject({ width: 320, height: 180 });
     const clip = rows(other).last();
     await expect(clip.locator('img[src*="/media/"]')).toHaveJSProperty('naturalWidth', 320);
-    await expectAccessible(other);
+    await expectAccessible(other, clip);
     expect(fetched).toEqual([]);
 
     const boxBefore = await clip.boundingBox();
@@ -145,7 +107,7 @@ test('videos show a poster, play on demand, and offer a download if they cannot'
     });
 });
 
-test('files keep their names and bytes, and are pasted, dropped, refused and cancelled', async ({
+test('files keep their names and bytes, and are pasted, dropped, refused and cancelled; photos go too', async ({
     forum,
     openApp,
 }) => {
@@ -164,7 +126,7 @@ test('files keep their names and bytes, and are pasted, dropped, refused and can
     await button(preview, 'Close').click();
     await expect(rows(other)).toHaveText([/محضر الاجتماع\.pdf/, /a"b;c\.txt/, /page\.html/]);
     expect(uploads).toHaveLength(3);
-    await expectAccessible(other);
+    await expectAccessible(other, rows(other).first());
 
     const minutes = await downloadBy(other, button(rows(other).first(), 'Download'));
     expect(minutes).toEqual({ name: 'محضر الاجتماع.pdf', bytes: Buffer.from('%PDF example') });
@@ -202,4 +164,38 @@ test('files keep their names and bytes, and are pasted, dropped, refused and can
     await expect(stalled.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
     await button(stalled, 'Cancel upload').click();
     await expect(rows(own)).toHaveCount(4);
+
+    await test.step('photos and captions outlive a reload, go compressed, and open in the viewer', async () => {
+        await attach(own, LIBRARY, [
+            await makePhoto('tall.jpg', { width: 300, height: 400 }),
+            await makePhoto('wide.jpg', { width: 3000, height: 1500 }),
+        ]);
+        await field(own, 'Caption').fill('The first');
+        await button(preview, 'Item 2 of 2').click();
+        await field(own, 'Caption').fill('الثانية');
+        await waitForKeptFiles(own, 2);
+        await own.reload();
+        await expect(field(own, 'Caption')).toHaveValue('The first');
+        await expect(preview.getByRole('img', { name: 'tall.jpg' })).toBeVisible();
+        await expectAccessible(own, preview);
+        await own.keyboard.press('Escape');
+        await button(own, 'Keep editing').click();
+        await goBackInPlace(own);
+        await goBackFrom(own, 'Discard without sending?');
+        const secondTab = await own.context().newPage();
+        await secondTab.goto('/app/chat');
+        await expect(button(secondTab, 'Item 2 of 2')).toBeVisible();
+        await button(preview, 'Send').click();
+
+        await expect(rows(other).last()).toHaveText(/1\. The first\s*2\. الثانية/);
+        await expect(secondTab.getByRole('dialog')).toBeHidden();
+        expect((await readLatest(reader)).media.width).toBe(PICTURE_EDGE_PX);
+        await waitForKeptFiles(own, 0);
+        await expect(rows(other).last().locator('img[src*="/media/"]').first()).toHaveJSProperty(
+            'naturalWidth',
+            300
+        );
+        await button(other, 'Open photo').last().click();
+        await expect(text(other, 'Picture 2 of 2')).toBeVisible();
+    });
 });

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 
 import { draftPoll, seatMember } from '../../backend/tests/support/devices.js';
 import { upload } from '../../backend/tests/support/uploads.js';
+import { readLatest } from '../support/attachments.js';
 import { installSharedClock } from '../support/clock.js';
 import { chooseAction, chooseFilter, row, rows, write } from '../support/conversation.js';
 import { expect, test } from '../support/fixtures.js';
@@ -39,7 +40,8 @@ test('a text reaches a second member as it was written, under the sender’s cur
         path,
         permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
     });
-    const reader = await openApp({ as: await forum.addMember(), path, locale: 'ar' });
+    // The account’s language holds on a device that has another.
+    const reader = await openApp({ as: await forum.addMember({ language: 'ar' }), path });
     const message = field(writer, 'Message');
     await expect(text(writer, 'No messages yet')).toBeVisible();
 
@@ -111,7 +113,7 @@ test('a text reaches a second member as it was written, under the sender’s cur
 
     await test.step('a right click offers to copy', async () => {
         await text(writer, 'Renamed').click({ button: 'right' });
-        await expectAccessible(writer);
+        await expectAccessible(writer, writer.getByRole('dialog'));
         await button(writer, 'Copy text').click();
         await expect(text(writer, 'Text copied')).toBeVisible();
         expect(await writer.evaluate(() => navigator.clipboard.readText())).toBe('Renamed');
@@ -146,73 +148,70 @@ test('a text reaches a second member as it was written, under the sender’s cur
     });
 });
 
-test('two members vote in a poll, change their minds, and see it close', async ({
-    forum,
-    openApp,
-}) => {
-    const author = await seatMember(forum);
-    const first = await openApp({ as: author, path });
-    const second = await openApp({
-        as: await forum.addMember(),
-        path,
-        prepare: installSharedClock,
-    });
-    const option = (page, label) => rows(page).getByRole('radio').filter({ hasText: label });
+test('a member asks in a poll, votes change, and it closes', async ({ forum, openApp }) => {
+    const [author, voter] = [await seatMember(forum), await seatMember(forum)];
+    const page = await openApp({ as: author, path, prepare: installSharedClock });
+    const vote = ({ id, poll }, at) =>
+        voter.act('poll.vote', { messageId: id, optionIds: [poll.options[at].id] });
+    const option = (label) => rows(page).getByRole('radio').filter({ hasText: label });
 
-    await button(first, 'New poll').click();
-    await field(first, 'Question').fill('Where shall we meet?');
-    await field(first, 'Option 1').fill('Hall');
-    await button(first, 'Send poll').click();
-    await expect(first.getByRole('alert')).toHaveText('Fill this in');
-    await field(first, 'Option 2').fill('Park');
+    await button(page, 'New poll').click();
+    await field(page, 'Question').fill('Where shall we meet?');
+    await field(page, 'Option 1').fill('Hall');
+    await button(page, 'Send poll').click();
+    await expect(page.getByRole('alert')).toHaveText('Fill this in');
+    await field(page, 'Option 2').fill('Park');
     for (const [number, label] of [
         [3, ''],
         [4, 'Hall'],
     ]) {
-        await button(first, 'Add an option').click();
-        await field(first, `Option ${number}`).fill(label);
+        await button(page, 'Add an option').click();
+        await field(page, `Option ${number}`).fill(label);
     }
-    await field(first, 'Closing time (optional)').fill('2020-01-01T10:00');
-    await button(first, 'Send poll').click();
-    await expect(first.getByRole('alert')).toHaveText([
+    await field(page, 'Closing time (optional)').fill('2020-01-01T10:00');
+    await button(page, 'Send poll').click();
+    await expect(page.getByRole('alert')).toHaveText([
         'This is already in the list',
         'Choose a later time',
     ]);
-    await expect(field(first, 'Option 4')).toHaveAttribute('aria-invalid', 'true');
-    await expectAccessible(first);
-    await field(first, 'Option 4').fill(`${'x'.repeat(79)}😀`);
-    await field(first, 'Closing time (optional)').fill('2090-01-01T10:00');
-    await button(first, 'Send poll').click();
+    await expect(field(page, 'Option 4')).toHaveAttribute('aria-invalid', 'true');
+    await expectAccessible(page);
+    await field(page, 'Option 4').fill(`${'x'.repeat(79)}😀`);
+    await field(page, 'Closing time (optional)').fill('2090-01-01T10:00');
+    await button(page, 'Send poll').click();
 
-    await expect(rows(second).getByRole('radio')).toHaveCount(3);
-    await option(first, 'Hall').click();
-    await option(second, 'Hall').click();
-    await expect(option(first, 'Hall')).toContainText('2 votes (100%)');
-    await expect(option(second, 'Hall')).toContainText('2 votes (100%)');
-    await expectAccessible(first);
+    await expect(rows(page).getByRole('radio')).toHaveCount(3);
+    const asked = await voter.hear('message.created');
+    await option('Hall').click();
+    await vote(asked, 0);
+    await expect(option('Hall')).toContainText('2 votes (100%)');
+    await expectAccessible(page, rows(page));
 
-    await option(second, 'Park').click();
-    await expect(option(first, 'Hall')).toContainText('1 vote (50%)');
-    await expect(option(first, 'Park')).not.toBeChecked();
-    await chooseAction(first, 'Where shall we meet?', 'Take back my vote');
-    await expect(option(second, 'Park')).toContainText('1 vote (100%)');
+    await option('Park').click();
+    await expect(option('Hall')).toContainText('1 vote (50%)');
+    await expect(option('Hall')).not.toBeChecked();
+    await expect.poll(async () => (await readLatest(voter)).poll.options[1].votes).toBe(1);
+    await chooseAction(page, 'Where shall we meet?', 'Take back my vote');
+    await expect(option('Hall')).toContainText('1 vote (100%)');
+    await expect.poll(async () => (await readLatest(voter)).poll.voterCount).toBe(1);
 
-    await button(first, 'New poll').click();
-    await expect(field(first, 'Question')).toHaveValue('');
-    await button(first, 'Back').click();
+    await button(page, 'New poll').click();
+    await expect(field(page, 'Question')).toHaveValue('');
+    await button(page, 'Back').click();
 
     const closesAt = new Date(Date.now() + 3_600_000).toISOString();
-    await author.send(
+    const multiple = await voter.send(
         draftPoll({ question: 'Which days?', options: ['A', 'B'], multiple: true, closesAt })
     );
-    const boxes = (page) => row(page, 'Which days?').getByRole('checkbox');
-    await boxes(first).nth(0).click();
-    await boxes(first).nth(1).click();
-    await boxes(second).nth(0).click();
-    await expect(boxes(second)).toHaveText([/2 votes \(100%\)/, /1 vote \(50%\)/]);
-    await second.clock.fastForward('01:01:00');
-    await expect(text(second, 'Poll closed')).toBeVisible();
-    await expect(boxes(second).nth(1)).toBeDisabled();
+    const boxes = row(page, 'Which days?').getByRole('checkbox');
+    await boxes.nth(0).click();
+    await boxes.nth(1).click();
+    await vote(multiple, 0);
+    await expect.poll(async () => (await readLatest(voter)).poll.options[1].votes).toBe(1);
+    await expect(boxes).toHaveText([/2 votes \(100%\)/, /1 vote \(50%\)/]);
+    await page.clock.fastForward('01:01:00');
+    await expect(text(page, 'Poll closed')).toBeVisible();
+    await expect(boxes.nth(1)).toBeDisabled();
 });
 
 test('filters narrow the chat and the saved messages, and lead back to the room', async ({

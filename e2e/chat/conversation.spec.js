@@ -27,19 +27,20 @@ const scrollUpTo = (page, words) =>
         await expect(conversation(page)).toHaveJSProperty('scrollTop', 0, { timeout: 200 });
     }).toPass({ intervals: [0] });
 
-test('the list holds its place as messages arrive and older pages load', async ({
+test('the list holds its place as messages arrive and older pages load, and marks where a member left off', async ({
     forum,
     openApp,
 }) => {
     const other = await seatMember(forum);
     await sendNotes(other, 1, 200);
+    const member = await forum.addMember();
     let olderPages, releaseOlderPages;
     const holdOlderPages = () => {
         olderPages = new Promise((resolve) => (releaseOlderPages = resolve));
     };
     holdOlderPages();
     const page = await openApp({
-        as: await forum.addMember(),
+        as: member,
         path,
         prepare: (page) =>
             page.route(OLDER_PAGE, async (route) => {
@@ -86,43 +87,29 @@ test('the list holds its place as messages arrive and older pages load', async (
 
     await page.getByRole('button', { name: /new messages/ }).click();
     await expect(text(page, 'Note 205')).toBeInViewport();
-});
 
-test('the divider marks where a member left off, and only what was seen is read', async ({
-    forum,
-    openApp,
-}) => {
-    const other = await seatMember(forum);
-    await sendNotes(other, 1, 20);
-    const member = await forum.addMember();
-    await sendNotes(other, 21, 100);
-    const getReadSeq = async () => (await readHistory(member)).lastReadSeq;
+    await test.step('the divider marks the first unread, and only what was seen is read', async () => {
+        const getReadSeq = async () => (await readHistory(member)).lastReadSeq;
+        await expect.poll(getReadSeq).toBe(205);
+        await openTab(page, 'News');
+        await sendNotes(other, 206, 285);
+        const tab = page.getByRole('tab', { name: 'Chat' });
+        await expect(tab).toContainText('80');
+        await tab.click();
+        await expect(row(page, 'Note 206').getByText('Unread messages')).toBeInViewport();
+        await expect.poll(getReadSeq).toBeGreaterThan(206);
+        await expect(text(page, `Note ${(await getReadSeq()) - 1}`)).toBeInViewport();
 
-    const page = await openApp({ as: member, path: '/app/news' });
-    const tab = page.getByRole('tab', { name: 'Chat' });
-    await expect(tab).toContainText('80');
-    await tab.click();
-    await expect(row(page, 'Note 21').getByText('Unread messages')).toBeInViewport();
-    await expect.poll(getReadSeq).toBeGreaterThan(21);
-    await expect(text(page, `Note ${(await getReadSeq()) - 1}`)).toBeInViewport();
+        await page.getByRole('button', { name: /new messages/ }).click();
+        await expect(text(page, 'Note 285')).toBeInViewport();
+        await expect.poll(getReadSeq).toBe(285);
 
-    await page.getByRole('button', { name: /new messages/ }).click();
-    await expect(text(page, 'Note 100')).toBeInViewport();
-    await expect.poll(getReadSeq).toBe(100);
-
-    await openTab(page, 'News');
-    await sendNotes(other, 101, 130);
-    await expect(tab).toContainText('30');
-    await tab.click();
-    await expect(row(page, 'Note 101').getByText('Unread messages')).toBeInViewport();
-    await page.getByRole('button', { name: /new messages/ }).click();
-    await expect.poll(getReadSeq).toBe(130);
-
-    await page.goto('about:blank');
-    await sendNotes(other, 131, 160);
-    await page.goto(path);
-    await expect(row(page, 'Note 131').getByText('Unread messages')).toBeInViewport();
-    await expect(text(page, 'Note 160')).not.toBeInViewport();
+        await page.goto('/health');
+        await sendNotes(other, 286, 315);
+        await page.goto(path);
+        await expect(row(page, 'Note 286').getByText('Unread messages')).toBeInViewport();
+        await expect(text(page, 'Note 315')).not.toBeInViewport();
+    });
 });
 
 test('members search, reply and react, and a quote leads to its original however old', async ({
@@ -207,6 +194,6 @@ test('members search, reply and react, and a quote leads to its original however
         await expect(tally(phone)).toHaveText(['👍1', '🙏1']);
         await tally(phone).first().tap();
         await expect(tally(desk)).toHaveText(['🙏1']);
-        await expectAccessible(phone);
+        await expectAccessible(phone, row(phone, 'Note 149'));
     });
 });

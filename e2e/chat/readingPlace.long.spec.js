@@ -1,4 +1,5 @@
 import { readHistory, seatMember } from '../../backend/tests/support/devices.js';
+import { readLatest } from '../support/attachments.js';
 import {
     chooseAction,
     chooseFilter,
@@ -13,7 +14,7 @@ import { button, field, openTab, text } from '../support/steps.js';
 
 const AGENDA = ['Agenda', ...Array.from({ length: 90 }, (_, index) => `Item ${index}`)].join('\n');
 
-test('no detour loses a member’s place, and their other device goes on from it', async ({
+test('no detour loses a member’s place, and it follows their other device', async ({
     forum,
     openApp,
 }) => {
@@ -29,16 +30,8 @@ test('no detour loses a member’s place, and their other device goes on from it
     const page = await openApp({ as: member, path: '/app/chat' });
     const divider = text(page, 'Unread messages');
     await expect(divider).toBeInViewport();
-    const otherDevice = await openApp({ as: member, path: '/app/news' });
     const countUnread = async () => (await readHistory(member)).unreadCount;
-    const expectBadge = () =>
-        expect(async () =>
-            expect(await otherDevice.getByRole('tab', { name: 'Chat' }).innerText()).toContain(
-                String(await countUnread())
-            )
-        ).toPass();
     await expect.poll(countUnread).toBeLessThan(91);
-    await expectBadge();
 
     const detours = {
         'the keyboard, which enters the list from either end': async () => {
@@ -112,12 +105,15 @@ test('no detour loses a member’s place, and their other device goes on from it
 
     await test.step('the divider follows what another device has read', async () => {
         await openTab(page, 'News');
-        await otherDevice.getByRole('tab', { name: 'Chat' }).click();
-        await otherDevice.getByRole('button', { name: /new messages/ }).click();
-        await expect.poll(countUnread).toBe(0);
-        await openTab(otherDevice, 'News');
-        await sendNotes(friend, 191, 220);
         const tab = page.getByRole('tab', { name: 'Chat' });
+        const { seq } = await readLatest(member);
+        await member
+            .put('/messages/read')
+            .send({ seq: seq - 12 })
+            .expect(204);
+        await expect(tab).toContainText(String(await countUnread()));
+        await member.put('/messages/read').send({ seq }).expect(204);
+        await sendNotes(friend, 191, 220);
         await expect(tab).toContainText('30');
         await tab.click();
         await expect(row(page, 'Note 191').getByText('Unread messages')).toBeInViewport();

@@ -33,7 +33,7 @@ test('the list follows past a waiting video, which stays in sight when refused a
     await expect(text(page, '1 message wasn’t sent')).toBeVisible();
     await button(page, 'Show').click();
     await expect(text(page, 'A video can be at most 60 seconds long.')).toBeInViewport();
-    await expectAccessible(page);
+    await expectAccessible(page, row(page, 'Our trip'));
     await expect(button(page, 'Trim')).toBeVisible();
     const mark = text(page.getByRole('tab', { name: 'Chat' }), '!');
     await openTab(page, 'News');

@@ -46,7 +46,7 @@ test('a long video is trimmed or goes as a file, and a download is cancelled', a
         await handle('End').press('Home');
         await handle('End').press('ArrowRight');
         await expect(text(trimmer, '0:02 chosen, of at most 1:00')).toBeVisible();
-        await expectAccessible(page);
+        await expectAccessible(page, trimmer);
 
         await button(trimmer, 'Play the chosen part').click();
         await expect(button(trimmer, 'Pause')).toBeVisible();

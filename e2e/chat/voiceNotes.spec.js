@@ -2,9 +2,9 @@ import { execFileSync } from 'node:child_process';
 
 import { download } from '../../backend/tests/support/uploads.js';
 import { attach, readLatest, waitForKeptFiles } from '../support/attachments.js';
-import { rows } from '../support/conversation.js';
+import { conversation, rows } from '../support/conversation.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, expectAccessible, text } from '../support/steps.js';
+import { button, expectAccessible, expectAccessibleAround, text } from '../support/steps.js';
 
 const CHAT = '/app/chat';
 
@@ -80,7 +80,7 @@ test('a 10 s recording is pending, then sent, and plays on another device', asyn
     await expect(button(player, 'Speed: 1.5×')).toBeVisible();
     await expect(text(other, '0:10')).toBeVisible();
     await expect(button(player, 'Play')).toBeVisible();
-    await expectAccessible(other);
+    await expectAccessible(other, player);
 
     await test.step('audio files play in place, one after another, and lose their marks', async () => {
         const marks = (page) => page.getByRole('img', { name: 'Not played yet' });
@@ -109,7 +109,7 @@ test('a 10 s recording is pending, then sent, and plays on another device', asyn
     });
 });
 
-test('taps and cancelled takes send nothing; locked and keyboard takes do', async ({
+test('taps and cancelled takes send nothing; locked and keyboard takes do; a blocked microphone says why', async ({
     forum,
     openApp,
 }) => {
@@ -144,23 +144,23 @@ test('taps and cancelled takes send nothing; locked and keyboard takes do', asyn
     await expect(rows(page).getByRole('img', { name: 'Sent' })).toHaveCount(2);
     expect((await member.get('/messages')).body.items).toHaveLength(2);
     await waitForKeptFiles(page, 0);
-});
 
-test('a microphone that cannot be used is disabled, and says why', async ({ forum, openApp }) => {
-    const member = await forum.addMember();
-    // Granting one permission denies the others.
-    const denied = await openApp({ as: member, path: CHAT, permissions: ['geolocation'] });
-    const why = denied.getByRole('tooltip');
-    await expect(microphone(denied)).toBeDisabled();
-    await microphone(denied).hover();
-    await expect(why).toContainText('The microphone is blocked');
-    await denied.mouse.move(0, 0);
-    await expect(why).toBeHidden();
-    await microphone(denied).focus();
-    await expect(why).toBeVisible();
-    await expectAccessible(denied);
-    await denied.context().grantPermissions(['microphone']);
-    await expect(microphone(denied)).toBeEnabled();
+    await test.step('a blocked microphone is disabled, until it is allowed', async () => {
+        // Granting one permission denies the others.
+        await page.context().grantPermissions(['geolocation']);
+        await microphone(page).blur();
+        const why = page.getByRole('tooltip');
+        await expect(microphone(page)).toBeDisabled();
+        await microphone(page).hover();
+        await expect(why).toContainText('The microphone is blocked');
+        await page.mouse.move(0, 0);
+        await expect(why).toBeHidden();
+        await microphone(page).focus();
+        await expect(why).toBeVisible();
+        await expectAccessibleAround(page, conversation(page));
+        await page.context().grantPermissions(['microphone']);
+        await expect(microphone(page)).toBeEnabled();
+    });
 
     // This is how a browser behaves on plain HTTP.
     const prepare = (page) =>

@@ -19,40 +19,17 @@ const findLastLine = (words) =>
         return [...range.getClientRects()].at(-1).toJSON();
     });
 
-test('the theme follows the device until a member chooses one', async ({ forum, openApp }) => {
-    const other = await seatMember(forum);
-    await other.send('The minutes are at https://example.org/minutes');
-    await other.send(draftPoll());
-    const page = await openApp({ as: await forum.addEditor(), path, colorScheme: 'dark' });
-    await expectTheme(page, 'dark');
-
-    await test.step('the dark screens are accessible', async () => {
-        await write(page, 'Thank you');
-        await button(row(page, 'Thank you'), 'Actions').click();
-        await expectAccessible(page);
-        await page.keyboard.press('Escape');
-        await expect(page.getByRole('dialog')).toBeHidden();
-        await expectAccessible(page);
-        await openTab(page, 'More');
-        await button(page, 'Settings').click();
-        await expect(text(page, 'Theme')).toBeVisible();
-        await expectAccessible(page);
-    });
-
-    await page.emulateMedia({ colorScheme: 'light' });
-    await expectTheme(page, 'light');
-    await choose(page, 'Dark');
-    await expectTheme(page, 'dark');
-    await page.reload();
-    await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
-    await expectTheme(page, 'dark');
-    await choose(page, 'Match the device');
-    await expectTheme(page, 'light');
-});
-
-test('the room gives its space to the messages', async ({ forum, openApp }) => {
+test('the room gives its space to the messages, and the theme follows the device until one is chosen', async ({
+    forum,
+    openApp,
+}) => {
     const [one, other] = await Promise.all([seatMember(forum), seatMember(forum)]);
-    const page = await openApp({ as: await forum.addMember(), path, hasTouch: true });
+    const page = await openApp({
+        as: await forum.addEditor(),
+        path,
+        hasTouch: true,
+        colorScheme: 'dark',
+    });
     const tabs = page.getByRole('tablist');
     const chips = page.getByRole('radiogroup');
 
@@ -102,4 +79,32 @@ test('the room gives its space to the messages', async ({ forum, openApp }) => {
         await expect(field(page, 'Message')).toHaveValue('On my way');
         await expect(text(page, 'ملاحظة 9')).toBeInViewport();
     });
+
+    await page.setViewportSize(PHONE);
+    await other.send('The minutes are at https://example.org/minutes');
+    await other.send(draftPoll());
+    await expectTheme(page, 'dark');
+
+    await test.step('the dark screens are accessible', async () => {
+        await write(page, 'Thank you');
+        await button(row(page, 'Thank you'), 'Actions').click();
+        await expectAccessible(page, page.getByRole('dialog'));
+        await page.keyboard.press('Escape');
+        await expect(page.getByRole('dialog')).toBeHidden();
+        await expectAccessible(page);
+        await openTab(page, 'More');
+        await button(page, 'Settings').click();
+        await expect(text(page, 'Theme')).toBeVisible();
+        await expectAccessible(page);
+    });
+
+    await page.emulateMedia({ colorScheme: 'light' });
+    await expectTheme(page, 'light');
+    await choose(page, 'Dark');
+    await expectTheme(page, 'dark');
+    await page.reload();
+    await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+    await expectTheme(page, 'dark');
+    await choose(page, 'Match the device');
+    await expectTheme(page, 'light');
 });

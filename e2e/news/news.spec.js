@@ -4,6 +4,7 @@ import { goBackFrom } from '../support/overlays.js';
 import {
     button,
     expectAccessible,
+    openTab,
     signInAs,
     text,
     waitUntilKeptOffline,
@@ -65,7 +66,7 @@ test('paging repeats and skips nothing while news is published, edited and delet
         .poll(
             async () => {
                 const titles = await cards(page).evaluateAll((all) =>
-                    all.map(({ ariaLabel }) => ariaLabel.split(',')[0])
+                    all.map(({ innerText }) => /Item \d+/.exec(innerText)[0])
                 );
                 expect(new Set(titles).size).toBe(titles.length);
                 titles.forEach((title) => seen.add(title));
@@ -126,18 +127,18 @@ test('news opens offline with the pictures seen, which go with their item and at
     await expect(cards(page)).toHaveCount(1);
     await expect.poll(() => listCachedPictures(page)).toEqual([kept.images[0].previewUrl]);
 
-    await page.goto('/app/more');
+    await openTab(page, 'More');
     await button(page, 'Sign out').click();
     await expect(button(page, 'Sign in')).toBeVisible();
     await expect.poll(() => listCachedPictures(page)).toEqual([]);
 });
 
 const LANGUAGES = [
-    { locale: 'en-GB', forward: 'ArrowRight', swipe: [340, 40], position: 'Picture # of 3' },
+    { forward: 'ArrowRight', swipe: [340, 40], position: 'Picture # of 3' },
     { locale: 'ar', forward: 'ArrowLeft', swipe: [40, 340], position: 'الصورة # من 3' },
 ];
 
-test('a link opens its item after sign-in, and the pictures turn and zoom in both languages', async ({
+test('a link opens its item after sign-in, and the pictures turn in both languages, and zoom', async ({
     forum,
     openApp,
 }) => {
@@ -146,7 +147,12 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
     const { id, images } = await publish(editor, { title: '$t(x)', body, pictureCount: 3 });
 
     for (const { locale, forward, swipe, position } of LANGUAGES) {
-        const page = await openApp({ path: `/app/news/${id}`, locale, hasTouch: true });
+        const page = await openApp({
+            path: `/app/news/${id}`,
+            ...(locale && { locale }),
+            hasTouch: true,
+            prepare: (blank) => blank.goto('/health'),
+        });
         const touch = await createTouch(page);
         const swipeForward = (y) => touch([swipe[0], y, swipe[1], y]);
         const name = (number) => position.replace('#', number);
@@ -162,7 +168,7 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
             expect(slides(page).nth(number - 1)).toBeInViewport({ ratio: 1 });
 
         await expect(page.locator('input[autocomplete=username]')).toBeVisible();
-        await page.reload();
+        if (locale) await page.reload();
         await signInAs(page, editor);
         await expect(page.getByRole('heading', { name: '$t(x)' })).toBeVisible();
         await expect(text(page, '<b>hi</b> {{name}} example.org/plan، ثم')).toHaveAttribute(
@@ -177,7 +183,7 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
 
         await slides(page).first().tap();
         await expectOpen(1);
-        await expectAccessible(page);
+        await expectAccessible(page, viewer);
         await page.keyboard.press(forward);
         await expectOpen(2);
         await page.keyboard.press('Escape');
@@ -197,6 +203,8 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
         await swipeForward(420);
         await expectOpen(3);
 
+        // What follows has no direction.
+        if (locale) continue;
         await touch([170, 420, 90, 420], [220, 420, 300, 420]);
         await expect.poll(() => getWidth(3)).toBeGreaterThan(600);
         // The viewer ignores touches until it has settled, and says nothing of when that is.
@@ -212,6 +220,6 @@ test('a link opens its item after sign-in, and the pictures turn and zoom in bot
 
         // With nothing open, one Back leaves the page that the link opened.
         await page.evaluate(() => window.history.back());
-        await expect(page).toHaveURL('about:blank');
+        await expect(page).toHaveURL('/health');
     }
 });

@@ -33,12 +33,14 @@ test('a scheduled item appears, is found, and is discussed through a card that f
     await button(page, 'Create account').click();
     await expect(page.getByRole('heading', { name: 'Reading circle' })).toBeVisible();
 
-    // Until its time the item shows nothing of itself, to an editor's chat either.
+    // Until its time the item shows nothing of itself, in an editor's chat either.
+    const { id: readerId } = (await editor.get('/members')).body.items.find(
+        ({ email }) => email === 'reader@example.org'
+    );
+    await editor.patch(`/members/${readerId}`).send({ role: 'editor' }).expect(200);
+    await page.goto('/app/chat');
     const linkCards = page.getByTestId('link-card');
-    const editorPage = await openApp({ as: editor, path: '/app/chat' });
     const unavailable = 'This news item isn’t available';
-    await expect(editorPage.getByTestId('link-card').first()).toHaveAccessibleName(unavailable);
-    await openTab(page, 'Chat');
     await expect(linkCards.first()).toHaveAccessibleName(unavailable);
     await expect(linkCards.last()).toHaveAccessibleName(/^Spring fair, .*, Community hall$/);
     const box = await linkCards.first().boundingBox();
@@ -62,24 +64,27 @@ test('a scheduled item appears, is found, and is discussed through a card that f
     );
     await expectAccessible(page);
     await button(page, 'Send').click();
-    await expect(text(editorPage, 'My draft Who is coming?')).toBeVisible();
-    await expect(editorPage.getByTestId('link-card').last()).toHaveAccessibleName(/^Poetry night/);
+    await expect(text(page, 'My draft Who is coming?')).toBeVisible();
+    await expect(linkCards.last()).toHaveAccessibleName(/^Poetry night/);
 
-    await page.goto('/app/news');
+    await openTab(page, 'News');
     await expect(cards(page).first()).toHaveAccessibleName(/Poetry night/);
+    const search = page.getByRole('textbox', { name: 'Search' });
     const results = page.getByTestId('news-results');
     await button(page, 'Search').click();
-    await field(page, 'Search').fill('امسيه');
+    await search.fill('امسيه');
     await expect(results.getByRole('link')).toHaveAccessibleName(/Poetry night/);
-    await field(page, 'Search').fill('football');
+    await search.fill('football');
     await expect(text(results, 'Nothing found')).toBeVisible();
     await page.context().setOffline(true);
-    await field(page, 'Search').fill('READING');
+    await search.fill('READING');
     await expect(results.getByRole('link')).toHaveAccessibleName(/Reading circle/);
     await expect(text(results, 'Results are from this device only')).toBeVisible();
     await button(page, 'Close search').click();
     await expect(cards(page)).toHaveCount(2);
 
+    await page.context().setOffline(false);
+    await openTab(page, 'Chat');
     await editor.delete(`/news/${id}`).expect(204);
-    await expect(editorPage.getByRole('link', { name: unavailable })).toHaveCount(2);
+    await expect(page.getByRole('link', { name: unavailable })).toHaveCount(2);
 });

@@ -1,3 +1,4 @@
+import { connectDevice } from '../../backend/tests/support/devices.js';
 import { upload } from '../../backend/tests/support/uploads.js';
 import { expect, test } from '../support/fixtures.js';
 import { announce, daysAhead } from '../support/gatherings.js';
@@ -20,9 +21,10 @@ test('a member is told of an article, reads it offline, and their reaction reach
     const gathering = await announce(editor, 'Beach day', daysAhead(-3));
     const portrait = await upload(editor, await drawJpeg({ width: 300, height: 400 }));
     await editor.post(`/gatherings/${gathering.id}/photos`).send({ url: portrait.url }).expect(201);
+    const editorsDevice = await connectDevice(forum.url, editor);
     const page = await openApp({ as: member });
     const tab = page.getByRole('tab', { name: 'News', exact: true });
-    const reaction = (on, name) => on.getByRole('checkbox', { name, exact: true });
+    const reaction = (name) => page.getByRole('checkbox', { name, exact: true });
     const countUnread = async () => (await member.get('/news/unread')).body.count;
 
     const others = [
@@ -63,15 +65,16 @@ test('a member is told of an article, reads it offline, and their reaction reach
         'https://example.org/map'
     );
     await expect(tab).toHaveAccessibleDescription('1 unread item');
-    await reaction(page, 'React with ❤️').dblclick();
-    await expect(reaction(page, '❤️ 1 reaction')).toBeChecked();
+    await reaction('React with ❤️').dblclick();
+    await expect(reaction('❤️ 1 reaction')).toBeChecked();
 
-    const editorsPage = await openApp({ as: editor, path: `/app/news/${item.id}` });
-    await reaction(editorsPage, 'React with ❤️').click();
+    await editor.put(`/news/${item.id}/reaction`).send({ emoji: '❤️' }).expect(200);
     await page.context().setOffline(false);
-    await expect(reaction(editorsPage, '❤️ 2 reactions')).toBeChecked();
-    await expect(reaction(page, '❤️ 2 reactions')).toBeChecked();
-    expect(await countUnread()).toBe(1);
+    await editorsDevice.hear('news.reacted', ({ reactions }) => reactions[0].count === 2);
+    await expect(reaction('❤️ 2 reactions')).toBeChecked();
+    await editor.put(`/news/${item.id}/reaction`).send({ emoji: null }).expect(200);
+    await expect(reaction('❤️ 1 reaction')).toBeChecked();
+    await expect.poll(countUnread).toBe(1);
     await expectAccessible(page);
 
     await button(page, 'The whole team').click();

@@ -13,12 +13,12 @@ const findCentre = async (locator) => {
     return [x + width / 2, y + height / 2];
 };
 
-test('an editor formats two versions, arranges pictures, previews and schedules, and a member then reads it', async ({
+test('an editor formats two versions, arranges pictures, previews, schedules and publishes', async ({
     forum,
     openApp,
 }) => {
     const editor = await forum.addEditor();
-    const reader = await openApp({ as: await forum.addMember() });
+    const member = await forum.addMember();
     const page = await openApp({ as: editor });
     const body = field(page, 'Body');
     const caption = (number) => field(page, `Caption of picture ${number}`);
@@ -105,14 +105,15 @@ test('an editor formats two versions, arranges pictures, previews and schedules,
     await field(page, 'Appears at').fill('2099-01-01T10:00');
     await button(page, 'Schedule').dblclick();
     await page.getByRole('button', { name: '1 scheduled item' }).click();
-    await expect(text(reader, 'No news yet')).toBeVisible();
+    expect((await member.get('/news')).body.items).toEqual([]);
     await expectAccessible(page);
     await page.getByRole('button', { name: 'Actions for' }).click();
     await button(page, 'Publish now').click();
 
-    await expect(cards(reader)).toContainText('Bring both things: water · hat · Sign up.');
-    await expect(cards(reader).locator('img')).toHaveCSS('object-position', '50% 100%');
-    expect((await editor.get('/news')).body.items).toMatchObject([
+    await button(page, 'Back').click();
+    await expect(cards(page)).toContainText('Bring both things: water · hat · Sign up.');
+    await expect(cards(page).locator('img')).toHaveCSS('object-position', '50% 100%');
+    expect((await member.get('/news')).body.items).toMatchObject([
         {
             language: 'en',
             translation: { title: 'رحلة الربيع', body: '**أهلًا**،بكم' },
@@ -120,4 +121,13 @@ test('an editor formats two versions, arranges pictures, previews and schedules,
             images: [{ width: 300 }, { width: 500 }, { width: 400 }],
         },
     ]);
+
+    await test.step('what is written for an item outlives its deletion', async () => {
+        await cards(page).click();
+        await button(page, 'Edit').click();
+        await body.fill('Rewritten');
+        const [{ id }] = (await editor.get('/news')).body.items;
+        await editor.delete(`/news/${id}`).expect(204);
+        await expect(page.getByText(/kept as a new draft/)).toBeVisible();
+    });
 });

@@ -1,14 +1,38 @@
-import { getDatabase } from '../../backend/config/database.js';
-import { readSettings } from '../../backend/config/settings.js';
-import { startForum } from '../../backend/lifecycle/supervisor.js';
-import { renewRoomEpoch } from '../../backend/models/wholeTables.js';
+import { appointEditor } from '../../backend/services/editors.js';
+import { createClient, registerMember, TEST_ENV } from '../../backend/tests/support/clients.js';
+import { serveEmptyForum, serveSharedForum } from '../../backend/tests/support/sharedStorage.js';
 
-/** Serves a forum from Playwright's worker, which loads the server's code once for all its tests. */
-export const serveInWorker = async (env) => {
-    const { url, stop } = await startForum(readSettings({ LOG_LEVEL: 'error', ...env }));
-    // New forums are copies of one database, and the server's code caches messages by epoch.
-    const isNew = env.PORT === '0';
-    if (isNew) await renewRoomEpoch(getDatabase());
-    let stopped;
-    return { url, end: () => (stopped ??= stop()) };
+// A browser keeps compiled code by its address, so all of a worker's forums have the same one.
+let port = '0';
+
+/** Serves an empty forum from Playwright's worker, which loads the server's code only once. */
+export const serveInWorker = async (settings) => {
+    const chosen = { ...TEST_ENV, LOG_LEVEL: 'error', ...settings };
+    let running = await serveEmptyForum({ ...chosen, PORT: port });
+    const { url, env } = running;
+    ({ port } = new URL(url));
+
+    const stop = async () => {
+        await running?.stop();
+        running = null;
+    };
+    const addMember = (details) => registerMember(url, details);
+
+    return {
+        url,
+        env,
+        dataDir: env.DATA_DIR,
+        visitor: createClient(url),
+        stop,
+        restart: async () => {
+            await stop();
+            running = await serveSharedForum({ ...chosen, PORT: port });
+        },
+        addMember,
+        addEditor: async (details) => {
+            const editor = await addMember({ displayName: 'Example editor', ...details });
+            await appointEditor(editor.id);
+            return editor;
+        },
+    };
 };

@@ -28,8 +28,8 @@ export const signInAs = async (page, { email, password }) => {
 export const waitUntilKeptOffline = (page) =>
     page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
-const findSeriousViolations = async () => {
-    const { violations } = await window.axe.run({
+const findSeriousViolations = async (area, isLeftOut) => {
+    const { violations } = await window.axe.run(isLeftOut ? { exclude: area } : area, {
         resultTypes: ['violations'],
         selectors: false,
         // It visits every element, and its findings are only moderate.
@@ -40,14 +40,26 @@ const findSeriousViolations = async () => {
         .map(({ id, nodes }) => ({ id, at: nodes.map(({ html }) => html) }));
 };
 
-export const expectAccessible = async (page) => {
+// Unlike `page.evaluate`, this reuses the code that the browser compiled for an earlier page.
+const loadAxe = async (page) => {
+    const tools = await page.context().newCDPSession(page);
+    await tools.send('Runtime.evaluate', { expression: AXE });
+    await tools.detach();
+};
+
+const scan = async (page, area, isLeftOut) => {
     // A dialog that is still fading in has too little contrast.
     await page.waitForFunction(() =>
         [...document.querySelectorAll('[data-testid^=modal-surface]')].every(
             (surface) => getComputedStyle(surface).opacity === '1'
         )
     );
-    // Compiling axe costs more than a scan, so each document gets it once.
-    if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
-    expect(await page.evaluate(findSeriousViolations)).toEqual([]);
+    if (await page.evaluate(() => !window.axe)) await loadAxe(page);
+    expect(await area.evaluate(findSeriousViolations, isLeftOut)).toEqual([]);
 };
+
+/** Scans the page. On a screen that another test scans whole, give the `area` that is new. */
+export const expectAccessible = (page, area = page.locator('html')) => scan(page, area, false);
+
+/** Scans all but an `area` that another test scans. */
+export const expectAccessibleAround = (page, area) => scan(page, area, true);

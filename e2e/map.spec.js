@@ -1,7 +1,7 @@
 import { installFakeGoogleMaps } from './support/fakeGoogleMaps.js';
 import { expect, test } from './support/fixtures.js';
 import { announce, daysAhead } from './support/gatherings.js';
-import { button, text } from './support/steps.js';
+import { button, field, text } from './support/steps.js';
 
 test.use({ settings: { GOOGLE_MAPS_WEB_KEY: 'example-key' } });
 
@@ -14,7 +14,7 @@ const answerWithScript = (route) => {
     });
 };
 
-test('the place shows while Google’s script fails, hangs or refuses the key', async ({
+test('the pin marks the place, which also shows while Google’s script fails, hangs or refuses the key', async ({
     forum,
     openApp,
 }) => {
@@ -27,6 +27,7 @@ test('the place shows while Google’s script fails, hangs or refuses the key', 
         standIns: { 'https://maps.googleapis.com': (route) => requests.push(route) },
     });
     const map = page.getByRole('group', { name: 'Map of the place' });
+    const edit = page.getByRole('button', { name: /^Edit .Open debate/ });
     const place = text(page, 'Community hall');
     const expectPlaceAlone = async () => {
         await expect(map).toBeHidden();
@@ -50,10 +51,27 @@ test('the place shows while Google’s script fails, hangs or refuses the key', 
         await expect(place).toBeVisible();
     });
 
+    await test.step('the pin sits at the coordinates, and an editor moves it with a click', async () => {
+        const getPins = () =>
+            page.evaluate(() =>
+                window.fakeMaps.markers.filter(({ map }) => map).map(({ position }) => position)
+            );
+        await expect.poll(getPins).toEqual([{ lat: 30.0444, lng: 31.2357 }]);
+        await edit.click();
+        await expect.poll(getPins).toHaveLength(2);
+        await page.evaluate(() => {
+            const latLng = { toJSON: () => ({ lat: 33.5731, lng: -7.5898 }) };
+            window.fakeMaps.maps.at(-1).listeners.click({ latLng });
+        });
+        await expect(field(page, 'Coordinates')).toHaveValue('33.5731, -7.5898');
+        await button(page, 'Save').click();
+        await expect.poll(getPins).toEqual([{ lat: 33.5731, lng: -7.5898 }]);
+    });
+
     await test.step('it refuses the key, also for the maps that open later', async () => {
         await page.evaluate(() => window.gm_authFailure());
         await expectPlaceAlone();
-        await page.getByRole('button', { name: /^Edit .Open debate/ }).click();
+        await edit.click();
         await expect(page.getByLabel('Coordinates')).toBeVisible();
         await expect(text(page, 'Tap the map to place the pin')).toBeHidden();
     });
