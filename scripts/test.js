@@ -41,13 +41,7 @@ const STAGES = {
         await node([tool('eslint/bin/eslint.js'), '--max-warnings', '0', '.']);
         await node([tool('prettier/bin/prettier.cjs'), '--check', '--cache', '.']);
     },
-    server: (node) =>
-        node([
-            '--experimental-vm-modules',
-            '--disable-warning=ExperimentalWarning',
-            ...jest(),
-            ...JEST_FILES,
-        ]),
+    server: (node) => node([tool('jest/bin/jest.js'), ...JEST_FILES]),
     // See frontend/tests/support/jest/platformReads.js.
     app: async (node) => {
         const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'youth-forum-'));
