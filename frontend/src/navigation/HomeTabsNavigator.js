@@ -86,18 +86,14 @@ const TabScene = ({ children }) => {
     );
 };
 
-const HomeTabsNavigator = ({ navigation }) => {
+const Tabs = ({ navigation }) => {
     useNotificationTaps(navigation);
-    // Kept up to date whichever tab is open, so that they can be read offline.
-    useList(newsList);
-    useList(gatheringList);
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const hasRail = width >= APP_WIDTH && height >= RAIL_HEIGHT;
     const isKeyboardUp = useIsKeyboardUp();
-    const [openTab, setOpenTab] = useState(null);
-    const isInChat = openTab === 'chat';
+    const [isInChat, setInChat] = useState(false);
     const counts = {
         news: useSelector(selectUnreadNewsCount),
         // The room shows its own count, and a badge would blink for each message as it is read.
@@ -144,7 +140,7 @@ const HomeTabsNavigator = ({ navigation }) => {
                     <TabScene>{children}</TabScene>
                 </HasTabBar>
             )}
-            screenListeners={({ route }) => ({ focus: () => setOpenTab(route.name) })}
+            screenListeners={({ route }) => ({ focus: () => setInChat(route.name === 'chat') })}
             screenOptions={{
                 headerShown: false,
                 tabBarInactiveTintColor: colors.textMuted,
@@ -165,5 +161,20 @@ const HomeTabsNavigator = ({ navigation }) => {
         </Tab.Navigator>
     );
 };
+
+/** Keeps these up to date whichever tab is open, so that they can be read offline. */
+const OfflineLists = () => {
+    useList(newsList);
+    useList(gatheringList);
+    return null;
+};
+
+// Side by side, or each step of a list's fetching would render all the tabs again.
+const HomeTabsNavigator = ({ navigation }) => (
+    <>
+        <Tabs navigation={navigation} />
+        <OfflineLists />
+    </>
+);
 
 export default HomeTabsNavigator;
