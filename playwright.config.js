@@ -1,10 +1,17 @@
 import { defineConfig } from '@playwright/test';
 
+import './backend/tests/support/cheapHashes.js';
 import { BROWSER_OPTIONS } from './scripts/browser.js';
 
-// A page lives for seconds: too short to repay optimising its code.
-const FOR_SHORT_LIVES = [
-    '--js-flags=--no-turbofan --no-maglev --min-semi-space-size=32 --no-flush-bytecode --initial-old-space-size=256 --single-threaded-gc',
+// A page lives for seconds: too short to repay optimising its code, or collecting a small heap.
+// Its bytecode serves the next page.
+const V8_FLAGS = [
+    '--no-turbofan',
+    '--no-maglev',
+    '--min-semi-space-size=32',
+    '--initial-old-space-size=256',
+    '--single-threaded-gc',
+    '--no-flush-bytecode',
 ];
 
 export default defineConfig({
@@ -19,7 +26,10 @@ export default defineConfig({
     expect: { timeout: 15_000 },
     reporter: 'list',
     use: {
-        launchOptions: { ...BROWSER_OPTIONS, args: [...BROWSER_OPTIONS.args, ...FOR_SHORT_LIVES] },
+        launchOptions: {
+            ...BROWSER_OPTIONS,
+            args: [...BROWSER_OPTIONS.args, `--js-flags=${V8_FLAGS.join(' ')}`],
+        },
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Africa/Cairo',
