@@ -90,6 +90,33 @@ test("a photo loses a place that only its maker's own tags have", async () => {
     expect(served.toString('latin1')).not.toMatch(LOCATION_IN_TEXT);
 });
 
+test('a JPEG loses a place in blocks that are not usual, and still opens', async () => {
+    const toBlock = (marker, ...parts) => {
+        const data = Buffer.concat(parts.map((part) => Buffer.from(part)));
+        const length = data.length + 2;
+        return Buffer.concat([Buffer.from([0xff, marker, length >> 8, length & 0xff]), data]);
+    };
+    const toXmpBlock = (text) => toBlock(0xe1, 'http://ns.adobe.com/xap/1.0/\0', text);
+    const exif = { IFD0: { Make: 'Example', Model: 'Example', Software: 'Example' } };
+    const photo = await drawPicture().withExif(exif).jpeg().toBuffer();
+    const placed = drawPicture().withExif({ IFD3: { GPSMapDatum: 'Amman' } });
+
+    const served = await sendAsFile(
+        Buffer.concat([
+            photo.subarray(0, 2),
+            toBlock(0xeb, 'JP\0\0jumb{"exif:GPSLatitude":"31,57.234N"}'),
+            toBlock(0xe1, (await sharp(await placed.jpeg().toBuffer()).metadata()).exif),
+            toXmpBlock(Buffer.from(XMP, 'utf16le')),
+            toXmpBlock(Buffer.from(XMP, 'utf16le').swap16()),
+            photo.subarray(2),
+            Buffer.from('\x1c\x02\0\0\x02\0\x02\x1c\x02\x5a\0\x05Amman'),
+        ])
+    );
+
+    expect(served.toString('latin1').replaceAll('\0', '')).not.toMatch(LOCATION_IN_TEXT);
+    expect(await sharp(served).raw().toBuffer()).toEqual(await sharp(photo).raw().toBuffer());
+});
+
 test('a HEIC loses its location, and still opens', async () => {
     const photo = await readFixture('red-with-location.heic');
     expect(await listLocationTags(photo)).toEqual(

@@ -2,6 +2,7 @@
 // pixels, the size and every offset in the file stay as they are.
 import { readFile, writeFile } from 'node:fs/promises';
 
+import { blankIptcPlaces, blankUnknownBlocks } from './jpegLocation.js';
 import { blankPictureLocation, blankTextLocation } from './pictureLocation.js';
 import { blankTiffLocation } from './tiffLocation.js';
 import { blankMatroskaLocation, blankVideoLocation } from './videoLocation.js';
@@ -26,9 +27,13 @@ export default async ({ source, target }) => {
     const bytes = await readFile(source);
     blankTiffLocation(bytes);
     blankMatroskaLocation(bytes);
+    // A video's frames can be JPEGs too, and need their blocks.
+    const isJpeg = bytes.subarray(0, JPEG_START.length).equals(JPEG_START);
     for (const at of [0, ...findAll(bytes, JPEG_START, 1)]) {
         await blankPictureLocation(bytes.subarray(at));
+        if (isJpeg) blankUnknownBlocks(bytes.subarray(at));
     }
+    if (isJpeg) blankIptcPlaces(bytes);
     for (const at of findAll(bytes, MP4_START.text, MP4_START.offset)) {
         blankVideoLocation(bytes.subarray(at - MP4_START.offset));
     }

@@ -17,6 +17,9 @@ const XMP_LOCATION = new RegExp(
     `\\s${XMP_NAME}\\s*=\\s*(["'])[^\\0<]*?\\1|<(${XMP_NAME})(?:\\s[^\\0<>]*?)?(?:/>|>[^\\0]*?</\\2>)`,
     'g'
 );
+// Only old programs write XMP in UTF-16, and nothing needs theirs. This matches both byte orders.
+const widen = (text) => [...text].join('\0');
+const WIDE_XMP = new RegExp(`${widen('<rdf:RDF')}.*?${widen('</rdf:RDF>')}`, 'gs');
 // Samsung's phones put the mobile network's country after the picture.
 const NETWORK_COUNTRY = /(?<=MCC_Data)\d{3}/g;
 
@@ -52,14 +55,15 @@ const blankExif = (block, orientation) => {
 
 /** Turns a location in plain text into spaces. The rest of XMP can be needed, as by HDR and motion photos. */
 export const blankTextLocation = (bytes) => {
-    for (const [opening, pattern] of [
-        ['<rdf:RDF', XMP_LOCATION],
-        ['MCC_Data', NETWORK_COUNTRY],
+    for (const [opening, pattern, space] of [
+        ['<rdf:RDF', XMP_LOCATION, ' '],
+        [widen('<rdf:RDF'), WIDE_XMP, ' \0'],
+        ['MCC_Data', NETWORK_COUNTRY, ' '],
     ]) {
         const start = bytes.indexOf(opening);
         if (start < 0) continue;
         for (const { index, 0: text } of bytes.toString('latin1', start).matchAll(pattern)) {
-            bytes.fill(' ', start + index, start + index + text.length);
+            bytes.fill(space, start + index, start + index + text.length);
         }
     }
 };
