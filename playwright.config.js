@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import './backend/tests/support/cheapHashes.js';
-import { BROWSER_OPTIONS } from './scripts/browser.js';
+import { BROWSER_OPTIONS, findShell } from './scripts/browser.js';
 
 // A page lives for seconds: too short to repay optimising its code, or collecting a small heap.
 // Its bytecode serves the next page.
@@ -14,6 +14,18 @@ const V8_FLAGS = [
     '--no-flush-bytecode',
 ];
 
+const FULL = {
+    ...BROWSER_OPTIONS,
+    args: [...BROWSER_OPTIONS.args, `--js-flags=${V8_FLAGS.join(' ')}`],
+};
+const SHELL = {
+    ...FULL,
+    executablePath: process.env.CHROME_PATH ?? findShell() ?? FULL.executablePath,
+};
+
+// The shell has no notifications.
+const NEED_FULL = ['notifications.spec.js', 'reminders.spec.js'];
+
 export default defineConfig({
     testDir: 'e2e',
     testMatch: '**/*.spec.js',
@@ -25,11 +37,16 @@ export default defineConfig({
     timeout: 120_000,
     expect: { timeout: 15_000 },
     reporter: 'list',
-    use: {
-        launchOptions: {
-            ...BROWSER_OPTIONS,
-            args: [...BROWSER_OPTIONS.args, `--js-flags=${V8_FLAGS.join(' ')}`],
+    projects: [
+        {
+            name: 'full',
+            testMatch: NEED_FULL,
+            workers: 1,
+            use: { channel: 'chromium', launchOptions: FULL },
         },
+        { name: 'shell', testIgnore: NEED_FULL, use: { launchOptions: SHELL } },
+    ],
+    use: {
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Africa/Cairo',

@@ -1,14 +1,16 @@
 import path from 'node:path';
 
-import { findBrowser } from './browser.js';
+import { findBrowser, findShell } from './browser.js';
 import { installPackages, isRootOnDebian } from './debian.js';
 import { MODULES } from './paths.js';
 import { runNode } from './run.js';
 
-if (!findBrowser()) {
-    if (isRootOnDebian()) {
-        installPackages(['chromium', 'fonts-noto-core']);
-    } else {
-        runNode([path.join(MODULES, '@playwright/test/cli.js'), 'install', 'chromium']);
-    }
+if (isRootOnDebian()) {
+    const missing = [
+        ...(findBrowser() ? [] : ['chromium', 'fonts-noto-core']),
+        ...(findShell() || process.env.CHROME_PATH ? [] : ['chromium-headless-shell']),
+    ];
+    if (missing.length > 0) installPackages(missing);
+} else if (!findBrowser()) {
+    runNode([path.join(MODULES, '@playwright/test/cli.js'), 'install', 'chromium']);
 }
