@@ -62,6 +62,4 @@ const liveProject = {
 module.exports = {
     projects: [phoneProject('ios'), phoneProject('android'), liveProject],
     testTimeout: 120_000,
-    // Workers grow with each file, but a new one takes seconds to load the libraries.
-    workerIdleMemoryLimit: '1GB',
 };

@@ -27,11 +27,7 @@ const CORES = Math.min(os.availableParallelism(), 4);
 const JEST_WORKERS = isAlone ? CORES : Math.ceil(CORES / 2);
 
 const tool = (file) => path.join(MODULES, file);
-const jest = (workers = JEST_WORKERS) => [
-    tool('jest/bin/jest.js'),
-    `--maxWorkers=${workers}`,
-    '--workerIdleMemoryLimit=1GB',
-];
+const JEST = [tool('jest/bin/jest.js'), `--maxWorkers=${JEST_WORKERS}`];
 const JEST_FILES = values.all ? [] : ['--testPathPattern=(?<![.]long)[.]test[.]js$'];
 const BROWSER_FILES = values.all ? [] : ['--grep-invert=[.]long[.]spec[.]js'];
 
@@ -48,7 +44,7 @@ const STAGES = {
         const list = path.join(folder, 'platform-tests');
         try {
             const env = { ...process.env, PLATFORM_TESTS_LIST: list };
-            await node([...jest(), ...JEST_FILES, '--ignoreProjects=android'], {
+            await node([...JEST, ...JEST_FILES, '--ignoreProjects=android'], {
                 cwd: FRONTEND,
                 env,
             });
@@ -56,8 +52,7 @@ const STAGES = {
             const names = tests.map(({ name }) => name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
             await node(
                 [
-                    // This run ends last, when the other stages have left their cores free.
-                    ...jest(2),
+                    ...JEST,
                     '--selectProjects=android',
                     `--testNamePattern=^(${names.join('|')})$`,
                     '--runTestsByPath',
