@@ -62,9 +62,12 @@ const WORKLET =
 const hasWorklets = (source, file) =>
     WORKLET.test(source) && !/react-native-(reanimated|worklets)/.test(file);
 
-// For platformReads.js.
+// For platformReads.js. Another object's `Platform` is left alone.
 const markPlatformReads = (source) =>
-    source.replace(/\bPlatform(?=\.\w)/g, '(globalThis.hasReadPlatform = true, Platform)');
+    source.replace(
+        /(?<![^.]\.)\bPlatform(?=\.\w)/g,
+        '(globalThis.hasReadPlatform = true, Platform)'
+    );
 
 const compile = (source, file) => {
     const compiler = hasWorklets(source, file) ? compileWithBabel : compileWithSwc;
