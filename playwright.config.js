@@ -20,7 +20,7 @@ const FULL = {
 };
 const SHELL = {
     ...FULL,
-    executablePath: process.env.CHROME_PATH ?? findShell() ?? FULL.executablePath,
+    executablePath: findShell() ?? FULL.executablePath,
 };
 
 // The shell has no notifications.

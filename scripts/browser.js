@@ -14,7 +14,8 @@ export const findBrowser = () =>
     CANDIDATES.map((name) => name && which.sync(name, { nothrow: true })).find(Boolean);
 
 /** Chromium without its windows, tabs and notifications, which costs an eighth less. */
-export const findShell = () => which.sync('chromium-headless-shell', { nothrow: true });
+export const findShell = () =>
+    which.sync(process.env.CHROME_PATH ?? 'chromium-headless-shell', { nothrow: true });
 
 // The address bar's pop-ups cost a second of CPU in each new window. Naming any feature replaces
 // Playwright's own list, so the rest repeat its entries that call out or disturb a test.

@@ -8,7 +8,7 @@ import { runNode } from './run.js';
 if (isRootOnDebian()) {
     const missing = [
         ...(findBrowser() ? [] : ['chromium', 'fonts-noto-core']),
-        ...(findShell() || process.env.CHROME_PATH ? [] : ['chromium-headless-shell']),
+        ...(findShell() ? [] : ['chromium-headless-shell']),
     ];
     if (missing.length > 0) installPackages(missing);
 } else if (!findBrowser()) {
