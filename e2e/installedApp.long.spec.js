@@ -1,9 +1,9 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import { createTempDir, removeDir } from '../backend/tests/support/testData.js';
 import { FRONTEND } from '../scripts/paths.js';
-import { writeServiceWorker } from '../scripts/web/serviceWorker.js';
 
 import { test as base, expect } from './support/fixtures.js';
 import { button, openTab, text, waitUntilKeptOffline } from './support/steps.js';
@@ -41,11 +41,16 @@ test('the web app opens with no network, can go on a home screen, and takes a ne
     await page.context().setOffline(true);
     await expect(page.getByText('You’re offline').first()).toBeVisible();
 
-    const index = path.join(forum.env.WEB_DIR, 'index.html');
-    const html = await fs.readFile(index, 'utf8');
-    await fs.writeFile(index, html.replace('<body>', '<body id="second-version">'));
-    await fs.rm(path.join(forum.env.WEB_DIR, 'sw.js'));
-    await writeServiceWorker(forum.env.WEB_DIR);
+    const edit = async (name, old, replacement) => {
+        const file = path.join(forum.env.WEB_DIR, name);
+        const content = await fs.readFile(file, 'utf8');
+        expect(content).toMatch(old);
+        await fs.writeFile(file, content.replace(old, replacement));
+    };
+    await edit('index.html', '<body>', '<body id="second-version">');
+    // As the build does, which lists the page by the hash of its content.
+    const built = await fs.readFile(path.join(FRONTEND, 'dist/index.html'));
+    await edit('sw.js', createHash('md5').update(built).digest('hex'), 'second-version');
     await forum.restart();
     await page.context().setOffline(false);
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

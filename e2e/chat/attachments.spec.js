@@ -119,9 +119,12 @@ test('files keep their names and bytes, and are pasted, dropped, refused and can
         makeFile('محضر الاجتماع.pdf', '%PDF example'),
         makeFile('a"b;c.txt', 'Example'),
         makeFile('page.html', script),
-        makeFile('huge.zip', Buffer.alloc(20 * MB + 1)),
     ]);
     await button(preview, 'Send').click();
+    // By its path, since Playwright takes seconds to pass this much to a page.
+    const huge = test.info().outputPath('huge.zip');
+    await fs.writeFile(huge, Buffer.alloc(20 * MB + 1));
+    await attach(own, FILE, huge);
     await expect(preview.getByRole('alert')).toHaveText(/A file can be at most 20 MB/);
     await button(preview, 'Close').click();
     await expect(rows(other)).toHaveText([/محضر الاجتماع\.pdf/, /a"b;c\.txt/, /page\.html/]);
@@ -162,6 +165,8 @@ test('files keep their names and bytes, and are pasted, dropped, refused and can
     await expect(field(own, 'Message')).toBeFocused();
     const stalled = row(own, 'photogpj.exe');
     await expect(stalled.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+    const countTurning = (ring) => ring.getAnimations({ subtree: true }).length;
+    expect(await stalled.getByRole('progressbar').evaluate(countTurning)).toBe(1);
     await button(stalled, 'Cancel upload').click();
     await expect(rows(own)).toHaveCount(4);
 
