@@ -21,16 +21,19 @@ export const keepOnce = (accountId, file) => {
     return kept.id ? kept : keepFile(accountId, file);
 };
 
+const findUnused = async (accountId, files) => {
+    if (files.length === 0) return [];
+    await flushStoredState();
+    const records = await readValues(accountKey(accountId)).then(JSON.stringify, () => null);
+    return files.filter(({ id }) => records && !records.includes(id));
+};
+
 /**
  * Deletes those of the kept `files` that no stored record refers to: a draft and an outbox item can
  * share one. It never throws, since a file that stays behind is swept up at the next start.
  */
 export const releaseFiles = async (accountId, files) => {
-    const kept = files.filter(Boolean);
-    if (kept.length === 0) return;
-    await flushStoredState();
-    const records = await readValues(accountKey(accountId)).then(JSON.stringify, () => null);
-    const unused = kept.filter(({ id }) => records && !records.includes(id));
+    const unused = await findUnused(accountId, files.filter(Boolean));
     await Promise.allSettled(unused.map((file) => discardKeptFile(accountId, file)));
 };
 
@@ -45,16 +48,14 @@ export const keepForDraft = (accountId, file, { isWanted, onKept }) =>
     }).finally(askBeforeClosing());
 
 // An app that is ended between a file's copy and its record leaves a file that nothing refers to.
+// One that had a record at the start is spared: it may since have been removed, with Undo on offer.
 export const sweepKeptFiles = ({ getState }) => {
     const accountId = selectAccountId(getState());
-    const sweep = (ids) =>
-        releaseFiles(
-            accountId,
-            ids.map((id) => ({ id }))
-        );
-    const timer = listKeptFiles(accountId).then(
-        (ids) => ids.length > 0 && setTimeout(sweep, SWEEP_DELAY_MS, ids),
-        () => {}
-    );
+    const schedule = async () => {
+        const files = (await listKeptFiles(accountId)).map((id) => ({ id }));
+        const strays = await findUnused(accountId, files);
+        return strays.length > 0 && setTimeout(releaseFiles, SWEEP_DELAY_MS, accountId, strays);
+    };
+    const timer = schedule().catch(() => {});
     return () => timer.then(clearTimeout);
 };

@@ -32,14 +32,19 @@ test('a file that is being copied as the account changes reaches neither account
 
 test('after a start, only the kept files that no record holds are swept up', async () => {
     const keep = (name) => keepFile(MEMBER.id, putFile(name));
-    const [held] = await Promise.all(['held.jpg', 'stray.jpg'].map(keep));
+    const [held, undoable] = await Promise.all(['held.jpg', 'undo.jpg', 'stray.jpg'].map(keep));
+    const record = accountKey(MEMBER.id, 'outbox:a');
+    await writeValue(record, { attachment: { file: undoable } });
     const [sweep] = mediaFeature.tasks;
     sweep(createOpenStore());
+    await jest.advanceTimersByTimeAsync(55_000);
     const later = await keep('later.jpg');
-    await writeValue(accountKey(MEMBER.id, 'outbox:a'), { attachment: { file: held } });
+    await writeValue(record, { attachment: { file: held } });
 
     await jest.runAllTimersAsync();
-    expect(listKept()).toEqual([held, later].map(({ id }) => expect.stringContaining(id)));
+    expect(listKept()).toEqual(
+        [held, undoable, later].map(({ id }) => expect.stringContaining(id))
+    );
 });
 
 test.each(Object.values(FILE_DRAFTS))('signing out warns of what waits in %s', async (name) => {
