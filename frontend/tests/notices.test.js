@@ -5,6 +5,7 @@ import AppNotices from '../src/components/common/AppNotices';
 import BehindOverlays from '../src/components/ui/overlays/BehindOverlays';
 import ConfirmDialog from '../src/components/ui/overlays/ConfirmDialog';
 import { useBarsSize, useCountedBar } from '../src/hooks/useBarSizes';
+import TabScene from '../src/navigation/TabScene';
 import { noticeShown, offerUndo } from '../src/store/noticeSlice';
 
 import { renderScreen } from './support/renderScreen';
@@ -50,7 +51,9 @@ test('a notice over the tabs lies above their bar, in room that they make for it
     };
     const store = renderScreen(() => (
         <>
-            <Tabs />
+            <TabScene>
+                <Tabs />
+            </TabScene>
             <AppNotices />
         </>
     ));
@@ -61,8 +64,13 @@ test('a notice over the tabs lies above their bar, in room that they make for it
     );
     fireEvent(strip, 'layout', { nativeEvent: { layout: { height: 72 } } });
     expect(screen.getByText('Room for 72')).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.queryByTestId('tap-shield')).toBeNull();
     fireEvent.press(screen.getByRole('button', { name: 'Hide notice' }));
     expect(screen.getByText('Room for nothing')).toBeOnTheScreen();
+    expect(screen.getByTestId('tap-shield')).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(400));
+    expect(screen.queryByTestId('tap-shield')).toBeNull();
 });
 
 test('a screen reader finds a notice while a dialog hides the screen', () => {

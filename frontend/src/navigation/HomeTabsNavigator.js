@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { Text, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import Glyph from '../components/ui/Glyph';
 import { APP_WIDTH, colors, RAIL_WIDTH } from '../constants/theme';
-import { useBarsSize, useCountedBar } from '../hooks/useBarSizes';
+import { useCountedBar } from '../hooks/useBarSizes';
 import { HasTabBar } from '../hooks/useHasTabBar';
 import { useIsKeyboardUp } from '../hooks/useIsKeyboardUp';
 import { useList } from '../hooks/useList';
@@ -25,6 +25,7 @@ import { RAIL_HEIGHT, styles, TAB_BAR_HEIGHT } from '../styles/navigation/HomeTa
 import { describeUnread, shortenCount } from '../utils/chat/unreadLabel';
 
 import DescribedTab from './DescribedTab';
+import TabScene from './TabScene';
 import {
     ChatNavigator,
     GatheringNavigator,
@@ -70,20 +71,6 @@ const RAIL = {
     tabBarActiveBackgroundColor: colors.primarySoft,
     tabBarStyle: styles.rail,
     sceneStyle: styles.besideRail,
-};
-
-/** A tab that was left stays in the page, where a keyboard could otherwise still reach it. */
-const TabScene = ({ children }) => {
-    const isFocused = useIsFocused();
-    const noticeHeight = useBarsSize('notice');
-    return (
-        <View
-            inert={!isFocused}
-            style={[styles.fill, isFocused && { paddingBottom: noticeHeight }]}
-        >
-            {children}
-        </View>
-    );
 };
 
 const Tabs = ({ navigation }) => {
