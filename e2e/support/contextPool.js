@@ -26,6 +26,8 @@ const createKeptContext = async (browser, options) => {
             context.setOffline(false),
             context.clearPermissions(),
             context.clearCookies(),
+            // Code that an earlier test downloaded would load offline too.
+            tools.send('Network.clearBrowserCache'),
             tools.send('Storage.clearDataForOrigin', {
                 origin: options.baseURL,
                 storageTypes: 'all',
