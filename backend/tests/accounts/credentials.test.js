@@ -1,6 +1,9 @@
+import { execFileSync } from 'node:child_process';
+
 import { settings } from '../../config/settings.js';
 import { HOST_OPERATIONS } from '../../services/hostOperations.js';
 import { connectDevice, seatMember } from '../support/devices.js';
+import { BACKEND } from '../support/serverProcess.js';
 import { expectRefusal, findLinkToken, logIn, refresh } from '../support/signInSteps.js';
 import { useForum } from '../support/useForum.js';
 
@@ -16,6 +19,15 @@ const changeEmail = (member, email, password = member.password) =>
 const createResetToken = async ({ email }) =>
     findLinkToken(await HOST_OPERATIONS.createResetLink({ email }));
 const checkResetToken = (token) => forum.visitor.post('/auth/password-reset/check').send({ token });
+
+// In a process of its own, since cheapHashes.js lowers the cost in this one.
+test('a password is hashed with argon2id, at 19 MiB and two passes', () => {
+    const script = `import { hashPassword } from './services/passwords.js';
+        console.log(await hashPassword('${NEW_PASSWORD}'));`;
+    const args = ['--input-type=module', '--eval', script];
+    const hash = execFileSync(process.execPath, args, { cwd: BACKEND, encoding: 'utf8' });
+    expect(hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
+});
 
 describe('changing the password', () => {
     test('ends every other sign-in and reset link, and keeps this sign-in', async () => {

@@ -72,6 +72,10 @@ describe('reminders', () => {
         const linked = { gatheringId: gathering.id, fireAt: inHours(47) };
         await put(randomUUID(), { ...linked, leadMinutes: 60 }).expect(200);
         await put(randomUUID(), linked).expect(200);
+
+        // Also into the past, which tells a device to fire it at once.
+        await editor.patch(`/gatherings/${gathering.id}`).send(describeGathering(0.5)).expect(200);
+        expect(await list()).toMatchObject([{ fireAt: inHours(47) }, { fireAt: inHours(-0.5) }]);
         const { version } = await read('/reminders?known=none');
         await member.get(`/reminders?known=${version}`).expect(204);
 

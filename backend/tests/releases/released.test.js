@@ -5,7 +5,7 @@ import path from 'node:path';
 import * as tar from 'tar';
 
 import { connectDevice } from '../support/devices.js';
-import { restoreInProcess, serveInProcess } from '../support/inProcess.js';
+import { serveInProcess } from '../support/inProcess.js';
 import {
     readReleased,
     RELEASED_BACKUP,
@@ -13,6 +13,7 @@ import {
     signInToReleased,
     spawnReleasedForum,
 } from '../support/release.js';
+import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
 import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
@@ -36,7 +37,9 @@ const readReleasedMedia = async () => {
 // On PostgreSQL where TEST_DATABASE_URL is set.
 const spawnRestoredForum = async () => {
     const storage = await createStorage();
-    await restoreInProcess(storage.env, RELEASED_BACKUP);
+    // By the real command, which must open the database itself, and then end.
+    const restored = await runCli(storage.env, 'restore', RELEASED_BACKUP);
+    expect(restored).toMatchObject({ code: 0, stderr: '' });
     return spawnForum({ storage, serve: serveInProcess });
 };
 
