@@ -110,6 +110,18 @@ test('the list holds its place as messages arrive and older pages load, and mark
         await expect(row(page, 'Note 286').getByText('Unread messages')).toBeInViewport();
         await expect(text(page, 'Note 315')).not.toBeInViewport();
     });
+
+    await test.step('a new device counts the unread, and opens pages back at the first', async () => {
+        await page.goto('/health');
+        await page.evaluate(() => localStorage.clear());
+        await member.put('/messages/read').send({ seq: 315 }).expect(204);
+        await sendNotes(other, 316, 415);
+        await page.goto('/app/news');
+        const tab = page.getByRole('tab', { name: 'Chat' });
+        await expect(tab).toContainText('99+');
+        await tab.click();
+        await expect(row(page, 'Note 316').getByText('Unread messages')).toBeInViewport();
+    });
 });
 
 test('members search, reply and react, and a quote leads to its original however old', async ({

@@ -132,22 +132,15 @@ test('taps and cancelled takes send nothing; locked and keyboard takes do; a blo
     await expectAccessible(page);
     await button(page, 'Stop and listen').click();
     await waitForKeptFiles(page, 1);
+    // Granting one permission denies the others.
+    await page.context().grantPermissions(['geolocation']);
     await page.reload();
     await expect(button(page, 'Play')).toBeVisible();
     await expect(rows(page)).toHaveCount(0);
     await button(page, 'Send recording').click();
     await expect(rows(page)).toHaveCount(1);
 
-    await microphone(page).press('Enter');
-    await waitForSound(page);
-    await page.keyboard.press('Space');
-    await expect(rows(page).getByRole('img', { name: 'Sent' })).toHaveCount(2);
-    expect((await member.get('/messages')).body.items).toHaveLength(2);
-    await waitForKeptFiles(page, 0);
-
-    await test.step('a blocked microphone is disabled, until it is allowed', async () => {
-        // Granting one permission denies the others.
-        await page.context().grantPermissions(['geolocation']);
+    await test.step('a microphone that is blocked from the start is disabled, until it is allowed', async () => {
         await microphone(page).blur();
         const why = page.getByRole('tooltip');
         await expect(microphone(page)).toBeDisabled();
@@ -161,6 +154,13 @@ test('taps and cancelled takes send nothing; locked and keyboard takes do; a blo
         await page.context().grantPermissions(['microphone']);
         await expect(microphone(page)).toBeEnabled();
     });
+
+    await microphone(page).press('Enter');
+    await waitForSound(page);
+    await page.keyboard.press('Space');
+    await expect(rows(page).getByRole('img', { name: 'Sent' })).toHaveCount(2);
+    expect((await member.get('/messages')).body.items).toHaveLength(2);
+    await waitForKeptFiles(page, 0);
 
     // This is how a browser behaves on plain HTTP.
     const prepare = (page) =>

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
+import { announce, daysAhead } from '../support/gatherings.js';
 import { cards, createTouch, expectPicture, publish, slides } from '../support/news.js';
 import { goBackFrom } from '../support/overlays.js';
 import {
@@ -81,7 +82,7 @@ test('paging repeats and skips nothing while news is published, edited and delet
     );
 });
 
-test('news opens offline with the pictures seen, which go with their item and at sign-out', async ({
+test('news and gatherings open offline, with the pictures seen, which go with their item and at sign-out', async ({
     forum,
     openApp,
 }) => {
@@ -107,15 +108,23 @@ test('news opens offline with the pictures seen, which go with their item and at
     await waitUntilKeptOffline(page);
     await cards(page).first().click();
     await expect.poll(() => listCachedPictures(page)).toContain(url);
+    await announce(editor, 'Open debate', daysAhead(2));
+    await announce(editor, 'Film night', daysAhead(9));
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Film night'));
 
     await forum.stop();
     await page.context().setOffline(true);
     await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
     await page.reload();
-    await expect(page.getByText(/Last updated: Today/).filter({ visible: true })).toBeVisible();
+    await expect(text(page, /Last updated: Today/)).toBeVisible();
     await expectPicture(slides(page), url);
     await button(page, 'Back').click();
     await expectPicture(cards(page), kept.images[0].previewUrl);
+    await openTab(page, 'Gathering');
+    for (const title of ['Open debate', 'Film night'])
+        await expect(text(page, title)).toBeVisible();
+    await expect(page.getByRole('status').getByText(/Last updated: Today/)).toBeVisible();
+    await openTab(page, 'News');
     await cards(page).first().click();
 
     await forum.restart();

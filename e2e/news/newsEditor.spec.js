@@ -83,7 +83,8 @@ test('a newcomer finds no news, becomes the editor and publishes two pictures fo
     await button(page, 'Remove picture').click();
     // A save from elsewhere lands just ahead, too late for a warning.
     const overtake = async (route) => {
-        await route.fetch({ postData: { title: 'Autumn hike', body: 'Bring water' } });
+        const imageUrls = item.imageUrls.toReversed();
+        await route.fetch({ postData: { title: 'Autumn hike', body: 'Bring water', imageUrls } });
         await route.continue();
     };
     await page.route(`/news/${item.id}`, overtake, { times: 1 });
@@ -91,7 +92,8 @@ test('a newcomer finds no news, becomes the editor and publishes two pictures fo
     await expect(page.getByText(/another editor changed the same part/)).toBeVisible();
     await expect(page.getByRole('status').getByText('Autumn hike')).toBeVisible();
     await expect(field(page, 'Body')).toHaveValue('Bring water');
-    await expectAccessible(page, page.getByRole('status').filter({ hasText: 'Autumn hike' }));
+    await expect(button(page, 'Keep their changes too')).toBeVisible();
+    await expectAccessible(page);
     await button(page, 'Save changes').click();
     await expect(reader.getByRole('heading', { name: 'Summer hike' })).toBeVisible();
     await expect(slides(reader)).toHaveCount(1);

@@ -103,6 +103,7 @@ test('More tells editors alone of the disk and the backup, and warns when either
 
     act(() => void store.dispatch(accountUpdated({ ...EDITOR, role: 'member' })));
     expect(screen.queryByText(/backup/)).toBeNull();
+    expect(selectHostNeedsCare(store.getState())).toBe(false);
 });
 
 describe('a change of password', () => {

@@ -276,6 +276,12 @@ test('a reminder that its gathering’s move has overtaken fires at once, and on
     }
     await expectScheduled([]);
     expect(system.shown).toMatchObject([{ title: 'Call', body: expect.stringMatching(/^Starts/) }]);
+
+    stopTasks();
+    const fireAt = fromNow(-HOUR);
+    const restarted = await start([{ ...linked, fireAt }]);
+    await waitFor(() => expect(selectReminders(restarted.getState())).toMatchObject([{ fireAt }]));
+    expect(system.shown).toHaveLength(1);
 });
 
 test('an unsent reminder of a gathering that was deleted is kept as cancelled', async () => {

@@ -180,11 +180,24 @@ describe('what was written for an item that is deleted', () => {
         ).toBeNull();
     });
 
-    test('is offered too if the item was beyond the list', async () => {
-        const store = open({ drafts }, []);
+    test('is offered too if the item was beyond the list, and is published once', async () => {
+        const pictures = [{ key: 'own', kept: { id: 'own' }, media: makeMedia('c') }];
+        const newsDrafts = { 'news:item-1': { id: ITEM.id, pictures } };
+        const store = open({ drafts, newsDrafts }, []);
         published = null;
         await act(() => store.dispatch(loadEditedNews()));
         await press('Open as a new draft');
         expect(await screen.findByLabelText('Body')).toHaveDisplayValue('Rewritten');
+
+        server.postNewsItem.mockReset().mockImplementation(async (sent) => {
+            return (published = withPictures('c', sent));
+        });
+        await settle(() => type('Title', 'Again'));
+        await press('Publish');
+        expect(await screen.findByRole('link', { name: /^Again/ })).toBeOnTheScreen();
+        expect(server.postNewsItem.mock.calls).toMatchObject([
+            [{ title: 'Again', body: 'Rewritten', imageUrls: toUrls('c') }],
+        ]);
+        expect(screen.queryByText('Open as a new draft')).toBeNull();
     });
 });
