@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-// Found from the working folder, since the app's tests load this through Babel: no `import.meta`.
+// Found from the working folder, since the app's tests load this as CommonJS: no `import.meta`.
 const findRoot = (folder) =>
     existsSync(path.join(folder, 'backend', 'server.js')) || folder === path.dirname(folder)
         ? folder
