@@ -15,7 +15,7 @@ import {
     readHistory,
     uploadFile,
 } from '../support/devices.js';
-import { backUpInProcess, restoreInProcess } from '../support/inProcess.js';
+import { restoreInProcess } from '../support/inProcess.js';
 import { runCli } from '../support/runCli.js';
 import { logIn, refresh } from '../support/signInSteps.js';
 import { spawnForum } from '../support/spawnForum.js';
@@ -175,7 +175,7 @@ test('every row and file survives a move to a new folder', async () => {
     await expect(restoreInProcess(env, backup)).rejects.toThrow(/Add --replace/);
     const restoredFrom = await findLastBackupTime(env.DATA_DIR);
     expect(restoredFrom).toEqual(await findLastBackupTime(forum.dataDir));
-    await backUpInProcess(env, moved);
+    await succeed(env, 'backup', moved);
     expect((await findLastBackupTime(env.DATA_DIR)) - restoredFrom).toBeGreaterThan(0);
 
     expect(await readBackup(moved)).toEqual(await readBackup(backup));
