@@ -142,8 +142,8 @@ test('a past time is refused; a weekly reminder fires each week until it is swip
     await jumpTo(page, first - HOUR);
     expect(await getNotified(page)).toEqual([]);
     for (const week of [0, 1, 2]) {
-        // Late, as after a sleep, but under the hour after which the app drops it.
-        await jumpTo(page, atSameClock(first, 7 * week) + HOUR / 2);
+        // Late, as after a sleep.
+        await jumpTo(page, atSameClock(first, 7 * week) + 2 * HOUR);
         await expect.poll(() => getNotified(page)).toHaveLength(week + 1);
     }
 

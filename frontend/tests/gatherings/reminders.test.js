@@ -160,7 +160,7 @@ test('what is scheduled follows a new device, the toggle, the language and a sig
 
 test('a notification that the system is late with is left to come', async () => {
     allow();
-    const late = { ...CALL, id: 'late', fireAt: new Date(Date.now() - 60_000).toISOString() };
+    const late = { ...CALL, id: 'late', fireAt: fromNow(-2 * HOUR) };
     const identifier = `late@${Date.parse(late.fireAt)}`;
     await start([late, CALL]);
     await expectScheduled([CALL.fireAt]);

@@ -11,10 +11,9 @@ import { selectAccountId } from '../account/accountSlice';
 import { lastingNoticeShown } from '../noticeSlice';
 import { stopAll, watchState } from '../watching';
 
+import { MOST_LATE_MS } from './notificationSchedule';
 import { selectCanNotify } from './notificationThunks';
 import { selectNotificationPermission, selectReminders } from './remindersSlice';
-
-const WORTH_TELLING_MS = 6 * 3_600_000;
 
 const describe = ({ title, gatheringCancelled }) =>
     gatheringCancelled
@@ -23,7 +22,7 @@ const describe = ({ title, gatheringCancelled }) =>
 
 const listDue = (reminders, now) =>
     reminders.flatMap((reminder) => {
-        const time = findNextTime(reminder, now - WORTH_TELLING_MS);
+        const time = findNextTime(reminder, now - MOST_LATE_MS);
         return time !== null && time <= now ? { reminder, id: `${reminder.id}@${time}` } : [];
     });
 

@@ -26,7 +26,8 @@ import {
 // All that iOS keeps. Each week is scheduled by its date, since a repeating trigger knows neither
 // a first date nor a time zone.
 const MOST_SCHEDULED = 64;
-const LATE_DELIVERY_MS = 3_600_000;
+// A device that slept through a reminder still shows it for this long.
+export const MOST_LATE_MS = 6 * 3_600_000;
 
 export const toNotification = ({ reminder, time }) => {
     const startsAt = getGatheringStart(reminder);
@@ -41,7 +42,7 @@ export const toNotification = ({ reminder, time }) => {
 
 const planNotifications = (state) => {
     if (!selectCanNotify(state)) return [];
-    const since = getNow() - LATE_DELIVERY_MS;
+    const since = getNow() - MOST_LATE_MS;
     return listComingTimes(selectReminders(state), since, MOST_SCHEDULED).map(toNotification);
 };
 
