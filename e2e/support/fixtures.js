@@ -7,7 +7,7 @@ import { serveInWorker } from './serveInWorker.js';
 
 // The browser's own notes on refusals and lost connections, which the app handles.
 const NETWORK_NOTE =
-    /^(Failed to load resource|WebSocket connection to|Failed to update a ServiceWorker)/;
+    /^(Failed to load resource|WebSocket connection to|Failed to update a ServiceWorker|Cache\.add\(\) failed)/;
 
 /** Gives the function that stops. */
 const watchForFaults = (context, origins, faults) => {

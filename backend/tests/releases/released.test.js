@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import * as tar from 'tar';
 
+import { lockFile } from '../../utils/lockFile.js';
 import { connectDevice } from '../support/devices.js';
 import { serveInProcess } from '../support/inProcess.js';
 import {
@@ -11,7 +12,7 @@ import {
     RELEASED_BACKUP,
     RELEASED_PASSWORD,
     signInToReleased,
-    spawnReleasedForum,
+    unpackReleasedData,
 } from '../support/release.js';
 import { runCli } from '../support/runCli.js';
 import { BACKEND } from '../support/serverProcess.js';
@@ -35,21 +36,24 @@ const readReleasedMedia = async () => {
 };
 
 // On PostgreSQL where TEST_DATABASE_URL is set.
-const spawnRestoredForum = async () => {
+const restoreReleasedBackup = async () => {
     const storage = await createStorage();
     // By the real command, which must open the database itself, and then end.
     const restored = await runCli(storage.env, 'restore', RELEASED_BACKUP);
     expect(restored).toMatchObject({ code: 0, stderr: '' });
-    return spawnForum({ storage, serve: serveInProcess });
+    return storage;
 };
 
 test.each([
-    ['data folder', () => spawnReleasedForum({}, serveInProcess)],
-    ['backup', spawnRestoredForum],
+    ['data folder', unpackReleasedData],
+    ['backup', restoreReleasedBackup],
 ])(
     'the released %s opens whole, and its forum carries on',
-    async (_, spawn) => {
-        const forum = await spawn();
+    async (_, prepareStorage) => {
+        const storage = await prepareStorage();
+        // Otherwise the released video may give way to its H.264 copy before it is compared.
+        const copyingLock = await lockFile(path.join(storage.env.DATA_DIR, 'videos.lock'));
+        const forum = await spawnForum({ storage, serve: serveInProcess });
         try {
             for (const [email, answers] of Object.entries(readReleased('answers'))) {
                 const member = await signInToReleased(forum, email);
@@ -78,6 +82,7 @@ test.each([
             expect(await device.send('After the upgrade')).toMatchObject({ seq: 10 });
         } finally {
             await forum.dispose();
+            await copyingLock.close();
         }
     },
     180_000

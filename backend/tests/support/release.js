@@ -17,13 +17,15 @@ export const RELEASED_PASSWORD = 'a long example password';
 
 export const readReleased = (name) => JSON.parse(readFileSync(path.join(FOLDER, `${name}.json`)));
 
-/** Starts today's server on a copy of the released DATA_DIR. */
-export const spawnReleasedForum = async (env, serve) => {
+/** A copy of the released DATA_DIR, as `storage` for `spawnForum`. */
+export const unpackReleasedData = async () => {
     const dataDir = await createTempDir();
     await tar.extract({ file: path.join(FOLDER, 'data.tar.br'), cwd: dataDir });
-    const storage = { env: { DATA_DIR: dataDir }, dispose: () => removeDir(dataDir) };
-    return spawnForum({ env, storage, serve });
+    return { env: { DATA_DIR: dataDir }, dispose: () => removeDir(dataDir) };
 };
+
+export const spawnReleasedForum = async (env) =>
+    spawnForum({ env, storage: await unpackReleasedData() });
 
 export const signInToReleased = async (forum, email) => {
     const credentials = { email, password: RELEASED_PASSWORD };
