@@ -34,8 +34,9 @@ export default defineConfig({
     build: { external: ['**/backend/**', '**/common/**', '**/scripts/**'] },
     fullyParallel: true,
     forbidOnly: true,
-    timeout: 120_000,
-    expect: { timeout: 15_000 },
+    // On two busy cores, converting a few photos can take over 15 seconds.
+    timeout: 240_000,
+    expect: { timeout: 30_000 },
     reporter: 'list',
     projects: [
         {
@@ -50,7 +51,7 @@ export default defineConfig({
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Africa/Cairo',
-        actionTimeout: 20_000,
+        actionTimeout: 30_000,
         screenshot: 'only-on-failure',
     },
 });
